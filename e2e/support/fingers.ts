@@ -1,0 +1,58 @@
+import type { CDPSession, Page } from '@playwright/test';
+
+interface Spot {
+  x: number;
+  y: number;
+}
+
+/** Real touches, several at once. Each finger is known by a number. */
+export class Fingers {
+  private readonly held = new Map<number, Spot>();
+
+  private constructor(private readonly cdp: CDPSession) {}
+
+  static async on(page: Page): Promise<Fingers> {
+    return new Fingers(await page.context().newCDPSession(page));
+  }
+
+  async down(spot: Spot, finger = 0): Promise<void> {
+    this.held.set(finger, spot);
+    await this.send('touchStart');
+  }
+
+  async move(to: Spot, finger = 0, steps = 6): Promise<void> {
+    const from = this.held.get(finger) ?? to;
+    for (let step = 1; step <= steps; step++) {
+      this.held.set(finger, {
+        x: from.x + ((to.x - from.x) * step) / steps,
+        y: from.y + ((to.y - from.y) * step) / steps,
+      });
+      await this.send('touchMove');
+    }
+  }
+
+  async up(finger = 0): Promise<void> {
+    const spot = this.held.get(finger);
+    this.held.delete(finger);
+    if (spot)
+      await this.cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [{ ...spot, id: finger }] });
+  }
+
+  async tap(spot: Spot): Promise<void> {
+    await this.down(spot);
+    await this.up();
+  }
+
+  async drag(from: Spot, to: Spot): Promise<void> {
+    await this.down(from);
+    await this.move(to);
+    await this.up();
+  }
+
+  private async send(type: 'touchStart' | 'touchMove'): Promise<void> {
+    await this.cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [...this.held].map(([id, spot]) => ({ ...spot, id })),
+    });
+  }
+}

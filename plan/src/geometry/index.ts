@@ -1,0 +1,5 @@
+export * from './box';
+export * from './parts';
+export * from './point';
+export * from './ring';
+export * from './segment';

@@ -1,0 +1,94 @@
+import type { Opening, PlacedItem, Point, Wall, WallEnd } from '../model';
+import { advance, directionAt, leftOf } from './point';
+import type { Ring } from './ring';
+import type { Segment } from './segment';
+
+/** A wall's line, and how far its body reaches to each side. An undecided wall is taken as centred. */
+export interface WallFrame extends Segment {
+  readonly wall: Wall;
+  readonly along: Point;
+  readonly left: Point;
+  readonly lengthMm: number;
+  readonly leftMm: number;
+  readonly rightMm: number;
+}
+
+export const endOf = (wall: Wall, end: WallEnd): Point =>
+  end === 'start' ? { x: wall.x1, y: wall.y1 } : { x: wall.x2, y: wall.y2 };
+
+export function frameOf(wall: Wall): WallFrame {
+  const dx = wall.x2 - wall.x1;
+  const dy = wall.y2 - wall.y1;
+  const lengthMm = Math.sqrt(dx * dx + dy * dy);
+  const along = lengthMm === 0 ? { x: 1, y: 0 } : { x: dx / lengthMm, y: dy / lengthMm };
+  const leftMm = wall.body === 'left' ? wall.thicknessMm : wall.body === 'right' ? 0 : wall.thicknessMm / 2;
+  return {
+    wall,
+    from: { x: wall.x1, y: wall.y1 },
+    to: { x: wall.x2, y: wall.y2 },
+    along,
+    left: leftOf(along),
+    lengthMm,
+    leftMm,
+    rightMm: wall.thicknessMm - leftMm,
+  };
+}
+
+/** The point so far along a wall's line and so far to its left. */
+export const pointOnWall = ({ from, along, left }: WallFrame, alongMm: number, leftMm = 0): Point => ({
+  x: from.x + along.x * alongMm + left.x * leftMm,
+  y: from.y + along.y * alongMm + left.y * leftMm,
+});
+
+export const mmAlong = ({ from, along }: WallFrame, point: Point): number =>
+  (point.x - from.x) * along.x + (point.y - from.y) * along.y;
+
+export const mmLeftOf = ({ from, left }: WallFrame, point: Point): number =>
+  (point.x - from.x) * left.x + (point.y - from.y) * left.y;
+
+/** A stretch of a wall's body, clockwise from its left face. */
+export function bodyOutline(frame: WallFrame, fromMm = 0, toMm = frame.lengthMm, overhangMm = 0): Ring {
+  const leftMm = frame.leftMm + overhangMm;
+  const rightMm = -frame.rightMm - overhangMm;
+  return [
+    pointOnWall(frame, fromMm, leftMm),
+    pointOnWall(frame, toMm, leftMm),
+    pointOnWall(frame, toMm, rightMm),
+    pointOnWall(frame, fromMm, rightMm),
+  ];
+}
+
+export const openingOutline = (frame: WallFrame, opening: Opening, overhangMm = 0): Ring =>
+  bodyOutline(frame, opening.offsetMm, opening.offsetMm + opening.widthMm, overhangMm);
+
+/** Where a door is hung, and the unit directions of its leaf when shut and when open at a right angle. */
+export interface DoorSwing {
+  readonly hinge: Point;
+  readonly shut: Point;
+  readonly open: Point;
+}
+
+export function doorSwing(
+  frame: WallFrame,
+  { offsetMm, widthMm, hinge = 'start', swing = 'right' }: Opening,
+): DoorSwing {
+  const back = { x: -frame.along.x, y: -frame.along.y };
+  return {
+    hinge: pointOnWall(
+      frame,
+      offsetMm + (hinge === 'end' ? widthMm : 0),
+      swing === 'left' ? frame.leftMm : -frame.rightMm,
+    ),
+    shut: hinge === 'end' ? back : frame.along,
+    open: swing === 'left' ? frame.left : leftOf(back),
+  };
+}
+
+/** An item's footprint, clockwise from its back left corner. */
+export function itemOutline(item: PlacedItem): Ring {
+  const across = directionAt(item.rotationDeg);
+  const back = leftOf(across);
+  const corner = (toRight: number, toBack: number): Point =>
+    advance(advance(item, across, (toRight * item.widthMm) / 2), back, (toBack * item.depthMm) / 2);
+  return [corner(-1, 1), corner(1, 1), corner(1, -1), corner(-1, -1)];
+}

@@ -1,0 +1,33 @@
+import type { Point } from '../model';
+import { advance, clamp, cross, distance, minus } from './point';
+
+export interface Segment {
+  readonly from: Point;
+  readonly to: Point;
+}
+
+export function nearestOnSegment(point: Point, { from, to }: Segment): Point {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const share = clamp(((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
+  return { x: from.x + dx * share, y: from.y + dy * share };
+}
+
+export const distanceToSegment = (point: Point, segment: Segment): number =>
+  distance(point, nearestOnSegment(point, segment));
+
+/** Where two endless lines meet, or null if they are parallel. */
+export function meetingPoint(a: Point, alongA: Point, b: Point, alongB: Point): Point | null {
+  const turn = cross(alongA, alongB);
+  return Math.abs(turn) < 1e-9 ? null : advance(a, alongA, cross(minus(b, a), alongB) / turn);
+}
+
+/** How far a ray with a unit direction runs before it meets the segment; Infinity for a miss. */
+export function rayDistanceMm(origin: Point, direction: Point, { from, to }: Segment): number {
+  const along = minus(to, from);
+  const offset = minus(from, origin);
+  const turn = cross(direction, along);
+  const share = cross(offset, direction) / turn;
+  const reachMm = cross(offset, along) / turn;
+  return share >= 0 && share <= 1 && reachMm >= 0 ? reachMm : Infinity;
+}

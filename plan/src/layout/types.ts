@@ -1,0 +1,43 @@
+import type { Ring, Segment, WallFrame } from '../geometry';
+import type { Floor, Opening, Side } from '../model';
+
+/** A closed room: a hole in the walls that is wide enough to stand in. */
+export interface Space {
+  /** The inner faces, anticlockwise. */
+  readonly outline: Ring;
+  /** Free-standing walls inside it, clockwise. */
+  readonly islands: readonly Ring[];
+  readonly areaMm2: number;
+}
+
+/** Everything that is derived from a floor's walls. The plan, the 3D view and the walker all read this. */
+export interface Layout {
+  /** The floor with the sides of its walls settled. */
+  readonly floor: Floor;
+  /** Each wall's body as it is drawn, by the wall's id. */
+  readonly frames: ReadonlyMap<string, WallFrame>;
+  /**
+   * The outlines of all masonry, before openings are cut. Masonry lies to the right of every edge and air to the left.
+   * These are the very rings that the spaces hold, plus the outside ones.
+   */
+  readonly solids: readonly Ring[];
+  /** The rings of `solids` that face the outdoors. */
+  readonly outsides: readonly Ring[];
+  readonly spaces: readonly Space[];
+}
+
+/** An opening in its wall. It cuts everything inside `outline`, from its sill to its head. */
+export interface Cut {
+  readonly opening: Opening;
+  readonly frame: WallFrame;
+  readonly outline: Ring;
+}
+
+/** A straight stretch of wall from corner to corner, as a tape would take it. Air lies to its left. */
+export interface Face extends Segment {
+  readonly lengthMm: number;
+  /** The walls that show on it, the longest share first, and which side of each. */
+  readonly walls: readonly { readonly wallId: string; readonly side: Side }[];
+  /** The room that it looks into, or null for the outdoors. */
+  readonly space: Space | null;
+}
