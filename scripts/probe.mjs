@@ -1,5 +1,5 @@
-import { bundle, install } from './lib/steps.mjs';
+import { bundle, IMAGING_WORKER, install } from './lib/steps.mjs';
 
 await install();
-await bundle({ main: 'tools/probe/main.ts' }, 'dist/probe');
+await bundle({ main: 'tools/probe/main.ts', ...IMAGING_WORKER }, 'dist/probe');
 await import('../dist/probe/main.js');

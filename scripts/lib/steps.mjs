@@ -4,6 +4,8 @@ import { EXPO_ENV, ROOT, run, TO_STDERR } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
 export const SERVER_ENTRY = join(ROOT, 'dist/server/main.js');
+/** Goes beside any bundle that starts the picture thread. */
+export const IMAGING_WORKER = { 'imaging-worker': 'backend/src/imaging/worker.ts' };
 
 export const install = () =>
   whenStale('node_modules/.installed', ['package-lock.json'], () => {
@@ -30,7 +32,7 @@ export async function bundle(entryPoints, outdir, options = {}) {
 
 export const buildServer = () =>
   whenStale('dist/server/.built', ['backend/src', 'plan/src', 'scripts/lib', 'package-lock.json'], () =>
-    bundle({ main: 'backend/src/main.ts' }, 'dist/server'),
+    bundle({ main: 'backend/src/main.ts', ...IMAGING_WORKER }, 'dist/server'),
   );
 
 export const buildWeb = () =>

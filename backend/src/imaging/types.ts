@@ -5,6 +5,14 @@ export interface Picture {
   readonly contentType: 'image/jpeg' | 'image/png';
 }
 
+/** Rows from the top, with a byte for each channel. */
+export interface Pixels {
+  readonly data: Uint8Array;
+  readonly width: number;
+  readonly height: number;
+  readonly channels: 1 | 2 | 3 | 4;
+}
+
 export interface Tracing extends Omit<TracedPlan, 'underlay'> {
   readonly underlay: { readonly picture: Picture; readonly widthMm: number; readonly heightMm: number };
 }
