@@ -1,0 +1,15 @@
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  SignIn: undefined;
+  Home: undefined;
+  Editor: { designId: string };
+  Viewer: { designId: string; floorId: string };
+  FromPhoto: undefined;
+  Redesign: { designId?: string } | undefined;
+  Gallery: { designId: string };
+  Paywall: { reason?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = NativeStackNavigationProp<Routes>;

@@ -1,0 +1,61 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { FONT, GAP, RADIUS, TYPE } from '@/config/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { Txt } from './Txt';
+
+interface Props extends TextInputProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, hint, style, onFocus, onBlur, ...rest }: Props): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const borderColor = error ? palette.bad : isFocused ? palette.blue : palette.line;
+  const note = error || hint;
+  return (
+    <View style={styles.field}>
+      <Txt kind="label" color="softInk">
+        {label}
+      </Txt>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.softInk}
+        {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, { borderColor, color: palette.ink, backgroundColor: palette.paper }, style]}
+      />
+      {note ? (
+        <Txt kind="caption" color={error ? 'badInk' : 'softInk'} role={error ? 'alert' : undefined}>
+          {note}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: 50,
+    paddingHorizontal: GAP.l,
+    paddingVertical: GAP.m,
+    borderRadius: RADIUS.m,
+    borderWidth: 1.5,
+    fontFamily: FONT.regular,
+    fontSize: TYPE.body.fontSize,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

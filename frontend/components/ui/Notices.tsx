@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { COLUMN_WIDTH_PT, SHADOW } from '@/config/theme';
+import { Callout } from './Callout';
+
+const BELOW_HEADER_PT = 68;
+
+const LOOKS: ToastConfig = {
+  info: ({ text1, isVisible }) => isVisible && <Callout message={text1 ?? ''} style={styles.notice} />,
+  error: ({ text1, isVisible }) => isVisible && <Callout message={text1 ?? ''} mood="error" style={styles.notice} />,
+};
+
+/** Where `notify` shows its messages. The one mounted last is used, so a sheet has its own. */
+export function Notices(): ReactElement {
+  return <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + BELOW_HEADER_PT} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { width: '92%', maxWidth: COLUMN_WIDTH_PT, boxShadow: SHADOW.floating, pointerEvents: 'none' },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+export interface Choice<T> {
+  value: T;
+  label: string;
+  /** What a screen reader says, where the label is short for something. */
+  spoken?: string;
+}
+
+interface Props<T> {
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T | undefined;
+  onChange: (value: T) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segmented<T>({ label, choices, value, onChange, style }: Props<T>): ReactElement {
+  const palette = usePalette();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.well }, style]}>
+      {choices.map((choice) => {
+        const isChosen = choice.value === value;
+        return (
+          <Tappable
+            key={choice.label}
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={choice.spoken ?? choice.label}
+            onPress={() => onChange(choice.value)}
+            style={styles.target}
+          >
+            <View style={[styles.thumb, isChosen && { backgroundColor: palette.raised, boxShadow: SHADOW.card }]}>
+              <Txt kind="label" color={isChosen ? 'blueInk' : 'softInk'} centred>
+                {choice.label}
+              </Txt>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADIUS.m },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_PT, minHeight: TOUCH_TARGET_PT, padding: 3 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP.s, borderRadius: RADIUS.m - 3 },
+});

@@ -1,0 +1,5 @@
+import './services/randomValues';
+import { registerRootComponent } from 'expo';
+import { App } from './app/App';
+
+registerRootComponent(App);
