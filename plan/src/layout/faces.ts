@@ -1,0 +1,72 @@
+import {
+  advance,
+  directionTo,
+  distance,
+  distanceToSegment,
+  edgesOf,
+  pointOnWall,
+  type Ring,
+  times,
+  type WallFrame,
+} from '../geometry';
+import { exposuresOn } from './exposure';
+import { buriedMm, framesNear, spaceAt } from './queries';
+import { ROUNDING_MM } from './tolerances';
+import type { Face, Layout, Space } from './types';
+
+/** Drops the points that only rounding keeps off a straight line. */
+function straightened(ring: Ring): Ring {
+  const bendMm = (i: number, from = ring[(i + ring.length - 1) % ring.length]): number =>
+    distanceToSegment(ring[i], { from, to: ring[(i + 1) % ring.length] });
+  const sharpest = ring.reduce((best, _, i) => (bendMm(i) > bendMm(best) ? i : best), 0);
+  const kept = [ring[sharpest]];
+  for (let step = 1; step < ring.length; step++) {
+    const i = (sharpest + step) % ring.length;
+    if (bendMm(i, kept[kept.length - 1]) > ROUNDING_MM) kept.push(ring[i]);
+  }
+  return kept;
+}
+
+function facesRound(layout: Layout, ring: Ring, space: Space | null): Face[] {
+  return edgesOf(straightened(ring)).flatMap((edge) => {
+    const walls = exposuresOn(edge, framesNear(layout))
+      .filter(({ frame }) => frame.wall.body)
+      .sort((a, b) => b.toMm - b.fromMm - (a.toMm - a.fromMm))
+      .map(({ frame, side }) => ({ wallId: frame.wall.id, side }));
+    return walls.length === 0 ? [] : [{ ...edge, lengthMm: Math.round(distance(edge.from, edge.to)), walls, space }];
+  });
+}
+
+/** An undecided wall has no faces yet, so it is measured along its line, clear of the settled walls at its ends. */
+function lineAsFace(layout: Layout, frame: WallFrame): Face {
+  const back = times(frame.along, -1);
+  const from = advance(frame.from, frame.along, buriedMm(layout, frame.from, frame.along));
+  const to = advance(frame.to, back, buriedMm(layout, frame.to, back));
+  const ends = distance(directionTo(from, to), frame.along) < 1 ? { from, to } : { from: frame.from, to: frame.to };
+  return {
+    ...ends,
+    lengthMm: Math.round(distance(ends.from, ends.to)),
+    walls: [{ wallId: frame.wall.id, side: 'left' }],
+    space: spaceAt(layout, pointOnWall(frame, frame.lengthMm / 2, frame.leftMm + ROUNDING_MM)) ?? null,
+  };
+}
+
+// Keyed by the solids, which layouts with the same walls share.
+const known = new WeakMap<Layout['solids'], readonly Face[]>();
+
+/** Every length that a tape could take along a wall, indoors and out. */
+export function facesOf(layout: Layout): readonly Face[] {
+  const faces = known.get(layout.solids) ?? [
+    ...layout.spaces.flatMap((space) =>
+      [space.outline, ...space.islands].flatMap((ring) => facesRound(layout, ring, space)),
+    ),
+    ...[...layout.frames.values()].flatMap((frame) => (frame.wall.body ? [] : [lineAsFace(layout, frame)])),
+    ...layout.outsides.flatMap((ring) => facesRound(layout, ring, null)),
+  ];
+  known.set(layout.solids, faces);
+  return faces;
+}
+
+/** Those that look into a room come first. */
+export const facesOfWall = (layout: Layout, wallId: string): Face[] =>
+  facesOf(layout).filter(({ walls }) => walls.some((wall) => wall.wallId === wallId));

@@ -1,0 +1,11 @@
+export * from './corners';
+export * from './derive';
+export * from './faces';
+export * from './frameSearch';
+export * from './names';
+export * from './polygons';
+export * from './queries';
+export * from './remember';
+export { otherSide } from './settle';
+export * from './tolerances';
+export * from './types';

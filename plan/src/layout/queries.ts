@@ -1,0 +1,89 @@
+import polylabel from 'polylabel';
+import {
+  type Box,
+  boxAround,
+  type BoxSearch,
+  bodyOutline,
+  distanceToSegment,
+  dot,
+  edgesOf,
+  indexByBox,
+  itemOutline,
+  openingOutline,
+  type Ring,
+  ringContains,
+  type WallFrame,
+} from '../geometry';
+import type { Point } from '../model';
+import { spaceContains } from './air';
+import { cornersOf } from './corners';
+import { framesThrough, indexFrames } from './frameSearch';
+import { subtract } from './polygons';
+import { remember } from './remember';
+import { JOIN_MM, PARALLEL_SINE, ROUNDING_MM } from './tolerances';
+import type { Cut, Layout, Space } from './types';
+
+const LABEL_PRECISION_MM = 50;
+
+const spaceSearch = remember((spaces: Layout['spaces']) => indexByBox(spaces, ({ outline }) => boxAround(outline)));
+const frameSearch = remember((frames: Layout['frames']) => indexFrames([...frames.values()]));
+
+/** Finds the walls whose bodies may touch a box. */
+export const framesNear = (layout: Layout): BoxSearch<WallFrame> => frameSearch(layout.frames);
+export const spacesNear = (layout: Layout): BoxSearch<Space> => spaceSearch(layout.spaces);
+
+export const spaceAt = (layout: Layout, point: Point): Space | undefined =>
+  spacesNear(layout)(boxAround([point])).find((space) => spaceContains(space, point));
+
+/** The point furthest from the room's walls. */
+export const labelPoint = remember(({ outline, islands }: Space): Point => {
+  const [x, y] = polylabel(
+    [outline, ...islands].map((ring) => ring.map((point) => [point.x, point.y])),
+    LABEL_PRECISION_MM,
+  );
+  return { x, y };
+});
+
+/** The box round the walls and furniture, or null for an empty floor. */
+export function boundsOf({ outsides, floor }: Layout): Box | null {
+  const points = [...outsides, ...floor.items.map(itemOutline)].flat();
+  return points.length === 0 ? null : boxAround(points);
+}
+
+/** Wall ends that touch no other wall. */
+export function looseEnds(layout: Layout): Point[] {
+  const touches = (point: Point, frame: WallFrame): boolean => {
+    const body = bodyOutline(frame);
+    return ringContains(body, point) || edgesOf(body).some((edge) => distanceToSegment(point, edge) <= JOIN_MM);
+  };
+  return cornersOf([...layout.frames.values()]).flatMap(([{ at, frame }, ...others]) =>
+    others.length > 0 || framesNear(layout)(boxAround([at])).some((other) => other !== frame && touches(at, other))
+      ? []
+      : [at],
+  );
+}
+
+/** How far a line from a point on settled walls runs inside them, before it comes out at the face that a tape starts from. */
+export function buriedMm(layout: Layout, from: Point, direction: Point): number {
+  const depths = framesThrough(framesNear(layout), from).map(({ wall, left, leftMm, rightMm }) => {
+    const sine = dot(direction, left);
+    return !wall.body || Math.abs(sine) <= PARALLEL_SINE ? 0 : (sine > 0 ? leftMm : rightMm) / Math.abs(sine);
+  });
+  return Math.max(0, ...depths);
+}
+
+export const cutsOf = remember(({ floor, frames }: Layout): readonly Cut[] =>
+  floor.openings.flatMap((opening) => {
+    const frame = frames.get(opening.wallId);
+    return frame ? [{ opening, frame, outline: openingOutline(frame, opening) }] : [];
+  }),
+);
+
+/** The masonry with these openings taken out. Each reaches a little past its faces, so that no film is left over it. */
+export function solidsWithout({ solids }: Layout, cuts: readonly Cut[]): readonly Ring[] {
+  if (cuts.length === 0) return solids;
+  return subtract(
+    solids,
+    cuts.map(({ frame, opening }) => openingOutline(frame, opening, ROUNDING_MM)),
+  );
+}

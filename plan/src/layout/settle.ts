@@ -1,0 +1,146 @@
+import { cross, distanceToSegment, dot, edgesOf, frameOf, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
+import { type Side, type Wall, type WallBody, WALL_THICKNESS_MM } from '../model';
+import { cornersOf } from './corners';
+import { type Neighbour, neighboursOfUndecided } from './neighbours';
+import { JOIN_MM, PARALLEL_SINE } from './tolerances';
+import type { Space } from './types';
+
+export interface Settlement {
+  /** To be stored: the walls that bound a room now have a side. */
+  readonly walls: readonly Wall[];
+  /** To be drawn. A wall that bounds nothing yet is given a side here only, as the next wall may still close a loop. */
+  readonly frames: readonly WallFrame[];
+}
+
+/** A stretch of wall with different things on its two sides. */
+interface Divide {
+  readonly left: Neighbour;
+  readonly right: Neighbour;
+  readonly lengthMm: number;
+}
+
+export const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
+
+function dividesOf(neighbours: readonly Neighbour[]): Divide[] {
+  const on = (side: Side): Neighbour[] => neighbours.filter((neighbour) => neighbour.side === side);
+  return on('left')
+    .flatMap((left) =>
+      on('right').map((right) => ({
+        left,
+        right,
+        lengthMm: Math.min(left.toMm, right.toMm) - Math.max(left.fromMm, right.fromMm),
+      })),
+    )
+    .filter(({ left, right, lengthMm }) => lengthMm > JOIN_MM && left.space !== right.space)
+    .sort((a, b) => b.lengthMm - a.lengthMm);
+}
+
+/** The side that has one kind of neighbour where the other side has another, on the longest such stretch. */
+function sideWith(divides: readonly Divide[], kind: Neighbour['kind'], opposite: Neighbour['kind']): Side | undefined {
+  for (const { left, right } of divides) {
+    if (left.kind === kind && right.kind === opposite) return 'left';
+    if (right.kind === kind && left.kind === opposite) return 'right';
+  }
+  return undefined;
+}
+
+/** Between two rooms: a straight partition is centred, and a bent one grows away from the smaller room. */
+function partitionBody(divide: Divide, partitions: readonly Divide[]): WallBody {
+  const { left, right } = divide;
+  const isBent = partitions.some(
+    (other) =>
+      (other.left.space === right.space || other.right.space === right.space) &&
+      Math.abs(cross(other.left.frame.along, left.frame.along)) > PARALLEL_SINE,
+  );
+  if (!isBent) return 'centre';
+  return (left.space?.areaMm2 ?? 0) < (right.space?.areaMm2 ?? 0) ? 'right' : 'left';
+}
+
+/** The most that a wall can grow to one side before it comes out again in a room that it bounds. */
+function thicknessThatFits(frame: WallFrame, side: Side, neighbours: readonly Neighbour[]): number {
+  const sign = side === 'left' ? 1 : -1;
+  const rooms = new Set(neighbours.flatMap(({ space, ...rest }) => (space && rest.side !== side ? [space] : [])));
+  let thicknessMm = frame.wall.thicknessMm;
+  for (const edge of [...rooms].flatMap(({ outline, islands }) => [outline, ...islands].flatMap(edgesOf))) {
+    const startMm = mmAlong(frame, edge.from);
+    const endMm = mmAlong(frame, edge.to);
+    const fromMm = Math.max(0, Math.min(startMm, endMm));
+    const toMm = Math.min(frame.lengthMm, Math.max(startMm, endMm));
+    // A face that meets this wall is mitred with it instead.
+    const meetsWall = Math.min(distanceToSegment(frame.from, edge), distanceToSegment(frame.to, edge)) <= JOIN_MM;
+    if (toMm - fromMm <= JOIN_MM || (endMm - startMm) * sign < 0 || meetsWall) continue;
+    const startOffMm = sign * mmLeftOf(frame, edge.from);
+    const slope = (sign * mmLeftOf(frame, edge.to) - startOffMm) / (endMm - startMm);
+    const gapMm = Math.min(startOffMm + slope * (fromMm - startMm), startOffMm + slope * (toMm - startMm));
+    if (gapMm > JOIN_MM) thicknessMm = Math.min(thicknessMm, Math.max(WALL_THICKNESS_MM.min, Math.round(gapMm)));
+  }
+  return thicknessMm;
+}
+
+/** Gives each wall that has no side the side of a wall that it continues in a straight line. */
+function continueSides(walls: readonly Wall[], bodies: Map<Wall, WallBody>): void {
+  const continued = new Map<Wall, { wall: Wall; isReversed: boolean }[]>(walls.map((wall) => [wall, []]));
+  for (const corner of cornersOf(walls.map(frameOf))) {
+    for (const { frame, away } of corner.filter((spoke) => !bodies.has(spoke.frame.wall))) {
+      for (const before of corner) {
+        if (dot(before.away, away) > 0 || Math.abs(cross(before.away, away)) > PARALLEL_SINE) continue;
+        continued
+          .get(before.frame.wall)
+          ?.push({ wall: frame.wall, isReversed: dot(before.frame.along, frame.along) < 0 });
+      }
+    }
+  }
+  // A Map's loop also visits what is added to it, so a side travels down a whole run of walls.
+  for (const [known, body] of bodies) {
+    for (const { wall, isReversed } of continued.get(known) ?? []) {
+      if (!bodies.has(wall)) bodies.set(wall, isReversed && body !== 'centre' ? otherSide(body) : body);
+    }
+  }
+}
+
+/** Decides on which side of its line each undecided wall lies, so that the line drawn is the face measured. */
+export function settleWalls(walls: readonly Wall[]): Settlement {
+  if (walls.every((wall) => wall.body)) return { walls, frames: walls.map(frameOf) };
+
+  const undecided = [...neighboursOfUndecided(walls)].map(([frame, neighbours]) => ({
+    frame,
+    neighbours,
+    divides: dividesOf(neighbours),
+  }));
+  const partitionsBySpace = new Map<Space | null, Divide[]>();
+  for (const {
+    divides: [longest],
+  } of undecided) {
+    if (longest?.left.kind !== 'room' || longest.right.kind !== 'room') continue;
+    for (const { space } of [longest.left, longest.right]) {
+      if (!partitionsBySpace.get(space)?.push(longest)) partitionsBySpace.set(space, [longest]);
+    }
+  }
+
+  const decided = new Map<Wall, Wall>();
+  const bodies = new Map<Wall, WallBody>();
+  for (const { frame, neighbours, divides } of undecided) {
+    const partition = divides.find(({ left, right }) => left.kind === 'room' && right.kind === 'room');
+    const body =
+      // Only the longest stretch counts here, or a chimney breast would pull the whole wall behind it into the room.
+      sideWith(divides.slice(0, 1), 'pier', 'room') ??
+      sideWith(divides, 'outdoors', 'room') ??
+      (partition && partitionBody(partition, partitionsBySpace.get(partition.left.space) ?? []));
+    if (body) {
+      const thicknessMm = body === 'centre' ? frame.wall.thicknessMm : thicknessThatFits(frame, body, neighbours);
+      decided.set(frame.wall, { ...frame.wall, body, thicknessMm });
+    }
+    const forNow = sideWith(divides, 'outdoors', 'pier');
+    if (!body && forNow) bodies.set(frame.wall, forNow);
+  }
+
+  const settled = decided.size === 0 ? walls : walls.map((wall) => decided.get(wall) ?? wall);
+  for (const wall of settled) if (wall.body) bodies.set(wall, wall.body);
+  continueSides(settled, bodies);
+  return {
+    walls: settled,
+    frames: settled.map((wall) =>
+      wall.body ? frameOf(wall) : { ...frameOf({ ...wall, body: bodies.get(wall) }), wall },
+    ),
+  };
+}

@@ -1,0 +1,6 @@
+/** Gaps up to this count as closed, and wall ends this near form a corner. */
+export const JOIN_MM = 20;
+/** Wall ends are whole millimetres, so a point on a slanted line can be this far off it. */
+export const ROUNDING_MM = 1.5;
+/** Directions whose cross product is under this, about one degree, count as parallel. */
+export const PARALLEL_SINE = 0.02;

@@ -1,0 +1,28 @@
+// Reads one JSON question a line and prints one JSON answer a line, from the same functions that the app calls.
+import { createInterface } from 'node:readline';
+import { medianMs } from '../bench/measure';
+import { length, rooms } from './plan';
+
+type Op = (question: never) => object | Promise<object>;
+
+const OPS: Record<string, Op | undefined> = { length, rooms };
+/** Where only a part of an op's work is to be timed. */
+const TIMED_PARTS: Record<string, Op | undefined> = {};
+
+async function answer(line: string): Promise<object> {
+  const question: { op: string; repeat?: number } = JSON.parse(line);
+  const op = OPS[question.op];
+  if (!op) return { refused: `There is no op called ${question.op}.` };
+  const reply = await op(question as never);
+  const timed = TIMED_PARTS[question.op] ?? op;
+  return question.repeat ? { ...reply, ms: medianMs(() => timed(question as never), question.repeat) } : reply;
+}
+
+async function main(): Promise<void> {
+  for await (const line of createInterface({ input: process.stdin })) {
+    if (line.trim() === '') continue;
+    console.log(JSON.stringify(await answer(line).catch((error: Error) => ({ error: error.message }))));
+  }
+}
+
+void main();
