@@ -1,1 +1,3 @@
 export * from './items';
+export * from './parts';
+export * from './solids';
