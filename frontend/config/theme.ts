@@ -25,6 +25,12 @@ const LIGHT = {
   badInk: '#B91C1C',
   badTint: '#FEE2E2',
   white: '#FFFFFF',
+  masonry: '#1E293B',
+  gridLine: '#E6EBF2',
+  roomBlue: '#EEF5FF',
+  roomPeach: '#FFF6EC',
+  roomMint: '#ECFBF3',
+  roomLilac: '#F5F2FF',
   /** Dark pills over the plan and over 3D, under white text. */
   smoke: 'rgba(15, 23, 42, 0.82)',
 };
@@ -52,6 +58,12 @@ const DARK: Palette = {
   cautionTint: '#3B2E0E',
   badInk: '#FF8A80',
   badTint: '#431B1B',
+  masonry: '#D5DAE3',
+  gridLine: '#242428',
+  roomBlue: '#1A2433',
+  roomPeach: '#2B231B',
+  roomMint: '#182922',
+  roomLilac: '#242034',
   smoke: 'rgba(44, 44, 48, 0.92)',
 };
 

@@ -36,3 +36,6 @@ export function indexByBox<T>(things: readonly T[], boxOf: (thing: T) => Box): B
   tree.finish();
   return (box) => tree.search(box.minX, box.minY, box.maxX, box.maxY).map((index) => things[index]);
 }
+
+export const boxesTouch = (a: Box, b: Box): boolean =>
+  a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;

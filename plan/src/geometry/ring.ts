@@ -1,5 +1,5 @@
 import type { Point } from '../model';
-import type { Segment } from './segment';
+import { distanceToSegment, type Segment } from './segment';
 
 /** A closed outline. The first point is not repeated at the end. */
 export type Ring = readonly Point[];
@@ -27,3 +27,7 @@ export function ringContains(ring: Ring, { x, y }: Point): boolean {
 }
 
 export const edgesOf = (ring: Ring): Segment[] => ring.map((from, i) => ({ from, to: ring[(i + 1) % ring.length] }));
+
+/** 0 for a point inside the ring. */
+export const distanceToRing = (point: Point, ring: Ring): number =>
+  ringContains(ring, point) ? 0 : Math.min(...edgesOf(ring).map((edge) => distanceToSegment(point, edge)));

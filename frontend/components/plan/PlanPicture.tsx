@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import Svg, { G } from 'react-native-svg';
+import { type Camera, cameraFitting, frameOfSize, pictureOf, svgTransform } from '@planner/plan/drawing';
+import { boundsOf, layoutOf } from '@planner/plan/layout';
+import type { Floor } from '@planner/plan/model';
+import { ShapeLayer } from './ShapeLayer';
+
+const MARGIN_SHARE = 0.07;
+const BLANK_EXTENT = { minX: -2000, minY: -2000, maxX: 2000, maxY: 2000 };
+
+interface Props {
+  floor: Floor;
+  widthPx: number;
+  heightPx: number;
+}
+
+/** Where `PlanPicture` puts the floor, for drawing over it. */
+export function pictureCamera(floor: Floor, widthPx: number, heightPx: number): Camera {
+  const frame = frameOfSize(widthPx, heightPx, Math.min(widthPx, heightPx) * MARGIN_SHARE);
+  return cameraFitting(boundsOf(layoutOf(floor)) ?? BLANK_EXTENT, frame);
+}
+
+/** The whole floor, fitted and without labels. */
+export const PlanPicture = memo(function PlanPicture({ floor, widthPx, heightPx }: Props): ReactElement {
+  const camera = pictureCamera(floor, widthPx, heightPx);
+  return (
+    <Svg width={widthPx} height={heightPx} aria-hidden>
+      <G transform={svgTransform(camera)}>
+        {/* Lines are drawn finer than in the Editor, to suit a small picture. */}
+        <ShapeLayer shapes={pictureOf(floor)} pxPerMm={camera.pxPerMm * 1.6} />
+      </G>
+    </Svg>
+  );
+});

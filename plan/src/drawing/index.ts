@@ -1,0 +1,7 @@
+export * from './camera';
+export * from './faceKeys';
+export * from './grid';
+export * from './labels';
+export * from './lettering';
+export * from './picture';
+export * from './shapes';

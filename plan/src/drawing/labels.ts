@@ -1,0 +1,181 @@
+import {
+  advance,
+  type Box,
+  boxAround,
+  boxesTouch,
+  directionAt,
+  directionTo,
+  headingDeg,
+  leftOf,
+  midpoint,
+  type Ring,
+  ringContains,
+  type Segment,
+} from '../geometry';
+import { type Face, labelPoint, type Layout, layoutOf, roomOf, type Space } from '../layout';
+import type { Floor, Point, Units } from '../model';
+import { formatArea, formatLength } from '../units';
+import { boxSeen, type Camera, toPixels, toPlan } from './camera';
+import { measuredFaces } from './faceKeys';
+
+export type Tone = 'plain' | 'selected' | 'changed';
+
+/** A distance to show where it lies, such as the gap from a sofa to a wall. */
+export interface Measure extends Segment {
+  readonly lengthMm: number;
+}
+
+/** Labels are in pixels, since text keeps its size at any zoom. */
+interface Placed {
+  readonly centre: Point;
+  readonly angleDeg: number;
+  readonly widthPx: number;
+  readonly heightPx: number;
+  readonly text: string;
+}
+
+export interface LengthLabel extends Placed {
+  readonly tone: Tone;
+  /** The dimension line and its end marks. */
+  readonly lines: readonly Segment[];
+  readonly face?: Face;
+}
+
+export interface RoomLabel extends Placed {
+  readonly name?: string;
+  readonly space: Space;
+}
+
+export interface Labels {
+  readonly lengths: readonly LengthLabel[];
+  readonly rooms: readonly RoomLabel[];
+}
+
+export interface LabelView {
+  readonly camera: Camera;
+  /** The pixels to fill. Labels outside are left out. */
+  readonly frame: Box;
+  readonly units: Units;
+}
+
+/** What must show, whatever else has to make way. */
+export interface Emphasis {
+  readonly tones?: ReadonlyMap<Face, Tone>;
+  readonly measures?: readonly Measure[];
+}
+
+export const LENGTH_FONT_PX = 11;
+export const NAME_FONT_PX = 13;
+const PILL_HEIGHT_PX = 18;
+const INSIDE_OFFSET_PX = 13;
+const OUTSIDE_OFFSET_PX = 18;
+const END_MARK_PX = 4;
+const SHORTEST_LABELLED_PX = 20;
+const SMALLEST_LABELLED_ROOM_PX = 36;
+/** More than this on one screen would be neither readable nor quick to draw. */
+const MOST_LABELS = 160;
+/** A little over the average advance of a semibold sans-serif, so that the text needs no measuring. */
+const EMS_PER_CHARACTER = 0.57;
+
+const textWidthPx = (text: string, fontPx: number): number => text.length * fontPx * EMS_PER_CHARACTER;
+
+export function outlineOfLabel({ centre, angleDeg, widthPx, heightPx }: Placed, marginPx = 0): Ring {
+  const along = directionAt(angleDeg);
+  const corner = (x: number, y: number): Point =>
+    advance(advance(centre, along, x * (widthPx / 2 + marginPx)), leftOf(along), y * (heightPx / 2 + marginPx));
+  return [corner(-1, 1), corner(1, 1), corner(1, -1), corner(-1, -1)];
+}
+
+/** A length on a dimension line that lies so many pixels to the left of what is measured. */
+export function lengthLabel(measure: Measure, view: LabelView, tone: Tone, leftPx = 0): LengthLabel {
+  const along = directionTo(measure.from, measure.to);
+  const left = leftOf(along);
+  const [from, to] = [measure.from, measure.to].map((end) => advance(toPixels(view.camera, end), left, leftPx));
+  const endMark = (end: Point): Segment => ({
+    from: advance(end, left, -END_MARK_PX),
+    to: advance(end, left, END_MARK_PX),
+  });
+  const text = formatLength(measure.lengthMm, view.units);
+  return {
+    text,
+    tone,
+    centre: midpoint(from, to),
+    // Text reads from the left or from below, also on a wall that is a hair off upright.
+    angleDeg: ((headingDeg(along) + 455) % 180) - 95,
+    widthPx: textWidthPx(text, LENGTH_FONT_PX) + 10,
+    heightPx: PILL_HEIGHT_PX,
+    lines: [{ from, to }, endMark(from), endMark(to)],
+  };
+}
+
+const isOutdoors = (layout: Layout, point: Point): boolean =>
+  !layout.outsides.some((ring) => ringContains(ring, point));
+
+/** Where a face's length may go, best first: behind an outside wall, which leaves the room clear, or before the face. */
+function placesFor(layout: Layout, face: Face, view: LabelView, tone: Tone): LengthLabel[] {
+  const { camera } = view;
+  const inside = { ...lengthLabel(face, view, tone, INSIDE_OFFSET_PX), face };
+  const { space } = face;
+  if (!space) return [inside];
+
+  const thicknessMm = Math.max(...face.walls.map(({ wallId }) => layout.frames.get(wallId)?.wall.thicknessMm ?? 0));
+  const outside = { ...lengthLabel(face, view, tone, -thicknessMm * camera.pxPerMm - OUTSIDE_OFFSET_PX), face };
+  const onPlan = (pixels: readonly Point[]): Point[] => pixels.map((pixel) => toPlan(camera, pixel));
+  const [line] = outside.lines;
+  const fitsOutside = onPlan([line.from, line.to, ...outlineOfLabel(outside)]).every((at) => isOutdoors(layout, at));
+  const fitsInside = onPlan(outlineOfLabel(inside)).every((at) => ringContains(space.outline, at));
+  return [...(fitsOutside ? [outside] : []), ...(fitsInside || tone !== 'plain' ? [inside] : [])];
+}
+
+/** The name and the area, or as much of them as the room can hold. */
+function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView): RoomLabel[] {
+  const text = formatArea(space.areaMm2, units);
+  const centre = toPixels(camera, labelPoint(space));
+  const areaOnly = { space, text, centre, angleDeg: 0, widthPx: textWidthPx(text, LENGTH_FONT_PX), heightPx: 14 };
+  const letters = [...(roomOf(layout, space)?.name ?? '')];
+  const names = [letters.length, 18, 12, 7]
+    .filter((count) => count > 0 && count <= letters.length)
+    .map((count) => (count < letters.length ? `${letters.slice(0, count).join('').trim()}…` : letters.join('')));
+  return [
+    ...names.map((name) => ({
+      ...areaOnly,
+      name,
+      widthPx: Math.max(areaOnly.widthPx, textWidthPx(name, NAME_FONT_PX)),
+      heightPx: 30,
+    })),
+    areaOnly,
+  ].filter((label) => outlineOfLabel(label).every((pixel) => ringContains(space.outline, toPlan(camera, pixel))));
+}
+
+/** The labels that fit at this scale without touching. The rest appear as the view comes closer. */
+export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [] }: Emphasis = {}): Labels {
+  const layout = layoutOf(floor);
+  const { pxPerMm } = view.camera;
+  const seen = boxSeen(view.camera, view.frame);
+  const taken: Box[] = [];
+  function place<T extends Placed>(places: () => readonly T[]): T[] {
+    if (taken.length >= MOST_LABELS) return [];
+    for (const label of places()) {
+      const box = boxAround(outlineOfLabel(label, 1));
+      if (!boxesTouch(box, view.frame) || taken.some((other) => boxesTouch(box, other))) continue;
+      taken.push(box);
+      return [label];
+    }
+    return [];
+  }
+
+  const stressed = [...(tones ?? [])].flatMap(([face, tone]) => place(() => placesFor(layout, face, view, tone)));
+  const measured = measures.flatMap((measure) =>
+    place(() => [0, PILL_HEIGHT_PX + 4].map((leftPx) => lengthLabel(measure, view, 'selected', leftPx))),
+  );
+  const rooms = layout.spaces
+    .filter((space) => Math.sqrt(space.areaMm2) * pxPerMm >= SMALLEST_LABELLED_ROOM_PX)
+    .filter((space) => boxesTouch(boxAround(space.outline), seen))
+    .flatMap((space) => place(() => placesInRoom(layout, space, view)));
+  const plain = measuredFaces(layout)
+    .filter((face) => face.lengthMm * pxPerMm >= SHORTEST_LABELLED_PX && !tones?.has(face))
+    .filter((face) => boxesTouch(boxAround([face.from, face.to]), seen))
+    .sort((a, b) => b.lengthMm - a.lengthMm)
+    .flatMap((face) => place(() => placesFor(layout, face, view, 'plain')));
+  return { lengths: [...plain, ...measured, ...stressed], rooms };
+}

@@ -1,0 +1,83 @@
+import { itemSymbol } from '../catalogue';
+import { advance, cross, doorSwing, openingOutline, pointOnWall, type Segment } from '../geometry';
+import { type Cut, cutsOf, type Layout, layoutOf, remember, solidsWithout } from '../layout';
+import type { Floor, PlacedItem } from '../model';
+import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
+
+type Placement = Pick<Cut, 'frame' | 'opening'>;
+
+/** Past this many, furniture is drawn as one path, and overlapping items show through each other. */
+const MOST_STACKED_ITEMS = 150;
+
+export const roomShapes = (layout: Layout): Shape[] =>
+  ROOM_TINTS.map((fill, tint) => ({
+    path: ringsPath(
+      layout.spaces
+        .filter((_, index) => index % ROOM_TINTS.length === tint)
+        .flatMap((space) => [space.outline, ...space.islands]),
+    ),
+    fill,
+  }));
+
+export const masonryShape = (layout: Layout): Shape => ({
+  path: ringsPath(solidsWithout(layout, cutsOf(layout))),
+  fill: 'masonry',
+});
+
+/** The open leaf and the arc that its edge sweeps. */
+export function swingPath({ frame, opening }: Placement): string {
+  const { hinge, shut, open } = doorSwing(frame, opening);
+  const { widthMm } = opening;
+  const arc = `A${widthMm} ${widthMm} 0 0 ${cross(open, shut) > 0 ? 1 : 0}`;
+  return `M${pathPoint(hinge)}L${pathPoint(advance(hinge, open, widthMm))}${arc} ${pathPoint(advance(hinge, shut, widthMm))}`;
+}
+
+function leafLine({ frame, opening }: Placement): Segment {
+  const { hinge, open } = doorSwing(frame, opening);
+  return { from: hinge, to: advance(hinge, open, opening.widthMm) };
+}
+
+function lineAcross({ frame, opening }: Placement, leftMm: number): Segment {
+  return {
+    from: pointOnWall(frame, opening.offsetMm, leftMm),
+    to: pointOnWall(frame, opening.offsetMm + opening.widthMm, leftMm),
+  };
+}
+
+export function openingShapes(placements: readonly Placement[]): Shape[] {
+  const [doors, doorways, windows] = ['door', 'doorway', 'window'].map((type) =>
+    placements.filter(({ opening }) => opening.type === type),
+  );
+  const outlines = (some: Placement[]): string =>
+    ringsPath(some.map(({ frame, opening }) => openingOutline(frame, opening)));
+  const glass = windows.map((window) => lineAcross(window, (window.frame.leftMm - window.frame.rightMm) / 2));
+  const lintels = doorways.flatMap((way) => [lineAcross(way, way.frame.leftMm), lineAcross(way, -way.frame.rightMm)]);
+  return [
+    { path: outlines([...doors, ...doorways]), fill: 'card' },
+    { path: linesPath(lintels), stroke: 'disabledInk', dashed: true },
+    { path: doors.map(swingPath).join(''), stroke: 'disabledInk' },
+    { path: linesPath(doors.map(leafLine)), stroke: 'softInk', strokePx: 1.75 },
+    { path: outlines(windows) + linesPath(glass), fill: 'card', stroke: 'blue' },
+  ];
+}
+
+export function itemShapes(items: readonly PlacedItem[]): Shape[] {
+  const paths = [...items].sort((a, b) => a.heightMm - b.heightMm).map((item) => ringsPath(itemSymbol(item)));
+  return (paths.length > MOST_STACKED_ITEMS ? [paths.join('')] : paths).map((path) => ({
+    path,
+    fill: 'card',
+    stroke: 'disabledInk',
+  }));
+}
+
+/** The whole floor without its labels, bottom layer first. It is the same at every scale, so it is made once. */
+export const pictureOf = (floor: Floor): readonly Shape[] => pictureOfLayout(layoutOf(floor));
+
+const pictureOfLayout = remember((layout: Layout) =>
+  [
+    ...roomShapes(layout),
+    ...itemShapes(layout.floor.items),
+    masonryShape(layout),
+    ...openingShapes(cutsOf(layout)),
+  ].filter((shape) => shape.path !== ''),
+);
