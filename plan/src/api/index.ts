@@ -1,1 +1,2 @@
+export * from './receipts';
 export * from './types';

@@ -25,8 +25,43 @@ export interface SignedIn {
   readonly user: User;
 }
 
+/** Each error's code, and the HTTP status that it comes with. */
+export const ERROR_STATUS = {
+  bad_request: 400,
+  bad_reset: 400,
+  newer_format: 400,
+  unauthorized: 401,
+  wrong_credentials: 401,
+  pro_required: 402,
+  quota_reached: 402,
+  wrong_password: 403,
+  local_only: 403,
+  purchases_off: 403,
+  not_found: 404,
+  email_taken: 409,
+  conflict: 409,
+  deleted: 409,
+  receipt_taken: 409,
+  too_large: 413,
+  bad_image: 422,
+  bad_receipt: 422,
+  unreadable_plan: 422,
+  unsafe: 422,
+  cannot_act: 422,
+  rate_limited: 429,
+  internal: 500,
+  generator_failed: 502,
+  busy: 503,
+  mail_off: 503,
+  timeout: 504,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
 export interface ErrorBody {
-  readonly error: { readonly code: string; readonly message: string };
+  readonly error: { readonly code: ErrorCode; readonly message: string };
+  /** With `conflict`, the server's design. With `deleted`, only its summary. */
+  readonly current?: Design | DesignSummary;
 }
 
 export type DesignSummary = Pick<Design, 'id' | 'name' | 'thumbnailUrl' | 'version' | 'updatedAt' | 'deletedAt'>;
@@ -64,4 +99,15 @@ export interface Redesign {
   readonly resultUrl?: string;
   readonly status: 'queued' | 'generating' | 'done' | 'failed';
   readonly createdAt: string;
+}
+
+export const MAX_REDESIGN_ITEMS = 12;
+
+export interface RedesignRequest {
+  readonly imageUrl: string;
+  readonly maskUrl?: string;
+  readonly prompt: string;
+  readonly catalogIds: readonly string[];
+  /** The design whose gallery keeps the result. */
+  readonly designId?: string;
 }
