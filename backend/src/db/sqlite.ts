@@ -1,0 +1,83 @@
+import Database from 'better-sqlite3';
+import { type Row, TABLE_NAMES } from '@/models/rows';
+import { type Columns, fromColumns, type Store, type Table, tablesFrom, toColumns } from './store';
+
+const SCHEMA_VERSION = 1;
+const COLUMNS = 'id, ownerId, dueAt, revision, fields';
+
+function createTables(db: Database.Database): void {
+  // The body comes last, so that reading the other columns never follows its overflow pages.
+  for (const name of TABLE_NAMES) {
+    db.exec(`
+      CREATE TABLE IF NOT EXISTS ${name} (
+        id TEXT PRIMARY KEY, ownerId TEXT NOT NULL, dueAt INTEGER,
+        revision TEXT NOT NULL, fields TEXT NOT NULL, body TEXT NOT NULL
+      ) STRICT;
+      CREATE INDEX IF NOT EXISTS ${name}ByOwner ON ${name} (ownerId, id);
+      CREATE INDEX IF NOT EXISTS ${name}ByDue ON ${name} (dueAt) WHERE dueAt IS NOT NULL;`);
+  }
+  db.exec('CREATE TABLE IF NOT EXISTS files (id TEXT PRIMARY KEY, bytes BLOB NOT NULL) STRICT');
+  db.pragma(`user_version = ${SCHEMA_VERSION}`);
+}
+
+function openTable(db: Database.Database, name: string): Table<Row> {
+  const query = <Result = Columns>(sql: string): Database.Statement<unknown[], Result> => db.prepare(sql);
+  const get = query(`SELECT ${COLUMNS} FROM ${name} WHERE id = ?`);
+  const getWithBody = query<Columns & { body: string }>(`SELECT ${COLUMNS}, body FROM ${name} WHERE id = ?`);
+  const insert = query(`INSERT INTO ${name} (${COLUMNS}, body)
+    VALUES (@id, @ownerId, @dueAt, @revision, @fields, @body) ON CONFLICT DO NOTHING`);
+  const replace = query(`UPDATE ${name}
+    SET ownerId = @ownerId, dueAt = @dueAt, revision = @revision, fields = @fields, body = coalesce(@body, body)
+    WHERE id = @id AND revision = @expected`);
+  const remove = query(`DELETE FROM ${name} WHERE id = ?`);
+  const ownedBy = query(`SELECT ${COLUMNS} FROM ${name} WHERE ownerId = ? AND id > ? ORDER BY id LIMIT ?`);
+  const dueBy = query(`SELECT ${COLUMNS} FROM ${name} WHERE dueAt <= ? ORDER BY dueAt LIMIT ?`);
+  return {
+    async get(id) {
+      const found = get.get(id);
+      return found && fromColumns(found);
+    },
+    async getWithBody(id) {
+      const found = getWithBody.get(id);
+      return found && { ...fromColumns(found), body: found.body };
+    },
+    insert: async (row, body = '') => insert.run({ ...toColumns(row), body }).changes === 1,
+    replace: async (row, expected, body) =>
+      replace.run({ ...toColumns(row), expected, body: body ?? null }).changes === 1,
+    remove: async (id) => void remove.run(id),
+    ownedBy: async (ownerId, limit, afterId = '') => ownedBy.all(ownerId, afterId, limit).map(fromColumns),
+    dueBy: async (timeMs, limit) => dueBy.all(timeMs, limit).map(fromColumns),
+  };
+}
+
+export function openSqlite(path: string): Store {
+  const db = new Database(path);
+  if ((db.pragma('user_version', { simple: true }) as number) > SCHEMA_VERSION) {
+    db.close();
+    throw new Error(`${path} was written by a newer release. Update the server to open it.`);
+  }
+  db.pragma('journal_mode = WAL');
+  db.pragma('synchronous = FULL');
+  // Otherwise a deleted account's plans and photos could still be read from the file's free pages.
+  db.pragma('secure_delete = ON');
+  db.transaction(createTables).immediate(db);
+
+  const writeFile = db.prepare('INSERT INTO files (id, bytes) VALUES (?, ?)');
+  const readFile = db.prepare<[string], Buffer>('SELECT bytes FROM files WHERE id = ?').pluck();
+  const removeFile = db.prepare('DELETE FROM files WHERE id = ?');
+  const eraseRows = db.transaction((ownerId: string) => {
+    for (const name of TABLE_NAMES) db.prepare(`DELETE FROM ${name} WHERE ownerId = ?`).run(ownerId);
+  });
+  return {
+    ...tablesFrom((name) => openTable(db, name)),
+    writeFile: async (id, bytes) => void writeFile.run(id, bytes),
+    readFile: async (id) => readFile.get(id),
+    removeFile: async (id) => void removeFile.run(id),
+    async erase(ownerId) {
+      eraseRows(ownerId);
+      // The log holds old copies of pages until it is emptied.
+      db.pragma('wal_checkpoint(TRUNCATE)');
+    },
+    close: async () => void db.close(),
+  };
+}

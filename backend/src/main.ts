@@ -1,0 +1,41 @@
+#!/usr/bin/env node
+import { join } from 'node:path';
+import dotenv from 'dotenv';
+import { openStore } from './db/openStore';
+import { startImaging } from './imaging';
+import { consoleLog as log, withoutCredentials } from './log';
+import { startServer } from './server';
+import { readSettings, type Settings } from './settings';
+
+function announce(settings: Settings, port: number): void {
+  log.info(`Room Floor Plan Designer is running at http://localhost:${port}`);
+  log.info(settings.publicUrl ? `Served to others as ${settings.publicUrl}` : 'Only this computer can reach it.');
+  log.info(`Data is kept in ${settings.mongoUri ? 'MongoDB' : settings.dataDir}`);
+  if (!settings.mailToFile && !settings.smtp) log.info('Password reset is off until SMTP_URL is set.');
+  if (settings.publicUrl && settings.testPurchases) log.info('BILLING=test: anyone can get Pro without paying.');
+}
+
+async function main(): Promise<void> {
+  dotenv.config({ quiet: true });
+  const settings = readSettings(process.env);
+  const store = await openStore(settings);
+  const imaging = startImaging({ diffusionUrl: settings.diffusionUrl });
+  const server = await startServer(settings, { store, imaging, log }, join(__dirname, '../web'));
+  // The listeners stay, because npm passes on a Ctrl-C that the terminal has already sent.
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  announce(settings, server.port);
+
+  await signalled;
+  await server.close();
+  await Promise.all([imaging.close(), store.close()]);
+  log.info('Stopped.');
+}
+
+main().then(
+  () => process.exit(0),
+  (error: NodeJS.ErrnoException) => {
+    const hint = error.code === 'EADDRINUSE' ? '. Set PORT to another port.' : '';
+    console.error(withoutCredentials(error.message) + hint);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,74 @@
+import { type Request, type RequestHandler, Router } from 'express';
+import { answer, receivePicture, sendPicture } from '@/controllers/handlers';
+import { designJson, pictureUpload, smallJson as json, uploadBudget } from '@/middleware/bodies';
+import * as limits from '@/middleware/rateLimits';
+import { requireSignIn } from '@/middleware/requireSignIn';
+import type { Services } from '@/services/createServices';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+export type Routes = Record<`${Method} /${string}`, (RequestHandler | RequestHandler[])[]>;
+
+export function openRoutes({ accounts, resets }: Services, publicUrl?: string): Routes {
+  // Never from the Host header, which would let a stranger choose where a reset link leads.
+  const appUrl = ({ socket }: Request): string => publicUrl ?? `http://localhost:${socket.localPort}`;
+  return {
+    'GET /health': [answer(200, () => ({ status: 'ok' }))],
+    'POST /auth/register': [json, limits.registration(), answer(201, ({ body }) => accounts.register(body))],
+    'POST /auth/login': [json, limits.signIn(), answer(200, ({ body }) => accounts.signIn(body))],
+    'POST /auth/reset': [
+      json,
+      limits.reset(),
+      answer(202, ({ body, request }) => resets.request(body, appUrl(request))),
+    ],
+    'POST /auth/reset/confirm': [json, limits.confirmation(), answer(204, ({ body }) => resets.confirm(body))],
+  };
+}
+
+export function signedInRoutes({ accounts, purge, designs, media, billing, ai, gallery }: Services): Routes {
+  return {
+    'POST /auth/logout': [answer(204, (c) => accounts.signOut(c.caller))],
+    'GET /me': [answer(200, (c) => accounts.profile(c.caller))],
+    'PATCH /me': [json, answer(200, (c) => accounts.setPreferences(c.caller, c.body))],
+    'DELETE /account': [json, limits.deletion(), answer(204, (c) => purge.deleteAccount(c.caller, c.body))],
+
+    'GET /designs': [answer(200, (c) => designs.page(c.caller, c.query))],
+    'GET /designs/:id': [answer(200, (c) => designs.get(c.caller, c.id))],
+    'PUT /designs/:id': [designJson, answer(200, (c) => designs.save(c.caller, c.id, c.body, c.idempotencyKey))],
+    'DELETE /designs/:id': [answer(204, (c) => designs.remove(c.caller, c.id, c.query))],
+    'PUT /designs/:id/thumbnail': [json, answer(204, (c) => designs.setThumbnail(c.caller, c.id, c.body))],
+
+    'POST /media': [uploadBudget(), pictureUpload, receivePicture(media)],
+    'GET /media/:id': [sendPicture(media)],
+
+    'GET /billing': [answer(200, () => ({ testPurchases: billing.takesTestPurchases }))],
+    'POST /billing/receipts': [json, answer(200, (c) => billing.redeem(c.caller, c.body))],
+
+    'GET /ai': [answer(200, () => ({ redesigner: ai.redesigner }))],
+    'POST /ai/plan-import': [json, answer(200, (c) => ai.importPlan(c.caller, c.body, c.idempotencyKey))],
+    'POST /ai/redesign': [json, answer(200, (c) => ai.redesign(c.caller, c.body, c.idempotencyKey))],
+
+    'GET /designs/:id/redesigns': [answer(200, async (c) => ({ redesigns: await gallery.list(c.caller, c.id) }))],
+    'GET /redesigns/:id': [answer(200, (c) => gallery.get(c.caller, c.id))],
+    'PATCH /redesigns/:id': [json, answer(200, (c) => gallery.file(c.caller, c.id, c.body))],
+    'DELETE /redesigns/:id': [answer(204, (c) => gallery.remove(c.caller, c.id))],
+  };
+}
+
+const uncached: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+export function apiRouter(services: Services, publicUrl?: string): Router {
+  const router = Router();
+  const mount = (routes: Routes, ...first: RequestHandler[]): void => {
+    for (const [route, handlers] of Object.entries(routes)) {
+      const [method, path] = route.split(' ');
+      router[method.toLowerCase() as Lowercase<Method>](path, ...first, ...handlers.flat());
+    }
+  };
+  mount(openRoutes(services, publicUrl), uncached);
+  // Before any parser, so that no stranger's large body is read.
+  mount(signedInRoutes(services), uncached, requireSignIn(services.accounts));
+  return router;
+}

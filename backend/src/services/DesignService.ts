@@ -1,0 +1,154 @@
+import type { DesignPage } from '@planner/plan/api';
+import type { Design } from '@planner/plan/model';
+import {
+  copyRefusal,
+  isRecord,
+  parseDesign,
+  proRefusal,
+  proUsageOf,
+  requests,
+  sizeRefusal,
+} from '@planner/plan/schema';
+import { accepted, ApiError, input, notFound, throwIfRefused } from '@/ApiError';
+import { swap } from '@/db/rowWork';
+import type { WithBody } from '@/db/store';
+import { designOf, mediaUrlsIn, summaryOf } from '@/models/designs';
+import type { DesignRow, RecentSave } from '@/models/rows';
+import { isPro } from '@/models/users';
+import type { Caller, Context } from './context';
+import { KEEP_MS, type MediaService } from './MediaService';
+import { digestOf } from './secrets';
+
+const PAGE_SIZE = 100;
+/** So many of a device's own saves can be retried, and so many of the other devices'. */
+const REMEMBERED_SAVES = 8;
+
+function contentFrom(id: string, body: unknown): Design {
+  const serverOwned = { ownerId: undefined, thumbnailUrl: undefined, deletedAt: undefined };
+  const content = accepted(parseDesign(isRecord(body) ? { id, ...body, ...serverOwned } : body));
+  if (content.id !== id) throw new ApiError('bad_request', "The design's id must be the one in the address.");
+  throwIfRefused('too_large', sizeRefusal(content));
+  return content;
+}
+
+function conflictWith(row: WithBody<DesignRow>): ApiError {
+  return row.deletedAt
+    ? new ApiError('deleted', 'This design was deleted on another device.', summaryOf(row))
+    : new ApiError('conflict', 'This design was changed on another device.', designOf(JSON.parse(row.body), row));
+}
+
+// One busy device must not push out the save whose reply another device lost before it went offline.
+function remember(saves: readonly RecentSave[], save: RecentSave): RecentSave[] {
+  const others = saves.filter(({ signInId }) => signInId !== save.signInId);
+  const own = [...saves.filter(({ signInId }) => signInId === save.signInId), save];
+  return [...others.slice(-REMEMBERED_SAVES), ...own.slice(-REMEMBERED_SAVES)];
+}
+
+export class DesignService {
+  constructor(
+    private readonly context: Context,
+    private readonly media: MediaService,
+  ) {}
+
+  async page(caller: Caller, query: unknown = {}): Promise<DesignPage> {
+    const { cursor } = input(requests.designPage, query);
+    const rows = await this.context.store.designs.ownedBy(caller.userId, PAGE_SIZE + 1, cursor);
+    const designs = rows.slice(0, PAGE_SIZE).map(summaryOf);
+    return { designs, next: rows.length > PAGE_SIZE ? designs[PAGE_SIZE - 1].id : null };
+  }
+
+  async get(caller: Caller, id: string): Promise<Design> {
+    const row = await this.liveRow(caller, id);
+    return designOf(JSON.parse(row.body), row);
+  }
+
+  async save(caller: Caller, id: string, body: unknown, idempotencyKey?: string): Promise<Design> {
+    let before = await this.rowFor(caller, id);
+    const content = contentFrom(id, body);
+    const json = JSON.stringify(content);
+    const digest = idempotencyKey && digestOf(idempotencyKey, json);
+    const version = content.version + 1;
+
+    for (; ; before = await this.rowFor(caller, id)) {
+      const recentSaves = before?.recentSaves ?? [];
+      if (before && recentSaves.some((save) => save.digest === digest))
+        return designOf(content, { ...before, version });
+      // An id that is not here is taken at any version: the server may have been reset.
+      if (before && (before.deletedAt || before.version !== content.version)) throw conflictWith(before);
+      if (before && before.formatVersion > content.formatVersion) {
+        throw new ApiError('newer_format', 'This design was saved by a newer version. Update to change it.');
+      }
+      await this.checkEntitlement(caller, before, content);
+      const row: DesignRow = {
+        id,
+        ownerId: caller.userId,
+        name: content.name,
+        version,
+        formatVersion: content.formatVersion,
+        createdAt: before?.createdAt ?? content.createdAt,
+        updatedAt: content.updatedAt,
+        thumbnail: before?.thumbnail,
+        mediaUrls: mediaUrlsIn(json),
+        proUsage: proUsageOf(content),
+        recentSaves: digest ? remember(recentSaves, { digest, signInId: caller.signInId }) : recentSaves,
+      };
+      if (await swap(this.context.store.designs, before, row, json)) return designOf(content, row);
+    }
+  }
+
+  async remove(caller: Caller, id: string, query: unknown): Promise<void> {
+    const { store, now } = this.context;
+    for (;;) {
+      const row = await this.rowFor(caller, id);
+      if (!row) throw notFound('design');
+      const { version } = input(requests.designDeletion, query);
+      if (row.deletedAt) return;
+      if (row.version !== version) throw conflictWith(row);
+      const deletion = { version: version + 1, deletedAt: new Date(now()).toISOString(), dueAt: now() + KEEP_MS };
+      if (await store.designs.replace({ ...row, ...deletion }, row.revision)) return;
+    }
+  }
+
+  /** Leaves the version alone, so that a picture never makes a conflict. A picture of an older version is ignored. */
+  async setThumbnail(caller: Caller, id: string, body: unknown): Promise<void> {
+    for (;;) {
+      const row = await this.liveRow(caller, id);
+      const { url, version } = input(requests.thumbnail, body);
+      await this.media.owned(caller, url);
+      if (row.thumbnail && row.thumbnail.version > version) return;
+      const thumbnail = { url, version: Math.min(version, row.version) };
+      if (await this.context.store.designs.replace({ ...row, thumbnail }, row.revision)) {
+        return this.media.release(caller.userId, row.thumbnail ? [row.thumbnail.url] : []);
+      }
+    }
+  }
+
+  async liveRow(caller: Caller, id: string): Promise<WithBody<DesignRow>> {
+    const row = await this.rowFor(caller, id);
+    if (!row || row.deletedAt) throw notFound('design');
+    return row;
+  }
+
+  /** Nothing for an id that is free; an error for one that is someone else's. */
+  private async rowFor(caller: Caller, id: string): Promise<WithBody<DesignRow> | undefined> {
+    const row = await this.context.store.designs.getWithBody(id);
+    if (row && row.ownerId !== caller.userId) throw notFound('design');
+    return row;
+  }
+
+  private async checkEntitlement(
+    caller: Caller,
+    before: WithBody<DesignRow> | undefined,
+    after: Design,
+  ): Promise<void> {
+    const { store, now } = this.context;
+    if (isPro(caller.user, now())) return;
+    const source = !before && after.copyOf ? await store.designs.get(after.copyOf) : undefined;
+    throwIfRefused(
+      'pro_required',
+      source?.ownerId === caller.userId
+        ? copyRefusal(source.proUsage, after)
+        : proRefusal(before && JSON.parse(before.body), after),
+    );
+  }
+}

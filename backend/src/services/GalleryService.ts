@@ -1,0 +1,53 @@
+import type { Redesign } from '@planner/plan/api';
+import { requests } from '@planner/plan/schema';
+import { input, notFound } from '@/ApiError';
+import { allOwnedBy, amend } from '@/db/rowWork';
+import type { RunRow } from '@/models/rows';
+import type { Caller, Context } from './context';
+import type { DesignService } from './DesignService';
+import { KEEP_MS, type MediaService } from './MediaService';
+
+export class GalleryService {
+  constructor(
+    private readonly context: Context,
+    private readonly media: MediaService,
+    private readonly designs: DesignService,
+  ) {}
+
+  /** Newest first. */
+  async list(caller: Caller, designId: string): Promise<Redesign[]> {
+    await this.designs.liveRow(caller, designId);
+    const runs = (await this.runsIn(caller.userId, designId)).sort((a, b) => b.startedAt - a.startedAt);
+    return Promise.all(runs.map(({ id }) => this.get(caller, id)));
+  }
+
+  async get(caller: Caller, id: string): Promise<Redesign> {
+    const run = await this.context.store.runs.getWithBody(id);
+    if (run?.ownerId !== caller.userId || run.kind !== 'redesign' || run.status !== 'ok') throw notFound('redesign');
+    return { ...JSON.parse(run.body), designId: run.designId };
+  }
+
+  async file(caller: Caller, id: string, body: unknown): Promise<Redesign> {
+    await this.get(caller, id);
+    const { designId } = input(requests.galleryChoice, body);
+    await this.designs.liveRow(caller, designId);
+    await amend(this.context.store.runs, id, (run) =>
+      run.status === 'ok' ? { ...run, designId, dueAt: undefined } : undefined,
+    );
+    return this.get(caller, id);
+  }
+
+  async remove(caller: Caller, id: string): Promise<void> {
+    const { store, now } = this.context;
+    const { resultUrl } = await this.get(caller, id);
+    // The row stays a while: without it, the same key would run again uncounted.
+    const removed = { status: 'removed', designId: undefined, mediaUrls: [], dueAt: now() + 2 * KEEP_MS } as const;
+    await amend<RunRow>(store.runs, id, (run) => ({ ...run, ...removed }), '');
+    // The photo and mask wait their turn, as the user may be about to try again with them.
+    await this.media.release(caller.userId, resultUrl ? [resultUrl] : []);
+  }
+
+  async runsIn(ownerId: string, designId: string): Promise<RunRow[]> {
+    return (await allOwnedBy(this.context.store.runs, ownerId)).filter((run) => run.designId === designId);
+  }
+}

@@ -1,0 +1,62 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+
+export interface Settings {
+  readonly host: string;
+  readonly port: number;
+  readonly dataDir: string;
+  readonly mongoUri?: string;
+  /** Set in served mode, and absent in local mode. */
+  readonly publicUrl?: string;
+  readonly jwtSecret?: string;
+  readonly diffusionUrl?: string;
+  readonly smtp?: { readonly url: string; readonly from: string };
+  readonly mailToFile: boolean;
+  readonly testPurchases: boolean;
+  readonly allowedOrigins: readonly string[];
+  readonly trustedProxies: string;
+}
+
+type Environment = Readonly<Record<string, string | undefined>>;
+
+const LOOPBACK = '127.0.0.1';
+const WEB = ['http:', 'https:'];
+
+/** Throws an error that names the setting at fault. */
+export function readSettings(environment: Environment): Settings {
+  const text = (name: string): string | undefined => environment[name]?.trim() || undefined;
+  const address = (name: string, protocols: readonly string[], value = text(name)): string | undefined => {
+    if (value === undefined || (URL.canParse(value) && protocols.includes(new URL(value).protocol))) {
+      return value?.replace(/\/+$/, '');
+    }
+    throw new Error(`${name} must be an address that starts with ${protocols.map((p) => `${p}//`).join(' or ')}`);
+  };
+  const isSetTo = (name: string, word: string): boolean => {
+    if (text(name) && text(name)?.toLowerCase() !== word) throw new Error(`${name} must be "${word}" or unset.`);
+    return text(name) !== undefined;
+  };
+
+  const port = Number(text('PORT') ?? 3000);
+  if (!Number.isInteger(port) || port < 0 || port > 65_535) throw new Error('PORT must be a number from 0 to 65535.');
+  const publicUrl = address('PUBLIC_URL', WEB);
+  const smtpUrl = address('SMTP_URL', ['smtp:', 'smtps:']);
+  const sender = text('MAIL_FROM') ?? `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
+  const origins = text('ALLOWED_ORIGINS')?.split(',') ?? [];
+
+  return {
+    host: publicUrl ? (text('BIND_ADDRESS') ?? '0.0.0.0') : LOOPBACK,
+    port,
+    dataDir: resolve(text('DATA_DIR') ?? envPaths('room-floor-plan-designer', { suffix: '' }).data),
+    mongoUri: text('MONGODB_URI'),
+    publicUrl,
+    jwtSecret: text('JWT_SECRET'),
+    diffusionUrl: address('DIFFUSION_URL', WEB),
+    smtp: publicUrl && smtpUrl ? { url: smtpUrl, from: sender } : undefined,
+    mailToFile: isSetTo('MAIL_TO', 'file') || !publicUrl,
+    testPurchases: isSetTo('BILLING', 'test') || !publicUrl,
+    allowedOrigins: [publicUrl, ...origins.map((origin) => address('ALLOWED_ORIGINS', WEB, origin.trim()))].flatMap(
+      (url) => (url ? new URL(url).origin : []),
+    ),
+    trustedProxies: text('TRUST_PROXY') ?? 'loopback',
+  };
+}
