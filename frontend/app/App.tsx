@@ -1,18 +1,20 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Notices } from '@/components/ui';
 import { FONT_FILES } from '@/config/fonts';
 import { usePalette } from '@/hooks/usePalette';
+import { startServices } from '@/services/startServices';
 import { Navigator } from './Navigator';
 
 export function App(): ReactElement {
   const palette = usePalette();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  useEffect(() => startServices(), []);
   const colors = { ...DefaultTheme.colors, background: palette.page, card: palette.card, border: palette.line };
   return (
     <GestureHandlerRootView style={[styles.app, { backgroundColor: palette.page }]}>

@@ -1,14 +1,28 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { Page } from '@/components/ui';
+import { useAccount } from '@/stores/account';
+import { useResetLink } from '@/stores/resetLink';
+import { HomeTabs } from './HomeTabs';
+import { NewPasswordScreen } from './NewPasswordScreen';
 import type { Routes } from './routes';
+import { SignInScreen } from './SignInScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-export function Navigator(): ReactElement {
+export function Navigator(): ReactElement | null {
+  const isLoaded = useAccount((account) => account.isLoaded);
+  const userId = useAccount((account) => account.user?.id);
+  const { secret } = useResetLink();
+  if (!isLoaded) return null;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Home">{() => <Page title="Designs">{null}</Page>}</Stack.Screen>
+      {secret && <Stack.Screen name="NewPassword" component={NewPasswordScreen} />}
+      {!secret && !userId && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {!secret && userId && (
+        <Stack.Group navigationKey={userId}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 }

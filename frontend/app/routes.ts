@@ -2,6 +2,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 export type Routes = {
   SignIn: undefined;
+  NewPassword: undefined;
   Home: undefined;
   Editor: { designId: string };
   Viewer: { designId: string; floorId: string };

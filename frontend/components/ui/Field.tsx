@@ -1,6 +1,6 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { FONT, GAP, RADIUS, TYPE } from '@/config/theme';
+import { FONT, GAP, RADIUS, TOUCH_TARGET_PT, TYPE } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Txt } from './Txt';
 
@@ -8,10 +8,12 @@ interface Props extends TextInputProps {
   label: string;
   error?: string;
   hint?: string;
+  /** A round button inside the field's end. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, error, hint, style, onFocus, onBlur, ...rest }: Props): ReactElement {
+export function Field({ label, error, hint, accessory, style, onFocus, onBlur, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const borderColor = error ? palette.bad : isFocused ? palette.blue : palette.line;
@@ -21,20 +23,28 @@ export function Field({ label, error, hint, style, onFocus, onBlur, ...rest }: P
       <Txt kind="label" color="softInk">
         {label}
       </Txt>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.softInk}
-        {...rest}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, { borderColor, color: palette.ink, backgroundColor: palette.paper }, style]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.softInk}
+          {...rest}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { borderColor, color: palette.ink, backgroundColor: palette.paper },
+            Boolean(accessory) && styles.beforeAccessory,
+            style,
+          ]}
+        />
+        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+      </View>
       {note ? (
         <Txt kind="caption" color={error ? 'badInk' : 'softInk'} role={error ? 'alert' : undefined}>
           {note}
@@ -46,6 +56,8 @@ export function Field({ label, error, hint, style, onFocus, onBlur, ...rest }: P
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  accessory: { position: 'absolute', top: 0, bottom: 0, right: GAP.xs, justifyContent: 'center' },
+  beforeAccessory: { paddingRight: TOUCH_TARGET_PT + GAP.s },
   input: {
     minHeight: 50,
     paddingHorizontal: GAP.l,

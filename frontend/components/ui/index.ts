@@ -7,6 +7,7 @@ export * from './MenuRow';
 export * from './Notices';
 export * from './Page';
 export * from './Pill';
+export * from './PrivateImage';
 export * from './ProBadge';
 export * from './RoundButton';
 export * from './Segmented';

@@ -1,8 +1,11 @@
-import { v4 as uuid } from 'uuid';
+import { v4 as uuid, v5 as namedUuid } from 'uuid';
 import { DEFAULT_CEILING_HEIGHT_MM, FORMAT_VERSION } from './limits';
 import type { Design, Floor, Units } from './types';
 
 export const newId = (): string => uuid();
+
+/** The same text always gives the same id. */
+export const idFrom = (text: string): string => namedUuid(text, namedUuid.URL);
 
 export function emptyFloor(name = 'Ground floor', level = 0): Floor {
   return { id: newId(), name, level, walls: [], openings: [], rooms: [], items: [] };

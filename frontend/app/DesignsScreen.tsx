@@ -1,0 +1,72 @@
+import type { Design } from '@planner/plan/model';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { DesignGrid } from '@/components/designs/DesignGrid';
+import { DesignMenu } from '@/components/designs/DesignMenu';
+import { NewPlanSheet, sampleFlat } from '@/components/designs/NewPlanSheet';
+import { NoDesigns } from '@/components/designs/NoDesigns';
+import { StartButtons } from '@/components/designs/StartButtons';
+import { SyncProblems } from '@/components/designs/SyncProblems';
+import { Txt } from '@/components/ui';
+import { GAP } from '@/config/theme';
+import { useAccount } from '@/stores/account';
+import { saveDesign, useDesignSummaries } from '@/stores/library';
+import type { Navigation } from './routes';
+
+export function DesignsScreen(): ReactElement | null {
+  const navigation = useNavigation<Navigation>();
+  const user = useAccount((account) => account.user);
+  const summaries = useDesignSummaries();
+  const [isStarting, setStarting] = useState(false);
+  const [menuId, setMenuId] = useState<string>();
+  const open = useCallback((designId: string) => navigation.navigate('Editor', { designId }), [navigation]);
+  if (!user) return null;
+
+  function create(design: Design): void {
+    setStarting(false);
+    saveDesign(design);
+    open(design.id);
+  }
+
+  function walkThrough(design: Design): void {
+    create(design);
+    navigation.navigate('Viewer', { designId: design.id, floorId: design.floors[0].id });
+  }
+
+  const inMenu = summaries.find(({ id }) => id === menuId);
+  const header = (
+    <View style={styles.header}>
+      <Txt kind="display" role="heading">
+        Designs
+      </Txt>
+      <StartButtons
+        onNewPlan={() => setStarting(true)}
+        onFromPhoto={() => navigation.navigate('FromPhoto')}
+        onRedesign={() => navigation.navigate('Redesign')}
+      />
+      <SyncProblems />
+    </View>
+  );
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <DesignGrid
+        summaries={summaries}
+        header={header}
+        empty={<NoDesigns onSample={() => walkThrough(sampleFlat(user))} />}
+        onOpen={open}
+        onMenu={setMenuId}
+      />
+      {isStarting && (
+        <NewPlanSheet user={user} onCreate={create} onSample={walkThrough} onClose={() => setStarting(false)} />
+      )}
+      {inMenu && <DesignMenu summary={inMenu} onClose={() => setMenuId(undefined)} />}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { gap: GAP.m, paddingTop: GAP.xl, paddingBottom: GAP.l },
+});

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CredentialsForm } from '@/components/account/CredentialsForm';
+import { Emblem } from '@/components/account/Emblem';
+import { ResetRequestForm } from '@/components/account/ResetRequestForm';
+import { Callout, Card, Page, Txt } from '@/components/ui';
+import { GAP } from '@/config/theme';
+import { useAccount } from '@/stores/account';
+
+export function SignInScreen(): ReactElement {
+  const expiredEmail = useAccount((account) => account.expiredEmail);
+  const [{ isResetting, email }, setStep] = useState({ isResetting: false, email: expiredEmail ?? '' });
+  return (
+    <Page>
+      <View style={styles.middle}>
+        <View style={styles.welcome}>
+          <Emblem sizePt={72} />
+          <Txt kind="title" role="heading" centred>
+            Room Floor Plan Designer
+          </Txt>
+          <Txt color="softInk" centred>
+            Draw your home from tape measurements, then walk through it in 3D.
+          </Txt>
+        </View>
+        {expiredEmail && (
+          <Callout mood="caution" message="Sign in again to keep syncing. Your changes are safe on this device." />
+        )}
+        <Card>
+          {isResetting ? (
+            <ResetRequestForm email={email} onBack={(typed) => setStep({ isResetting: false, email: typed })} />
+          ) : (
+            <CredentialsForm email={email} onForgot={(typed) => setStep({ isResetting: true, email: typed })} />
+          )}
+        </Card>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { gap: GAP.l, paddingTop: GAP.xxl },
+  welcome: { alignItems: 'center', gap: GAP.m, paddingBottom: GAP.s },
+});

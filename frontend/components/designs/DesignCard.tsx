@@ -1,0 +1,62 @@
+import type { DesignSummary } from '@planner/plan/api';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton, Tappable, Txt } from '@/components/ui';
+import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { formatDay } from '@/services/dates';
+import { useSaveState } from '@/stores/library';
+import { Thumbnail } from './Thumbnail';
+
+interface Props extends Pick<DesignSummary, 'id' | 'name' | 'updatedAt' | 'thumbnailUrl'> {
+  widthPt: number;
+  pictureHeightPt: number;
+  heightPt: number;
+  onOpen: (id: string) => void;
+  onMenu: (id: string) => void;
+}
+
+export const DesignCard = memo(function DesignCard(props: Props): ReactElement {
+  const { id, name, updatedAt, thumbnailUrl, widthPt, pictureHeightPt, heightPt, onOpen, onMenu } = props;
+  const palette = usePalette();
+  const { status, label } = useSaveState(id);
+  const isBehind = status === 'offline' || status === 'failed';
+  return (
+    <View style={[styles.card, { width: widthPt, height: heightPt, backgroundColor: palette.card }]}>
+      <Tappable aria-label={name} onPress={() => onOpen(id)} onLongPress={() => onMenu(id)} style={styles.face}>
+        <Thumbnail id={id} url={thumbnailUrl} widthPt={widthPt} heightPt={pictureHeightPt} />
+        <View style={styles.words}>
+          <Txt kind="strong" numberOfLines={2} style={styles.name}>
+            {name}
+          </Txt>
+          <Txt
+            kind="caption"
+            color={isBehind ? (status === 'failed' ? 'badInk' : 'cautionInk') : 'softInk'}
+            numberOfLines={1}
+          >
+            {isBehind ? label : formatDay(updatedAt)}
+          </Txt>
+        </View>
+      </Tappable>
+      <RoundButton
+        label={`Options for ${name}`}
+        icon="ellipsis-horizontal"
+        look="bare"
+        color="softInk"
+        onPress={() => onMenu(id)}
+        style={styles.options}
+      />
+    </View>
+  );
+});
+
+/** Two lines of name and one of date, at the normal text size. */
+export const CARD_WORDS_HEIGHT_PT = 76;
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.l, boxShadow: SHADOW.card },
+  face: { flex: 1, borderRadius: RADIUS.l, overflow: 'hidden' },
+  words: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: 14, paddingRight: TOUCH_TARGET_PT - GAP.xs },
+  name: { fontSize: 15, lineHeight: 19 },
+  options: { position: 'absolute', right: 0, bottom: GAP.l },
+});

@@ -1,0 +1,58 @@
+import type { DesignSummary } from '@planner/plan/api';
+import { nameRule } from '@planner/plan/schema';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { object } from 'yup';
+import { Button, Callout, Field, MenuRow, Sheet, Txt } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { duplicateDesign, renameDesign } from '@/services/designActions';
+import { currentLibrary, useSaveState } from '@/stores/library';
+
+const NAME_RULES = object({ name: nameRule });
+const NO_RULES = object();
+
+interface Props {
+  summary: DesignSummary;
+  onClose: () => void;
+}
+
+/** Its steps share one sheet, since iOS cannot open a second while the first is closing. */
+export function DesignMenu({ summary: { id, name }, onClose }: Props): ReactElement {
+  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const { reason } = useSaveState(id);
+  const rename = useForm({ name }, NAME_RULES, (values) => renameDesign(id, values.name).then(onClose));
+  const duplicate = useForm({}, NO_RULES, () => duplicateDesign(id).then(onClose));
+
+  function remove(): void {
+    onClose();
+    void currentLibrary()?.remove(id);
+  }
+
+  return (
+    <Sheet title={{ menu: name, rename: 'Rename', delete: `Delete “${name}”?` }[step]} onClose={onClose}>
+      {step === 'menu' && (
+        <View>
+          {reason && <Callout mood="error" message={reason} />}
+          {duplicate.failure && <Callout mood="error" message={duplicate.failure} />}
+          <MenuRow label="Rename" icon="pencil-outline" onPress={() => setStep('rename')} />
+          <MenuRow label="Duplicate" icon="copy-outline" disabled={duplicate.isBusy} onPress={duplicate.submit} />
+          <MenuRow label="Delete" icon="trash-outline" color="badInk" onPress={() => setStep('delete')} />
+        </View>
+      )}
+      {step === 'rename' && (
+        <>
+          <Field {...rename.field('name')} label="Name" autoFocus selectTextOnFocus onSubmitEditing={rename.submit} />
+          {rename.failure && <Callout mood="error" message={rename.failure} />}
+          <Button label="Save name" busy={rename.isBusy} onPress={rename.submit} />
+        </>
+      )}
+      {step === 'delete' && (
+        <>
+          <Txt color="softInk">It will be removed from all your devices. This cannot be undone.</Txt>
+          <Button label="Delete design" look="destructive" onPress={remove} />
+          <Button label="Keep it" look="plain" onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { DEFAULT_CEILING_HEIGHT_MM, type Design, isRefusal, newDesign } from '@planner/plan/model';
+import { formatLength } from '@planner/plan/units';
+import type { User } from '@planner/plan/api';
+import type { ReactElement } from 'react';
+import { Button, Field, Sheet } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { newPlanRules, readCeilingHeight } from '@/services/newPlan';
+import { UnitsChoice } from './UnitsChoice';
+
+interface Props {
+  user: User;
+  onCreate: (design: Design) => void;
+  onSample: (design: Design) => void;
+  onClose: () => void;
+}
+
+export const sampleFlat = ({ id, defaultUnits }: User, units = defaultUnits): Design =>
+  newDesign({ ownerId: id, name: 'Sample flat', units });
+
+export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): ReactElement {
+  const form = useForm(
+    { name: '', units: user.defaultUnits, ceiling: '' },
+    newPlanRules,
+    ({ name, units, ceiling }) => {
+      const ceilingHeightMm = readCeilingHeight(ceiling, units);
+      if (!isRefusal(ceilingHeightMm)) onCreate(newDesign({ ownerId: user.id, name, units, ceilingHeightMm }));
+    },
+  );
+  const { units } = form.values;
+  return (
+    <Sheet title="New plan" onClose={onClose}>
+      <Field {...form.field('name')} label="Name" placeholder="My flat" onSubmitEditing={form.submit} />
+      <UnitsChoice label="Units" value={units} onChange={(chosen) => form.set({ units: chosen })} />
+      <Field
+        {...form.field('ceiling')}
+        label="Ceiling height"
+        hint={`Optional. Left blank, it is ${formatLength(DEFAULT_CEILING_HEIGHT_MM, units)}.`}
+        keyboardType={units === 'metric' ? 'decimal-pad' : 'numbers-and-punctuation'}
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      <Button label="Create plan" onPress={form.submit} />
+      <Button
+        label="Or start from a furnished sample flat"
+        look="plain"
+        compact
+        onPress={() => onSample(sampleFlat(user, units))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PlanPicture } from '@/components/plan/PlanPicture';
+import { Icon, PrivateImage } from '@/components/ui';
+import { GAP } from '@/config/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { useFromLibrary } from '@/stores/library';
+
+interface Props {
+  id: string;
+  url?: string;
+  widthPt: number;
+  heightPt: number;
+}
+
+/** Drawn from the plan when that is on the device, and otherwise the picture that another device uploaded. */
+export function Thumbnail({ id, url, widthPt, heightPt }: Props): ReactElement {
+  const floor = useFromLibrary((library) => library.design(id)?.floors[0]);
+  function picture(): ReactElement {
+    if (floor?.walls.length) return <PlanPicture floor={floor} widthPx={widthPt - GAP.l} heightPx={heightPt - GAP.l} />;
+    if (!floor && url) return <PrivateImage url={url} recyclingKey={id} alt="" style={StyleSheet.absoluteFill} />;
+    return <Icon name="grid-outline" color="strongLine" sizePt={36} />;
+  }
+  return (
+    <View aria-hidden style={[styles.frame, { height: heightPt, backgroundColor: usePalette().paper }]}>
+      {picture()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+});

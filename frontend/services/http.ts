@@ -1,0 +1,32 @@
+import { type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
+import { API_URL } from '@/config/apiUrl';
+import { errorIn } from './failures';
+
+export { messageOf, NEEDS_CONNECTION, serverErrorOf } from './failures';
+
+const TIME_LIMIT_MS = 30_000;
+
+/** Speaks for whoever is signed in, unless a request brings its own token. */
+export const http = createAxios({ baseURL: API_URL, timeout: TIME_LIMIT_MS });
+
+export const bearer = (token?: string): { Authorization?: string } =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
+let onTokenRefused = (): void => undefined;
+
+export function sendAs(token: string | undefined, onRefused: () => void): void {
+  http.defaults.headers.common.Authorization = bearer(token).Authorization;
+  onTokenRefused = onRefused;
+}
+
+function watchForDeadToken(response: AxiosResponse): AxiosResponse {
+  const sent = response.config.headers.Authorization;
+  const isCurrentToken = Boolean(sent) && sent === http.defaults.headers.common.Authorization;
+  if (isCurrentToken && errorIn(response.data)?.code === 'unauthorized') onTokenRefused();
+  return response;
+}
+
+http.interceptors.response.use(watchForDeadToken, (error: unknown) => {
+  if (isAxiosError(error) && error.response) watchForDeadToken(error.response);
+  throw error;
+});

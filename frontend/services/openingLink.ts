@@ -1,0 +1,2 @@
+/** A link from a mail opens in the phone's browser. In the app it is pasted instead. */
+export const takeOpeningLink = (): string | undefined => undefined;

@@ -1,0 +1,66 @@
+import type { Design } from '@planner/plan/model';
+import type { SyncContext } from './context';
+import { conflictCopyOf, haveEqualContent } from './copies';
+import { hasDesign, unsent } from './entries';
+
+export const conflictNotice = (copy: Design): string =>
+  `This design was also changed somewhere else. Both are kept: see “${copy.name}”.`;
+
+/** What the user does to designs, on its way to the device's storage. */
+export class Edits {
+  /** Shown at once, and stored a moment later. `undefined` is a deletion. */
+  readonly waiting = new Map<string, Design | undefined>();
+  /**
+   * For each edit made here, the state that its unbroken run of edits began from. A stored design from another run came
+   * from another device or tab, and the edit was made without seeing it.
+   */
+  private readonly origins = new Map<string, string>();
+  private lastEditMs = 0;
+
+  constructor(private readonly context: SyncContext) {}
+
+  async save(edited: Design): Promise<void> {
+    const { shelf, clock, newId, tell } = this.context;
+    this.lastEditMs = Math.max(clock.nowMs(), this.lastEditMs + 1);
+    const design = { ...edited, updatedAt: new Date(this.lastEditMs).toISOString() };
+    this.origins.set(stateKey(design), this.originOf(edited));
+    this.waiting.set(design.id, design);
+
+    await shelf.change(design.id, (stored) => {
+      const version = hasDesign(stored) ? stored.version : edited.version;
+      const { unanswered, needsThumbnail } = stored ?? {};
+      const entry = { ...unsent({ ...design, version }, newId()), unanswered, needsThumbnail };
+      if (!hasDesign(stored) || this.originOf(stored.design) === this.originOf(design)) return entry;
+      // What the server has is left for it to defend: it answers the older version with a conflict.
+      if (!stored.changeId) return unsent({ ...design, version: 0 }, newId());
+      if (haveEqualContent(stored.design, design)) return entry;
+      const copy = conflictCopyOf(stored.design);
+      tell(conflictNotice(copy));
+      return [unsent(copy, newId()), entry];
+    });
+    if (this.waiting.get(design.id) === design) this.waiting.delete(design.id);
+  }
+
+  /** `seen` is the state that the user was looking at. Anything newer is not theirs to delete. */
+  async remove(seen: Pick<Design, 'id' | 'name' | 'version' | 'updatedAt'>): Promise<void> {
+    const { shelf, newId, tell } = this.context;
+    const { id } = seen;
+    this.waiting.set(id, undefined);
+    await shelf.change(id, (stored) => {
+      if (hasDesign(stored) && this.originOf(stored.design) !== this.originOf(seen)) {
+        tell(keptNotice(stored.design));
+        return undefined;
+      }
+      return { id, version: (stored ?? seen).version, unanswered: stored?.unanswered, changeId: newId() };
+    });
+    if (this.waiting.get(id) === undefined) this.waiting.delete(id);
+  }
+
+  private originOf(state: Pick<Design, 'id' | 'updatedAt'>): string {
+    return this.origins.get(stateKey(state)) ?? state.updatedAt;
+  }
+}
+
+const stateKey = ({ id, updatedAt }: Pick<Design, 'id' | 'updatedAt'>): string => `${id} ${updatedAt}`;
+
+export const keptNotice = ({ name }: Design): string => `“${name}” was changed somewhere else, so it was not deleted.`;

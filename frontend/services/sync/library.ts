@@ -1,0 +1,195 @@
+import type { DesignSummary } from '@planner/plan/api';
+import { type Design, type Outcome, refuse } from '@planner/plan/model';
+import { isNewerFormat } from '@planner/plan/schema';
+import type { SyncContext } from './context';
+import { Edits } from './edits';
+import { Listing, newestFirst, summaryOf } from './listing';
+import { pullDesign } from './pull';
+import { Rounds, UPLOAD_DELAY_MS } from './rounds';
+import { Shelf, WRITE_FAILURE } from './shelf';
+import type { Entry, SaveState, Surroundings } from './types';
+
+export const DESIGN_GONE = 'This design has been deleted.';
+export const NEWER_FORMAT = 'This design was made by a newer version of the app. Update the app to change it.';
+
+/** One account's designs: on this device at once, and on the server when it can be reached. See docs/sync.md. */
+export class Library {
+  /** Resolves when the device's own designs have been read. */
+  readonly ready: Promise<void>;
+  private readonly context: SyncContext;
+  private readonly edits: Edits;
+  private readonly rounds: Rounds;
+  private readonly listeners = new Set<() => void>();
+  private readonly heldIds: string[] = [];
+  private sortedSummaries?: DesignSummary[];
+  private isConnected = true;
+
+  constructor(surroundings: Surroundings) {
+    const listing = new Listing(surroundings);
+    const canEvict = ({ id, version, changeId }: Entry): boolean =>
+      !changeId && !this.heldIds.includes(id) && version <= (listing.get(id)?.version ?? 0);
+    const shelf = new Shelf(surroundings, canEvict, this.announce);
+    this.context = { ...surroundings, shelf, listing };
+    this.edits = new Edits(this.context);
+    this.ready = listing.load().then(() => shelf.reload());
+    this.rounds = new Rounds(this.context, this.ready, this.announce);
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Only if it is on this device. */
+  design(id: string): Design | undefined {
+    const { waiting } = this.edits;
+    return waiting.has(id) ? waiting.get(id) : this.context.shelf.peek(id)?.design;
+  }
+
+  /** Newest first. The same array until something changes. */
+  summaries(): readonly DesignSummary[] {
+    const { listing, shelf } = this.context;
+    const ids = (): string[] =>
+      [...listing.all(), ...shelf.all()].map(({ id }) => id).concat(...this.edits.waiting.keys());
+    this.sortedSummaries ??= [...new Set(ids())].flatMap((id) => this.summary(id) ?? []).sort(newestFirst);
+    return this.sortedSummaries;
+  }
+
+  saveState(id: string): SaveState {
+    const { shelf } = this.context;
+    const entry = shelf.peek(id);
+    if (shelf.isUnwritten(id)) return { status: 'failed', reason: WRITE_FAILURE };
+    if (entry?.refusal) return { status: 'failed', reason: entry.refusal };
+    if (!entry?.changeId && !this.edits.waiting.has(id)) return { status: 'saved' };
+    return { status: this.isConnected && !this.rounds.failure ? 'saving' : 'offline' };
+  }
+
+  /** The designs that the device or the server has refused to store. */
+  problems(): { name: string; reason: string }[] {
+    return this.context.shelf.all().flatMap(({ id, design }) => {
+      const { reason } = this.saveState(id);
+      return design && reason ? [{ name: design.name, reason }] : [];
+    });
+  }
+
+  /** Whether an empty list means that there are no designs. */
+  listState(): 'loading' | 'unreachable' | 'complete' {
+    if (this.rounds.hasPulled) return 'complete';
+    return this.rounds.failure ? 'unreachable' : 'loading';
+  }
+
+  unsyncedCount(): number {
+    return this.context.shelf.all().filter(({ changeId }) => changeId).length;
+  }
+
+  hasWorkOnlyInMemory(): boolean {
+    const { shelf } = this.context;
+    return shelf.all().some(({ id, changeId }) => changeId && shelf.isUnwritten(id));
+  }
+
+  /** Keeps a design on the device until the returned function is called. */
+  hold(id: string): () => void {
+    this.heldIds.push(id);
+    return () => void this.heldIds.splice(this.heldIds.indexOf(id), 1);
+  }
+
+  /** The device's copy at once if there is one, which is then brought up to date; or else the server's. */
+  async open(id: string): Promise<Outcome<Design>> {
+    await this.ready;
+    const pulled = pullDesign(this.context, id).then(
+      () => {
+        if (this.context.shelf.peek(id)?.isRestoring) void this.rounds.run();
+        return DESIGN_GONE;
+      },
+      () => 'This design is not on this device yet, and the server cannot be reached. Try again when you are online.',
+    );
+    const reason = this.design(id) ? '' : await pulled;
+    return this.design(id) ?? refuse(reason);
+  }
+
+  /** Resolves when the device has stored it, or failed to. `version` and `updatedAt` are as the caller got them. */
+  save(design: Design): Promise<void> {
+    if (!isNewerFormat(design)) return this.afterEdit(this.edits.save(design), UPLOAD_DELAY_MS);
+    this.context.tell(NEWER_FORMAT);
+    return Promise.resolve();
+  }
+
+  async remove(id: string): Promise<void> {
+    const seen = this.summary(id);
+    if (seen) await this.afterEdit(this.edits.remove(seen), 0);
+  }
+
+  /** Sends what waits, without the usual delay. */
+  flush(): Promise<void> {
+    return this.rounds.run();
+  }
+
+  /** Sends what waits, then fetches what has changed. */
+  sync(): Promise<void> {
+    return this.rounds.run(true);
+  }
+
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.announce();
+  }
+
+  /** For when another browser tab has written to the storage. */
+  async reload(): Promise<void> {
+    await this.ready;
+    await this.context.listing.load();
+    await this.context.shelf.reload();
+    // That tab cannot know what is open in this one, and may have evicted it.
+    for (const id of this.heldIds) if (!this.design(id) && this.summary(id)) void this.open(id);
+    // That tab may be closed before it uploads.
+    if (this.unsyncedCount() > 0) this.rounds.runAfter(2 * UPLOAD_DELAY_MS);
+  }
+
+  /** A design whose picture on the server is missing or out of date. */
+  nextWithoutThumbnail(): Design | undefined {
+    const { shelf, listing } = this.context;
+    const isDue = ({ id, changeId, needsThumbnail }: Entry): boolean =>
+      !changeId && !this.heldIds.includes(id) && (needsThumbnail ?? !listing.get(id)?.thumbnailUrl);
+    return shelf.all().find(isDue)?.design;
+  }
+
+  /** Without a URL, gives up on this version's picture. */
+  async noteThumbnail(design: Design, thumbnailUrl?: string): Promise<void> {
+    const { shelf, listing } = this.context;
+    const summary = listing.get(design.id);
+    if (summary) listing.set({ ...summary, thumbnailUrl });
+    await shelf.change(design.id, (stored) =>
+      stored?.version === design.version ? { ...stored, needsThumbnail: false } : undefined,
+    );
+  }
+
+  /** Frees the space of every design that the server has. */
+  dropSynced(): Promise<void> {
+    return this.context.shelf.shrinkTo(0);
+  }
+
+  /** Resolves when the last write has ended. Unsynced work stays on the device for this account. */
+  async close(): Promise<void> {
+    this.rounds.stop();
+    await this.context.shelf.close();
+  }
+
+  private summary(id: string): DesignSummary | undefined {
+    const { listing, shelf } = this.context;
+    if (!this.edits.waiting.has(id) && !shelf.peek(id)) return listing.get(id);
+    const design = this.design(id);
+    return design && summaryOf(design);
+  }
+
+  private async afterEdit(stored: Promise<void>, uploadDelayMs: number): Promise<void> {
+    this.rounds.runAfter(uploadDelayMs);
+    this.announce();
+    await stored;
+    this.announce();
+  }
+
+  private readonly announce = (): void => {
+    this.sortedSummaries = undefined;
+    this.listeners.forEach((listener) => listener());
+  };
+}

@@ -1,0 +1,66 @@
+import type { DesignSummary } from '@planner/plan/api';
+import { listingKey } from './keys';
+import { isSummary, parsedOrNothing } from './shape';
+import type { Surroundings } from './types';
+
+/** About 400 kB. Older designs than these are listed once the server is reached. */
+const STORED_SUMMARIES = 2_000;
+
+export const newestFirst = (a: DesignSummary, b: DesignSummary): number =>
+  (a.updatedAt === b.updatedAt ? a.id < b.id : a.updatedAt > b.updatedAt) ? -1 : 1;
+
+export const summaryOf = ({ id, name, thumbnailUrl, version, updatedAt }: DesignSummary): DesignSummary => ({
+  id,
+  name,
+  thumbnailUrl,
+  version,
+  updatedAt,
+});
+
+/** The designs that the server is known to have. It is only a cache: losing it loses nothing. */
+export class Listing {
+  private summaries = new Map<string, DesignSummary>();
+  private needsStoring = false;
+
+  constructor(private readonly surroundings: Surroundings) {}
+
+  get(id: string): DesignSummary | undefined {
+    return this.summaries.get(id);
+  }
+
+  all(): DesignSummary[] {
+    return [...this.summaries.values()];
+  }
+
+  set(summary: DesignSummary): void {
+    const known = this.summaries.get(summary.id);
+    this.needsStoring ||= known?.name !== summary.name;
+    this.summaries.set(
+      summary.id,
+      summaryOf({ ...summary, thumbnailUrl: summary.thumbnailUrl ?? known?.thumbnailUrl }),
+    );
+  }
+
+  delete(id: string): void {
+    if (this.summaries.delete(id)) this.needsStoring = true;
+  }
+
+  replace(summaries: readonly DesignSummary[]): void {
+    this.summaries = new Map(summaries.map((summary) => [summary.id, summary]));
+    this.needsStoring = true;
+  }
+
+  async load(): Promise<void> {
+    const { storage, userId } = this.surroundings;
+    const stored = parsedOrNothing((await storage.getItem(listingKey(userId)).catch(() => null)) ?? '');
+    if (Array.isArray(stored)) this.summaries = new Map(stored.filter(isSummary).map((one) => [one.id, one]));
+  }
+
+  async store(): Promise<void> {
+    if (!this.needsStoring) return;
+    const { storage, userId } = this.surroundings;
+    this.needsStoring = false;
+    const text = JSON.stringify(this.all().sort(newestFirst).slice(0, STORED_SUMMARIES));
+    await storage.setItem(listingKey(userId), text).catch(() => (this.needsStoring = true));
+  }
+}

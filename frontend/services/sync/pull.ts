@@ -1,0 +1,47 @@
+import type { DesignSummary } from '@planner/plan/api';
+import { isNewerFormat } from '@planner/plan/schema';
+import type { SyncContext } from './context';
+import { hasDesign, synced, unsent } from './entries';
+import { newestFirst } from './listing';
+
+/** These are fetched before they are asked for, so that they open with no signal. */
+const KEPT_AHEAD = 12;
+
+/** Learns what the server has. Resolves to the designs that this device should fetch. */
+export async function pullListing({ transport, listing, shelf }: SyncContext): Promise<string[]> {
+  const listed = new Map<string, DesignSummary>();
+  let after: string | undefined;
+  do {
+    const page = await transport.list(after);
+    page.designs.forEach((summary) => listed.set(summary.id, summary));
+    after = page.next ?? undefined;
+  } while (after);
+  const live = [...listed.values()].filter(({ deletedAt }) => !deletedAt).sort(newestFirst);
+  listing.replace(live);
+
+  const staleIds: string[] = [];
+  for (const { id, version, design, changeId } of shelf.all()) {
+    if (changeId) continue;
+    const summary = listed.get(id);
+    if (summary?.deletedAt) await shelf.change(id, (stored) => (stored?.changeId ? undefined : null));
+    else if (summary?.version !== version || summary.updatedAt !== design?.updatedAt) staleIds.push(id);
+  }
+  const missingIds = live.slice(0, KEPT_AHEAD).flatMap(({ id }) => (shelf.peek(id) ? [] : [id]));
+  return [...staleIds, ...missingIds];
+}
+
+/** Brings one design up to date, unless it has changes of its own. */
+export async function pullDesign({ transport, shelf, listing, newId }: SyncContext, id: string): Promise<void> {
+  const before = await shelf.change(id);
+  if (before?.changeId) return;
+  const theirs = await transport.fetch(id);
+  await shelf.change(id, (stored) => {
+    if (stored?.changeId || stored?.version !== before?.version) return;
+    if (theirs) listing.set(theirs);
+    else listing.delete(id);
+    if (!hasDesign(stored) || (theirs && theirs.version > stored.version)) return theirs && synced(theirs);
+    if (theirs?.updatedAt === stored.design.updatedAt || isNewerFormat(stored.design)) return;
+    // The server has lost this or gone back in time, so it is offered again. If it was deleted, the answer says so.
+    return { ...unsent({ ...stored.design, version: 0 }, newId()), isRestoring: true };
+  });
+}

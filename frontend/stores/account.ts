@@ -1,0 +1,75 @@
+import type { SignedIn, User } from '@planner/plan/api';
+import { isRecord } from '@planner/plan/schema';
+import { create } from 'zustand';
+import { UNREACHABLE } from '@/services/failures';
+import { http, sendAs } from '@/services/http';
+import { keystore } from '@/services/keystore';
+import { notify } from '@/services/notices';
+import { parsedOrNothing } from '@/services/sync';
+
+/** The token and its user are one record, so one account's designs can never go out under another's token. */
+export const SESSION_KEY = 'planner.session';
+
+interface AccountState extends Partial<SignedIn> {
+  /** False until the keystore has been read. */
+  readonly isLoaded: boolean;
+  /** Whose sign-in the server ended. Their unsynced work waits for them on the device. */
+  readonly expiredEmail?: string;
+  load(): Promise<void>;
+  begin(answer: unknown): Promise<void>;
+  end(expiredEmail?: string): Promise<void>;
+  setUser(user: User): void;
+  /** Asks the server for the user again. With no connection, the last known one stands. */
+  refresh(): Promise<void>;
+}
+
+const isUser = (value: unknown): value is User =>
+  isRecord(value) && typeof value.id === 'string' && typeof value.email === 'string';
+
+const isSignedIn = (value: unknown): value is SignedIn =>
+  isRecord(value) && typeof value.token === 'string' && isUser(value.user);
+
+export const useAccount = create<AccountState>((set, get) => {
+  function adopt(session?: SignedIn, expiredEmail?: string): void {
+    sendAs(session?.token, () => void get().end(session?.user.email));
+    set({ isLoaded: true, token: session?.token, user: session?.user, expiredEmail });
+  }
+  const store = (session: SignedIn): Promise<void> => keystore.setItem(SESSION_KEY, JSON.stringify(session));
+
+  return {
+    isLoaded: false,
+
+    async load() {
+      const stored = parsedOrNothing((await keystore.getItem(SESSION_KEY).catch(() => null)) ?? '');
+      adopt(isSignedIn(stored) ? stored : undefined);
+    },
+
+    async begin(answer) {
+      if (!isSignedIn(answer)) throw new Error(UNREACHABLE);
+      await store(answer).catch(() =>
+        notify('This device could not store your sign-in, so it will ask again next time.'),
+      );
+      adopt(answer);
+    },
+
+    async end(expiredEmail) {
+      adopt(undefined, expiredEmail);
+      await keystore.removeItem(SESSION_KEY).catch(() => notify('This device could not forget your sign-in.'));
+    },
+
+    setUser(user) {
+      const { token, user: known } = get();
+      if (!token || !isUser(user) || user.id !== known?.id || JSON.stringify(user) === JSON.stringify(known)) return;
+      set({ user });
+      // The stored user is only what shows until the server answers, so failing to update it costs nothing.
+      store({ token, user }).catch(() => undefined);
+    },
+
+    async refresh() {
+      const answer = await http.get<User>('/me').catch(() => undefined);
+      if (answer) get().setUser(answer.data);
+    },
+  };
+});
+
+export const useIsPro = (): boolean => useAccount(({ user }) => user?.entitlement === 'pro');

@@ -1,0 +1,60 @@
+import type { DesignSummary } from '@planner/plan/api';
+import { type Design, isRefusal } from '@planner/plan/model';
+import { isNewerFormat } from '@planner/plan/schema';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { create } from 'zustand';
+import { DESIGN_GONE, type Library, type SaveState } from '@/services/sync';
+
+/** The signed-in account's library, set by `startServices`. */
+export const useLibrary = create<{ readonly library?: Library }>(() => ({}));
+
+export const currentLibrary = (): Library | undefined => useLibrary.getState().library;
+export const currentDesign = (id: string): Design | undefined => currentLibrary()?.design(id);
+
+/** Derive `design` from the latest one and leave its `updatedAt` alone: that is how a stale edit is noticed. */
+export const saveDesign = (design: Design): void => void currentLibrary()?.save(design);
+
+/** `read` must give the same value until the library changes. */
+export function useFromLibrary<T>(read: (library: Library) => T): T | undefined {
+  const { library } = useLibrary();
+  const subscribe = useCallback((listener: () => void) => library?.subscribe(listener) ?? (() => undefined), [library]);
+  return useSyncExternalStore(subscribe, () => library && read(library));
+}
+
+const NO_SUMMARIES: readonly DesignSummary[] = [];
+
+export const useDesignSummaries = (): readonly DesignSummary[] =>
+  useFromLibrary((library) => library.summaries()) ?? NO_SUMMARIES;
+
+export interface OpenDesign {
+  readonly design?: Design;
+  readonly error?: string;
+  /** A newer version of the app made it. */
+  readonly isReadOnly: boolean;
+}
+
+/** Fetches the design if need be, keeps it on the device meanwhile, and follows every save and pull. */
+export function useDesign(id: string): OpenDesign {
+  const { library } = useLibrary();
+  const design = useFromLibrary((from) => from.design(id));
+  const [opened, setOpened] = useState<{ id: string; refusal?: string }>();
+
+  useEffect(() => {
+    void library
+      ?.open(id)
+      .then((outcome) => setOpened({ id, refusal: isRefusal(outcome) ? outcome.refused : undefined }));
+    return library?.hold(id);
+  }, [library, id]);
+
+  if (design) return { design, isReadOnly: isNewerFormat(design) };
+  if (opened?.id !== id) return { isReadOnly: false };
+  return { error: opened.refusal ?? DESIGN_GONE, isReadOnly: false };
+}
+
+const SAVE_LABELS = { saved: 'Saved', saving: 'Saving', offline: 'Offline', failed: 'Not saved' } as const;
+
+export function useSaveState(id: string): SaveState & { readonly label: string } {
+  const status = useFromLibrary((library) => library.saveState(id).status) ?? 'saving';
+  const reason = useFromLibrary((library) => library.saveState(id).reason);
+  return { status, reason, label: SAVE_LABELS[status] };
+}
