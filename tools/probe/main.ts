@@ -1,11 +1,11 @@
 // Reads one JSON question a line and prints one JSON answer a line, from the same functions that the app calls.
 import { createInterface } from 'node:readline';
 import { medianMs } from '../bench/measure';
-import { length, rooms } from './plan';
+import { length, resize, rooms } from './plan';
 
 type Op = (question: never) => object | Promise<object>;
 
-const OPS: Record<string, Op | undefined> = { length, rooms };
+const OPS: Record<string, Op | undefined> = { length, resize, rooms };
 /** Where only a part of an op's work is to be timed. */
 const TIMED_PARTS: Record<string, Op | undefined> = {};
 

@@ -1,0 +1,5 @@
+export { keepingRooms } from './apply';
+export * from './drag';
+export { resizeFace, resizeWall, wallSpan } from './resize';
+export { lengthRefusal, openingRefusal, wallRefusal } from './rules';
+export * from './thickness';
