@@ -1,3 +1,5 @@
+import { directionAt } from '../src/geometry';
+import { facesOf, layoutOf } from '../src/layout';
 import { emptyFloor, type Floor, newId, type Opening, type Wall } from '../src/model';
 
 type Pair = readonly [x: number, y: number];
@@ -51,3 +53,36 @@ export function gridOfRooms(columns: number, rows: number): Floor {
   }
   return floorOf(walls, { openings });
 }
+
+export const areasOf = (floor: Floor): number[] =>
+  layoutOf(floor)
+    .spaces.map(({ areaMm2 }) => Math.round(areaMm2))
+    .sort((a, b) => a - b);
+
+export const insideLengthsOf = (floor: Floor): number[] =>
+  facesOf(layoutOf(floor))
+    .flatMap(({ space, lengthMm }) => (space ? [lengthMm] : []))
+    .sort((a, b) => a - b);
+
+export const turnedBy =
+  (degrees: number) =>
+  ([x, y]: Pair): Pair => {
+    const { x: cos, y: sin } = directionAt(degrees);
+    return [Math.round(x * cos - y * sin), Math.round(x * sin + y * cos)];
+  };
+
+/** 4,200 by 3,600, with a chimney breast in its top side and a bay in its bottom side. */
+export const LIVING_ROOM: readonly Pair[] = [
+  [0, 0],
+  [1350, 0],
+  [1350, 350],
+  [2750, 350],
+  [2750, 0],
+  [4200, 0],
+  [4200, 3600],
+  [3000, 3600],
+  [2700, 4000],
+  [1500, 4000],
+  [1200, 3600],
+  [0, 3600],
+];

@@ -1,7 +1,7 @@
-import { advance, boxAround, type BoxSearch, dot, frameOf, rounded, type WallFrame } from '../geometry';
+import { advance, boxAround, type BoxSearch, dot, frameOf, plus, rounded, type WallFrame } from '../geometry';
 import { framesNear, indexFrames, type Layout, layoutOf } from '../layout';
 import { type Floor, isRefusal, type Opening, type Outcome, type Point, refuse, type Units, type Wall } from '../model';
-import type { Shifts } from './carry';
+import { type Shifts, STILL } from './carry';
 import { fitRefusal, junctionRefusal, wallRefusal } from './rules';
 
 /** Gives an opening's offset in its changed wall. */
@@ -13,11 +13,13 @@ const isSame = (a: Point, b: Point): boolean => a.x === b.x && a.y === b.y;
 export const fromStillEnd: Placing = ({ offsetMm }, before, after) =>
   isSame(before.to, after.to) ? Math.round(offsetMm + after.lengthMm - before.lengthMm) : offsetMm;
 
-export function shiftedWalls(shifts: Shifts, scale = 1): Map<WallFrame, Wall> {
+export function shiftedWalls(shifts: Shifts, scale = 1, nudge = STILL): Map<WallFrame, Wall> {
+  const shifted = (end: Point, by: Point): Point =>
+    isSame(by, STILL) ? end : rounded(advance(plus(end, nudge), by, scale));
   const walls = new Map<WallFrame, Wall>();
   for (const [frame, { start, end }] of shifts) {
-    const from = rounded(advance(frame.from, start, scale));
-    const to = rounded(advance(frame.to, end, scale));
+    const from = shifted(frame.from, start);
+    const to = shifted(frame.to, end);
     if (isSame(from, frame.from) && isSame(to, frame.to)) continue;
     walls.set(frame, { ...frame.wall, x1: from.x, y1: from.y, x2: to.x, y2: to.y });
   }

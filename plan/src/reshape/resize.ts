@@ -10,7 +10,7 @@ import { sideThrough } from './side';
 export const NO_SUCH_WALL = refuse('That wall is no longer there.');
 
 /** Slanted ends round to whole millimetres, so these are tried in turn until the face reads exactly what was typed. */
-const NUDGES_MM = [0, 0.4, -0.4, 0.8, -0.8];
+const NUDGES: readonly Point[] = [STILL, { x: 1, y: 0 }, { x: -1, y: 0 }, { x: 0, y: 1 }, { x: 0, y: -1 }];
 
 const framesOn = (layout: Layout, face: Face): WallFrame[] =>
   face.walls.flatMap(({ wallId }) => layout.frames.get(wallId) ?? []);
@@ -57,23 +57,22 @@ export function resizeFace(
   const outward = directionTo(still, face[moving]);
   const shifts = stretching(layout, own, face[moving], outward);
   const target = advance(still, outward, lengthMm);
-  const isExact = (changed: Floor): boolean =>
-    own.some(({ wall }) =>
-      facesOfWall(layoutOf(changed), wall.id).some(
-        ({ [moving]: end }) => distance(end, target) <= JOIN_MM && Math.round(distance(end, still)) === lengthMm,
-      ),
+  const isExact = (changed: Floor): boolean => {
+    const faces = own.flatMap(({ wall }) => facesOfWall(layoutOf(changed), wall.id));
+    const [start, end] = [still, target].map((corner) =>
+      faces.flatMap(({ from, to }) => [from, to]).find((point) => distance(point, corner) <= JOIN_MM),
     );
-  const grownBy = (nudgeMm: number): Outcome<Floor> =>
-    keepingRooms(
-      floor,
-      withCarriedWalls(layout, shiftedWalls(shifts, lengthMm - distance(face.from, face.to) + nudgeMm), units),
-    );
+    return !start || !end || Math.round(distance(start, end)) === lengthMm;
+  };
+  const growthMm = lengthMm - distance(face.from, face.to);
+  const grown = (nudge: Point): Outcome<Floor> =>
+    keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units));
 
-  for (const nudgeMm of NUDGES_MM) {
-    const changed = grownBy(nudgeMm);
-    if (isRefusal(changed) ? nudgeMm === 0 : isExact(changed)) return changed;
+  for (const nudge of NUDGES) {
+    const changed = grown(nudge);
+    if (isRefusal(changed) ? nudge === STILL : isExact(changed)) return changed;
   }
-  return grownBy(0);
+  return grown(STILL);
 }
 
 /** A wall's whole length from corner to corner, across any partitions, on the side that faces indoors. */
