@@ -2,12 +2,14 @@
 import { createInterface } from 'node:readline';
 import { medianMs } from '../bench/measure';
 import { length, resize, rooms } from './plan';
+import { sceneOf, sight } from './sight';
+import { walk } from './walk';
 
 type Op = (question: never) => object | Promise<object>;
 
-const OPS: Record<string, Op | undefined> = { length, resize, rooms };
+const OPS: Record<string, Op | undefined> = { length, resize, rooms, sight, walk };
 /** Where only a part of an op's work is to be timed. */
-const TIMED_PARTS: Record<string, Op | undefined> = {};
+const TIMED_PARTS: Record<string, Op | undefined> = { sight: sceneOf };
 
 async function answer(line: string): Promise<object> {
   const question: { op: string; repeat?: number } = JSON.parse(line);

@@ -1,3 +1,4 @@
+export { spaceContains } from './air';
 export * from './corners';
 export * from './derive';
 export * from './faces';

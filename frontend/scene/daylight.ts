@@ -1,0 +1,99 @@
+import { DataTexture, LinearFilter, Vector4 } from 'three';
+import { advance, boxAround, clamp, pointOnWall, times } from '@planner/plan/geometry';
+import { spaceAt } from '@planner/plan/layout';
+import type { Point } from '@planner/plan/model';
+import { METRES_PER_MM } from './MeshBuilder';
+import type { Site } from './site';
+
+/** Light from the windows across the plan: red is how much, and green and blue the way that it comes from. */
+export interface Daylight {
+  readonly texture: DataTexture;
+  /** Takes a mesh's x and z to the texture: times xy, plus zw. */
+  readonly placement: Vector4;
+}
+
+interface Source {
+  readonly at: Point;
+  readonly inwards: Point;
+  readonly areaMm2: number;
+}
+
+const FINEST_TEXEL_MM = 160;
+const MOST_TEXELS_ACROSS = 160;
+const RAYS = 24;
+const REACH_MM = 7_000;
+/** A window is no point: within about this distance its light hardly grows. */
+const SOFTNESS_MM = 1_500;
+
+function sourcesOf({ layout, voids }: Site): Source[] {
+  return voids.flatMap(({ frame, opening }) => {
+    if (opening.type !== 'window') return [];
+    const middleMm = opening.offsetMm + opening.widthMm / 2;
+    const left = pointOnWall(frame, middleMm, frame.leftMm + 30);
+    const right = pointOnWall(frame, middleMm, -frame.rightMm - 30);
+    const [isLeftIn, isRightIn] = [Boolean(spaceAt(layout, left)), Boolean(spaceAt(layout, right))];
+    if (isLeftIn === isRightIn) return [];
+    const areaMm2 = opening.widthMm * opening.heightMm;
+    return [{ at: isLeftIn ? left : right, inwards: times(frame.left, isLeftIn ? 1 : -1), areaMm2 }];
+  });
+}
+
+/** Bakes the windows' light, which walls stop. It is there to give rooms depth, and claims no compass bearing. */
+export function daylightOf(site: Site): Daylight {
+  const { extent, origin } = site;
+  const sources = sourcesOf(site);
+  const longSideMm = Math.max(extent.maxX - extent.minX, extent.maxY - extent.minY);
+  const texelMm = sources.length > 0 ? Math.max(FINEST_TEXEL_MM, longSideMm / MOST_TEXELS_ACROSS) : longSideMm;
+  const corner = { x: extent.minX - 2 * texelMm, y: extent.minY - 2 * texelMm };
+  const columns = Math.ceil((extent.maxX - extent.minX) / texelMm) + 4;
+  const rows = Math.ceil((extent.maxY - extent.minY) / texelMm) + 4;
+  const sums = new Float32Array(columns * rows * 4);
+
+  for (const { at, inwards, areaMm2 } of sources) {
+    const rays = Array.from({ length: RAYS + 1 }, (_, ray) => {
+      const angle = Math.atan2(inwards.y, inwards.x) + (ray / RAYS - 0.5) * Math.PI;
+      return { x: Math.cos(angle), y: Math.sin(angle) };
+    });
+    const reachesMm = rays.map((ray) => Math.min(REACH_MM, site.masonry().reachMm(at, ray)));
+    const lit = boxAround([at, ...rays.map((ray, i) => advance(at, ray, reachesMm[i]))]);
+    const texelOf = (mm: number, count: number): number => clamp(Math.floor(mm / texelMm), 0, count - 1);
+    const lastRow = texelOf(lit.maxY - corner.y, rows);
+    const lastColumn = texelOf(lit.maxX - corner.x, columns);
+    for (let row = texelOf(lit.minY - corner.y, rows); row <= lastRow; row++) {
+      for (let column = texelOf(lit.minX - corner.x, columns); column <= lastColumn; column++) {
+        const dx = corner.x + (column + 0.5) * texelMm - at.x;
+        const dy = corner.y + (row + 0.5) * texelMm - at.y;
+        const aheadMm = dx * inwards.x + dy * inwards.y;
+        const rangeMm = Math.sqrt(dx * dx + dy * dy) || 1;
+        const ray = (Math.atan2(dy * inwards.x - dx * inwards.y, aheadMm) / Math.PI + 0.5) * RAYS;
+        if (aheadMm < 0 || rangeMm > Math.max(reachesMm[Math.floor(ray)], reachesMm[Math.ceil(ray)])) continue;
+        const fade = 1 - (rangeMm / REACH_MM) ** 2;
+        const light = (areaMm2 * fade * (0.25 + (0.75 * aheadMm) / rangeMm)) / (rangeMm ** 2 + SOFTNESS_MM ** 2);
+        const texel = (row * columns + column) * 4;
+        sums[texel] += light;
+        sums[texel + 1] -= (light * dx) / rangeMm;
+        sums[texel + 2] -= (light * dy) / rangeMm;
+      }
+    }
+  }
+
+  const bytes = new Uint8Array(sums.length);
+  for (let texel = 0; texel < sums.length; texel += 4) {
+    // As an eye adapts, more light adds less and less.
+    const gain = 1 / (sums[texel] + 0.45);
+    bytes[texel] = 255 * sums[texel] * gain;
+    bytes[texel + 1] = 128 + 127 * sums[texel + 1] * gain;
+    bytes[texel + 2] = 128 + 127 * sums[texel + 2] * gain;
+  }
+  const texture = new DataTexture(bytes, columns, rows);
+  texture.magFilter = texture.minFilter = LinearFilter;
+  texture.needsUpdate = true;
+  const [widthMm, depthMm] = [columns * texelMm, rows * texelMm];
+  const placement = new Vector4(
+    1 / (widthMm * METRES_PER_MM),
+    1 / (depthMm * METRES_PER_MM),
+    (origin.x - corner.x) / widthMm,
+    (origin.y - corner.y) / depthMm,
+  );
+  return { texture, placement };
+}

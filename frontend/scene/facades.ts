@@ -1,0 +1,77 @@
+import { advance, cross, directionTo, distance, dot, leftOf, type Ring, type Segment } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import { type Finish, OUTDOORS } from './finishes';
+import { type Hole, holesIn } from './panels';
+import type { Site } from './site';
+
+export interface Corner {
+  /** 1 in an inside corner of a right angle or sharper, down to 0 where the wall is straight or bends away. */
+  readonly depth: number;
+  /** Where lines that run 1 mm off the two faces meet, from the corner. */
+  readonly mitre: Point;
+}
+
+/** One flat side of the masonry, with air to its left. */
+export interface Facade extends Segment {
+  readonly along: Point;
+  readonly lengthMm: number;
+  readonly start: Corner;
+  readonly end: Corner;
+  readonly holes: readonly Hole[];
+  readonly finish: Finish;
+}
+
+/** Keeps the mitre of a needle-sharp corner from shooting off. */
+const LEAST_MITRE_SPREAD = 0.4;
+
+export const FLAT: Corner = { depth: 0, mitre: { x: 0, y: 0 } };
+
+function cornerBetween(before: Point, after: Point): Corner {
+  const straightness = dot(before, after);
+  const spread = Math.max(LEAST_MITRE_SPREAD, 1 + straightness);
+  return {
+    depth: cross(before, after) < 0 ? Math.min(1, 1 - straightness) : 0,
+    mitre: { x: (before.y + after.y) / spread, y: -(before.x + after.x) / spread },
+  };
+}
+
+function facadesOfRing(site: Site, ring: Ring, finish: Finish): Facade[] {
+  const count = ring.length;
+  const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
+  const corners = directions.map((after, i) => cornerBetween(directions[(i + count - 1) % count], after));
+  return ring.map((from, i) => {
+    const to = ring[(i + 1) % count];
+    return {
+      from,
+      to,
+      along: directions[i],
+      lengthMm: distance(from, to),
+      start: corners[i],
+      end: corners[(i + 1) % count],
+      holes: holesIn(site, { from, to }),
+      finish,
+    };
+  });
+}
+
+export function facadesOf(site: Site): Facade[] {
+  const { outsides, spaces } = site.layout;
+  return [
+    ...outsides.flatMap((ring) => facadesOfRing(site, ring, OUTDOORS)),
+    ...spaces.flatMap((space) => {
+      const finish = site.finishOf(space);
+      return [space.outline, ...space.islands].flatMap((ring) => facadesOfRing(site, ring, finish));
+    }),
+  ];
+}
+
+/** The point so far along a facade and so far off it. */
+export const offFacade = ({ from, along }: Facade, alongMm: number, offMm: number): Point =>
+  advance(advance(from, along, alongMm), leftOf(along), offMm);
+
+/** The same, but at either end on the mitre, so that strips along neighbouring facades meet. */
+export function mitredOff(facade: Facade, alongMm: number, offMm: number): Point {
+  if (alongMm <= 0) return advance(facade.from, facade.start.mitre, offMm);
+  if (alongMm >= facade.lengthMm) return advance(facade.to, facade.end.mitre, offMm);
+  return offFacade(facade, alongMm, offMm);
+}

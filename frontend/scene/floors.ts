@@ -1,0 +1,48 @@
+import type { Ring, WallFrame } from '@planner/plan/geometry';
+import { type Layout, remember } from '@planner/plan/layout';
+import { CEILING, FLOOR_COLOURS, FLOORING, type Flooring } from './finishes';
+import { addPatch, type Patch, patchesOf, patchOf } from './levels';
+import { METRES_PER_MM } from './MeshBuilder';
+import type { Site } from './site';
+
+export const TERRACE_MM = 1_200;
+
+/** Boards and tiles run along the longest wall, in every room alike, so that they carry on through doorways. */
+const grainOf = remember(({ frames }: Layout) => {
+  let longest: Pick<WallFrame, 'along' | 'lengthMm'> = { along: { x: 1, y: 0 }, lengthMm: 0 };
+  for (const frame of frames.values()) if (frame.lengthMm > longest.lengthMm) longest = frame;
+  return longest.along;
+});
+
+function addFloorPatch({ layout, meshes, origin }: Site, patch: Patch, flooring: Flooring): void {
+  const grain = grainOf(layout);
+  meshes.floors.paint(FLOOR_COLOURS[flooring]);
+  addPatch(meshes.floors, patch, 1, ({ x, y }) => {
+    const eastM = (x - origin.x) * METRES_PER_MM;
+    const southM = (y - origin.y) * METRES_PER_MM;
+    const alongM = eastM * grain.x + southM * grain.y;
+    return meshes.floors.vertex(x, y, 0, alongM, southM * grain.x - eastM * grain.y, FLOORING[flooring]);
+  });
+}
+
+export function addFlooring(site: Site, rings: readonly Ring[], flooring: Flooring): void {
+  for (const patch of patchesOf(rings)) addFloorPatch(site, patch, flooring);
+}
+
+/** Each room's floor and ceiling, and a terrace round them all. Until a room is closed, the terrace is its floor. */
+export function addFloorsAndCeilings(site: Site): void {
+  const { layout, meshes, extent, ceilingHeightMm } = site;
+  meshes.ceilings.paint(CEILING);
+  for (const space of layout.spaces) {
+    const patch = patchOf(space.outline, space.islands);
+    addFloorPatch(site, patch, site.finishOf(space).flooring);
+    addPatch(meshes.ceilings, patch, -1, ({ x, y }) => meshes.ceilings.vertex(x, y, ceilingHeightMm));
+  }
+  const terrace = [
+    { x: extent.minX - TERRACE_MM, y: extent.minY - TERRACE_MM },
+    { x: extent.maxX + TERRACE_MM, y: extent.minY - TERRACE_MM },
+    { x: extent.maxX + TERRACE_MM, y: extent.maxY + TERRACE_MM },
+    { x: extent.minX - TERRACE_MM, y: extent.maxY + TERRACE_MM },
+  ];
+  addFloorPatch(site, patchOf(terrace, layout.outsides), layout.spaces.length > 0 ? 'paving' : 'boards');
+}

@@ -1,0 +1,164 @@
+// Lengths are in metres. Colours stay as they are displayed, with no conversion to linear light and back.
+
+export const SURFACE_VERTEX = /* glsl */ `
+attribute vec3 paint;
+attribute vec4 surface;
+varying vec3 vPlace, vNormal, vPaint, vToEye;
+varying vec4 vSurface;
+void main() {
+  vec4 seen = modelViewMatrix * vec4(position, 1.0);
+  vPlace = position;
+  vNormal = normal;
+  vPaint = paint;
+  vSurface = surface;
+  vToEye = -seen.xyz * mat3(viewMatrix);
+  gl_Position = projectionMatrix * seen;
+}`;
+
+const NOISE = /* glsl */ `
+uniform sampler2D noise;
+float speckle(vec2 at) { return texture2D(noise, at / 64.0).r; }
+`;
+
+const LIT = /* glsl */ `
+uniform sampler2D daylight;
+uniform vec4 daylightPlacement;
+uniform float ceilingHeight;
+varying vec3 vPlace, vNormal, vPaint, vToEye;
+varying vec4 vSurface;
+
+vec3 daylightAt(vec2 place) {
+  vec3 texel = texture2D(daylight, place * daylightPlacement.xy + daylightPlacement.zw).rgb;
+  return vec3(texel.r, texel.gb * 2.0 - 1.004);
+}
+
+// A hemisphere light and a slanting one, so that no two walls of a room are equally bright, and then the windows.
+vec3 lightOn(vec3 normal) {
+  vec3 day = daylightAt(vPlace.xz + normal.xz * 0.26);
+  float fill = 0.875 + 0.075 * normal.y + dot(normal.xz, vec2(0.062, 0.03));
+  float windows = 0.1 * day.x + 0.13 * dot(normal.xz, day.yz);
+  return fill * vec3(1.0, 0.992, 0.98) + windows * vec3(0.96, 1.0, 1.07);
+}
+
+// How much of this pixel lies in a joint, for joints at whole numbers. It fades to their average with distance.
+float joint(float at, float width) {
+  float pixel = max(fwidth(at), 1e-5);
+  float drawn = max(width, pixel);
+  float line = 1.0 - smoothstep(drawn * 0.5 - pixel * 0.7, drawn * 0.5 + pixel * 0.7, abs(fract(at + 0.5) - 0.5));
+  return mix(line * width / drawn, width, smoothstep(0.25, 0.7, pixel));
+}
+`;
+
+/** `surface` is the distance to the facade's two corners, and whether it is tiled. */
+export const WALL_FRAGMENT = /* glsl */ `
+${LIT}
+float dusk(float gap) { return 0.075 * exp(-gap * 9.0) + 0.075 * exp(-gap * 1.7); }
+void main() {
+  float shade = (1.0 - dusk(vSurface.x)) * (1.0 - dusk(vSurface.y));
+  shade *= (1.0 - 0.8 * dusk(abs(ceilingHeight - vPlace.y))) * (1.0 - 0.7 * dusk(abs(vPlace.y)));
+  float grout = max(joint(vSurface.x / 0.2, 0.02), joint(vPlace.y / 0.2, 0.02));
+  vec3 tiles = mix(vec3(0.72, 0.82, 0.83), vec3(0.95), grout);
+  vec3 colour = mix(vPaint, tiles, vSurface.z * step(vPlace.y, 1.202));
+  gl_FragColor = vec4(colour * lightOn(vNormal) * shade * 1.085, 1.0);
+}`;
+
+/** `surface` is the distance along and across the grain, and the flooring's number. */
+export const FLOOR_FRAGMENT = /* glsl */ `
+${LIT}
+${NOISE}
+const vec2 BOARD = vec2(1.2, 0.15);
+void main() {
+  float isBoards = step(vSurface.z, 0.5);
+  vec2 size = mix(vec2(vSurface.z < 1.5 ? 0.3 : 0.6), BOARD, isBoards);
+  vec2 at = vSurface.xy / size;
+  float pixel = max(fwidth(at.x), fwidth(at.y));
+  float alongPixel = fwidth(at.x);
+  at.x += isBoards * fract(floor(at.y) * 0.382);
+  float piece = speckle(floor(at) + 0.5) - 0.5;
+  float ends = (1.0 - smoothstep(0.0, alongPixel + 0.001, abs(fract(at.x + 0.5) - 0.5))) * 0.002 / (alongPixel + 0.001);
+  float joints = max(joint(at.y, 0.016), mix(joint(vSurface.x / size.x, 0.016), min(ends, 1.0), isBoards));
+
+  vec2 grainAt = vSurface.xy * mix(vec2(9.0), vec2(2.2, 46.0), isBoards) + piece * 57.0;
+  float grain = (speckle(grainAt) - 0.5) * (1.0 - smoothstep(0.05, 0.3, pixel));
+  grain += 0.6 * (speckle(grainAt * vec2(2.3, 4.1)) - 0.5) * (1.0 - smoothstep(0.015, 0.08, pixel));
+  float tone = piece * (1.0 - smoothstep(0.4, 1.2, pixel)) * 1.25 + grain * 0.7;
+  vec3 colour = vPaint * (1.0 + tone * mix(vec3(0.035), vec3(0.085, 0.11, 0.145), isBoards));
+  colour *= 1.0 - joints * mix(0.2, 0.42, isBoards);
+
+  // A satin floor mirrors a window for whoever looks towards it.
+  vec3 day = daylightAt(vPlace.xz);
+  vec3 toEye = normalize(vToEye);
+  float sheen = max(0.0, -dot(toEye.xz, day.yz));
+  gl_FragColor = vec4(mix(colour * (0.9 + 0.2 * day.x), vec3(1.0, 0.99, 0.97), 0.75 * sheen * sheen), 1.0);
+}`;
+
+export const CEILING_FRAGMENT = /* glsl */ `
+${LIT}
+void main() {
+  gl_FragColor = vec4(vPaint * (0.9 + 0.11 * daylightAt(vPlace.xz).x), 1.0);
+}`;
+
+/** Trim and furniture. `surface` begins with 1 on a lampshade. */
+export const SOLID_FRAGMENT = /* glsl */ `
+${LIT}
+uniform float contrast;
+void main() {
+  vec3 normal = normalize(vNormal);
+  float sideways = 1.0 - abs(normal.y);
+  float modelling = 0.1 * normal.y + dot(normal.xz, vec2(0.05, -0.035)) - 0.2 * sideways * exp(-vPlace.y * 3.5);
+  float facingEye = 0.06 * dot(normal, normalize(vToEye)) - 0.03;
+  vec3 light = lightOn(normal) * (1.06 + contrast * modelling + facingEye) - 0.07 * contrast * max(normal.y, 0.0);
+  gl_FragColor = vec4(vPaint * mix(light, vec3(1.06), vSurface.x), 1.0);
+}`;
+
+export const SHADE_FRAGMENT = /* glsl */ `
+varying vec3 vPaint;
+varying vec4 vSurface;
+void main() {
+  vec4 fade = smoothstep(0.0, 1.0, vSurface);
+  float cover = fade.x * fade.y * fade.z * fade.w;
+  gl_FragColor = vec4(0.13, 0.1, 0.08, vPaint.r * cover * sqrt(cover));
+}`;
+
+export const GLASS_FRAGMENT = /* glsl */ `
+varying vec3 vNormal, vToEye;
+void main() {
+  float glancing = 1.0 - abs(dot(vNormal, normalize(vToEye)));
+  gl_FragColor = vec4(0.86, 0.94, 1.0, 0.17 + 0.5 * glancing * glancing);
+}`;
+
+/** One triangle that covers the screen at the far plane. */
+export const SKY_VERTEX = /* glsl */ `
+varying vec3 vRay, vEye;
+void main() {
+  vRay = vec3(position.x / projectionMatrix[0][0], position.y / projectionMatrix[1][1], -1.0) * mat3(viewMatrix);
+  vEye = -modelViewMatrix[3].xyz * mat3(viewMatrix);
+  gl_Position = vec4(position.xy, 1.0, 1.0);
+}`;
+
+/** Sky, clouds, a far line of trees and a lawn without end. */
+export const SKY_FRAGMENT = /* glsl */ `
+${NOISE}
+varying vec3 vRay, vEye;
+const vec3 HAZE = vec3(0.89, 0.94, 0.97);
+float billows(vec2 at) { return 0.57 * speckle(at) + 0.28 * speckle(at * 2.0 + 17.0) + 0.15 * speckle(at * 4.0 + 5.0); }
+void main() {
+  vec3 ray = normalize(vRay);
+  float steepness = max(abs(ray.y), 0.002);
+  vec3 colour;
+  if (ray.y < 0.0) {
+    float range = vEye.y / steepness;
+    float patches = (billows((vEye.xz + ray.xz * range) * 0.9) - 0.5) * smoothstep(0.02, 0.2, steepness) / (1.0 + range * 0.08);
+    colour = mix(vec3(0.67, 0.77, 0.58) * (1.0 + 0.16 * patches), vec3(0.72, 0.81, 0.7), exp(-steepness * 14.0));
+  } else {
+    colour = mix(HAZE, vec3(0.47, 0.69, 0.94), 1.0 - exp(-ray.y * 3.2));
+    float cloud = smoothstep(0.55, 0.8, billows(ray.xz / (ray.y + 0.18) * 2.2));
+    colour = mix(colour, vec3(1.0), cloud * 0.8 * smoothstep(0.02, 0.2, ray.y));
+    float bearing = atan(ray.z, ray.x) * (64.0 / 3.14159265);
+    float far = 0.012 + 0.05 * billows(vec2(bearing * 0.5, 7.5));
+    float near = -0.012 + 0.06 * billows(vec2(bearing, 31.5));
+    colour = mix(colour, vec3(0.71, 0.81, 0.8), 1.0 - smoothstep(far, far + 0.002, ray.y));
+    colour = mix(colour, vec3(0.56, 0.69, 0.59), 1.0 - smoothstep(near, near + 0.002, ray.y));
+  }
+  gl_FragColor = vec4(colour, 1.0);
+}`;

@@ -1,0 +1,6 @@
+export * from './clearance';
+export * from './edges';
+export * from './obstacles';
+export * from './spots';
+export * from './tape';
+export * from './walker';

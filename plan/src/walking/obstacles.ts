@@ -1,0 +1,53 @@
+import { hangsFromCeiling } from '../catalogue';
+import { boxAround, distanceToSegment, itemOutline, type Segment } from '../geometry';
+import { cutsOf, type Layout, solidsWithout } from '../layout';
+import type { Opening, PlacedItem, Point } from '../model';
+import { type EdgeIndex, indexEdges } from './edges';
+
+export const WALKER_RADIUS_MM = 200;
+export const EYE_HEIGHT_MM = 1_600;
+const HIGHEST_SILL_MM = 250;
+const HIGHEST_UNDERFOOT_MM = 100;
+const CELL_MM = 400;
+
+export const letsThrough = ({ type, sillMm, heightMm }: Opening): boolean =>
+  type !== 'window' && sillMm <= HIGHEST_SILL_MM && sillMm + heightMm > EYE_HEIGHT_MM;
+
+export const liesUnderfoot = (item: PlacedItem): boolean =>
+  item.heightMm <= HIGHEST_UNDERFOOT_MM && !hangsFromCeiling(item);
+
+export const blocksTheWay = (item: PlacedItem): boolean => !liesUnderfoot(item) && !hangsFromCeiling(item);
+
+/** What the walker bumps into on one floor. */
+export interface Obstacles {
+  readonly layout: Layout;
+  /** The masonry, less the openings that can be walked through. */
+  readonly walls: EdgeIndex;
+  readonly wallsAndItems: EdgeIndex;
+  /** Every edge that a walker here could touch in its next stride, and a few more. */
+  readonly edgesNear: (point: Point) => readonly Segment[];
+}
+
+export function obstaclesOf(layout: Layout): Obstacles {
+  const passages = cutsOf(layout).filter(({ opening }) => letsThrough(opening));
+  const masonry = solidsWithout(layout, passages);
+  const wallsAndItems = indexEdges([...masonry, ...layout.floor.items.filter(blocksTheWay).map(itemOutline)]);
+
+  // Remembering the last cell's edges makes a step's cost independent of the size of the plan.
+  let cell = { x: NaN, y: NaN };
+  let cellEdges: Segment[] = [];
+  function edgesNear(point: Point): Segment[] {
+    const x = Math.round(point.x / CELL_MM) * CELL_MM;
+    const y = Math.round(point.y / CELL_MM) * CELL_MM;
+    if (x !== cell.x || y !== cell.y) {
+      const rangeMm = CELL_MM + WALKER_RADIUS_MM;
+      cell = { x, y };
+      cellEdges = wallsAndItems
+        .edgesIn(boxAround([cell], rangeMm))
+        .filter((edge) => distanceToSegment(cell, edge) <= rangeMm);
+    }
+    return cellEdges;
+  }
+
+  return { layout, walls: indexEdges(masonry), wallsAndItems, edgesNear };
+}
