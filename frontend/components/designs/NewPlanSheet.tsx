@@ -1,4 +1,5 @@
 import { DEFAULT_CEILING_HEIGHT_MM, type Design, isRefusal, newDesign } from '@planner/plan/model';
+import { sampleFloor } from '@planner/plan/sample';
 import { formatLength } from '@planner/plan/units';
 import type { User } from '@planner/plan/api';
 import type { ReactElement } from 'react';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export const sampleFlat = ({ id, defaultUnits }: User, units = defaultUnits): Design =>
-  newDesign({ ownerId: id, name: 'Sample flat', units });
+  newDesign({ ownerId: id, name: 'Sample flat', units, floors: [sampleFloor()] });
 
 export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): ReactElement {
   const form = useForm(

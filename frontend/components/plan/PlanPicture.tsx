@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import Svg, { G } from 'react-native-svg';
 import { type Camera, cameraFitting, frameOfSize, pictureOf, svgTransform } from '@planner/plan/drawing';
 import { boundsOf, layoutOf } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
+import type { Palette } from '@/config/theme';
 import { ShapeLayer } from './ShapeLayer';
 
 const MARGIN_SHARE = 0.07;
@@ -12,6 +13,8 @@ interface Props {
   floor: Floor;
   widthPx: number;
   heightPx: number;
+  inks?: Palette;
+  ref?: Ref<Svg>;
 }
 
 /** Where `PlanPicture` puts the floor, for drawing over it. */
@@ -21,13 +24,13 @@ export function pictureCamera(floor: Floor, widthPx: number, heightPx: number): 
 }
 
 /** The whole floor, fitted and without labels. */
-export const PlanPicture = memo(function PlanPicture({ floor, widthPx, heightPx }: Props): ReactElement {
+export const PlanPicture = memo(function PlanPicture({ floor, widthPx, heightPx, inks, ref }: Props): ReactElement {
   const camera = pictureCamera(floor, widthPx, heightPx);
   return (
-    <Svg width={widthPx} height={heightPx} aria-hidden>
+    <Svg ref={ref} width={widthPx} height={heightPx} aria-hidden>
       <G transform={svgTransform(camera)}>
         {/* Lines are drawn finer than in the Editor, to suit a small picture. */}
-        <ShapeLayer shapes={pictureOf(floor)} pxPerMm={camera.pxPerMm * 1.6} />
+        <ShapeLayer shapes={pictureOf(floor)} pxPerMm={camera.pxPerMm * 1.6} inks={inks} />
       </G>
     </Svg>
   );

@@ -1,20 +1,23 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { pathAttributes, type Shape } from '@planner/plan/drawing';
+import type { Palette } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 interface Props {
   shapes: readonly Shape[];
   /** The scale of the group that holds the layer. */
   pxPerMm: number;
+  /** In place of the current theme's, for a picture that leaves the device. */
+  inks?: Palette;
 }
 
-export const ShapeLayer = memo(function ShapeLayer({ shapes, pxPerMm }: Props): ReactElement {
+export const ShapeLayer = memo(function ShapeLayer({ shapes, pxPerMm, inks }: Props): ReactElement {
   const palette = usePalette();
   return (
     <>
       {shapes.map((shape, index) => (
-        <Path key={index} {...pathAttributes(shape, palette, pxPerMm)} />
+        <Path key={index} {...pathAttributes(shape, inks ?? palette, pxPerMm)} />
       ))}
     </>
   );

@@ -1,0 +1,52 @@
+import type { Design } from '@planner/plan/model';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type Svg from 'react-native-svg';
+import { PlanPicture } from '@/components/plan/PlanPicture';
+import { PALETTES } from '@/config/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { serverErrorOf } from '@/services/http';
+import { uploadThumbnail } from '@/services/media';
+import { useAccount } from '@/stores/account';
+import { useFromLibrary, useLibrary } from '@/stores/library';
+
+const WIDTH_PT = 320;
+const HEIGHT_PT = 256;
+
+/** Draws and uploads each picture that the server lacks, one at a time. Mount it beneath something opaque. */
+export function ThumbnailUploader(): ReactElement | null {
+  const design = useFromLibrary((library) => library.nextWithoutThumbnail());
+  const isOnline = useIsOnline();
+  return design && isOnline ? <Sitting key={`${design.id} ${design.version}`} design={design} /> : null;
+}
+
+function Sitting({ design }: { design: Design }): ReactElement {
+  const { library } = useLibrary();
+  const token = useAccount((account) => account.token);
+  const picture = useRef<Svg>(null);
+
+  function upload(pngBase64: string): void {
+    uploadThumbnail(design.id, design.version, pngBase64, token).then(
+      (url) => library?.noteThumbnail(design, url),
+      // With no answer, it is tried again when this is next mounted. A refusal must not hold up the others.
+      (error: unknown) => serverErrorOf(error) && library?.noteThumbnail(design),
+    );
+  }
+
+  return (
+    <View aria-hidden style={styles.beneath} onLayout={() => picture.current?.toDataURL(upload)}>
+      <PlanPicture
+        ref={picture}
+        floor={design.floors[0]}
+        widthPx={WIDTH_PT}
+        heightPx={HEIGHT_PT}
+        inks={PALETTES.light}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not off screen: Android exports only a view that it has drawn.
+  beneath: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,20 @@
+import type { AxiosRequestConfig } from 'axios';
+import { UNREACHABLE } from './failures';
+import { formFile } from './formFile';
+import { bearer, http } from './http';
+
+/** Uploads the picture at a file, data or blob address. Resolves to its `/media` path. */
+export async function uploadPicture(uri: string, type: string, options: AxiosRequestConfig = {}): Promise<string> {
+  const form = new FormData();
+  form.append('file', await formFile(uri, type));
+  const { data } = await http.postForm<{ url?: string }>('/media', form, options);
+  if (typeof data?.url !== 'string') throw new Error(UNREACHABLE);
+  return data.url;
+}
+
+export async function uploadThumbnail(id: string, version: number, pngBase64: string, token?: string): Promise<string> {
+  const headers = bearer(token);
+  const url = await uploadPicture(`data:image/png;base64,${pngBase64}`, 'image/png', { headers });
+  await http.put(`/designs/${id}/thumbnail`, { url, version }, { headers });
+  return url;
+}
