@@ -1,5 +1,6 @@
 import type { Ring, WallFrame } from '../geometry';
 import type { Point } from '../model';
+import { clearHoles } from './clearHoles';
 import { cornersOf, type Spoke } from './corners';
 import { framesThrough, indexFrames } from './frameSearch';
 import { endCap, jointBetween } from './joints';
@@ -44,5 +45,6 @@ export function masonryOf(frames: readonly WallFrame[]): Ring[] {
     }
     if (ring.length > 0) rings.push(ring);
   }
-  return unite(rings);
+  const clear = clearHoles(rings);
+  return [...unite(rings.filter((ring) => !clear.has(ring))), ...clear];
 }

@@ -10,7 +10,7 @@ import { sideThrough } from './side';
 export const NO_SUCH_WALL = refuse('That wall is no longer there.');
 
 /** Slanted ends round to whole millimetres, so these are tried in turn until the face reads exactly what was typed. */
-const NUDGES: readonly Point[] = [STILL, { x: 1, y: 0 }, { x: -1, y: 0 }, { x: 0, y: 1 }, { x: 0, y: -1 }];
+const NUDGES: readonly Point[] = [STILL, STILL, { x: 1, y: 0 }, { x: -1, y: 0 }, { x: 0, y: 1 }, { x: 0, y: -1 }];
 
 const framesOn = (layout: Layout, face: Face): WallFrame[] =>
   face.walls.flatMap(({ wallId }) => layout.frames.get(wallId) ?? []);
@@ -57,22 +57,25 @@ export function resizeFace(
   const outward = directionTo(still, face[moving]);
   const shifts = stretching(layout, own, face[moving], outward);
   const target = advance(still, outward, lengthMm);
-  const isExact = (changed: Floor): boolean => {
-    const faces = own.flatMap(({ wall }) => facesOfWall(layoutOf(changed), wall.id));
-    const [start, end] = [still, target].map((corner) =>
-      faces.flatMap(({ from, to }) => [from, to]).find((point) => distance(point, corner) <= JOIN_MM),
-    );
-    return !start || !end || Math.round(distance(start, end)) === lengthMm;
+  const shortfallMm = (changed: Floor): number => {
+    const corners = own
+      .flatMap(({ wall }) => facesOfWall(layoutOf(changed), wall.id))
+      .flatMap(({ from, to }) => [from, to]);
+    const nearest = (point: Point): Point =>
+      corners.sort((a, b) => distance(a, point) - distance(b, point))[0] ?? still;
+    return lengthMm - distance(nearest(still), nearest(target));
   };
-  const growthMm = lengthMm - distance(face.from, face.to);
-  const grown = (nudge: Point): Outcome<Floor> =>
-    keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units));
 
+  let growthMm = lengthMm - distance(face.from, face.to);
   for (const nudge of NUDGES) {
-    const changed = grown(nudge);
-    if (isRefusal(changed) ? nudge === STILL : isExact(changed)) return changed;
+    const changed = keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units));
+    if (isRefusal(changed)) return changed;
+    const missMm = shortfallMm(changed);
+    if (missMm > -0.5 && missMm <= 0.5) return changed;
+    // Where walls overlap or bend slightly, the corner does not go quite as far as the wall does.
+    if (nudge === STILL) growthMm += missMm;
   }
-  return grown(STILL);
+  return refuse('The walls at that end cannot be carried to that length. Move the other end instead.');
 }
 
 /** A wall's whole length from corner to corner, across any partitions, on the side that faces indoors. */
