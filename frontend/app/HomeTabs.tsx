@@ -1,9 +1,12 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThumbnailUploader } from '@/components/designs/ThumbnailUploader';
 import { Icon, Tappable, Txt } from '@/components/ui';
 import { RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { FollowsLibrary } from '@/stores/library';
 import { DesignsScreen } from './DesignsScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -11,11 +14,13 @@ const ICONS = { Designs: 'grid', Settings: 'settings' } as const;
 const Tabs = createBottomTabNavigator<Record<keyof typeof ICONS, undefined>>();
 
 export function HomeTabs(): ReactElement {
-  return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+  const isFocused = useIsFocused();
+  const { page } = usePalette();
+  return (<FollowsLibrary value={isFocused}>{isFocused && <ThumbnailUploader />}
+    <Tabs.Navigator screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Designs" component={DesignsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
-    </Tabs.Navigator>
+    </Tabs.Navigator></FollowsLibrary>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { type Design, isRefusal } from '@planner/plan/model';
 import { isNewerFormat } from '@planner/plan/schema';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { DESIGN_GONE, type Library, type SaveState } from '@/services/sync';
 
@@ -14,10 +14,14 @@ export const currentDesign = (id: string): Design | undefined => currentLibrary(
 /** Derive `design` from the latest one and leave its `updatedAt` alone: that is how a stale edit is noticed. */
 export const saveDesign = (design: Design): void => void currentLibrary()?.save(design);
 
+/** Under `false`, components stop following the library, so a covered screen costs an edit nothing. */
+export const FollowsLibrary = createContext(true);
+
 /** `read` must give the same value until the library changes. */
 export function useFromLibrary<T>(read: (library: Library) => T): T | undefined {
   const { library } = useLibrary();
-  const subscribe = useCallback((listener: () => void) => library?.subscribe(listener) ?? (() => undefined), [library]);
+  const followed = useContext(FollowsLibrary) ? library : undefined;
+  const subscribe = useCallback((listener: () => void) => followed?.subscribe(listener) ?? (() => undefined), [followed]);
   return useSyncExternalStore(subscribe, () => library && read(library));
 }
 
