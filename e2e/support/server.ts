@@ -4,6 +4,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+/** The build in this checkout, unless an installed copy is being tried. */
+const PROGRAM = process.env.PLANNER_COMMAND ?? join(__dirname, '../../dist/server/main.js');
+
 /** The built server in a process of its own, on a free port, with an empty data folder. */
 export class RunningServer {
   readonly dataDir = mkdtempSync(join(tmpdir(), 'planner-'));
@@ -15,7 +18,7 @@ export class RunningServer {
   /** After a stop, it comes back on the same port with the same data. */
   async start(): Promise<this> {
     const PORT = this.url ? new URL(this.url).port : '0';
-    const child = spawn(process.execPath, [join(__dirname, '../../dist/server/main.js')], {
+    const child = spawn(process.execPath, [PROGRAM], {
       cwd: this.dataDir,
       env: { PATH: process.env.PATH, PORT, DATA_DIR: this.dataDir, ...this.env },
       stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,0 +1,20 @@
+// The stand-alone Hermes is 0.12, with none of the globals that React Native and the app's entry provide.
+declare const print: (line: string) => void;
+
+if (typeof print === 'function') globalThis.console = { log: print } as Console;
+
+// The same ids on both engines.
+let drawn = 0;
+const getRandomValues = (bytes: Uint8Array): Uint8Array => {
+  new DataView(bytes.buffer).setUint32(12, drawn++);
+  return bytes;
+};
+Object.defineProperty(globalThis, 'crypto', { value: { getRandomValues } });
+
+// The Hermes in React Native has had this since 0.71.
+// eslint-disable-next-line no-extend-native
+Array.prototype.at ??= function at(this: unknown[], index: number) {
+  return this[index < 0 ? index + this.length : index];
+};
+
+export {};
