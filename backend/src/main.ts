@@ -16,6 +16,8 @@ function announce(settings: Settings, port: number): void {
 }
 
 async function main(): Promise<void> {
+  // The data folder holds password hashes, the token secret and reset links.
+  process.umask(0o077);
   dotenv.config({ quiet: true });
   const settings = readSettings(process.env);
   const store = await openStore(settings);

@@ -14,7 +14,8 @@ export interface Settings {
   readonly mailToFile: boolean;
   readonly testPurchases: boolean;
   readonly allowedOrigins: readonly string[];
-  readonly trustedProxies: string;
+  /** Their addresses, or how many there are in a row. */
+  readonly trustedProxies: string | number;
 }
 
 type Environment = Readonly<Record<string, string | undefined>>;
@@ -41,6 +42,7 @@ export function readSettings(environment: Environment): Settings {
   const publicUrl = address('PUBLIC_URL', WEB);
   const smtpUrl = address('SMTP_URL', ['smtp:', 'smtps:']);
   const sender = text('MAIL_FROM') ?? `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
+  const proxies = text('TRUST_PROXY') ?? 'loopback';
   const origins = text('ALLOWED_ORIGINS')?.split(',') ?? [];
 
   return {
@@ -57,6 +59,6 @@ export function readSettings(environment: Environment): Settings {
     allowedOrigins: [publicUrl, ...origins.map((origin) => address('ALLOWED_ORIGINS', WEB, origin.trim()))].flatMap(
       (url) => (url ? new URL(url).origin : []),
     ),
-    trustedProxies: text('TRUST_PROXY') ?? 'loopback',
+    trustedProxies: /^\d+$/.test(proxies) ? Number(proxies) : proxies,
   };
 }

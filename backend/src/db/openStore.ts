@@ -6,7 +6,7 @@ import type { Store } from './store';
 
 export async function openStore({ mongoUri, dataDir }: Settings): Promise<Store> {
   if (!mongoUri) {
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await mkdir(dataDir, { recursive: true });
     return openSqlite(join(dataDir, 'planner.sqlite'));
   }
   // Loaded on demand, since Mongoose adds to the start-up time and memory of those who never use it.

@@ -2,6 +2,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { ApiError } from '@/ApiError';
+import type { AccountService } from '@/services/AccountService';
 import { callerOf } from './requireSignIn';
 
 const WINDOW_MINUTES = 15;
@@ -10,10 +11,10 @@ const RESET_MAILS_PER_ACCOUNT = 5;
 /** Far above what a household makes. */
 const PER_ADDRESS = 300;
 
-type KeyOf = (request: Request, response: Response) => string;
+type KeyOf = (request: Request, response: Response) => string | Promise<string>;
 
-const address: KeyOf = ({ ip }) => ipKeyGenerator(ip ?? '');
-const email: KeyOf = ({ body }) =>
+const address = ({ ip }: Request): string => ipKeyGenerator(ip ?? '');
+const email = ({ body }: Request): string =>
   typeof body?.email === 'string' ? body.email.trim().toLowerCase().slice(0, 254) : '';
 
 const limiter = (limit: number, keyGenerator: KeyOf, counting: 'failures' | 'all'): RequestHandler =>
@@ -32,11 +33,12 @@ const limiter = (limit: number, keyGenerator: KeyOf, counting: 'failures' | 'all
 
 export const registration = (): RequestHandler => limiter(PER_ADDRESS, address, 'failures');
 
-export const signIn = (): RequestHandler[] => [
-  // By address as well as email, so that a stranger's guesses cannot lock the owner out.
-  limiter(MISTAKES_PER_ACCOUNT, (...call) => `${address(...call)} ${email(...call)}`, 'failures'),
-  limiter(PER_ADDRESS, address, 'failures'),
-];
+export function signIn(accounts: AccountService): RequestHandler[] {
+  // By address, so that a stranger's guesses cannot lock the owner out. By stamp, so that a reset lifts the limit.
+  const guessedPassword: KeyOf = async (request) =>
+    [address(request), email(request), await accounts.passwordStampOf(email(request))].join(' ');
+  return [limiter(PER_ADDRESS, address, 'failures'), limiter(MISTAKES_PER_ACCOUNT, guessedPassword, 'failures')];
+}
 
 export const reset = (): RequestHandler[] => [
   limiter(PER_ADDRESS, address, 'all'),

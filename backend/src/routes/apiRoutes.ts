@@ -14,7 +14,7 @@ export function openRoutes({ accounts, resets }: Services, publicUrl?: string): 
   return {
     'GET /health': [answer(200, () => ({ status: 'ok' }))],
     'POST /auth/register': [json, limits.registration(), answer(201, ({ body }) => accounts.register(body))],
-    'POST /auth/login': [json, limits.signIn(), answer(200, ({ body }) => accounts.signIn(body))],
+    'POST /auth/login': [json, limits.signIn(accounts), answer(200, ({ body }) => accounts.signIn(body))],
     'POST /auth/reset': [
       json,
       limits.reset(),

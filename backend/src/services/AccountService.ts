@@ -82,6 +82,10 @@ export class AccountService {
     return { userId: user.ownerId, signInId: signIn.id, user };
   }
 
+  async passwordStampOf(email: string): Promise<string | undefined> {
+    return (await this.context.store.users.get(email))?.passwordStamp;
+  }
+
   profile(caller: Caller): User {
     return publicUser(caller.user, this.context.now());
   }

@@ -24,9 +24,9 @@ function fileMailer(folder: string, log: Log): Mailer {
   const pathFor = (address: string): string => join(folder, `${digestOf(address)}.txt`);
   return {
     async send({ to, subject, text }) {
-      await mkdir(folder, { recursive: true, mode: 0o700 });
+      await mkdir(folder, { recursive: true });
       const unfinished = join(folder, `.${randomSecret()}`);
-      await writeFile(unfinished, `To: ${to}\nSubject: ${subject}\n\n${text}\n`, { mode: 0o600 });
+      await writeFile(unfinished, `To: ${to}\nSubject: ${subject}\n\n${text}\n`);
       await rename(unfinished, pathFor(to));
       log.info(`Wrote a mail to ${pathFor(to)}`);
     },

@@ -176,7 +176,7 @@ const nestsWithin = (value: unknown, levels: number): boolean =>
 
 /** Such a design is opened read-only: an edit here would drop what this release does not know. */
 export const isNewerFormat = ({ formatVersion }: { readonly formatVersion?: unknown }): boolean =>
-  typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION;
+  Number.isInteger(formatVersion) && Number(formatVersion) > FORMAT_VERSION;
 
 /** Checks a design from outside and gives a clean copy. One of a newer format keeps its unknown fields. */
 export function parseDesign(value: unknown): Outcome<Design> {

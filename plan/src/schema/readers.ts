@@ -1,5 +1,5 @@
-// Fields are declared once, as tables of these readers. yup is not used for designs: it holds the thread
-// for most of a second on the largest, where these take a few milliseconds.
+// Fields are declared once, as tables of these readers. yup is not used for designs: it takes about
+// twenty times as long, and one large design would hold up every other request to the server.
 import { ValidationError } from 'yup';
 import { isWithin, type Outcome, type Range, refuse } from '../model';
 

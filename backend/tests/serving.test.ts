@@ -1,0 +1,184 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { withoutCredentials } from '../src/log';
+import { mailerFor } from '../src/services/mailers';
+import { readSettings } from '../src/settings';
+import { aDesign, Client, newEmail, PASSWORD, refusal, useScene } from './support/client';
+import { startTestServer } from './support/testServer';
+
+const SERVED = { PUBLIC_URL: 'https://plans.example.com/' };
+
+describe('Settings', () => {
+  test('the defaults are local, and no other setting opens local mode to the network', () => {
+    expect(readSettings({ BIND_ADDRESS: '0.0.0.0', PORT: '' })).toMatchObject({
+      host: '127.0.0.1',
+      port: 3000,
+      jwtSecret: undefined,
+      mailToFile: true,
+      testPurchases: true,
+    });
+  });
+
+  test('served mode gives nothing away unless told to', () => {
+    expect(readSettings(SERVED)).toMatchObject({ host: '0.0.0.0', mailToFile: false, testPurchases: false });
+    const trial = readSettings({ ...SERVED, BILLING: 'test', MAIL_TO: 'file' });
+    expect(trial).toMatchObject({ mailToFile: true, testPurchases: true });
+  });
+
+  test.each([
+    ['PORT', 'eighty'],
+    ['PUBLIC_URL', 'plans.example.com'],
+    ['SMTP_URL', 'https://mail.example.com'],
+    ['DIFFUSION_URL', 'localhost:7860'],
+    ['ALLOWED_ORIGINS', '*'],
+    ['BILLING', 'live'],
+  ])('a wrong %s is named', (name, value) => expect(() => readSettings({ [name]: value })).toThrow(name));
+});
+
+describe('Local mode', () => {
+  const webDir = mkdtempSync(join(tmpdir(), 'planner-web-'));
+  const scene = useScene(undefined, { webDir });
+  beforeAll(() => writeFileSync(join(webDir, 'index.html'), 'the app'));
+  afterAll(() => rmSync(webDir, { recursive: true }));
+
+  test.each([
+    ['Host', 'plans.example.com'],
+    ['Host', 'localhost.example.com'],
+    ['X-Forwarded-For', '127.0.0.1'],
+    ['Forwarded', 'for=127.0.0.1'],
+  ])('a request with %s: %s is refused', async (header, value) => {
+    for (const route of ['GET /', 'GET /health']) {
+      expect(await scene.guest.call(route).set(header, value)).toMatchObject(refusal(403, 'local_only'));
+    }
+  });
+
+  test('a page from another site may not read answers', async () => {
+    const { headers } = await scene.guest.call('OPTIONS /auth/login').set('Origin', 'https://example.com');
+    expect(headers['access-control-allow-origin']).toBeUndefined();
+  });
+
+  test('the app is served under a policy that lets it work over plain http', async () => {
+    const { headers } = await scene.guest.call('GET /').expect(200, 'the app').expect('Cache-Control', 'no-cache');
+    expect(headers['content-security-policy']).toMatch(/img-src 'self' blob: data:;.*script-src 'self';/);
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+    expect(headers['strict-transport-security']).toBeUndefined();
+  });
+
+  test('the log holds each request, and no password, token, email or reset secret', async () => {
+    await scene.guest.call('GET /?reset=sesame');
+    await scene.guest.call('POST /auth/login', `{"password": "${PASSWORD}`);
+    await scene.ann.me();
+    const log = scene.server.logs.join('\n');
+    expect(log).toMatch(/POST \/auth\/register 201 .*\n.*GET \/ 200/);
+    for (const secret of ['sesame', PASSWORD, scene.ann.token, scene.ann.email]) expect(log).not.toContain(secret);
+    expect(withoutCredentials('at mongodb://ann:p@ss@db/plans now')).toBe('at mongodb://***@db/plans now');
+  });
+});
+
+describe('Served mode', () => {
+  const scene = useScene(undefined, {
+    env: { ...SERVED, ALLOWED_ORIGINS: 'http://localhost:8081' },
+    mailer: undefined,
+  });
+  const signIn = (email: string, password: string, from = '198.51.100.1') =>
+    scene.guest.call('POST /auth/login', { email, password }).set('X-Forwarded-For', from);
+
+  test('it answers through a proxy, and to the origins that it was given', async () => {
+    const headers = { Host: 'plans.example.com', 'X-Forwarded-For': '198.51.100.1', Origin: 'http://localhost:8081' };
+    const answer = await scene.guest.call('GET /health').set(headers).expect(200);
+    expect(answer.headers['access-control-allow-origin']).toBe('http://localhost:8081');
+    expect(answer.headers['strict-transport-security']).toMatch(/max-age/);
+  });
+
+  test('test purchases are refused', async () => {
+    expect(await scene.ann.redeem()).toMatchObject(refusal(403, 'purchases_off'));
+    await scene.ann.call('GET /billing').expect(200, { testPurchases: false });
+    expect((await scene.ann.me()).entitlement).toBe('free');
+  });
+
+  test('with no mail server, a reset says so for any address', async () => {
+    for (const email of [scene.ann.email, newEmail()]) {
+      expect(await scene.guest.call('POST /auth/reset', { email })).toMatchObject(refusal(503, 'mail_off'));
+    }
+  });
+
+  test('ten wrong passwords stop the guesser, but not the household or the owner elsewhere', async () => {
+    const [{ email }, bob] = [scene.ann, await scene.guest.register()];
+    for (let i = 0; i < 10; i++) await signIn(i % 2 ? email : email.toUpperCase(), 'a guess').expect(401);
+    const stopped = await signIn(email, PASSWORD);
+    expect(stopped).toMatchObject(refusal(429, 'rate_limited'));
+    expect(Number(stopped.headers['retry-after'])).toBeGreaterThan(0);
+    await signIn(bob.email, PASSWORD).expect(200);
+    await signIn(email, PASSWORD, '198.51.100.2').expect(200);
+  });
+
+  test('guessing the password to delete an account is stopped too', async () => {
+    for (let i = 0; i < 10; i++) await scene.ann.call('DELETE /account', { password: 'a guess' }).expect(403);
+    await scene.ann.call('DELETE /account', { password: PASSWORD }).expect(429);
+  });
+
+  test('good sign-ins and autosaves never meet a limit', async () => {
+    let design = aDesign();
+    for (let i = 0; i < 15; i++) await signIn(scene.ann.email, PASSWORD).expect(200);
+    for (let i = 0; i < 320; i++) design = await scene.ann.save(design);
+    expect(design.version).toBe(320);
+  });
+});
+
+describe('Reset mail through a real SMTP server', () => {
+  const received: { to: string[]; raw: string }[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    allowInsecureAuth: true,
+    onAuth: ({ username, password }, _session, done) =>
+      password === 'postbox' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    async onData(stream, { envelope }, done) {
+      received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+      done();
+    },
+  });
+  beforeAll(() => once(smtp.listen(0, '127.0.0.1'), 'listening'));
+  afterAll(() => new Promise((resolve) => smtp.close(resolve)));
+  beforeEach(() => void received.splice(0));
+
+  async function askForReset(smtpPassword: string) {
+    const env = { ...SERVED, SMTP_URL: `smtp://planner:${smtpPassword}@127.0.0.1:${smtp.server.address().port}` };
+    const server = await startTestServer({ env, mailer: mailerFor(readSettings(env), console as never) });
+    const ann = await new Client(server.url).register();
+    const ask = () => ann.call('POST /auth/reset', { email: ann.email }).set('Host', 'elsewhere.example.com');
+    await ask().expect(202);
+    await server.services.pending.finished();
+    return { server, ann, ask };
+  }
+
+  test('the link leads to PUBLIC_URL whatever the Host header, and sets the new password', async () => {
+    const { server, ann } = await askForReset('postbox');
+    expect(received).toMatchObject([
+      { to: [ann.email], raw: expect.stringContaining('From: no-reply@plans.example.com') },
+    ]);
+    const unwrapped = received[0].raw.replaceAll('=\r\n', '').replaceAll('=3D', '=');
+    const [, token] = /^https:\/\/plans\.example\.com\/\?reset=(\S+)/m.exec(unwrapped)!;
+    await ann.call('POST /auth/reset/confirm', { token, password: 'a new password' }).expect(204);
+    await ann.signIn('a new password');
+    await server.close();
+  });
+
+  test('an address gets five mails at most, and a shutdown waits for them', async () => {
+    const { server, ask } = await askForReset('postbox');
+    for (const status of [202, 202, 202, 202, 429]) await ask().expect(status);
+    await server.close();
+    expect(received).toHaveLength(5);
+  });
+
+  test("a mail server's refusal is logged, and not shown to the caller", async () => {
+    const { server } = await askForReset('mistyped');
+    await server.close();
+    expect(server.logs.join()).toContain('Sending a reset mail failed');
+    expect(server.logs.join()).not.toContain('mistyped');
+  });
+});
