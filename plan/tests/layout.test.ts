@@ -69,6 +69,26 @@ describe('the line drawn is the face measured', () => {
     ).toEqual([3e6, 8.64e6]);
   });
 
+  test.each([4000, 4100])(
+    'a second loop drawn along the shared wall, at %i mm, takes nothing from the first room',
+    (x) => {
+      const second = rectangle(7100 - x, 3000, {}, [x, 0]);
+      expect(areasOf(floorOf([...room(), ...second]))).toEqual([9e6, 12e6]);
+      expect(areasOf(drawnInTurn([...room(), ...[...second].reverse()]))).toEqual([9e6, 12e6]);
+    },
+  );
+
+  test('a chimney breast does not pull the partition behind it off centre', () => {
+    const breast = chain([
+      [2000, 800],
+      [2350, 800],
+      [2350, 2200],
+      [2000, 2200],
+    ]);
+    const floor = floorOf([...room(), wallBetween([2000, 0], [2000, 3000]), ...breast]);
+    expect(areasOf(floor)).toEqual([5.85e6 - 1400 * 300, 5.85e6]);
+  });
+
   test('a slanted partition meets the wall flush, with no notch', () => {
     const floor = floorOf([...room(), wallBetween([1000, 0], [3000, 3000])]);
     expect(layoutOf(floor).spaces.map(({ outline }) => outline.length)).toEqual([4, 4]);

@@ -21,16 +21,13 @@ interface Divide {
 
 export const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
 
+const SIDES: readonly Side[] = ['left', 'right'];
+const sharedMm = (a: Neighbour, b: Neighbour): number => Math.min(a.toMm, b.toMm) - Math.max(a.fromMm, b.fromMm);
+
 function dividesOf(neighbours: readonly Neighbour[]): Divide[] {
-  const on = (side: Side): Neighbour[] => neighbours.filter((neighbour) => neighbour.side === side);
-  return on('left')
-    .flatMap((left) =>
-      on('right').map((right) => ({
-        left,
-        right,
-        lengthMm: Math.min(left.toMm, right.toMm) - Math.max(left.fromMm, right.fromMm),
-      })),
-    )
+  const [lefts, rights] = SIDES.map((side) => neighbours.filter((neighbour) => neighbour.side === side));
+  return lefts
+    .flatMap((left) => rights.map((right) => ({ left, right, lengthMm: sharedMm(left, right) })))
     .filter(({ left, right, lengthMm }) => lengthMm > JOIN_MM && left.space !== right.space)
     .sort((a, b) => b.lengthMm - a.lengthMm);
 }
@@ -44,16 +41,43 @@ function sideWith(divides: readonly Divide[], kind: Neighbour['kind'], opposite:
   return undefined;
 }
 
+const isPartition = ({ left, right }: Divide): boolean => left.kind === 'room' && right.kind === 'room';
+const totalMm = (stretches: readonly { lengthMm: number }[]): number =>
+  stretches.reduce((sum, { lengthMm }) => sum + lengthMm, 0);
+
+/** A wall drawn along the face of another grows into that one, and takes nothing from the room. */
+function sideInMasonry(frame: WallFrame, neighbours: readonly Neighbour[]): Side | undefined {
+  return SIDES.find((side) => {
+    const opposite = neighbours.filter((neighbour) => neighbour.side === side);
+    const backedMm = neighbours
+      .filter((neighbour) => neighbour.side !== side && neighbour.kind === 'room')
+      .map((room) => ({
+        lengthMm: opposite.reduce((mm, other) => mm - Math.max(0, sharedMm(room, other)), room.toMm - room.fromMm),
+      }));
+    // Any less could be no more than the end of a wall that it passes.
+    return totalMm(backedMm) > Math.min(WALL_THICKNESS_MM.max + JOIN_MM, frame.lengthMm / 2);
+  });
+}
+
+/** Only a wall that mostly bounds a pier grows into it, or a chimney breast would pull in the wall behind it. */
+function sideInPier(divides: readonly Divide[]): Side | undefined {
+  const others = divides.filter((divide) => !sideWith([divide], 'pier', 'room'));
+  return totalMm(others) < totalMm(divides) / 2 ? sideWith(divides, 'pier', 'room') : undefined;
+}
+
 /** Between two rooms: a straight partition is centred, and a bent one grows away from the smaller room. */
-function partitionBody(divide: Divide, partitions: readonly Divide[]): WallBody {
-  const { left, right } = divide;
-  const isBent = partitions.some(
-    (other) =>
-      (other.left.space === right.space || other.right.space === right.space) &&
-      Math.abs(cross(other.left.frame.along, left.frame.along)) > PARALLEL_SINE,
+function partitionBody(own: readonly Divide[], bySpace: ReadonlyMap<Space | null, Divide[]>): WallBody | undefined {
+  const bent = own.find(({ left, right }) =>
+    bySpace
+      .get(left.space)
+      ?.some(
+        (other) =>
+          (other.left.space === right.space || other.right.space === right.space) &&
+          Math.abs(cross(other.left.frame.along, left.frame.along)) > PARALLEL_SINE,
+      ),
   );
-  if (!isBent) return 'centre';
-  return (left.space?.areaMm2 ?? 0) < (right.space?.areaMm2 ?? 0) ? 'right' : 'left';
+  if (!bent) return own.length > 0 ? 'centre' : undefined;
+  return (bent.left.space?.areaMm2 ?? 0) < (bent.right.space?.areaMm2 ?? 0) ? 'right' : 'left';
 }
 
 /** The most that a wall can grow to one side before it comes out again in a room that it bounds. */
@@ -108,24 +132,20 @@ export function settleWalls(walls: readonly Wall[]): Settlement {
     divides: dividesOf(neighbours),
   }));
   const partitionsBySpace = new Map<Space | null, Divide[]>();
-  for (const {
-    divides: [longest],
-  } of undecided) {
-    if (longest?.left.kind !== 'room' || longest.right.kind !== 'room') continue;
-    for (const { space } of [longest.left, longest.right]) {
-      if (!partitionsBySpace.get(space)?.push(longest)) partitionsBySpace.set(space, [longest]);
+  for (const partition of undecided.flatMap(({ divides }) => divides.filter(isPartition))) {
+    for (const { space } of [partition.left, partition.right]) {
+      if (!partitionsBySpace.get(space)?.push(partition)) partitionsBySpace.set(space, [partition]);
     }
   }
 
   const decided = new Map<Wall, Wall>();
   const bodies = new Map<Wall, WallBody>();
   for (const { frame, neighbours, divides } of undecided) {
-    const partition = divides.find(({ left, right }) => left.kind === 'room' && right.kind === 'room');
     const body =
-      // Only the longest stretch counts here, or a chimney breast would pull the whole wall behind it into the room.
-      sideWith(divides.slice(0, 1), 'pier', 'room') ??
+      sideInMasonry(frame, neighbours) ??
+      sideInPier(divides) ??
       sideWith(divides, 'outdoors', 'room') ??
-      (partition && partitionBody(partition, partitionsBySpace.get(partition.left.space) ?? []));
+      partitionBody(divides.filter(isPartition), partitionsBySpace);
     if (body) {
       const thicknessMm = body === 'centre' ? frame.wall.thicknessMm : thicknessThatFits(frame, body, neighbours);
       decided.set(frame.wall, { ...frame.wall, body, thicknessMm });
