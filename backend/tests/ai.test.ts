@@ -1,5 +1,5 @@
 import { ImagingError } from '../src/imaging/types';
-import { Client, DAY_MS, describeApi, refusal, until, useScene } from './support/client';
+import { Client, DAY_MS, describeApi, refusal, until, sceneForEachTest } from './support/client';
 import { startTestServer } from './support/testServer';
 
 const never = () => new Promise(() => {});
@@ -160,7 +160,7 @@ describeApi('AI runs', (scene) => {
 });
 
 describe('The time limit', () => {
-  const scene = useScene(undefined, { aiTimeLimitMs: 30 });
+  const scene = sceneForEachTest(undefined, { aiTimeLimitMs: 30 });
 
   test('a run that takes too long is aborted, answered with 504 and not counted', async () => {
     const signals: AbortSignal[] = [];

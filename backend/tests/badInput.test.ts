@@ -1,8 +1,8 @@
 import { newId } from '@planner/plan/model';
 import { gridOfRooms } from '../../plan/tests/floors';
-import { aDesign, newEmail, PASSWORD, refusal, roomFloor, useScene } from './support/client';
+import { aDesign, newEmail, PASSWORD, refusal, roomFloor, sceneForEachTest } from './support/client';
 
-const scene = useScene();
+const scene = sceneForEachTest();
 const design = aDesign({ id: '00000000-0000-4000-8000-000000000000' });
 const PUT = `PUT /designs/${design.id}`;
 const nested = (levels: number) => '['.repeat(levels) + ']'.repeat(levels);

@@ -1,7 +1,7 @@
 import type { Design } from '@planner/plan/model';
 import sharp from 'sharp';
 import { startTestImaging } from './imaging/start';
-import { aDesign, DAY_MS, describeApi, refusal, useScene } from './support/client';
+import { aDesign, DAY_MS, describeApi, refusal, sceneForEachTest } from './support/client';
 
 const overPhoto = (imageUrl: string): Design =>
   aDesign({ source: 'photo', draft: { imageUrl, x: 0, y: 0, widthMm: 5000, heightMm: 4000, scaleSet: false } });
@@ -79,7 +79,7 @@ describeApi('Media', (scene) => {
 
 describe('Uploads, with the real picture checks', () => {
   const imaging = startTestImaging();
-  const scene = useScene(undefined, { imaging });
+  const scene = sceneForEachTest(undefined, { imaging });
   const jpeg = () => sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } }).jpeg();
   const upload = (bytes: Buffer, field = 'file') => scene.ann.call('POST /media').attach(field, bytes, 'photo.png');
   afterAll(() => imaging.close());

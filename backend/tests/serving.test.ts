@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import { withoutCredentials } from '../src/log';
 import { mailerFor } from '../src/services/mailers';
 import { readSettings } from '../src/settings';
-import { aDesign, Client, newEmail, PASSWORD, refusal, useScene } from './support/client';
+import { aDesign, Client, newEmail, PASSWORD, refusal, sceneForEachTest } from './support/client';
 import { startTestServer } from './support/testServer';
 
 const SERVED = { PUBLIC_URL: 'https://plans.example.com/' };
@@ -41,7 +41,7 @@ describe('Settings', () => {
 
 describe('Local mode', () => {
   const webDir = mkdtempSync(join(tmpdir(), 'planner-web-'));
-  const scene = useScene(undefined, { webDir });
+  const scene = sceneForEachTest(undefined, { webDir });
   beforeAll(() => writeFileSync(join(webDir, 'index.html'), 'the app'));
   afterAll(() => rmSync(webDir, { recursive: true }));
 
@@ -80,7 +80,7 @@ describe('Local mode', () => {
 });
 
 describe('Served mode', () => {
-  const scene = useScene(undefined, {
+  const scene = sceneForEachTest(undefined, {
     env: { ...SERVED, ALLOWED_ORIGINS: 'http://localhost:8081' },
     mailer: undefined,
   });

@@ -79,7 +79,7 @@ export interface Scene {
 }
 
 /** Gives each test a fresh server and a new account, and fails it if the server logged a failure. */
-export function useScene(store?: () => Store, options: TestOptions = {}): Scene {
+export function sceneForEachTest(store?: () => Store, options: TestOptions = {}): Scene {
   const scene = {} as Scene;
   beforeEach(async () => {
     scene.server = await startTestServer({ ...options, ...(store && { store: store() }) });
@@ -94,7 +94,7 @@ export function useScene(store?: () => Store, options: TestOptions = {}): Scene 
 }
 
 export const describeApi = (title: string, tests: (scene: Scene) => void) =>
-  describeOnEachStore(title, (store) => tests(useScene(store)));
+  describeOnEachStore(title, (store) => tests(sceneForEachTest(store)));
 
 export async function until(isDone: () => unknown): Promise<void> {
   while (!(await isDone())) await new Promise((resolve) => setTimeout(resolve, 5));
