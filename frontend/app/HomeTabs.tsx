@@ -6,6 +6,7 @@ import { ThumbnailUploader } from '@/components/designs/ThumbnailUploader';
 import { Icon, Tappable, Txt } from '@/components/ui';
 import { RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { useProOffers } from '@/hooks/useProOffers';
 import { FollowsLibrary } from '@/stores/library';
 import { DesignsScreen } from './DesignsScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -16,11 +17,18 @@ const Tabs = createBottomTabNavigator<Record<keyof typeof ICONS, undefined>>();
 export function HomeTabs(): ReactElement {
   const isFocused = useIsFocused();
   const { page } = usePalette();
-  return (<FollowsLibrary value={isFocused}>{isFocused && <ThumbnailUploader />}
-    <Tabs.Navigator screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Designs" component={DesignsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
-    </Tabs.Navigator></FollowsLibrary>
+  useProOffers();
+  return (
+    <FollowsLibrary value={isFocused}>
+      {isFocused && <ThumbnailUploader />}
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Designs" component={DesignsScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+    </FollowsLibrary>
   );
 }
 

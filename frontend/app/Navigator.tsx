@@ -4,6 +4,7 @@ import { useAccount } from '@/stores/account';
 import { useResetLink } from '@/stores/resetLink';
 import { HomeTabs } from './HomeTabs';
 import { NewPasswordScreen } from './NewPasswordScreen';
+import { PaywallScreen } from './PaywallScreen';
 import type { Routes } from './routes';
 import { SignInScreen } from './SignInScreen';
 
@@ -21,6 +22,7 @@ export function Navigator(): ReactElement | null {
       {!secret && userId && (
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { UnitsChoice } from '@/components/designs/UnitsChoice';
+import { SubscriptionSettings } from '@/components/pro/SubscriptionSettings';
 import { Callout, Card, Icon, MenuRow, Page, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement | null {
           </Txt>
         </View>
       </Card>
+      <SubscriptionSettings user={user} />
       <Card>
         <UnitsChoice label="Default units" value={user.defaultUnits} onChange={chooseUnits} />
         <Txt kind="caption" color="softInk">

@@ -4,7 +4,9 @@ import { AppState } from 'react-native';
 import { useConnection, watchConnection } from '@/hooks/useIsOnline';
 import { SESSION_KEY, useAccount } from '@/stores/account';
 import { currentLibrary, useLibrary } from '@/stores/library';
+import { offerPro } from '@/stores/paywall';
 import { followResetLink } from '@/stores/resetLink';
+import { watchEntitlement } from './billing';
 import { bearer, http } from './http';
 import { notify } from './notices';
 import { takeOpeningLink } from './openingLink';
@@ -33,7 +35,7 @@ function openLibrary(userId?: string, token?: string): void {
     http.request({ ...request, headers: { ...request.headers, ...bearer(token) } }),
   );
   const library = userId
-    ? new Library({ userId, storage: AsyncStorage, transport, clock, newId, tell: notify })
+    ? new Library({ userId, storage: AsyncStorage, transport, clock, newId, tell: notify, offerPro })
     : undefined;
   library?.setConnected(useConnection.getState().isOnline);
   useLibrary.setState({ library });
@@ -50,6 +52,7 @@ export function startServices(): () => void {
   const stops = [
     () => appState.remove(),
     watchConnection(),
+    watchEntitlement(),
     useConnection.subscribe(({ isOnline }, before) => {
       if (isOnline === before.isOnline) return;
       currentLibrary()?.setConnected(isOnline);

@@ -66,6 +66,8 @@ export interface Surroundings {
   readonly newId: () => string;
   /** Shows the user a sentence. */
   readonly tell: (message: string) => void;
+  /** Called once for each change that the server refuses for want of Pro. */
+  readonly offerPro?: (reason: string) => void;
 }
 
 export interface SaveState {
