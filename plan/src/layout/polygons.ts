@@ -1,4 +1,13 @@
-import { Clipper64, ClipperOffset, ClipType, EndType, FillRule, JoinType, type Paths64 } from 'clipper2-ts';
+import {
+  Clipper64,
+  ClipperOffset,
+  ClipType,
+  EndType,
+  FillRule,
+  JoinType,
+  type Paths64,
+  simplifyPaths,
+} from 'clipper2-ts';
 import type { Ring } from '../geometry';
 
 // Clipper works in integers. Sixteenths of a millimetre keep slanted faces true, and are exact in binary.
@@ -6,6 +15,8 @@ const STEPS_PER_MM = 16;
 // High enough that growing an outline gives back the sharp corners that shrinking it took.
 const MITRE_LIMIT = 50;
 const ARC_ERROR_MM = 1;
+// An edge this short points any way at all, and a mitre on it would be a long spike.
+const SPECK_MM = 0.2;
 
 const toSteps = (rings: readonly Ring[]): Paths64 =>
   rings.map((ring) => ring.map(({ x, y }) => ({ x: Math.round(x * STEPS_PER_MM), y: Math.round(y * STEPS_PER_MM) })));
@@ -33,7 +44,11 @@ export const reversed = (ring: Ring): Ring => [...ring].reverse();
 /** Moves every edge outward, or inward for a negative distance. */
 export function grow(rings: readonly Ring[], byMm: number, corners: 'sharp' | 'round' = 'sharp'): Ring[] {
   const offset = new ClipperOffset(MITRE_LIMIT, ARC_ERROR_MM * STEPS_PER_MM);
-  offset.addPaths(toSteps(rings), corners === 'sharp' ? JoinType.Miter : JoinType.Round, EndType.Polygon);
+  offset.addPaths(
+    simplifyPaths(toSteps(rings), SPECK_MM * STEPS_PER_MM, true),
+    corners === 'sharp' ? JoinType.Miter : JoinType.Round,
+    EndType.Polygon,
+  );
   const result: Paths64 = [];
   offset.execute(byMm * STEPS_PER_MM, result);
   return toRings(result);
