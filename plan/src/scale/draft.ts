@@ -1,0 +1,33 @@
+import type { TracedPlan } from '../api';
+import type { Box } from '../geometry';
+import { settled } from '../layout';
+import { type DesignStart, type Draft, emptyFloor } from '../model';
+
+type Start = Pick<DesignStart, 'source' | 'floors' | 'draft'>;
+
+/** A first guess at how much of the ground a photo of a home's plan covers. */
+const GUESSED_LONG_EDGE_MM = 12_000;
+
+const UNSCALED = { x: 0, y: 0, scaleSet: false } as const;
+
+export const tracedStart = ({ walls, openings, underlay }: TracedPlan): Start => ({
+  source: 'photo',
+  floors: [settled({ ...emptyFloor(), walls, openings })],
+  draft: { ...underlay, ...UNSCALED },
+});
+
+/** An empty plan over a photo, for the user to trace. */
+export function byHandStart(imageUrl: string, widthPx: number, heightPx: number): Start {
+  const mmPerPx = GUESSED_LONG_EDGE_MM / Math.max(widthPx, heightPx);
+  return {
+    source: 'manual',
+    draft: { imageUrl, widthMm: widthPx * mmPerPx, heightMm: heightPx * mmPerPx, ...UNSCALED },
+  };
+}
+
+export const boxOfDraft = ({ x, y, widthMm, heightMm }: Draft): Box => ({
+  minX: x,
+  minY: y,
+  maxX: x + widthMm,
+  maxY: y + heightMm,
+});

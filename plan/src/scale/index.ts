@@ -1,0 +1,3 @@
+export * from './draft';
+export * from './faces';
+export * from './scaleDraft';

@@ -1,0 +1,122 @@
+import { facesOnSide } from '../drawing';
+import { distance, midpoint, ringContains, rounded, times } from '../geometry';
+import { type Face, labelPoint, type Layout, layoutOf, ROUNDING_MM, settled, spaceAt } from '../layout';
+import { type Design, type Draft, type Floor, isRefusal, type Outcome, refuse, type Units } from '../model';
+import { lengthRefusal, resizeFace, wallRefusal } from '../reshape';
+import { parseDesign } from '../schema';
+import { formatLength } from '../units';
+import { leastBy } from './faces';
+import { scaleOpenings } from './openings';
+import { type Adjusted, reportOn } from './report';
+import { scaleWalls } from './walls';
+
+export interface Scaled {
+  readonly design: Design;
+  /** The face that was measured, where it now is. */
+  readonly face: Face;
+  /** A sentence for each kind of thing that was changed to keep within a limit. */
+  readonly adjustments: readonly string[];
+}
+
+interface Attempt {
+  readonly floor: Floor;
+  readonly face: Face;
+  readonly factor: number;
+  readonly adjusted: Omit<Adjusted, 'roomsFilled'>;
+}
+
+/** Each try corrects the factor by this share of its miss. The uneven ones get it out of a rut of rounding. */
+const CORRECTIONS = [1, 1, 1, 0.6, 0.3, 0.8, 0.45, 0.2, 0.7, 0.35, 0.55, 0.1];
+
+const CANNOT_SCALE = refuse('The plan cannot be scaled to that length. Check it, or tap a longer wall.');
+const OPENS_ROOM = refuse('That length would pull walls apart and open a room. Check it, or join those walls first.');
+
+function faceAfter(floor: Floor, { from, to, walls: [{ wallId, side }] }: Face, factor: number): Face | undefined {
+  const middle = times(midpoint(from, to), factor);
+  return leastBy(facesOnSide(layoutOf(floor), wallId, side), (face) => distance(midpoint(face.from, face.to), middle));
+}
+
+function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {
+  // A wall drawn by hand has the thickness that its owner gave it, not one read from the photo.
+  const { walls, ...ofWalls } = scaleWalls(layout, factor, isTraced ? factor : 1);
+  const { openings, ...ofOpenings } = scaleOpenings(layout, walls, factor);
+  const rooms = layout.floor.rooms.map((room) => ({
+    ...room,
+    ...(room.anchor && { anchor: rounded(times(room.anchor, factor)) }),
+    areaMm2: Math.round(room.areaMm2 * factor ** 2),
+  }));
+  const items = layout.floor.items.map((item) => ({ ...item, ...rounded(times(item, factor)) }));
+  const floor = { ...layout.floor, walls, openings, rooms, items };
+  const face = faceAfter(floor, measured, factor);
+  return face && { floor, face, factor, adjusted: { ...ofWalls, ...ofOpenings } };
+}
+
+/** Takes up the last millimetre or two, which rounding can put out of any factor's reach. */
+function trimmed(attempt: Attempt, lengthMm: number): Attempt | undefined {
+  if (Math.abs(attempt.face.lengthMm - lengthMm) > 2 * ROUNDING_MM) return undefined;
+  for (const moving of ['to', 'from'] as const) {
+    const floor = resizeFace(attempt.floor, attempt.face, lengthMm, moving);
+    if (isRefusal(floor)) continue;
+    const face = faceAfter(floor, attempt.face, 1);
+    if (face?.lengthMm === lengthMm) return { ...attempt, floor, face };
+  }
+  return undefined;
+}
+
+/** Real length ÷ drawn length, corrected where rounding or a limited thickness moves the face's corners. */
+function exactAttempt(layout: Layout, face: Face, lengthMm: number, isTraced: boolean): Attempt | undefined {
+  const misses: Attempt[] = [];
+  let factor = lengthMm / face.lengthMm;
+  for (const share of CORRECTIONS) {
+    const attempt = factor > 0 ? attemptAt(layout, face, factor, isTraced) : undefined;
+    if (!attempt || attempt.face.lengthMm === lengthMm) return attempt;
+    misses.push(attempt);
+    factor += (share * (lengthMm - attempt.face.lengthMm)) / face.lengthMm;
+  }
+  for (const miss of misses) {
+    const exact = trimmed(miss, lengthMm);
+    if (exact) return exact;
+  }
+  return undefined;
+}
+
+/** How many rooms have shrunk to solid wall. Refuses if any now lies open to another or to the outdoors. */
+function roomsFilled(before: Layout, { floor, factor }: Attempt): Outcome<number> {
+  const after = layoutOf(floor);
+  const middles = before.spaces.map((space) => times(labelPoint(space), factor));
+  const kept = new Set(middles.flatMap((middle) => spaceAt(after, middle) ?? []));
+  const filled = middles.filter(
+    (middle) => !spaceAt(after, middle) && after.outsides.some((ring) => ringContains(ring, middle)),
+  );
+  return kept.size + filled.length < middles.length ? OPENS_ROOM : filled.length;
+}
+
+const scaledPhoto = (draft: Draft, factor: number): Draft => ({
+  ...draft,
+  ...times(draft, factor),
+  widthMm: draft.widthMm * factor,
+  heightMm: draft.heightMm * factor,
+  scaleSet: true,
+});
+
+/** Scales the first floor and the photo under it so that one face has its real length. Heights stay. */
+export function scaleDraft(design: Design, face: Face, lengthMm: number, units: Units): Outcome<Scaled> {
+  const unfit = lengthRefusal(lengthMm, units);
+  if (unfit) return unfit;
+  const [first, ...others] = design.floors;
+  const layout = layoutOf(first);
+  const attempt = exactAttempt(layout, face, lengthMm, design.source === 'photo');
+  if (!attempt) return CANNOT_SCALE;
+
+  const broken = attempt.floor.walls.map((wall) => wallRefusal(wall, units)).find(Boolean);
+  if (broken) return refuse(`At ${formatLength(lengthMm, units)}, the plan would be too large. ${broken.refused}`);
+  const filled = roomsFilled(layout, attempt);
+  if (isRefusal(filled)) return filled;
+
+  const draft = design.draft && scaledPhoto(design.draft, attempt.factor);
+  const scaled = { ...design, floors: [settled(attempt.floor), ...others], draft };
+  const checked = parseDesign(scaled);
+  if (isRefusal(checked)) return checked;
+  const adjustments = reportOn({ ...attempt.adjusted, roomsFilled: filled }, units);
+  return { design: scaled, face: attempt.face, adjustments };
+}
