@@ -16,10 +16,8 @@ export function readCeilingHeight(text: string | undefined, units: Units): Outco
   if (!text?.trim()) return DEFAULT_CEILING_HEIGHT_MM;
   const heightMm = parseLength(text, largeUnit(units));
   if (isRefusal(heightMm) || isWithin(heightMm, CEILING_HEIGHT_MM)) return heightMm;
-  const [lowest, highest, typed] = [CEILING_HEIGHT_MM.min, CEILING_HEIGHT_MM.max, heightMm].map((mm) =>
-    formatLength(mm, units),
-  );
-  return refuse(`A ceiling is between ${lowest} and ${highest} high. That is ${typed}.`);
+  const [lowest, highest] = [CEILING_HEIGHT_MM.min, CEILING_HEIGHT_MM.max].map((mm) => formatLength(mm, units));
+  return refuse(`A ceiling is between ${lowest} and ${highest} high.`);
 }
 
 export const newPlanRules = object({

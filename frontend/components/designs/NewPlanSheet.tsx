@@ -30,7 +30,7 @@ export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): Reac
   const { units } = form.values;
   return (
     <Sheet title="New plan" onClose={onClose}>
-      <Field {...form.field('name')} label="Name" placeholder="My flat" onSubmitEditing={form.submit} />
+      <Field {...form.field('name')} label="Name" onSubmitEditing={form.submit} />
       <UnitsChoice label="Units" value={units} onChange={(chosen) => form.set({ units: chosen })} />
       <Field
         {...form.field('ceiling')}

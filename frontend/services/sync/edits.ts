@@ -21,7 +21,9 @@ export class Edits {
 
   async save(edited: Design): Promise<void> {
     const { shelf, clock, newId, tell } = this.context;
+    // The time also names the edit, so it is never one that has just been used.
     this.lastEditMs = Math.max(clock.nowMs(), this.lastEditMs + 1);
+    if (this.lastEditMs === Date.parse(edited.updatedAt)) this.lastEditMs++;
     const design = { ...edited, updatedAt: new Date(this.lastEditMs).toISOString() };
     this.origins.set(stateKey(design), this.originOf(edited));
     this.waiting.set(design.id, design);
@@ -36,7 +38,7 @@ export class Edits {
       if (haveEqualContent(stored.design, design)) return entry;
       const copy = conflictCopyOf(stored.design);
       tell(conflictNotice(copy));
-      return [unsent(copy, newId()), entry];
+      return [entry, copy];
     });
     if (this.waiting.get(design.id) === design) this.waiting.delete(design.id);
   }

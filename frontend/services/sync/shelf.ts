@@ -1,3 +1,4 @@
+import type { Design } from '@planner/plan/model';
 import { conflictCopyOf } from './copies';
 import { hasDesign, unsent } from './entries';
 import { designPrefix, unreadablePrefix } from './keys';
@@ -8,8 +9,8 @@ import type { Entry, Surroundings } from './types';
 export const CACHE_BUDGET_CHARS = 2_000_000;
 export const WRITE_FAILURE = 'This device could not store your changes. Free up some space, and keep the app open.';
 
-/** Entries to store, in this order, or `null` to remove the one that was read, or nothing to leave it. */
-export type Change = Entry | readonly Entry[] | null | undefined;
+/** The entry to store, alone or with a conflict copy to store first; `null` to remove it; or nothing to leave it. */
+export type Change = Entry | [entry: Entry, copy: Design] | null | undefined;
 
 /**
  * One account's designs on the device. Every change starts from what is stored, not from memory, because another
@@ -68,17 +69,11 @@ export class Shelf {
     return this.inTurn(async () => {
       await this.read(id);
       const change = decide(this.entries.get(id));
-      if (change === null) {
-        this.entries.delete(id);
-        await this.write(id);
-      }
-      let isStored = true;
-      for (const entry of [change ?? []].flat()) {
-        this.entries.set(entry.id, entry);
-        // A later entry may replace what an earlier one is the copy of, so it is never stored without that one.
-        if (isStored) isStored = await this.write(entry.id);
-        else this.unwrittenIds.add(entry.id);
-      }
+      if (change === undefined) return this.entries.get(id);
+      const [entry, copy] = Array.isArray(change) ? change : [change];
+      if (copy) await this.addIfAbsent(copy);
+      setOrDelete(this.entries, id, entry ?? undefined);
+      await this.write(id);
       return this.entries.get(id);
     });
   }
@@ -133,6 +128,7 @@ export class Shelf {
     try {
       await this.evict(CACHE_BUDGET_CHARS - (text?.length ?? 0), id);
       await this.rescueUnseen(id);
+      if (this.hasCopyOnlyInMemory(id)) throw new Error('What is stored may be all there is of that copy.');
       await (text ? storage.setItem(this.prefix + id, text) : storage.removeItem(this.prefix + id));
       setOrDelete(this.storedTexts, id, text);
       this.unwrittenIds.delete(id);
@@ -144,14 +140,23 @@ export class Shelf {
     }
   }
 
+  private hasCopyOnlyInMemory(id: string): boolean {
+    const unwritten = [...this.unwrittenIds].map((unwrittenId) => this.entries.get(unwrittenId));
+    return unwritten.some((entry) => entry?.changeId && entry.design?.copyOf === id);
+  }
+
+  /** A conflict copy's id is fixed, so it may be here already, and have been edited since. */
+  private async addIfAbsent(copy: Design): Promise<void> {
+    await this.read(copy.id);
+    if (this.entries.has(copy.id)) return;
+    this.entries.set(copy.id, unsent(copy, this.surroundings.newId()));
+    await this.write(copy.id);
+  }
+
   /** While an entry waits in memory, another tab may store work of its own in that place. */
   private async rescueUnseen(id: string): Promise<void> {
-    const { storage, newId } = this.surroundings;
-    const found = await this.readIfChanged(id);
-    if (!hasDesign(found?.entry) || !found.entry.changeId) return;
-    const copy = unsent(conflictCopyOf(found.entry.design), newId());
-    await storage.setItem(this.prefix + copy.id, JSON.stringify(copy));
-    await this.read(copy.id);
+    const entry = (await this.readIfChanged(id))?.entry;
+    if (hasDesign(entry) && entry.changeId) await this.addIfAbsent(conflictCopyOf(entry.design));
   }
 
   private async evict(budgetChars: number, sparedId?: string): Promise<void> {
