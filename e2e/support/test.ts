@@ -2,10 +2,11 @@ import { type BrowserContext, test as base, expect, type Page } from '@playwrigh
 import { Account } from './accounts';
 import { PHONE } from './chromium';
 import { Fingers } from './fingers';
+import { watchGraphics } from './graphics';
 import { RunningServer } from './server';
 
-/** Chromium reports each refused or failed request, and slow reads from its software renderer. The app did not. */
-const BROWSER_NOISE = /Failed to load resource|GPU stall due to ReadPixels/;
+/** Chromium reports failed requests, slow reads from its software renderer, and each GL context that is given back. */
+const BROWSER_NOISE = /Failed to load resource|GPU stall due to ReadPixels|loseContext: context lost/;
 
 interface Fixtures {
   serverEnv: Record<string, string>;
@@ -54,6 +55,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(PHONE);
       contexts.push(context);
       watchConsole(context, consoleProblems);
+      await watchGraphics(context);
       const page = await context.newPage();
       await page.goto(server.url);
       return page;
@@ -65,6 +67,7 @@ export const test = base.extend<Fixtures>({
     async ({ context }, provide) => {
       const problems: string[] = [];
       watchConsole(context, problems);
+      await watchGraphics(context);
       await provide(problems);
       expect(problems).toEqual([]);
     },

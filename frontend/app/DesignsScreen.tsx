@@ -32,7 +32,7 @@ export function DesignsScreen(): ReactElement | null {
 
   function walkThrough(design: Design): void {
     create(design);
-    navigation.navigate('Viewer', { designId: design.id, floorId: design.floors[0].id });
+    navigation.navigate('Viewer', { designId: design.id, floorId: design.floors[0].id, mode: 'walk' });
   }
 
   const inMenu = summaries.find(({ id }) => id === menuId);

@@ -7,6 +7,7 @@ import { NewPasswordScreen } from './NewPasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
 import type { Routes } from './routes';
 import { SignInScreen } from './SignInScreen';
+import { ViewerScreen } from './ViewerScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -23,6 +24,7 @@ export function Navigator(): ReactElement | null {
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Viewer" component={ViewerScreen} options={{ gestureEnabled: false }} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -5,7 +5,7 @@ export type Routes = {
   NewPassword: undefined;
   Home: undefined;
   Editor: { designId: string };
-  Viewer: { designId: string; floorId: string };
+  Viewer: { designId: string; floorId: string; mode?: 'orbit' | 'walk' };
   FromPhoto: undefined;
   Redesign: { designId?: string } | undefined;
   Gallery: { designId: string };

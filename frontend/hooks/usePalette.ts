@@ -1,4 +1,11 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Palette, PALETTES } from '@/config/theme';
 
-export const usePalette = (): Palette => PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+/** Holds part of a screen to one palette, whatever the system's theme. */
+export const FixedPalette = createContext<Palette | undefined>(undefined);
+
+export function usePalette(): Palette {
+  const system = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return useContext(FixedPalette) ?? system;
+}

@@ -1,5 +1,5 @@
 import { hangsFromCeiling } from '../catalogue';
-import { boxAround, distanceToSegment, itemOutline, type Segment } from '../geometry';
+import { boxAround, distanceToSegment, itemOutline, ringContains, type Segment } from '../geometry';
 import { cutsOf, type Layout, solidsWithout } from '../layout';
 import type { Opening, PlacedItem, Point } from '../model';
 import { type EdgeIndex, indexEdges } from './edges';
@@ -17,6 +17,9 @@ export const liesUnderfoot = (item: PlacedItem): boolean =>
   item.heightMm <= HIGHEST_UNDERFOOT_MM && !hangsFromCeiling(item);
 
 export const blocksTheWay = (item: PlacedItem): boolean => !liesUnderfoot(item) && !hangsFromCeiling(item);
+
+export const isInDoorway = (layout: Layout, point: Point): boolean =>
+  cutsOf(layout).some(({ outline }) => ringContains(outline, point));
 
 /** What the walker bumps into on one floor. */
 export interface Obstacles {

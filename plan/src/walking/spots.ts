@@ -128,3 +128,10 @@ export function startPose(obstacles: Obstacles): Pose {
 /** Where a walk begins: where the last one ended, moved out of whatever stands there now. */
 export const resumePose = (obstacles: Obstacles, last: Pose | undefined): Pose =>
   last ? { ...last, ...nearestFreeSpot(obstacles, last) } : startPose(obstacles);
+
+/** Where a jump to a point lands: on free floor, and turned away from a wall that would fill the view. */
+export function landingPose(obstacles: Obstacles, wanted: Pose): Pose {
+  const { x, y } = nearestFreeSpot(obstacles, wanted);
+  const isFacingWall = obstacles.walls.reachMm({ x, y }, directionAt(wanted.headingDeg)) < STANDING_BACK_MM;
+  return { x, y, headingDeg: isFacingWall ? longestViewDeg(obstacles, { x, y }) : wanted.headingDeg };
+}

@@ -49,7 +49,7 @@ const MEANT_STRAIGHT = 0.2;
 
 export const spanMm = (a: Spot, b: Spot): number => Math.hypot(a.x - b.x, a.y - b.y, a.heightMm - b.heightMm);
 
-const along = (from: Spot, towards: Spot, mm: number): Spot => ({
+export const spotAlong = (from: Spot, towards: Spot, mm: number): Spot => ({
   x: from.x + towards.x * mm,
   y: from.y + towards.y * mm,
   heightMm: from.heightMm + towards.heightMm * mm,
@@ -98,7 +98,7 @@ function hookedPost(aim: Aim, posts: readonly Post[]): TapeEnd | undefined {
     .flatMap((post) => {
       const rangeMm = dot(minus(post, eye), towards) / dot(towards, towards);
       if (!(rangeMm > 0)) return [];
-      const passing = along(eye, towards, rangeMm);
+      const passing = spotAlong(eye, towards, rangeMm);
       const { x, y, bottomMm, topMm } = post;
       const aimedMm = clamp(passing.heightMm, bottomMm, topMm);
       const missRad = spanMm(passing, { x, y, heightMm: aimedMm }) / rangeMm;
@@ -130,7 +130,7 @@ function squaredOnPost(first: TapeEnd, end: TapeEnd, hooked: Post, posts: readon
 
 function squaredOnSurface(first: Spot, end: Spot, normal: Spot): Spot {
   const offMm = dot(minus(end, first), normal) + (end.heightMm - first.heightMm) * normal.heightMm;
-  const opposite = along(first, normal, offMm);
+  const opposite = spotAlong(first, normal, offMm);
   if (spanMm(opposite, end) <= MEANT_STRAIGHT * Math.abs(offMm)) return opposite;
   if (Math.abs(normal.heightMm) > LEAST_BEND) return end;
   if (isNearlyLevel(first, end)) return { ...end, heightMm: first.heightMm };
@@ -147,6 +147,6 @@ export function tapeEndAt(aim: Aim, posts: readonly Post[], first?: TapeEnd): Ta
   if (hooked?.post) return first ? squaredOnPost(first, hooked, hooked.post, posts) : hooked;
   const hit = aim.look(aim.towards);
   if (!hit) return null;
-  const end = along(aim.eye, aim.towards, hit.distanceMm);
+  const end = spotAlong(aim.eye, aim.towards, hit.distanceMm);
   return first ? squaredOnSurface(first, end, hit.normal) : end;
 }

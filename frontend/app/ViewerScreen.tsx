@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { Button, Page, Txt } from '@/components/ui';
+import { Walkthrough } from '@/components/viewer/Walkthrough';
+import { useDesign } from '@/stores/library';
+import type { Viewport } from '@/viewer/view';
+import type { ScreenProps } from './routes';
+
+const NO_GRAPHICS = "3D isn't available: this device or browser could not start its graphics. Your plan is unharmed.";
+const NO_FLOOR = 'This floor is no longer in the design.';
+const SKY = '#E3F0F7';
+
+export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): ReactElement {
+  const { designId, floorId, mode } = route.params;
+  const { design, error } = useDesign(designId);
+  const [viewport, setViewport] = useState<Viewport>();
+  const [hasGraphics, setHasGraphics] = useState(true);
+  const floor = design?.floors.find(({ id }) => id === floorId);
+  const goBack = (): void => navigation.goBack();
+
+  if (!design || !floor || !hasGraphics) {
+    const problem = error ?? (design && (floor ? NO_GRAPHICS : NO_FLOOR));
+    return (
+      <Page title="3D view" onBack={goBack}>
+        {problem ? <Txt role="alert">{problem}</Txt> : <ActivityIndicator aria-label="Opening the design" />}
+        {!hasGraphics && <Button label="Try again" look="tinted" onPress={() => setHasGraphics(true)} />}
+      </Page>
+    );
+  }
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && layout.height > 0) setViewport({ widthPt: layout.width, heightPt: layout.height });
+  }
+
+  return (
+    <View style={styles.screen} onLayout={measure}>
+      {viewport && (
+        <Walkthrough
+          key={`${designId}/${floorId}`}
+          {...{ design, floor, viewport, mode }}
+          onBack={goBack}
+          onNoGraphics={() => setHasGraphics(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: SKY },
+});

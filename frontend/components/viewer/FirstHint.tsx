@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { distance } from '@planner/plan/geometry';
+import { Pill } from '@/components/ui';
+import { GAP } from '@/config/theme';
+import type { Tour } from '@/viewer/Tour';
+
+const SEEN_KEY = 'planner.walkHintSeen';
+const LEARNT_AFTER_MM = 500;
+
+/** Says what each thumb does, until the first steps have been taken on this device. */
+export function FirstHint({ tour }: { tour: Tour }): ReactElement | null {
+  const [isDue, setDue] = useState(false);
+  // If storage fails, the worst outcome is a hint too many or too few.
+  useEffect(
+    () =>
+      void AsyncStorage.getItem(SEEN_KEY).then(
+        (seen) => setDue(!seen),
+        () => undefined,
+      ),
+    [],
+  );
+  useEffect(() => {
+    if (!isDue) return undefined;
+    const start = tour.pose;
+    return tour.readings.subscribe(() => {
+      if (distance(start, tour.pose) < LEARNT_AFTER_MM) return;
+      setDue(false);
+      AsyncStorage.setItem(SEEN_KEY, 'yes').catch(() => undefined);
+    });
+  }, [tour, isDue]);
+
+  if (!isDue) return null;
+  return (
+    <View style={styles.row}>
+      <Pill style={styles.hint}>Drag here to walk</Pill>
+      <Pill style={styles.hint}>Drag here to look</Pill>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: GAP.s, pointerEvents: 'none' },
+  hint: { flexShrink: 1 },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Layout } from '@planner/plan/layout';
+import type { Units } from '@planner/plan/model';
+import { EYE_HEIGHT_MM } from '@planner/plan/walking';
+import { Pill, Txt } from '@/components/ui';
+import { GAP, RADIUS } from '@/config/theme';
+import { usePalette } from '@/hooks/usePalette';
+import type { Tour } from '@/viewer/Tour';
+import { placeText, reachText, summaryText } from '@/viewer/words';
+
+export interface ReadoutProps {
+  tour: Tour;
+  layout: Layout;
+  units: Units;
+}
+
+/** The room that you are in; in Orbit, the whole floor. */
+export function PlaceName({ tour, layout, units }: ReadoutProps): ReactElement {
+  const text = useStore(tour.readings, ({ mode, space }) =>
+    mode === 'walk' ? placeText(layout, space, units) : summaryText(layout, units),
+  );
+  return <Pill aria-live="polite">{text}</Pill>;
+}
+
+const TAPE_PROMPTS = ['Tap where the tape starts', 'Tap the other end', 'Tap to measure again'];
+
+export function TapePrompt({ tour }: { tour: Tour }): ReactElement | null {
+  const ends = useStore(tour.readings, ({ tape }) => tape?.length);
+  return ends === undefined ? null : <Pill>{TAPE_PROMPTS[ends]}</Pill>;
+}
+
+function Distance({ name, text }: { name: string; text: string }): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${name} ${text}`} style={styles.row}>
+      <Txt kind="caption" color="line">
+        {name}
+      </Txt>
+      <Txt kind="label" color="white" style={styles.figure}>
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+export function Distances({ tour, units }: Omit<ReadoutProps, 'layout'>): ReactElement {
+  const ahead = useStore(tour.readings, ({ aheadMm }) => reachText(aheadMm, units));
+  const across = useStore(tour.readings, ({ acrossMm }) => reachText(acrossMm, units));
+  return (
+    <View style={[styles.card, { backgroundColor: usePalette().smoke }]}>
+      <Distance name="Ahead" text={ahead} />
+      <Distance name="Across" text={across} />
+      <Distance name="Eye" text={reachText(EYE_HEIGHT_MM, units)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minWidth: 132, padding: GAP.m, gap: GAP.xs, borderRadius: RADIUS.m, pointerEvents: 'none' },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: GAP.s },
+  figure: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { distance } from '@planner/plan/geometry';
+import { GAP } from '@/config/theme';
+import { type HeldStick, Thumbs } from '@/viewer/Thumbs';
+import type { Tour } from '@/viewer/Tour';
+import { Joystick, JOYSTICK_PT } from './Joystick';
+
+interface Props {
+  tour: Tour;
+  heightPt: number;
+  isShown: boolean;
+  showsJoystick: boolean;
+}
+
+/** Takes every touch on the picture. */
+export function TouchPad({ tour, heightPt, isShown, showsJoystick }: Props): ReactElement {
+  const { left, bottom } = useSafeAreaInsets();
+  const mode = useStore(tour.readings, (readings) => readings.mode);
+  const held = useSharedValue<HeldStick | null>(null);
+  const thumbs = useMemo(() => new Thumbs(tour, (stick) => held.set(stick)), [tour, held]);
+  const rest = useMemo(
+    () => ({ x: left + GAP.xl + JOYSTICK_PT / 2, y: heightPt - bottom - GAP.xl - JOYSTICK_PT / 2 }),
+    [left, bottom, heightPt],
+  );
+  useEffect(() => () => thumbs.cancelAll(), [thumbs, isShown, mode, rest]);
+
+  // The pan is there to claim the touches. Its own figures blend all the fingers, so each is read by itself.
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('viewer-touches')
+        .runOnJS(true)
+        .minDistance(0)
+        .onTouchesDown(({ changedTouches, pointerType }) => {
+          for (const { id, x, y } of changedTouches) {
+            const mayWalk = pointerType !== PointerType.MOUSE || distance({ x, y }, rest) < JOYSTICK_PT / 2;
+            thumbs.down(id, { x, y }, mayWalk);
+          }
+        })
+        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => thumbs.move(id, { x, y })))
+        .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => thumbs.up(id)))
+        .onTouchesCancelled(() => thumbs.cancelAll()),
+    [thumbs, rest],
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View accessible role="img" aria-label="3D view" collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      {mode === 'walk' && <Joystick held={held} rest={rest} showsAtRest={showsJoystick} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+/** After a stall, no more than this is caught up on, so that the view does not leap. */
+const LONGEST_STEP_S = 1;
+
+export interface Animated {
+  advance(seconds: number): void;
+  /** Draws, and says whether another frame is needed. */
+  draw(): boolean;
+}
+
+/** Asks for frames only while something moves and the screen shows. */
+export class FrameLoop {
+  private request?: number;
+  private clockMs = 0;
+  private framesOwed = 0;
+  private isShown = false;
+
+  constructor(private readonly animated: Animated) {}
+
+  /** Brings the motion up to now, so that an input counts from the moment it came, and asks for frames. */
+  wake(frames = 1): void {
+    this.framesOwed = Math.max(this.framesOwed, frames);
+    if (!this.isShown) return;
+    if (this.request === undefined) {
+      this.clockMs = performance.now();
+      this.request = requestAnimationFrame(this.frame);
+    } else {
+      this.catchUp();
+    }
+  }
+
+  setShown(isShown: boolean): void {
+    this.isShown = isShown;
+    if (this.request !== undefined) cancelAnimationFrame(this.request);
+    this.request = undefined;
+    this.wake();
+  }
+
+  private catchUp(): void {
+    const nowMs = performance.now();
+    this.animated.advance(Math.min(LONGEST_STEP_S, (nowMs - this.clockMs) / 1000));
+    this.clockMs = nowMs;
+  }
+
+  private readonly frame = (): void => {
+    this.catchUp();
+    this.framesOwed--;
+    const isMoving = this.animated.draw();
+    this.request = this.isShown && (isMoving || this.framesOwed > 0) ? requestAnimationFrame(this.frame) : undefined;
+  };
+}

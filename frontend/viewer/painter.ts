@@ -1,0 +1,26 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
+import Renderer from 'expo-three/build/Renderer';
+import type { Painter } from './Tour';
+
+/** Older Expo Go builds derive their WebGL 2 context from WebGL 1's class, and three refuses it on sight of that. */
+function rendererOn(gl: ExpoWebGLRenderingContext): Renderer {
+  const { WebGLRenderingContext } = globalThis;
+  Object.assign(globalThis, { WebGLRenderingContext: undefined });
+  try {
+    return new Renderer({ gl, width: gl.drawingBufferWidth, height: gl.drawingBufferHeight });
+  } finally {
+    Object.assign(globalThis, { WebGLRenderingContext });
+  }
+}
+
+export function painterOn(gl: ExpoWebGLRenderingContext, onFailure: () => void): Painter {
+  const renderer = rendererOn(gl);
+  renderer.debug.onShaderError = onFailure;
+  return {
+    paint(scene, camera) {
+      renderer.render(scene, camera);
+      gl.endFrameEXP();
+    },
+    dispose: () => renderer.dispose(),
+  };
+}

@@ -1,0 +1,97 @@
+import { type PerspectiveCamera, Vector3, Vector4 } from 'three';
+import { centreOfBox } from '@planner/plan/drawing';
+import { type Box, distance, toDegrees, toRadians } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import type { Spot } from '@planner/plan/walking';
+import { TERRACE_MM } from '@/scene/floors';
+import { toSpot, toWorld } from '@/scene/home';
+import { METRES_PER_MM } from '@/scene/MeshBuilder';
+
+export interface Viewport {
+  readonly widthPt: number;
+  readonly heightPt: number;
+}
+
+/** Where the camera is and how it is turned. It has no roll. */
+export interface View extends Spot {
+  readonly headingDeg: number;
+  readonly pitchDeg: number;
+  readonly verticalFovDeg: number;
+}
+
+const LANDSCAPE_VERTICAL_FOV_DEG = 65;
+const PORTRAIT_ACROSS_FOV_DEG = 55;
+/** The near plane's corners then stay inside the walker's circle, so that a wall at the shoulder is never cut open. */
+const NEAREST_MM = 100;
+
+/** The upright angle of a lens that spans this angle across the screen. */
+export const verticalFovFor = (acrossDeg: number, { widthPt, heightPt }: Viewport): number =>
+  2 * toDegrees(Math.atan((Math.tan(toRadians(acrossDeg / 2)) * heightPt) / widthPt));
+
+export const walkFovDeg = (viewport: Viewport): number =>
+  Math.max(LANDSCAPE_VERTICAL_FOV_DEG, verticalFovFor(PORTRAIT_ACROSS_FOV_DEG, viewport));
+
+/** The shorter turn from one heading to another, from -180 to 180. */
+export const turnDeg = (fromDeg: number, toDeg: number): number => ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
+
+export function viewBetween(from: View, to: View, share: number): View {
+  const mixed = (key: keyof View): number => from[key] + (to[key] - from[key]) * share;
+  return {
+    x: mixed('x'),
+    y: mixed('y'),
+    heightMm: mixed('heightMm'),
+    headingDeg: from.headingDeg + turnDeg(from.headingDeg, to.headingDeg) * share,
+    pitchDeg: mixed('pitchDeg'),
+    verticalFovDeg: mixed('verticalFovDeg'),
+  };
+}
+
+/** Points a camera, with its near and far planes as tight round the plan as they can be: Android has 16 bits of depth. */
+export function aimCamera(camera: PerspectiveCamera, view: View, viewport: Viewport, extent: Box, topMm: number): void {
+  const centre = centreOfBox(extent);
+  const reachMm = distance(view, centre) + distance(centre, { x: extent.minX, y: extent.minY }) + 2 * TERRACE_MM;
+  camera.position.copy(toWorld(view));
+  camera.rotation.set(toRadians(view.pitchDeg), -toRadians(view.headingDeg + 90), 0, 'YXZ');
+  camera.fov = view.verticalFovDeg;
+  camera.aspect = viewport.widthPt / viewport.heightPt;
+  camera.near = Math.max(NEAREST_MM, (view.heightMm - topMm) / 2) * METRES_PER_MM;
+  camera.far = (reachMm + view.heightMm + topMm) * METRES_PER_MM;
+  camera.updateProjectionMatrix();
+  camera.updateMatrixWorld();
+}
+
+/** The unit direction in which a point of the screen looks. */
+export function sightThrough(camera: PerspectiveCamera, { widthPt, heightPt }: Viewport, { x, y }: Point): Spot {
+  const far = new Vector3((2 * x) / widthPt - 1, 1 - (2 * y) / heightPt, 1).unproject(camera);
+  return toSpot(far.sub(camera.position).normalize(), 1);
+}
+
+/** The part of a line that is in the picture, in points, and whether each end is the line's own. */
+export interface LineOnScreen {
+  readonly from: Point;
+  readonly to: Point;
+  readonly showsFrom: boolean;
+  readonly showsTo: boolean;
+}
+
+export function lineOnScreen(camera: PerspectiveCamera, viewport: Viewport, from: Spot, to: Spot): LineOnScreen | null {
+  const [start, end] = [from, to].map((spot) =>
+    new Vector4(...toWorld(spot).toArray(), 1)
+      .applyMatrix4(camera.matrixWorldInverse)
+      .applyMatrix4(camera.projectionMatrix),
+  );
+  const marginsOf = ({ x, y, z, w }: Vector4): number[] => [w + x, w - x, w + y, w - y, w + z];
+  const endMargins = marginsOf(end);
+  let [first, last] = [0, 1];
+  for (const [side, atStart] of marginsOf(start).entries()) {
+    const atEnd = endMargins[side];
+    if (atStart < 0 && atEnd < 0) return null;
+    if (atStart < 0) first = Math.max(first, atStart / (atStart - atEnd));
+    if (atEnd < 0) last = Math.min(last, atStart / (atStart - atEnd));
+  }
+  const pointAt = (share: number): Point => {
+    const { x, y, w } = start.clone().lerp(end, share);
+    return { x: ((1 + x / w) * viewport.widthPt) / 2, y: ((1 - y / w) * viewport.heightPt) / 2 };
+  };
+  return first > last ? null : { from: pointAt(first), to: pointAt(last), showsFrom: first === 0, showsTo: last === 1 };
+}
