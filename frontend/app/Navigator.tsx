@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/stores/account';
 import { useResetLink } from '@/stores/resetLink';
+import { EditorScreen } from './EditorScreen';
 import { HomeTabs } from './HomeTabs';
 import { NewPasswordScreen } from './NewPasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
@@ -23,6 +24,7 @@ export function Navigator(): ReactElement | null {
       {!secret && userId && (
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={{ gestureEnabled: false }} />
         </Stack.Group>

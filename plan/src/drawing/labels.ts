@@ -23,6 +23,10 @@ export type Tone = 'plain' | 'selected' | 'changed';
 /** A distance to show where it lies, such as the gap from a sofa to a wall. */
 export interface Measure extends Segment {
   readonly lengthMm: number;
+  /** It runs along a face, with air to its left, and is drawn a little way out from it. */
+  readonly alongWall?: boolean;
+  /** The field in which it can be changed. */
+  readonly fieldKey?: string;
 }
 
 /** Labels are in pixels, since text keeps its size at any zoom. */
@@ -39,6 +43,7 @@ export interface LengthLabel extends Placed {
   /** The dimension line and its end marks. */
   readonly lines: readonly Segment[];
   readonly face?: Face;
+  readonly fieldKey?: string;
 }
 
 export interface RoomLabel extends Placed {
@@ -87,7 +92,7 @@ export function outlineOfLabel({ centre, angleDeg, widthPx, heightPx }: Placed, 
 }
 
 /** A length on a dimension line that lies so many pixels to the left of what is measured. */
-export function lengthLabel(measure: Measure, view: LabelView, tone: Tone, leftPx = 0): LengthLabel {
+function lengthLabel(measure: Measure, view: LabelView, tone: Tone, leftPx: number): LengthLabel {
   const along = directionTo(measure.from, measure.to);
   const left = leftOf(along);
   const [from, to] = [measure.from, measure.to].map((end) => advance(toPixels(view.camera, end), left, leftPx));
@@ -106,6 +111,15 @@ export function lengthLabel(measure: Measure, view: LabelView, tone: Tone, leftP
     heightPx: PILL_HEIGHT_PX,
     lines: [{ from, to }, endMark(from), endMark(to)],
   };
+}
+
+/** A pill that is longer than its line would hide what is measured, so it steps aside. */
+export function measureLabel(measure: Measure, view: LabelView): LengthLabel {
+  const label = lengthLabel(measure, view, 'selected', measure.alongWall ? INSIDE_OFFSET_PX : 0);
+  const isCramped = label.widthPx > measure.lengthMm * view.camera.pxPerMm;
+  const aside = leftOf(directionTo(measure.from, measure.to));
+  const centre = isCramped ? advance(label.centre, aside, PILL_HEIGHT_PX - END_MARK_PX) : label.centre;
+  return { ...label, centre, fieldKey: measure.fieldKey };
 }
 
 const isOutdoors = (layout: Layout, point: Point): boolean =>
@@ -165,9 +179,7 @@ export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [] }
   }
 
   const stressed = [...(tones ?? [])].flatMap(([face, tone]) => place(() => placesFor(layout, face, view, tone)));
-  const measured = measures.flatMap((measure) =>
-    place(() => [0, PILL_HEIGHT_PX + 4].map((leftPx) => lengthLabel(measure, view, 'selected', leftPx))),
-  );
+  const measured = measures.flatMap((measure) => place(() => [measureLabel(measure, view)]));
   const rooms = layout.spaces
     .filter((space) => Math.sqrt(space.areaMm2) * pxPerMm >= SMALLEST_LABELLED_ROOM_PX)
     .filter((space) => boxesTouch(boxAround(space.outline), seen))

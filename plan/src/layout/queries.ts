@@ -4,6 +4,7 @@ import {
   boxAround,
   type BoxSearch,
   bodyOutline,
+  distance,
   distanceToSegment,
   dot,
   edgesOf,
@@ -65,9 +66,13 @@ export function looseEnds(layout: Layout): Point[] {
 
 /** How far a line from a point on settled walls runs inside them, before it comes out at the face that a tape starts from. */
 export function buriedMm(layout: Layout, from: Point, direction: Point): number {
-  const depths = framesThrough(framesNear(layout), from).map(({ wall, left, leftMm, rightMm }) => {
+  const hosts = framesThrough(framesNear(layout), from).filter(({ wall }) => wall.body);
+  // From the free end of a one-sided wall, a run carries on along the face that was measured, whichever way it turns.
+  const isAtEnd = (host: WallFrame): boolean => Math.min(distance(from, host.from), distance(from, host.to)) <= JOIN_MM;
+  if (hosts.length === 1 && hosts[0].wall.body !== 'centre' && isAtEnd(hosts[0])) return 0;
+  const depths = hosts.map(({ left, leftMm, rightMm }) => {
     const sine = dot(direction, left);
-    return !wall.body || Math.abs(sine) <= PARALLEL_SINE ? 0 : (sine > 0 ? leftMm : rightMm) / Math.abs(sine);
+    return Math.abs(sine) <= PARALLEL_SINE ? 0 : (sine > 0 ? leftMm : rightMm) / Math.abs(sine);
   });
   return Math.max(0, ...depths);
 }

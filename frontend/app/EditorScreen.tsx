@@ -1,0 +1,116 @@
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { Design } from '@planner/plan/model';
+import { CatalogueSheet } from '@/components/editor/CatalogueSheet';
+import { EditorControls } from '@/components/editor/EditorControls';
+import { EditorHeader } from '@/components/editor/EditorHeader';
+import { HardwareKeys } from '@/components/editor/HardwareKeys';
+import { PlanCanvas } from '@/components/editor/PlanCanvas';
+import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
+import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
+import { EditorContext, useEditor, useEditorState } from '@/components/editor/useEditor';
+import { Callout, Page } from '@/components/ui';
+import { leaveField } from '@/editor/entry';
+import { type KeyPress, pressKey } from '@/editor/keys';
+import { Touches } from '@/editor/touches';
+import { usePalette } from '@/hooks/usePalette';
+import { tick } from '@/services/haptics';
+import { notify } from '@/services/notices';
+import { useIsPro } from '@/stores/account';
+import { createEditor, follow, saveUnits } from '@/stores/editor';
+import { currentDesign, saveDesign, useDesign } from '@/stores/library';
+import type { Navigation, ScreenProps } from './routes';
+
+export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
+  const { design, error } = useDesign(route.params.designId);
+  if (design) return <OpenEditor key={design.id} design={design} />;
+  return (
+    <Page title="Plan" onBack={() => navigation.goBack()}>
+      {error ? <Callout mood="error" message={error} /> : <ActivityIndicator aria-label="Opening the plan" />}
+    </Page>
+  );
+}
+
+function save(design: Design): Design {
+  saveDesign(design);
+  return currentDesign(design.id) ?? design;
+}
+
+function OpenEditor({ design }: { design: Design }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const palette = usePalette();
+  const isPro = useIsPro();
+  const isFocused = useIsFocused();
+  const [editor] = useState(() =>
+    createEditor(design, isPro, {
+      save,
+      notify,
+      tick,
+      offerPro: (reason) => navigation.navigate('Paywall', { reason }),
+    }),
+  );
+  const [touches] = useState(() => new Touches(editor));
+  const onKey = useCallback((press: KeyPress) => pressKey(editor, touches, press), [editor, touches]);
+
+  // The library is asked again, since an edit may have been made after this render.
+  useEffect(() => follow(editor, currentDesign(design.id) ?? design), [editor, design]);
+  useEffect(() => editor.setState({ isPro }), [editor, isPro]);
+  useFocusEffect(
+    useCallback(() => {
+      const leaving = AppState.addEventListener('change', () => saveUnits(editor));
+      return () => {
+        leaving.remove();
+        saveUnits(editor);
+      };
+    }, [editor]),
+  );
+
+  const leaveFor = (go: () => void) => (): void => {
+    if (!leaveField(editor)) return;
+    saveUnits(editor);
+    go();
+  };
+  const view3d = (): void => navigation.navigate('Viewer', { designId: design.id, floorId: editor.getState().floorId });
+
+  return (
+    <EditorContext value={editor}>
+      <View style={[styles.fill, { backgroundColor: palette.paper }]}>
+        <SafeAreaView
+          edges={['top', 'left', 'right']}
+          style={[styles.header, { backgroundColor: palette.card, borderColor: palette.line }]}
+        >
+          <EditorHeader onBack={leaveFor(() => navigation.goBack())} onView3d={leaveFor(view3d)} />
+        </SafeAreaView>
+        <View style={styles.fill}>
+          <PlanCanvas touches={touches} />
+          <EditorControls />
+        </View>
+        {isFocused && <HardwareKeys onKey={onKey} />}
+        <OpenSheet />
+      </View>
+    </EditorContext>
+  );
+}
+
+function OpenSheet(): ReactElement | null {
+  const editor = useEditor();
+  const sheet = useEditorState((state) => state.sheet);
+  const close = (): void => editor.setState({ sheet: null });
+  switch (sheet?.kind) {
+    case 'catalogue':
+      return <CatalogueSheet onClose={close} />;
+    case 'roomName':
+      return <RoomNameSheet point={sheet.point} onClose={close} />;
+    case 'settings':
+      return <PlanSettingsSheet onClose={close} />;
+    default:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { borderBottomWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layoutOf } from '@planner/plan/layout';
+import { formatArea } from '@planner/plan/units';
+import { Pill, RoundButton } from '@/components/ui';
+import { GAP } from '@/config/theme';
+import { floorIn } from '@/editor/state';
+import { zoomToFit } from '@/stores/editor';
+import { useEditor, useEditorState } from './useEditor';
+
+/** The row along the top of the canvas: the total area, the snap switch, zoom to fit, and any further buttons. */
+export function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
+  const editor = useEditor();
+  const { floor, units, guided } = useEditorState((state) => ({
+    floor: floorIn(state),
+    units: state.units,
+    guided: state.guided,
+  }));
+  const { spaces } = layoutOf(floor);
+  const totalMm2 = spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0);
+  return (
+    <View style={styles.row}>
+      <View style={styles.total}>
+        {spaces.length > 0 && <Pill testID="total-area">{`Total ${formatArea(totalMm2, units)}`}</Pill>}
+      </View>
+      {children}
+      <RoundButton
+        label="Snapping"
+        icon="magnet-outline"
+        look="floating"
+        on={guided}
+        onPress={() => editor.setState({ guided: !guided })}
+      />
+      <RoundButton label="Zoom to fit" icon="scan-outline" look="floating" onPress={() => zoomToFit(editor)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.s, pointerEvents: 'box-none' },
+  total: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+});

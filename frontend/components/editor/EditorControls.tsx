@@ -1,0 +1,105 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Callout } from '@/components/ui';
+import { COLUMN_WIDTH_PT, GAP, RADIUS, SHADOW } from '@/config/theme';
+import { formOf } from '@/editor/forms';
+import { type Cover, reveal } from '@/editor/viewport';
+import { usePalette } from '@/hooks/usePalette';
+import { readOnlyReason, zoomToFit } from '@/stores/editor';
+import { useSaveState } from '@/stores/library';
+import { CanvasControls } from './CanvasControls';
+import { Inspector } from './Inspector';
+import { ToolDock } from './ToolDock';
+import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
+
+const SIDE_PANEL_PT = 360;
+/** On a screen that is wider than this share of its height, the panel stands at the side. */
+const WIDE_SHARE = 1.2;
+
+interface Props {
+  /** Further round buttons for the top of the canvas. */
+  buttons?: ReactNode;
+  /** Shown under the top row. The plan is kept clear of it. */
+  banner?: ReactNode;
+  /** Takes the place of the tools and the panel. The plan is kept clear of it. */
+  footer?: ReactNode;
+}
+
+/** Everything that lies over the canvas. It tells the viewport how much it covers, and keeps the selection in view. */
+export function EditorControls({ buttons, banner, footer }: Props): ReactElement {
+  const editor = useEditor();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const form = useOpenForm();
+  const { designId, lock } = useEditorState((state) => ({ designId: state.design.id, lock: readOnlyReason(state) }));
+  const saveProblem = useSaveState(designId).reason;
+  const isWide = width > height * WIDE_SHARE;
+
+  const cover = useViewport((state) => state.cover);
+  const extent = form && JSON.stringify(form.extent);
+  useEffect(() => {
+    const open = formOf(editor);
+    if (open) reveal(editor.viewport, open.extent);
+  }, [editor, extent, cover]);
+
+  function setCover(change: Partial<Cover>): void {
+    const { cover: known, isUntouched } = editor.viewport.getState();
+    editor.viewport.setState({ cover: { ...known, ...change } });
+    if (isUntouched && !form) zoomToFit(editor, false);
+  }
+
+  const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
+  const isAside = isWide && form !== undefined && !footer;
+  return (
+    <View style={[styles.controls, isAside && styles.sideBySide]}>
+      <View style={styles.open}>
+        <View
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCover({ topPx: layout.height })}
+          style={[styles.top, sides]}
+        >
+          <CanvasControls>{buttons}</CanvasControls>
+          {saveProblem ? <Callout mood="error" message={saveProblem} /> : null}
+          {lock ? <Callout mood="caution" message={lock} /> : null}
+          {banner}
+        </View>
+      </View>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 &&
+          setCover(isAside ? { rightPx: layout.width, bottomPx: 0 } : { rightPx: 0, bottomPx: layout.height })
+        }
+        style={[
+          { paddingBottom: insets.bottom + GAP.s },
+          form && !footer
+            ? [isAside ? styles.sidePanel : styles.bottomPanel, { backgroundColor: palette.card }]
+            : [styles.dock, sides],
+          isAside && { width: SIDE_PANEL_PT + insets.right, paddingRight: sides.paddingRight },
+        ]}
+      >
+        {footer ?? (form ? <Inspector form={form} /> : !lock && <ToolDock />)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  sideBySide: { flexDirection: 'row' },
+  open: { flex: 1, pointerEvents: 'box-none' },
+  top: { paddingTop: GAP.s, gap: GAP.s, pointerEvents: 'box-none' },
+  dock: { alignItems: 'center', pointerEvents: 'box-none' },
+  bottomPanel: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH_PT,
+    maxHeight: '76%',
+    alignSelf: 'center',
+    paddingTop: GAP.s + 2,
+    paddingHorizontal: GAP.s + 2,
+    borderTopLeftRadius: RADIUS.l,
+    borderTopRightRadius: RADIUS.l,
+    boxShadow: SHADOW.floating,
+  },
+  sidePanel: { padding: GAP.s, boxShadow: SHADOW.floating },
+});

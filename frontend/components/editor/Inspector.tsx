@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Button, RoundButton, Segmented, Txt } from '@/components/ui';
+import { GAP, RADIUS } from '@/config/theme';
+import { closePanel, fieldAfter } from '@/editor/entry';
+import type { Field, Form, Options } from '@/editor/forms/form';
+import { usePalette } from '@/hooks/usePalette';
+import { Keypad } from './Keypad';
+import { useEditor, useEditorState } from './useEditor';
+import { ValueField } from './ValueField';
+
+function OptionsRow({ label, options, style }: Options & { style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <Segmented
+      label={label}
+      choices={options.map((option, value) => ({ value, label: option.label }))}
+      value={options.findIndex(({ chosen }) => chosen)}
+      onChange={(index) => options[index].choose()}
+      style={style}
+    />
+  );
+}
+
+/** Up to three in a row, and never one left alone. */
+function rowsOf(fields: readonly Field[]): (readonly Field[])[] {
+  const count = fields.length > 3 ? Math.ceil(fields.length / 2) : fields.length;
+  return [fields.slice(0, count), fields.slice(count)].filter((row) => row.length > 0);
+}
+
+/** The panel for exact values. It is not modal: the plan above it can still be panned, tapped and dragged. */
+export function Inspector({ form }: { form: Form }): ReactElement {
+  const editor = useEditor();
+  const palette = usePalette();
+  const { entry, units } = useEditorState(({ entry, units }) => ({ entry, units }));
+  const active = form.fields.find(({ key }) => key === entry.fieldKey);
+  const { caution, shortcut } = form;
+
+  return (
+    <View role="form" aria-label={form.title} style={styles.panel}>
+      <View style={styles.row}>
+        {form.modes ? (
+          <OptionsRow {...form.modes} style={styles.fill} />
+        ) : (
+          <Txt kind="heading" role="heading" numberOfLines={1} style={[styles.fill, styles.title]}>
+            {form.title}
+          </Txt>
+        )}
+        {form.remove && <RoundButton label="Delete" icon="trash-outline" color="badInk" onPress={form.remove} />}
+        <RoundButton
+          label="Done"
+          icon={form.submit ? 'chevron-down' : 'checkmark'}
+          color="blueInk"
+          onPress={() => closePanel(editor)}
+        />
+      </View>
+
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
+        {caution && (
+          <View style={[styles.caution, { backgroundColor: palette.cautionTint }]}>
+            <Txt kind="caption" color="cautionInk" role="status" style={styles.fill}>
+              {caution.message}
+            </Txt>
+            {caution.remedy && (
+              <Button label={caution.remedy.label} compact onPress={caution.remedy.run} style={styles.fill} />
+            )}
+          </View>
+        )}
+        {rowsOf(form.fields).map((row) => (
+          <View key={row[0].key} style={styles.body}>
+            <View style={styles.row}>
+              {row.map((field) => (
+                <ValueField key={field.key} field={field} />
+              ))}
+              {shortcut && (
+                <Button label={shortcut.label} look="tinted" compact onPress={shortcut.run} style={styles.shortcut} />
+              )}
+            </View>
+            {entry.problem && active && row.includes(active) ? (
+              <Txt kind="caption" color="badInk" role="alert" style={styles.title}>
+                {entry.problem}
+              </Txt>
+            ) : null}
+          </View>
+        ))}
+        {form.choices?.map((choice) => (
+          <OptionsRow key={choice.label} {...choice} />
+        ))}
+        {!active && form.actions && form.actions.length > 0 && (
+          <View style={styles.row}>
+            {form.actions.map(({ label, icon, run }) => (
+              <Button key={label} label={label} icon={icon} look="tinted" compact onPress={run} style={styles.fill} />
+            ))}
+          </View>
+        )}
+      </ScrollView>
+
+      {active && (
+        <Keypad
+          units={units}
+          quantity={active.quantity}
+          arrows={form.arrows}
+          enterLabel={fieldAfter(form, entry) ? 'Next' : (form.submit?.label ?? 'Set')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, gap: GAP.s },
+  scroller: { flexGrow: 0 },
+  body: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1 },
+  title: { paddingHorizontal: GAP.xs },
+  shortcut: { alignSelf: 'stretch' },
+  caution: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.s,
+    padding: GAP.xs,
+    paddingLeft: GAP.m,
+    borderRadius: RADIUS.m,
+  },
+});

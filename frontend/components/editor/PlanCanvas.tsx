@@ -1,0 +1,90 @@
+import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { Touches } from '@/editor/touches';
+import { START_PX_PER_MM } from '@/editor/viewport';
+import { useWheel } from '@/hooks/useWheel';
+import { zoomToFit } from '@/stores/editor';
+import { DragPreview, DragReadout } from './DragPreview';
+import { PlanDrawing } from './PlanDrawing';
+import { useEditor, useViewport } from './useEditor';
+
+const GLIDE = { duration: 220 };
+
+interface Props {
+  touches: Touches;
+  /** SVG in the plan's millimetres, drawn over the grid and under the floor. */
+  underlay?: ReactNode;
+}
+
+/**
+ * The outer layer is moved by the live camera with no render. The inner one undoes the camera that the picture was
+ * drawn for, and changes in the same commit as the picture. At rest the two cancel, so the picture is sharp, and
+ * drawing it again never makes it jump.
+ */
+export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props): ReactElement {
+  const editor = useEditor();
+  const { viewport } = editor;
+  const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
+  const surface = useRef<View>(null);
+  useWheel(surface, viewport);
+
+  const live = useSharedValue({ ...viewport.getState().camera });
+  useEffect(
+    () =>
+      viewport.subscribe(({ camera, glides }, before) => {
+        if (camera !== before.camera) live.set(glides ? withTiming({ ...camera }, GLIDE) : { ...camera });
+      }),
+    [viewport, live],
+  );
+  const moved = useAnimatedStyle(() => {
+    const { xPx, yPx, pxPerMm } = live.get();
+    return { transform: [{ translateX: xPx }, { translateY: yPx }, { scale: pxPerMm / START_PX_PER_MM }] };
+  });
+  const unmoved = {
+    transform: [{ scale: START_PX_PER_MM / drawn.pxPerMm }, { translateX: -drawn.xPx }, { translateY: -drawn.yPx }],
+  };
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('plan')
+        .minDistance(0)
+        .runOnJS(true)
+        .onTouchesDown(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.down(id, { x, y })))
+        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.move(id, { x, y })))
+        .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => touches.up(id)))
+        .onTouchesCancelled(() => touches.lose()),
+    [touches],
+  );
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A browser reports a screen that is hidden behind another as having no size.
+    if (layout.width === 0) return;
+    const hasTurned = layout.width !== viewport.getState().widthPx;
+    viewport.setState({ widthPx: layout.width, heightPx: layout.height });
+    if (hasTurned) zoomToFit(editor, false);
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={surface} testID="plan" collapsable={false} onLayout={measure} style={styles.surface}>
+        {widthPx > 0 && (
+          <Animated.View style={[styles.layer, moved]}>
+            <View style={[styles.layer, unmoved]}>
+              <PlanDrawing underlay={underlay} />
+            </View>
+          </Animated.View>
+        )}
+        <DragPreview widthPx={widthPx} heightPx={heightPx} />
+        <DragReadout widthPx={widthPx} />
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  layer: { ...StyleSheet.absoluteFill, transformOrigin: [0, 0, 0], pointerEvents: 'none' },
+});

@@ -1,0 +1,54 @@
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+import { boxSeen, frameOfSize, gridShapes, pictureOf, svgTransform } from '@planner/plan/drawing';
+import { LabelLayer } from '@/components/plan/LabelLayer';
+import { ShapeLayer } from '@/components/plan/ShapeLayer';
+import { labelsOnShow } from '@/editor/labels';
+import { shapesOfSketch, warningsOf } from '@/editor/sketch';
+import { floorIn } from '@/editor/state';
+import { OVERSCAN_PX } from '@/editor/viewport';
+import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
+
+/** The plan at rest: grid, floor, warnings, selection and labels. */
+export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: ReactNode }): ReactElement {
+  const editor = useEditor();
+  const form = useOpenForm();
+  const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
+  const { floor, units, pen, showsLooseEnds, isDragging, isRemeasuring } = useEditorState((state) => ({
+    floor: floorIn(state),
+    units: state.units,
+    pen: state.pen,
+    showsLooseEnds: state.showsLooseEnds,
+    changed: state.changed,
+    isDragging: state.preview !== null,
+    isRemeasuring: state.preview?.measures !== undefined,
+  }));
+  const { pxPerMm } = drawn;
+
+  const grid = useMemo(
+    () => gridShapes(boxSeen(drawn, frameOfSize(widthPx, heightPx, -OVERSCAN_PX)), drawn.pxPerMm, units),
+    [drawn, widthPx, heightPx, units],
+  );
+  const selection = isDragging ? {} : (form?.sketch ?? { anchors: pen ? [pen.at] : [] });
+  const marks = [warningsOf(floor, showsLooseEnds), selection].flatMap((sketch) => shapesOfSketch(sketch, pxPerMm));
+  const labels = labelsOnShow(editor, form);
+
+  return (
+    <Svg width={widthPx + 2 * OVERSCAN_PX} height={heightPx + 2 * OVERSCAN_PX} style={styles.overscan}>
+      <G transform={`translate(${OVERSCAN_PX} ${OVERSCAN_PX})`}>
+        <G testID="plan-millimetres" transform={svgTransform(drawn)}>
+          <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />
+          {underlay}
+          <ShapeLayer shapes={pictureOf(floor)} pxPerMm={pxPerMm} />
+          <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
+        </G>
+        <LabelLayer labels={isRemeasuring ? { ...labels, lengths: [] } : labels} />
+      </G>
+    </Svg>
+  );
+});
+
+const styles = StyleSheet.create({
+  overscan: { position: 'absolute', left: -OVERSCAN_PX, top: -OVERSCAN_PX },
+});

@@ -1,0 +1,37 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { formOf } from '@/editor/forms';
+import type { Form } from '@/editor/forms/form';
+import type { Editor, EditorState } from '@/editor/state';
+import type { ViewportState } from '@/editor/viewport';
+
+export const EditorContext = createContext<Editor | null>(null);
+
+export function useEditor(): Editor {
+  const editor = useContext(EditorContext);
+  if (!editor) throw new Error('This component belongs inside the Editor.');
+  return editor;
+}
+
+/** An object or array that the selector builds is compared field by field. */
+export const useEditorState = <T>(select: (state: EditorState) => T): T => useStore(useEditor(), useShallow(select));
+
+export const useViewport = <T>(select: (state: ViewportState) => T): T =>
+  useStore(useEditor().viewport, useShallow(select));
+
+export function useOpenForm(): Form | undefined {
+  const editor = useEditor();
+  const inputs = useEditorState(({ design, floorId, units, focus, entry, pen }) => [
+    design.floors,
+    floorId,
+    units,
+    focus,
+    entry,
+    pen,
+  ]);
+  const pxPerMm = useViewport(({ drawn }) => drawn.pxPerMm);
+  // The form reads the stores itself. These are the parts that it depends on.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  return useMemo(() => formOf(editor), [editor, inputs, pxPerMm]);
+}

@@ -1,0 +1,115 @@
+import type { Box } from '@planner/plan/geometry';
+import type { Face } from '@planner/plan/layout';
+import { isRefusal, type Outcome, type Point, type Refusal, refuse, type Units } from '@planner/plan/model';
+import { formatLength, formatSmallLength, largeUnit, parseLength, smallUnit } from '@planner/plan/units';
+import type { IconName } from '@/components/ui';
+import type { Sketch } from '../sketch';
+import type { EditorState } from '../state';
+
+/** A bare `length` is in metres or feet, and a bare `size` in millimetres or inches. */
+export type Quantity = 'length' | 'size' | 'angle';
+
+export interface Field {
+  readonly key: string;
+  readonly label: string;
+  readonly quantity: Quantity;
+  /** Shown until something is typed. */
+  readonly value?: number;
+  /** For a field that stands for several values, of which it shows one. */
+  readonly appliesUnchanged?: boolean;
+  readonly apply?: (value: number) => Refusal | undefined;
+}
+
+export interface Options {
+  readonly label: string;
+  readonly options: readonly { readonly label: string; readonly chosen: boolean; readonly choose: () => void }[];
+}
+
+export interface Action {
+  readonly label: string;
+  readonly icon?: IconName;
+  readonly run: () => void;
+}
+
+export interface Arrow {
+  readonly label: string;
+  readonly direction: Point;
+  readonly chosen: boolean;
+  readonly choose: () => void;
+}
+
+/** Everything that the panel shows for the thing in focus, and how that thing is marked on the plan. */
+export interface Form {
+  readonly title: string;
+  /** Shown in place of the title. */
+  readonly modes?: Options;
+  readonly fields: readonly Field[];
+  /** A button in the row of fields. */
+  readonly shortcut?: Action;
+  readonly caution?: { readonly message: string; readonly remedy?: Action };
+  readonly choices?: readonly Options[];
+  readonly actions?: readonly Action[];
+  readonly arrows?: readonly Arrow[];
+  /** For a form that makes something from all its fields at once. */
+  readonly submit?: { readonly label: string; readonly run: (values: readonly number[]) => Refusal | undefined };
+  readonly remove?: () => void;
+  readonly sketch: Sketch;
+  readonly face?: Face;
+  /** What must stay in view above the panel. */
+  readonly extent: Box;
+}
+
+export function optionsOf<T>(
+  label: string,
+  labelled: readonly (readonly [T, string])[],
+  chosen: T | undefined,
+  choose: (value: T) => void,
+): Options {
+  return {
+    label,
+    options: labelled.map(([value, text]) => ({ label: text, chosen: value === chosen, choose: () => choose(value) })),
+  };
+}
+
+export const bareUnit = (quantity: Quantity, units: Units): string =>
+  ({ length: largeUnit(units), size: smallUnit(units), angle: '°' })[quantity];
+
+export function shownValue(quantity: Quantity, value: number, units: Units): string {
+  if (quantity === 'angle') return `${Math.round(value * 10) / 10}°`;
+  return (quantity === 'length' ? formatLength : formatSmallLength)(value, units);
+}
+
+function parseAngle(text: string): Outcome<number> {
+  const digits = /^\s*(-?(?:\d+[.,]?\d*|[.,]\d+))\s*°?\s*$/.exec(text)?.[1];
+  const degrees = Number(digits?.replace(',', '.'));
+  return Math.abs(degrees) <= 360 ? degrees : refuse('Type an angle of up to 360 degrees, such as 135.');
+}
+
+export function readField(field: Field, { entry, units }: Pick<EditorState, 'entry' | 'units'>): Outcome<number> {
+  const text = entry.texts[field.key] ?? '';
+  if (text.trim() === '' && field.value !== undefined) return field.value;
+  if (field.quantity === 'angle') return parseAngle(text);
+  return parseLength(text, (field.quantity === 'length' ? largeUnit : smallUnit)(units));
+}
+
+/** Every field's value, once all can be read. */
+export function valuesSoFar(fields: readonly Field[], state: EditorState): number[] | undefined {
+  const values = fields.map((field) => readField(field, state));
+  return values.some(isRefusal) ? undefined : (values as number[]);
+}
+
+/** Which way a direction points on screen. */
+export function wayOf({ x, y }: Point): 'left' | 'right' | 'top' | 'bottom' {
+  if (Math.abs(x) >= Math.abs(y)) return x < 0 ? 'left' : 'right';
+  return y < 0 ? 'top' : 'bottom';
+}
+
+/** Two opposite things, each with the way that it lies, in reading order. `second` lies along `towardSecond`. */
+export function inReadingOrder<T>(first: T, second: T, towardSecond: Point): [T, ReturnType<typeof wayOf>][] {
+  const way = wayOf(towardSecond);
+  const pair: [T, typeof way][] = [
+    [first, wayOf({ x: -towardSecond.x, y: -towardSecond.y })],
+    [second, way],
+  ];
+  return way === 'right' || way === 'bottom' ? pair : pair.reverse();
+}

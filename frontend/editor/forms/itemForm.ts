@@ -1,0 +1,77 @@
+import { catalogItem, itemSymbol } from '@planner/plan/catalogue';
+import { ringsPath } from '@planner/plan/drawing';
+import { copyBeside, putItem, removeItem, turnedTo } from '@planner/plan/edits';
+import { type Clash, clashOf, gapsOf } from '@planner/plan/fit';
+import { advance, boxAround, directionAt, itemOutline } from '@planner/plan/geometry';
+import { type Layout, layoutOf } from '@planner/plan/layout';
+import type { PlacedItem, Point, Refusal } from '@planner/plan/model';
+import { editFloor, tell } from '@/stores/editor';
+import { highlightShape, type Sketch } from '../sketch';
+import { type Editor, floorIn, NO_ENTRY } from '../state';
+import type { Field, Form } from './form';
+
+const TURN_HANDLE_PX = 18;
+
+const CLASH_MESSAGES: Record<Clash, string> = {
+  wall: 'It is partly inside a wall.',
+  item: 'It overlaps another item.',
+  door: 'It is in the way of a door.',
+};
+
+const SIZES = [
+  ['widthMm', 'Width'],
+  ['depthMm', 'Depth'],
+  ['heightMm', 'Height'],
+] as const;
+
+/** Off the front right corner, where it is clear of the gaps that are shown from the sides. */
+export const turnHandle = (item: PlacedItem, pxPerMm: number): Point =>
+  advance(itemOutline(item)[2], directionAt(item.rotationDeg + 45), TURN_HANDLE_PX / pxPerMm);
+
+export function itemSketch(layout: Layout, item: PlacedItem): Sketch {
+  const ink = clashOf(layout, item) ? 'caution' : 'blue';
+  return {
+    shapes: [{ path: ringsPath(itemSymbol(item)), stroke: ink }, highlightShape([itemOutline(item)], ink)],
+    measures: gapsOf(layout, item),
+  };
+}
+
+export function itemForm(editor: Editor, id: string): Form | undefined {
+  const state = editor.getState();
+  const floor = floorIn(state);
+  const item = floor.items.find((one) => one.id === id);
+  if (!item) return undefined;
+  const layout = layoutOf(floor);
+  const put = (next: PlacedItem): Refusal | undefined =>
+    editFloor(editor, putItem(floor, next, state.units), { focus: { kind: 'item', id: next.id } });
+  const clash = clashOf(layout, item);
+  const sizes = SIZES.map(([key, label]): Field => ({
+    key,
+    label,
+    quantity: 'size',
+    value: item[key],
+    apply: (mm) => put({ ...item, [key]: mm }),
+  }));
+
+  return {
+    title: catalogItem(item.catalogId)?.name ?? 'Item',
+    fields: [
+      ...sizes,
+      {
+        key: 'rotation',
+        label: 'Rotation',
+        quantity: 'angle',
+        value: item.rotationDeg,
+        apply: (deg) => put(turnedTo(item, deg)),
+      },
+    ],
+    caution: clash && { message: CLASH_MESSAGES[clash] },
+    actions: [
+      { label: 'Turn 90°', icon: 'refresh', run: () => tell(editor, put(turnedTo(item, item.rotationDeg + 90))) },
+      { label: 'Duplicate', icon: 'copy-outline', run: () => tell(editor, put(copyBeside(item))) },
+    ],
+    remove: () => tell(editor, editFloor(editor, removeItem(floor, id), { focus: null, entry: NO_ENTRY })),
+    sketch: { ...itemSketch(layout, item), handles: [turnHandle(item, editor.viewport.getState().drawn.pxPerMm)] },
+    extent: boxAround(itemOutline(item)),
+  };
+}

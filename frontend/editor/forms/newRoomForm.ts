@@ -1,0 +1,58 @@
+import { addRoom, freeSite, outlineAt, siteAgainst } from '@planner/plan/edits';
+import { boxAround, distance, edgesOf, minus } from '@planner/plan/geometry';
+import { isWithin, type Refusal, WALL_LENGTH_MM } from '@planner/plan/model';
+import { editFloor, zoomToFit } from '@/stores/editor';
+import { highlightShape } from '../sketch';
+import { type Editor, type FaceEnd, floorIn, type NewRoomFocus, NO_ENTRY } from '../state';
+import { type Field, type Form, inReadingOrder, optionsOf, readField } from './form';
+
+/** Stands for a side that has not been typed yet. */
+const SKETCHED_SIDE_MM = 2000;
+
+export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
+  const state = editor.getState();
+  const { frontage, flushWith } = focus;
+  const site = frontage ? siteAgainst(frontage, flushWith) : freeSite(focus.corner);
+  const fields: Field[] = [
+    {
+      key: 'width',
+      label: frontage ? 'Along the wall' : 'Width',
+      quantity: 'length',
+      value: frontage && Math.round(distance(frontage.from, frontage.to)),
+    },
+    { key: 'depth', label: frontage ? 'Out from it' : 'Depth', quantity: 'length' },
+  ];
+  const [widthMm, depthMm] = fields
+    .map((field) => readField(field, state))
+    .map((mm) => (typeof mm === 'number' && isWithin(mm, WALL_LENGTH_MM) ? mm : undefined));
+  const outline = outlineAt(site, widthMm ?? SKETCHED_SIDE_MM, depthMm ?? SKETCHED_SIDE_MM);
+  const ends = frontage ? inReadingOrder<FaceEnd>('from', 'to', minus(frontage.to, frontage.from)) : [];
+  const flushOptions = ends.map(([end, way]) => [end, `From ${way} corner`] as const);
+
+  function add([width, depth]: readonly number[]): Refusal | undefined {
+    const room = addRoom(floorIn(state), site, width, depth, state.units);
+    const refusal = editFloor(editor, room, { focus: null, entry: NO_ENTRY });
+    if (!refusal) zoomToFit(editor);
+    return refusal;
+  }
+
+  return {
+    title: 'New room',
+    fields,
+    choices: frontage && [
+      optionsOf('Lined up', flushOptions, flushWith, (end) => editor.setState({ focus: { ...focus, flushWith: end } })),
+    ],
+    submit: { label: 'Add', run: add },
+    sketch: {
+      shapes: [highlightShape([outline])],
+      anchors: [site.corner],
+      measures:
+        widthMm && depthMm
+          ? edgesOf(outline)
+              .slice(0, 2)
+              .map((side) => ({ ...side, lengthMm: distance(side.from, side.to) }))
+          : [],
+    },
+    extent: boxAround(outline),
+  };
+}

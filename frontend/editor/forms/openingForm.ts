@@ -1,0 +1,109 @@
+import { type Measure, swingPath } from '@planner/plan/drawing';
+import { cornersBeside, putOpening, removeOpening, setOpeningType, setOpeningWidth } from '@planner/plan/edits';
+import { boxAround, openingOutline, pointOnWall, type WallFrame } from '@planner/plan/geometry';
+import { type Layout, layoutOf, otherSide, roomOf, type Space, spaceAt } from '@planner/plan/layout';
+import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan/model';
+import { editFloor, tell } from '@/stores/editor';
+import { highlightShape, type Sketch } from '../sketch';
+import { type Editor, floorIn, NO_ENTRY, type OpeningFocus, settingOf } from '../state';
+import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
+
+const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
+/** Far enough off a face to be clear of it. */
+const OFF_FACE_MM = 30;
+
+const faceLeftMm = (frame: WallFrame, side: Side, offMm = 0): number =>
+  side === 'left' ? frame.leftMm + offMm : -frame.rightMm - offMm;
+
+export const spaceBeside = (layout: Layout, frame: WallFrame, alongMm: number, side: Side): Space | undefined =>
+  spaceAt(layout, pointOnWall(frame, alongMm, faceLeftMm(frame, side, OFF_FACE_MM)));
+
+/** The opening, marked, with its distance to the corner on either hand. */
+export function openingSketch(layout: Layout, frame: WallFrame, opening: Opening, side: Side): Sketch {
+  const [startMm, endMm] = cornersBeside(layout, opening, side);
+  const measure = (fieldKey: WallEnd, fromMm: number, toMm: number): Measure => {
+    const [first, last] = [fromMm, toMm].map((mm) => pointOnWall(frame, mm, faceLeftMm(frame, side)));
+    return {
+      ...(side === 'left' ? { from: first, to: last } : { from: last, to: first }),
+      lengthMm: toMm - fromMm,
+      alongWall: true,
+      fieldKey,
+    };
+  };
+  return {
+    shapes: [
+      highlightShape([openingOutline(frame, opening)]),
+      { path: opening.type === 'door' ? swingPath({ frame, opening }) : '', stroke: 'blue', strokePx: 2 },
+    ],
+    measures: [
+      measure('start', startMm, opening.offsetMm),
+      measure('end', opening.offsetMm + opening.widthMm, endMm),
+    ].filter(({ lengthMm }) => lengthMm > 0),
+  };
+}
+
+export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefined {
+  const state = editor.getState();
+  const floor = floorIn(state);
+  const layout = layoutOf(floor);
+  const opening = floor.openings.find(({ id }) => id === focus.id);
+  const frame = opening && layout.frames.get(opening.wallId);
+  if (!opening || !frame) return undefined;
+  const { offsetMm, widthMm, heightMm, sillMm, hinge = 'start', swing = 'right' } = opening;
+  const setting = settingOf(state);
+  const change = (changed: Partial<Opening>): Refusal | undefined =>
+    editFloor(editor, putOpening(floor, { ...opening, ...changed }, setting));
+  const size = (key: string, label: string, value: number, apply: Field['apply']): Field => ({
+    key,
+    label,
+    quantity: 'size',
+    value,
+    apply,
+  });
+
+  const [startMm, endMm] = cornersBeside(layout, opening, focus.side);
+  const distances = inReadingOrder('start', 'end', frame.along).map(([end, way]) =>
+    end === 'start'
+      ? size(end, `From ${way} corner`, offsetMm - startMm, (mm) => change({ offsetMm: startMm + mm }))
+      : size(end, `From ${way} corner`, endMm - offsetMm - widthMm, (mm) => change({ offsetMm: endMm - mm - widthMm })),
+  );
+
+  const rooms = inReadingOrder<Side>('right', 'left', frame.left).flatMap(([side, way]) => {
+    const space = spaceBeside(layout, frame, offsetMm + widthMm / 2, side);
+    return space ? [[side, `In ${roomOf(layout, space)?.name ?? `${way} room`}`] as const] : [];
+  });
+  const cornersDiffer = cornersBeside(layout, opening, otherSide(focus.side)).join() !== [startMm, endMm].join();
+  const measuredIn: Options[] =
+    rooms.length === 2 && cornersDiffer
+      ? [optionsOf('Measured', rooms, focus.side, (side) => editor.setState({ focus: { ...focus, side } }))]
+      : [];
+  const flips: Action[] = [
+    {
+      label: 'Flip hinge',
+      icon: 'swap-horizontal',
+      run: () => tell(editor, change({ hinge: hinge === 'start' ? 'end' : 'start' })),
+    },
+    { label: 'Flip swing', icon: 'swap-vertical', run: () => tell(editor, change({ swing: otherSide(swing) })) },
+  ];
+
+  const { fieldKey } = state.entry;
+  return {
+    title: TYPE_NAMES[opening.type],
+    modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, (type) => {
+      if (type !== opening.type) tell(editor, editFloor(editor, setOpeningType(floor, opening, type, setting)));
+    }),
+    fields: [
+      size('width', 'Width', widthMm, (mm) =>
+        editFloor(editor, setOpeningWidth(floor, opening, mm, focus.side, setting)),
+      ),
+      size('height', 'Height', heightMm, (mm) => change({ heightMm: mm })),
+      size('sill', 'Sill', sillMm, (mm) => change({ sillMm: mm })),
+      ...distances,
+    ],
+    choices: !fieldKey || fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [],
+    actions: opening.type === 'door' ? flips : [],
+    remove: () => tell(editor, editFloor(editor, removeOpening(floor, opening.id), { focus: null, entry: NO_ENTRY })),
+    sketch: openingSketch(layout, frame, opening, focus.side),
+    extent: boxAround(openingOutline(frame, opening, opening.type === 'door' ? widthMm : 0), 200),
+  };
+}

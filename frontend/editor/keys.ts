@@ -1,0 +1,75 @@
+import { dot } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import { nearest } from '@planner/plan/snapping';
+import { readOnlyReason, redo, undo } from '@/stores/editor';
+import { chooseField, enter, erase, typeText } from './entry';
+import { formOf } from './forms';
+import type { Form } from './forms/form';
+import { DOWN, LEFT, RIGHT, startTyping, UP } from './pen';
+import { type Editor, NO_ENTRY } from './state';
+import type { Touches } from './touches';
+
+/** A key of a hardware keyboard, named as a browser names it. */
+export interface KeyPress {
+  readonly key: string;
+  /** Ctrl, or ⌘. */
+  readonly command?: boolean;
+  readonly shift?: boolean;
+}
+
+const ARROW_KEYS: Record<string, Point> = { ArrowUp: UP, ArrowDown: DOWN, ArrowLeft: LEFT, ArrowRight: RIGHT };
+
+/** Each press backs out of one thing: a stroke, then typed text, then the panel and the run. */
+function escape(editor: Editor, touches: Touches): void {
+  const { entry } = editor.getState();
+  if (touches.cancelStroke()) return;
+  if (Object.values(entry.texts).some(Boolean)) editor.setState({ entry: { fieldKey: entry.fieldKey, texts: {} } });
+  else editor.setState({ focus: null, entry: NO_ENTRY, pen: null, changed: [], showsLooseEnds: false });
+}
+
+/** Among slanted arrows a key changes only its own axis. */
+function steer({ arrows = [] }: Form, wanted: Point): void {
+  const lit = arrows.find(({ chosen }) => chosen)?.direction ?? wanted;
+  nearest(arrows, ({ direction }) => -3 * dot(direction, wanted) - dot(direction, lit))?.choose();
+}
+
+function inField(editor: Editor, form: Form, { key, shift }: KeyPress): boolean {
+  const index = form.fields.findIndex((field) => field.key === editor.getState().entry.fieldKey);
+  const tabbedTo = form.fields[index + (shift ? -1 : 1)];
+  if (key === 'Enter') enter(editor);
+  else if (key === 'Backspace') erase(editor);
+  else if (key === 'Tab' && tabbedTo) chooseField(editor, tabbedTo.key);
+  else if (key in ARROW_KEYS && form.arrows) steer(form, ARROW_KEYS[key]);
+  else if ([...key].length === 1) typeText(editor, key);
+  else return false;
+  return true;
+}
+
+/** Answers whether the key was the Editor's to use. */
+export function pressKey(editor: Editor, touches: Touches, press: KeyPress): boolean {
+  const state = editor.getState();
+  const { key, command, shift } = press;
+  if (state.sheet || state.onPick || readOnlyReason(state)) return false;
+  if (command) {
+    const letter = key.toLowerCase();
+    if (letter !== 'z' && letter !== 'y') return false;
+    (letter === 'y' || shift ? redo : undo)(editor);
+    return true;
+  }
+  if (key === 'Escape') {
+    escape(editor, touches);
+    return true;
+  }
+
+  const open = formOf(editor);
+  const isTyping = Boolean(open && state.entry.fieldKey);
+  if (open?.remove && (key === 'Delete' || (key === 'Backspace' && !isTyping))) {
+    open.remove();
+    return true;
+  }
+  const isDigit = /^[\d.,]$/.test(key);
+  if (open && !isTyping && isDigit) chooseField(editor, open.fields[0].key);
+  if (!open && state.tool === 'wall' && (isDigit || key in ARROW_KEYS)) startTyping(editor);
+  const form = formOf(editor);
+  return form && editor.getState().entry.fieldKey ? inField(editor, form, press) : false;
+}

@@ -1,0 +1,39 @@
+import {
+  frameOfSize,
+  type Labels,
+  labelsOf,
+  type LabelView,
+  outlineOfLabel,
+  type Tone,
+  toPixels,
+} from '@planner/plan/drawing';
+import { distanceToRing } from '@planner/plan/geometry';
+import type { Face } from '@planner/plan/layout';
+import type { Point } from '@planner/plan/model';
+import { nearest } from '@planner/plan/snapping';
+import type { Form } from './forms/form';
+import { type Editor, floorIn } from './state';
+import { OVERSCAN_PX } from './viewport';
+
+export function labelView(editor: Editor): LabelView {
+  const { drawn, widthPx, heightPx } = editor.viewport.getState();
+  return { camera: drawn, frame: frameOfSize(widthPx, heightPx, -OVERSCAN_PX), units: editor.getState().units };
+}
+
+/** The labels that are on the canvas while this form is open. */
+export function labelsOnShow(editor: Editor, form: Form | undefined): Labels {
+  const state = editor.getState();
+  const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
+  for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
+  return labelsOf(floorIn(state), labelView(editor), { tones, measures: form?.sketch.measures });
+}
+
+export function labelNear<T extends Labels['lengths' | 'rooms'][number]>(
+  editor: Editor,
+  labels: readonly T[],
+  point: Point,
+  reachPx: number,
+): T | undefined {
+  const pixel = toPixels(editor.viewport.getState().drawn, point);
+  return nearest(labels, (label) => distanceToRing(pixel, outlineOfLabel(label)), reachPx);
+}

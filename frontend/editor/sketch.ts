@@ -1,0 +1,92 @@
+import { circlesPath, linesPath, type Measure, ringsPath, type Shape } from '@planner/plan/drawing';
+import { clashingItems } from '@planner/plan/fit';
+import {
+  advance,
+  bodyOutline,
+  itemOutline,
+  leftOf,
+  type Ring,
+  type Segment,
+  type WallFrame,
+} from '@planner/plan/geometry';
+import { layoutOf, looseEnds } from '@planner/plan/layout';
+import type { Floor, Point } from '@planner/plan/model';
+
+/** What is drawn over the plan: a selection, or what a drag or a typed value would do. */
+export interface Sketch {
+  readonly shapes?: readonly Shape[];
+  readonly guides?: readonly Segment[];
+  readonly measures?: readonly Measure[];
+  /** Filled dots: the ends that move. */
+  readonly handles?: readonly Point[];
+  /** Hollow dots: the ends that stay. */
+  readonly anchors?: readonly Point[];
+  /** Amber rings round something to check. */
+  readonly cautions?: readonly Point[];
+  readonly arrow?: { readonly from: Point; readonly direction: Point };
+  /** Words that follow the finger, and the pixel that they keep clear of. */
+  readonly readout?: string;
+  readonly finger?: Point;
+  /** Names what has been snapped to. The phone ticks when it changes. */
+  readonly snappedTo?: string;
+}
+
+const HANDLE_PX = 7;
+const CAUTION_PX = 12;
+const ARROW_PX = 44;
+const ARROW_HEAD_PX = 7;
+
+export const wallsShape = (frames: readonly WallFrame[], isRefused = false): Shape => ({
+  path: ringsPath(frames.map((frame) => bodyOutline(frame))),
+  fill: isRefused ? 'bad' : 'blue',
+  stroke: isRefused ? 'bad' : 'blue',
+});
+
+export const highlightShape = (rings: readonly Ring[], ink: 'blue' | 'caution' = 'blue'): Shape => ({
+  path: ringsPath(rings),
+  fill: ink,
+  fillOpacity: 0.2,
+  stroke: ink,
+  strokePx: 2,
+});
+
+/** Items that do not fit, and on request the ends that keep an outline from closing. */
+export function warningsOf(floor: Floor, showsLooseEnds: boolean): Sketch {
+  const layout = layoutOf(floor);
+  return {
+    shapes: [highlightShape(clashingItems(layout).map(itemOutline), 'caution')],
+    cautions: showsLooseEnds ? looseEnds(layout) : [],
+  };
+}
+
+function arrowLines({ from, direction }: NonNullable<Sketch['arrow']>, pxPerMm: number): Segment[] {
+  const tip = advance(from, direction, ARROW_PX / pxPerMm);
+  const barb = (side: number): Segment => ({
+    from: advance(
+      advance(tip, direction, -ARROW_HEAD_PX / pxPerMm),
+      leftOf(direction),
+      (side * ARROW_HEAD_PX) / pxPerMm,
+    ),
+    to: tip,
+  });
+  return [{ from, to: tip }, barb(1), barb(-1)];
+}
+
+export function shapesOfSketch(sketch: Sketch, pxPerMm: number): Shape[] {
+  const { shapes = [], guides = [], handles = [], anchors = [], cautions = [], arrow } = sketch;
+  const all: Shape[] = [
+    { path: linesPath(guides), stroke: 'caution', strokePx: 1.25, dashed: true },
+    ...shapes,
+    { path: arrow ? linesPath(arrowLines(arrow, pxPerMm)) : '', stroke: 'blue', strokePx: 2.5 },
+    {
+      path: circlesPath(cautions, CAUTION_PX / pxPerMm),
+      fill: 'caution',
+      fillOpacity: 0.25,
+      stroke: 'caution',
+      strokePx: 2.5,
+    },
+    { path: circlesPath(anchors, HANDLE_PX / pxPerMm), fill: 'card', stroke: 'blue', strokePx: 2.5 },
+    { path: circlesPath(handles, (HANDLE_PX + 1) / pxPerMm), fill: 'blueFill', stroke: 'white', strokePx: 2 },
+  ];
+  return all.filter(({ path }) => path !== '');
+}

@@ -1,0 +1,112 @@
+import type { StoreApi } from 'zustand';
+import type { FaceKey } from '@planner/plan/drawing';
+import type { ClosingError, Leg, Setting } from '@planner/plan/edits';
+import type { Segment } from '@planner/plan/geometry';
+import type { Face } from '@planner/plan/layout';
+import type { Design, Floor, Point, Side, Units } from '@planner/plan/model';
+import type { Sketch } from './sketch';
+import type { Viewport } from './viewport';
+
+export type ToolName = 'wall' | 'room' | 'door' | 'window' | 'select';
+export type PenMode = 'length' | 'angle' | 'diagonal' | 'bay';
+export type FaceEnd = 'from' | 'to';
+
+/** The corner that the next typed wall starts from, and the run of walls that led to it. */
+export interface Pen {
+  readonly at: Point;
+  readonly legs: readonly Leg[];
+  /** The direction key that is lit. */
+  readonly arrow: Point;
+  readonly miss: ClosingError | null;
+}
+
+export interface WallFocus {
+  readonly kind: 'wall';
+  readonly face: FaceKey;
+  readonly moving: FaceEnd;
+  readonly keep: Side;
+  readonly allOutside: boolean;
+}
+
+export interface OpeningFocus {
+  readonly kind: 'opening';
+  readonly id: string;
+  /** The side of the wall whose corners it is measured from. */
+  readonly side: Side;
+}
+
+export interface NewRoomFocus {
+  readonly kind: 'newRoom';
+  /** The stretch of wall to build against. Without one, the room stands free with a corner at `corner`. */
+  readonly frontage?: Segment;
+  readonly flushWith: FaceEnd;
+  readonly corner: Point;
+}
+
+/** What the panel under the plan is about. */
+export type Focus =
+  | WallFocus
+  | OpeningFocus
+  | NewRoomFocus
+  | { readonly kind: 'item'; readonly id: string }
+  | { readonly kind: 'pen'; readonly mode: PenMode };
+
+/** What has been typed into the panel and not yet used. The keypad is up while there is a `fieldKey`. */
+export interface Entry {
+  readonly fieldKey: string | null;
+  readonly texts: Readonly<Record<string, string>>;
+  readonly problem?: string;
+}
+
+export type OpenSheet = { kind: 'catalogue' } | { kind: 'settings' } | { kind: 'roomName'; point: Point };
+
+export interface Step {
+  readonly design: Design;
+  readonly floorId: string;
+  readonly pen: Pen | null;
+}
+
+export interface EditorState extends Step {
+  readonly past: readonly Step[];
+  readonly future: readonly Step[];
+  /** The units on show. They go into the design with the next edit, or when the Editor is left. */
+  readonly units: Units;
+  readonly isPro: boolean;
+  readonly tool: ToolName;
+  /** The snap switch. */
+  readonly guided: boolean;
+  readonly focus: Focus | null;
+  readonly entry: Entry;
+  readonly sheet: OpenSheet | null;
+  /** What a drag in progress would do. */
+  readonly preview: Sketch | null;
+  /** Lengths that the last edit altered besides the one typed. */
+  readonly changed: readonly Face[];
+  readonly showsLooseEnds: boolean;
+  /** While this is set it gets every tap on the plan in place of the tool, and one finger pans. */
+  readonly onPick: ((point: Point) => void) | null;
+}
+
+/** What the Editor needs from the app around it. */
+export interface Ports {
+  /** Answers with the design as it now stands in the library. */
+  save(design: Design): Design;
+  notify(message: string, type?: 'info' | 'error'): void;
+  tick(): void;
+  offerPro(reason: string): void;
+}
+
+export interface Editor extends StoreApi<EditorState> {
+  readonly viewport: Viewport;
+  readonly ports: Ports;
+}
+
+export const NO_ENTRY: Entry = { fieldKey: null, texts: {} };
+
+export const floorIn = ({ design, floorId }: Pick<Step, 'design' | 'floorId'>): Floor =>
+  design.floors.find(({ id }) => id === floorId) ?? design.floors[0];
+
+export const settingOf = ({ design, units }: EditorState): Setting => ({
+  ceilingHeightMm: design.ceilingHeightMm,
+  units,
+});

@@ -1,0 +1,55 @@
+import { frontageOf } from '@planner/plan/edits';
+import { distance, distanceToSegment, rounded } from '@planner/plan/geometry';
+import { boundsOf, facesOfWall, layoutOf, NOT_CLOSED, spaceAt } from '@planner/plan/layout';
+import type { Point } from '@planner/plan/model';
+import { nearest, snapPoint, wallNear } from '@planner/plan/snapping';
+import { focusOn } from '../focus';
+import { type Editor, floorIn, type NewRoomFocus } from '../state';
+import { middleOfView } from '../viewport';
+import { mmIn, REACH_PX, SNAP_PX, snapRules, type Tool } from './tool';
+
+/** A free room is first offered this far to the right of what is there. */
+const APART_MM = 1000;
+
+export function startRoomBySize(editor: Editor): void {
+  const bounds = boundsOf(layoutOf(floorIn(editor.getState())));
+  const corner = rounded(
+    bounds ? { x: bounds.maxX + APART_MM, y: bounds.minY } : middleOfView(editor.viewport.getState()),
+  );
+  editor.setState({ tool: 'room' });
+  focusOn(editor, { kind: 'newRoom', corner, flushWith: 'from' }, 'width');
+}
+
+/** A room against the wall at a point, on its outer side if it has one, and lined up with its nearer end. */
+function roomAgainst(editor: Editor, point: Point, reachPx: number): NewRoomFocus | undefined {
+  const layout = layoutOf(floorIn(editor.getState()));
+  const frame = wallNear(layout, point, mmIn(editor, reachPx));
+  if (!frame?.wall.body) return undefined;
+  const faces = facesOfWall(layout, frame.wall.id);
+  const isIndoors = Boolean(spaceAt(layout, point));
+  const outer = faces.filter((face) => !face.space && !isIndoors);
+  const face = nearest(outer.length > 0 ? outer : faces, (one) => distanceToSegment(point, one));
+  if (!face) return undefined;
+  const frontage = frontageOf(layout, face, point);
+  const flushWith = distance(point, frontage.from) <= distance(point, frontage.to) ? 'from' : 'to';
+  return { kind: 'newRoom', frontage, flushWith, corner: point };
+}
+
+function tap(editor: Editor, point: Point): void {
+  const state = editor.getState();
+  if (state.focus?.kind === 'newRoom') {
+    const corner = snapPoint(snapRules(editor), point).point;
+    return editor.setState({
+      focus: roomAgainst(editor, point, REACH_PX) ?? { kind: 'newRoom', corner, flushWith: 'from' },
+    });
+  }
+  if (spaceAt(layoutOf(floorIn(state)), point)) return editor.setState({ sheet: { kind: 'roomName', point } });
+
+  const against = roomAgainst(editor, point, SNAP_PX);
+  if (against) return focusOn(editor, against, 'depth');
+  focusOn(editor, null);
+  editor.setState({ showsLooseEnds: true });
+  editor.ports.notify(NOT_CLOSED, 'error');
+}
+
+export const roomTool: Tool = { tap };

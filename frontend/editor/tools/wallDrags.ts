@@ -1,0 +1,116 @@
+import { type Measure, measuredFaces } from '@planner/plan/drawing';
+import {
+  advance,
+  directionTo,
+  distance,
+  frameOf,
+  meetingPoint,
+  minus,
+  mmLeftOf,
+  plus,
+  type WallFrame,
+} from '@planner/plan/geometry';
+import { type Face, facesOfWall, JOIN_MM, type Layout, layoutOf } from '@planner/plan/layout';
+import { type Floor, isRefusal, type Outcome, type Point } from '@planner/plan/model';
+import { keepingRooms, moveCorner, moveWall, wallSpan } from '@planner/plan/reshape';
+import { type Shift, type Snap, snapPoint, snapShift } from '@planner/plan/snapping';
+import { formatLength } from '@planner/plan/units';
+import { reshapeFloor, tell } from '@/stores/editor';
+import { type Sketch, wallsShape } from '../sketch';
+import { type Editor, floorIn } from '../state';
+import { type Drag, snapMarks, snapRules } from './tool';
+
+/** Only the walls that a drag has touched are drawn again. The rest keep their identity, and their place in the list. */
+const touchedWalls = (before: Floor, after: Floor): WallFrame[] =>
+  after.walls.filter((wall, index) => wall !== before.walls[index]).map(frameOf);
+
+function drop(editor: Editor, floor: Floor, moved: Outcome<Floor>): void {
+  tell(editor, reshapeFloor(editor, keepingRooms(floor, moved)));
+}
+
+/** The faces that end on a wall, and so lengthen or shorten as it is dragged. */
+function facesEndingOn(layout: Layout, frame: WallFrame): { face: Face; end: 'from' | 'to' }[] {
+  const own = facesOfWall(layout, frame.wall.id);
+  const corners = own.flatMap(({ from, to }) => [from, to]);
+  return measuredFaces(layout).flatMap((face) => {
+    if (Math.min(Math.abs(mmLeftOf(frame, face.from)), Math.abs(mmLeftOf(frame, face.to))) > frame.wall.thicknessMm + 1)
+      return [];
+    const end = (['from', 'to'] as const).find((one) => corners.some((at) => distance(at, face[one]) <= JOIN_MM));
+    return end && !own.includes(face) ? [{ face, end }] : [];
+  });
+}
+
+export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
+  const state = editor.getState();
+  const layout = layoutOf(floorIn(state));
+  const { floor } = layout;
+  const rules = snapRules(editor);
+  const neighbours = facesEndingOn(layout, frame);
+  const shiftTo = (point: Point): Shift => snapShift(rules, frame, mmLeftOf(frame, point) - mmLeftOf(frame, start));
+
+  const lengthsAt = (leftMm: number): Measure[] =>
+    neighbours.flatMap(({ face, end }) => {
+      const met = meetingPoint(
+        face.from,
+        directionTo(face.from, face.to),
+        advance(face[end], frame.left, leftMm),
+        frame.along,
+      );
+      if (!met) return [];
+      const [from, to] = end === 'from' ? [met, face.to] : [face.from, met];
+      return [{ from, to, lengthMm: distance(from, to), alongWall: true }];
+    });
+
+  return {
+    preview(point): Sketch {
+      const { leftMm, guides } = shiftTo(point);
+      const moved = moveWall(floor, frame.wall.id, leftMm, state.units);
+      if (isRefusal(moved)) {
+        return {
+          shapes: [wallsShape([{ ...frame, from: advance(frame.from, frame.left, leftMm) }], true)],
+          readout: moved.refused,
+        };
+      }
+      return {
+        shapes: [wallsShape(touchedWalls(floor, moved))],
+        guides,
+        measures: lengthsAt(leftMm),
+        readout: `Moved ${formatLength(Math.abs(leftMm), state.units)}`,
+        snappedTo: guides.length > 0 ? `line ${leftMm}` : undefined,
+      };
+    },
+    drop: (point) => drop(editor, floor, moveWall(floor, frame.wall.id, shiftTo(point).leftMm, state.units)),
+  };
+}
+
+export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
+  const state = editor.getState();
+  const layout = layoutOf(floorIn(state));
+  const { floor } = layout;
+  const all = snapRules(editor);
+  const isAtCorner = (end: Point): boolean => distance(end, corner) <= JOIN_MM;
+  const spokes = all.frames.filter(({ from, to }) => isAtCorner(from) || isAtCorner(to));
+  const farEnds = spokes.map(({ from, to }) => (isAtCorner(from) ? to : from));
+  const rules = { ...all, frames: all.frames.filter((frame) => !spokes.includes(frame)), alsoInLineWith: farEnds };
+  const spans = new Map(spokes.map(({ wall, lengthMm }) => [wall.id, { span: wallSpan(layout, wall.id), lengthMm }]));
+  const snapTo = (point: Point): Snap => snapPoint(rules, plus(corner, minus(point, start)));
+
+  /** As much of a wall's line is buried in its neighbours as before, near enough, until the floor is derived again. */
+  function lengthOf({ wall, from, to, lengthMm }: WallFrame): Measure[] {
+    const before = spans.get(wall.id);
+    if (!before?.span) return [];
+    const ends = before.span.side === 'left' ? { from, to } : { from: to, to: from };
+    return [{ ...ends, lengthMm: before.span.lengthMm + lengthMm - before.lengthMm, alongWall: true }];
+  }
+
+  return {
+    preview(point): Sketch {
+      const snap = snapTo(point);
+      const moved = moveCorner(floor, corner, snap.point, state.units);
+      if (isRefusal(moved)) return { ...snapMarks(snap), readout: moved.refused };
+      const touched = touchedWalls(floor, moved);
+      return { ...snapMarks(snap), shapes: [wallsShape(touched)], measures: touched.flatMap(lengthOf) };
+    },
+    drop: (point) => drop(editor, floor, moveCorner(floor, corner, snapTo(point).point, state.units)),
+  };
+}

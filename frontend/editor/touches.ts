@@ -1,0 +1,108 @@
+import { toPlan } from '@planner/plan/drawing';
+import { distance, midpoint } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import { readOnlyReason } from '@/stores/editor';
+import { leaveField } from './entry';
+import type { Editor } from './state';
+import { type Drag, TOOLS } from './tools';
+import { moveView, restView } from './viewport';
+
+/** A finger that has moved less than this is still tapping. */
+const TAP_SLOP_PX = 8;
+
+type Phase =
+  | { readonly name: 'idle' }
+  | { readonly name: 'pressed'; readonly start: Point }
+  | { readonly name: 'dragging'; readonly drag: Drag; readonly planAtStart: unknown }
+  | { readonly name: 'viewing' }
+  | { readonly name: 'cancelled' };
+
+/** Turns fingers on the canvas, in pixels, into taps and drags of the current tool, or into pan and zoom. */
+export class Touches {
+  private readonly fingers = new Map<number, Point>();
+  private phase: Phase = { name: 'idle' };
+
+  constructor(private readonly editor: Editor) {}
+
+  down(id: number, pixel: Point): void {
+    this.fingers.set(id, pixel);
+    this.editor.viewport.setState({ isUntouched: false });
+    // A second finger cancels the stroke. The tool gets nothing more until every finger has lifted.
+    this.enter(this.fingers.size === 1 ? { name: 'pressed', start: pixel } : { name: 'viewing' });
+  }
+
+  move(id: number, pixel: Point): void {
+    const last = this.fingers.get(id);
+    if (!last) return;
+    const { phase } = this;
+    if (phase.name === 'pressed') {
+      if (distance(pixel, phase.start) < TAP_SLOP_PX) return;
+      this.startDrag(phase.start);
+    }
+    this.fingers.set(id, pixel);
+    if (this.phase.name === 'dragging') this.showPreview(this.phase.drag, pixel);
+    else if (this.phase.name === 'viewing') this.followFingers(id, last, pixel);
+  }
+
+  up(id: number): void {
+    const pixel = this.fingers.get(id);
+    this.fingers.delete(id);
+    if (!pixel || this.fingers.size > 0) return;
+    const { phase, editor } = this;
+    this.enter({ name: 'idle' });
+    if (phase.name === 'pressed') this.tap(this.onPlan(phase.start));
+    // An undo key or another device may have changed the plan under the finger.
+    if (phase.name === 'dragging' && phase.planAtStart === editor.getState().design.floors) {
+      phase.drag.drop(this.onPlan(pixel));
+    }
+  }
+
+  /** The system has taken the touch away. */
+  lose(): void {
+    this.fingers.clear();
+    this.enter({ name: 'idle' });
+  }
+
+  /** Abandons a stroke while its finger is still down. Answers whether there was one. */
+  cancelStroke(): boolean {
+    const wasDragging = this.phase.name === 'dragging';
+    if (wasDragging) this.enter({ name: 'cancelled' });
+    return wasDragging;
+  }
+
+  private enter(phase: Phase): void {
+    if (this.phase.name === 'dragging') this.editor.setState({ preview: null });
+    if (this.phase.name === 'viewing' && phase.name !== 'viewing') restView(this.editor.viewport);
+    this.phase = phase;
+  }
+
+  private onPlan(pixel: Point): Point {
+    return toPlan(this.editor.viewport.getState().camera, pixel);
+  }
+
+  private tap(point: Point): void {
+    const state = this.editor.getState();
+    if (state.onPick) state.onPick(point);
+    else if (!readOnlyReason(state) && leaveField(this.editor)) TOOLS[state.tool].tap(this.editor, point);
+  }
+
+  private startDrag(pixel: Point): void {
+    const state = this.editor.getState();
+    const mayEdit = !state.onPick && !readOnlyReason(state);
+    const drag = mayEdit ? TOOLS[state.tool].drag?.(this.editor, this.onPlan(pixel)) : undefined;
+    this.enter(drag ? { name: 'dragging', drag, planAtStart: state.design.floors } : { name: 'viewing' });
+  }
+
+  private showPreview(drag: Drag, finger: Point): void {
+    const preview = { ...drag.preview(this.onPlan(finger)), finger };
+    if (preview.snappedTo && preview.snappedTo !== this.editor.getState().preview?.snappedTo) this.editor.ports.tick();
+    this.editor.setState({ preview });
+  }
+
+  private followFingers(id: number, from: Point, to: Point): void {
+    const other = [...this.fingers].find(([otherId]) => otherId !== id)?.[1];
+    if (!other) return moveView(this.editor.viewport, from, to);
+    const factor = Math.max(1, distance(to, other)) / Math.max(1, distance(from, other));
+    moveView(this.editor.viewport, midpoint(from, other), midpoint(to, other), factor);
+  }
+}

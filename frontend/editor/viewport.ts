@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from 'zustand';
+import {
+  type Camera,
+  cameraFitting,
+  cameraPinning,
+  centreOfBox,
+  frameOfSize,
+  toPixels,
+  toPlan,
+} from '@planner/plan/drawing';
+import { type Box, clamp } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+
+/** A room 4 m wide fits across a phone. */
+export const START_PX_PER_MM = 0.08;
+/** The plan is drawn this far past each edge, so that a pan has something to uncover. */
+export const OVERSCAN_PX = 160;
+
+const LEAST_PX_PER_MM = 0.002;
+const MOST_PX_PER_MM = 1;
+const CLOSEST_FIT_PX_PER_MM = 0.1;
+/** Room for the lengths that lie outside the walls. */
+const FIT_MARGIN_PX = 34;
+/** A picture that is stretched by more than this looks soft. */
+const MOST_STRETCH = 1.7;
+
+export interface Cover {
+  readonly topPx: number;
+  readonly rightPx: number;
+  readonly bottomPx: number;
+}
+
+export interface ViewportState {
+  /** Follows the fingers. No component selects it: it moves the drawn picture by a transform. */
+  readonly camera: Camera;
+  /** The camera that the picture and its labels were laid out for. */
+  readonly drawn: Camera;
+  /** Whether the last move was made by the app, and so is animated. */
+  readonly glides: boolean;
+  /** Until the plan is first touched, it is fitted again as the controls find their sizes. */
+  readonly isUntouched: boolean;
+  readonly widthPx: number;
+  readonly heightPx: number;
+  /** How much of the canvas lies under controls. */
+  readonly cover: Cover;
+}
+
+export type Viewport = StoreApi<ViewportState>;
+
+export function createViewport(): Viewport {
+  const camera = { pxPerMm: START_PX_PER_MM, xPx: 0, yPx: 0 };
+  const cover = { topPx: 0, rightPx: 0, bottomPx: 0 };
+  return createStore<ViewportState>(() => ({
+    camera,
+    drawn: camera,
+    glides: false,
+    isUntouched: true,
+    widthPx: 0,
+    heightPx: 0,
+    cover,
+  }));
+}
+
+/** The pixels that no control covers, less a margin that gives way on a small screen. */
+export function clearFrame({ widthPx, heightPx, cover }: ViewportState, marginPx = 0): Box {
+  const [acrossPx, downPx] = [widthPx - cover.rightPx, heightPx - cover.topPx - cover.bottomPx];
+  const frame = frameOfSize(acrossPx, downPx, Math.min(marginPx, acrossPx / 5, downPx / 5));
+  return { ...frame, minY: frame.minY + cover.topPx, maxY: frame.maxY + cover.topPx };
+}
+
+export const middleOfView = (state: ViewportState): Point => toPlan(state.camera, centreOfBox(clearFrame(state)));
+
+function hasOutrunPicture({ drawn, widthPx, heightPx }: ViewportState, camera: Camera): boolean {
+  const min = toPixels(drawn, toPlan(camera, { x: 0, y: 0 }));
+  const max = toPixels(drawn, toPlan(camera, { x: widthPx, y: heightPx }));
+  const beyondPx = Math.max(-min.x, -min.y, max.x - widthPx, max.y - heightPx);
+  return beyondPx > OVERSCAN_PX || camera.pxPerMm / drawn.pxPerMm > MOST_STRETCH;
+}
+
+/** One frame of a pan or a zoom: what was under `from` comes under `to`, so many times larger. */
+export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1): void {
+  const state = viewport.getState();
+  const pxPerMm = clamp(state.camera.pxPerMm * factor, LEAST_PX_PER_MM, MOST_PX_PER_MM);
+  const camera = cameraPinning(toPlan(state.camera, from), to, pxPerMm);
+  viewport.setState({
+    camera,
+    glides: false,
+    isUntouched: false,
+    drawn: hasOutrunPicture(state, camera) ? camera : state.drawn,
+  });
+}
+
+/** Draws the picture sharp for where the view has come to rest. */
+export const restView = (viewport: Viewport): void => viewport.setState(({ camera }) => ({ drawn: camera }));
+
+export function showAll(viewport: Viewport, box: Box | null, glides = true): void {
+  const frame = clearFrame(viewport.getState(), FIT_MARGIN_PX);
+  const camera = box
+    ? cameraFitting(box, frame, CLOSEST_FIT_PX_PER_MM)
+    : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
+  viewport.setState({ camera, drawn: camera, glides });
+}
+
+/** Brings a part of the plan clear of the controls, moving as little as it can and never zooming in. */
+export function reveal(viewport: Viewport, box: Box): void {
+  const state = viewport.getState();
+  const frame = clearFrame(state, FIT_MARGIN_PX);
+  const fitted = cameraFitting(box, frame, state.camera.pxPerMm);
+  const { pxPerMm, xPx, yPx } = state.camera;
+  const camera =
+    fitted.pxPerMm < pxPerMm * 0.999
+      ? fitted
+      : {
+          pxPerMm,
+          xPx: clamp(xPx, frame.minX - box.minX * pxPerMm, frame.maxX - box.maxX * pxPerMm),
+          yPx: clamp(yPx, frame.minY - box.minY * pxPerMm, frame.maxY - box.maxY * pxPerMm),
+        };
+  if (camera.pxPerMm !== pxPerMm || Math.hypot(camera.xPx - xPx, camera.yPx - yPx) > 1) {
+    viewport.setState({ camera, drawn: camera, glides: true });
+  }
+}

@@ -1,0 +1,44 @@
+import type { CatalogItem } from '../catalogue';
+import { advance, directionAt, rounded } from '../geometry';
+import {
+  type Floor,
+  isWithin,
+  ITEM_SIZE_MM,
+  newId,
+  type Outcome,
+  type PlacedItem,
+  type Point,
+  refuse,
+  type Units,
+} from '../model';
+import { formatLength } from '../units';
+import { withoutPart, withPart } from './parts';
+
+export const newItem = ({ id, defaults }: CatalogItem, centre: Point): PlacedItem => ({
+  id: newId(),
+  catalogId: id,
+  ...rounded(centre),
+  rotationDeg: 0,
+  ...defaults,
+});
+
+export const turnedTo = (item: PlacedItem, degrees: number): PlacedItem => ({
+  ...item,
+  rotationDeg: ((Math.round(degrees) % 360) + 360) % 360,
+});
+
+/** A copy that stands side by side with the original, as the next unit of a kitchen does. */
+export const copyBeside = (item: PlacedItem): PlacedItem => ({
+  ...item,
+  id: newId(),
+  ...rounded(advance(item, directionAt(item.rotationDeg), item.widthMm)),
+});
+
+/** Adds an item or changes one. */
+export function putItem(floor: Floor, item: PlacedItem, units: Units): Outcome<Floor> {
+  return [item.widthMm, item.depthMm, item.heightMm].every((mm) => isWithin(mm, ITEM_SIZE_MM))
+    ? { ...floor, items: withPart(floor.items, item) }
+    : refuse(`A size must be more than nothing and at most ${formatLength(ITEM_SIZE_MM.max, units)}.`);
+}
+
+export const removeItem = (floor: Floor, id: string): Floor => ({ ...floor, items: withoutPart(floor.items, id) });

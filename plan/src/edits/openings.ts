@@ -1,0 +1,165 @@
+import { clamp, mmAlong, type WallFrame } from '../geometry';
+import { facesOfWall, type Layout, layoutOf } from '../layout';
+import {
+  DEFAULT_OPENING_SIZES,
+  type Design,
+  type Floor,
+  isRefusal,
+  newId,
+  type Opening,
+  OPENING_CLEARANCE_MM,
+  type OpeningType,
+  type Outcome,
+  type Refusal,
+  refuse,
+  type Side,
+  type Units,
+} from '../model';
+import { openingRefusal } from '../reshape';
+import { formatLength } from '../units';
+import { withoutPart, withPart } from './parts';
+
+/** What an opening's limits and messages depend on besides its floor. */
+export type Setting = Pick<Design, 'ceilingHeightMm' | 'units'>;
+
+/** A new opening shrinks to suit a short wall, but not below this. */
+const NARROWEST_NEW_MM = 400;
+const NO_WALL = refuse('That wall is no longer there.');
+
+const headMm = (opening: Opening): number => opening.sillMm + opening.heightMm;
+
+function ceilingRefusal(opening: Opening, { ceilingHeightMm, units }: Setting): Refusal | undefined {
+  if (headMm(opening) <= ceilingHeightMm) return undefined;
+  const [top, ceiling] = [headMm(opening), ceilingHeightMm].map((mm) => formatLength(mm, units));
+  return refuse(`The top of this ${opening.type} would be at ${top}, above the ceiling at ${ceiling}.`);
+}
+
+/**
+ * Adds an opening or changes one. A stored plan may already break a rule, so only what changes is checked: a door that
+ * overlaps another can still be flipped, or given a new height.
+ */
+export function putOpening(floor: Floor, opening: Opening, setting: Setting): Outcome<Floor> {
+  const was = floor.openings.find(({ id }) => id === opening.id);
+  const isInPlace = was?.offsetMm === opening.offsetMm && was.widthMm === opening.widthMm;
+  const fault = openingRefusal(floor, opening, setting.units);
+  const isOldFault =
+    isInPlace && fault?.refused === openingRefusal(floor, { ...was, type: opening.type }, setting.units)?.refused;
+  const refusal =
+    (isOldFault ? undefined : fault) ??
+    (!was || headMm(opening) > headMm(was) ? ceilingRefusal(opening, setting) : undefined);
+  return refusal ?? { ...floor, openings: withPart(floor.openings, opening) };
+}
+
+export const removeOpening = (floor: Floor, id: string): Floor => ({
+  ...floor,
+  openings: withoutPart(floor.openings, id),
+});
+
+/** The inside corners on either hand of an opening, on one side of its wall, as distances along the wall. */
+export function cornersBeside(layout: Layout, opening: Opening, side: Side): [startMm: number, endMm: number] {
+  const frame = layout.frames.get(opening.wallId);
+  if (!frame) return [0, 0];
+  const middleMm = opening.offsetMm + opening.widthMm / 2;
+  const stretch = facesOfWall(layout, opening.wallId)
+    .filter((face) => face.walls.some((shown) => shown.wallId === opening.wallId && shown.side === side))
+    .map((face) => [mmAlong(frame, face.from), mmAlong(frame, face.to)].sort((a, b) => a - b))
+    .find(([startMm, endMm]) => startMm <= middleMm && middleMm <= endMm) ?? [0, frame.lengthMm];
+  return [Math.round(stretch[0]), Math.round(stretch[1])];
+}
+
+/** Everything along a wall that an opening may come up against. */
+function obstaclesMm(floor: Floor, frame: WallFrame, opening: Opening): number[] {
+  return [
+    ...facesOfWall(layoutOf(floor), opening.wallId).flatMap((face) => [
+      mmAlong(frame, face.from),
+      mmAlong(frame, face.to),
+    ]),
+    ...floor.openings
+      .filter((other) => other.wallId === opening.wallId && other.id !== opening.id)
+      .flatMap((other) => [other.offsetMm, other.offsetMm + other.widthMm]),
+  ];
+}
+
+/** The opening at the nearest place along its wall where it is allowed, no further than `reachMm` from where it is. */
+export function slidToFit(floor: Floor, opening: Opening, units: Units, reachMm = Infinity): Outcome<Opening> {
+  const frame = layoutOf(floor).frames.get(opening.wallId);
+  if (!frame) return NO_WALL;
+  const lastMm = Math.floor(frame.lengthMm) - OPENING_CLEARANCE_MM - opening.widthMm;
+  const withinWall = (mm: number): number => clamp(mm, OPENING_CLEARANCE_MM, lastMm);
+  const wantedMm = withinWall(Math.round(opening.offsetMm));
+  const fitting = obstaclesMm(floor, frame, opening)
+    .flatMap((mm) => [Math.ceil(mm), Math.floor(mm) - opening.widthMm])
+    .map(withinWall)
+    .concat(wantedMm)
+    .filter((mm) => Math.abs(mm - wantedMm) <= reachMm)
+    .sort((a, b) => Math.abs(a - wantedMm) - Math.abs(b - wantedMm))
+    .map((offsetMm) => ({ ...opening, offsetMm }))
+    .find((candidate) => !openingRefusal(floor, candidate, units));
+  return fitting ?? openingRefusal(floor, { ...opening, offsetMm: wantedMm }, units) ?? opening;
+}
+
+function usualHeights(type: OpeningType, ceilingHeightMm: number): Pick<Opening, 'heightMm' | 'sillMm'> {
+  const { heightMm, sillMm } = DEFAULT_OPENING_SIZES[type];
+  return { sillMm, heightMm: Math.min(heightMm, ceilingHeightMm - sillMm) };
+}
+
+export interface OpeningPlace {
+  readonly wallId: string;
+  readonly middleMm: number;
+  readonly swing: Side;
+}
+
+/** An opening of the usual size about a point on a wall. A door is hung on the side of the nearer corner. */
+export function newOpening(floor: Floor, type: OpeningType, place: OpeningPlace, setting: Setting): Outcome<Opening> {
+  const { wallId, middleMm, swing } = place;
+  const layout = layoutOf(floor);
+  const spot = {
+    id: newId(),
+    wallId,
+    type,
+    offsetMm: middleMm,
+    widthMm: 0,
+    ...usualHeights(type, setting.ceilingHeightMm),
+  };
+  const [startMm, endMm] = cornersBeside(layout, spot, swing);
+  const roomMm = Math.min(endMm - startMm, Math.floor(layout.frames.get(wallId)?.lengthMm ?? 0));
+  const widthMm = clamp(roomMm - 2 * OPENING_CLEARANCE_MM, NARROWEST_NEW_MM, DEFAULT_OPENING_SIZES[type].widthMm);
+  const hinge = middleMm - startMm <= endMm - middleMm ? 'start' : 'end';
+  const opening = { ...spot, widthMm, offsetMm: middleMm - widthMm / 2, hinge, swing } as const;
+  return slidToFit(floor, opening, setting.units, widthMm / 2);
+}
+
+/** Keeps the distance to the nearer corner where it can, and otherwise shifts by no more than it has grown. */
+export function setOpeningWidth(
+  floor: Floor,
+  opening: Opening,
+  widthMm: number,
+  side: Side,
+  setting: Setting,
+): Outcome<Floor> {
+  const [startMm, endMm] = cornersBeside(layoutOf(floor), opening, side);
+  const growthMm = widthMm - opening.widthMm;
+  const keepsStart = opening.offsetMm - startMm <= endMm - opening.offsetMm - opening.widthMm;
+  const resized = { ...opening, widthMm, offsetMm: opening.offsetMm - (keepsStart ? 0 : growthMm) };
+  const fitted = slidToFit(floor, resized, setting.units, Math.max(0, growthMm));
+  return isRefusal(fitted) ? fitted : putOpening(floor, fitted, setting);
+}
+
+/** A door and a doorway share their heights. To or from a window, the usual ones are taken. */
+export function setOpeningType(floor: Floor, opening: Opening, type: OpeningType, setting: Setting): Outcome<Floor> {
+  const heights =
+    (type === 'window') === (opening.type === 'window') ? {} : usualHeights(type, setting.ceilingHeightMm);
+  return putOpening(floor, { ...opening, type, ...heights }, setting);
+}
+
+/** Refuses a ceiling that would cut through an opening. One that was too tall already does not stand in the way. */
+export function setCeilingHeight(design: Design, ceilingHeightMm: number, units: Units): Outcome<Design> {
+  const tall = design.floors
+    .flatMap((floor) => floor.openings)
+    .find((opening) => headMm(opening) > ceilingHeightMm && headMm(opening) <= design.ceilingHeightMm);
+  return tall
+    ? refuse(
+        `A ${tall.type} reaches ${formatLength(headMm(tall), units)}, above that ceiling. Lower the ${tall.type} first.`,
+      )
+    : { ...design, ceilingHeightMm };
+}

@@ -1,0 +1,131 @@
+import {
+  advance,
+  cross,
+  directionTo,
+  distanceToSegment,
+  dot,
+  edgesOf,
+  leftOf,
+  midpoint,
+  minus,
+  mmLeftOf,
+  type Ring,
+  type Segment,
+  times,
+} from '../geometry';
+import { type Face, facesOfWall, JOIN_MM, type Layout, layoutOf, spaceAt } from '../layout';
+import {
+  type Floor,
+  isRefusal,
+  isWithin,
+  type Outcome,
+  type Point,
+  refuse,
+  type Units,
+  type Wall,
+  WALL_LENGTH_MM,
+} from '../model';
+import { formatLength } from '../units';
+import { carriedToLine } from './typedWalls';
+import { addWalls, newWall } from './walls';
+
+/** Where a room goes: one inside corner, and the unit directions of its width and its depth from there. */
+export interface Site {
+  readonly corner: Point;
+  readonly across: Point;
+  readonly away: Point;
+}
+
+const ROOM_SIDE_MM = { min: 400, max: WALL_LENGTH_MM.max };
+/** Rounding the corners of a slanted room moves each side by less than this. */
+const SIDE_TOLERANCE_MM = 1;
+
+export const freeSite = (corner: Point): Site => ({ corner, across: { x: 1, y: 0 }, away: { x: 0, y: 1 } });
+
+/**
+ * The stretch of a face that a new room lines up with. Outdoors, that is the part that backs onto the room nearest to
+ * the point, so that the walls of the two rooms run on in one line.
+ */
+export function frontageOf(layout: Layout, face: Face, near: Point): Segment {
+  const along = directionTo(face.from, face.to);
+  const [behind] = face.walls
+    .flatMap(({ wallId }) => facesOfWall(layout, wallId))
+    .filter((other) => other.space && dot(directionTo(other.from, other.to), along) < 0)
+    .sort((a, b) => distanceToSegment(near, a) - distanceToSegment(near, b));
+  if (face.space || !behind) return face;
+  const alongMm = (point: Point): number => dot(minus(point, face.from), along);
+  return {
+    from: advance(face.from, along, Math.max(0, alongMm(behind.to))),
+    to: advance(face.from, along, Math.min(face.lengthMm, alongMm(behind.from))),
+  };
+}
+
+export function siteAgainst({ from, to }: Segment, flushWith: 'from' | 'to'): Site {
+  const along = directionTo(from, to);
+  return flushWith === 'from'
+    ? { corner: from, across: along, away: leftOf(along) }
+    : { corner: to, across: times(along, -1), away: leftOf(along) };
+}
+
+/** The inside faces, clockwise. */
+export function outlineAt({ corner, across, away }: Site, widthMm: number, depthMm: number): Ring {
+  const beside = advance(corner, across, widthMm);
+  const ring = [corner, beside, advance(beside, away, depthMm), advance(corner, away, depthMm)];
+  return cross(across, away) > 0 ? ring : ring.reverse();
+}
+
+/** The stretches of a room's side, in millimetres from its start, that no wall stands along yet. */
+function openStretches(layout: Layout, side: Segment): [number, number][] {
+  const along = directionTo(side.from, side.to);
+  const alongMm = (point: Point): number => dot(minus(point, side.from), along);
+  const built = [...layout.frames.values()]
+    .filter((frame) =>
+      [side.from, side.to].every((end) => {
+        const leftMm = mmLeftOf(frame, end);
+        return leftMm <= frame.leftMm + JOIN_MM && leftMm >= -frame.rightMm - JOIN_MM;
+      }),
+    )
+    .filter((frame) => Math.abs(cross(frame.along, along)) < 0.01)
+    .map((frame) => [alongMm(frame.from), alongMm(frame.to)].sort((a, b) => a - b))
+    .sort((a, b) => a[0] - b[0]);
+
+  const lengthMm = alongMm(side.to);
+  const open: [number, number][] = [];
+  let reachedMm = 0;
+  for (const [fromMm, toMm] of [...built, [lengthMm, lengthMm]]) {
+    const stopMm = Math.min(fromMm, lengthMm);
+    if (stopMm - reachedMm > JOIN_MM) open.push([reachedMm, stopMm]);
+    reachedMm = Math.max(reachedMm, toMm);
+  }
+  return open;
+}
+
+function wallsAlong(layout: Layout, side: Segment): Wall[] {
+  const along = directionTo(side.from, side.to);
+  return openStretches(layout, side).map(([fromMm, toMm]) => {
+    // A stretch too short to be a wall reaches back into the wall that it continues.
+    const lackingMm = Math.max(0, WALL_LENGTH_MM.min + 2 * SIDE_TOLERANCE_MM - (toMm - fromMm));
+    const [startMm, endMm] = fromMm > 0 ? [fromMm - lackingMm, toMm] : [fromMm, toMm + lackingMm];
+    const start = carriedToLine(layout, advance(side.from, along, startMm), times(along, -1));
+    const end = carriedToLine(layout, advance(side.from, along, endMm), along);
+    return { ...newWall(start, end), body: 'left' };
+  });
+}
+
+/** Adds whichever walls are lacking for a room of exactly this size inside. */
+export function addRoom(floor: Floor, site: Site, widthMm: number, depthMm: number, units: Units): Outcome<Floor> {
+  if (!isWithin(widthMm, ROOM_SIDE_MM) || !isWithin(depthMm, ROOM_SIDE_MM)) {
+    const [least, most] = [ROOM_SIDE_MM.min, ROOM_SIDE_MM.max].map((mm) => formatLength(mm, units));
+    return refuse(`Each side of a room must be between ${least} and ${most}.`);
+  }
+  const outline = outlineAt(site, widthMm, depthMm);
+  const walls = edgesOf(outline).flatMap((side) => wallsAlong(layoutOf(floor), side));
+  if (walls.length === 0) return refuse('There is a room of that size there already.');
+  const after = addWalls(floor, walls, units);
+  if (isRefusal(after)) return after;
+
+  const areaMm2 = spaceAt(layoutOf(after), midpoint(outline[0], outline[2]))?.areaMm2 ?? 0;
+  return Math.abs(areaMm2 - widthMm * depthMm) <= 2 * SIDE_TOLERANCE_MM * (widthMm + depthMm)
+    ? after
+    : refuse('Another wall is in the way of a room that size.');
+}

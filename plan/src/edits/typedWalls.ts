@@ -1,0 +1,65 @@
+import { advance, distance, dot, mmAlong, mmLeftOf, type Segment, times } from '../geometry';
+import { buriedMm, JOIN_MM, type Layout, layoutOf } from '../layout';
+import type { Floor, Point, Wall } from '../model';
+import { newWall } from './walls';
+
+/** A wall that leaves another at less than about 10° continues it, and crosses no face. */
+const LEAST_CROSSING_SINE = 0.17;
+/** Lengths that were each rounded to a millimetre can add up to this much. */
+export const EXACT_ENOUGH_MM = 2;
+
+export interface Crossing {
+  /** How far the ray runs to each of these. Negative is behind its origin. */
+  readonly nearFaceMm: number;
+  readonly lineMm: number;
+}
+
+/** The walls that the endless line through a point passes through. An undecided wall has no body yet. */
+export function crossingsOf(layout: Layout, origin: Point, direction: Point): Crossing[] {
+  return [...layout.frames.values()].flatMap((frame) => {
+    const leftward = dot(direction, frame.left);
+    if (Math.abs(leftward) < LEAST_CROSSING_SINE) return [];
+    const reachMm = (leftMm: number): number => (leftMm - mmLeftOf(frame, origin)) / leftward;
+    const alongMm = mmAlong(frame, advance(origin, direction, reachMm(0)));
+    if (alongMm < -JOIN_MM || alongMm > frame.lengthMm + JOIN_MM) return [];
+    const facesMm = frame.wall.body ? [reachMm(frame.leftMm), reachMm(-frame.rightMm)] : [reachMm(0)];
+    return [{ nearFaceMm: Math.min(...facesMm), lineMm: reachMm(0) }];
+  });
+}
+
+/** What a tape would take along a wall's line, from the face that it leaves to the face that it meets. */
+export function clearStretch(layout: Layout, { from, to }: Segment, direction: Point): Segment {
+  return {
+    from: advance(from, direction, buriedMm(layout, from, direction)),
+    to: advance(to, direction, -buriedMm(layout, to, times(direction, -1))),
+  };
+}
+
+/** An end that lies on another wall's face is carried on to that wall's line, so that removing it leaves no hole. */
+export function carriedToLine(layout: Layout, end: Point, direction: Point): Point {
+  const met = crossingsOf(layout, end, direction).find(({ nearFaceMm }) => Math.abs(nearFaceMm) <= EXACT_ENOUGH_MM);
+  return met ? advance(end, direction, met.lineMm) : end;
+}
+
+/** Of the whole-millimetre points round this one, the one that best keeps its distances from the others. */
+export function roundedKeepingDistance(point: Point, others: readonly Point[]): Point {
+  const errorMm = (near: Point): number =>
+    Math.max(...others.map((other) => Math.abs(distance(near, other) - distance(point, other)))) +
+    distance(near, point) / 10;
+  return [Math.floor, Math.ceil]
+    .flatMap((roundX) => [Math.floor, Math.ceil].map((roundY) => ({ x: roundX(point.x) + 0, y: roundY(point.y) + 0 })))
+    .reduce((best, next) => (errorMm(next) < errorMm(best) ? next : best));
+}
+
+/** One wall of a run, with the stretch of it that was measured. */
+export interface Leg extends Segment {
+  readonly wall: Wall;
+}
+
+/** A wall of exactly this length, measured from the face of whatever it starts on. */
+export function typedLeg(floor: Floor, start: Point, direction: Point, lengthMm: number): Leg {
+  const layout = layoutOf(floor);
+  const from = advance(start, direction, buriedMm(layout, start, direction));
+  const to = roundedKeepingDistance(advance(from, direction, lengthMm), [from]);
+  return { from, to, wall: newWall(start, carriedToLine(layout, to, direction)) };
+}

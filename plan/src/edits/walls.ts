@@ -1,0 +1,77 @@
+import { boxAround, boxesTouch, bodyOutline, distanceToSegment, frameOf, rounded } from '../geometry';
+import { facesOfWall, JOIN_MM, type Layout, layoutOf, settled } from '../layout';
+import {
+  DEFAULT_WALL_THICKNESS_MM,
+  type Floor,
+  isRefusal,
+  newId,
+  type Outcome,
+  type Point,
+  type Refusal,
+  refuse,
+  type Units,
+  type Wall,
+  WALL_THICKNESS_MM,
+} from '../model';
+import { openingRefusal, setThickness, wallRefusal } from '../reshape';
+import { withoutPart } from './parts';
+
+export function newWall(from: Point, to: Point): Wall {
+  const [start, end] = [rounded(from), rounded(to)];
+  return { id: newId(), x1: start.x, y1: start.y, x2: end.x, y2: end.y, thicknessMm: DEFAULT_WALL_THICKNESS_MM };
+}
+
+function liesOnAnother(floor: Floor, wall: Wall): boolean {
+  const { from, to } = frameOf(wall);
+  return [...layoutOf(floor).frames.values()].some(
+    (other) => distanceToSegment(from, other) <= JOIN_MM && distanceToSegment(to, other) <= JOIN_MM,
+  );
+}
+
+/** Says so if one of the walls runs into an opening that was sound before. */
+function blockedOpening(before: Floor, after: Floor, walls: readonly Wall[], units: Units): Refusal | undefined {
+  const { frames } = layoutOf(before);
+  const reaches = walls.map((wall) => boxAround(bodyOutline(frameOf(wall)), WALL_THICKNESS_MM.max));
+  const blocked = before.openings.find((opening) => {
+    const frame = frames.get(opening.wallId);
+    const isNear = frame && reaches.some((reach) => boxesTouch(reach, boxAround(bodyOutline(frame))));
+    return isNear && openingRefusal(after, opening, units) && !openingRefusal(before, opening, units);
+  });
+  return blocked && refuse(`That wall would run into a ${blocked.type}. Move the ${blocked.type} first.`);
+}
+
+export function addWalls(floor: Floor, walls: readonly Wall[], units: Units): Outcome<Floor> {
+  for (const wall of walls) {
+    const refusal = wallRefusal(wall, units);
+    if (refusal) return refusal;
+    if (liesOnAnother(floor, wall)) return refuse('There is a wall there already.');
+  }
+  const after = settled({ ...floor, walls: [...floor.walls, ...walls] });
+  return blockedOpening(floor, after, walls, units) ?? after;
+}
+
+/** Its openings go with it. */
+export const removeWall = (floor: Floor, wallId: string): Floor => ({
+  ...floor,
+  walls: withoutPart(floor.walls, wallId),
+  openings: floor.openings.filter((opening) => opening.wallId !== wallId),
+});
+
+/** Whether the wall has rooms on one side and only the outdoors on the other. */
+export function isOutsideWall(layout: Layout, wallId: string): boolean {
+  const sidesWithRooms = facesOfWall(layout, wallId)
+    .filter((face) => face.space)
+    .flatMap((face) => face.walls.filter((shown) => shown.wallId === wallId).map((shown) => shown.side));
+  return new Set(sidesWithRooms).size === 1;
+}
+
+export function setOutsideThickness(floor: Floor, thicknessMm: number, units: Units): Outcome<Floor> {
+  const layout = layoutOf(floor);
+  let result = floor;
+  for (const { id } of floor.walls.filter((wall) => isOutsideWall(layout, wall.id))) {
+    const next = setThickness(result, id, thicknessMm, 'left', units);
+    if (isRefusal(next)) return next;
+    result = next;
+  }
+  return result;
+}

@@ -1,0 +1,79 @@
+import { catalogItem, hangsFromCeiling } from '../catalogue';
+import {
+  advance,
+  bodyOutline,
+  boxAround,
+  type BoxSearch,
+  directionAt,
+  directionTo,
+  doorSwing,
+  dot,
+  edgesOf,
+  indexByBox,
+  itemOutline,
+  leftOf,
+  type Ring,
+  times,
+} from '../geometry';
+import { type Cut, cutsOf, framesNear, type Layout, remember } from '../layout';
+import type { PlacedItem } from '../model';
+import { liesUnderfoot } from '../walking';
+
+export type Clash = 'wall' | 'item' | 'door';
+
+/** Items are placed in whole millimetres, so two that stand flush can overlap by this much. */
+const TOUCHING_MM = 2;
+const SWEEP_STEPS_DEG = [0, 15, 30, 45, 60, 75, 90];
+
+/** Both rings are convex and clockwise. They are apart if some edge has the whole of the other ring outside it. */
+function overlap(a: Ring, b: Ring): boolean {
+  const separates = (ring: Ring, other: Ring): boolean =>
+    edgesOf(ring).some(({ from, to }) => {
+      const outward = leftOf(directionTo(from, to));
+      return other.every((point) => dot(point, outward) >= dot(from, outward) - TOUCHING_MM);
+    });
+  return !separates(a, b) && !separates(b, a);
+}
+
+function sweepOf({ frame, opening }: Cut): Ring {
+  const { hinge, shut, open } = doorSwing(frame, opening);
+  const [first, last] = dot(open, times(leftOf(shut), -1)) > 0 ? [shut, open] : [open, shut];
+  const tips = SWEEP_STEPS_DEG.map(directionAt).map(({ x, y }) =>
+    advance(advance(hinge, first, x * opening.widthMm), last, y * opening.widthMm),
+  );
+  return [hinge, ...tips];
+}
+
+const sweepsNear = remember((layout: Layout) => {
+  const doors = cutsOf(layout).filter(({ opening }) => opening.type === 'door');
+  return indexByBox(doors.map(sweepOf), (sweep) => boxAround(sweep));
+});
+
+export const itemsNear = remember((items: readonly PlacedItem[]): BoxSearch<PlacedItem> =>
+  indexByBox(items, (item) => boxAround(itemOutline(item))),
+);
+
+/** Whether two items compete for the same space at all. */
+export function canCollide(a: PlacedItem, b: PlacedItem): boolean {
+  const roles = [a, b].map((item) => catalogItem(item.catalogId)?.role);
+  const isTuckedIn = roles.includes('seat') && roles.includes('table');
+  const isFlat = liesUnderfoot(a) || liesUnderfoot(b);
+  return a.id !== b.id && !isFlat && !isTuckedIn && hangsFromCeiling(a) === hangsFromCeiling(b);
+}
+
+/** What an item is in the way of, if anything. It need not be on the floor yet. */
+export function clashOf(layout: Layout, item: PlacedItem): Clash | undefined {
+  if (liesUnderfoot(item)) return undefined;
+  const outline = itemOutline(item);
+  const box = boxAround(outline);
+  if (framesNear(layout)(box).some((frame) => overlap(outline, bodyOutline(frame)))) return 'wall';
+  const neighbours = itemsNear(layout.floor.items)(box);
+  if (neighbours.some((other) => canCollide(item, other) && overlap(outline, itemOutline(other)))) return 'item';
+  return !hangsFromCeiling(item) && sweepsNear(layout)(box).some((sweep) => overlap(outline, sweep))
+    ? 'door'
+    : undefined;
+}
+
+export const clashingItems = remember((layout: Layout): readonly PlacedItem[] =>
+  layout.floor.items.filter((item) => clashOf(layout, item)),
+);

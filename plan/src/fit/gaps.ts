@@ -1,0 +1,69 @@
+import type { Measure } from '../drawing';
+import {
+  advance,
+  boxAround,
+  clamp,
+  directionTo,
+  distance,
+  dot,
+  edgesOf,
+  indexByBox,
+  itemOutline,
+  leftOf,
+  minus,
+  type Segment,
+} from '../geometry';
+import { type Layout, remember } from '../layout';
+import type { PlacedItem } from '../model';
+import { canCollide, itemsNear } from './clashes';
+
+/** A gap to something further off than this says nothing about the fit. */
+const FARTHEST_GAP_MM = 8000;
+/** What only grazes the corner of an item is beside it, not in front of it. */
+const GRAZE_MM = 3;
+
+/** A straight stretch of something solid, with open air to its left. */
+export type Obstacle = Segment;
+
+export const masonryNear = remember((solids: Layout['solids']) =>
+  indexByBox(solids.flatMap(edgesOf), ({ from, to }) => boxAround([from, to])),
+);
+
+/** How far a side can move outward before any part of it meets the obstacle, and where it would. Negative is an overlap. */
+export function clearance(side: Segment, obstacle: Obstacle): Measure | undefined {
+  const along = directionTo(side.from, side.to);
+  const outward = leftOf(along);
+  const [first, last] = [obstacle.to, obstacle.from].map((point) => minus(point, side.from));
+  const [firstMm, lastMm] = [dot(first, along), dot(last, along)];
+  const lengthMm = distance(side.from, side.to);
+  const [fromMm, toMm] = [clamp(firstMm, 0, lengthMm), clamp(lastMm, 0, lengthMm)];
+  // An obstacle that faces the side runs the opposite way.
+  if (toMm - fromMm <= GRAZE_MM) return undefined;
+
+  const slope = (dot(last, outward) - dot(first, outward)) / (lastMm - firstMm);
+  const gapAtMm = (alongMm: number): number => dot(first, outward) + slope * (alongMm - firstMm);
+  const isParallel = Math.abs(gapAtMm(toMm) - gapAtMm(fromMm)) < 1;
+  const atMm = isParallel ? (fromMm + toMm) / 2 : slope > 0 ? fromMm : toMm;
+  const from = advance(side.from, along, atMm);
+  return { from, to: advance(from, outward, gapAtMm(atMm)), lengthMm: gapAtMm(atMm) };
+}
+
+export function obstaclesRound(layout: Layout, item: PlacedItem, reachMm: number): Obstacle[] {
+  const box = boxAround(itemOutline(item), reachMm);
+  const neighbours = itemsNear(layout.floor.items)(box).filter((other) => canCollide(item, other));
+  return [...masonryNear(layout.solids)(box), ...neighbours.flatMap((other) => edgesOf(itemOutline(other)))];
+}
+
+/** From each side of an item to the nearest wall or neighbour. A side that stands flush has no gap. */
+export function gapsOf(layout: Layout, item: PlacedItem): Measure[] {
+  const obstacles = obstaclesRound(layout, item, FARTHEST_GAP_MM);
+  const sides = edgesOf(itemOutline(item));
+  return sides.flatMap((side, index) => {
+    const { from, to } = sides[(index + 1) % sides.length];
+    const [least] = obstacles
+      .flatMap((obstacle) => clearance(side, obstacle) ?? [])
+      .filter(({ lengthMm }) => lengthMm > -distance(from, to) / 2 && lengthMm <= FARTHEST_GAP_MM)
+      .sort((a, b) => a.lengthMm - b.lengthMm);
+    return least && least.lengthMm >= 1 ? [{ ...least, lengthMm: Math.round(least.lengthMm) }] : [];
+  });
+}

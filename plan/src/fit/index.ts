@@ -1,0 +1,3 @@
+export * from './clashes';
+export * from './flush';
+export * from './gaps';

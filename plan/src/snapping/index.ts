@@ -1,0 +1,2 @@
+export * from './picking';
+export * from './snap';
