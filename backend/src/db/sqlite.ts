@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { type Row, TABLE_NAMES } from '@/models/rows';
+import { type Commit, groupCommit } from './groupCommit';
 import { type Columns, fromColumns, type Store, type Table, tablesFrom, toColumns } from './store';
 
 const SCHEMA_VERSION = 1;
@@ -20,7 +21,7 @@ function createTables(db: Database.Database): void {
   db.pragma(`user_version = ${SCHEMA_VERSION}`);
 }
 
-function openTable(db: Database.Database, name: string): Table<Row> {
+function openTable(db: Database.Database, commit: Commit, name: string): Table<Row> {
   const query = <Result = Columns>(sql: string): Database.Statement<unknown[], Result> => db.prepare(sql);
   const get = query(`SELECT ${COLUMNS} FROM ${name} WHERE id = ?`);
   const getWithBody = query<Columns & { body: string }>(`SELECT ${COLUMNS}, body FROM ${name} WHERE id = ?`);
@@ -41,10 +42,10 @@ function openTable(db: Database.Database, name: string): Table<Row> {
       const found = getWithBody.get(id);
       return found && { ...fromColumns(found), body: found.body };
     },
-    insert: async (row, body = '') => insert.run({ ...toColumns(row), body }).changes === 1,
-    replace: async (row, expected, body) =>
-      replace.run({ ...toColumns(row), expected, body: body ?? null }).changes === 1,
-    remove: async (id) => void remove.run(id),
+    insert: (row, body = '') => commit(() => insert.run({ ...toColumns(row), body }).changes === 1),
+    replace: (row, expected, body) =>
+      commit(() => replace.run({ ...toColumns(row), expected, body: body ?? null }).changes === 1),
+    remove: (id) => commit(() => void remove.run(id)),
     ownedBy: async (ownerId, limit, afterId = '') => ownedBy.all(ownerId, afterId, limit).map(fromColumns),
     dueBy: async (timeMs, limit) => dueBy.all(timeMs, limit).map(fromColumns),
   };
@@ -65,16 +66,15 @@ export function openSqlite(path: string): Store {
   const writeFile = db.prepare('INSERT INTO files (id, bytes) VALUES (?, ?)');
   const readFile = db.prepare<[string], Buffer>('SELECT bytes FROM files WHERE id = ?').pluck();
   const removeFile = db.prepare('DELETE FROM files WHERE id = ?');
-  const eraseRows = db.transaction((ownerId: string) => {
-    for (const name of TABLE_NAMES) db.prepare(`DELETE FROM ${name} WHERE ownerId = ?`).run(ownerId);
-  });
+  const erasers = TABLE_NAMES.map((name) => db.prepare(`DELETE FROM ${name} WHERE ownerId = ?`));
+  const commit = groupCommit(db);
   return {
-    ...tablesFrom((name) => openTable(db, name)),
-    writeFile: async (id, bytes) => void writeFile.run(id, bytes),
+    ...tablesFrom((name) => openTable(db, commit, name)),
+    writeFile: (id, bytes) => commit(() => void writeFile.run(id, bytes)),
     readFile: async (id) => readFile.get(id),
-    removeFile: async (id) => void removeFile.run(id),
+    removeFile: (id) => commit(() => void removeFile.run(id)),
     async erase(ownerId) {
-      eraseRows(ownerId);
+      await commit(() => erasers.forEach((eraser) => eraser.run(ownerId)));
       // The log holds old copies of pages until it is emptied.
       db.pragma('wal_checkpoint(TRUNCATE)');
     },

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { requests } from '@planner/plan/schema';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { ApiError, input } from '@/ApiError';
@@ -52,10 +51,7 @@ export class PurgeService {
     const { store } = this.context;
     // The user goes first, which shuts out new requests.
     for (const { id } of await allOwnedBy(store.users, userId)) await store.users.remove(id);
-    for (const { id } of await allOwnedBy(store.media, userId)) {
-      await this.media.destroy(id);
-      await nextTurn();
-    }
+    for (const { id } of await allOwnedBy(store.media, userId)) await this.media.destroy(id);
     await store.erase(userId);
   }
 
@@ -81,19 +77,14 @@ export class PurgeService {
         const lookAgainLater = (row: MediaRow): MediaRow => ({ ...row, dueAt: now() + KEEP_MS });
         for (const { id } of batch.filter((picture) => picture.ownerId === ownerId)) {
           await (inUse.has(mediaUrlOf(id)) ? amend(store.media, id, lookAgainLater) : this.media.destroy(id));
-          await nextTurn();
         }
       }
     });
   }
 
-  /** Lets requests in between rows, since SQLite's calls never yield by themselves. */
   private eachDue<T extends Row>(table: Table<T>, settle: (row: T) => Promise<void>): Promise<void> {
     return this.eachBatchDue(table, async (batch) => {
-      for (const row of batch) {
-        await settle(row);
-        await nextTurn();
-      }
+      for (const row of batch) await settle(row);
     });
   }
 

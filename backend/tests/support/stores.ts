@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { openSqlite } from '../../src/db/sqlite';
 import type { Store } from '../../src/db/store';
 
@@ -25,7 +28,11 @@ export function describeOnEachStore(title: string, tests: (store: () => Store) =
     tests(() => store);
     afterAll(() => store.close());
   };
-  describe(`${title} on SQLite`, () => using(() => openSqlite(':memory:')));
+  describe(`${title} on SQLite`, () => {
+    const folder = mkdtempSync(join(tmpdir(), 'planner-'));
+    using(() => openSqlite(join(folder, 'planner.sqlite')));
+    afterAll(() => rmSync(folder, { recursive: true }));
+  });
   describeWithMongo(`${title} on MongoDB`, () => {
     const uri = scratchMongoUri();
     using(() => jest.requireActual('../../src/db/mongo').openMongo(uri));
