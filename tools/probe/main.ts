@@ -3,11 +3,12 @@ import { createInterface } from 'node:readline';
 import { medianMs } from '../bench/measure';
 import { length, resize, rooms } from './plan';
 import { sceneOf, sight } from './sight';
+import { trace } from './trace';
 import { walk } from './walk';
 
 type Op = (question: never) => object | Promise<object>;
 
-const OPS: Record<string, Op | undefined> = { length, resize, rooms, sight, walk };
+const OPS: Record<string, Op | undefined> = { length, resize, rooms, sight, trace, walk };
 /** Where only a part of an op's work is to be timed. */
 const TIMED_PARTS: Record<string, Op | undefined> = { sight: sceneOf };
 

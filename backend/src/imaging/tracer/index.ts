@@ -1,8 +1,16 @@
-import type { Opening, Wall } from '@planner/plan/model';
 import type { TracedPlan } from '@planner/plan/api';
+import { frameOf, signedAreaMm2 } from '@planner/plan/geometry';
+import type { Opening, Wall } from '@planner/plan/model';
 import { ImagingError, type Pixels } from '../types';
 
-export interface Draft {
+import { type Ink, inkOn, READINGS } from './ink';
+import { areaOf, bestBy, levelAt, sum } from './plane';
+import { type Reading, readPlan } from './reading';
+import { straightened } from './straighten';
+import { marksBesides } from './symbols';
+import { visionReady } from './vision';
+
+export interface Traced {
   readonly walls: readonly Wall[];
   readonly openings: readonly Opening[];
   readonly detectedWall: TracedPlan['detectedWall'];
@@ -11,6 +19,62 @@ export interface Draft {
   readonly mmPerPx: number;
 }
 
-export async function tracePlan(_photo: Pixels): Promise<Draft> {
-  throw new ImagingError('unreadable_plan', "Couldn't read this plan; try a clearer, straight-on photo.");
+/** A room that seems larger has probably lost its partitions, and counts for no more than this. */
+const LARGE_ROOM_MM2 = 70e6;
+const NOT_A_DRAWING = 'This looks like a photo of a scene, not a drawing.';
+
+const unreadable = (cause: string): ImagingError =>
+  new ImagingError('unreadable_plan', `Couldn't read this plan; try a clearer, straight-on photo. ${cause}`);
+
+/** How much of the drawing lies inside rooms. */
+const roomShareOf = ({ layout, mmPerPx }: Reading, ink: Ink, largestMm2 = Infinity): number =>
+  sum(layout.spaces.map(({ outline }) => Math.min(largestMm2, Math.abs(signedAreaMm2(outline))))) /
+  mmPerPx ** 2 /
+  areaOf(ink.extent);
+
+/** How much of the dark ink the walls account for. */
+function inkShareOf({ bars }: Reading, { tones, marks, black }: Ink): number {
+  const rest = marksBesides(marks, bars);
+  let [dark, walled] = [0, 0];
+  for (let i = 0; i < marks.data.length; i++) {
+    if (marks.data[i] === 0 || 2 * tones.data[i] > black + 255) continue;
+    dark++;
+    walled += 1 - rest.data[i];
+  }
+  return walled / dark;
+}
+
+function bestReading(ink: Ink): Reading | undefined {
+  const tried: Reading[] = [];
+  for (const wallsIn of READINGS) {
+    const wallMask = wallsIn(ink);
+    const reading = wallMask && readPlan(ink, wallMask);
+    if (!reading) continue;
+    if (roomShareOf(reading, ink, LARGE_ROOM_MM2) > 0.3) return reading;
+    tried.push(reading);
+  }
+  return bestBy(tried, (reading) => roomShareOf(reading, ink, LARGE_ROOM_MM2) * (reading === tried[0] ? 2 : 1));
+}
+
+export async function tracePlan(upload: Pixels): Promise<Traced> {
+  await visionReady;
+  const { photo, tones } = straightened(upload);
+  if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
+  if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
+  const ink = inkOn(tones);
+  const reading = ink && bestReading(ink);
+  // A drawing is mostly bare paper. A picture that is not, such as a plan with textured floors, has more to prove.
+  const isPaper = levelAt(tones, 0.3) > 232;
+  if (
+    !reading ||
+    roomShareOf(reading, ink) < (isPaper ? 0.08 : 0.4) ||
+    inkShareOf(reading, ink) < (isPaper ? 0.25 : 0.6)
+  ) {
+    throw unreadable(isPaper ? 'No walls that close a room were found.' : NOT_A_DRAWING);
+  }
+
+  const { layout, openings, mmPerPx } = reading;
+  const [longest] = layout.floor.walls.map(frameOf).sort((a, b) => b.lengthMm - a.lengthMm);
+  const detectedWall = { wallId: longest.wall.id, lengthMm: Math.round(longest.lengthMm) };
+  return { walls: layout.floor.walls, openings, detectedWall, sheet: photo, mmPerPx };
 }

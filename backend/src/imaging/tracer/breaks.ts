@@ -1,0 +1,189 @@
+import { advance, distance, dot } from '@planner/plan/geometry';
+import {
+  areParallel,
+  type Bar,
+  barBetween,
+  crosswise,
+  groupsOf,
+  holds,
+  middleOf,
+  passageThrough,
+  pointOn,
+  pxLeftOf,
+  reversed,
+  stretchOf,
+  touch,
+  TOUCH_PX,
+} from './bar';
+import type { Ink } from './ink';
+import type { Plane } from './plane';
+import { linesAcross, marksBesides, type Swing, swingIn } from './symbols';
+
+/** A break in a wall, and what is drawn in it. */
+export interface Gap extends Bar {
+  readonly swing?: Swing;
+  readonly lines: number;
+}
+
+/** A bar's end that faces open floor. The bar runs towards it. */
+export interface End {
+  readonly bar: Bar;
+  readonly owner: Bar;
+  /** It stands clear of other walls, as a jamb does, and is not merely the outside of a corner. */
+  readonly isTip: boolean;
+  /** It is the tip of a length of wall, and not of a nub or a step. */
+  readonly isJamb: boolean;
+}
+
+/** The way from an end straight on to the next wall. */
+export interface Leap {
+  readonly gap: Gap;
+  readonly end: End;
+  readonly target: Bar;
+  /** The end that it lands on, if that faces it. */
+  readonly landing?: End;
+}
+
+export function endsOf(bars: readonly Bar[]): End[] {
+  return bars.flatMap((owner) => {
+    const others = bars.filter((bar) => bar !== owner && touch(bar, owner, 4));
+    const isTaken = (bar: Bar, alongPx: number, leftPx: number): boolean =>
+      others.some((other) => holds(other, pointOn(bar, bar.lengthPx + alongPx, leftPx)));
+    // A pier between two windows may be shorter than it is thick.
+    const ways = owner.lengthPx < 3 * owner.thicknessPx ? [owner, crosswise(owner)] : [owner];
+    return ways
+      .flatMap((bar) => [bar, reversed(bar)])
+      .filter((bar) => !isTaken(bar, TOUCH_PX, 0))
+      .map((bar) => {
+        const isClearAt = (backPx: number): boolean =>
+          backPx < bar.lengthPx && [1, -1].every((side) => !isTaken(bar, -backPx, side * (bar.thicknessPx / 2 + 3)));
+        const isTip = isClearAt(2);
+        return {
+          bar,
+          owner,
+          isTip,
+          isJamb: isTip && isClearAt(0.6 * bar.thicknessPx) && isClearAt(1.2 * bar.thicknessPx),
+        };
+      });
+  });
+}
+
+/** A loose piece belongs to a wall only if it stands squarely in that wall's line. Letters and arrows don't. */
+function isPierOf(wall: Bar, piece: Bar): boolean {
+  const way = areParallel(wall, piece, 0.15) ? piece : crosswise(piece);
+  const offsetPx = Math.abs(pxLeftOf(wall, way.from));
+  return (
+    areParallel(wall, way, 0.15) && offsetPx + (wall.thicknessPx - way.thicknessPx) / 2 < 0.25 * wall.thicknessPx + 1
+  );
+}
+
+/** The open ends of the walls found so far, and the gaps that have been closed between them. */
+export class Breaks {
+  readonly gaps: Gap[] = [];
+  /** The marks that are not walls. */
+  readonly fine: Plane;
+  private readonly open: Set<End>;
+  /** Each bar that is not yet known to be wall, with those that it touches. */
+  private readonly loose = new Map<Bar, Bar[]>();
+  private readonly seen = new Map<End, Leap>();
+
+  constructor(
+    private readonly bars: readonly Bar[],
+    readonly ink: Ink,
+  ) {
+    this.open = new Set(endsOf(bars));
+    for (const group of groupsOf(bars, TOUCH_PX)) {
+      const isWall = group.some((bar) => bar.lengthPx > Math.max(ink.planPx / 12, 2.5 * bar.thicknessPx));
+      if (!isWall) for (const bar of group) this.loose.set(bar, group);
+    }
+    this.fine = marksBesides(ink.marks, this.solids());
+  }
+
+  solids(): Bar[] {
+    return this.bars.filter((bar) => !this.loose.has(bar));
+  }
+
+  openEnds(): End[] {
+    return [...this.open].filter(({ owner }) => !this.loose.has(owner));
+  }
+
+  isOpen(end: End): boolean {
+    return this.open.has(end);
+  }
+
+  gapAt(bar: Bar): Gap {
+    const { marks, planPx } = this.ink;
+    const mayBeDoor = bar.lengthPx > planPx / 60 && bar.lengthPx < planPx / 3;
+    return { ...bar, lines: linesAcross(marks, bar), swing: mayBeDoor ? swingIn(this.fine, bar) : undefined };
+  }
+
+  close(gaps: readonly Gap[], ends: readonly (End | undefined)[]): void {
+    this.gaps.push(...gaps);
+    for (const end of ends) if (end) this.open.delete(end);
+  }
+
+  /** Shortest first. Of two ends that face each other the thinner leads, so that the wall it makes juts into no room. */
+  leaps(): Leap[] {
+    return this.openEnds()
+      .flatMap((end) => this.leapFrom(end) ?? [])
+      .sort((a, b) => a.gap.lengthPx + a.gap.thicknessPx - b.gap.lengthPx - b.gap.thicknessPx);
+  }
+
+  /** Closes every wanted leap, also those that come into being as others are closed. */
+  closeWhere(isWanted: (leap: Leap) => boolean): void {
+    const before = this.gaps.length;
+    for (const { end } of this.leaps().filter(isWanted)) {
+      const leap = this.open.has(end) ? this.leapFrom(end) : undefined;
+      if (!leap || !isWanted(leap)) continue;
+      this.close([leap.gap], [end, leap.landing]);
+      for (const bar of this.loose.get(leap.target) ?? []) this.loose.delete(bar);
+    }
+    if (this.gaps.length > before) this.closeWhere(isWanted);
+  }
+
+  /** Whether a post stands off to one side of a gap, as those of a bay window do. */
+  hasPostBeside(gap: Bar): boolean {
+    const beside = { ...stretchOf(gap, 0.1 * gap.lengthPx, 0.9 * gap.lengthPx), thicknessPx: gap.lengthPx };
+    return [...this.loose.keys()].some(
+      (post) => post.thicknessPx > 0.6 * gap.thicknessPx && holds(beside, middleOf(post)),
+    );
+  }
+
+  /** Whether a gap crosses no wall, and does not merely run along the face of one. */
+  isClear(gap: Bar, besidePx: number): boolean {
+    const within = [0.25, 0.5, 0.75].map((share) => pointOn(gap, share * gap.lengthPx));
+    return [...this.solids(), ...this.gaps].every((other) => {
+      if (areParallel(gap, other, 0.3) && within.every((point) => holds(other, point, gap.thicknessPx / 2 + besidePx)))
+        return false;
+      const passage = passageThrough(other, gap.from, gap.along);
+      return !passage || passage[1] < gap.thicknessPx || passage[0] > gap.lengthPx - gap.thicknessPx;
+    });
+  }
+
+  private leapFrom(end: End): Leap | undefined {
+    const { bar } = end;
+    let target: Bar | undefined;
+    let reachPx = 0.8 * this.ink.planPx;
+    const origins = [-0.3, 0, 0.3].map((share) => pointOn(bar, bar.lengthPx, share * bar.thicknessPx));
+    for (const other of [...this.bars, ...this.gaps]) {
+      if (other === end.owner || (this.loose.has(other) && !isPierOf(bar, other))) continue;
+      for (const origin of origins) {
+        const passage = passageThrough(other, origin, bar.along);
+        if (passage && passage[1] > TOUCH_PX && passage[0] < reachPx) [target, reachPx] = [other, passage[0]];
+      }
+    }
+    if (!target || reachPx < 1) return undefined;
+    const known = this.seen.get(end);
+    const to = advance(bar.to, bar.along, reachPx);
+    const gap = known?.target === target ? known.gap : this.gapAt(barBetween(bar.to, to, bar.thicknessPx));
+    const landing = [...this.open].find(
+      ({ bar: other }) =>
+        dot(other.along, bar.along) < -0.95 &&
+        distance(other.to, to) < Math.max(bar.thicknessPx, other.thicknessPx) / 2 + TOUCH_PX &&
+        other.thicknessPx < 4 * bar.thicknessPx,
+    );
+    const leap = { gap, end, target, landing };
+    this.seen.set(end, leap);
+    return leap;
+  }
+}

@@ -1,0 +1,63 @@
+import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, thicknessAt, touch, TOUCH_PX } from './bar';
+import { endsOf } from './breaks';
+import type { Ink } from './ink';
+import { marksBesides, sweepsArc } from './symbols';
+
+export const partitionThicknessPx = (bars: readonly Bar[], planPx: number): number =>
+  Math.min(
+    planPx / 65,
+    thicknessAt(
+      bars.filter((bar) => bar.lengthPx > planPx / 6),
+      0.1,
+    ),
+  );
+
+/** Door leaves can be nearly as thick as partitions. They stand at a slant, or at the end of an arc. */
+export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Ink): Bar[] {
+  const partitionPx = partitionThicknessPx(bars, planPx);
+  const fine = marksBesides(marks, bars);
+  const tips = endsOf(bars).filter(({ isTip, bar }) => isTip && bar.lengthPx > 3 * bar.thicknessPx);
+  return bars.filter((bar) => {
+    if (bar.lengthPx > planPx / 5) return true;
+    const own = tips.filter(({ owner }) => owner === bar);
+    const share = bar.thicknessPx / partitionPx;
+    if (!isSquare(bar)) return share > (own.length > 0 ? 0.85 : 0.66);
+    return share > 0.9 || !own.some((tip) => share < 0.4 || sweepsArc(fine, tip.bar));
+  });
+}
+
+/** Keeps the buildings, and the free-standing walls inside them. Compass roses and titles go. */
+export function withoutStrays(
+  solids: readonly Bar[],
+  gaps: readonly Bar[],
+  isOutdoors: (bar: Bar) => boolean,
+  doorPx: number,
+): Bar[] {
+  const groups = groupsOf([...solids, ...gaps.filter((gap) => !isOutdoors(gap))], TOUCH_PX);
+  const mostPx = Math.max(...groups.map(lengthOf));
+  const isInUse = (bar: Bar): boolean => bar.lengthPx > doorPx && !isOutdoors(bar);
+  // A wing of the building counts even while it is open to the outdoors, if it turns a corner.
+  const isWing = (group: readonly Bar[]): boolean => {
+    const long = group.filter((bar) => bar.lengthPx > Math.max(2 * doorPx, 5 * bar.thicknessPx));
+    return lengthOf(group) > 0.15 * mostPx && long.some((bar) => !areParallel(bar, long[0], 0.7));
+  };
+  const kept = groups.filter((group) => group.some(isInUse) || isWing(group)).flat();
+  const spans = (gap: Bar): boolean => [gap.from, gap.to].every((end) => kept.some((bar) => holds(bar, end, TOUCH_PX)));
+  return [...kept, ...gaps.filter((gap) => isOutdoors(gap) && spans(gap))];
+}
+
+/** Arrowheads, hinges and letters that touch a wall leave nubs on it. One that links two walls is needed. */
+export function withoutNubs(bars: readonly Bar[], doorPx: number): Bar[] {
+  let kept = [...bars];
+  for (const nub of bars.filter(({ lengthPx }) => lengthPx < 0.3 * doorPx).sort((a, b) => a.lengthPx - b.lengthPx)) {
+    const others = kept.filter((bar) => bar !== nub);
+    if (
+      groupsOf(
+        others.filter((bar) => touch(nub, bar, TOUCH_PX)),
+        0,
+      ).length < 2
+    )
+      kept = others;
+  }
+  return kept;
+}

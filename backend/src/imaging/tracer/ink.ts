@@ -1,0 +1,189 @@
+import { type Box, boxAround, clamp } from '@planner/plan/geometry';
+import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
+import { straightEdgesOf } from './edges';
+import { areaOf, bestBy, levelAt, longSideOf, mapPlane, maskOf, type Plane, sum, weightedQuantile } from './plane';
+import { type Blot, blotsIn, blurred, closed, depthsIn, grown, opened } from './vision';
+
+/** The drawing's marks, without the lettering and symbols that stand apart from it. */
+export interface Ink {
+  /** Every mark, however faint: window lines and door swings are among these. */
+  readonly marks: Plane;
+  readonly tones: Plane;
+  /** The tone of the darkest strokes. */
+  readonly black: number;
+  readonly extent: Box;
+  /** The drawing's long side, which all sizes are judged against. */
+  readonly planPx: number;
+}
+
+/** One way to tell the walls from the rest of the ink. */
+export interface WallMask {
+  readonly mask: Plane;
+  /** Nothing narrower is a wall. */
+  readonly thinnestPx: number;
+  readonly style: 'solid' | 'outlined' | 'sketched';
+  /** For outlined walls, the lines that were filled in between. */
+  readonly lines?: Plane;
+}
+
+/** The widest wall, as a share of the drawing, that two lines or hatching are taken to stand for. */
+const WIDEST_OUTLINED_SHARE = 0.035;
+
+const only = (mask: Plane, labels: Int32Array, blots: readonly Blot[]): Plane => {
+  const isKept = new Uint8Array(blots.reduce((most, { label }) => Math.max(most, label), 0) + 1);
+  for (const { label } of blots) isKept[label] = 1;
+  return maskOf(mask, (_, i) => isKept[labels[i]] === 1);
+};
+
+const toneBetween = ({ black }: Pick<Ink, 'black'>, share: number): number => black + share * (255 - black);
+
+const boxOver = (blots: readonly Blot[]): Box =>
+  boxAround(
+    blots.flatMap(({ minX, minY, maxX, maxY }) => [
+      { x: minX, y: minY },
+      { x: maxX, y: maxY },
+    ]),
+  );
+
+/** Whether a blot leaves the middle of its box empty, as a frame with a title block does. */
+function keepsToEdge({ label, minX, minY, maxX, maxY }: Blot, labels: Int32Array, width: number): boolean {
+  const [insetX, insetY] = [maxX - minX, maxY - minY].map((px) => Math.round(px / 4));
+  for (let y = minY + insetY; y < maxY - insetY; y++) {
+    if (labels.subarray(y * width + minX + insetX, y * width + maxX - insetX).includes(label)) return false;
+  }
+  return true;
+}
+
+export function inkOn(tones: Plane): Ink | undefined {
+  const smooth = blurred(tones, 0.8);
+  const black = levelAt(smooth, 0.15, 190);
+  const ground = closed(smooth, 15);
+  const dark = toneBetween({ black }, 0.6);
+  const relief = mapPlane(smooth, (value, i) => ground.data[i] - value);
+  // Most of the sheet is bare, so the middling relief is the grain of the paper and the camera.
+  const contrast = 0.055 * (255 - black) + 2.5 * levelAt(relief, 0.6);
+  const all = maskOf(smooth, (value, i) => value < dark || relief.data[i] > contrast);
+  const { blots, labels } = blotsIn(all);
+  const darkPx = new Uint32Array(blots.length + 1);
+  for (let i = 0; i < labels.length; i++) if (smooth.data[i] < dark) darkPx[labels[i]]++;
+
+  const large = blots.filter((blot) => longSideOf(blot) > tones.width / 16 && darkPx[blot.label] > 0);
+  const borders = large.filter((outer) => {
+    if (areaOf(outer) < 0.8 * all.data.length || !keepsToEdge(outer, labels, all.width)) return false;
+    // A border round the sheet holds a drawing. The outer wall of a one-room plan holds little more than its name.
+    const others = large.filter((blot) => blot !== outer);
+    const othersPx = sum(others.map(({ areaPx }) => areaPx));
+    return others.length > 0 && areaOf(boxOver(others)) > 0.25 * areaOf(outer) && othersPx > outer.areaPx / 3;
+  });
+  const drawn = large.filter((blot) => !borders.includes(blot));
+  const main = bestBy(drawn, (blot) => darkPx[blot.label] * longSideOf(blot));
+  if (!main) return undefined;
+
+  const peers = drawn.filter(
+    (blot) => areaOf(blot) > 0.2 * areaOf(main) && darkPx[blot.label] > darkPx[main.label] / 8,
+  );
+  const extent = boxOver(peers);
+  const planPx = longSideOf(extent);
+  const reachesPlan = (blot: Blot): boolean =>
+    Math.max(extent.minX - blot.maxX, blot.minX - extent.maxX, extent.minY - blot.maxY, blot.minY - extent.maxY) < 0 ||
+    longSideOf(blot) > planPx / 3;
+  const kept = blots.filter((blot) => longSideOf(blot) > planPx / 16 && !borders.includes(blot) && reachesPlan(blot));
+  return { marks: only(all, labels, kept), tones: smooth, black, extent, planPx };
+}
+
+/** The width of the mask at each point of its strokes' middle lines. */
+function strokeWidths(mask: Plane): number[] {
+  const depths = depthsIn(mask);
+  const widths: number[] = [];
+  const row = mask.width;
+  for (let i = row; i < depths.length - row; i++) {
+    const depth = depths[i];
+    if (
+      depth === 0 ||
+      depth < depths[i - 1] ||
+      depth < depths[i + 1] ||
+      depth < depths[i - row] ||
+      depth < depths[i + row]
+    )
+      continue;
+    if (depth > depths[i - 1] || depth > depths[i - row]) widths.push(Math.min(2 * depth - 0.5, row));
+  }
+  return widths;
+}
+
+const widthAt = (widths: readonly number[], share: number, weightOf: (width: number) => number): number =>
+  weightedQuantile(
+    widths.map((value) => ({ value, weight: weightOf(value) })),
+    share,
+  );
+
+const darkerThan = (ink: Ink, share: number): Plane => {
+  const tone = toneBetween(ink, share);
+  return maskOf(ink.tones, (value, i) => value < tone && ink.marks.data[i] === 1);
+};
+
+/** Ruled lines keep to the axes within a pixel or two; a hand does not. */
+function isFreehand(mask: Plane, planPx: number): boolean {
+  const edges = straightEdgesOf(mask, 2, planPx / 80).map(({ from, to }) => barBetween(from, to, 0));
+  const nearAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.06 * edge.lengthPx)));
+  const onAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.004 * edge.lengthPx + 0.3)));
+  return lengthOf(onAxis) < 0.55 * lengthOf(nearAxis);
+}
+
+/** Filled walls: what is left when strokes as fine as those of furniture and door swings are wiped away. */
+function solidWalls(ink: Ink, tone: number): WallMask | undefined {
+  const dark = darkerThan(ink, tone);
+  const widths = strokeWidths(dark);
+  const wallPx = widthAt(widths, 0.5, (width) => Math.min(width, ink.planPx / 30));
+  if (wallPx < ink.planPx / 170) return undefined;
+  if (wallPx < ink.planPx / 50 && isFreehand(dark, ink.planPx)) return undefined;
+  const fine = widths.filter((width) => width < 0.4 * wallPx);
+  const linePx = widthAt(fine, 0.25, () => 1);
+  const thinnestPx = clamp(
+    1.6 * linePx + 1,
+    Math.min(ink.planPx / 260, 0.5 * wallPx),
+    Math.min(ink.planPx / 150, 0.5 * wallPx),
+  );
+  return { mask: opened(dark, thinnestPx, 'round'), thinnestPx, style: 'solid' };
+}
+
+/** A large house at a small size, whose partitions are no thicker than lines but darker than its furniture. */
+function hairlineWalls(ink: Ink): WallMask | undefined {
+  const thick = solidWalls(ink, 0.45);
+  return thick && { ...thick, mask: opened(darkerThan(ink, 0.5), 3), thinnestPx: 3.5 };
+}
+
+/** Walls drawn as two lines, hatched or not: the narrow cells between lines are filled, and lone lines wiped away. */
+function outlinedWalls(ink: Ink): WallMask | undefined {
+  const lines = darkerThan(ink, 0.65);
+  const linePx = widthAt(strokeWidths(lines), 0.5, () => 1);
+  if (linePx > ink.planPx / 150) return undefined;
+  const paper = maskOf(lines, (value) => value === 0);
+  const { blots, labels } = blotsIn(paper);
+  const depths = depthsIn(paper);
+  const deepest = new Float32Array(blots.length + 1);
+  for (let i = 0; i < labels.length; i++) deepest[labels[i]] = Math.max(deepest[labels[i]], depths[i]);
+  const widestPx = WIDEST_OUTLINED_SHARE * ink.planPx;
+  const filled = maskOf(lines, (_, i) => 2 * deepest[labels[i]] < widestPx);
+  // Stairs and tiles fill in as well, but to patches much wider than a wall.
+  const patches = opened(filled, 1.4 * widestPx);
+  const thinnestPx = Math.max(ink.planPx / 170, 2 * linePx);
+  const strips = maskOf(filled, (value, i) => value > patches.data[i]);
+  return { mask: opened(strips, thinnestPx, 'round'), thinnestPx, style: 'outlined', lines };
+}
+
+/** Walls drawn as single lines, widened to a wall's usual thickness so that a wobbly stroke still holds a straight one. */
+function sketchedWalls(ink: Ink): WallMask {
+  const lines = darkerThan(ink, 0.7);
+  const thinnestPx = ink.planPx / 120;
+  return { mask: grown(lines, thinnestPx, 'round'), thinnestPx, style: 'sketched' };
+}
+
+/** The ways to read the ink, the most trusted first. */
+export const READINGS: readonly ((ink: Ink) => WallMask | undefined)[] = [
+  (ink) => solidWalls(ink, 0.45),
+  outlinedWalls,
+  (ink) => solidWalls(ink, 0.8),
+  hairlineWalls,
+  sketchedWalls,
+];

@@ -1,0 +1,82 @@
+import { distance, edgesOf, type Ring, signedAreaMm2, times } from '@planner/plan/geometry';
+import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf, thicknessAt } from './bar';
+import type { Gap } from './breaks';
+import type { Point } from '@planner/plan/model';
+import { blankLike, isSetAt, mapPlane, maskOf, type Plane, sum } from './plane';
+import { blotsIn, grown, opened, outlinesOf, resized } from './vision';
+
+const SHRINK = 3;
+/** A room that lacks its bay window is still mostly walled; a balcony or a garden is not. */
+const WALLED_SHARE = 0.55;
+
+function outdoorsOf(mask: Plane): Plane {
+  const { width, height } = mask;
+  const { blots, labels } = blotsIn(maskOf(mask, (value) => value === 0));
+  const atEdge = new Set(
+    blots
+      .filter((blot) => blot.minX === 0 || blot.minY === 0 || blot.maxX === width || blot.maxY === height)
+      .map(({ label }) => label),
+  );
+  return maskOf(mask, (_, i) => atEdge.has(labels[i]));
+}
+
+function coarseWalls(bars: readonly Bar[], sheet: Plane): Plane {
+  const walls = blankLike({
+    ...sheet,
+    width: Math.ceil(sheet.width / SHRINK),
+    height: Math.ceil(sheet.height / SHRINK),
+  });
+  for (const { from, to, thicknessPx } of bars) {
+    paint(walls, barBetween(times(from, 1 / SHRINK), times(to, 1 / SHRINK), thicknessPx / SHRINK), 1.5);
+  }
+  return walls;
+}
+
+/** Tells whether a point can be reached from the sheet's edge without passing a wall. */
+export function outdoorsTest(bars: readonly Bar[], sheet: Plane): (point: Point) => boolean {
+  const indoors = maskOf(outdoorsOf(coarseWalls(bars, sheet)), (value) => value === 0);
+  return (point) => !isSetAt(indoors, times(point, 1 / SHRINK));
+}
+
+/** Glazing of any shape: where a room is open to the outdoors in walls, but closed by fine lines, those are windows. */
+export function glazingRound(bars: readonly Bar[], marks: Plane, doorPx: number, longestPx: number): Gap[] {
+  const thicknessPx = thicknessAt(bars, 0.5);
+  const walls = coarseWalls(bars, marks);
+  const lines = resized(
+    mapPlane(marks, (value) => 255 * value),
+    walls.width,
+    walls.height,
+  );
+  const pastWalls = outdoorsOf(walls);
+  const pastLines = outdoorsOf(maskOf(lines, (value, i) => value + walls.data[i] > 0));
+  const leaks = opened(
+    maskOf(pastWalls, (value, i) => value > pastLines.data[i]),
+    (0.5 * doorPx) / SHRINK,
+    'round',
+  );
+  const tolerancePx = (0.1 * doorPx) / SHRINK;
+  const reachPx = tolerancePx + 2;
+  const nearWall = grown(walls, 2 * reachPx);
+
+  const glazingOf = (outline: Ring): Bar[] => {
+    const sides = edgesOf(outline);
+    const bare = sides.flatMap(({ from, to }) =>
+      stretchesWhere(barBetween(from, to, 0), (point) => !isSetAt(nearWall, point)),
+    );
+    const bareShare = lengthOf(bare) / sum(sides.map(({ from, to }) => distance(from, to)));
+    return bareShare < 1 - WALLED_SHARE && lengthOf(bare) * SHRINK < longestPx ? bare : [];
+  };
+  return outlinesOf(leaks, tolerancePx)
+    .filter((outline) => -signedAreaMm2(outline) > 4 * (doorPx / SHRINK) ** 2)
+    .flatMap(glazingOf)
+    .map((part) => {
+      // The outline runs along the glazing's outer line, with the room to its left.
+      const inward = times({ x: part.along.y, y: -part.along.x }, thicknessPx / 2);
+      const [from, to] = [part.from, part.to].map(({ x, y }) => ({
+        x: x * SHRINK + inward.x,
+        y: y * SHRINK + inward.y,
+      }));
+      const bar = squaredUp(barBetween(from, to, thicknessPx), SHRINK * tolerancePx);
+      return { ...stretchOf(bar, -reachPx * SHRINK, bar.lengthPx + reachPx * SHRINK), lines: 2 };
+    });
+}

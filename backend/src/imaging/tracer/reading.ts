@@ -1,0 +1,75 @@
+import { clamp, distance, frameOf, rounded, times } from '@planner/plan/geometry';
+import { type Layout, layoutOf } from '@planner/plan/layout';
+import {
+  DEFAULT_OPENING_SIZES,
+  emptyFloor,
+  isWithin,
+  newId,
+  type Opening,
+  WALL_LENGTH_MM,
+  WALL_THICKNESS_MM,
+} from '@planner/plan/model';
+import { type Bar, barBetween, pointOn, TOUCH_PX } from './bar';
+import { Breaks } from './breaks';
+import { withoutLeaves, withoutNubs, withoutStrays } from './clutter';
+import { coveringBars } from './cover';
+import { framedIn } from './frames';
+import { closeGaps, usualDoorPx } from './gaps';
+import type { Ink, WallMask } from './ink';
+import { joined } from './join';
+import { outdoorsTest } from './leaks';
+import { openingsOf, type TracedWall } from './openings';
+
+/** The plan that one wall mask gives, at a scale guessed from its doors. */
+export interface Reading {
+  readonly bars: readonly Bar[];
+  readonly layout: Layout;
+  readonly openings: readonly Opening[];
+  readonly mmPerPx: number;
+}
+
+function toWall(bar: Bar, mmPerPx: number): TracedWall {
+  const [from, to] = [bar.from, bar.to].map((end) => rounded(times(end, mmPerPx)));
+  const thicknessMm = clamp(Math.round(bar.thicknessPx * mmPerPx), WALL_THICKNESS_MM.min, WALL_THICKNESS_MM.max);
+  return { bar, wall: { id: newId(), x1: from.x, y1: from.y, x2: to.x, y2: to.y, thicknessMm, body: 'centre' } };
+}
+
+/** A link too short to be a wall is drawn out into its neighbours, so that the room stays closed. */
+function atLeast(bar: Bar, shortestPx: number): Bar {
+  const extraPx = Math.max(0, shortestPx - distance(bar.from, bar.to)) / 2;
+  return barBetween(pointOn(bar, -extraPx), pointOn(bar, bar.lengthPx + extraPx), bar.thicknessPx);
+}
+
+export function readPlan(ink: Ink, wallMask: WallMask): Reading | undefined {
+  const solids = withoutLeaves(coveringBars(wallMask, ink.planPx), ink);
+  const breaks = new Breaks(solids, ink);
+  if (breaks.solids().length === 0) return undefined;
+  const doorPx = usualDoorPx(breaks);
+  const mmPerPx = DEFAULT_OPENING_SIZES.door.widthMm / doorPx;
+  closeGaps(breaks, doorPx);
+
+  const isOutdoors = outdoorsTest([...breaks.solids(), ...breaks.gaps], ink.marks);
+  const sidesOutdoors = (bar: Bar): number =>
+    [1, -1].filter((side) => isOutdoors(pointOn(bar, bar.lengthPx / 2, side * (bar.thicknessPx / 2 + 0.25 * doorPx))))
+      .length;
+  const wobblePx = wallMask.style === 'sketched' ? 0.2 * doorPx : 0;
+  const pieces = withoutStrays(breaks.solids(), breaks.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
+  const slackPx = Math.max(TOUCH_PX, 0.12 * doorPx) + wobblePx;
+  const bars = withoutNubs(joined(pieces, { slackPx, wobblePx, thickestPx: WALL_THICKNESS_MM.max / mmPerPx }), doorPx);
+  const walls = bars
+    .map((bar) => toWall(atLeast(bar, (WALL_LENGTH_MM.min + 2) / mmPerPx), mmPerPx))
+    .filter(({ wall }) => isWithin(frameOf(wall).lengthMm, WALL_LENGTH_MM));
+
+  const layout = layoutOf({ ...emptyFloor(), walls: walls.map(({ wall }) => wall) });
+  const { lines } = wallMask;
+  // Between two lines, a break that lines still cross is wall that was taken for stairs or tiles.
+  const gaps = lines
+    ? [
+        ...breaks.gaps.filter((gap) => gap.swing || gap.lines === 0),
+        ...bars
+          .flatMap((bar) => framedIn(bar, lines, breaks, doorPx))
+          .filter((gap) => gap.swing || sidesOutdoors(gap) > 0),
+      ]
+    : breaks.gaps;
+  return { bars, layout, openings: openingsOf(gaps, walls, layout, mmPerPx), mmPerPx };
+}

@@ -1,0 +1,96 @@
+import { advance, leftOf, plus, times, toRadians } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import { type Bar, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
+import { bestBy, blankLike, isSetAt, maskOf, type Plane, shareSetAlong } from './plane';
+
+/** A door drawn in a gap: where it is hung, and the way that it opens. */
+export interface Swing {
+  readonly hinge: Point;
+  readonly opens: Point;
+  readonly leafPx: number;
+  readonly hasArc: boolean;
+  readonly score: number;
+}
+
+const ARC_ANGLES_DEG = [14, 21, 28, 35, 42, 49, 56, 63, 70, 77];
+const LEAF_ANGLES_DEG = Array.from({ length: 24 }, (_, i) => 21 + 3 * i);
+
+const LEAF_RADII = [0.25, 0.32, 0.39, 0.46, 0.53, 0.6, 0.67, 0.74, 0.81];
+
+const SURE_SCORE = 0.68;
+
+export function marksBesides(marks: Plane, bars: readonly Bar[]): Plane {
+  const walls = blankLike(marks);
+  for (const bar of bars) paint(walls, bar, 3);
+  return maskOf(marks, (value, i) => value > walls.data[i]);
+}
+
+const shareOf = (values: readonly number[], holds: (value: number) => boolean): number =>
+  values.filter(holds).length / values.length;
+
+/** How many lines run the whole length of a gap within the wall's thickness. A broad band counts as two. */
+export function linesAcross(marks: Plane, gap: Bar): number {
+  const halfPx = gap.thicknessPx / 2 + 2;
+  let [lines, inkedPx, wasInked] = [0, 0, false];
+  for (let leftPx = -halfPx; leftPx <= halfPx; leftPx++) {
+    const isInked =
+      shareSetAlong(marks, { from: pointOn(gap, 0, leftPx), to: pointOn(gap, gap.lengthPx, leftPx) }) > 0.8;
+    if (isInked && !wasInked) lines++;
+    inkedPx += +isInked;
+    wasInked = isInked;
+  }
+  return inkedPx > Math.max(7, 0.7 * gap.thicknessPx) ? Math.max(2, lines) : lines;
+}
+
+/** Looks for a quarter circle, or a leaf standing ajar, hung at the gap's start on one side of the wall. */
+function swingAt(fine: Plane, gap: Bar, side: number, insetShare: number): Swing {
+  const opens = times(leftOf(gap.along), side);
+  const hinge = pointOn(gap, 0, side * gap.thicknessPx * insetShare);
+  const towards = (degrees: number): Point =>
+    plus(times(gap.along, Math.cos(toRadians(degrees))), times(opens, Math.sin(toRadians(degrees))));
+  const at = (degrees: number, share: number): Point => advance(hinge, towards(degrees), share * gap.lengthPx);
+  // A window's own lines, which lie within the wall, are no part of a door.
+  const isInked = (point: Point): boolean =>
+    side * pxLeftOf(gap, point) > gap.thicknessPx / 2 + 3 && isSetAt(fine, point);
+  const arcShare = (radius: number): number =>
+    shareOf(ARC_ANGLES_DEG, (degrees) => [-0.04, 0, 0.04].some((slack) => isInked(at(degrees, radius + slack))));
+  const leafShare = (degrees: number): number => shareOf(LEAF_RADII, (radius) => isInked(at(degrees, radius)));
+
+  // Tiles and hatching hold every shape, so a symbol counts only for how far it stands out from the floor it sweeps.
+  const clutter = Math.min(arcShare(0.45), arcShare(0.65));
+  const arc = Math.max(...[0.84, 0.92, 1, 1.08].map(arcShare));
+  const ajar = Math.max(...LEAF_ANGLES_DEG.filter((degrees) => degrees < 75).map(leafShare));
+  const leaf = Math.max(...LEAF_ANGLES_DEG.map(leafShare));
+  return {
+    hinge,
+    opens,
+    leafPx: gap.lengthPx,
+    hasArc: arc - clutter >= SURE_SCORE,
+    score: Math.max(arc + 0.15 * (leaf - 1), 0.85 * ajar) - 0.5 * clutter,
+  };
+}
+
+/** Whether a bar is the leaf of a door that is hung at the bar's start: an arc leaves its other end. */
+export const sweepsArc = (fine: Plane, bar: Bar): boolean =>
+  [0, 0.15].some((buried) =>
+    [1, -1].some((side) => swingAt(fine, stretchOf(bar, buried * bar.lengthPx, bar.lengthPx), side, 0).hasArc),
+  );
+
+/** The door that is drawn in a gap, with one leaf or two. `fine` holds the marks that are not walls. */
+export function swingIn(fine: Plane, gap: Bar): Swing | undefined {
+  const swings = [1, -1].flatMap((side) =>
+    [0.5, 0].flatMap((inset) => {
+      const ways = [
+        [gap, side],
+        [reversed(gap), -side],
+      ] as const;
+      const single = ways.map(([way, turn]) => swingAt(fine, way, turn, inset));
+      const [first, second] = ways.map(([way, turn]) =>
+        swingAt(fine, stretchOf(way, 0, gap.lengthPx / 2), turn, inset),
+      );
+      return [...single, { ...first, score: Math.min(first.score, second.score) }];
+    }),
+  );
+  const best = bestBy(swings, ({ score }) => score);
+  return best && best.score >= SURE_SCORE ? best : undefined;
+}

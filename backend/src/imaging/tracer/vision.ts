@@ -1,0 +1,146 @@
+// OpenCV behind plain arrays. Its matrices live outside the garbage collector, so none leaves this file.
+import type { Box, Ring } from '@planner/plan/geometry';
+import openCv, { type Mat } from '@techstark/opencv-js';
+import type { Pixels } from '../types';
+import { type Plane } from './plane';
+
+let cv: typeof openCv;
+
+export const visionReady: Promise<void> = Promise.resolve(openCv).then((loaded) => void (cv = loaded));
+
+type Own = <T extends { delete(): void }>(resource: T) => T;
+
+function owning<T>(work: (own: Own) => T): T {
+  const owned: { delete(): void }[] = [];
+  try {
+    return work((resource) => {
+      owned.push(resource);
+      return resource;
+    });
+  } finally {
+    for (const resource of owned) resource.delete();
+  }
+}
+
+function matOf({ data, width, height }: Plane): Mat {
+  const mat = new cv.Mat(height, width, data.length === width * height ? cv.CV_8UC1 : cv.CV_8UC3);
+  mat.data.set(data);
+  return mat;
+}
+
+function filtered<Image extends Plane>(image: Image, filter: (from: Mat, to: Mat, own: Own) => void): Image {
+  return owning((own) => {
+    const to = own(new cv.Mat());
+    filter(own(matOf(image)), to, own);
+    return { ...image, data: to.data.slice(), width: to.cols, height: to.rows };
+  });
+}
+
+export function greyOf(photo: Pixels): Plane {
+  const { data, width, height } = filtered(photo, (from, to) => cv.cvtColor(from, to, cv.COLOR_RGB2GRAY));
+  return { data, width, height };
+}
+
+export const resized = <Image extends Plane>(image: Image, width: number, height: number): Image =>
+  filtered(image, (from, to) => {
+    const size = new cv.Size(Math.max(1, Math.round(width)), Math.max(1, Math.round(height)));
+    cv.resize(from, to, size, 0, 0, width < image.width ? cv.INTER_AREA : cv.INTER_CUBIC);
+  });
+
+export function withLongEdge<Image extends Plane>(image: Image, longEdgePx: number): Image {
+  const factor = longEdgePx / Math.max(image.width, image.height);
+  return resized(image, image.width * factor, image.height * factor);
+}
+
+export const blurred = (plane: Plane, sigmaPx: number): Plane =>
+  filtered(plane, (from, to) => cv.GaussianBlur(from, to, new cv.Size(0, 0), sigmaPx));
+
+type Shape = 'round' | 'square';
+
+const morphed =
+  (operation: 'MORPH_OPEN' | 'MORPH_CLOSE' | 'MORPH_DILATE') =>
+  (plane: Plane, acrossPx: number, shape: Shape = 'square'): Plane =>
+    filtered(plane, (from, to, own) => {
+      // An even kernel would shift the picture.
+      const odd = 2 * Math.floor(acrossPx / 2) + 1;
+      const kernel = cv.getStructuringElement(
+        shape === 'round' ? cv.MORPH_ELLIPSE : cv.MORPH_RECT,
+        new cv.Size(odd, odd),
+      );
+      cv.morphologyEx(from, to, cv[operation], own(kernel));
+    });
+
+/** Without the bright parts that are narrower than the kernel. */
+export const opened = morphed('MORPH_OPEN');
+/** Without the dark parts that are narrower than the kernel. */
+export const closed = morphed('MORPH_CLOSE');
+export const grown = morphed('MORPH_DILATE');
+
+export const splitByOtsu = (plane: Plane): Plane =>
+  filtered(plane, (from, to) => cv.threshold(from, to, 0, 1, cv.THRESH_BINARY + cv.THRESH_OTSU));
+
+/** For each pixel of a mask, how far it is to the nearest pixel outside. */
+export const depthsIn = (mask: Plane): Float32Array =>
+  owning((own) => {
+    const depths = own(new cv.Mat());
+    cv.distanceTransform(own(matOf(mask)), depths, cv.DIST_L2, 5);
+    return depths.data32F.slice();
+  });
+
+export interface Blot extends Box {
+  readonly label: number;
+  readonly areaPx: number;
+}
+
+/** The connected parts of a mask, and each pixel's label; 0 is the background. */
+export const blotsIn = (mask: Plane): { blots: Blot[]; labels: Int32Array } =>
+  owning((own) => {
+    const [labels, stats, centres] = [own(new cv.Mat()), own(new cv.Mat()), own(new cv.Mat())];
+    const count = cv.connectedComponentsWithStats(own(matOf(mask)), labels, stats, centres, 8);
+    const table = stats.data32S;
+    const blots = Array.from({ length: count - 1 }, (_, index): Blot => {
+      const [minX, minY, width, height, areaPx] = table.subarray(5 * index + 5, 5 * index + 10);
+      return { label: index + 1, minX, minY, maxX: minX + width, maxY: minY + height, areaPx };
+    });
+    return { blots, labels: labels.data32S.slice() };
+  });
+
+/** The mask's outlines through the centres of its edge pixels. The mask lies to the left of every edge. */
+export const outlinesOf = (mask: Plane, tolerancePx: number, shape: 'exact' | 'convex' = 'exact'): Ring[] =>
+  owning((own) => {
+    const contours = own(new cv.MatVector());
+    const simple = own(new cv.Mat());
+    const hull = own(new cv.Mat());
+    cv.findContours(own(matOf(mask)), contours, own(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
+    return Array.from({ length: contours.size() }, (_, index) => {
+      const contour = own(contours.get(index));
+      if (shape === 'convex') cv.convexHull(contour, hull);
+      cv.approxPolyDP(shape === 'convex' ? hull : contour, simple, tolerancePx, true);
+      const xy = simple.data32S;
+      return Array.from({ length: simple.rows }, (_, i) => ({ x: xy[2 * i] + 0.5, y: xy[2 * i + 1] + 0.5 }));
+    });
+  });
+
+const pointsMat = (ring: Ring, type: number): Mat =>
+  cv.matFromArray(
+    ring.length,
+    1,
+    type,
+    ring.flatMap(({ x, y }) => [x, y]),
+  );
+
+/** The 3 x 3 matrix, by rows, that takes four corners to four others. */
+export const homographyOf = (from: Ring, to: Ring): number[] =>
+  owning((own) => [
+    ...own(cv.getPerspectiveTransform(own(pointsMat(from, cv.CV_32FC2)), own(pointsMat(to, cv.CV_32FC2)))).data64F,
+  ]);
+
+/** Stretches four corners, clockwise from the top left, over a new picture. Beyond the old one it is white. */
+export function unwarped<Image extends Plane>(image: Image, corners: Ring, width: number, height: number): Image {
+  const frame = [0, 1, 2, 3].map((i) => ({ x: i === 1 || i === 2 ? width : 0, y: i > 1 ? height : 0 }));
+  return filtered(image, (from, to, own) => {
+    const matrix = own(cv.matFromArray(3, 3, cv.CV_64F, homographyOf(corners, frame)));
+    const size = new cv.Size(Math.round(width), Math.round(height));
+    cv.warpPerspective(from, to, matrix, size, cv.INTER_LINEAR, cv.BORDER_CONSTANT, new cv.Scalar(255, 255, 255));
+  });
+}
