@@ -35,6 +35,11 @@ export function DesignsScreen(): ReactElement | null {
     navigation.navigate('Viewer', { designId: design.id, floorId: design.floors[0].id, mode: 'walk' });
   }
 
+  function openGallery(designId: string): void {
+    setMenuId(undefined);
+    navigation.navigate('Gallery', { designId });
+  }
+
   const inMenu = summaries.find(({ id }) => id === menuId);
   const header = (
     <View style={styles.header}>
@@ -61,7 +66,9 @@ export function DesignsScreen(): ReactElement | null {
       {isStarting && (
         <NewPlanSheet user={user} onCreate={create} onSample={walkThrough} onClose={() => setStarting(false)} />
       )}
-      {inMenu && <DesignMenu summary={inMenu} onClose={() => setMenuId(undefined)} />}
+      {inMenu && (
+        <DesignMenu summary={inMenu} onGallery={() => openGallery(inMenu.id)} onClose={() => setMenuId(undefined)} />
+      )}
     </SafeAreaView>
   );
 }

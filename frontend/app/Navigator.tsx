@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/stores/account';
 import { useResetLink } from '@/stores/resetLink';
 import { EditorScreen } from './EditorScreen';
+import { FromPhotoScreen } from './FromPhotoScreen';
+import { GalleryScreen } from './GalleryScreen';
 import { HomeTabs } from './HomeTabs';
 import { NewPasswordScreen } from './NewPasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
+import { RedesignScreen } from './RedesignScreen';
 import type { Routes } from './routes';
 import { SignInScreen } from './SignInScreen';
 import { ViewerScreen } from './ViewerScreen';
@@ -25,6 +28,9 @@ export function Navigator(): ReactElement | null {
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="FromPhoto" component={FromPhotoScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Redesign" component={RedesignScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Gallery" component={GalleryScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={{ gestureEnabled: false }} />
         </Stack.Group>

@@ -13,11 +13,12 @@ const NO_RULES = object();
 
 interface Props {
   summary: DesignSummary;
+  onGallery: () => void;
   onClose: () => void;
 }
 
 /** Its steps share one sheet, since iOS cannot open a second while the first is closing. */
-export function DesignMenu({ summary: { id, name }, onClose }: Props): ReactElement {
+export function DesignMenu({ summary: { id, name }, onGallery, onClose }: Props): ReactElement {
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const { reason } = useSaveState(id);
   const rename = useForm({ name }, NAME_RULES, (values) => renameDesign(id, values.name).then(onClose));
@@ -34,6 +35,7 @@ export function DesignMenu({ summary: { id, name }, onClose }: Props): ReactElem
         <View>
           {reason && <Callout mood="error" message={reason} />}
           {duplicate.failure && <Callout mood="error" message={duplicate.failure} />}
+          <MenuRow label="Gallery" icon="albums-outline" onPress={onGallery} />
           <MenuRow label="Rename" icon="pencil-outline" onPress={() => setStep('rename')} />
           <MenuRow label="Duplicate" icon="copy-outline" disabled={duplicate.isBusy} onPress={duplicate.submit} />
           <MenuRow label="Delete" icon="trash-outline" color="badInk" onPress={() => setStep('delete')} />

@@ -1,0 +1,152 @@
+import type { Design } from '@planner/plan/model';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AiUsage } from '@/components/photo/AiUsage';
+import { ButtonRow } from '@/components/photo/ButtonRow';
+import { ConnectionNote } from '@/components/photo/ConnectionNote';
+import { Cropper } from '@/components/photo/Cropper';
+import { Failure } from '@/components/photo/Failure';
+import { Invitation } from '@/components/photo/Invitation';
+import { PhotoButtons } from '@/components/photo/PhotoButtons';
+import { RunProgress } from '@/components/photo/RunProgress';
+import { Button, Callout, Page, Txt } from '@/components/ui';
+import { type RunStage, useAiRun } from '@/hooks/useAiRun';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { type Upload, uploadPhoto } from '@/services/ai';
+import { type Framing, turnedClockwise, WHOLE_PHOTO } from '@/services/framing';
+import { notify } from '@/services/notices';
+import type { Photo } from '@/services/photos';
+import { importPlan, startByHand, unfinishedImport } from '@/services/planImport';
+import { useAccount } from '@/stores/account';
+import type { ScreenProps } from './routes';
+
+/** A photo as it is framed, and its upload once there is one. A retry uses that again. */
+interface Choice {
+  readonly photo: Photo;
+  readonly framing: Framing;
+  readonly upload?: Upload;
+}
+
+export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): ReactElement | null {
+  const user = useAccount((account) => account.user);
+  const isOnline = useIsOnline();
+  const { checkAllowance, ...run } = useAiRun();
+  const [choice, setChoice] = useState<Choice>();
+  const [unfinished, setUnfinished] = useState<Upload>();
+
+  const userId = user?.id;
+  useEffect(() => {
+    if (userId)
+      void unfinishedImport(userId).then((upload) => (upload ? setUnfinished(upload) : void checkAllowance()));
+  }, [userId, checkAllowance]);
+  if (!user) return null;
+
+  function open({ id, name }: Design): void {
+    if (navigation.isFocused()) navigation.replace('Editor', { designId: id });
+    else notify(`“${name}” is ready in Designs.`);
+  }
+
+  function choose(next?: Choice): void {
+    run.forgetFailure();
+    setChoice(next);
+  }
+
+  async function uploaded(chosen: Choice, report: (stage: RunStage) => void): Promise<Upload> {
+    const upload = chosen.upload ?? (await uploadPhoto(chosen.photo, chosen.framing, report));
+    setChoice({ ...chosen, upload });
+    return upload;
+  }
+
+  const analyse = async (upload: Upload, report: (stage: RunStage) => void): Promise<void> => {
+    // Leaving during the upload cancels the run. Once it is sent, its draft is kept.
+    if (!navigation.isFocused()) return;
+    report('working');
+    open(await importPlan(user, upload));
+  };
+
+  const convert = (chosen: Choice): void =>
+    run.start(async (report) => analyse(await uploaded(chosen, report), report));
+  const resume = (upload: Upload): void => run.start((report) => analyse(upload, report), true);
+
+  const drawByHand = (chosen: Choice): void => {
+    // If the photo cannot be uploaded, that must not stand between the user and drawing.
+    if (chosen.upload || run.error) return open(startByHand(user, chosen.upload));
+    run.start(async (report) => open(startByHand(user, await uploaded(chosen, report))), true);
+  };
+
+  function start(): ReactElement {
+    return (
+      <>
+        <Invitation icon="scan-outline" title="Turn a picture into a plan">
+          Photograph a floor plan flat and straight on, or choose one from a brochure. You get a draft that you can edit
+          and walk through.
+        </Invitation>
+        <Failure of={run.error} />
+        {unfinished && (
+          <Callout message="Your last import was interrupted. Finishing it will not be counted twice.">
+            <Button label="Finish it" compact disabled={!isOnline} onPress={() => resume(unfinished)} />
+          </Callout>
+        )}
+        <PhotoButtons onPhoto={(photo) => choose({ photo, framing: WHOLE_PHOTO })} />
+      </>
+    );
+  }
+
+  function actions(chosen: Choice): ReactElement {
+    const { photo, framing, upload } = chosen;
+    const hasFailed = Boolean(run.error);
+    return (
+      <>
+        <ConnectionNote />
+        <Failure of={run.error} />
+        {!hasFailed && (
+          <Txt kind="caption" color="softInk" centred>
+            Drag the corners to keep one floor, and leave out the rest.
+          </Txt>
+        )}
+        <ButtonRow>
+          <Button
+            label="Rotate"
+            icon="refresh"
+            look="tinted"
+            compact
+            onPress={() => choose({ photo, framing: turnedClockwise(framing) })}
+          />
+          <Button label="Another photo" icon="images-outline" look="tinted" compact onPress={() => choose()} />
+        </ButtonRow>
+        <Button
+          label={hasFailed ? 'Try again' : 'Convert to plan'}
+          disabled={!isOnline}
+          busy={run.isBusy}
+          onPress={() => convert(chosen)}
+        />
+        <Button
+          label={hasFailed && !upload ? 'Draw by hand, without the photo' : 'Draw by hand over the photo'}
+          look="plain"
+          compact
+          disabled={!isOnline && !upload && !hasFailed}
+          onPress={() => drawByHand(chosen)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Page title="From photo" onBack={() => navigation.goBack()}>
+      {choice && (
+        <Cropper
+          photo={choice.photo}
+          framing={choice.framing}
+          onChange={run.isBusy ? undefined : (framing) => choose({ photo: choice.photo, framing })}
+        />
+      )}
+      {run.stage !== undefined ? (
+        <RunProgress stage={run.stage} work="Analysing" />
+      ) : choice ? (
+        actions(choice)
+      ) : (
+        start()
+      )}
+      <AiUsage />
+    </Page>
+  );
+}

@@ -1,0 +1,202 @@
+import type { Redesign } from '@planner/plan/api';
+import { isRefusal } from '@planner/plan/model';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type Svg from 'react-native-svg';
+import { AiUsage } from '@/components/photo/AiUsage';
+import { ConnectionNote } from '@/components/photo/ConnectionNote';
+import { Failure } from '@/components/photo/Failure';
+import { Invitation } from '@/components/photo/Invitation';
+import { PhotoButtons } from '@/components/photo/PhotoButtons';
+import { RunProgress } from '@/components/photo/RunProgress';
+import { GalleryChoiceSheet } from '@/components/redesign/GalleryChoiceSheet';
+import { LeaveGuard } from '@/components/redesign/LeaveGuard';
+import { MaskPainter } from '@/components/redesign/MaskPainter';
+import { RedesignView } from '@/components/redesign/RedesignView';
+import type { Stroke } from '@/components/redesign/strokes';
+import { WishForm } from '@/components/redesign/WishForm';
+import { Button, Callout, Page } from '@/components/ui';
+import { useAiRun } from '@/hooks/useAiRun';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { sendWaitingDesigns } from '@/services/gallery';
+import type { Photo } from '@/services/photos';
+import { RedesignSession } from '@/services/RedesignSession';
+import { askedFor, NO_WISH } from '@/services/wish';
+import { useAccount } from '@/stores/account';
+import { useDesignSummaries } from '@/stores/library';
+import type { ScreenProps } from './routes';
+
+const REDESIGNERS = {
+  generator: {
+    ability:
+      'The image generator is at work. It repaints the marked area, or the whole photo, from your words or items.',
+    example: 'A bright Scandinavian living room with oak floors',
+  },
+  preview: {
+    ability:
+      'The built-in preview is at work. It draws catalogue items into the marked area, or repaints that area in a colour you name. It cannot restyle a room.',
+    example: 'Paint it sage green',
+  },
+} as const;
+
+/** The latest picture stays until there is another, so that going back to the request does not lose a run. */
+interface Result {
+  readonly redesign: Redesign;
+  readonly isShown: boolean;
+  readonly isKept: boolean;
+}
+
+export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): ReactElement | null {
+  const user = useAccount((account) => account.user);
+  const isOnline = useIsOnline();
+  const summaries = useDesignSummaries();
+  const { body: server } = useAnswer<{ redesigner: keyof typeof REDESIGNERS }>('/ai');
+  const { checkAllowance, ...run } = useAiRun();
+  const [session, setSession] = useState<RedesignSession>();
+  const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
+  const [wish, setWish] = useState(NO_WISH);
+  const [lack, setLack] = useState<string>();
+  const [result, setResult] = useState<Result>();
+  const [isChoosingGallery, setChoosingGallery] = useState(false);
+  const mask = useRef<Svg>(null);
+  useEffect(() => void checkAllowance(), [checkAllowance]);
+  if (!user) return null;
+
+  const redesigner = server && REDESIGNERS[server.redesigner];
+  const designId = route.params?.designId;
+
+  function choosePhoto(photo?: Photo): void {
+    run.forgetFailure();
+    setStrokes([]);
+    setSession(photo && new RedesignSession(photo));
+  }
+
+  function show(redesign: Redesign): void {
+    setChoosingGallery(false);
+    setResult({ redesign, isShown: true, isKept: Boolean(redesign.designId) });
+  }
+
+  function generate(current: RedesignSession): void {
+    const asked = askedFor(wish);
+    if (isRefusal(asked)) return setLack(asked.refused);
+    run.start(async (report) => {
+      const maskPng =
+        strokes.length > 0 ? await new Promise<string>((done) => mask.current?.toDataURL(done)) : undefined;
+      const pictures = await current.upload(maskPng, report);
+      if (designId) await sendWaitingDesigns();
+      if (!navigation.isFocused()) return;
+      report('working');
+      show(await current.generate({ ...pictures, ...asked, designId }));
+    });
+  }
+
+  function loss(): string | undefined {
+    if (run.stage === 'working')
+      return designId ? undefined : 'The picture that is being made will be counted, and lost.';
+    if (result) return result.isKept ? undefined : 'Your redesign has not been saved, and will be lost.';
+    return strokes.length > 0 || wish.prompt.trim() ? 'What you have marked and typed will be lost.' : undefined;
+  }
+
+  function request(current: RedesignSession): ReactElement {
+    const isLocked = run.stage !== undefined;
+    return (
+      <>
+        <MaskPainter
+          photo={current.photo}
+          strokes={strokes}
+          onChange={setStrokes}
+          onAnotherPhoto={() => choosePhoto()}
+          isLocked={isLocked}
+          maskRef={mask}
+        />
+        {run.stage !== undefined ? (
+          <RunProgress stage={run.stage} work="Generating" />
+        ) : (
+          <>
+            <WishForm
+              wish={wish}
+              example={redesigner?.example ?? ''}
+              onChange={(next) => {
+                setLack(undefined);
+                setWish(next);
+              }}
+            />
+            <ConnectionNote />
+            <Failure of={lack ?? run.error} />
+            <Button
+              label="Generate"
+              icon="sparkles"
+              disabled={!isOnline}
+              busy={run.isBusy}
+              onPress={() => generate(current)}
+            />
+            {result && (
+              <Button
+                label="Show the last result"
+                look="plain"
+                compact
+                onPress={() => setResult({ ...result, isShown: true })}
+              />
+            )}
+          </>
+        )}
+      </>
+    );
+  }
+
+  function outcome(shown: Result): ReactElement {
+    const home = summaries.find(({ id }) => id === shown.redesign.designId);
+    return (
+      <>
+        <RedesignView
+          redesign={shown.redesign}
+          onSaved={() => setResult((last) => last && { ...last, isKept: true })}
+        />
+        {home ? (
+          <Callout message={`Saved in the gallery of “${home.name}”.`}>
+            <Button label="Open gallery" compact onPress={() => navigation.popTo('Gallery', { designId: home.id })} />
+          </Callout>
+        ) : (
+          <Button
+            label="Save to a gallery"
+            icon="albums-outline"
+            disabled={!isOnline}
+            onPress={() => setChoosingGallery(true)}
+          />
+        )}
+        <Button
+          label="Try something else"
+          look="plain"
+          compact
+          onPress={() => setResult({ ...shown, isShown: false })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Page title="Redesign photo" onBack={() => navigation.goBack()}>
+      {!session && (
+        <>
+          <Invitation icon="sparkles-outline" title="Try it in your own room">
+            Start with a photo of the room. Then add furniture from the catalogue, or describe a change.
+          </Invitation>
+          {redesigner && <Callout message={redesigner.ability} />}
+          <PhotoButtons onPhoto={choosePhoto} />
+        </>
+      )}
+      {session && (result?.isShown ? outcome(result) : request(session))}
+      <AiUsage />
+      {session && !result?.isShown && redesigner && <Callout message={redesigner.ability} />}
+      {result && isChoosingGallery && (
+        <GalleryChoiceSheet
+          user={user}
+          redesign={result.redesign}
+          onSaved={show}
+          onClose={() => setChoosingGallery(false)}
+        />
+      )}
+      <LeaveGuard loss={loss()} />
+    </Page>
+  );
+}

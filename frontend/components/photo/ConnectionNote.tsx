@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { Callout } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { NEEDS_CONNECTION } from '@/services/http';
+
+export function ConnectionNote(): ReactElement | null {
+  return useIsOnline() ? null : <Callout mood="caution" message={NEEDS_CONNECTION} />;
+}

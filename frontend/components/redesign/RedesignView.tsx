@@ -1,0 +1,59 @@
+import type { Redesign } from '@planner/plan/api';
+import type { ReactElement } from 'react';
+import { ButtonRow } from '@/components/photo/ButtonRow';
+import { ConnectionNote } from '@/components/photo/ConnectionNote';
+import { Failure } from '@/components/photo/Failure';
+import { Button, Txt } from '@/components/ui';
+import { useTask } from '@/hooks/useTask';
+import { savePicture, shareFile } from '@/services/deviceFiles';
+import { resultAsFile } from '@/services/gallery';
+import { notify } from '@/services/notices';
+import { BeforeAfter } from './BeforeAfter';
+import { namesOfItems } from './ItemChoice';
+
+export const captionOf = ({ prompt, catalogIds }: Redesign): string =>
+  [prompt, namesOfItems(catalogIds)].filter(Boolean).join(' · ');
+
+interface Props {
+  redesign: Redesign;
+  onSaved?: () => void;
+}
+
+/** A result beside its photo, with the ways to take it out of the app. */
+export function RedesignView({ redesign, onSaved }: Props): ReactElement {
+  const { run, running, error } = useTask<'save' | 'share'>();
+
+  async function save(): Promise<void> {
+    notify(await savePicture(await resultAsFile(redesign)));
+    onSaved?.();
+  }
+
+  return (
+    <>
+      <BeforeAfter redesign={redesign} />
+      <Txt color="softInk" centred>
+        {captionOf(redesign)}
+      </Txt>
+      <ConnectionNote />
+      <Failure of={error} />
+      <ButtonRow>
+        <Button
+          label="Save to device"
+          icon="download-outline"
+          look="tinted"
+          compact
+          busy={running === 'save'}
+          onPress={() => run('save', save)}
+        />
+        <Button
+          label="Share"
+          icon="share-outline"
+          look="tinted"
+          compact
+          busy={running === 'share'}
+          onPress={() => run('share', () => resultAsFile(redesign).then(shareFile))}
+        />
+      </ButtonRow>
+    </>
+  );
+}

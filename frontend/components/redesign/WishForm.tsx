@@ -1,0 +1,52 @@
+import { MAX_PROMPT_CHARS } from '@planner/plan/model';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Field, Segmented } from '@/components/ui';
+import { GAP } from '@/config/theme';
+import { promptProblem, type Wish } from '@/services/wish';
+import { ItemChoice } from './ItemChoice';
+
+const KINDS = [
+  { value: 'items', label: 'Add furniture' },
+  { value: 'prompt', label: 'Describe it' },
+] as const;
+
+interface Props {
+  wish: Wish;
+  example: string;
+  onChange: (wish: Wish) => void;
+}
+
+export function WishForm({ wish, example, onChange }: Props): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Segmented
+        label="Kind of change"
+        choices={KINDS}
+        value={wish.kind}
+        onChange={(kind) => onChange({ ...wish, kind })}
+      />
+      {wish.kind === 'items' ? (
+        <ItemChoice catalogIds={wish.catalogIds} onChange={(catalogIds) => onChange({ ...wish, catalogIds })} />
+      ) : (
+        <Field
+          label="What should change?"
+          placeholder={example}
+          value={wish.prompt}
+          hint={`${[...wish.prompt].length} of ${MAX_PROMPT_CHARS} characters`}
+          error={promptProblem(wish.prompt)}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          style={styles.prompt}
+          onChangeText={(prompt) => onChange({ ...wish, prompt })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: GAP.m },
+  prompt: { minHeight: 92, textAlignVertical: 'top' },
+});

@@ -1,0 +1,36 @@
+import type { Redesign, RedesignRequest } from '@planner/plan/api';
+import { newId } from '@planner/plan/model';
+import type { RunStage } from '@/hooks/useAiRun';
+import { redesignPhoto, uploadPhoto } from './ai';
+import { WHOLE_PHOTO } from './framing';
+import { uploadPicture } from './media';
+import type { Photo } from './photos';
+
+/** The work on one photo. It uploads each picture once, so that a retry is the very same request and costs no more. */
+export class RedesignSession {
+  private imageUrl?: string;
+  private mask?: { readonly pngBase64: string; readonly url: string };
+  private key = newId();
+
+  constructor(readonly photo: Photo) {}
+
+  async upload(
+    maskPngBase64: string | undefined,
+    report: (stage: RunStage) => void,
+  ): Promise<Pick<RedesignRequest, 'imageUrl' | 'maskUrl'>> {
+    this.imageUrl ??= (await uploadPhoto(this.photo, WHOLE_PHOTO, report)).imageUrl;
+    if (!maskPngBase64) return { imageUrl: this.imageUrl };
+    if (this.mask?.pngBase64 !== maskPngBase64) {
+      const url = await uploadPicture(`data:image/png;base64,${maskPngBase64}`, 'image/png');
+      this.mask = { pngBase64: maskPngBase64, url };
+    }
+    return { imageUrl: this.imageUrl, maskUrl: this.mask.url };
+  }
+
+  async generate(request: RedesignRequest): Promise<Redesign> {
+    const redesign = await redesignPhoto(request, this.key);
+    // Asking again after an answer is asking for another picture.
+    this.key = newId();
+    return redesign;
+  }
+}

@@ -1,0 +1,27 @@
+import type { RedesignRequest } from '@planner/plan/api';
+import { type Outcome, refuse } from '@planner/plan/model';
+import { promptRule } from '@planner/plan/schema';
+import { messageOf } from './failures';
+
+/** What the user wants done to a photo. Both kinds are remembered, and the one on show is sent. */
+export interface Wish {
+  readonly kind: 'items' | 'prompt';
+  readonly catalogIds: readonly string[];
+  readonly prompt: string;
+}
+
+export const NO_WISH: Wish = { kind: 'items', catalogIds: [], prompt: '' };
+
+export function promptProblem(prompt: string): string | undefined {
+  try {
+    return void promptRule.validateSync(prompt);
+  } catch (error) {
+    return messageOf(error);
+  }
+}
+
+export function askedFor({ kind, catalogIds, prompt }: Wish): Outcome<Pick<RedesignRequest, 'prompt' | 'catalogIds'>> {
+  if (kind === 'items') return catalogIds.length > 0 ? { prompt: '', catalogIds } : refuse('Choose at least one item.');
+  const problem = prompt.trim() ? promptProblem(prompt) : 'Describe the change first.';
+  return problem ? refuse(problem) : { prompt: prompt.trim(), catalogIds: [] };
+}
