@@ -11,6 +11,11 @@ import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
 import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
 import { EditorContext, useEditor, useEditorState } from '@/components/editor/useEditor';
+import { ExportSheet } from '@/components/pro/ExportSheet';
+import { FloorBelow } from '@/components/pro/FloorBelow';
+import { FloorName } from '@/components/pro/FloorName';
+import { FloorsSheet } from '@/components/pro/FloorsSheet';
+import { ProButtons } from '@/components/pro/ProButtons';
 import { Callout, Page } from '@/components/ui';
 import { leaveField } from '@/editor/entry';
 import { type KeyPress, pressKey } from '@/editor/keys';
@@ -32,6 +37,9 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
     </Page>
   );
 }
+
+/** One element for good, so that the canvas is not drawn again with the screen. */
+const UNDERLAY = <FloorBelow />;
 
 function save(design: Design): Design {
   saveDesign(design);
@@ -84,11 +92,12 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
           <EditorHeader onBack={leaveFor(() => navigation.goBack())} onView3d={leaveFor(view3d)} />
         </SafeAreaView>
         <View style={styles.fill}>
-          <PlanCanvas touches={touches} />
-          <EditorControls />
+          <PlanCanvas touches={touches} underlay={UNDERLAY} />
+          <EditorControls buttons={<ProButtons />} banner={<FloorName />} />
         </View>
         {isFocused && <HardwareKeys onKey={onKey} />}
-        <OpenSheet />
+        {/* A sheet would cover the Paywall. It is there again on the way back. */}
+        {isFocused && <OpenSheet />}
       </View>
     </EditorContext>
   );
@@ -105,6 +114,10 @@ function OpenSheet(): ReactElement | null {
       return <RoomNameSheet point={sheet.point} onClose={close} />;
     case 'settings':
       return <PlanSettingsSheet onClose={close} />;
+    case 'floors':
+      return <FloorsSheet onClose={close} />;
+    case 'export':
+      return <ExportSheet onClose={close} />;
     default:
       return null;
   }

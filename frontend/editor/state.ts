@@ -58,7 +58,8 @@ export interface Entry {
   readonly problem?: string;
 }
 
-export type OpenSheet = { kind: 'catalogue' } | { kind: 'settings' } | { kind: 'roomName'; point: Point };
+export type OpenSheet =
+  { kind: 'catalogue' } | { kind: 'settings' | 'floors' | 'export' } | { kind: 'roomName'; point: Point };
 
 export interface Step {
   readonly design: Design;

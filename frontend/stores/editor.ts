@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { changedFaces } from '@planner/plan/drawing';
+import { floorBelow } from '@planner/plan/edits';
 import { boundsOf, layoutOf, settled } from '@planner/plan/layout';
 import { type Design, type Floor, isRefusal, type Outcome, type Refusal, refuse } from '@planner/plan/model';
 import { isNewerFormat, parseDesign, proRefusal } from '@planner/plan/schema';
@@ -140,5 +141,9 @@ export function showFloor(editor: Editor, floorId: string): void {
   editor.setState({ ...AT_REST, floorId });
 }
 
-export const zoomToFit = (editor: Editor, glides = true): void =>
-  showAll(editor.viewport, boundsOf(layoutOf(floorIn(editor.getState()))), glides);
+/** An empty floor is fitted to the one below, which shows through it. */
+export function zoomToFit(editor: Editor, glides = true): void {
+  const state = editor.getState();
+  const below = floorBelow(state.design, state.floorId);
+  showAll(editor.viewport, boundsOf(layoutOf(floorIn(state))) ?? (below ? boundsOf(layoutOf(below)) : null), glides);
+}

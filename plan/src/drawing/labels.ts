@@ -61,6 +61,8 @@ export interface LabelView {
   /** The pixels to fill. Labels outside are left out. */
   readonly frame: Box;
   readonly units: Units;
+  /** For paper, which holds more than a screen. */
+  readonly mostLabels?: number;
 }
 
 /** What must show, whatever else has to make way. */
@@ -168,7 +170,7 @@ export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [] }
   const seen = boxSeen(view.camera, view.frame);
   const taken: Box[] = [];
   function place<T extends Placed>(places: () => readonly T[]): T[] {
-    if (taken.length >= MOST_LABELS) return [];
+    if (taken.length >= (view.mostLabels ?? MOST_LABELS)) return [];
     for (const label of places()) {
       const box = boxAround(outlineOfLabel(label, 1));
       if (!boxesTouch(box, view.frame) || taken.some((other) => boxesTouch(box, other))) continue;

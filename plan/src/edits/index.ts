@@ -1,4 +1,5 @@
 export * from './closing';
+export * from './floors';
 export * from './headings';
 export * from './items';
 export * from './openings';

@@ -1,0 +1,25 @@
+import { readFile } from 'node:fs/promises';
+import { testReceipt } from '@planner/plan/api';
+import type { Page } from '@playwright/test';
+import type { Account } from './accounts';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+/** Another call changes the same purchase, so an expiry in the past ends it. */
+export const subscribe = (account: Account, expiresAt?: Date) =>
+  account.call('POST', '/billing/receipts', {
+    receipt: testReceipt('pro.monthly', { purchaseId: account.user.id, expiresAt: expiresAt?.toISOString() }),
+  });
+
+/** From the Paywall. */
+export async function buyMonthly(page: Page) {
+  await page.getByRole('radio', { name: /^Monthly/ }).tap();
+  await button(page, 'Subscribe').tap();
+  await button(page, 'Confirm test purchase').tap();
+}
+
+/** From the Export sheet. */
+export async function download(page: Page, format: 'PDF' | 'PNG') {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, format).tap()]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}

@@ -1,0 +1,28 @@
+import { floorBelow, nextFloor, removeFloor } from '@planner/plan/edits';
+import { isRefusal, type Refusal } from '@planner/plan/model';
+import { editDesign, showFloor, zoomToFit } from '@/stores/editor';
+import type { Editor } from './state';
+
+export function switchFloor(editor: Editor, floorId: string): void {
+  showFloor(editor, floorId);
+  zoomToFit(editor);
+}
+
+/** Adds an empty floor on top and shows it, ready to draw on. */
+export function addFloor(editor: Editor): Refusal | undefined {
+  const { design } = editor.getState();
+  const floor = nextFloor(design);
+  const refusal = editDesign(editor, { ...design, floors: [...design.floors, floor] }, { tool: 'wall' });
+  if (!refusal) switchFloor(editor, floor.id);
+  return refusal;
+}
+
+/** If it was on show, the floor below takes its place. */
+export function deleteFloor(editor: Editor, floorId: string): Refusal | undefined {
+  const { design, floorId: shownId } = editor.getState();
+  const next = removeFloor(design, floorId);
+  if (isRefusal(next)) return next;
+  const refusal = editDesign(editor, next);
+  if (!refusal && floorId === shownId) switchFloor(editor, (floorBelow(design, floorId) ?? next.floors[0]).id);
+  return refusal;
+}

@@ -1,0 +1,20 @@
+import { type Design, type Floor, isRefusal, type Outcome } from '@planner/plan/model';
+import { documentOf, imageOf } from '@planner/plan/printing';
+import type { Easel } from './easel';
+import { fileNameOf } from './fileName';
+import { deliverPdf, deliverPng } from './files';
+
+function accepted<T>(outcome: Outcome<T>): T {
+  if (isRefusal(outcome)) throw new Error(outcome.refused);
+  return outcome;
+}
+
+/** Opens the share sheet on a phone, and downloads in a browser. Throws the reason if it cannot. */
+export async function exportPdf(design: Design): Promise<void> {
+  await deliverPdf(accepted(documentOf(design)), fileNameOf(design.name, 'pdf'));
+}
+
+export async function exportPng(design: Design, floor: Floor, easel: Easel): Promise<void> {
+  const name = design.floors.length > 1 ? `${design.name} - ${floor.name}` : design.name;
+  await deliverPng(accepted(imageOf(design, floor)), fileNameOf(name, 'png'), easel);
+}

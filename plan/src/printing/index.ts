@@ -1,0 +1,4 @@
+export * from './exports';
+export * from './markup';
+export { type Paper, PX_PER_PT } from './papers';
+export type { Layer, PrintedWords, Printout, Size } from './printout';

@@ -1,0 +1,91 @@
+import { cameraPinning, centreOfBox, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
+import type { Box } from '../geometry';
+import { boundsOf, layoutOf } from '../layout';
+import type { Design, Floor, Point } from '../model';
+import { caption, generousEms, type PrintedWords, type Printout, type Size } from './printout';
+import { keyBlock, keyRooms } from './roomKey';
+import { scaleBar } from './scaleBar';
+
+export type Heading = Pick<Design, 'name' | 'units'>;
+
+/** A floor that has something on it. */
+export interface Subject {
+  readonly floor: Floor;
+  readonly bounds: Box;
+}
+
+/** Wide enough for any printer. */
+const MARGIN_PX = 52;
+const HEADER_PX = 52;
+const FOOTER_PX = 40;
+/** Round the plan, for the lengths of its outside walls. */
+const LABEL_ROOM_PX = 34;
+
+const EVERYWHERE: Box = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
+
+export function subjectOf(floor: Floor): Subject | undefined {
+  const bounds = boundsOf(layoutOf(floor));
+  return bounds ? { floor, bounds } : undefined;
+}
+
+/** The smallest page that holds the plan, with no key. */
+export const sizeNeeded = ({ bounds }: Subject, pxPerMm: number): Size => ({
+  widthPx: (bounds.maxX - bounds.minX) * pxPerMm + 2 * (MARGIN_PX + LABEL_ROOM_PX),
+  heightPx: (bounds.maxY - bounds.minY) * pxPerMm + 2 * (MARGIN_PX + LABEL_ROOM_PX) + HEADER_PX + FOOTER_PX,
+});
+
+/** In pixels from the plan's centre. */
+function letter({ floor, bounds }: Subject, { units }: Heading, pxPerMm: number): Lettering & { keyLines: string[] } {
+  const camera = cameraPinning(centreOfBox(bounds), { x: 0, y: 0 }, pxPerMm);
+  const view = { camera, frame: EVERYWHERE, units, mostLabels: Infinity };
+  const labels = labelsOf(floor, view);
+  const { rooms, keyLines } = keyRooms(layoutOf(floor), labels.rooms, view);
+  return { ...letteringOf({ ...labels, rooms }), keyLines };
+}
+
+function titles(name: string, floorName: string, widthPx: number): PrintedWords[] {
+  const fitted = (text: string, sizePx: number): number => Math.min(sizePx, widthPx / generousEms(text));
+  return [
+    caption(name, { x: MARGIN_PX, y: MARGIN_PX + 18 }, { sizePx: fitted(name, 24), ink: 'ink', bold: true }),
+    caption(floorName, { x: MARGIN_PX, y: MARGIN_PX + 40 }, { sizePx: fitted(floorName, 14) }),
+  ];
+}
+
+export interface Composition {
+  /** The shortest page that holds the plan and its key. */
+  readonly heightPx: number;
+  /** `note` goes opposite the scale bar. */
+  print(heightPx: number, note?: string): Printout;
+}
+
+/** Lays a floor out for a page of this width: the titles, the plan, its key and a scale bar. */
+export function compose(heading: Heading, subject: Subject, pxPerMm: number, widthPx: number): Composition {
+  const innerPx = widthPx - 2 * MARGIN_PX;
+  const { shapes, words, keyLines } = letter(subject, heading, pxPerMm);
+  const key = keyBlock(keyLines, { widthPx: innerPx, heightPx: innerPx / 3 });
+
+  function print(heightPx: number, note?: string): Printout {
+    const bottomPx = heightPx - MARGIN_PX;
+    const keyTopPx = bottomPx - FOOTER_PX - key.heightPx;
+    const centre = { x: widthPx / 2, y: (MARGIN_PX + HEADER_PX + keyTopPx) / 2 };
+    const onPage = ({ x, y }: Point): Point => ({ x: x + centre.x, y: y + centre.y });
+    const bar = scaleBar({ x: MARGIN_PX, y: bottomPx }, pxPerMm, heading.units);
+    return {
+      widthPx,
+      heightPx,
+      layers: [
+        { camera: cameraPinning(centreOfBox(subject.bounds), centre, pxPerMm), shapes: pictureOf(subject.floor) },
+        { camera: { pxPerMm: 1, xPx: centre.x, yPx: centre.y }, shapes },
+        { camera: { pxPerMm: 1, xPx: 0, yPx: 0 }, shapes: bar.shapes },
+      ],
+      words: [
+        ...titles(heading.name, subject.floor.name, innerPx),
+        ...words.map((each): PrintedWords => ({ ...each, at: onPage(each.at), anchor: 'middle' })),
+        ...key.wordsAt({ x: MARGIN_PX, y: keyTopPx }),
+        ...bar.words,
+        ...(note ? [caption(note, { x: widthPx - MARGIN_PX, y: bottomPx }, { anchor: 'end' })] : []),
+      ],
+    };
+  }
+  return { heightPx: sizeNeeded(subject, pxPerMm).heightPx + key.heightPx, print };
+}
