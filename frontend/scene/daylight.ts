@@ -1,7 +1,7 @@
 import { DataTexture, LinearFilter, Vector4 } from 'three';
 import { advance, boxAround, clamp, pointOnWall, times } from '@planner/plan/geometry';
-import { spaceAt } from '@planner/plan/layout';
-import type { Point } from '@planner/plan/model';
+import { type Space, spaceAt } from '@planner/plan/layout';
+import type { Opening, Point } from '@planner/plan/model';
 import { METRES_PER_MM } from './MeshBuilder';
 import type { Site } from './site';
 
@@ -12,10 +12,13 @@ export interface Daylight {
   readonly placement: Vector4;
 }
 
-interface Source {
+/** A window from the outdoors into a room. */
+export interface Source {
+  /** The middle of its inner face. */
   readonly at: Point;
   readonly inwards: Point;
-  readonly areaMm2: number;
+  readonly opening: Opening;
+  readonly space: Space;
 }
 
 const FINEST_TEXEL_MM = 160;
@@ -25,23 +28,22 @@ const REACH_MM = 7_000;
 /** A window is no point: within about this distance its light hardly grows. */
 const SOFTNESS_MM = 1_500;
 
-function sourcesOf({ layout, voids }: Site): Source[] {
+export function sourcesOf({ layout, voids }: Site): Source[] {
   return voids.flatMap(({ frame, opening }) => {
     if (opening.type !== 'window') return [];
     const middleMm = opening.offsetMm + opening.widthMm / 2;
     const left = pointOnWall(frame, middleMm, frame.leftMm + 30);
     const right = pointOnWall(frame, middleMm, -frame.rightMm - 30);
-    const [isLeftIn, isRightIn] = [Boolean(spaceAt(layout, left)), Boolean(spaceAt(layout, right))];
-    if (isLeftIn === isRightIn) return [];
-    const areaMm2 = opening.widthMm * opening.heightMm;
-    return [{ at: isLeftIn ? left : right, inwards: times(frame.left, isLeftIn ? 1 : -1), areaMm2 }];
+    const [onLeft, onRight] = [spaceAt(layout, left), spaceAt(layout, right)];
+    const space = onLeft ?? onRight;
+    if (!space || (onLeft && onRight)) return [];
+    return [{ at: onLeft ? left : right, inwards: times(frame.left, onLeft ? 1 : -1), opening, space }];
   });
 }
 
 /** Bakes the windows' light, which walls stop. It is there to give rooms depth, and claims no compass bearing. */
-export function daylightOf(site: Site): Daylight {
+export function daylightOf(site: Site, sources: readonly Source[]): Daylight {
   const { extent, origin } = site;
-  const sources = sourcesOf(site);
   const longSideMm = Math.max(extent.maxX - extent.minX, extent.maxY - extent.minY);
   const texelMm = sources.length > 0 ? Math.max(FINEST_TEXEL_MM, longSideMm / MOST_TEXELS_ACROSS) : longSideMm;
   const corner = { x: extent.minX - 2 * texelMm, y: extent.minY - 2 * texelMm };
@@ -49,7 +51,8 @@ export function daylightOf(site: Site): Daylight {
   const rows = Math.ceil((extent.maxY - extent.minY) / texelMm) + 4;
   const sums = new Float32Array(columns * rows * 4);
 
-  for (const { at, inwards, areaMm2 } of sources) {
+  for (const { at, inwards, opening } of sources) {
+    const areaMm2 = opening.widthMm * opening.heightMm;
     const rays = Array.from({ length: RAYS + 1 }, (_, ray) => {
       const angle = Math.atan2(inwards.y, inwards.x) + (ray / RAYS - 0.5) * Math.PI;
       return { x: Math.cos(angle), y: Math.sin(angle) };

@@ -14,6 +14,8 @@ export interface Corner {
 /** One flat side of the masonry, with air to its left. */
 export interface Facade extends Segment {
   readonly along: Point;
+  /** The direction that it is lit as: its own, but for a hairline step between two walls, which takes theirs. */
+  readonly lit: Point;
   readonly lengthMm: number;
   readonly start: Corner;
   readonly end: Corner;
@@ -24,13 +26,17 @@ export interface Facade extends Segment {
 /** Keeps the mitre of a needle-sharp corner from shooting off. */
 const LEAST_MITRE_SPREAD = 0.4;
 
+/** A step or recess gathers its full shade from this depth on. */
+const FULL_SHADE_MM = 250;
+const HAIRLINE_MM = 12;
+
 export const FLAT: Corner = { depth: 0, mitre: { x: 0, y: 0 } };
 
-function cornerBetween(before: Point, after: Point): Corner {
+function cornerBetween(before: Point, after: Point, shorterMm: number): Corner {
   const straightness = dot(before, after);
   const spread = Math.max(LEAST_MITRE_SPREAD, 1 + straightness);
   return {
-    depth: cross(before, after) < 0 ? Math.min(1, 1 - straightness) : 0,
+    depth: cross(before, after) < 0 ? Math.min(1, 1 - straightness, Math.sqrt(shorterMm / FULL_SHADE_MM)) : 0,
     mitre: { x: (before.y + after.y) / spread, y: -(before.x + after.x) / spread },
   };
 }
@@ -38,14 +44,19 @@ function cornerBetween(before: Point, after: Point): Corner {
 function facadesOfRing(site: Site, ring: Ring, finish: Finish): Facade[] {
   const count = ring.length;
   const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
-  const corners = directions.map((after, i) => cornerBetween(directions[(i + count - 1) % count], after));
+  const lengthsMm = ring.map((from, i) => distance(from, ring[(i + 1) % count]));
+  const before = (i: number): number => (i + count - 1) % count;
+  const corners = directions.map((after, i) =>
+    cornerBetween(directions[before(i)], after, Math.min(lengthsMm[before(i)], lengthsMm[i])),
+  );
   return ring.map((from, i) => {
     const to = ring[(i + 1) % count];
     return {
       from,
       to,
       along: directions[i],
-      lengthMm: distance(from, to),
+      lit: directions[lengthsMm[i] < HAIRLINE_MM ? before(i) : i],
+      lengthMm: lengthsMm[i],
       start: corners[i],
       end: corners[(i + 1) % count],
       holes: holesIn(site, { from, to }),

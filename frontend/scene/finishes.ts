@@ -14,13 +14,13 @@ export interface Finish {
 export const FLOOR_COLOURS: Record<Flooring, Rgb> = {
   boards: rgb('#D3B088'),
   tiles: rgb('#C9CCCB'),
-  paving: rgb('#DAD7CF'),
+  paving: rgb('#E9E6DF'),
 };
 export const JOINERY = rgb('#FFFEFB');
 export const CEILING = rgb('#FBFAF7');
 export const WALL_TOP = rgb('#3A4354');
 
-export const LIVING: Finish = { flooring: 'boards', wall: rgb('#EFE9DF') };
+export const LIVING: Finish = { flooring: 'boards', wall: rgb('#EBE4D8') };
 export const OUTDOORS: Finish = { flooring: 'paving', wall: rgb('#F6F2EB') };
 const BATHROOM: Finish = { flooring: 'tiles', wall: rgb('#EDF0EF'), tiledWalls: true };
 

@@ -1,7 +1,7 @@
 import type { Ring, WallFrame } from '@planner/plan/geometry';
 import { type Layout, remember } from '@planner/plan/layout';
 import { CEILING, FLOOR_COLOURS, FLOORING, type Flooring } from './finishes';
-import { addPatch, type Patch, patchesOf, patchOf } from './levels';
+import { addPatch, bandsOf, type Patch, patchOf } from './levels';
 import { METRES_PER_MM } from './MeshBuilder';
 import type { Site } from './site';
 
@@ -25,9 +25,8 @@ function addFloorPatch({ layout, meshes, origin }: Site, patch: Patch, flooring:
   });
 }
 
-export function addFlooring(site: Site, rings: readonly Ring[], flooring: Flooring): void {
-  for (const patch of patchesOf(rings)) addFloorPatch(site, patch, flooring);
-}
+/** The floor that runs through an opening. */
+export const addThreshold = (site: Site, rings: readonly Ring[]): void => addFloorPatch(site, bandsOf(rings), 'boards');
 
 /** Each room's floor and ceiling, and a terrace round them all. Until a room is closed, the terrace is its floor. */
 export function addFloorsAndCeilings(site: Site): void {

@@ -1,9 +1,7 @@
 import { elevationMm, type Part, partsOf, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
 import { directionTo, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { blocksTheWay } from '@planner/plan/walking';
 import { type MeshBuilder, rgb } from './MeshBuilder';
-import { addItemShade } from './shade';
 import type { Site } from './site';
 
 /** With more items than this, cushions lose their round edges, so that a full floor still fits a phone's memory. */
@@ -77,7 +75,6 @@ function addItem(site: Site, item: PlacedItem, coarse: boolean): void {
       mesh.block(slices[0].outline, slices[0].heightMm, slices[1].heightMm);
     }
   }
-  if (blocksTheWay(item)) addItemShade(site, item);
 }
 
 export function addFurniture(site: Site): void {

@@ -1,13 +1,14 @@
 import { BufferGeometry, Float32BufferAttribute, Mesh, Raycaster, Scene, Sphere, Vector3 } from 'three';
+import { boxAround, indexByBox } from '@planner/plan/geometry';
 import type { Layout } from '@planner/plan/layout';
-import type { Aim, Spot } from '@planner/plan/walking';
-import { daylightOf } from './daylight';
+import { type Aim, blocksTheWay, type Spot } from '@planner/plan/walking';
+import { daylightOf, type Source, sourcesOf } from './daylight';
 import { facadesOf } from './facades';
 import { addFloorsAndCeilings } from './floors';
 import { addFurniture } from './furniture';
 import { materialsFor, noiseTexture } from './materials';
 import { METRES_PER_MM } from './MeshBuilder';
-import { addWallShade } from './shade';
+import { addItemShade, addShadeBehind, addWallShade, addWindowLight } from './shade';
 import { type Layer, LAYERS, type Site, siteOf } from './site';
 import { addCasing, addDoorLeaf, addGlazing, addSkirting, footingsOf } from './trim';
 import { addFacade, addLining, addWallTops } from './walls';
@@ -31,10 +32,12 @@ export const toSpot = ({ x, y, z }: Vector3, scale = 1 / METRES_PER_MM): Spot =>
   heightMm: y * scale,
 });
 
-function build(site: Site): void {
+function build(site: Site, windows: readonly Source[]): void {
   addFloorsAndCeilings(site);
   addWallTops(site);
-  for (const facade of facadesOf(site)) {
+  for (const source of windows) addWindowLight(site, source);
+  const facades = facadesOf(site);
+  for (const facade of facades) {
     const footings = footingsOf(facade);
     addFacade(site, facade);
     addSkirting(site, facade, footings);
@@ -47,6 +50,12 @@ function build(site: Site): void {
     if (cut.opening.type === 'window') addGlazing(site, cut);
   }
   addFurniture(site);
+  const standing = site.layout.floor.items.filter(blocksTheWay);
+  const facadesNear = indexByBox(standing.length > 0 ? facades : [], ({ from, to }) => boxAround([from, to]));
+  for (const item of standing) {
+    addItemShade(site, item);
+    addShadeBehind(site, item, facadesNear);
+  }
 }
 
 const skyGeometry = (): BufferGeometry =>
@@ -54,10 +63,11 @@ const skyGeometry = (): BufferGeometry =>
 
 export function buildHomeScene(layout: Layout, ceilingHeightMm: number): HomeScene {
   const site = siteOf(layout, ceilingHeightMm);
-  build(site);
-  const daylight = daylightOf(site);
+  const windows = sourcesOf(site);
+  build(site, windows);
+  const daylight = daylightOf(site, windows);
   const noise = noiseTexture();
-  const materials = materialsFor(daylight, noise, ceilingHeightMm);
+  const materials = materialsFor(daylight, noise, site);
 
   const meshes = [...LAYERS, 'sky' as const].map((name, renderOrder) => {
     const geometry = name === 'sky' ? skyGeometry() : site.meshes[name].geometry();

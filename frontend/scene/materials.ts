@@ -11,7 +11,7 @@ import {
 import type { Daylight } from './daylight';
 import { METRES_PER_MM } from './MeshBuilder';
 import * as shaders from './shaders';
-import type { Layer } from './site';
+import type { Layer, Site } from './site';
 
 const NOISE_SIZE = 64;
 
@@ -38,7 +38,7 @@ const PAINTED_OVER = { depthFunc: AlwaysDepth };
 export function materialsFor(
   daylight: Daylight,
   noise: DataTexture,
-  ceilingHeightMm: number,
+  { ceilingHeightMm, extent }: Site,
 ): Record<Layer | 'sky', ShaderMaterial> {
   const material = (fragmentShader: string, rest?: ShaderMaterialParameters, contrast = 0): ShaderMaterial =>
     new ShaderMaterial({
@@ -49,6 +49,7 @@ export function materialsFor(
         daylight: { value: daylight.texture },
         daylightPlacement: { value: daylight.placement },
         ceilingHeight: { value: ceilingHeightMm * METRES_PER_MM },
+        plotRadius: { value: (Math.hypot(extent.maxX - extent.minX, extent.maxY - extent.minY) / 2) * METRES_PER_MM },
         contrast: { value: contrast },
       },
       ...rest,
@@ -63,6 +64,7 @@ export function materialsFor(
     wallTops: material(shaders.SOLID_FRAGMENT),
     trim: material(shaders.SOLID_FRAGMENT, {}, 0.3),
     furniture: material(shaders.SOLID_FRAGMENT, {}, 1),
+    wallShade: material(shaders.SHADE_FRAGMENT, { transparent: true, depthWrite: false }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),
     sky: material(shaders.SKY_FRAGMENT, { vertexShader: shaders.SKY_VERTEX, depthWrite: false }),
   };

@@ -1,16 +1,24 @@
-import { itemOutline } from '@planner/plan/geometry';
-import type { PlacedItem } from '@planner/plan/model';
+import { partsOf } from '@planner/plan/catalogue';
+import { advance, boxAround, type BoxSearch, dot, itemOutline, leftOf, minus } from '@planner/plan/geometry';
+import { intersect, reversed } from '@planner/plan/layout';
+import type { PlacedItem, Point } from '@planner/plan/model';
+import type { Source } from './daylight';
 import { type Facade, mitredOff, offFacade } from './facades';
 import { OUTDOORS } from './finishes';
-import type { Panel } from './panels';
+import { addPatch, bandsOf } from './levels';
+import { type Panel, panelsAround } from './panels';
 import type { Site } from './site';
+import { paneCount } from './trim';
 
-// A patch of shade carries its strength as its red, and four fades, each from 0 at an edge to 1 at full strength.
+// A patch carries its strength as its red, a green of 1 if it is light and not shade, and four fades, each from 0 at an edge to 1 at full strength.
 
 const FLOOR_STRIP = { widthMm: 420, strength: [0.2, 0, 0] } as const;
 const GROUND_STRIP = { widthMm: 900, strength: [0.3, 0, 0] } as const;
 const CEILING_STRIP = { widthMm: 420, strength: [0.13, 0, 0] } as const;
 const UNDER_ITEM = { blurMm: 230, spreadMm: 130, strength: [0.42, 0, 0] } as const;
+const BEHIND_ITEM = { withinMm: 220, offWallMm: 3, blurMm: 300, spreadMm: 170, strength: [0.24, 0, 0] } as const;
+/** `throw` is how far the light runs in for each millimetre that it falls. */
+const WINDOW_LIGHT = { throw: 0.95, slant: 0.3, blurMm: 130, strength: [0.24, 1, 0] } as const;
 const DOORWAY_FADE_MM = 200;
 
 /** The dusk that gathers where a wall meets the floor and the ceiling. */
@@ -24,6 +32,7 @@ export function addWallShade(
   const { widthMm, strength } = isOutdoors ? GROUND_STRIP : FLOOR_STRIP;
   shade.paint(strength);
   for (const { fromMm, toMm } of footings) {
+    if (toMm - fromMm < Math.min(DOORWAY_FADE_MM, lengthMm)) continue;
     const run = 0.5 + (toMm - fromMm) / DOORWAY_FADE_MM;
     const [fadeIn, fadeOut] = [fromMm > 0 ? 0 : 1, toMm < lengthMm ? 0 : 1];
     const nearStart = offFacade(facade, fromMm, 0);
@@ -63,4 +72,86 @@ export function addItemShade({ meshes: { shade } }: Site, item: PlacedItem): voi
     shade.vertex(backRight.x, backRight.y, 0, wide, 0, 0, deep),
     shade.vertex(backLeft.x, backLeft.y, 0, 0, wide, 0, deep),
   );
+}
+
+/** The shadow round an item on a wall that it stands against. */
+export function addShadeBehind(site: Site, item: PlacedItem, facadesNear: BoxSearch<Facade>): void {
+  const { wallShade } = site.meshes;
+  const { withinMm, offWallMm, blurMm, spreadMm, strength } = BEHIND_ITEM;
+  const outline = itemOutline(item);
+  for (const facade of facadesNear(boxAround(outline, withinMm))) {
+    const offMm = (point: Point): number => dot(minus(point, facade.from), leftOf(facade.along));
+    const touching = outline.filter((corner) => offMm(corner) < withinMm);
+    if (touching.length !== 2 || offMm(item) < 0) continue;
+    const [startMm, endMm] = touching
+      .map((corner) => dot(minus(corner, facade.from), facade.along))
+      .sort((a, b) => a - b);
+    const isSideOn = touching.includes(outline[0]) !== touching.includes(outline[1]);
+    const topMm = Math.min(solidHeightMm(item, isSideOn), site.ceilingHeightMm - spreadMm);
+    if (topMm === 0) continue;
+    const vertexAt = (alongMm: number, heightMm: number): number => {
+      const { x, y } = offFacade(facade, alongMm, offWallMm);
+      const fade = (insideMm: number): number => (insideMm + spreadMm) / blurMm;
+      return wallShade.vertex(
+        x,
+        y,
+        heightMm,
+        fade(alongMm - startMm),
+        fade(endMm - alongMm),
+        fade(topMm - heightMm),
+        1,
+      );
+    };
+    const whole = {
+      fromMm: Math.max(0, startMm - spreadMm),
+      toMm: Math.min(facade.lengthMm, endMm + spreadMm),
+      bottomMm: 0,
+      topMm: topMm + spreadMm,
+    };
+    wallShade.paint(strength);
+    for (const { fromMm, toMm, bottomMm, topMm: highMm } of panelsAround(whole, facade.holes)) {
+      wallShade.quad(
+        vertexAt(toMm, bottomMm),
+        vertexAt(fromMm, bottomMm),
+        vertexAt(fromMm, highMm),
+        vertexAt(toMm, highMm),
+      );
+    }
+  }
+}
+
+/** How high an item fills its width, or its depth: all of a wardrobe, a bed's headboard, and none of a lamp or a table. */
+function solidHeightMm(item: PlacedItem, isSideOn: boolean): number {
+  const broad = partsOf(item).filter(
+    ({ minX, maxX, minY, maxY, bottomMm, topMm }) =>
+      (isSideOn ? (maxY - minY) / item.depthMm : (maxX - minX) / item.widthMm) > 0.8 &&
+      topMm - bottomMm > item.heightMm * 0.2,
+  );
+  return broad.length > 0 ? Math.max(...broad.map(({ topMm }) => topMm)) : 0;
+}
+
+/** The soft pool of light that each pane of a window lays on the floor of its room. */
+export function addWindowLight(
+  { meshes: { shade }, ceilingHeightMm }: Site,
+  { at, inwards, opening, space }: Source,
+): void {
+  const { slant, blurMm, strength } = WINDOW_LIGHT;
+  const sideways = leftOf(inwards);
+  const nearMm = opening.sillMm * WINDOW_LIGHT.throw;
+  const farMm = Math.min(ceilingHeightMm, opening.sillMm + opening.heightMm) * WINDOW_LIGHT.throw;
+  const paneMm = opening.widthMm / paneCount(opening.widthMm);
+  const room = [space.outline, ...space.islands].map(reversed);
+  const pointAt = (sideMm: number, inMm: number): Point =>
+    advance(advance(at, inwards, inMm), sideways, sideMm + inMm * slant);
+  shade.paint(strength);
+  for (let fromMm = -opening.widthMm / 2; fromMm < (opening.widthMm - paneMm) / 2; fromMm += paneMm) {
+    const toMm = fromMm + paneMm;
+    const pool = [pointAt(fromMm, nearMm), pointAt(toMm, nearMm), pointAt(toMm, farMm), pointAt(fromMm, farMm)];
+    addPatch(shade, bandsOf(intersect([pool], room)), 1, (corner) => {
+      const inMm = dot(minus(corner, at), inwards);
+      const sideMm = dot(minus(corner, at), sideways) - inMm * slant;
+      const fades = [sideMm - fromMm, toMm - sideMm, inMm - nearMm, (farMm - inMm) / 4].map((mm) => mm / blurMm);
+      return shade.vertex(corner.x, corner.y, 0, ...fades);
+    });
+  }
 }

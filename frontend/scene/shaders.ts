@@ -35,9 +35,15 @@ vec3 daylightAt(vec2 place) {
 // A hemisphere light and a slanting one, so that no two walls of a room are equally bright, and then the windows.
 vec3 lightOn(vec3 normal) {
   vec3 day = daylightAt(vPlace.xz + normal.xz * 0.26);
-  float fill = 0.875 + 0.075 * normal.y + dot(normal.xz, vec2(0.062, 0.03));
-  float windows = 0.1 * day.x + 0.13 * dot(normal.xz, day.yz);
+  float fill = 0.865 + 0.06 * normal.y + dot(normal.xz, vec2(0.052, 0.022));
+  float windows = 0.085 * day.x + 0.1 * dot(normal.xz, day.yz);
   return fill * vec3(1.0, 0.992, 0.98) + windows * vec3(0.96, 1.0, 1.07);
+}
+
+// Eases the brightest colours towards white, so that white trim keeps its shape beside a window.
+vec4 exposed(vec3 colour) {
+  vec3 over = max(colour - 0.9, 0.0);
+  return vec4(colour - over + over / (1.0 + over * 6.5), 1.0);
 }
 
 // How much of this pixel lies in a joint, for joints at whole numbers. It fades to their average with distance.
@@ -52,14 +58,14 @@ float joint(float at, float width) {
 /** `surface` is the distance to the facade's two corners, and whether it is tiled. */
 export const WALL_FRAGMENT = /* glsl */ `
 ${LIT}
-float dusk(float gap) { return 0.075 * exp(-gap * 9.0) + 0.075 * exp(-gap * 1.7); }
+float dusk(float gap) { return 0.065 * exp(-abs(gap) * 9.0) + 0.09 * exp(-abs(gap) * 1.5); }
 void main() {
   float shade = (1.0 - dusk(vSurface.x)) * (1.0 - dusk(vSurface.y));
-  shade *= (1.0 - 0.8 * dusk(abs(ceilingHeight - vPlace.y))) * (1.0 - 0.7 * dusk(abs(vPlace.y)));
+  shade *= (1.0 - 0.8 * dusk(ceilingHeight - vPlace.y)) * (1.0 - 0.7 * dusk(vPlace.y));
   float grout = max(joint(vSurface.x / 0.2, 0.02), joint(vPlace.y / 0.2, 0.02));
   vec3 tiles = mix(vec3(0.72, 0.82, 0.83), vec3(0.95), grout);
   vec3 colour = mix(vPaint, tiles, vSurface.z * step(vPlace.y, 1.202));
-  gl_FragColor = vec4(colour * lightOn(vNormal) * shade * 1.085, 1.0);
+  gl_FragColor = exposed(colour * lightOn(vNormal) * shade * 1.11);
 }`;
 
 /** `surface` is the distance along and across the grain, and the flooring's number. */
@@ -108,7 +114,7 @@ void main() {
   float modelling = 0.1 * normal.y + dot(normal.xz, vec2(0.05, -0.035)) - 0.2 * sideways * exp(-vPlace.y * 3.5);
   float facingEye = 0.06 * dot(normal, normalize(vToEye)) - 0.03;
   vec3 light = lightOn(normal) * (1.06 + contrast * modelling + facingEye) - 0.07 * contrast * max(normal.y, 0.0);
-  gl_FragColor = vec4(vPaint * mix(light, vec3(1.06), vSurface.x), 1.0);
+  gl_FragColor = exposed(vPaint * mix(light, vec3(1.2), vSurface.x));
 }`;
 
 export const SHADE_FRAGMENT = /* glsl */ `
@@ -117,7 +123,7 @@ varying vec4 vSurface;
 void main() {
   vec4 fade = smoothstep(0.0, 1.0, vSurface);
   float cover = fade.x * fade.y * fade.z * fade.w;
-  gl_FragColor = vec4(0.13, 0.1, 0.08, vPaint.r * cover * sqrt(cover));
+  gl_FragColor = vec4(mix(vec3(0.13, 0.1, 0.08), vec3(1.0, 0.97, 0.88), vPaint.g), vPaint.r * cover * sqrt(cover));
 }`;
 
 export const GLASS_FRAGMENT = /* glsl */ `
@@ -139,17 +145,22 @@ void main() {
 /** Sky, clouds, a far line of trees and a lawn without end. */
 export const SKY_FRAGMENT = /* glsl */ `
 ${NOISE}
+uniform float plotRadius;
 varying vec3 vRay, vEye;
 const vec3 HAZE = vec3(0.89, 0.94, 0.97);
 float billows(vec2 at) { return 0.57 * speckle(at) + 0.28 * speckle(at * 2.0 + 17.0) + 0.15 * speckle(at * 4.0 + 5.0); }
 void main() {
   vec3 ray = normalize(vRay);
   float steepness = max(abs(ray.y), 0.002);
+  // From the air the land fades away, and leaves the home like a model on a table.
+  float aloft = smoothstep(1.7, 4.0, vEye.y);
   vec3 colour;
   if (ray.y < 0.0) {
     float range = vEye.y / steepness;
     float patches = (billows((vEye.xz + ray.xz * range) * 0.9) - 0.5) * smoothstep(0.02, 0.2, steepness) / (1.0 + range * 0.08);
     colour = mix(vec3(0.67, 0.77, 0.58) * (1.0 + 0.16 * patches), vec3(0.72, 0.81, 0.7), exp(-steepness * 14.0));
+    float beyond = smoothstep(0.9, 2.1, length(vEye.xz + ray.xz * range) / (plotRadius + 1.0));
+    colour = mix(colour, HAZE, aloft * (0.3 + 0.7 * beyond));
   } else {
     colour = mix(HAZE, vec3(0.47, 0.69, 0.94), 1.0 - exp(-ray.y * 3.2));
     float cloud = smoothstep(0.55, 0.8, billows(ray.xz / (ray.y + 0.18) * 2.2));
@@ -157,8 +168,8 @@ void main() {
     float bearing = atan(ray.z, ray.x) * (64.0 / 3.14159265);
     float far = 0.012 + 0.05 * billows(vec2(bearing * 0.5, 7.5));
     float near = -0.012 + 0.06 * billows(vec2(bearing, 31.5));
-    colour = mix(colour, vec3(0.71, 0.81, 0.8), 1.0 - smoothstep(far, far + 0.002, ray.y));
-    colour = mix(colour, vec3(0.56, 0.69, 0.59), 1.0 - smoothstep(near, near + 0.002, ray.y));
+    colour = mix(colour, vec3(0.71, 0.81, 0.8), (1.0 - aloft) * (1.0 - smoothstep(far, far + 0.002, ray.y)));
+    colour = mix(colour, vec3(0.56, 0.69, 0.59), (1.0 - aloft) * (1.0 - smoothstep(near, near + 0.002, ray.y)));
   }
   gl_FragColor = vec4(colour, 1.0);
 }`;

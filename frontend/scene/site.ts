@@ -15,6 +15,7 @@ export const LAYERS = [
   'wallTops',
   'trim',
   'furniture',
+  'wallShade',
   'glass',
 ] as const;
 export type Layer = (typeof LAYERS)[number];

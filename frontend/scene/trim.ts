@@ -9,9 +9,9 @@ import type { Site, Void } from './site';
 
 // All trim lies beside an opening and never in it, so that the opening keeps the size that was measured.
 const SKIRTING = { heightMm: 90, proudMm: 12 };
-const CASING = { widthMm: 65, proudMm: 20 };
+const CASING = { widthMm: 70, setBackMm: 5, proudMm: 20 };
 const SILL = { thicknessMm: 32, proudMm: 48, hornMm: 90 };
-const LEAF = { thicknessMm: 40, stileMm: 105, recessMm: 9, gapMm: 6 };
+const LEAF = { thicknessMm: 40, stileMm: 105, railSunkMm: 3, recessMm: 11, gapMm: 6 };
 const GLAZING_BAR_MM = 36;
 const PANE_MM = 750;
 const HANDLE = rgb('#4A4F57');
@@ -44,11 +44,25 @@ export function addSkirting({ meshes: { trim } }: Site, facade: Facade, footings
   }
 }
 
+const bareEnds = (board: Panel, atMm: number, boards: readonly Panel[]): Panel[] =>
+  panelsAround(
+    board,
+    boards
+      .filter((other) => other !== board && (other.fromMm === atMm || other.toMm === atMm))
+      .map(({ bottomMm, topMm }) => ({ ...board, bottomMm, topMm })),
+  );
+
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
 export function addCasing({ meshes: { trim }, ceilingHeightMm }: Site, facade: Facade, hole: Hole): void {
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;
   const isBareGap = cut.opening.type === 'doorway' && topMm > ceilingHeightMm;
   if (isBareGap || Math.abs(cross(facade.along, cut.frame.along)) > PARALLEL_SINE) return;
+  const margins = facade.holes.map((each) => ({
+    fromMm: each.fromMm - CASING.setBackMm,
+    toMm: each.toMm + CASING.setBackMm,
+    bottomMm: each.bottomMm,
+    topMm: each.topMm + CASING.setBackMm,
+  }));
   const addBoards = (sidewaysMm: number, lowMm: number, highMm: number, proudMm: number): void => {
     const whole = {
       fromMm: Math.max(0, fromMm - sidewaysMm),
@@ -56,8 +70,17 @@ export function addCasing({ meshes: { trim }, ceilingHeightMm }: Site, facade: F
       bottomMm: Math.max(0, lowMm),
       topMm: Math.min(ceilingHeightMm - 1, highMm),
     };
-    for (const board of panelsAround(whole, facade.holes)) {
-      trim.block(strip(facade.from, facade.along, board.fromMm, board.toMm, 0, proudMm), board.bottomMm, board.topMm);
+    const boards = panelsAround(whole, margins);
+    for (const board of boards) {
+      const outline = strip(facade.from, facade.along, board.fromMm, board.toMm, 0, proudMm);
+      trim.upright(outline[0], outline[1], board.bottomMm, board.topMm);
+      trim.level(outline, board.topMm, 1);
+      trim.level(outline, board.bottomMm, -1);
+      // An end that butts on the next board is left out, or its edge would glint through the joint.
+      for (const end of bareEnds(board, board.toMm, boards))
+        trim.upright(outline[1], outline[2], end.bottomMm, end.topMm);
+      for (const end of bareEnds(board, board.fromMm, boards))
+        trim.upright(outline[3], outline[0], end.bottomMm, end.topMm);
     }
   };
   trim.paint(JOINERY);
@@ -81,17 +104,19 @@ export function addDoorLeaf(site: Site, { frame, opening, topMm }: Void): void {
     trim.block(strip(hinge, open, fromMm, toMm, behind * sunkMm, behind * (LEAF.thicknessMm - sunkMm)), bottom, top);
   const lockMm = lowMm + (highMm - lowMm) * 0.48;
   const innerMm = widthMm - stileMm;
-  trim.paint(JOINERY);
+  trim.paint(JOINERY, 0.975);
   addPiece(0, stileMm, lowMm, highMm);
   addPiece(innerMm, widthMm, lowMm, highMm);
-  addPiece(stileMm, innerMm, lowMm, lowMm + stileMm * 1.8);
-  addPiece(stileMm, innerMm, lockMm - stileMm * 0.7, lockMm + stileMm * 0.7);
-  addPiece(stileMm, innerMm, highMm - stileMm, highMm);
-  trim.paint(JOINERY, 0.945);
+  addPiece(stileMm, innerMm, lowMm, lowMm + stileMm * 1.8, LEAF.railSunkMm);
+  addPiece(stileMm, innerMm, lockMm - stileMm * 0.7, lockMm + stileMm * 0.7, LEAF.railSunkMm);
+  addPiece(stileMm, innerMm, highMm - stileMm, highMm, LEAF.railSunkMm);
+  trim.paint(JOINERY, 0.925);
   addPiece(stileMm, innerMm, lowMm + stileMm, highMm - stileMm, LEAF.recessMm);
   trim.paint(HANDLE);
   addPiece(widthMm - stileMm * 1.6, widthMm - stileMm * 0.45, lockMm - 9, lockMm + 9, -28);
 }
+
+export const paneCount = (widthMm: number): number => Math.max(1, Math.round(widthMm / PANE_MM));
 
 /** Glass halfway through the wall, parted by glazing bars. A door that overlaps the window takes its share away. */
 export function addGlazing(site: Site, { frame, opening, topMm }: Void): void {
@@ -107,7 +132,7 @@ export function addGlazing(site: Site, { frame, opening, topMm }: Void): void {
     glass.upright(at(pane.fromMm), at(pane.toMm), pane.bottomMm, pane.topMm);
     glass.upright(at(pane.toMm), at(pane.fromMm), pane.bottomMm, pane.topMm);
   }
-  const panes = Math.round(widthMm / PANE_MM);
+  const panes = paneCount(widthMm);
   const halfMm = GLAZING_BAR_MM / 2;
   trim.paint(JOINERY);
   for (let i = 1; i < panes; i++) {

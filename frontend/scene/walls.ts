@@ -12,7 +12,7 @@ import {
 import { ROUNDING_MM, solidsWithout, subtract } from '@planner/plan/layout';
 import { type Facade, FLAT } from './facades';
 import { CEILING, JOINERY, WALL_TOP } from './finishes';
-import { addFlooring } from './floors';
+import { addThreshold } from './floors';
 import { addLevelRings } from './levels';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
 import { holesIn, type Panel, panelsAround } from './panels';
@@ -27,7 +27,7 @@ const BEHIND_MM = ROUNDING_MM + 0.5;
  * seam between them would sparkle.
  */
 function addPanels(mesh: MeshBuilder, facade: Facade, panels: readonly Panel[]): void {
-  const { from, along, lengthMm, start, end, finish } = facade;
+  const { from, along, lit, lengthMm, start, end, finish } = facade;
   const startM = UNSHADED_M * (1 - start.depth) ** 3;
   const endM = UNSHADED_M * (1 - end.depth) ** 3;
   const vertexAt = (alongMm: number, heightMm: number): number =>
@@ -46,7 +46,7 @@ function addPanels(mesh: MeshBuilder, facade: Facade, panels: readonly Panel[]):
       .filter((mm) => mm > bottomMm && mm < topMm)
       .sort((a, b) => a - b);
 
-  mesh.facing(along.y, -along.x, 0);
+  mesh.facing(lit.y, -lit.x, 0);
   mesh.paint(finish.wall);
   for (const panel of panels) {
     let atStart = vertexAt(panel.fromMm, panel.bottomMm);
@@ -95,7 +95,7 @@ function addReveals(site: Site, cut: Void): void {
       ...holesIn(site, { from, to }).filter((hole) => hole.cut.order < cut.order),
     ];
     const finish = { flooring: 'boards', wall: JOINERY } as const;
-    const reveal = { from, to, along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes, finish };
+    const reveal = { from, to, along, lit: along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes, finish };
     for (const [fromMm, toMm] of stretches) {
       addPanels(
         site.meshes.walls,
@@ -128,7 +128,7 @@ function addHeadAndSill(site: Site, cut: Void): void {
   addLevelRings(meshes.ceilings, head, Math.min(cut.topMm, ceilingHeightMm), -1);
   meshes.wallTops.paint(JOINERY);
   if (cut.bottomMm > 0) addLevelRings(meshes.wallTops, sill, cut.bottomMm, 1);
-  else addFlooring(site, sill, 'boards');
+  else addThreshold(site, sill);
 }
 
 export function addLining(site: Site, cut: Void): void {

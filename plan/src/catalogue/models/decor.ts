@@ -36,9 +36,9 @@ export const DECOR: Record<string, Model> = {
     round(PAINT.brass, around(w / 2, 120), around(d / 2, 120), [h - 25, h]),
   ],
   rug: (w, d, h) => [
-    box('#E4DAC6', [0, w], [0, d], [0, h * 0.8]),
-    box('#B98A6B', inset(w, 90), inset(d, 90), [h * 0.8, h * 0.9]),
-    box('#EDE5D5', inset(w, 130), inset(d, 130), [h * 0.9, h]),
+    box('#CFC3AE', [0, w], [0, d], [0, h * 0.8]),
+    box('#A9785C', inset(w, 90), inset(d, 90), [h * 0.8, h * 0.9]),
+    box('#DBD2C1', inset(w, 130), inset(d, 130), [h * 0.9, h]),
   ],
   plant: (w, d, h) => [
     round(PAINT.clay, inset(w, w * 0.2), inset(d, d * 0.2), [0, h * 0.26], { taper: 1.35 }),
