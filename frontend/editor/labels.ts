@@ -25,7 +25,12 @@ export function labelsOnShow(editor: Editor, form: Form | undefined): Labels {
   const state = editor.getState();
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
   for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
-  return labelsOf(floorIn(state), labelView(editor), { tones, measures: form?.sketch.measures });
+  const hidesPlain = state.focus?.kind === 'item' || state.focus?.kind === 'opening';
+  return labelsOf(floorIn(state), labelView(editor), {
+    tones,
+    measures: form?.sketch.measures,
+    hidesPlain: form && hidesPlain,
+  });
 }
 
 export function labelNear<T extends Labels['lengths' | 'rooms'][number]>(

@@ -15,7 +15,7 @@ import {
 import { framesNear, framesThrough, JOIN_MM, type Layout, layoutOf, looseEnds, spaceAt } from '@planner/plan/layout';
 import { isRefusal, type Point, type Refusal, WALL_THICKNESS_MM } from '@planner/plan/model';
 import { faceNear } from '@planner/plan/snapping';
-import { editFloor } from '@/stores/editor';
+import { editFloor, zoomToFit } from '@/stores/editor';
 import { type Editor, floorIn, NO_ENTRY, type Pen } from './state';
 import { middleOfView } from './viewport';
 
@@ -91,7 +91,9 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
   const legs = [...before, leg];
   const miss = wasTyped ? closingError(floor, legs) : null;
   if (!miss && layoutOf(next).spaces.length > layoutOf(floor).spaces.length) {
-    return editFloor(editor, next, { focus: null, entry: NO_ENTRY });
+    const refusal = editFloor(editor, next, { focus: null, entry: NO_ENTRY });
+    if (!refusal && wasTyped) zoomToFit(editor);
+    return refusal;
   }
   const pen = { at: endOf(leg.wall, 'end'), legs, arrow: likelyArrow(legs), miss };
   const panel = state.focus?.kind === 'pen' ? TYPING_A_LENGTH : { focus: null, entry: NO_ENTRY };

@@ -37,7 +37,7 @@ export interface ViewportState {
   readonly drawn: Camera;
   /** Whether the last move was made by the app, and so is animated. */
   readonly glides: boolean;
-  /** Until the plan is first touched, it is fitted again as the controls find their sizes. */
+  /** From a zoom to fit until the next touch, the plan is fitted again whenever the controls change size. */
   readonly isUntouched: boolean;
   readonly widthPx: number;
   readonly heightPx: number;
@@ -98,7 +98,7 @@ export function showAll(viewport: Viewport, box: Box | null, glides = true): voi
   const camera = box
     ? cameraFitting(box, frame, CLOSEST_FIT_PX_PER_MM)
     : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
-  viewport.setState({ camera, drawn: camera, glides });
+  viewport.setState({ camera, drawn: camera, glides, isUntouched: true });
 }
 
 /** Brings a part of the plan clear of the controls, moving as little as it can and never zooming in. */

@@ -3,7 +3,7 @@ import { changedFaces } from '@planner/plan/drawing';
 import { floorBelow } from '@planner/plan/edits';
 import { boundsOf, layoutOf, settled } from '@planner/plan/layout';
 import { type Design, type Floor, isRefusal, type Outcome, type Refusal, refuse } from '@planner/plan/model';
-import { isNewerFormat, parseDesign, proRefusal } from '@planner/plan/schema';
+import { isNewerFormat, parseDesign, proRefusal, sizeRefusal } from '@planner/plan/schema';
 import { type Editor, type EditorState, floorIn, NO_ENTRY, type Ports, type Step } from '@/editor/state';
 import { createViewport, showAll } from '@/editor/viewport';
 
@@ -39,7 +39,8 @@ export function readOnlyReason(state: EditorState): string | undefined {
   return state.isPro || floorIn(state) === state.design.floors[0] ? undefined : EXTRA_FLOOR;
 }
 
-const stepOf = ({ design, floorId, pen }: EditorState): Step => ({ design, floorId, pen });
+/** A step keeps the floor that its edit was made on, so that undoing and redoing it are both seen. */
+const stepOf = ({ design, pen }: EditorState, floorId: string): Step => ({ design, floorId, pen });
 
 /** Nothing is stored that the server would turn away. */
 function store(editor: Editor, next: Design, patch: Partial<EditorState>): Refusal | undefined {
@@ -50,7 +51,7 @@ function store(editor: Editor, next: Design, patch: Partial<EditorState>): Refus
     editor.ports.offerPro(needsPro.refused);
     return needsPro;
   }
-  const checked = parseDesign(next);
+  const checked = sizeRefusal(next) ?? parseDesign(next);
   if (isRefusal(checked)) return checked;
   editor.setState({ ...PASSING, design: editor.ports.save({ ...next, units }), ...patch });
   return undefined;
@@ -66,7 +67,7 @@ export function editDesign(
   const state = editor.getState();
   if (next === state.design) return undefined;
   return store(editor, next, {
-    past: [...state.past, stepOf(state)].slice(-UNDO_STEPS),
+    past: [...state.past, stepOf(state, state.floorId)].slice(-UNDO_STEPS),
     future: [],
     pen: null,
     ...patch,
@@ -100,7 +101,7 @@ function goBackTo(editor: Editor, step: Step, history: Pick<EditorState, 'past' 
   const { design, floorId, tool, entry } = editor.getState();
   // The version and the time stay the library's, so that it sees a new edit and not a stale copy.
   const { name, ceilingHeightMm, floors, draft } = step.design;
-  const view = { floorId: step.floorId, pen: tool === 'wall' ? step.pen : null };
+  const view = { floorId: floorIn(step).id, pen: tool === 'wall' ? step.pen : null };
   const patch = { ...history, ...view, entry: { fieldKey: entry.fieldKey, texts: {} } };
   tell(editor, store(editor, { ...design, name, ceilingHeightMm, floors, draft }, patch));
   if (editor.getState().floorId !== floorId) zoomToFit(editor);
@@ -109,13 +110,14 @@ function goBackTo(editor: Editor, step: Step, history: Pick<EditorState, 'past' 
 export function undo(editor: Editor): void {
   const state = editor.getState();
   const step = state.past[state.past.length - 1];
-  if (step) goBackTo(editor, step, { past: state.past.slice(0, -1), future: [stepOf(state), ...state.future] });
+  if (step)
+    goBackTo(editor, step, { past: state.past.slice(0, -1), future: [stepOf(state, step.floorId), ...state.future] });
 }
 
 export function redo(editor: Editor): void {
   const state = editor.getState();
   const [step, ...future] = state.future;
-  if (step) goBackTo(editor, step, { past: [...state.past, stepOf(state)], future });
+  if (step) goBackTo(editor, step, { past: [...state.past, stepOf(state, step.floorId)], future });
 }
 
 export function saveUnits(editor: Editor): void {

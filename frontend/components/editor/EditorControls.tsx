@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, GAP, RADIUS, SHADOW } from '@/config/theme';
 import { formOf } from '@/editor/forms';
+import { floorIn } from '@/editor/state';
 import { type Cover, reveal } from '@/editor/viewport';
 import { usePalette } from '@/hooks/usePalette';
 import { readOnlyReason, zoomToFit } from '@/stores/editor';
 import { useSaveState } from '@/stores/library';
 import { CanvasControls } from './CanvasControls';
+import { FirstSteps } from './FirstSteps';
 import { Inspector } from './Inspector';
 import { ToolDock } from './ToolDock';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
@@ -33,7 +35,11 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const form = useOpenForm();
-  const { designId, lock } = useEditorState((state) => ({ designId: state.design.id, lock: readOnlyReason(state) }));
+  const { designId, lock, isBlank } = useEditorState((state) => ({
+    designId: state.design.id,
+    lock: readOnlyReason(state),
+    isBlank: !state.preview && floorIn(state).walls.length + floorIn(state).items.length === 0,
+  }));
   const saveProblem = useSaveState(designId).reason;
   const isWide = width > height * WIDE_SHARE;
 
@@ -45,9 +51,9 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
   }, [editor, extent, cover]);
 
   function setCover(change: Partial<Cover>): void {
-    const { cover: known, isUntouched } = editor.viewport.getState();
+    const { cover: known, isUntouched, glides } = editor.viewport.getState();
     editor.viewport.setState({ cover: { ...known, ...change } });
-    if (isUntouched && !form) zoomToFit(editor, false);
+    if (isUntouched && !form) zoomToFit(editor, glides);
   }
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
@@ -64,6 +70,7 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
           {lock ? <Callout mood="caution" message={lock} /> : null}
           {banner}
         </View>
+        {isBlank && !form && !lock && !banner && <FirstSteps />}
       </View>
       <View
         onLayout={({ nativeEvent: { layout } }) =>

@@ -29,7 +29,7 @@ export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
   }
   const ceiling = string().test((text, context) => {
     const outcome = withCeiling(text);
-    return !isRefusal(outcome) || context.createError({ message: outcome.refused });
+    return !isRefusal(outcome) || context.createError({ message: () => outcome.refused });
   });
 
   const form = useForm({ name: design.name, ceiling: shownCeiling }, object({ name: nameRule, ceiling }), (values) => {

@@ -19,8 +19,8 @@ const TOOL_BUTTONS: readonly { name: ToolName | 'furniture'; label: string; icon
 ];
 
 const HINTS: Record<ToolName, string> = {
-  wall: 'Drag to draw, or tap a point to type',
-  room: 'Tap inside to name it, or a wall to add on',
+  wall: 'Drag, or tap a start point',
+  room: 'Tap inside to name a room, or a wall to build on',
   door: 'Tap a wall to add a door or a doorway',
   window: 'Tap a wall to add a window',
   select: 'Tap a length to change it, or drag a wall',

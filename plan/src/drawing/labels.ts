@@ -6,15 +6,19 @@ import {
   directionAt,
   directionTo,
   headingDeg,
+  itemOutline,
   leftOf,
+  magnitude,
   midpoint,
+  plus,
   type Ring,
   ringContains,
   type Segment,
 } from '../geometry';
-import { type Face, labelPoint, type Layout, layoutOf, roomOf, type Space } from '../layout';
+import { type Face, labelPoint, type Layout, layoutOf, remember, roomOf, type Space } from '../layout';
 import type { Floor, Point, Units } from '../model';
 import { formatArea, formatLength } from '../units';
+import { liesUnderfoot } from '../walking';
 import { boxSeen, type Camera, toPixels, toPlan } from './camera';
 import { measuredFaces } from './faceKeys';
 
@@ -69,6 +73,8 @@ export interface LabelView {
 export interface Emphasis {
   readonly tones?: ReadonlyMap<Face, Tone>;
   readonly measures?: readonly Measure[];
+  /** Leaves out the walls' own lengths, so that the measures stand alone. */
+  readonly hidesPlain?: boolean;
 }
 
 export const LENGTH_FONT_PX = 11;
@@ -139,9 +145,22 @@ function placesFor(layout: Layout, face: Face, view: LabelView, tone: Tone): Len
   const onPlan = (pixels: readonly Point[]): Point[] => pixels.map((pixel) => toPlan(camera, pixel));
   const [line] = outside.lines;
   const fitsOutside = onPlan([line.from, line.to, ...outlineOfLabel(outside)]).every((at) => isOutdoors(layout, at));
-  const fitsInside = onPlan(outlineOfLabel(inside)).every((at) => ringContains(space.outline, at));
-  return [...(fitsOutside ? [outside] : []), ...(fitsInside || tone !== 'plain' ? [inside] : [])];
+  // A pill that is longer than its face can overhang one end, and so clear the corner at the other.
+  const overhangPx = Math.max(0, inside.widthPx - face.lengthMm * camera.pxPerMm) / 2 + END_MARK_PX;
+  const insides = [0, overhangPx, -overhangPx]
+    .map((px) => ({ ...inside, centre: advance(inside.centre, directionTo(face.from, face.to), px) }))
+    .filter((label) => onPlan(outlineOfLabel(label)).every((at) => ringContains(space.outline, at)));
+  return [...(fitsOutside ? [outside] : []), ...insides, ...(tone === 'plain' ? [] : [inside])];
 }
+
+const itemBoxes = remember((items: Floor['items']) =>
+  items.filter((item) => !liesUnderfoot(item)).map((item) => boxAround(itemOutline(item))),
+);
+
+/** Where a room's label may step to be off the furniture, nearest first. */
+const ASIDE_STEPS_PX = [0, -14, 14, -28, 28, -42, 42, -56, 56]
+  .flatMap((y) => [0, -20, 20, -40, 40].map((x) => ({ x, y })))
+  .sort((a, b) => magnitude(a) - magnitude(b));
 
 /** The name and the area, or as much of them as the room can hold. */
 function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView): RoomLabel[] {
@@ -152,7 +171,7 @@ function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView
   const names = [letters.length, 18, 12, 7]
     .filter((count) => count > 0 && count <= letters.length)
     .map((count) => (count < letters.length ? `${letters.slice(0, count).join('').trim()}…` : letters.join('')));
-  return [
+  const wordings = [
     ...names.map((name) => ({
       ...areaOnly,
       name,
@@ -160,11 +179,20 @@ function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView
       heightPx: 30,
     })),
     areaOnly,
-  ].filter((label) => outlineOfLabel(label).every((pixel) => ringContains(space.outline, toPlan(camera, pixel))));
+  ];
+  const roomBox = boxAround(space.outline);
+  const furniture = itemBoxes(layout.floor.items).filter((box) => boxesTouch(box, roomBox));
+  const onPlan = (label: RoomLabel): Point[] => outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
+  const isClear = (label: RoomLabel): boolean => !furniture.some((box) => boxesTouch(box, boxAround(onPlan(label))));
+  const asides =
+    furniture.length === 0 ? [] : ASIDE_STEPS_PX.map((step) => ({ ...wordings[0], centre: plus(centre, step) }));
+  return [...asides.filter(isClear), ...wordings].filter((label) =>
+    onPlan(label).every((point) => ringContains(space.outline, point)),
+  );
 }
 
 /** The labels that fit at this scale without touching. The rest appear as the view comes closer. */
-export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [] }: Emphasis = {}): Labels {
+export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [], hidesPlain }: Emphasis = {}): Labels {
   const layout = layoutOf(floor);
   const { pxPerMm } = view.camera;
   const seen = boxSeen(view.camera, view.frame);
@@ -186,7 +214,7 @@ export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [] }
     .filter((space) => Math.sqrt(space.areaMm2) * pxPerMm >= SMALLEST_LABELLED_ROOM_PX)
     .filter((space) => boxesTouch(boxAround(space.outline), seen))
     .flatMap((space) => place(() => placesInRoom(layout, space, view)));
-  const plain = measuredFaces(layout)
+  const plain = (hidesPlain ? [] : measuredFaces(layout))
     .filter((face) => face.lengthMm * pxPerMm >= SHORTEST_LABELLED_PX && !tones?.has(face))
     .filter((face) => boxesTouch(boxAround([face.from, face.to]), seen))
     .sort((a, b) => b.lengthMm - a.lengthMm)

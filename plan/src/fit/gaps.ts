@@ -21,6 +21,8 @@ import { canCollide, itemsNear } from './clashes';
 const FARTHEST_GAP_MM = 8000;
 /** What only grazes the corner of an item is beside it, not in front of it. */
 const GRAZE_MM = 3;
+/** A face that slants away more steeply than this belongs to the next side round. */
+const STEEPEST_SLOPE = 2;
 
 /** A straight stretch of something solid, with open air to its left. */
 export type Obstacle = Segment;
@@ -41,6 +43,7 @@ export function clearance(side: Segment, obstacle: Obstacle): Measure | undefine
   if (toMm - fromMm <= GRAZE_MM) return undefined;
 
   const slope = (dot(last, outward) - dot(first, outward)) / (lastMm - firstMm);
+  if (Math.abs(slope) > STEEPEST_SLOPE) return undefined;
   const gapAtMm = (alongMm: number): number => dot(first, outward) + slope * (alongMm - firstMm);
   const isParallel = Math.abs(gapAtMm(toMm) - gapAtMm(fromMm)) < 1;
   const atMm = isParallel ? (fromMm + toMm) / 2 : slope > 0 ? fromMm : toMm;

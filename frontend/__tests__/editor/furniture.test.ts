@@ -1,0 +1,49 @@
+import { catalogItem } from '@planner/plan/catalogue';
+import { placeItem } from '@/editor/commands';
+import { turnHandle } from '@/editor/forms/itemForm';
+import { Desk, deskWithRoom, type Pair } from './desk';
+
+function place(desk: Desk, catalogId: string): Desk {
+  placeItem(desk.editor, catalogItem(catalogId)!);
+  return desk;
+}
+const centreOf = (desk: Desk): Pair => [desk.floor.items[0].x, desk.floor.items[0].y];
+
+test('a new item is selected, in the room, and clear of the others', () => {
+  const desk = place(place(deskWithRoom(), 'armchair'), 'armchair');
+  expect(desk.form).toMatchObject({ title: 'Armchair', caution: undefined });
+  expect(desk.floor.items).toHaveLength(2);
+});
+
+test('a dragged item snaps flush into a corner and shows its gaps', () => {
+  const desk = place(deskWithRoom(), 'sofa-2');
+  desk.drag(centreOf(desk), [890, 380]);
+  expect(centreOf(desk)).toEqual([800, 450]);
+  expect(desk.form?.sketch.measures?.map(({ lengthMm }) => lengthMm)).toEqual([2400, 2100]);
+});
+
+test('it is sized, turned and duplicated from its panel', () => {
+  const desk = place(deskWithRoom(), 'kitchen-unit').set('Width', '50 cm').set('Depth', '580').set('Height', '870');
+  desk.set('Rotation', '-90').pick('Turn 90°').pick('Duplicate');
+  const [first, second] = desk.floor.items;
+  expect(first).toMatchObject({ widthMm: 500, depthMm: 580, heightMm: 870, rotationDeg: 0 });
+  expect(second).toEqual({ ...first, id: second.id, x: first.x + 500 });
+  expect(desk.set('Width', '0').problem).toMatch(/more than nothing/);
+});
+
+test('its handle turns it in steps of 15°', () => {
+  const desk = place(deskWithRoom(), 'armchair');
+  const [x, y] = centreOf(desk);
+  const handle = turnHandle(desk.floor.items[0], desk.editor.viewport.getState().drawn.pxPerMm);
+  expect(desk.drag([handle.x, handle.y], [x + 30, y + 900]).floor.items[0].rotationDeg).toBe(45);
+});
+
+test('a Pro item opens the paywall for a free user, also as a duplicate after a lapse', () => {
+  const desk = place(deskWithRoom(), 'piano');
+  expect([desk.floor.items.length, desk.offers.length]).toEqual([0, 1]);
+  desk.editor.setState({ isPro: true });
+  place(desk, 'piano').editor.setState({ isPro: false });
+  desk.pick('Turn 90°').pick('Duplicate');
+  expect(desk.floor.items).toMatchObject([{ rotationDeg: 90 }]);
+  expect(desk.offers).toHaveLength(2);
+});

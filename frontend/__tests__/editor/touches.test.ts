@@ -1,0 +1,171 @@
+import { toPlan } from '@planner/plan/drawing';
+import { frameOf, headingDeg } from '@planner/plan/geometry';
+import { NOT_CLOSED } from '@planner/plan/layout';
+import { warningsOf } from '@/editor/sketch';
+import { clearFrame, moveView, restView, reveal } from '@/editor/viewport';
+import { floorOf, wallBetween } from '../../../plan/tests/floors';
+import { Desk, deskWithRoom } from './desk';
+
+describe('fingers', () => {
+  test('a stroke shows its length and angle, and stores nothing until it lifts', () => {
+    const desk = new Desk().hold([0, 0], [1490, -880]);
+    expect(desk.state.preview?.readout).toBe('1.75 m · 30°');
+    expect(desk.saves).toEqual([]);
+    desk.touches.up(0);
+    expect([desk.state.preview, desk.saves.length, desk.state.past.length]).toEqual([null, 1, 1]);
+  });
+
+  test.each([
+    ['a second finger', (desk: Desk) => (desk.touches.down(1, { x: 9, y: 9 }), desk.touches.up(1))],
+    ['Esc', (desk: Desk) => desk.press('Escape')],
+    ['the system', (desk: Desk) => desk.touches.lose()],
+  ])('%s cancels a stroke of any tool', (_, cancel) => {
+    for (const [tool, start] of [
+      ['wall', [1000, 1000]],
+      ['select', [1000, -50]],
+      ['select', [0, 0]],
+    ] as const) {
+      const desk = deskWithRoom().use(tool);
+      const { design } = desk.state;
+      desk.hold(start, [1800, 1500]);
+      expect(desk.state.preview).not.toBeNull();
+      cancel(desk);
+      desk.touches.move(0, desk.pixel([2000, 2000]));
+      desk.touches.up(0);
+      expect(desk.state.preview).toBeNull();
+      expect(desk.state.design).toBe(design);
+    }
+  });
+
+  test('a drag is dropped if the plan was undone under it', () => {
+    const desk = deskWithRoom().use('select').hold([1000, -50], [1000, -550]).press('z', { command: true });
+    desk.touches.up(0);
+    expect(desk.floor.walls).toHaveLength(3);
+  });
+
+  test('two fingers keep what they hold under them, and the picture is drawn again only at rest', () => {
+    const { touches, editor, state } = deskWithRoom();
+    const view = () => editor.viewport.getState();
+    const { drawn } = view();
+    const held = toPlan(drawn, { x: 100, y: 100 });
+    touches.down(0, { x: 100, y: 100 });
+    touches.down(1, { x: 200, y: 100 });
+    touches.move(1, { x: 260, y: 100 });
+    touches.move(0, { x: 110, y: 100 });
+    expect(view().camera.pxPerMm).toBeCloseTo(drawn.pxPerMm * 1.5);
+    expect(toPlan(view().camera, { x: 110, y: 100 }).x).toBeCloseTo(held.x);
+    expect(view().drawn).toBe(drawn);
+    touches.up(0);
+    touches.up(1);
+    expect(view().drawn).toBe(view().camera);
+    expect(editor.getState()).toBe(state);
+  });
+
+  test('a selection that the panel would hide is brought above it', () => {
+    const desk = deskWithRoom().use('select').tap([1000, 3050]);
+    const { viewport } = desk.editor;
+    viewport.setState({ widthPx: 390, heightPx: 780, cover: { topPx: 52, rightPx: 0, bottomPx: 400 } });
+    reveal(viewport, desk.form!.extent);
+    const frame = clearFrame(viewport.getState());
+    for (const { x, y } of [desk.pixel([0, 3000]), desk.pixel([4000, 3100])]) {
+      expect(x > frame.minX && x < frame.maxX && y > frame.minY && y < frame.maxY).toBe(true);
+    }
+  });
+});
+
+describe('snapping', () => {
+  const withWall = () => new Desk(floorOf([wallBetween([1007, 1003], [4007, 1003])])).use('wall');
+  const lastWall = (desk: Desk) => frameOf(desk.floor.walls.at(-1)!);
+
+  test('an end joins a corner within 150 mm at the starting zoom, with one tick', () => {
+    const desk = withWall().drag([4500, 3000], [4130, 1003], [4140, 1003]);
+    expect([lastWall(desk).to, desk.ticks]).toEqual([{ x: 4007, y: 1003 }, 1]);
+    expect(lastWall(withWall().drag([4500, 3000], [4170, 1003])).to.x).not.toBe(4007);
+  });
+
+  test('the radius is fixed on screen', () => {
+    const desk = withWall();
+    moveView(desk.editor.viewport, { x: 0, y: 0 }, { x: 0, y: 0 }, 4);
+    restView(desk.editor.viewport);
+    expect(lastWall(desk.drag([4100, 3000], [4100, 1003])).to.x).toBe(4100);
+  });
+
+  test('an end stops on the wall that it meets, at a snapped angle', () => {
+    expect(lastWall(withWall().drag([2000, 3000], [2060, 1120]))).toMatchObject({ to: { x: 2000, y: 1003 } });
+  });
+
+  test('an end comes into line with a corner, and a guide shows which', () => {
+    const desk = withWall().hold([2000, 3000], [3900, 3050]);
+    expect(desk.state.preview?.guides).toMatchObject([{ from: { x: 4007, y: 1003 } }]);
+    desk.touches.up(0);
+    expect(lastWall(desk).to).toEqual({ x: 4007, y: 3000 });
+  });
+
+  test('angles snap relative to the wall being left', () => {
+    const desk = new Desk(floorOf([wallBetween([0, 0], [3000, 368])])).use('wall').drag([3000, 368], [2730, 2400]);
+    expect(headingDeg(lastWall(desk).along)).toBeCloseTo(97, 1);
+  });
+
+  test('with the switch off, angles and lengths are free and ends still join', () => {
+    const desk = withWall();
+    desk.editor.setState({ guided: false });
+    expect(lastWall(desk.drag([4050, 1020], [4213, 2987]))).toMatchObject({
+      from: { x: 4007, y: 1003 },
+      to: { x: 4213, y: 2987 },
+    });
+  });
+
+  test('a dragged wall in feet comes out in whole inches', () => {
+    expect(new Desk(undefined, { units: 'imperial' }).drag([0, 0], [3664, 30]).lengthsMm).toEqual([3658]);
+  });
+});
+
+describe('changing walls', () => {
+  const divided = () => deskWithRoom().drag([1500, -20], [1500, 3020]).use('select');
+
+  test('the distance to a partition moves the partition, and the other lengths that change are highlighted', () => {
+    const desk = divided().tapLength('2.45 m').type('2');
+    expect(desk.lengthsMm).toEqual([1900, 1900, 2000, 2000, 3000, 3000, 3000, 3000]);
+    expect(desk.state.changed.map(({ lengthMm }) => lengthMm).sort()).toEqual([1900, 1900, 2000, 2000]);
+  });
+
+  test('the user picks which end moves', () => {
+    const desk = deskWithRoom().use('select').tapLength('4.00 m').pick('Move left end').type('5');
+    expect(Math.min(...desk.floor.walls.map(({ x1 }) => x1))).toBe(-1000);
+  });
+
+  test('a dragged wall shows the lengths that it will leave', () => {
+    const desk = divided().hold([1500, 700], [1800, 700]);
+    const shownMm = desk.state.preview!.measures!.map(({ lengthMm }) => lengthMm).sort();
+    desk.touches.up(0);
+    expect(shownMm).toEqual([1750, 1750, 2150, 2150]);
+    expect(desk.lengthsMm.slice(0, 4)).toEqual(shownMm);
+  });
+
+  test('a dragged corner takes its walls along, and snaps back into square', () => {
+    const desk = deskWithRoom().use('select').drag([4000, 3000], [5000, 3040]);
+    expect([desk.areas, desk.lengthsMm]).toEqual([['13.5 m²'], [3000, 3162, 4000, 5000]]);
+    expect(desk.drag([5000, 3000], [4070, 2950]).lengthsMm).toEqual([3000, 3000, 4000, 4000]);
+  });
+
+  test('the side of its line that a wall lies on can be changed', () => {
+    expect(divided().tap([1500, 700]).pick('Left of line').lengthsMm.slice(0, 4)).toEqual([1400, 1400, 2500, 2500]);
+  });
+
+  test('a value that is typed and left is used; one that is refused holds the panel once', () => {
+    const desk = deskWithRoom().use('select').tapLength('4.00 m').press('5').tap([9000, 9000]);
+    expect([desk.areas, desk.form]).toEqual([['15.0 m²'], undefined]);
+    desk.tapLength('5.00 m').press('0').tap([9000, 9000]);
+    expect(desk.problem).toBeDefined();
+    expect([desk.tap([9000, 9000]).form, desk.areas]).toEqual([undefined, ['15.0 m²']]);
+  });
+
+  test('a tap in an open outline says so and marks its loose ends', () => {
+    const desk = deskWithRoom().use('select').tap([4050, 500]).press('Delete').use('room').tap([2000, 1500]);
+    expect([desk.notices, desk.state.sheet]).toEqual([[NOT_CLOSED], null]);
+    expect(warningsOf(desk.floor, desk.state.showsLooseEnds).cautions).toEqual([
+      { x: 4000, y: 0 },
+      { x: 4000, y: 3000 },
+    ]);
+  });
+});

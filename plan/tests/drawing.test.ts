@@ -1,0 +1,76 @@
+import {
+  cameraFitting,
+  cameraPinning,
+  frameOfSize,
+  labelsOf,
+  letteringOf,
+  outlineOfLabel,
+  pictureOf,
+  swingPath,
+} from '../src/drawing';
+import { frameOf } from '../src/geometry';
+import { boundsOf, intersect, layoutOf, nameRoom } from '../src/layout';
+import type { Floor } from '../src/model';
+import { sampleFloor } from '../src/sample';
+import { floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
+
+const PHONE = frameOfSize(390, 780);
+const fitted = (floor: Floor) => ({
+  camera: cameraFitting(boundsOf(layoutOf(floor))!, frameOfSize(390, 780, 34)),
+  frame: PHONE,
+  units: 'metric' as const,
+});
+
+test('a wall between two rooms shows a length in each, and each room its area', () => {
+  const floor = floorOf([...rectangle(4000, 3000), wallBetween([1500, 0], [1500, 3000])]);
+  const { lengths, rooms } = labelsOf(floor, fitted(floor));
+  expect(lengths.map(({ text }) => text).sort()).toEqual([
+    '1.45 m',
+    '1.45 m',
+    '2.45 m',
+    '2.45 m',
+    ...Array(4).fill('3.00 m'),
+  ]);
+  expect(rooms.map(({ text }) => text).sort()).toEqual(['4.4 m²', '7.4 m²']);
+});
+
+test.each([
+  ['a furnished flat', sampleFloor()],
+  ['a thousand walls', gridOfRooms(22, 22)],
+])('the labels of %s never touch and never read upside down, at any zoom', (_, floor) => {
+  let seen = 0;
+  for (let pxPerMm = 0.002; pxPerMm < 1; pxPerMm *= 1.5) {
+    const camera = cameraPinning({ x: 3000, y: 3000 }, { x: 195, y: 390 }, pxPerMm);
+    const { lengths, rooms } = labelsOf(floor, { camera, frame: PHONE, units: 'imperial' });
+    const outlines = [...lengths, ...rooms].map((label) => outlineOfLabel(label));
+    outlines.forEach((outline, i) => expect(intersect([outline], outlines.slice(i + 1))).toEqual([]));
+    expect(lengths.every(({ angleDeg }) => Math.abs(angleDeg) <= 95)).toBe(true);
+    seen += outlines.length;
+  }
+  expect(seen).toBeGreaterThan(60);
+});
+
+test('a long name is shortened to its room', () => {
+  const floor = nameRoom(
+    floorOf(rectangle(1200, 6000)),
+    { x: 600, y: 600 },
+    'The long gallery on the north side',
+  ) as Floor;
+  expect(letteringOf(labelsOf(floor, fitted(floor))).words[0].text).toBe('The long gal…');
+});
+
+test('a thousand walls are a handful of paths, made once', () => {
+  const floor = gridOfRooms(22, 22);
+  expect(pictureOf(floor).length).toBeLessThanOrEqual(10);
+  expect(pictureOf(floor)).toBe(pictureOf(floor));
+});
+
+test.each([
+  ['start', 'right', 'M1000 50L1000 850A800 800 0 0 0 1800 50'],
+  ['end', 'right', 'M1800 50L1800 850A800 800 0 0 1 1000 50'],
+  ['start', 'left', 'M1000 -50L1000 -850A800 800 0 0 1 1800 -50'],
+  ['end', 'left', 'M1800 -50L1800 -850A800 800 0 0 0 1000 -50'],
+] as const)('a door hung at its %s that swings %s has its arc about the hinge', (hinge, swing, path) => {
+  const wall = wallBetween([0, 0], [4000, 0]);
+  expect(swingPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { hinge, swing }) })).toBe(path);
+});
