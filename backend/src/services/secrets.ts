@@ -8,8 +8,8 @@ const BLOCK_SIZE = 8;
 const PASSES = 3;
 const KEY_BYTES = 32;
 
-// Hashes share Node's four worker threads with file reads and compression, and take 32 MB each.
-const inTurn = pLimit(2);
+// A hash takes a whole core and 32 MB. One at a time leaves the rest to those who are saving.
+const inTurn = pLimit(1);
 
 export const randomSecret = (): string => randomBytes(KEY_BYTES).toString('base64url');
 
