@@ -49,7 +49,7 @@ function inField(editor: Editor, form: Form, { key, shift }: KeyPress): boolean 
 export function pressKey(editor: Editor, touches: Touches, press: KeyPress): boolean {
   const state = editor.getState();
   const { key, command, shift } = press;
-  if (state.sheet || state.onPick || readOnlyReason(state)) return false;
+  if (state.sheet || readOnlyReason(state)) return false;
   if (command) {
     const letter = key.toLowerCase();
     if (letter !== 'z' && letter !== 'y') return false;

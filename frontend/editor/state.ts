@@ -3,7 +3,7 @@ import type { FaceKey } from '@planner/plan/drawing';
 import type { ClosingError, Leg, Setting } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face } from '@planner/plan/layout';
-import type { Design, Floor, Point, Side, Units } from '@planner/plan/model';
+import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
 import type { Sketch } from './sketch';
 import type { Viewport } from './viewport';
 
@@ -43,11 +43,19 @@ export interface NewRoomFocus {
   readonly corner: Point;
 }
 
+export interface ScaleFocus {
+  readonly kind: 'scale';
+  readonly face: FaceKey;
+  /** What the step had to adjust to make these floors. */
+  readonly report?: { readonly floors: Design['floors']; readonly message: string };
+}
+
 /** What the panel under the plan is about. */
 export type Focus =
   | WallFocus
   | OpeningFocus
   | NewRoomFocus
+  | ScaleFocus
   | { readonly kind: 'item'; readonly id: string }
   | { readonly kind: 'pen'; readonly mode: PenMode };
 
@@ -84,8 +92,6 @@ export interface EditorState extends Step {
   /** Lengths that the last edit altered besides the one typed. */
   readonly changed: readonly Face[];
   readonly showsLooseEnds: boolean;
-  /** While this is set it gets every tap on the plan in place of the tool, and one finger pans. */
-  readonly onPick: ((point: Point) => void) | null;
 }
 
 /** What the Editor needs from the app around it. */
@@ -111,3 +117,10 @@ export const settingOf = ({ design, units }: EditorState): Setting => ({
   ceilingHeightMm: design.ceilingHeightMm,
   units,
 });
+
+/** The photo lies under the first floor only. */
+export const draftIn = (state: Step): Draft | undefined =>
+  floorIn(state) === state.design.floors[0] ? state.design.draft : undefined;
+
+export const photoOnShow = (state: Step): Draft | undefined =>
+  state.design.draft?.hidden ? undefined : draftIn(state);

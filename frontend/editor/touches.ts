@@ -2,7 +2,9 @@ import { toPlan } from '@planner/plan/drawing';
 import { distance, midpoint } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { readOnlyReason } from '@/stores/editor';
+import { pickWallToScaleBy } from './draft';
 import { leaveField } from './entry';
+import { formOf } from './forms';
 import type { Editor } from './state';
 import { type Drag, TOOLS } from './tools';
 import { moveView, restView } from './viewport';
@@ -80,15 +82,20 @@ export class Touches {
     return toPlan(this.editor.viewport.getState().camera, pixel);
   }
 
+  /** The scale step takes every tap in place of the tool, and one finger pans. */
+  private isScaling(): boolean {
+    return this.editor.getState().focus?.kind === 'scale' && formOf(this.editor) !== undefined;
+  }
+
   private tap(point: Point): void {
     const state = this.editor.getState();
-    if (state.onPick) state.onPick(point);
+    if (this.isScaling()) pickWallToScaleBy(this.editor, point);
     else if (!readOnlyReason(state) && leaveField(this.editor)) TOOLS[state.tool].tap(this.editor, point);
   }
 
   private startDrag(pixel: Point): void {
     const state = this.editor.getState();
-    const mayEdit = !state.onPick && !readOnlyReason(state);
+    const mayEdit = !this.isScaling() && !readOnlyReason(state);
     const drag = mayEdit ? TOOLS[state.tool].drag?.(this.editor, this.onPlan(pixel)) : undefined;
     this.enter(drag ? { name: 'dragging', drag, planAtStart: state.design.floors } : { name: 'viewing' });
   }

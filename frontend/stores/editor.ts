@@ -3,8 +3,9 @@ import { changedFaces } from '@planner/plan/drawing';
 import { floorBelow } from '@planner/plan/edits';
 import { boundsOf, layoutOf, settled } from '@planner/plan/layout';
 import { type Design, type Floor, isRefusal, type Outcome, type Refusal, refuse } from '@planner/plan/model';
+import { boxOfDraft } from '@planner/plan/scale';
 import { isNewerFormat, parseDesign, proRefusal, sizeRefusal } from '@planner/plan/schema';
-import { type Editor, type EditorState, floorIn, NO_ENTRY, type Ports, type Step } from '@/editor/state';
+import { type Editor, type EditorState, floorIn, NO_ENTRY, photoOnShow, type Ports, type Step } from '@/editor/state';
 import { createViewport, showAll } from '@/editor/viewport';
 
 export const UNDO_STEPS = 200;
@@ -28,7 +29,6 @@ export function createEditor(design: Design, isPro: boolean, ports: Ports): Edit
     tool: design.floors[0].walls.length === 0 ? 'wall' : 'select',
     guided: true,
     sheet: null,
-    onPick: null,
   }));
   return { ...store, viewport: createViewport(), ports };
 }
@@ -100,7 +100,8 @@ export function tell(editor: Editor, refusal: Refusal | undefined): void {
 function goBackTo(editor: Editor, step: Step, history: Pick<EditorState, 'past' | 'future'>): void {
   const { design, floorId, tool, entry } = editor.getState();
   // The version and the time stay the library's, so that it sees a new edit and not a stale copy.
-  const { name, ceilingHeightMm, floors, draft } = step.design;
+  const { name, ceilingHeightMm, floors } = step.design;
+  const draft = step.design.draft && { ...step.design.draft, hidden: design.draft?.hidden };
   const view = { floorId: floorIn(step).id, pen: tool === 'wall' ? step.pen : null };
   const patch = { ...history, ...view, entry: { fieldKey: entry.fieldKey, texts: {} } };
   tell(editor, store(editor, { ...design, name, ceilingHeightMm, floors, draft }, patch));
@@ -147,5 +148,8 @@ export function showFloor(editor: Editor, floorId: string): void {
 export function zoomToFit(editor: Editor, glides = true): void {
   const state = editor.getState();
   const below = floorBelow(state.design, state.floorId);
-  showAll(editor.viewport, boundsOf(layoutOf(floorIn(state))) ?? (below ? boundsOf(layoutOf(below)) : null), glides);
+  const [layout, photo] = [layoutOf(floorIn(state)), photoOnShow(state)];
+  // Until a room is closed, the photo is what is being traced.
+  const own = photo && layout.spaces.length === 0 ? boxOfDraft(photo) : boundsOf(layout);
+  showAll(editor.viewport, own ?? (below ? boundsOf(layoutOf(below)) : null), glides);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { frameOf } from '../src/geometry';
 import { type Face, facesOf, layoutOf, nameRoom, roomOf, settled } from '../src/layout';
 import { type Design, type Floor, isRefusal, newDesign, type Outcome } from '../src/model';
-import { byHandStart, longestFace, nearestFace, scaleDraft } from '../src/scale';
+import { byHandStart, longestFace, scaleDraft } from '../src/scale';
 import { parseDesign } from '../src/schema';
 import { floorOf, insideLengthsOf, loop, openingIn, rectangle, turnedBy, wallBetween } from './floors';
 
@@ -87,7 +87,7 @@ test('whatever shrinks past a limit is fitted and reported', () => {
 
 test('a length outside the limits is refused, as is one that would push another wall outside them', () => {
   const design = draftOf(floorOf(rectangle(8000, 2000)));
-  const shortSide = nearestFace(layoutIn(design), { x: 100, y: 1000 });
+  const shortSide = facesOf(layoutIn(design)).find(({ lengthMm }) => lengthMm === 2000);
   expect(scaledTo(design, 99)).toEqual({ refused: 'A wall must be between 100 mm and 50.00 m long.' });
   expect(scaledTo(design, 20_000, shortSide)).toEqual({ refused: expect.stringContaining('would be too large') });
 });

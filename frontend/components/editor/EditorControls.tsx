@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DraftBar } from '@/components/draft/DraftBar';
 import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, GAP, RADIUS, SHADOW } from '@/config/theme';
 import { formOf } from '@/editor/forms';
@@ -69,6 +70,7 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
           {saveProblem ? <Callout mood="error" message={saveProblem} /> : null}
           {lock ? <Callout mood="caution" message={lock} /> : null}
           {banner}
+          <DraftBar />
         </View>
         {isBlank && !form && !lock && !banner && <FirstSteps />}
       </View>

@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useRef } f
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { DraftPhoto } from '@/components/draft/DraftPhoto';
 import type { Touches } from '@/editor/touches';
 import { START_PX_PER_MM } from '@/editor/viewport';
 import { useWheel } from '@/hooks/useWheel';
@@ -73,6 +74,7 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
         {widthPx > 0 && (
           <Animated.View style={[styles.layer, moved]}>
             <View style={[styles.layer, unmoved]}>
+              <DraftPhoto />
               <PlanDrawing underlay={underlay} />
             </View>
           </Animated.View>

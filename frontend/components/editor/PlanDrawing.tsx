@@ -1,12 +1,12 @@
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { boxSeen, frameOfSize, gridShapes, pictureOf, svgTransform } from '@planner/plan/drawing';
+import { boxSeen, frameOfSize, gridShapes, pictureOf, svgTransform, untintedPictureOf } from '@planner/plan/drawing';
 import { LabelLayer } from '@/components/plan/LabelLayer';
 import { ShapeLayer } from '@/components/plan/ShapeLayer';
 import { labelsOnShow } from '@/editor/labels';
 import { shapesOfSketch, warningsOf } from '@/editor/sketch';
-import { floorIn } from '@/editor/state';
+import { floorIn, photoOnShow } from '@/editor/state';
 import { OVERSCAN_PX } from '@/editor/viewport';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
 
@@ -15,12 +15,13 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
   const editor = useEditor();
   const form = useOpenForm();
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
-  const { floor, units, pen, showsLooseEnds, isDragging, isRemeasuring } = useEditorState((state) => ({
+  const { floor, units, pen, showsLooseEnds, isDragging, isRemeasuring, isOverPhoto } = useEditorState((state) => ({
     floor: floorIn(state),
     units: state.units,
     pen: state.pen,
     showsLooseEnds: state.showsLooseEnds,
     changed: state.changed,
+    isOverPhoto: photoOnShow(state) !== undefined,
     isDragging: state.preview !== null,
     isRemeasuring: state.preview?.measures !== undefined,
   }));
@@ -38,9 +39,9 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
     <Svg width={widthPx + 2 * OVERSCAN_PX} height={heightPx + 2 * OVERSCAN_PX} style={styles.overscan}>
       <G transform={`translate(${OVERSCAN_PX} ${OVERSCAN_PX})`}>
         <G testID="plan-millimetres" transform={svgTransform(drawn)}>
-          <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />
+          {!isOverPhoto && <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />}
           {underlay}
-          <ShapeLayer shapes={pictureOf(floor)} pxPerMm={pxPerMm} />
+          <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(floor)} pxPerMm={pxPerMm} />
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
         <LabelLayer labels={isRemeasuring ? { ...labels, lengths: [] } : labels} />

@@ -4,6 +4,7 @@ import { itemForm } from './itemForm';
 import { newRoomForm } from './newRoomForm';
 import { openingForm } from './openingForm';
 import { penForm } from './penForm';
+import { scaleForm } from './scaleForm';
 import { wallForm } from './wallForm';
 
 /** Undefined when nothing is in focus, or what was in focus has gone. */
@@ -18,6 +19,8 @@ export function formOf(editor: Editor): Form | undefined {
       return itemForm(editor, focus.id);
     case 'newRoom':
       return newRoomForm(editor, focus);
+    case 'scale':
+      return scaleForm(editor, focus);
     case 'pen':
       return pen ? penForm(editor, pen, focus.mode) : undefined;
     default:

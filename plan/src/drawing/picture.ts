@@ -81,3 +81,8 @@ const pictureOfLayout = remember((layout: Layout) =>
     ...openingShapes(cutsOf(layout)),
   ].filter((shape) => shape.path !== ''),
 );
+
+/** For a floor that lies over a photo, which has to show through its rooms. */
+export const untintedPictureOf = remember((floor: Floor): readonly Shape[] =>
+  pictureOf(floor).filter(({ fill }) => !ROOM_TINTS.some((tint) => tint === fill)),
+);

@@ -1,3 +1,2 @@
 export * from './draft';
-export * from './faces';
 export * from './scaleDraft';

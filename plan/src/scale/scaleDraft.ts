@@ -1,11 +1,11 @@
-import { facesOnSide } from '../drawing';
+import { facesOnSide, measuredFaces } from '../drawing';
 import { distance, midpoint, ringContains, rounded, times } from '../geometry';
 import { type Face, labelPoint, type Layout, layoutOf, ROUNDING_MM, settled, spaceAt } from '../layout';
 import { type Design, type Draft, type Floor, isRefusal, type Outcome, refuse, type Units } from '../model';
 import { lengthRefusal, resizeFace, wallRefusal } from '../reshape';
 import { parseDesign } from '../schema';
+import { nearest } from '../snapping';
 import { formatLength } from '../units';
-import { leastBy } from './faces';
 import { scaleOpenings } from './openings';
 import { type Adjusted, reportOn } from './report';
 import { scaleWalls } from './walls';
@@ -31,9 +31,13 @@ const CORRECTIONS = [1, 1, 1, 0.6, 0.3, 0.8, 0.45, 0.2, 0.7, 0.35, 0.55, 0.1];
 const CANNOT_SCALE = refuse('The plan cannot be scaled to that length. Check it, or tap a longer wall.');
 const OPENS_ROOM = refuse('That length would pull walls apart and open a room. Check it, or join those walls first.');
 
+/** The wall to offer first: a pixel's error matters least on the longest. */
+export const longestFace = (layout: Layout): Face | undefined =>
+  nearest(measuredFaces(layout), ({ lengthMm }) => -lengthMm);
+
 function faceAfter(floor: Floor, { from, to, walls: [{ wallId, side }] }: Face, factor: number): Face | undefined {
   const middle = times(midpoint(from, to), factor);
-  return leastBy(facesOnSide(layoutOf(floor), wallId, side), (face) => distance(midpoint(face.from, face.to), middle));
+  return nearest(facesOnSide(layoutOf(floor), wallId, side), (face) => distance(midpoint(face.from, face.to), middle));
 }
 
 function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {

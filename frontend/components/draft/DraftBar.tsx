@@ -1,0 +1,80 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEditor, useEditorState } from '@/components/editor/useEditor';
+import { useAiUsage } from '@/components/photo/AiUsage';
+import { Button, RoundButton, Txt } from '@/components/ui';
+import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
+import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
+import { draftIn, floorIn } from '@/editor/state';
+import { usePalette } from '@/hooks/usePalette';
+import { readOnlyReason } from '@/stores/editor';
+
+/** Over a plan that lies on a photo: the banner until the scale is set, the way to set it, and the photo's switch. */
+export function DraftBar(): ReactElement | null {
+  const editor = useEditor();
+  const palette = usePalette();
+  const usage = useAiUsage();
+  const { draft, isTraced, hasWalls, isScaling } = useEditorState((state) => ({
+    draft: readOnlyReason(state) ? undefined : draftIn(state),
+    isTraced: state.design.source === 'photo',
+    hasWalls: floorIn(state).walls.length > 0,
+    isScaling: state.focus?.kind === 'scale',
+  }));
+  useEffect(() => askForScale(editor), [editor]);
+  if (!draft) return null;
+
+  const scale = (): void => startScaling(editor);
+  const title = isTraced ? 'AI draft' : 'Tracing a photo';
+  const advice = !hasWalls
+    ? 'Draw a wall whose length you know, then set the scale.'
+    : isScaling
+      ? 'Tap another wall to use that one.'
+      : 'Lengths are only guesses.';
+  return (
+    <View style={styles.row}>
+      {!draft.scaleSet && (
+        <View style={[styles.banner, { backgroundColor: palette.blueTint }]}>
+          <View style={styles.words}>
+            <Txt kind="label" color="blueInk" role="heading">
+              {title}
+            </Txt>
+            <Txt kind="caption" color="blueInk">
+              {advice}
+            </Txt>
+            {isTraced && isScaling && (
+              <Txt kind="tiny" color="softInk">
+                {usage}
+              </Txt>
+            )}
+          </View>
+          {hasWalls && !isScaling && <Button label="Set scale" compact onPress={scale} />}
+        </View>
+      )}
+      {draft.scaleSet && hasWalls && (
+        <RoundButton label="Set scale again" icon="resize-outline" look="floating" onPress={scale} />
+      )}
+      <RoundButton
+        label="Photo"
+        icon="image-outline"
+        look="floating"
+        on={!draft.hidden}
+        onPress={() => togglePhoto(editor)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'flex-end', gap: GAP.s, pointerEvents: 'box-none' },
+  banner: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_PT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.s,
+    padding: GAP.xs,
+    paddingLeft: GAP.m,
+    borderRadius: RADIUS.m,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { keyOfFace, measuredFaces } from '@planner/plan/drawing';
+import { distanceToSegment } from '@planner/plan/geometry';
+import { type Face, layoutOf } from '@planner/plan/layout';
+import type { Point } from '@planner/plan/model';
+import { longestFace } from '@planner/plan/scale';
+import { nearest } from '@planner/plan/snapping';
+import { editDesign, readOnlyReason, tell } from '@/stores/editor';
+import { leaveField } from './entry';
+import { focusOn } from './focus';
+import { draftIn, type Editor, floorIn } from './state';
+
+const PICK_REACH_PX = 44;
+
+function measureBy(editor: Editor, face: Face | undefined, fieldKey: string | null): void {
+  const layout = layoutOf(floorIn(editor.getState()));
+  if (face) focusOn(editor, { kind: 'scale', face: keyOfFace(layout, face) }, fieldKey);
+}
+
+/** Opens the scale step on the longest wall. */
+export function startScaling(editor: Editor, fieldKey: string | null = 'scale'): void {
+  if (!leaveField(editor)) return;
+  editor.setState({ pen: null });
+  measureBy(editor, longestFace(layoutOf(floorIn(editor.getState()))), fieldKey);
+}
+
+/** A draft with no scale yet asks for one as it opens. The keypad waits, so that the whole draft is seen first. */
+export function askForScale(editor: Editor): void {
+  const state = editor.getState();
+  if (draftIn(state)?.scaleSet === false && !readOnlyReason(state)) startScaling(editor, null);
+}
+
+export function pickWallToScaleBy(editor: Editor, point: Point): void {
+  const state = editor.getState();
+  const reachMm = PICK_REACH_PX / editor.viewport.getState().camera.pxPerMm;
+  const faces = measuredFaces(layoutOf(floorIn(state)));
+  measureBy(
+    editor,
+    nearest(faces, (face) => distanceToSegment(point, face), reachMm),
+    state.entry.fieldKey,
+  );
+}
+
+/** It is stored with the design, but changes only the view, so it is no undo step. */
+export function togglePhoto(editor: Editor): void {
+  const { design, past, future, pen } = editor.getState();
+  const draft = design.draft && { ...design.draft, hidden: !design.draft.hidden };
+  tell(editor, editDesign(editor, { ...design, draft }, { past, future, pen }));
+}

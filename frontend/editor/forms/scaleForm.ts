@@ -1,0 +1,58 @@
+import { faceWithKey, keyOfFace, linesPath } from '@planner/plan/drawing';
+import { boxAround } from '@planner/plan/geometry';
+import { type Face, layoutOf } from '@planner/plan/layout';
+import { isRefusal, type Refusal } from '@planner/plan/model';
+import { longestFace, scaleDraft } from '@planner/plan/scale';
+import { editDesign, zoomToFit } from '@/stores/editor';
+import { type Editor, floorIn, NO_ENTRY, type ScaleFocus } from '../state';
+import type { Form } from './form';
+
+const PROMPT = 'Enter the real length of a highlighted wall.';
+const HIGHLIGHT_PX = 6;
+
+function setScale(editor: Editor, face: Face, lengthMm: number): Refusal | undefined {
+  const { design, units } = editor.getState();
+  const scaled = scaleDraft(design, face, lengthMm, units);
+  if (isRefusal(scaled)) return scaled;
+  const { floors } = scaled.design;
+  // What was adjusted stays on show until the user has read it.
+  const report = { floors, message: ['The scale is set.', ...scaled.adjustments].join(' ') };
+  const focus = { kind: 'scale', face: keyOfFace(layoutOf(floors[0]), scaled.face), report } as const;
+  const refusal = editDesign(editor, scaled.design, {
+    entry: NO_ENTRY,
+    focus: scaled.adjustments.length > 0 ? focus : null,
+  });
+  if (refusal) return refusal;
+  editor.viewport.setState({ isUntouched: true });
+  zoomToFit(editor, false);
+  return undefined;
+}
+
+export function scaleForm(editor: Editor, { face: key, report }: ScaleFocus): Form | undefined {
+  const state = editor.getState();
+  const layout = layoutOf(floorIn(state));
+  const face = faceWithKey(layout, key) ?? longestFace(layout);
+  if (!face) return undefined;
+  const isReporting = report?.floors === state.design.floors;
+  return {
+    title: 'Scale',
+    caution: { message: isReporting ? report.message : PROMPT },
+    fields: [
+      {
+        key: 'scale',
+        label: face.space ? 'Real length, inside' : 'Real length',
+        quantity: 'length',
+        // A guess is not offered, so that it cannot be confirmed by accident.
+        value: state.design.draft?.scaleSet ? face.lengthMm : undefined,
+      },
+    ],
+    submit: { label: 'Set', run: ([lengthMm]) => setScale(editor, face, lengthMm) },
+    face,
+    sketch: {
+      shapes: [{ path: linesPath([face]), stroke: 'blue', strokePx: HIGHLIGHT_PX }],
+      anchors: [face.from, face.to],
+    },
+    // Every wall stays in view, since any of them may be picked.
+    extent: boxAround([face.from, face.to, ...layout.outsides.flat()]),
+  };
+}
