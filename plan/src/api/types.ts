@@ -101,7 +101,7 @@ export interface Redesign {
   readonly createdAt: string;
 }
 
-export const MAX_REDESIGN_ITEMS = 12;
+export const MAX_REDESIGN_ITEMS = 6;
 
 export interface RedesignRequest {
   readonly imageUrl: string;
