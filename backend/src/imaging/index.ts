@@ -3,8 +3,9 @@ import { AI_TIME_LIMIT_MS } from '@planner/plan/model';
 import { admit } from './admit';
 import { openLane } from './lane';
 import { asJpeg, imageOf, inColour, pixelsOf } from './pixels';
+import { redesignWith } from './redesign';
 import { WorkThread } from './thread';
-import { type Imaging, ImagingError } from './types';
+import type { Imaging } from './types';
 
 export * from './types';
 
@@ -41,9 +42,7 @@ export function startImaging({
       return { ...plan, underlay };
     },
 
-    async redesign() {
-      throw new ImagingError('cannot_act', "This server can't redesign photos.");
-    },
+    redesign: redesignWith(thread, diffusionUrl),
 
     close: () => thread.close(),
   };

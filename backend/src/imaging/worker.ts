@@ -1,6 +1,7 @@
 // The entry of the thread that does the heavy work. It loads no native add-on, so it can be stopped at any moment.
 import { parentPort } from 'node:worker_threads';
 import decode from 'heic-decode';
+import { drawPreview } from './redesign/preview';
 import { tracePlan } from './tracer';
 import { ImagingError, type ImagingFault, type Pixels } from './types';
 
@@ -10,6 +11,7 @@ const TASKS = {
     return { data: new Uint8Array(data.buffer), width, height, channels: 4 };
   },
   tracePlan,
+  drawPreview,
 };
 
 export type Tasks = typeof TASKS;

@@ -1,6 +1,6 @@
 import { advance, cross, directionTo, distance, dot, leftOf, minus, type Segment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { type Plane, sum, weightedQuantile } from './plane';
+import { type Plane, sum, weightedQuantile } from '../plane';
 
 /** Bars this near each other are one piece of ink. */
 export const TOUCH_PX = 3.5;

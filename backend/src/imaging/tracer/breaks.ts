@@ -16,7 +16,7 @@ import {
   TOUCH_PX,
 } from './bar';
 import type { Ink } from './ink';
-import type { Plane } from './plane';
+import type { Plane } from '../plane';
 import { linesAcross, marksBesides, type Swing, swingIn } from './symbols';
 
 /** A break in a wall, and what is drawn in it. */

@@ -1,7 +1,7 @@
 import { advance, directionTo, distance, edgesOf, leftOf, type Segment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { isSetAt, type Plane, sum } from './plane';
-import { outlinesOf } from './vision';
+import { isSetAt, type Plane, sum } from '../plane';
+import { outlinesOf } from '../vision';
 
 const STEP_PX = 0.5;
 

@@ -1,6 +1,6 @@
 import { type Bar, stretchesWhere } from './bar';
 import type { Breaks, Gap } from './breaks';
-import { isSetAt, type Plane } from './plane';
+import { isSetAt, type Plane } from '../plane';
 
 const INSIDE_SHARES = [0, -0.1, 0.1, -0.2, 0.2];
 

@@ -4,11 +4,11 @@ import type { Opening, Wall } from '@planner/plan/model';
 import { ImagingError, type Pixels } from '../types';
 
 import { type Ink, inkOn, READINGS } from './ink';
-import { areaOf, bestBy, levelAt, sum } from './plane';
+import { areaOf, bestBy, levelAt, sum } from '../plane';
 import { type Reading, readPlan } from './reading';
 import { straightened } from './straighten';
 import { marksBesides } from './symbols';
-import { visionReady } from './vision';
+import { visionReady } from '../vision';
 
 export interface Traced {
   readonly walls: readonly Wall[];

@@ -1,8 +1,8 @@
 import { type Box, boxAround, clamp } from '@planner/plan/geometry';
 import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
 import { straightEdgesOf } from './edges';
-import { areaOf, bestBy, levelAt, longSideOf, mapPlane, maskOf, type Plane, sum, weightedQuantile } from './plane';
-import { type Blot, blotsIn, blurred, closed, depthsIn, grown, opened } from './vision';
+import { areaOf, bestBy, levelAt, longSideOf, mapPlane, maskOf, type Plane, sum, weightedQuantile } from '../plane';
+import { type Blot, blotsIn, blurred, closed, depthsIn, grown, opened } from '../vision';
 
 /** The drawing's marks, without the lettering and symbols that stand apart from it. */
 export interface Ink {

@@ -16,7 +16,7 @@ import {
   touch,
   TOUCH_PX,
 } from './bar';
-import { bestBy } from './plane';
+import { bestBy } from '../plane';
 
 function mergedPair(long: Bar, short: Bar, wobblePx: number): Bar | undefined {
   if (!areParallel(long, short, 0.12)) return undefined;

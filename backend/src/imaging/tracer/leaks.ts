@@ -2,8 +2,8 @@ import { distance, edgesOf, type Ring, signedAreaMm2, times } from '@planner/pla
 import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf, thicknessAt } from './bar';
 import type { Gap } from './breaks';
 import type { Point } from '@planner/plan/model';
-import { blankLike, isSetAt, mapPlane, maskOf, type Plane, sum } from './plane';
-import { blotsIn, grown, opened, outlinesOf, resized } from './vision';
+import { blankLike, isSetAt, mapPlane, maskOf, type Plane, sum } from '../plane';
+import { blotsIn, grown, opened, outlinesOf, resized } from '../vision';
 
 const SHRINK = 3;
 /** A room that lacks its bay window is still mostly walled; a balcony or a garden is not. */

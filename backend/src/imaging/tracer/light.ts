@@ -1,5 +1,5 @@
-import { levelAt, mapPlane, maskOf, type Plane } from './plane';
-import { blotsIn, blurred, closed, grown, resized, withLongEdge } from './vision';
+import { levelAt, mapPlane, maskOf, type Plane } from '../plane';
+import { blotsIn, blurred, closed, grown, resized, withLongEdge } from '../vision';
 
 const COARSE_PX = 400;
 /** Wider than any wall, so that what is left is the paper. */

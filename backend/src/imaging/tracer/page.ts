@@ -13,8 +13,8 @@ import {
 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { bareOf } from './light';
-import { bestBy, isSetAt, type Plane, quantile } from './plane';
-import { outlinesOf, splitByOtsu } from './vision';
+import { bestBy, isSetAt, type Plane, quantile } from '../plane';
+import { outlinesOf, splitByOtsu } from '../vision';
 
 const SMALLEST_PAGE_SHARE = 0.2;
 const WALL_SHARE = 1 / 20;

@@ -17,8 +17,8 @@ import type { Pixels } from '../types';
 import { straightEdgesOf } from './edges';
 import { asDarkOnLight, evenlyLit } from './light';
 import { pageCorners } from './page';
-import { bestBy, maskOf, type Plane, sum } from './plane';
-import { greyOf, homographyOf, unwarped, withLongEdge } from './vision';
+import { bestBy, maskOf, type Plane, sum } from '../plane';
+import { greyOf, homographyOf, unwarped, withLongEdge } from '../vision';
 
 /** Every picture is traced at this size, so that tolerances in pixels mean the same for all. */
 export const SHEET_PX = 1600;

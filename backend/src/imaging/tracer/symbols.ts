@@ -1,7 +1,7 @@
 import { advance, leftOf, plus, times, toRadians } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
-import { bestBy, blankLike, isSetAt, maskOf, type Plane, shareSetAlong } from './plane';
+import { bestBy, blankLike, isSetAt, maskOf, type Plane, shareSetAlong } from '../plane';
 
 /** A door drawn in a gap: where it is hung, and the way that it opens. */
 export interface Swing {

@@ -1,7 +1,7 @@
 // OpenCV behind plain arrays. Its matrices live outside the garbage collector, so none leaves this file.
 import type { Box, Ring } from '@planner/plan/geometry';
 import openCv, { type Mat } from '@techstark/opencv-js';
-import type { Pixels } from '../types';
+import type { Pixels } from './types';
 import { type Plane } from './plane';
 
 let cv: typeof openCv;
