@@ -1,4 +1,7 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { CDPSession, Page } from '@playwright/test';
+
+const REST_BEFORE_LIFTING_MS = 120;
 
 interface Spot {
   x: number;
@@ -46,6 +49,8 @@ export class Fingers {
   async drag(from: Spot, to: Spot): Promise<void> {
     await this.down(from);
     await this.move(to);
+    // Chromium takes a finger lifted at speed for a fling, and then spends the next tap on stopping it.
+    await delay(REST_BEFORE_LIFTING_MS);
     await this.up();
   }
 

@@ -13,6 +13,9 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// Its classes extend native ones, which the presets do not provide.
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {

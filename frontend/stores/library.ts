@@ -3,6 +3,7 @@ import { type Design, isRefusal } from '@planner/plan/model';
 import { isNewerFormat } from '@planner/plan/schema';
 import { createContext, useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { DESIGN_GONE, type Library, type SaveState } from '@/services/sync';
 
 /** The signed-in account's library, set by `startServices`. */
@@ -21,7 +22,10 @@ export const FollowsLibrary = createContext(true);
 export function useFromLibrary<T>(read: (library: Library) => T): T | undefined {
   const { library } = useLibrary();
   const followed = useContext(FollowsLibrary) ? library : undefined;
-  const subscribe = useCallback((listener: () => void) => followed?.subscribe(listener) ?? (() => undefined), [followed]);
+  const subscribe = useCallback(
+    (listener: () => void) => followed?.subscribe(listener) ?? (() => undefined),
+    [followed],
+  );
   return useSyncExternalStore(subscribe, () => library && read(library));
 }
 
@@ -41,6 +45,7 @@ export interface OpenDesign {
 export function useDesign(id: string): OpenDesign {
   const { library } = useLibrary();
   const design = useFromLibrary((from) => from.design(id));
+  const isOnline = useIsOnline();
   const [opened, setOpened] = useState<{ id: string; refusal?: string }>();
 
   useEffect(() => {
@@ -48,7 +53,7 @@ export function useDesign(id: string): OpenDesign {
       ?.open(id)
       .then((outcome) => setOpened({ id, refusal: isRefusal(outcome) ? outcome.refused : undefined }));
     return library?.hold(id);
-  }, [library, id]);
+  }, [library, id, isOnline]);
 
   if (design) return { design, isReadOnly: isNewerFormat(design) };
   if (opened?.id !== id) return { isReadOnly: false };

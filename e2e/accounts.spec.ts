@@ -1,0 +1,113 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { cardOf, fillInSignIn, newEmail, PASSWORD } from './support/accounts';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const openSettings = (page: Page) => page.getByRole('tab', { name: 'Settings' }).tap();
+
+test('Acceptance 1: Empty account', async ({ page, server }) => {
+  await page.goto(server.url);
+  await fillInSignIn(page, ` ${newEmail().toUpperCase()} `, { isNew: true });
+  await expect(page.getByText('No designs yet')).toBeVisible();
+  for (const name of ['New plan', 'From photo', 'Redesign photo']) await expect(button(page, name)).toBeEnabled();
+});
+
+test('A mistake, a wrong password and an unreachable server each show inline', async ({ page, server, account }) => {
+  const { email } = account.user;
+  await page.goto(server.url);
+  await fillInSignIn(page, 'nobody', { password: 'short', isNew: true });
+  await expect(page.getByRole('alert')).toHaveText([/email address/, /at least 8/]);
+
+  await fillInSignIn(page, email, { password: 'not the password' });
+  await expect(page.getByRole('alert')).toHaveText(/password/i);
+
+  await server.stop();
+  await fillInSignIn(page, email);
+  await expect(page.getByRole('alert')).toHaveText(/cannot be reached/);
+
+  await server.start();
+  await button(page, 'Sign in').tap();
+  await expect(page.getByText('No designs yet')).toBeVisible();
+});
+
+test('A password is reset through the mail, which signs other devices out', async ({
+  app,
+  server,
+  account,
+  newDevice,
+}) => {
+  const page = await newDevice();
+  await page.getByLabel('Email').fill(account.user.email);
+  await button(page, 'Forgot your password?').tap();
+  await button(page, 'Send link').tap();
+
+  const folder = join(server.dataDir, 'mail');
+  const mails = () => (existsSync(folder) ? readdirSync(folder) : []).map((name) => readFileSync(join(folder, name)));
+  const link = () => /http\S+reset=\S+/.exec(mails().join())?.[0] ?? '';
+  await expect.poll(link).not.toBe('');
+  await page.getByLabel('Link from the mail').fill(link());
+  await button(page, 'Continue').tap();
+  await page.getByLabel('New password').fill('a newer password');
+  await button(page, 'Change password').tap();
+  await fillInSignIn(page, account.user.email, { password: 'a newer password' });
+  await expect(page.getByText('No designs yet')).toBeVisible();
+
+  await app.goto(link());
+  await app.getByLabel('New password').fill('a third password');
+  await button(app, 'Change password').tap();
+  await expect(app.getByRole('alert')).toHaveText(/has been used/);
+  expect(app.url()).not.toContain('reset=');
+  await button(app, 'Back').tap();
+  await expect(app.getByText(/Sign in again/)).toBeVisible();
+});
+
+test('Signing out with unsynced edits says so, and keeps them for that account alone', async ({
+  page,
+  context,
+  account,
+}) => {
+  const { id } = await account.seed({ name: 'Flat' });
+  await account.openApp(page);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toContain(id);
+  await context.setOffline(true);
+  await button(page, 'Options for Flat').tap();
+  await button(page, 'Rename').tap();
+  await page.getByLabel('Name', { exact: true }).fill('Our flat');
+  await button(page, 'Save name').tap();
+  await openSettings(page);
+  await button(page, 'Sign out').tap();
+  await expect(page.getByText(/One design has changes that are not synced/)).toBeVisible();
+  await button(page, 'Sign out now').tap();
+  await button(page, 'Sign in').waitFor();
+  await context.setOffline(false);
+
+  await fillInSignIn(page, newEmail(), { isNew: true });
+  await expect(page.getByText('No designs yet')).toBeVisible();
+  await openSettings(page);
+  await button(page, 'Sign out').tap();
+  expect((await account.design(id)).name).toBe('Flat');
+
+  await fillInSignIn(page, account.user.email);
+  await expect(cardOf(page, 'Our flat')).toBeVisible();
+  await expect.poll(async () => (await account.design(id)).name).toBe('Our flat');
+});
+
+test('Deleting the account asks for the password, and leaves nothing on the device', async ({ page, account }) => {
+  await account.seed({ name: 'Flat' });
+  await account.openApp(page);
+  await cardOf(page, 'Flat').waitFor();
+  await openSettings(page);
+  await button(page, 'Delete account').tap();
+  await page.getByLabel('Password', { exact: true }).fill('not the password');
+  await button(page, 'Delete everything').tap();
+  await expect(page.getByRole('alert')).toHaveText(/password/i);
+  expect(await account.designs()).toHaveLength(1);
+
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Delete everything').tap();
+  await fillInSignIn(page, account.user.email);
+  await expect(page.getByRole('alert')).toHaveText(/password/i);
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
