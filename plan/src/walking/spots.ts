@@ -43,7 +43,7 @@ export function nearestFreeSpot(obstacles: Obstacles, point: Point): Point {
   const straightOff = obstacles
     .edgesNear(point)
     .map((edge) => nearestOnSegment(point, edge))
-    .map((nearest) => advance(nearest, directionTo(nearest, point), WALKER_RADIUS_MM))
+    .flatMap((nearest) => [1, -1].map((side) => advance(nearest, directionTo(nearest, point), side * WALKER_RADIUS_MM)))
     .sort((a, b) => distance(a, point) - distance(b, point));
   const nearestThat = (fits: (spot: Point) => boolean, atMostMm: number): Point | undefined => {
     const exact = straightOff.find(fits);
