@@ -1,5 +1,4 @@
 import { distance } from '@planner/plan/geometry';
-import { sampleFloor } from '@planner/plan/sample';
 import type { Page } from '@playwright/test';
 import { floorOf, openingIn, rectangle, wallBetween } from '../plan/tests/floors';
 import { expect, test } from './support/test';
@@ -175,7 +174,7 @@ test('twenty trips from the Editor draw each time, with one loop, and leave noth
   page,
   account,
 }) => {
-  await account.openEditor(page, { floors: [sampleFloor()] });
+  await account.openEditor(page, { floors: [twoRooms()] });
   const held = () =>
     page.evaluate(() => ({ ...graphics.renderer!.info.memory, calls: graphics.renderer!.info.render.calls }));
   await enterWalk(page);

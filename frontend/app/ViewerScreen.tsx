@@ -33,7 +33,7 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
   }
 
   return (
-    <View style={styles.screen} onLayout={measure}>
+    <View testID="viewer" style={styles.screen} onLayout={measure}>
       {viewport && (
         <Walkthrough
           key={`${designId}/${floorId}`}

@@ -31,7 +31,7 @@ export class Picture extends Component<Props, { hasFailed: boolean }> {
 
   override componentWillUnmount(): void {
     clearTimeout(this.patience);
-    this.props.tour.setPainter();
+    this.stop();
   }
 
   /** Android calls this again with a new context whenever it has thrown the old one away. */
@@ -45,10 +45,16 @@ export class Picture extends Component<Props, { hasFailed: boolean }> {
     }
   };
 
+  private readonly stop = (): void => this.props.tour.setPainter();
+
   private readonly redraw = (): void => this.props.tour.resize(this.props.tour.viewport);
 
   override render(): ReactElement | null {
     if (this.state.hasFailed) return null;
-    return <GLView style={StyleSheet.absoluteFill} onContextCreate={this.start} onLayout={this.redraw} />;
+    // Only a browser tells of a lost context, so the phone's types do not know this prop.
+    const inBrowser = { onContextLost: this.stop };
+    return (
+      <GLView {...inBrowser} style={StyleSheet.absoluteFill} onContextCreate={this.start} onLayout={this.redraw} />
+    );
   }
 }

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layoutOf } from '@planner/plan/layout';
 import type { Design, Floor } from '@planner/plan/model';
@@ -38,7 +38,8 @@ export function Walkthrough({ design, floor, viewport, mode, onBack, onNoGraphic
 
   useEffect(() => tour.show(layout, ceilingHeightMm), [tour, layout, ceilingHeightMm]);
   useEffect(() => tour.resize(viewport), [tour, viewport]);
-  useEffect(() => {
+  // Before the other effects, so that letting go of the stick does not count the time away as walking.
+  useLayoutEffect(() => {
     if (!isShown) return undefined;
     const stopListening = listenToDesktop(tour);
     tour.setShown(true);
