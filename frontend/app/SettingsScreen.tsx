@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement | null {
           <Txt kind="caption" color="softInk">
             Signed in as
           </Txt>
-          <Txt kind="strong" selectable>
+          <Txt kind="label" selectable style={styles.email}>
             {user.email}
           </Txt>
         </View>
@@ -60,7 +60,8 @@ export function SettingsScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   account: { flexDirection: 'row', alignItems: 'center' },
   avatar: { width: 48, height: 48, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
-  address: { flex: 1 },
+  address: { flex: 1, gap: 2 },
+  email: { fontSize: 15 },
   actions: { paddingVertical: GAP.s, gap: GAP.xs },
   rule: { height: StyleSheet.hairlineWidth },
 });

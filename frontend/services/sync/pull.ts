@@ -4,7 +4,7 @@ import type { SyncContext } from './context';
 import { hasDesign, synced, unsent } from './entries';
 import { newestFirst } from './listing';
 
-/** These are fetched before they are asked for, so that they open with no signal. */
+/** These are fetched before they are asked for, so that they open with no signal, unless they do not fit. */
 const KEPT_AHEAD = 12;
 
 /** Learns what the server has. Resolves to the designs that this device should fetch. */
@@ -26,7 +26,9 @@ export async function pullListing({ transport, listing, shelf }: SyncContext): P
     if (summary?.deletedAt) await shelf.change(id, (stored) => (stored?.changeId ? undefined : null));
     else if (summary?.version !== version || summary.updatedAt !== design?.updatedAt) staleIds.push(id);
   }
-  const missingIds = live.slice(0, KEPT_AHEAD).flatMap(({ id }) => (shelf.peek(id) ? [] : [id]));
+  const missingIds = live
+    .slice(0, KEPT_AHEAD)
+    .flatMap(({ id }) => (shelf.peek(id) || shelf.wasEvicted(id) ? [] : [id]));
   return [...staleIds, ...missingIds];
 }
 

@@ -62,7 +62,7 @@ async function accept({ shelf, listing }: SyncContext, sent: DesignEntry, versio
 async function park(context: SyncContext, sent: Entry, refusal: string): Promise<void> {
   const isParked = await ifUnchanged(context, sent, { ...sent, refusal });
   if (isParked && sent.refusal !== refusal && sent.design)
-    context.tell(`“${sent.design.name}” is not synced. ${refusal}`);
+    context.tell(`“${sent.design.name}” is not saved. ${refusal}`);
 }
 
 /** False if the copy is so far only in memory, in which case the original must stay. */

@@ -5,7 +5,7 @@ import { designPrefix, unreadablePrefix } from './keys';
 import { isEntry, parsedOrNothing } from './shape';
 import type { Entry, Surroundings } from './types';
 
-/** Under half of the smallest store that we run on (Android's 6 MB, a browser's 5 MB), which leaves room for offline work. */
+/** A browser stores 5 MB and Android 6 MB. The rest is left for offline work. */
 export const CACHE_BUDGET_CHARS = 2_000_000;
 export const WRITE_FAILURE = 'This device could not store your changes. Free up some space, and keep the app open.';
 
@@ -20,6 +20,7 @@ export class Shelf {
   private readonly entries = new Map<string, Entry>();
   private readonly storedTexts = new Map<string, string>();
   private readonly unwrittenIds = new Set<string>();
+  private readonly evictedIds = new Set<string>();
   private readonly prefix: string;
   private queue: Promise<unknown> = Promise.resolve();
   private isClosed = false;
@@ -43,6 +44,10 @@ export class Shelf {
 
   isUnwritten(id: string): boolean {
     return this.unwrittenIds.has(id);
+  }
+
+  wasEvicted(id: string): boolean {
+    return this.evictedIds.has(id);
   }
 
   get hasUnwritten(): boolean {
@@ -120,7 +125,7 @@ export class Shelf {
     setOrDelete(this.entries, id, found.entry);
   }
 
-  private async write(id: string): Promise<boolean> {
+  private async write(id: string): Promise<void> {
     const { storage, tell } = this.surroundings;
     const entry = this.entries.get(id);
     const text = entry && JSON.stringify(entry);
@@ -132,11 +137,9 @@ export class Shelf {
       await (text ? storage.setItem(this.prefix + id, text) : storage.removeItem(this.prefix + id));
       setOrDelete(this.storedTexts, id, text);
       this.unwrittenIds.delete(id);
-      return true;
     } catch {
       if (!hadFailed && entry?.changeId) tell(WRITE_FAILURE);
       this.unwrittenIds.add(id);
-      return false;
     }
   }
 
@@ -173,6 +176,7 @@ export class Shelf {
       totalChars -= sizeOf(entry);
       this.entries.delete(id);
       this.storedTexts.delete(id);
+      this.evictedIds.add(id);
       if (totalChars <= budgetChars) return;
     }
   }
