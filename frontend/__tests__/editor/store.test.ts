@@ -1,9 +1,8 @@
 import { CATALOGUE } from '@planner/plan/catalogue';
-import { cutsOf } from '@planner/plan/layout';
+import { cutsOf, nameRoom } from '@planner/plan/layout';
 import { emptyFloor, FORMAT_VERSION, isRefusal, MAX_PARTS_PER_FLOOR } from '@planner/plan/model';
 import { openingRefusal } from '@planner/plan/reshape';
 import { parseDesign } from '@planner/plan/schema';
-import { nameRoom } from '@planner/plan/layout';
 import { pictureOf } from '@planner/plan/drawing';
 import { pointOnWall } from '@planner/plan/geometry';
 import fc from 'fast-check';

@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { DraftPhoto } from '@/components/draft/DraftPhoto';
 import type { Touches } from '@/editor/touches';
 import { START_PX_PER_MM } from '@/editor/viewport';
-import { useWheel } from '@/hooks/useWheel';
 import { zoomToFit } from '@/stores/editor';
 import { DragPreview, DragReadout } from './DragPreview';
 import { PlanDrawing } from './PlanDrawing';
+import { useBrowserInput } from './useBrowserInput';
 import { useEditor, useViewport } from './useEditor';
 
 const GLIDE = { duration: 220 };
@@ -29,7 +29,7 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
   const { viewport } = editor;
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
   const surface = useRef<View>(null);
-  useWheel(surface, viewport);
+  useBrowserInput(surface, viewport);
 
   const live = useSharedValue({ ...viewport.getState().camera });
   useEffect(
@@ -53,7 +53,11 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
         .withTestId('plan')
         .minDistance(0)
         .runOnJS(true)
-        .onTouchesDown(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.down(id, { x, y })))
+        .onTouchesDown(({ changedTouches, allTouches }) => {
+          // A finger whose lifting was never reported must not make every later touch a second finger.
+          if (allTouches.length === changedTouches.length) touches.lose();
+          changedTouches.forEach(({ id, x, y }) => touches.down(id, { x, y }));
+        })
         .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.move(id, { x, y })))
         .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => touches.up(id)))
         .onTouchesCancelled(() => touches.lose()),

@@ -2,7 +2,6 @@ import type { Box } from '@planner/plan/geometry';
 import type { Face } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Point, type Refusal, refuse, type Units } from '@planner/plan/model';
 import { formatLength, formatSmallLength, largeUnit, parseLength, smallUnit } from '@planner/plan/units';
-import type { IconName } from '@/components/ui';
 import type { Sketch } from '../sketch';
 import type { EditorState } from '../state';
 
@@ -27,7 +26,7 @@ export interface Options {
 
 export interface Action {
   readonly label: string;
-  readonly icon?: IconName;
+  readonly icon?: 'swap-horizontal' | 'swap-vertical' | 'refresh' | 'copy-outline';
   readonly run: () => void;
 }
 

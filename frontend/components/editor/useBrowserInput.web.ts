@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { moveView, restView } from '@/editor/viewport';
-import type { UseWheel } from './useWheel';
+import type { UseBrowserInput } from './useBrowserInput';
 
 const ZOOM_PER_PX = 0.002;
 /** A trackpad's pinch arrives as a wheel with Ctrl held, in much smaller steps. */
@@ -8,8 +8,14 @@ const PINCH_ZOOM_PER_PX = 0.01;
 const PX_PER_LINE = 16;
 const REST_AFTER_MS = 120;
 
-/** Zooms about the pointer. */
-export const useWheel: UseWheel = (surface, viewport) => {
+/**
+ * Left to itself, a browser takes a quick stroke for a fling and swallows the next tap, and follows a tap with a click
+ * on whatever that tap has just opened under the finger.
+ */
+const keepFromBrowser = (event: TouchEvent): void => event.preventDefault();
+
+/** The wheel zooms about the pointer, and touches are the canvas's alone. */
+export const useBrowserInput: UseBrowserInput = (surface, viewport) => {
   useEffect(() => {
     const element = surface.current as unknown as HTMLElement;
     let resting: ReturnType<typeof setTimeout>;
@@ -23,7 +29,9 @@ export const useWheel: UseWheel = (surface, viewport) => {
       resting = setTimeout(() => restView(viewport), REST_AFTER_MS);
     }
     element.addEventListener('wheel', zoom, { passive: false });
+    element.addEventListener('touchstart', keepFromBrowser, { passive: false });
     return () => {
+      element.removeEventListener('touchstart', keepFromBrowser);
       element.removeEventListener('wheel', zoom);
       clearTimeout(resting);
     };
