@@ -23,7 +23,7 @@ test('Acceptance 7: Photo import', async ({ app: page, account }) => {
   await expect(page.getByTestId('draft-photo').locator('img')).toHaveJSProperty('complete', true);
 
   await page.reload();
-  await cardOf(page, 'Plan from photo').tap();
+  await cardOf(page, 'Photo plan').tap();
   await expect(banner).toBeVisible();
   const drafter = await Drafter.on(page);
   await drafter.set('Real length', '6543 mm');
@@ -119,7 +119,7 @@ test('a redesign changes the marked area, and goes to the device and to a galler
   const design = await account.seed();
   await account.openApp(page);
   await button(page, 'Redesign photo').tap();
-  await expect(page.getByText('The built-in preview is at work.')).toBeVisible();
+  await expect(page.getByText('This server uses the built-in preview.')).toBeVisible();
   await choosePhoto(page, await roomPhoto(), 'image/jpeg');
   await button(page, 'Mark an area').tap();
   const { x, y, width, height } = (await page.getByTestId('brush').boundingBox())!;

@@ -11,6 +11,7 @@ import { RunProgress } from '@/components/photo/RunProgress';
 import { GalleryChoiceSheet } from '@/components/redesign/GalleryChoiceSheet';
 import { LeaveGuard } from '@/components/redesign/LeaveGuard';
 import { MaskPainter } from '@/components/redesign/MaskPainter';
+import { REDESIGNERS } from '@/components/redesign/redesigners';
 import { RedesignView } from '@/components/redesign/RedesignView';
 import type { Stroke } from '@/components/redesign/strokes';
 import { WishForm } from '@/components/redesign/WishForm';
@@ -25,19 +26,6 @@ import { askedFor, NO_WISH } from '@/services/wish';
 import { useAccount } from '@/stores/account';
 import { useDesignSummaries } from '@/stores/library';
 import type { ScreenProps } from './routes';
-
-const REDESIGNERS = {
-  generator: {
-    ability:
-      'The image generator is at work. It repaints the marked area, or the whole photo, from your words or items.',
-    example: 'A bright Scandinavian living room with oak floors',
-  },
-  preview: {
-    ability:
-      'The built-in preview is at work. It draws catalogue items into the marked area, or repaints that area in a colour you name. It cannot restyle a room.',
-    example: 'Paint it sage green',
-  },
-} as const;
 
 /** The latest picture stays until there is another, so that going back to the request does not lose a run. */
 interface Result {
@@ -115,7 +103,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
           <>
             <WishForm
               wish={wish}
-              example={redesigner?.example ?? ''}
+              redesigner={redesigner}
               onChange={(next) => {
                 setLack(undefined);
                 setWish(next);
@@ -187,7 +175,6 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
       )}
       {session && (result?.isShown ? outcome(result) : request(session))}
       <AiUsage />
-      {session && !result?.isShown && redesigner && <Callout message={redesigner.ability} />}
       {result && isChoosingGallery && (
         <GalleryChoiceSheet
           user={user}

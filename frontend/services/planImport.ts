@@ -9,7 +9,7 @@ import { parsedOrNothing } from './sync';
 import { unfinishedImportKey } from './sync/keys';
 
 function startDesign({ id, defaultUnits }: User, start: Partial<DesignStart>): Design {
-  const design = newDesign({ ownerId: id, name: 'Plan from photo', units: defaultUnits, ...start });
+  const design = newDesign({ ownerId: id, name: 'Photo plan', units: defaultUnits, ...start });
   saveDesign(design);
   return design;
 }

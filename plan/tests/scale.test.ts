@@ -85,6 +85,23 @@ test('whatever shrinks past a limit is fitted and reported', () => {
   expect(scaled.design.floors[0].openings).toMatchObject([{ offsetMm: 50, widthMm: 400 }]);
 });
 
+test('a face that two nearly flush walls make up is scaled whole, or refused, but never by one part alone', () => {
+  const design = draftOf(
+    floorOf([
+      wallBetween([0, 0], [4000, 0], { ...CENTRED, thicknessMm: 101 }),
+      wallBetween([4000, -41], [6000, -41], { ...CENTRED, thicknessMm: 186 }),
+      ...rectangle(6000, 3000, CENTRED).slice(1),
+    ]),
+  );
+  const face = facesOf(layoutIn(design)).find(({ space, walls }) => space && walls.length === 2);
+  for (const factor of [1.25, 1.5, 2, 2.5]) {
+    const scaled = accepted(scaledTo(design, 5900 * factor, face));
+    expect(scaled.design.draft?.widthMm).toBeCloseTo(9000 * factor, -1);
+  }
+  // Here the thicker wall stops at its limit, which leaves a real step between the two.
+  expect(scaledTo(design, 5900 * 3.5, face)).toEqual({ refused: expect.stringContaining('tap another wall') });
+});
+
 test('a length outside the limits is refused, as is one that would push another wall outside them', () => {
   const design = draftOf(floorOf(rectangle(8000, 2000)));
   const shortSide = facesOf(layoutIn(design)).find(({ lengthMm }) => lengthMm === 2000);

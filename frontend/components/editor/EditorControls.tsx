@@ -54,7 +54,7 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
   function setCover(change: Partial<Cover>): void {
     const { cover: known, isUntouched, glides } = editor.viewport.getState();
     editor.viewport.setState({ cover: { ...known, ...change } });
-    if (isUntouched && !form) zoomToFit(editor, glides);
+    if (isUntouched && (!form || editor.getState().focus?.kind === 'scale')) zoomToFit(editor, glides);
   }
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };

@@ -3,7 +3,7 @@ import { CATALOGUE, CATEGORIES, type Category, CATEGORY_NAMES, catalogItem } fro
 import { proItemRefusal } from '@planner/plan/schema';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Navigation } from '@/app/routes';
 import { Icon, ProBadge, Segmented, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
@@ -34,9 +34,7 @@ export function ItemChoice({ catalogIds, onChange }: Props): ReactElement {
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.shelves}>
-        <Segmented label="Category" choices={SHELVES} value={shelf} onChange={setShelf} />
-      </ScrollView>
+      <Segmented label="Category" choices={SHELVES} value={shelf} onChange={setShelf} style={styles.shelves} />
       <View style={styles.chips}>
         {CATALOGUE.filter(({ category }) => category === shelf).map(({ id, name, pro }) => {
           const isChosen = catalogIds.includes(id);
@@ -75,7 +73,7 @@ export const namesOfItems = (catalogIds: readonly string[]): string =>
   catalogIds.map((id) => catalogItem(id)?.name ?? id).join(', ');
 
 const styles = StyleSheet.create({
-  shelves: { flexGrow: 0, borderRadius: RADIUS.m },
+  shelves: { flexWrap: 'wrap' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.s },
   chip: {
     minHeight: TOUCH_TARGET_PT,

@@ -1,10 +1,11 @@
 import { MAX_PROMPT_CHARS } from '@planner/plan/model';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Field, Segmented } from '@/components/ui';
+import { Card, Field, Segmented, Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { promptProblem, type Wish } from '@/services/wish';
 import { ItemChoice } from './ItemChoice';
+import type { Redesigner } from './redesigners';
 
 const KINDS = [
   { value: 'items', label: 'Add furniture' },
@@ -13,11 +14,11 @@ const KINDS = [
 
 interface Props {
   wish: Wish;
-  example: string;
+  redesigner?: Redesigner;
   onChange: (wish: Wish) => void;
 }
 
-export function WishForm({ wish, example, onChange }: Props): ReactElement {
+export function WishForm({ wish, redesigner, onChange }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <Segmented
@@ -26,12 +27,17 @@ export function WishForm({ wish, example, onChange }: Props): ReactElement {
         value={wish.kind}
         onChange={(kind) => onChange({ ...wish, kind })}
       />
+      {redesigner && (
+        <Txt kind="caption" color="softInk">
+          {redesigner[wish.kind]}
+        </Txt>
+      )}
       {wish.kind === 'items' ? (
         <ItemChoice catalogIds={wish.catalogIds} onChange={(catalogIds) => onChange({ ...wish, catalogIds })} />
       ) : (
         <Field
           label="What should change?"
-          placeholder={example}
+          placeholder={redesigner?.example}
           value={wish.prompt}
           hint={`${[...wish.prompt].length} of ${MAX_PROMPT_CHARS} characters`}
           error={promptProblem(wish.prompt)}

@@ -46,6 +46,10 @@ export function scaleForm(editor: Editor, { face: key, report }: ScaleFocus): Fo
         value: state.design.draft?.scaleSet ? face.lengthMm : undefined,
       },
     ],
+    shortcut:
+      state.entry.fieldKey || isReporting
+        ? undefined
+        : { label: 'Enter length', run: () => editor.setState({ entry: { ...NO_ENTRY, fieldKey: 'scale' } }) },
     submit: { label: 'Set', run: ([lengthMm]) => setScale(editor, face, lengthMm) },
     face,
     sketch: {

@@ -1,2 +1,3 @@
 export * from './draft';
+export { longestFace } from './measuredFace';
 export * from './scaleDraft';

@@ -1,12 +1,11 @@
-import { facesOnSide, measuredFaces } from '../drawing';
-import { distance, midpoint, ringContains, rounded, times } from '../geometry';
+import { ringContains, rounded, times } from '../geometry';
 import { type Face, labelPoint, type Layout, layoutOf, ROUNDING_MM, settled, spaceAt } from '../layout';
-import { type Design, type Draft, type Floor, isRefusal, type Outcome, refuse, type Units } from '../model';
+import { type Design, type Draft, type Floor, isRefusal, type Outcome, refuse, type Units, type Wall } from '../model';
 import { lengthRefusal, resizeFace, wallRefusal } from '../reshape';
 import { parseDesign } from '../schema';
-import { nearest } from '../snapping';
 import { formatLength } from '../units';
-import { scaleOpenings } from './openings';
+import { faceAfter, keptFlush } from './measuredFace';
+import { type ScaledOpenings, scaleOpenings } from './openings';
 import { type Adjusted, reportOn } from './report';
 import { scaleWalls } from './walls';
 
@@ -28,31 +27,33 @@ interface Attempt {
 /** Each try corrects the factor by this share of its miss. The uneven ones get it out of a rut of rounding. */
 const CORRECTIONS = [1, 1, 1, 0.6, 0.3, 0.8, 0.45, 0.2, 0.7, 0.35, 0.55, 0.1];
 
-const CANNOT_SCALE = refuse('The plan cannot be scaled to that length. Check it, or tap a longer wall.');
+const CANNOT_SCALE = refuse('That wall cannot be scaled to that length. Check it, or tap another wall.');
 const OPENS_ROOM = refuse('That length would pull walls apart and open a room. Check it, or join those walls first.');
 
-/** The wall to offer first: a pixel's error matters least on the longest. */
-export const longestFace = (layout: Layout): Face | undefined =>
-  nearest(measuredFaces(layout), ({ lengthMm }) => -lengthMm);
-
-function faceAfter(floor: Floor, { from, to, walls: [{ wallId, side }] }: Face, factor: number): Face | undefined {
-  const middle = times(midpoint(from, to), factor);
-  return nearest(facesOnSide(layoutOf(floor), wallId, side), (face) => distance(midpoint(face.from, face.to), middle));
-}
-
-function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {
-  // A wall drawn by hand has the thickness that its owner gave it, not one read from the photo.
-  const { walls, ...ofWalls } = scaleWalls(layout, factor, isTraced ? factor : 1);
-  const { openings, ...ofOpenings } = scaleOpenings(layout, walls, factor);
+function floorAround(
+  layout: Layout,
+  walls: readonly Wall[],
+  factor: number,
+): Omit<ScaledOpenings, 'openings'> & { floor: Floor } {
+  const { openings, ...counts } = scaleOpenings(layout, walls, factor);
   const rooms = layout.floor.rooms.map((room) => ({
     ...room,
     ...(room.anchor && { anchor: rounded(times(room.anchor, factor)) }),
     areaMm2: Math.round(room.areaMm2 * factor ** 2),
   }));
   const items = layout.floor.items.map((item) => ({ ...item, ...rounded(times(item, factor)) }));
-  const floor = { ...layout.floor, walls, openings, rooms, items };
-  const face = faceAfter(floor, measured, factor);
-  return face && { floor, face, factor, adjusted: { ...ofWalls, ...ofOpenings } };
+  return { ...counts, floor: { ...layout.floor, walls, openings, rooms, items } };
+}
+
+function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {
+  // A wall drawn by hand has the thickness that its owner gave it, not one read from the photo.
+  const { walls, ...ofWalls } = scaleWalls(layout, factor, isTraced ? factor : 1);
+  for (const candidate of [walls, keptFlush(walls, measured)]) {
+    const { floor, ...ofOpenings } = floorAround(layout, candidate, factor);
+    const face = faceAfter(layout.floor, measured, floor, factor);
+    if (face) return { floor, face, factor, adjusted: { ...ofWalls, ...ofOpenings } };
+  }
+  return undefined;
 }
 
 /** Takes up the last millimetre or two, which rounding can put out of any factor's reach. */
@@ -61,7 +62,7 @@ function trimmed(attempt: Attempt, lengthMm: number): Attempt | undefined {
   for (const moving of ['to', 'from'] as const) {
     const floor = resizeFace(attempt.floor, attempt.face, lengthMm, moving);
     if (isRefusal(floor)) continue;
-    const face = faceAfter(floor, attempt.face, 1);
+    const face = faceAfter(attempt.floor, attempt.face, floor, 1);
     if (face?.lengthMm === lengthMm) return { ...attempt, floor, face };
   }
   return undefined;
@@ -73,7 +74,12 @@ function exactAttempt(layout: Layout, face: Face, lengthMm: number, isTraced: bo
   let factor = lengthMm / face.lengthMm;
   for (const share of CORRECTIONS) {
     const attempt = factor > 0 ? attemptAt(layout, face, factor, isTraced) : undefined;
-    if (!attempt || attempt.face.lengthMm === lengthMm) return attempt;
+    if (!attempt) {
+      // A step of a millimetre or two comes and goes with the rounding, and with it a corner.
+      factor += (share * ROUNDING_MM) / face.lengthMm;
+      continue;
+    }
+    if (attempt.face.lengthMm === lengthMm) return attempt;
     misses.push(attempt);
     factor += (share * (lengthMm - attempt.face.lengthMm)) / face.lengthMm;
   }
