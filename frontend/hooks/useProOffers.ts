@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { Navigation } from '@/app/routes';
 import { usePaywall } from '@/stores/paywall';
 
-/** Opens the Paywall for each `offerPro`. It belongs in a screen that stays mounted while someone is signed in. */
+/** Opens the Paywall when sync asks for it. It belongs in a screen that stays mounted while someone is signed in. */
 export function useProOffers(): void {
   const navigation = useNavigation<Navigation>();
   const reason = usePaywall(({ offerReason }) => offerReason);

@@ -1,7 +1,7 @@
 import type * as Phone from './deviceFiles';
 import { http } from './http';
 
-function download({ uri, name }: Phone.LocalFile): void {
+export function download({ uri, name }: Phone.LocalFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useConnection, watchConnection } from '@/hooks/useIsOnline';
 import { SESSION_KEY, useAccount } from '@/stores/account';
 import { currentLibrary, useLibrary } from '@/stores/library';
-import { offerPro } from '@/stores/paywall';
+import { offerProOnce } from '@/stores/paywall';
 import { followResetLink } from '@/stores/resetLink';
 import { watchEntitlement } from './billing';
 import { bearer, http } from './http';
@@ -35,7 +35,7 @@ function openLibrary(userId?: string, token?: string): void {
     http.request({ ...request, headers: { ...request.headers, ...bearer(token) } }),
   );
   const library = userId
-    ? new Library({ userId, storage: AsyncStorage, transport, clock, newId, tell: notify, offerPro })
+    ? new Library({ userId, storage: AsyncStorage, transport, clock, newId, tell: notify, offerPro: offerProOnce })
     : undefined;
   library?.setConnected(useConnection.getState().isOnline);
   useLibrary.setState({ library });

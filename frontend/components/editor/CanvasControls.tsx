@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layoutOf } from '@planner/plan/layout';
 import { formatArea } from '@planner/plan/units';
 import { Pill, RoundButton } from '@/components/ui';
@@ -7,6 +7,9 @@ import { GAP } from '@/config/theme';
 import { floorIn } from '@/editor/state';
 import { zoomToFit } from '@/stores/editor';
 import { useEditor, useEditorState } from './useEditor';
+
+/** On a narrower screen the buttons leave room for the area alone. */
+const ROOMY_WIDTH_PT = 360;
 
 /** The row along the top of the canvas: the total area, the snap switch, zoom to fit, and any further buttons. */
 export function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
@@ -16,12 +19,13 @@ export function CanvasControls({ children }: { children?: ReactNode }): ReactEle
     units: state.units,
     guided: state.guided,
   }));
+  const prefix = useWindowDimensions().width < ROOMY_WIDTH_PT ? '' : 'Total ';
   const { spaces } = layoutOf(floor);
   const totalMm2 = spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0);
   return (
     <View style={styles.row}>
       <View style={styles.total}>
-        {spaces.length > 0 && <Pill testID="total-area">{`Total ${formatArea(totalMm2, units)}`}</Pill>}
+        {spaces.length > 0 && <Pill testID="total-area">{`${prefix}${formatArea(totalMm2, units)}`}</Pill>}
       </View>
       {children}
       <RoundButton

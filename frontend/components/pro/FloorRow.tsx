@@ -25,7 +25,7 @@ export function FloorRow({ floor: { name }, isShown, isLocked, onShow, onRename,
         onPress={onShow}
         style={styles.choice}
       />
-      <RoundButton label={`Rename ${name}`} icon="pencil-outline" look="bare" color="softInk" onPress={onRename} />
+      <RoundButton label={`Rename ${name}`} icon="create-outline" look="bare" color="softInk" onPress={onRename} />
       {onDelete && (
         <RoundButton label={`Delete ${name}`} icon="trash-outline" look="bare" color="badInk" onPress={onDelete} />
       )}

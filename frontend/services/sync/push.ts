@@ -27,7 +27,7 @@ async function upload(context: SyncContext, sent: DesignEntry, changeId: string)
     case 'deleted':
       return outliveDeletion(context, sent);
     case 'refused':
-      if (answer.needsPro && sent.refusal !== answer.reason) context.offerPro?.(answer.reason);
+      if (answer.needsPro && sent.refusal !== answer.reason) context.offerPro?.(sent.id, answer.reason);
       if (answer.needsPro && sent.version > 0 && (await keepAsProCopy(context, sent))) return;
       return park(context, sent, answer.reason);
   }

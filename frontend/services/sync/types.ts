@@ -67,7 +67,7 @@ export interface Surroundings {
   /** Shows the user a sentence. */
   readonly tell: (message: string) => void;
   /** Called once for each change that the server refuses for want of Pro. */
-  readonly offerPro?: (reason: string) => void;
+  readonly offerPro?: (designId: string, reason: string) => void;
 }
 
 export interface SaveState {

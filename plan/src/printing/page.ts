@@ -1,6 +1,6 @@
 import { cameraPinning, centreOfBox, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
-import type { Box } from '../geometry';
-import { boundsOf, layoutOf } from '../layout';
+import { advance, type Box, boxAround, doorSwing } from '../geometry';
+import { boundsOf, type Cut, cutsOf, layoutOf } from '../layout';
 import type { Design, Floor, Point } from '../model';
 import { caption, generousEms, type PrintedWords, type Printout, type Size } from './printout';
 import { keyBlock, keyRooms } from './roomKey';
@@ -23,9 +23,23 @@ const LABEL_ROOM_PX = 34;
 
 const EVERYWHERE: Box = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
 
+/** The corners of the square that a door sweeps, away from its wall. */
+function reachOfDoor({ frame, opening }: Cut): Point[] {
+  if (opening.type !== 'door') return [];
+  const { hinge, shut, open } = doorSwing(frame, opening);
+  const tip = advance(hinge, open, opening.widthMm);
+  return [tip, advance(tip, shut, opening.widthMm)];
+}
+
 export function subjectOf(floor: Floor): Subject | undefined {
-  const bounds = boundsOf(layoutOf(floor));
-  return bounds ? { floor, bounds } : undefined;
+  const layout = layoutOf(floor);
+  const built = boundsOf(layout);
+  if (!built) return undefined;
+  const corners = [
+    { x: built.minX, y: built.minY },
+    { x: built.maxX, y: built.maxY },
+  ];
+  return { floor, bounds: boxAround([...corners, ...cutsOf(layout).flatMap(reachOfDoor)]) };
 }
 
 /** The smallest page that holds the plan, with no key. */

@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { toPixels } from '../src/drawing';
+import { nameRoom } from '../src/layout';
+import { emptyFloor, type Floor, isRefusal, MAX_COORDINATE_MM, type Outcome, type Units } from '../src/model';
+import { documentOf, imageOf, NOTHING_TO_EXPORT, type Printout, PX_PER_PT, svgOf } from '../src/printing';
+import { floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
+
+const ODD_NAME = "<b>Tom & Jo's</b> 家";
+const INKS = new Proxy({}, { get: () => '#000' }) as never;
+
+function sure<T>(outcome: Outcome<T>): T {
+  if (isRefusal(outcome)) throw new Error(outcome.refused);
+  return outcome;
+}
+
+const printed = (floors: Floor[], units: Units = 'metric') => sure(documentOf({ name: 'Flat', units, floors }));
+const pictured = (floor: Floor) => sure(imageOf({ name: 'Flat', units: 'metric' }, floor));
+const room = (widthMm: number, depthMm: number, name = 'Kitchen') =>
+  sure(nameRoom(floorOf(rectangle(widthMm, depthMm)), { x: widthMm / 2, y: depthMm / 2 }, name));
+const textsOf = ({ words }: Printout) => words.map(({ text }) => text);
+const paperMm = (px: number) => (px / PX_PER_PT / 72) * 25.4;
+
+function isOnPage(page: Printout, x: number, y: number) {
+  const pixel = toPixels(page.layers[0].camera, { x, y });
+  return pixel.x > 0 && pixel.x < page.widthPx && pixel.y > 0 && pixel.y < page.heightPx;
+}
+
+test('a page holds the titles, every length, the name, the area, a scale bar and its scale', () => {
+  const lengths = ['4.00 m', '4.00 m', '3.00 m', '3.00 m'];
+  const around = ['Flat', 'Ground floor', '0', '2 m', 'Scale 1:50 on A4. Print at 100%.'];
+  const [page] = printed([room(4000, 3000)]).pages;
+  expect(textsOf(page).sort()).toEqual([...around, ...lengths, 'Kitchen', '12.0 m²'].sort());
+});
+
+test.each([
+  [4000, 3000, 'metric', 'A4', 595, 50],
+  [12_000, 5000, 'metric', 'A4', 842, 50],
+  [12_000, 15_000, 'metric', 'A4', 595, 100],
+  [22_000, 30_000, 'metric', 'A3', 842, 100],
+  [4000, 3000, 'imperial', 'Letter', 612, 48],
+] as const)('%i by %i in %s goes on %s, %i pt wide, at 1:%i', (widthMm, depthMm, units, name, widthPt, scale) => {
+  expect(printed([room(widthMm, depthMm)], units)).toMatchObject({ paper: { name, widthPt }, scale });
+});
+
+test('any plan lies wholly on its page at the stated scale, and the scale bar is as long as it says', () => {
+  const side = fc.integer({ min: 500, max: 50_000 });
+  const place = fc.integer({ min: -1e6, max: 1e6 });
+  const units = fc.constantFrom<Units>('metric', 'imperial');
+  fc.assert(
+    fc.property(side, side, place, place, units, (widthMm, depthMm, x, y, units) => {
+      const { pages, scale } = printed([floorOf(rectangle(widthMm, depthMm, {}, [x, y]))], units);
+      const [page] = pages;
+      expect(paperMm(page.layers[0].camera.pxPerMm * widthMm)).toBeCloseTo(widthMm / scale, 6);
+      expect(isOnPage(page, x - 100, y - 100) && isOnPage(page, x + widthMm + 100, y + depthMm + 100)).toBe(true);
+
+      const start = page.words.findIndex(({ text }) => text === '0');
+      const [zero, end] = page.words.slice(start);
+      const saidMm = parseFloat(end.text) * (end.text.endsWith('ft') ? 304.8 : 1000);
+      expect(paperMm(end.at.x - zero.at.x)).toBeCloseTo(saidMm / scale, 6);
+    }),
+    { seed: 6, numRuns: 60 },
+  );
+});
+
+test('a plan that spans every allowed coordinate still fits', () => {
+  const far = MAX_COORDINATE_MM;
+  const floor = floorOf([wallBetween([-far, -far], [1000 - far, -far]), wallBetween([far - 1000, far], [far, far])]);
+  for (const page of [printed([floor]).pages[0], printed([floor], 'imperial').pages[0], pictured(floor)]) {
+    expect(isOnPage(page, -far, -far) && isOnPage(page, far, far)).toBe(true);
+  }
+});
+
+test('a door that opens outward is not cut off', () => {
+  const walls = rectangle(5000, 4000);
+  const openings = [openingIn(walls[1], 500, { widthMm: 2000, swing: 'left' })];
+  expect(isOnPage(pictured(floorOf(walls, { openings })), 7100, 500)).toBe(true);
+});
+
+test('each floor with something on it has a page, all at the scale that the largest needs', () => {
+  const upper = { ...room(3000, 3000), name: 'Attic' };
+  const { pages, scale } = printed([room(12_000, 15_000), emptyFloor('Bare'), upper]);
+  expect(scale).toBe(100);
+  expect(pages.map((page) => textsOf(page)[1])).toEqual(['Ground floor', 'Attic']);
+  expect(pages[1].layers[0].camera.pxPerMm).toBe(pages[0].layers[0].camera.pxPerMm);
+});
+
+test('an empty plan has nothing to export', () => {
+  expect(documentOf({ name: 'Flat', units: 'metric', floors: [emptyFloor()] })).toEqual({ refused: NOTHING_TO_EXPORT });
+  expect(imageOf({ name: 'Flat', units: 'metric' }, emptyFloor())).toEqual({
+    refused: expect.stringContaining('nothing to export'),
+  });
+});
+
+test('a large plan has every area and length, beyond what one screen would show', () => {
+  const texts = textsOf(printed([gridOfRooms(14, 14)]).pages[0]);
+  expect(texts.filter((text) => text.endsWith('m²'))).toHaveLength(196);
+  expect(texts.filter((text) => /\.\d+ m$/.test(text))).toHaveLength(4 * 196);
+});
+
+test.each([
+  [1500, 1500, '2.3 m²'],
+  [500, 500, '0.3 m²'],
+])('a name too long for a room of %i by %i is given whole in a key', (widthMm, depthMm, area) => {
+  const floor = room(widthMm, depthMm, ODD_NAME);
+  for (const page of [printed([floor]).pages[0], pictured(room(widthMm, depthMm, ODD_NAME.repeat(3)))]) {
+    expect(textsOf(page)).toContain('(1)');
+    expect(textsOf(page).find((text) => text.startsWith('(1) '))).toMatch(
+      new RegExp(`^\\(1\\) (${ODD_NAME})+, ${area}$`),
+    );
+  }
+});
+
+test('names are text in the markup, never tags, and what XML cannot hold is left out', () => {
+  const svg = svgOf(pictured({ ...room(4000, 3000, ODD_NAME), name: 'A\u0000B\ud800 😀' }), INKS);
+  expect(svg).toContain('>&#60;b&#62;Tom &#38; Jo&#39;s&#60;/b&#62; 家<');
+  expect(svg).toContain('>A B  😀<');
+});
