@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { toPixels } from '../src/drawing';
+import { TakenBoxes } from '../src/drawing/TakenBoxes';
+import { type Box, boxesTouch } from '../src/geometry';
 import { nameRoom } from '../src/layout';
 import { emptyFloor, type Floor, isRefusal, MAX_COORDINATE_MM, type Outcome, type Units } from '../src/model';
 import { documentOf, imageOf, NOTHING_TO_EXPORT, type Printout, PX_PER_PT, svgOf } from '../src/printing';
@@ -114,4 +116,21 @@ test('names are text in the markup, never tags, and what XML cannot hold is left
   const svg = svgOf(pictured({ ...room(4000, 3000, ODD_NAME), name: 'A\u0000B\ud800 😀' }), INKS);
   expect(svg).toContain('>&#60;b&#62;Tom &#38; Jo&#39;s&#60;/b&#62; 家<');
   expect(svg).toContain('>A B  😀<');
+});
+
+test('a label is refused a place exactly when it touches one that has a place', () => {
+  const [at, size] = [fc.integer({ min: -200, max: 200 }), fc.integer({ min: 0, max: 150 })];
+  const box = fc.tuple(at, at, size, size).map(([x, y, w, h]) => ({ minX: x, minY: y, maxX: x + w, maxY: y + h }));
+  fc.assert(
+    fc.property(fc.array(box, { maxLength: 30 }), (boxes) => {
+      const taken = new TakenBoxes();
+      const placed: Box[] = [];
+      for (const each of boxes) {
+        const isFree = !placed.some((other) => boxesTouch(each, other));
+        expect(taken.take(each)).toBe(isFree);
+        if (isFree) placed.push(each);
+      }
+    }),
+    { seed: 6 },
+  );
 });

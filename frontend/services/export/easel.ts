@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 /** Draws a printout as a native view for as long as `capture` takes. */
 export type Easel = (printout: Printout, capture: (view: View) => Promise<string>) => Promise<string>;
 
-const SHARPNESS = 3;
+const SHARPNESS = 2;
 /** Safari draws no larger canvas, and Android no much larger bitmap. */
 const LONGEST_SIDE_PX = 4_096;
 

@@ -21,6 +21,7 @@ import { formatArea, formatLength } from '../units';
 import { liesUnderfoot } from '../walking';
 import { boxSeen, type Camera, toPixels, toPlan } from './camera';
 import { measuredFaces } from './faceKeys';
+import { TakenBoxes } from './TakenBoxes';
 
 export type Tone = 'plain' | 'selected' | 'changed';
 
@@ -196,14 +197,12 @@ export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [], 
   const layout = layoutOf(floor);
   const { pxPerMm } = view.camera;
   const seen = boxSeen(view.camera, view.frame);
-  const taken: Box[] = [];
+  const taken = new TakenBoxes();
   function place<T extends Placed>(places: () => readonly T[]): T[] {
-    if (taken.length >= (view.mostLabels ?? MOST_LABELS)) return [];
+    if (taken.count >= (view.mostLabels ?? MOST_LABELS)) return [];
     for (const label of places()) {
       const box = boxAround(outlineOfLabel(label, 1));
-      if (!boxesTouch(box, view.frame) || taken.some((other) => boxesTouch(box, other))) continue;
-      taken.push(box);
-      return [label];
+      if (boxesTouch(box, view.frame) && taken.take(box)) return [label];
     }
     return [];
   }
