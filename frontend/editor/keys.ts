@@ -6,7 +6,7 @@ import { chooseField, enter, erase, typeText } from './entry';
 import { formOf } from './forms';
 import type { Form } from './forms/form';
 import { DOWN, LEFT, RIGHT, startTyping, UP } from './pen';
-import { type Editor, NO_ENTRY } from './state';
+import { type Editor, type EditorState, NO_ENTRY } from './state';
 import type { Touches } from './touches';
 
 /** A key of a hardware keyboard, named as a browser names it. */
@@ -19,11 +19,13 @@ export interface KeyPress {
 
 const ARROW_KEYS: Record<string, Point> = { ArrowUp: UP, ArrowDown: DOWN, ArrowLeft: LEFT, ArrowRight: RIGHT };
 
+const hasTyped = ({ entry }: Pick<EditorState, 'entry'>): boolean => Object.values(entry.texts).some(Boolean);
+
 /** Each press backs out of one thing: a stroke, then typed text, then the panel and the run. */
 function escape(editor: Editor, touches: Touches): void {
   const { entry } = editor.getState();
   if (touches.cancelStroke()) return;
-  if (Object.values(entry.texts).some(Boolean)) editor.setState({ entry: { fieldKey: entry.fieldKey, texts: {} } });
+  if (hasTyped({ entry })) editor.setState({ entry: { fieldKey: entry.fieldKey, texts: {} } });
   else editor.setState({ focus: null, entry: NO_ENTRY, pen: null, changed: [], showsLooseEnds: false });
 }
 
@@ -37,7 +39,7 @@ function inField(editor: Editor, form: Form, { key, shift }: KeyPress): boolean 
   const index = form.fields.findIndex((field) => field.key === editor.getState().entry.fieldKey);
   const tabbedTo = form.fields[index + (shift ? -1 : 1)];
   if (key === 'Enter') enter(editor);
-  else if (key === 'Backspace') erase(editor);
+  else if (key === 'Backspace' || key === 'Delete') erase(editor);
   else if (key === 'Tab' && tabbedTo) chooseField(editor, tabbedTo.key);
   else if (key in ARROW_KEYS && form.arrows) steer(form, ARROW_KEYS[key]);
   else if ([...key].length === 1) typeText(editor, key);
@@ -63,7 +65,7 @@ export function pressKey(editor: Editor, touches: Touches, press: KeyPress): boo
 
   const open = formOf(editor);
   const isTyping = Boolean(open && state.entry.fieldKey);
-  if (open?.remove && (key === 'Delete' || (key === 'Backspace' && !isTyping))) {
+  if (open?.remove && (key === 'Delete' ? !hasTyped(state) : key === 'Backspace' && !isTyping)) {
     open.remove();
     return true;
   }

@@ -81,7 +81,7 @@ export function startTyping(editor: Editor): void {
   placePen(editor, state.pen?.at ?? looseEnds(layoutOf(floor)).at(-1) ?? (newest ? endOf(newest, 'end') : midView));
 }
 
-/** Adds the next wall of a run. The run ends when it closes a room, unless its lengths failed to meet. */
+/** Adds the next wall of a run. The run ends when it closes a room or a loop, unless its lengths failed to meet. */
 export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasTyped: boolean): Refusal | undefined {
   const state = editor.getState();
   const floor = floorIn(state);
@@ -90,7 +90,8 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
 
   const legs = [...before, leg];
   const miss = wasTyped ? closingError(floor, legs) : null;
-  if (!miss && layoutOf(next).spaces.length > layoutOf(floor).spaces.length) {
+  const isLoop = distance(leg.to, legs[0].from) <= JOIN_MM;
+  if (!miss && (isLoop || layoutOf(next).spaces.length > layoutOf(floor).spaces.length)) {
     const refusal = editFloor(editor, next, { focus: null, entry: NO_ENTRY });
     if (!refusal && wasTyped) zoomToFit(editor);
     return refusal;

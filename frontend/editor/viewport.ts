@@ -35,6 +35,8 @@ export interface ViewportState {
   readonly camera: Camera;
   /** The camera that the picture and its labels were laid out for. */
   readonly drawn: Camera;
+  /** The zoom that was last asked for. Making room for a panel goes no closer, and comes back to it. */
+  readonly chosenPxPerMm: number;
   /** Whether the last move was made by the app, and so is animated. */
   readonly glides: boolean;
   /** From a zoom to fit until the next touch, the plan is fitted again whenever the controls change size. */
@@ -53,6 +55,7 @@ export function createViewport(): Viewport {
   return createStore<ViewportState>(() => ({
     camera,
     drawn: camera,
+    chosenPxPerMm: START_PX_PER_MM,
     glides: false,
     isUntouched: true,
     widthPx: 0,
@@ -86,6 +89,7 @@ export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1)
     camera,
     glides: false,
     isUntouched: false,
+    chosenPxPerMm: pxPerMm,
     drawn: hasOutrunPicture(state, camera) ? camera : state.drawn,
   });
 }
@@ -98,17 +102,19 @@ export function showAll(viewport: Viewport, box: Box | null, glides = true): voi
   const camera = box
     ? cameraFitting(box, frame, CLOSEST_FIT_PX_PER_MM)
     : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
-  viewport.setState({ camera, drawn: camera, glides, isUntouched: true });
+  viewport.setState({ camera, drawn: camera, glides, chosenPxPerMm: camera.pxPerMm, isUntouched: true });
 }
 
-/** Brings a part of the plan clear of the controls, moving as little as it can and never zooming in. */
+/** Brings a part of the plan clear of the controls, moving as little as it can. */
 export function reveal(viewport: Viewport, box: Box): void {
   const state = viewport.getState();
   const frame = clearFrame(state, FIT_MARGIN_PX);
-  const fitted = cameraFitting(box, frame, state.camera.pxPerMm);
+  // While the phone turns, the controls can still have their old size.
+  if (frame.maxX <= frame.minX || frame.maxY <= frame.minY) return;
+  const fitted = cameraFitting(box, frame, state.chosenPxPerMm);
   const { pxPerMm, xPx, yPx } = state.camera;
   const camera =
-    fitted.pxPerMm < pxPerMm * 0.999
+    Math.abs(fitted.pxPerMm / pxPerMm - 1) > 0.001
       ? fitted
       : {
           pxPerMm,

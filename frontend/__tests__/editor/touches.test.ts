@@ -61,7 +61,7 @@ describe('fingers', () => {
     expect(editor.getState()).toBe(state);
   });
 
-  test('a selection that the panel would hide is brought above it', () => {
+  test('a selection that the panel would hide is brought above it, and the zoom comes back when there is room', () => {
     const desk = deskWithRoom().use('select').tap([1000, 3050]);
     const { viewport } = desk.editor;
     viewport.setState({ widthPx: 390, heightPx: 780, cover: { topPx: 52, rightPx: 0, bottomPx: 400 } });
@@ -70,6 +70,13 @@ describe('fingers', () => {
     for (const { x, y } of [desk.pixel([0, 3000]), desk.pixel([4000, 3100])]) {
       expect(x > frame.minX && x < frame.maxX && y > frame.minY && y < frame.maxY).toBe(true);
     }
+    viewport.setState({ cover: { topPx: 52, rightPx: 0, bottomPx: 700 } });
+    const { pxPerMm } = viewport.getState().camera;
+    reveal(viewport, { minX: 0, minY: 0, maxX: 1000, maxY: 1000 });
+    expect(viewport.getState().camera.pxPerMm).toBeLessThan(pxPerMm);
+    viewport.setState({ cover: { topPx: 52, rightPx: 0, bottomPx: 100 } });
+    reveal(viewport, { minX: 0, minY: 0, maxX: 1000, maxY: 1000 });
+    expect(viewport.getState().camera.pxPerMm).toBe(viewport.getState().chosenPxPerMm);
   });
 });
 

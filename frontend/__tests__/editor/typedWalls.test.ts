@@ -36,6 +36,18 @@ describe('a run of typed walls', () => {
     expect(desk.lengthsMm).toEqual([500, 1000, 3000, 3500, 4000, 5000]);
   });
 
+  test('round a deeper room comes back along the outside of the first, and has met it', () => {
+    const desk = deskWithRoom().tap([4000, 0]).walls('Right 2.7', 'Down 4', 'Left 2.7', 'Up 1');
+    expect([desk.form, desk.lengthsMm]).toEqual([undefined, [2700, 2700, 3000, 3000, 4000, 4000, 4000, 4000]]);
+  });
+
+  test('round a pillar or a cupboard gives it the size that was typed', () => {
+    const desk = deskWithRoom().tap([2000, 1500]).walls('Right 0.4', 'Down 0.4', 'Left 0.4', 'Up 0.4');
+    expect([desk.form, desk.layout.spaces[0].areaMm2]).toEqual([undefined, 12_000_000 - 400 * 400]);
+    desk.tap([1000, -20]).walls('Down 0.8', 'Left 1');
+    expect(desk.layout.spaces.map(({ areaMm2 }) => areaMm2)).toContain(800 * 1000);
+  });
+
   test('takes the sides of a bay as so far along and so far out', () => {
     const desk = livingRoom();
     expect(desk.areas).toEqual(['15.2 m²']);
@@ -97,6 +109,11 @@ describe('walls that do not meet', () => {
     ['3', undefined],
   ])('a partition of %s across a 3 m room: %s', (length, message) => {
     expect(deskWithRoom().tap([1500, -20]).type(length).form?.caution?.message).toBe(message);
+  });
+
+  test('a wall that passes just beside a loose end says how far off it is', () => {
+    const desk = new Desk().tap([0, 0]).walls('Right 2').press('Escape').tap([3000, 1000]);
+    expect(desk.walls('Up 0.95', 'Left 1').form?.caution?.message).toBe('This wall ends 50 mm from a corner.');
   });
 
   test('any four-sided room comes out with its sides and its diagonal', () => {

@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Box } from '@planner/plan/geometry';
 import { DraftBar } from '@/components/draft/DraftBar';
 import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, GAP, RADIUS, SHADOW } from '@/config/theme';
@@ -12,53 +13,63 @@ import { readOnlyReason, zoomToFit } from '@/stores/editor';
 import { useSaveState } from '@/stores/library';
 import { CanvasControls } from './CanvasControls';
 import { FirstSteps } from './FirstSteps';
-import { Inspector } from './Inspector';
+import { Inspector, InspectorNotes } from './Inspector';
 import { ToolDock } from './ToolDock';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
 
 const SIDE_PANEL_PT = 360;
 /** On a screen that is wider than this share of its height, the panel stands at the side. */
 const WIDE_SHARE = 1.2;
+/** Under this height, the keypad leaves room for only one row of fields. */
+const SHORT_PT = 700;
 
 interface Props {
   /** Further round buttons for the top of the canvas. */
   buttons?: ReactNode;
   /** Shown under the top row. The plan is kept clear of it. */
   banner?: ReactNode;
-  /** Takes the place of the tools and the panel. The plan is kept clear of it. */
-  footer?: ReactNode;
 }
 
 /** Everything that lies over the canvas. It tells the viewport how much it covers, and keeps the selection in view. */
-export function EditorControls({ buttons, banner, footer }: Props): ReactElement {
+export function EditorControls({ buttons, banner }: Props): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const form = useOpenForm();
-  const { designId, lock, isBlank } = useEditorState((state) => ({
+  const { designId, lock, isBlank, isTyping } = useEditorState((state) => ({
     designId: state.design.id,
     lock: readOnlyReason(state),
-    isBlank: !state.preview && floorIn(state).walls.length + floorIn(state).items.length === 0,
+    isTyping: state.entry.fieldKey !== null,
+    isBlank:
+      !state.preview &&
+      !state.design.draft &&
+      state.design.floors.length === 1 &&
+      floorIn(state).walls.length + floorIn(state).items.length === 0,
   }));
   const saveProblem = useSaveState(designId).reason;
   const isWide = width > height * WIDE_SHARE;
 
   const cover = useViewport((state) => state.cover);
   const extent = form && JSON.stringify(form.extent);
+  const lastExtent = useRef<Box>(undefined);
   useEffect(() => {
-    const open = formOf(editor);
-    if (open) reveal(editor.viewport, open.extent);
+    const { camera, chosenPxPerMm } = editor.viewport.getState();
+    // If the panel made the view zoom out, closing it zooms back in.
+    lastExtent.current = formOf(editor)?.extent ?? (camera.pxPerMm < chosenPxPerMm ? lastExtent.current : undefined);
+    if (lastExtent.current) reveal(editor.viewport, lastExtent.current);
   }, [editor, extent, cover]);
 
   function setCover(change: Partial<Cover>): void {
     const { cover: known, isUntouched, glides } = editor.viewport.getState();
     editor.viewport.setState({ cover: { ...known, ...change } });
-    if (isUntouched && (!form || editor.getState().focus?.kind === 'scale')) zoomToFit(editor, glides);
+    if (isUntouched) zoomToFit(editor, glides);
   }
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
-  const isAside = isWide && form !== undefined && !footer;
+  const isAside = isWide && form !== undefined;
+  const isShort = height < SHORT_PT;
+  const notesApart = isAside && isShort && isTyping;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
       <View style={styles.open}>
@@ -72,7 +83,12 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
           {banner}
           <DraftBar />
         </View>
-        {isBlank && !form && !lock && !banner && <FirstSteps />}
+        {isBlank && !form && !lock && <FirstSteps />}
+        {notesApart && (
+          <View style={[styles.notes, sides, { paddingBottom: insets.bottom + GAP.s }]}>
+            <InspectorNotes form={form} />
+          </View>
+        )}
       </View>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
@@ -81,13 +97,17 @@ export function EditorControls({ buttons, banner, footer }: Props): ReactElement
         }
         style={[
           { paddingBottom: insets.bottom + GAP.s },
-          form && !footer
+          form
             ? [isAside ? styles.sidePanel : styles.bottomPanel, { backgroundColor: palette.card }]
             : [styles.dock, sides],
           isAside && { width: SIDE_PANEL_PT + insets.right, paddingRight: sides.paddingRight },
         ]}
       >
-        {footer ?? (form ? <Inspector form={form} /> : !lock && <ToolDock />)}
+        {form ? (
+          <Inspector form={form} isShort={isShort} notesApart={notesApart} />
+        ) : (
+          !lock && <ToolDock isWide={isWide} />
+        )}
       </View>
     </View>
   );
@@ -98,6 +118,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   open: { flex: 1, pointerEvents: 'box-none' },
   top: { paddingTop: GAP.s, gap: GAP.s, pointerEvents: 'box-none' },
+  notes: { marginTop: 'auto', gap: GAP.s, pointerEvents: 'box-none' },
   dock: { alignItems: 'center', pointerEvents: 'box-none' },
   bottomPanel: {
     width: '100%',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Button, RoundButton, Segmented, Txt } from '@/components/ui';
+import { Button, Callout, RoundButton, Segmented, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { closePanel, fieldAfter } from '@/editor/entry';
 import type { Field, Form, Options } from '@/editor/forms/form';
@@ -16,6 +16,7 @@ function OptionsRow({ label, options, style }: Options & { style?: StyleProp<Vie
       choices={options.map((option, value) => ({ value, label: option.label }))}
       value={options.findIndex(({ chosen }) => chosen)}
       onChange={(index) => options[index].choose()}
+      tight
       style={style}
     />
   );
@@ -27,13 +28,46 @@ function rowsOf(fields: readonly Field[]): (readonly Field[])[] {
   return [fields.slice(0, count), fields.slice(count)].filter((row) => row.length > 0);
 }
 
+function Caution({ message, remedy }: NonNullable<Form['caution']>): ReactElement {
+  return (
+    <View style={[styles.caution, { backgroundColor: usePalette().cautionTint }]}>
+      <Txt kind="caption" color="cautionInk" role="status" style={styles.fill}>
+        {message}
+      </Txt>
+      {remedy && <Button label={remedy.label} compact onPress={remedy.run} style={styles.fill} />}
+    </View>
+  );
+}
+
+/** What does not fit beside the keypad on a phone that lies on its side. */
+export function InspectorNotes({ form }: { form: Form }): ReactElement {
+  const problem = useEditorState(({ entry }) => entry.problem);
+  return (
+    <>
+      {form.caution && <Caution {...form.caution} />}
+      {problem ? <Callout mood="error" message={problem} /> : null}
+      {form.choices?.map((choice) => (
+        <OptionsRow key={choice.label} {...choice} />
+      ))}
+    </>
+  );
+}
+
+interface Props {
+  form: Form;
+  /** With the keypad up, only the row of fields that is in use is shown. */
+  isShort: boolean;
+  /** `InspectorNotes` is shown elsewhere. */
+  notesApart: boolean;
+}
+
 /** The panel for exact values. It is not modal: the plan above it can still be panned, tapped and dragged. */
-export function Inspector({ form }: { form: Form }): ReactElement {
+export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
   const editor = useEditor();
-  const palette = usePalette();
   const { entry, units } = useEditorState(({ entry, units }) => ({ entry, units }));
   const active = form.fields.find(({ key }) => key === entry.fieldKey);
-  const { caution, shortcut } = form;
+  const rows = rowsOf(form.fields).filter((row) => !isShort || !active || row.includes(active));
+  const { shortcut } = form;
 
   return (
     <View role="form" aria-label={form.title} style={styles.panel}>
@@ -55,17 +89,8 @@ export function Inspector({ form }: { form: Form }): ReactElement {
       </View>
 
       <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
-        {caution && (
-          <View style={[styles.caution, { backgroundColor: palette.cautionTint }]}>
-            <Txt kind="caption" color="cautionInk" role="status" style={styles.fill}>
-              {caution.message}
-            </Txt>
-            {caution.remedy && (
-              <Button label={caution.remedy.label} compact onPress={caution.remedy.run} style={styles.fill} />
-            )}
-          </View>
-        )}
-        {rowsOf(form.fields).map((row) => (
+        {form.caution && !notesApart && <Caution {...form.caution} />}
+        {rows.map((row) => (
           <View key={row[0].key} style={styles.body}>
             <View style={styles.row}>
               {row.map((field) => (
@@ -75,16 +100,14 @@ export function Inspector({ form }: { form: Form }): ReactElement {
                 <Button label={shortcut.label} look="tinted" compact onPress={shortcut.run} style={styles.shortcut} />
               )}
             </View>
-            {entry.problem && active && row.includes(active) ? (
+            {entry.problem && !notesApart && active && row.includes(active) ? (
               <Txt kind="caption" color="badInk" role="alert" style={styles.title}>
                 {entry.problem}
               </Txt>
             ) : null}
           </View>
         ))}
-        {form.choices?.map((choice) => (
-          <OptionsRow key={choice.label} {...choice} />
-        ))}
+        {!notesApart && form.choices?.map((choice) => <OptionsRow key={choice.label} {...choice} />)}
         {!active && form.actions && form.actions.length > 0 && (
           <View style={styles.row}>
             {form.actions.map(({ label, icon, run }) => (

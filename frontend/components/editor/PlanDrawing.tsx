@@ -44,7 +44,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
           <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(floor)} pxPerMm={pxPerMm} />
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
-        <LabelLayer labels={isRemeasuring ? { ...labels, lengths: [] } : labels} />
+        {!isRemeasuring && <LabelLayer labels={labels} />}
       </G>
     </Svg>
   );

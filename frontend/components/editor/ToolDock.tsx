@@ -26,14 +26,14 @@ const HINTS: Record<ToolName, string> = {
   select: 'Tap a length to change it, or drag a wall',
 };
 
-/** The six tools, under a line that says what the current one does. */
-export function ToolDock(): ReactElement {
+/** The six tools, with a line that says what the current one does. */
+export function ToolDock({ isWide }: { isWide: boolean }): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
   const tool = useEditorState((state) => state.tool);
   return (
-    <View style={[styles.dock, { backgroundColor: palette.card }]}>
-      <View style={styles.hintRow}>
+    <View style={[styles.dock, isWide && styles.wide, { backgroundColor: palette.card }]}>
+      <View style={[styles.hintRow, isWide && styles.half]}>
         <Txt kind="caption" color="softInk" numberOfLines={2} style={styles.hint}>
           {HINTS[tool]}
         </Txt>
@@ -44,7 +44,7 @@ export function ToolDock(): ReactElement {
           <Button label="Room by size" icon="add" look="plain" compact onPress={() => startRoomBySize(editor)} />
         )}
       </View>
-      <View role="toolbar" aria-label="Tools" style={styles.tools}>
+      <View role="toolbar" aria-label="Tools" style={[styles.tools, isWide && styles.half]}>
         {TOOL_BUTTONS.map(({ name, label, icon }) => {
           const isChosen = name === tool;
           return (
@@ -73,6 +73,8 @@ export function ToolDock(): ReactElement {
 const styles = StyleSheet.create({
   dock: { width: '100%', maxWidth: 440, padding: 6, paddingTop: 0, borderRadius: RADIUS.l, boxShadow: SHADOW.floating },
   hintRow: { minHeight: TOUCH_TARGET_PT, flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.m },
+  wide: { maxWidth: 760, flexDirection: 'row', paddingTop: 6 },
+  half: { flex: 1 },
   hint: { flex: 1 },
   tools: { flexDirection: 'row' },
   tool: {

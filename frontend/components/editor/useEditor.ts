@@ -24,6 +24,7 @@ export function useOpenForm(): Form | undefined {
   const editor = useEditor();
   const inputs = useEditorState(({ design, floorId, units, focus, entry, pen }) => [
     design.floors,
+    design.ceilingHeightMm,
     floorId,
     units,
     focus,

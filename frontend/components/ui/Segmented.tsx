@@ -17,10 +17,12 @@ interface Props<T> {
   choices: readonly Choice<T>[];
   value: T | undefined;
   onChange: (value: T) => void;
+  /** For a row that is short of room. */
+  tight?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Segmented<T>({ label, choices, value, onChange, style }: Props<T>): ReactElement {
+export function Segmented<T>({ label, choices, value, onChange, tight, style }: Props<T>): ReactElement {
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.well }, style]}>
@@ -35,7 +37,13 @@ export function Segmented<T>({ label, choices, value, onChange, style }: Props<T
             onPress={() => onChange(choice.value)}
             style={styles.target}
           >
-            <View style={[styles.thumb, isChosen && { backgroundColor: palette.raised, boxShadow: SHADOW.card }]}>
+            <View
+              style={[
+                styles.thumb,
+                tight && styles.tight,
+                isChosen && { backgroundColor: palette.raised, boxShadow: SHADOW.card },
+              ]}
+            >
               <Txt kind="label" color={isChosen ? 'blueInk' : 'softInk'} centred>
                 {choice.label}
               </Txt>
@@ -50,5 +58,6 @@ export function Segmented<T>({ label, choices, value, onChange, style }: Props<T
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.m },
   target: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_PT, minHeight: TOUCH_TARGET_PT, padding: 3 },
+  tight: { paddingHorizontal: 0 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP.s, borderRadius: RADIUS.m - 3 },
 });

@@ -90,12 +90,14 @@ function legFrom(state: EditorState, pen: Pen, mode: PenMode, values: readonly n
 
 /** The wall back to where the run began, named by its length so that it can be checked against the tape. */
 function closingWall(editor: Editor, pen: Pen): Action | undefined {
-  if (pen.legs.length < 2 || pen.miss?.kind === 'start') return undefined;
+  if (pen.legs.length < 2) return undefined;
   const state = editor.getState();
   const start = endOf(pen.legs[0].wall, 'start');
   const stretch = clearStretch(layoutOf(floorIn(state)), { from: pen.at, to: start }, directionTo(pen.at, start));
+  const lengthMm = distance(stretch.from, stretch.to);
+  if (lengthRefusal(lengthMm, state.units)) return undefined;
   return {
-    label: `Close ${formatLength(distance(stretch.from, stretch.to), state.units)}`,
+    label: `Close ${formatLength(lengthMm, state.units)}`,
     run: () => tell(editor, addLeg(editor, pen.legs, { ...stretch, wall: newWall(pen.at, start) }, false)),
   };
 }

@@ -1,7 +1,7 @@
-import { faceWithKey } from '@planner/plan/drawing';
+import { faceWithKey, openingShapes } from '@planner/plan/drawing';
 import { isOutsideWall, removeWall, setOutsideThickness } from '@planner/plan/edits';
 import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geometry';
-import { facesOfWall, layoutOf } from '@planner/plan/layout';
+import { cutsOf, facesOfWall, layoutOf } from '@planner/plan/layout';
 import type { Side, WallBody } from '@planner/plan/model';
 import { resizeFace, setThickness, setWallBody } from '@planner/plan/reshape';
 import { editFloor, reshapeFloor, tell } from '@/stores/editor';
@@ -96,7 +96,7 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
     remove: () => deleteWall(editor, wallId),
     face,
     sketch: {
-      shapes: [wallsShape([frame])],
+      shapes: [wallsShape([frame]), ...openingShapes(cutsOf(layout).filter((cut) => cut.frame === frame))],
       handles: [ends[focus.moving]],
       anchors: [ends[focus.moving === 'to' ? 'from' : 'to']],
     },

@@ -27,12 +27,14 @@ export function keyOfFace(layout: Layout, face: Face, wallId = face.walls[0].wal
 export const faceWithKey = (layout: Layout, { wallId, side, index }: FaceKey): Face | undefined =>
   facesOnSide(layout, wallId, side)[index];
 
-/** The faces that carry a length: all that look into a room, and one side of each wall that bounds none. */
+/** The faces that carry a length: all that look into a room, and elsewhere the side that was drawn. */
 export const measuredFaces = remember((layout: Layout): readonly Face[] => {
   const faces = facesOf(layout);
   const indoorIds = new Set(faces.flatMap(({ space, walls }) => (space ? walls.map(({ wallId }) => wallId) : [])));
-  const isDrawnSide = ({ wallId, side }: Face['walls'][number]): boolean =>
-    !indoorIds.has(wallId) && side === (layout.frames.get(wallId)?.wall.body === 'left' ? 'right' : 'left');
+  const isDrawnSide = ({ wallId, side }: Face['walls'][number]): boolean => {
+    const body = layout.frames.get(wallId)?.wall.body ?? 'centre';
+    return body === 'centre' ? side === 'left' && !indoorIds.has(wallId) : side !== body;
+  };
   return faces.filter(({ space, walls }) => space || walls.every(isDrawnSide));
 });
 

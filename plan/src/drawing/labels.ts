@@ -86,6 +86,8 @@ const OUTSIDE_OFFSET_PX = 18;
 const END_MARK_PX = 4;
 const SHORTEST_LABELLED_PX = 20;
 const SMALLEST_LABELLED_ROOM_PX = 36;
+/** In a room that looks smaller than this, lengths would hide the room itself. */
+const SMALLEST_MEASURED_ROOM_PX = 96;
 /** More than this on one screen would be neither readable nor quick to draw. */
 const MOST_LABELS = 160;
 /** A little over the average advance of a semibold sans-serif, so that the text needs no measuring. */
@@ -148,7 +150,8 @@ function placesFor(layout: Layout, face: Face, view: LabelView, tone: Tone): Len
   const fitsOutside = onPlan([line.from, line.to, ...outlineOfLabel(outside)]).every((at) => isOutdoors(layout, at));
   // A pill that is longer than its face can overhang one end, and so clear the corner at the other.
   const overhangPx = Math.max(0, inside.widthPx - face.lengthMm * camera.pxPerMm) / 2 + END_MARK_PX;
-  const insides = [0, overhangPx, -overhangPx]
+  const isRoomy = tone !== 'plain' || Math.sqrt(space.areaMm2) * camera.pxPerMm >= SMALLEST_MEASURED_ROOM_PX;
+  const insides = (isRoomy ? [0, overhangPx, -overhangPx] : [])
     .map((px) => ({ ...inside, centre: advance(inside.centre, directionTo(face.from, face.to), px) }))
     .filter((label) => onPlan(outlineOfLabel(label)).every((at) => ringContains(space.outline, at)));
   return [...(fitsOutside ? [outside] : []), ...insides, ...(tone === 'plain' ? [] : [inside])];

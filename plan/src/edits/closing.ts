@@ -1,4 +1,4 @@
-import { advance, directionTo, distance, endOf, leftOf } from '../geometry';
+import { advance, directionTo, distance, distanceToSegment, edgesOf, endOf, leftOf } from '../geometry';
 import { layoutOf } from '../layout';
 import { type Floor, type Outcome, type Point, refuse } from '../model';
 import { withPart } from './parts';
@@ -39,11 +39,16 @@ export function closingError(floor: Floor, legs: readonly Leg[]): ClosingError |
     .sort((a, b) => Math.abs(a) - Math.abs(b));
   if (ahead !== undefined) return unlessExact(ahead > 0 ? 'short' : 'past', advance(last.to, direction, ahead));
 
-  const [corner] = floor.walls
-    .flatMap((wall) => [endOf(wall, 'start'), endOf(wall, 'end')])
-    .filter((end) => distance(end, last.to) <= reachMm)
-    .sort((a, b) => distance(a, last.to) - distance(b, last.to));
-  return corner ? unlessExact('corner', corner) : null;
+  const [near] = floor.walls
+    .flatMap((wall) => [endOf(wall, 'start'), endOf(wall, 'end')].map((corner) => ({ wall, corner })))
+    .filter(({ corner }) => distance(corner, last.to) <= reachMm)
+    .sort((a, b) => distance(a.corner, last.to) - distance(b.corner, last.to));
+  if (!near) return null;
+  // A run that comes along the outside of a room meets its corner on the outer face, a thickness from the line.
+  const isOnFace = layout.solids.some((ring) =>
+    edgesOf(ring).some((edge) => distanceToSegment(last.to, edge) <= EXACT_ENOUGH_MM),
+  );
+  return near.wall.body && isOnFace ? null : unlessExact('corner', near.corner);
 }
 
 /** Closes a run by swinging its last two walls until they meet the start. Every length stays as it was typed. */
