@@ -1,4 +1,4 @@
-import { distance } from '@planner/plan/geometry';
+import { distance, turnDeg } from '@planner/plan/geometry';
 import type { Page } from '@playwright/test';
 import { floorOf, openingIn, rectangle, wallBetween } from '../plan/tests/floors';
 import { expect, test } from './support/test';
@@ -13,7 +13,6 @@ import {
   screenSpotOf,
   tapeBetween,
   thumbSpots,
-  turnDeg,
   walkTowards,
 } from './support/viewer';
 

@@ -1,4 +1,4 @@
-import { clamp, directionAt, directionTo, distance, headingDeg, times } from '@planner/plan/geometry';
+import { clamp, directionAt, directionTo, distance, headingDeg, times, turnDeg } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { WALK_SPEED_MM_PER_S } from '@planner/plan/walking';
 import { expect, type Page } from '@playwright/test';
@@ -18,15 +18,13 @@ const FULL_STICK_PT = 52;
 const ARRIVED_MM = 150;
 const LOOK_DEG_PER_PT = 0.28;
 
-export const turnDeg = (fromDeg: number, toDeg: number) => ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
-
 export function thumbSpots(page: Page) {
   const { width, height } = page.viewportSize()!;
   return { left: { x: width * 0.25, y: height * 0.7 }, right: { x: width * 0.72, y: height * 0.55 } };
 }
 
 export async function cameraOf(page: Page): Promise<Camera> {
-  await page.waitForFunction(() => graphics.camera);
+  await page.waitForFunction(() => graphics.camera !== undefined);
   return page.evaluate(() => {
     const { matrixWorld, fov } = graphics.camera!;
     const m = matrixWorld.elements;
@@ -75,7 +73,7 @@ export async function enterWalk(page: Page): Promise<Camera> {
   return cameraAtRest(page);
 }
 
-export const backToEditor = (page: Page) => page.getByRole('button', { name: 'Back' }).last().tap();
+export const backToEditor = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).last().tap();
 
 /** Drags with the right thumb until the camera faces a point of the plan. */
 export async function faceTowards(page: Page, fingers: Fingers, target: Point): Promise<Camera> {

@@ -160,7 +160,7 @@ test.each([
 ])('a door hinged at its %s that swings %s stands open where the plan draws it', (hinge, swing, x, y) => {
   const wall = partition(100);
   const door = openingIn(wall, 1000, { hinge, swing });
-  const sees = viewOf(JSON.parse(JSON.stringify(hallWith([wall], [door]))), ['trim']);
+  const sees = viewOf(JSON.parse(JSON.stringify(hallWith([wall], [door]))), ['leaves']);
   const leaves = [3600, 4400].flatMap((east) =>
     [-1, 1].flatMap((south) => (sees([east, 1400, 1500], [0, south, 0]) ? [[east, 1400 + 400 * south]] : [])),
   );
@@ -172,7 +172,7 @@ test.each([
 test('a wide doorway has no leaf, keeps two rooms, and can be walked through', () => {
   const wall = partition(100);
   const floor = hallWith([wall], [openingIn(wall, 300, { type: 'doorway', widthMm: 2400 })]);
-  const sees = viewOf(floor, ['trim']);
+  const sees = viewOf(floor, ['leaves']);
   expect([3600, 4400].flatMap((x) => [-1, 1].map((south) => sees([x, 1500, 1500], [0, south, 0])))).toEqual([
     null,
     null,
@@ -187,7 +187,11 @@ test('a wide doorway has no leaf, keeps two rooms, and can be walked through', (
 test.each(['door', 'doorway', 'window'])('trim does not narrow a %s', (type) => {
   const wall = partition(100);
   const sillMm = type === 'window' ? 900 : 0;
-  const sees = viewOf(hallWith([wall], [openingIn(wall, 1000, { type, sillMm, heightMm: 1400 })]), ['trim', ...SHELL]);
+  const sees = viewOf(hallWith([wall], [openingIn(wall, 1000, { type, sillMm, heightMm: 1400 })]), [
+    'trim',
+    'leaves',
+    ...SHELL,
+  ]);
   for (const y of [1000.5, 1799.5]) {
     for (const upMm of [0.5, 50, 700, 1399.5]) expect(sees([3000, y, sillMm + upMm], EAST)).toBeGreaterThan(4900);
   }

@@ -20,7 +20,7 @@ export const JOINERY = rgb('#FFFEFB');
 export const CEILING = rgb('#FBFAF7');
 export const WALL_TOP = rgb('#3A4354');
 
-export const LIVING: Finish = { flooring: 'boards', wall: rgb('#EBE4D8') };
+export const LIVING: Finish = { flooring: 'boards', wall: rgb('#EEE8DE') };
 export const OUTDOORS: Finish = { flooring: 'paving', wall: rgb('#F6F2EB') };
 const BATHROOM: Finish = { flooring: 'tiles', wall: rgb('#EDF0EF'), tiledWalls: true };
 

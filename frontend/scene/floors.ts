@@ -6,6 +6,8 @@ import { METRES_PER_MM } from './MeshBuilder';
 import type { Site } from './site';
 
 export const TERRACE_MM = 1_200;
+/** With more free-standing walls than this, the terrace is filled the quick way. */
+const MOST_SEAMLESS_HOLES = 100;
 
 /** Boards and tiles run along the longest wall, in every room alike, so that they carry on through doorways. */
 const grainOf = remember(({ frames }: Layout) => {
@@ -43,5 +45,7 @@ export function addFloorsAndCeilings(site: Site): void {
     { x: extent.maxX + TERRACE_MM, y: extent.maxY + TERRACE_MM },
     { x: extent.minX - TERRACE_MM, y: extent.maxY + TERRACE_MM },
   ];
-  addFloorPatch(site, patchOf(terrace, layout.outsides), layout.spaces.length > 0 ? 'paving' : 'boards');
+  const { outsides } = layout;
+  const patch = outsides.length > MOST_SEAMLESS_HOLES ? bandsOf([terrace, ...outsides]) : patchOf(terrace, outsides);
+  addFloorPatch(site, patch, layout.spaces.length > 0 ? 'paving' : 'boards');
 }

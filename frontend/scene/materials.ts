@@ -66,6 +66,7 @@ export function materialsFor(
     furniture: material(shaders.SOLID_FRAGMENT, {}, 1),
     wallShade: material(shaders.SHADE_FRAGMENT, { transparent: true, depthWrite: false }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),
+    leaves: material(shaders.SOLID_FRAGMENT, { transparent: true, defines: { CLEARS_THE_VIEW: 1 } }, 0.3),
     sky: material(shaders.SKY_FRAGMENT, { vertexShader: shaders.SKY_VERTEX, depthWrite: false }),
   };
 }

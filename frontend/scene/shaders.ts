@@ -35,8 +35,8 @@ vec3 daylightAt(vec2 place) {
 // A hemisphere light and a slanting one, so that no two walls of a room are equally bright, and then the windows.
 vec3 lightOn(vec3 normal) {
   vec3 day = daylightAt(vPlace.xz + normal.xz * 0.26);
-  float fill = 0.865 + 0.06 * normal.y + dot(normal.xz, vec2(0.052, 0.022));
-  float windows = 0.085 * day.x + 0.1 * dot(normal.xz, day.yz);
+  float fill = 0.875 + 0.06 * normal.y + dot(normal.xz, vec2(0.052, 0.022));
+  float windows = 0.07 * day.x + 0.095 * dot(normal.xz, day.yz);
   return fill * vec3(1.0, 0.992, 0.98) + windows * vec3(0.96, 1.0, 1.07);
 }
 
@@ -58,10 +58,14 @@ float joint(float at, float width) {
 /** `surface` is the distance to the facade's two corners, and whether it is tiled. */
 export const WALL_FRAGMENT = /* glsl */ `
 ${LIT}
+${NOISE}
 float dusk(float gap) { return 0.065 * exp(-abs(gap) * 9.0) + 0.09 * exp(-abs(gap) * 1.5); }
 void main() {
   float shade = (1.0 - dusk(vSurface.x)) * (1.0 - dusk(vSurface.y));
   shade *= (1.0 - 0.8 * dusk(ceilingHeight - vPlace.y)) * (1.0 - 0.7 * dusk(vPlace.y));
+  // Close to, a wall fills the screen, and only the plaster's grain shows that you are moving.
+  float plaster = speckle(vec2(vSurface.x, vPlace.y) * 190.0) + speckle(vec2(vPlace.y, vSurface.x) * 47.0) * 0.4 - 0.7;
+  shade *= 1.0 + 0.022 * plaster * (1.0 - smoothstep(0.3, 1.6, length(vToEye)));
   float grout = max(joint(vSurface.x / 0.2, 0.02), joint(vPlace.y / 0.2, 0.02));
   vec3 tiles = mix(vec3(0.72, 0.82, 0.83), vec3(0.95), grout);
   vec3 colour = mix(vPaint, tiles, vSurface.z * step(vPlace.y, 1.202));
@@ -101,7 +105,7 @@ void main() {
 export const CEILING_FRAGMENT = /* glsl */ `
 ${LIT}
 void main() {
-  gl_FragColor = vec4(vPaint * (0.9 + 0.11 * daylightAt(vPlace.xz).x), 1.0);
+  gl_FragColor = vec4(vPaint * (0.925 + 0.085 * daylightAt(vPlace.xz).x), 1.0);
 }`;
 
 /** Trim and furniture. `surface` begins with 1 on a lampshade. */
@@ -115,6 +119,12 @@ void main() {
   float facingEye = 0.06 * dot(normal, normalize(vToEye)) - 0.03;
   vec3 light = lightOn(normal) * (1.06 + contrast * modelling + facingEye) - 0.07 * contrast * max(normal.y, 0.0);
   gl_FragColor = exposed(vPaint * mix(light, vec3(1.2), vSurface.x));
+  #ifdef CLEARS_THE_VIEW
+    // A door leaf can be walked through, so it fades as it comes straight at the eye and does not blind the walker.
+    vec2 backwards = normalize(vec2(viewMatrix[0].z, viewMatrix[2].z));
+    float inTheWay = smoothstep(0.35, 0.7, abs(dot(normal.xz, backwards))) * step(vToEye.y, 1.7);
+    gl_FragColor.a = 1.0 - inTheWay * (1.0 - smoothstep(0.2, 0.75, length(vToEye.xz)));
+  #endif
 }`;
 
 export const SHADE_FRAGMENT = /* glsl */ `

@@ -17,6 +17,7 @@ export const LAYERS = [
   'furniture',
   'wallShade',
   'glass',
+  'leaves',
 ] as const;
 export type Layer = (typeof LAYERS)[number];
 

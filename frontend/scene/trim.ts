@@ -1,4 +1,4 @@
-import { advance, cross, doorSwing, leftOf, pointOnWall, type Ring } from '@planner/plan/geometry';
+import { advance, cross, doorSwing, leftOf, pointOnWall, type Ring, times } from '@planner/plan/geometry';
 import { PARALLEL_SINE } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { type Facade, mitredOff, offFacade } from './facades';
@@ -90,8 +90,12 @@ export function addCasing({ meshes: { trim }, ceilingHeightMm }: Site, facade: F
 
 /** A panelled leaf, open at a right angle as on the plan. It stops short of a wall that it would swing into. */
 export function addDoorLeaf(site: Site, { frame, opening, topMm }: Void): void {
-  const { trim } = site.meshes;
-  const { hinge, shut, open } = doorSwing(frame, opening);
+  const { leaves } = site.meshes;
+  const { hinge: jamb, shut, open } = doorSwing(frame, opening);
+  // Against a side wall it stands out as far as the skirting, or its panels would sink into the plaster.
+  const midLeaf = advance(advance(jamb, open, opening.widthMm / 2), shut, CASING.proudMm);
+  const sideWallMm = site.masonry().reachMm(midLeaf, times(shut, -1)) - CASING.proudMm;
+  const hinge = advance(jamb, shut, Math.max(0, SKIRTING.proudMm + 3 - sideWallMm));
   const roomMm = site.masonry().reachMm(advance(advance(hinge, shut, 5), open, 5), open);
   const widthMm = Math.min(opening.widthMm, roomMm) - LEAF.gapMm;
   const lowMm = opening.sillMm + LEAF.gapMm;
@@ -101,18 +105,18 @@ export function addDoorLeaf(site: Site, { frame, opening, topMm }: Void): void {
 
   const behind = cross(open, shut) > 0 ? 1 : -1;
   const addPiece = (fromMm: number, toMm: number, bottom: number, top: number, sunkMm = 0): void =>
-    trim.block(strip(hinge, open, fromMm, toMm, behind * sunkMm, behind * (LEAF.thicknessMm - sunkMm)), bottom, top);
+    leaves.block(strip(hinge, open, fromMm, toMm, behind * sunkMm, behind * (LEAF.thicknessMm - sunkMm)), bottom, top);
   const lockMm = lowMm + (highMm - lowMm) * 0.48;
   const innerMm = widthMm - stileMm;
-  trim.paint(JOINERY, 0.975);
+  leaves.paint(JOINERY, 0.99);
   addPiece(0, stileMm, lowMm, highMm);
   addPiece(innerMm, widthMm, lowMm, highMm);
   addPiece(stileMm, innerMm, lowMm, lowMm + stileMm * 1.8, LEAF.railSunkMm);
   addPiece(stileMm, innerMm, lockMm - stileMm * 0.7, lockMm + stileMm * 0.7, LEAF.railSunkMm);
   addPiece(stileMm, innerMm, highMm - stileMm, highMm, LEAF.railSunkMm);
-  trim.paint(JOINERY, 0.925);
+  leaves.paint(JOINERY, 0.95);
   addPiece(stileMm, innerMm, lowMm + stileMm, highMm - stileMm, LEAF.recessMm);
-  trim.paint(HANDLE);
+  leaves.paint(HANDLE);
   addPiece(widthMm - stileMm * 1.6, widthMm - stileMm * 0.45, lockMm - 9, lockMm + 9, -28);
 }
 

@@ -1,6 +1,6 @@
 import { type PerspectiveCamera, Vector3, Vector4 } from 'three';
 import { centreOfBox } from '@planner/plan/drawing';
-import { type Box, distance, toDegrees, toRadians } from '@planner/plan/geometry';
+import { type Box, distance, toDegrees, toRadians, turnDeg } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import type { Spot } from '@planner/plan/walking';
 import { TERRACE_MM } from '@/scene/floors';
@@ -30,9 +30,6 @@ export const verticalFovFor = (acrossDeg: number, { widthPt, heightPt }: Viewpor
 
 export const walkFovDeg = (viewport: Viewport): number =>
   Math.max(LANDSCAPE_VERTICAL_FOV_DEG, verticalFovFor(PORTRAIT_ACROSS_FOV_DEG, viewport));
-
-/** The shorter turn from one heading to another, from -180 to 180. */
-export const turnDeg = (fromDeg: number, toDeg: number): number => ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 
 export function viewBetween(from: View, to: View, share: number): View {
   const mixed = (key: keyof View): number => from[key] + (to[key] - from[key]) * share;

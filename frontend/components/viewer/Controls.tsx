@@ -55,7 +55,7 @@ export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout
         {mode === 'walk' && <Minimap tour={tour} layout={layout} viewport={viewport} />}
       </View>
       {mode === 'orbit' && !isTaping && <Pill style={styles.tip}>Double-tap a floor to walk from there</Pill>}
-      {mode === 'walk' && !showsSteps && <FirstHint tour={tour} />}
+      {mode === 'walk' && !showsSteps && <FirstHint tour={tour} isLandscape={viewport.widthPt > viewport.heightPt} />}
       {mode === 'walk' && (
         <View style={[styles.row, styles.foot]}>
           {showsSteps ? <StepPad {...readout} /> : <View />}

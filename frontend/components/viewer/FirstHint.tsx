@@ -5,12 +5,13 @@ import { distance } from '@planner/plan/geometry';
 import { Pill } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import type { Tour } from '@/viewer/Tour';
+import { JOYSTICK_PT } from './Joystick';
 
 const SEEN_KEY = 'planner.walkHintSeen';
 const LEARNT_AFTER_MM = 500;
 
 /** Says what each thumb does, until the first steps have been taken on this device. */
-export function FirstHint({ tour }: { tour: Tour }): ReactElement | null {
+export function FirstHint({ tour, isLandscape }: { tour: Tour; isLandscape: boolean }): ReactElement | null {
   const [isDue, setDue] = useState(false);
   // If storage fails, the worst outcome is a hint too many or too few.
   useEffect(
@@ -33,7 +34,7 @@ export function FirstHint({ tour }: { tour: Tour }): ReactElement | null {
 
   if (!isDue) return null;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLandscape && styles.between]}>
       <Pill style={styles.hint}>Drag here to walk</Pill>
       <Pill style={styles.hint}>Drag here to look</Pill>
     </View>
@@ -42,5 +43,12 @@ export function FirstHint({ tour }: { tour: Tour }): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: GAP.s, pointerEvents: 'none' },
+  // On its side a phone has no height to spare, so the hints go between the joystick and the distances.
+  between: {
+    position: 'absolute',
+    left: JOYSTICK_PT + GAP.xxl,
+    right: JOYSTICK_PT + GAP.xxl,
+    bottom: GAP.huge + GAP.xl,
+  },
   hint: { flexShrink: 1 },
 });

@@ -32,4 +32,7 @@ export const directionAt = (degrees: number): Point => ({
   y: Math.sin(toRadians(degrees)),
 });
 
+/** The shorter turn from one heading to another, from -180 to 180. */
+export const turnDeg = (fromDeg: number, toDeg: number): number => ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
+
 export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));

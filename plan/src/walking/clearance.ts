@@ -10,6 +10,6 @@ export interface Clearance {
 }
 
 export function clearanceAt({ wallsAndItems }: Obstacles, pose: Pose): Clearance {
-  const reachMm = (turnDeg: number): number => wallsAndItems.reachMm(pose, directionAt(pose.headingDeg + turnDeg));
+  const reachMm = (byDeg: number): number => wallsAndItems.reachMm(pose, directionAt(pose.headingDeg + byDeg));
   return { aheadMm: reachMm(0), acrossMm: reachMm(-90) + reachMm(90) };
 }

@@ -1,5 +1,5 @@
 import { hangsFromCeiling } from '../catalogue';
-import { boxAround, distanceToSegment, itemOutline, ringContains, type Segment } from '../geometry';
+import { advance, boxAround, distanceToSegment, doorSwing, itemOutline, ringContains, type Segment } from '../geometry';
 import { cutsOf, type Layout, solidsWithout } from '../layout';
 import type { Opening, PlacedItem, Point } from '../model';
 import { type EdgeIndex, indexEdges } from './edges';
@@ -24,8 +24,8 @@ export const isInDoorway = (layout: Layout, point: Point): boolean =>
 /** What the walker bumps into on one floor. */
 export interface Obstacles {
   readonly layout: Layout;
-  /** The masonry, less the openings that can be walked through. */
-  readonly walls: EdgeIndex;
+  /** What ends a view: the masonry, less the openings that can be walked through, and open door leaves. */
+  readonly wallsAndLeaves: EdgeIndex;
   readonly wallsAndItems: EdgeIndex;
   /** Every edge that a walker here could touch in its next stride, and a few more. */
   readonly edgesNear: (point: Point) => readonly Segment[];
@@ -52,5 +52,11 @@ export function obstaclesOf(layout: Layout): Obstacles {
     return cellEdges;
   }
 
-  return { layout, walls: indexEdges(masonry), wallsAndItems, edgesNear };
+  const leaves = passages
+    .filter(({ opening }) => opening.type === 'door')
+    .map(({ frame, opening }) => {
+      const { hinge, open } = doorSwing(frame, opening);
+      return [hinge, advance(hinge, open, opening.widthMm)];
+    });
+  return { layout, wallsAndLeaves: indexEdges([...masonry, ...leaves]), wallsAndItems, edgesNear };
 }

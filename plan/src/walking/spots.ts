@@ -66,9 +66,11 @@ export function nearestFreeSpot(obstacles: Obstacles, point: Point): Point {
 /** The box round a floor's walls and furniture; a room's worth of ground for an empty one. */
 export const extentOf = (layout: Layout): Box => boundsOf(layout) ?? boxAround([{ x: 0, y: 0 }], 2_000);
 
-function longestViewDeg({ walls }: Obstacles, eye: Point): number {
+function longestViewDeg({ wallsAndLeaves }: Obstacles, eye: Point): number {
   const stepDeg = 5;
-  const reachesMm = Array.from({ length: 360 / stepDeg }, (_, i) => walls.reachMm(eye, directionAt(i * stepDeg))).map(
+  const reachesMm = Array.from({ length: 360 / stepDeg }, (_, i) =>
+    wallsAndLeaves.reachMm(eye, directionAt(i * stepDeg)),
+  ).map(
     // A view out of an open door shows nothing of the home.
     (mm) => (mm === Infinity ? 0 : mm),
   );
@@ -81,11 +83,11 @@ function longestViewDeg({ walls }: Obstacles, eye: Point): number {
 function roomiestSpot(obstacles: Obstacles, space: Space): Point | undefined {
   const { minX, minY, maxX, maxY } = boxAround(space.outline);
   let best: Point | undefined;
-  let bestGapMm = WALKER_RADIUS_MM - LEANING_MM;
+  let bestGapMm = 0;
   const weigh = (point: Point): void => {
-    if (!spaceContains(space, point)) return;
+    if (!spaceContains(space, point) || !isFreeSpot(obstacles, point)) return;
     const gapMm = obstacles.wallsAndItems.gapMm(point, VIEWING_DISTANCE_MM);
-    if (gapMm > bestGapMm && !obstacles.wallsAndItems.covers(point)) [best, bestGapMm] = [point, gapMm];
+    if (gapMm > bestGapMm) [best, bestGapMm] = [point, gapMm];
   };
   // The finer pass finds a corridor or a gap between wardrobes that the first one steps over.
   for (const samples of [SAMPLES_PER_SIDE, SAMPLES_PER_SIDE * 4]) {
@@ -132,6 +134,6 @@ export const resumePose = (obstacles: Obstacles, last: Pose | undefined): Pose =
 /** Where a jump to a point lands: on free floor, and turned away from a wall that would fill the view. */
 export function landingPose(obstacles: Obstacles, wanted: Pose): Pose {
   const { x, y } = nearestFreeSpot(obstacles, wanted);
-  const isFacingWall = obstacles.walls.reachMm({ x, y }, directionAt(wanted.headingDeg)) < STANDING_BACK_MM;
+  const isFacingWall = obstacles.wallsAndLeaves.reachMm({ x, y }, directionAt(wanted.headingDeg)) < STANDING_BACK_MM;
   return { x, y, headingDeg: isFacingWall ? longestViewDeg(obstacles, { x, y }) : wanted.headingDeg };
 }

@@ -1,10 +1,12 @@
 import { elevationMm } from '../catalogue';
 import {
+  boxAround,
   clamp,
   cross,
   directionTo,
   distance,
   dot,
+  indexByBox,
   itemOutline,
   minus,
   openingOutline,
@@ -44,6 +46,8 @@ export interface Aim {
 const LEAST_BEND = 0.1;
 /** A post still counts as seen when the line of sight clips what it belongs to this near to it. */
 const GRAZING_MM = 60;
+/** A post this many times as far as the surface that was tapped is not the one meant, and is seldom in sight. */
+const FURTHEST_SHARE = 1.5;
 /** A tape that slopes or slants by less than this was meant to be straight. */
 const MEANT_STRAIGHT = 0.2;
 
@@ -57,11 +61,12 @@ export const spotAlong = (from: Spot, towards: Spot, mm: number): Spot => ({
 
 export function postsOf(layout: Layout, ceilingHeightMm: number): Post[] {
   const cuts = cutsOf(layout);
+  const cutsNear = indexByBox(cuts, ({ outline }) => boxAround(outline));
   const corners = layout.solids.flatMap((ring) =>
     ring.filter((corner, i) => {
       const [before, after] = [directionTo(ring.at(i - 1)!, corner), directionTo(corner, ring[(i + 1) % ring.length])];
       const bends = Math.abs(cross(before, after)) > LEAST_BEND || dot(before, after) < 0;
-      return bends && !cuts.some(({ outline }) => ringContains(outline, corner));
+      return bends && !cutsNear(boxAround([corner])).some(({ outline }) => ringContains(outline, corner));
     }),
   );
   return [
@@ -92,12 +97,12 @@ function isInSight({ eye, look }: Aim, spot: Spot): boolean {
 }
 
 /** The visible post nearest to the line of sight, within a fingertip of it. Near its foot or top, that end. */
-function hookedPost(aim: Aim, posts: readonly Post[]): TapeEnd | undefined {
+function hookedPost(aim: Aim, posts: readonly Post[], surfaceMm: number): TapeEnd | undefined {
   const { eye, towards, slackRad } = aim;
   return posts
     .flatMap((post) => {
       const rangeMm = dot(minus(post, eye), towards) / dot(towards, towards);
-      if (!(rangeMm > 0)) return [];
+      if (!(rangeMm > 0 && rangeMm < surfaceMm * FURTHEST_SHARE)) return [];
       const passing = spotAlong(eye, towards, rangeMm);
       const { x, y, bottomMm, topMm } = post;
       const aimedMm = clamp(passing.heightMm, bottomMm, topMm);
@@ -143,9 +148,9 @@ function squaredOnSurface(first: Spot, end: Spot, normal: Spot): Spot {
  * The second end is then pulled level, plumb or square with the first where it nearly is. Null for the sky.
  */
 export function tapeEndAt(aim: Aim, posts: readonly Post[], first?: TapeEnd): TapeEnd | null {
-  const hooked = hookedPost(aim, posts);
-  if (hooked?.post) return first ? squaredOnPost(first, hooked, hooked.post, posts) : hooked;
   const hit = aim.look(aim.towards);
+  const hooked = hookedPost(aim, posts, hit?.distanceMm ?? Infinity);
+  if (hooked?.post) return first ? squaredOnPost(first, hooked, hooked.post, posts) : hooked;
   if (!hit) return null;
   const end = spotAlong(aim.eye, aim.towards, hit.distanceMm);
   return first ? squaredOnSurface(first, end, hit.normal) : end;
