@@ -29,6 +29,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   useConnection.setState({ isOnline: true });
   useAccount.setState({ token: 'secret' });
+  File.prototype.bytes = async () => new Uint8Array(16);
   File.downloadFileAsync = jest.fn(async () => ({ uri: 'file:///cache/result.jpg' }));
 });
 

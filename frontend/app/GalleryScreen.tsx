@@ -1,4 +1,5 @@
 import type { Redesign } from '@planner/plan/api';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ConnectionNote } from '@/components/photo/ConnectionNote';
@@ -23,6 +24,8 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>): Re
   const [openId, setOpenId] = useState<string>();
   const opened = body?.redesigns.find(({ id }) => id === openId);
   const close = (): void => setOpenId(undefined);
+  // Android's back button closes the picture first.
+  usePreventRemove(Boolean(opened), close);
 
   if (opened) {
     return (

@@ -162,8 +162,10 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
     );
   }
 
+  // Each step starts at the top of the page.
+  const step = !session ? 'photo' : result?.isShown ? 'result' : 'request';
   return (
-    <Page title="Redesign photo" onBack={() => navigation.goBack()}>
+    <Page key={step} title="Redesign photo" onBack={() => navigation.goBack()}>
       {!session && (
         <>
           <Invitation icon="sparkles-outline" title="Try it in your own room">

@@ -16,17 +16,17 @@ function measureBy(editor: Editor, face: Face | undefined, fieldKey: string | nu
   if (face) focusOn(editor, { kind: 'scale', face: keyOfFace(layout, face) }, fieldKey);
 }
 
-/** Opens the scale step on the longest wall. */
-export function startScaling(editor: Editor, fieldKey: string | null = 'scale'): void {
+/** Opens the scale step on the longest wall. The keypad waits, so that any wall can be seen and picked first. */
+export function startScaling(editor: Editor): void {
   if (!leaveField(editor)) return;
   editor.setState({ pen: null });
-  measureBy(editor, longestFace(layoutOf(floorIn(editor.getState()))), fieldKey);
+  measureBy(editor, longestFace(layoutOf(floorIn(editor.getState()))), null);
 }
 
-/** A draft with no scale yet asks for one as it opens. The keypad waits, so that the whole draft is seen first. */
+/** A draft with no scale yet asks for one as it opens. */
 export function askForScale(editor: Editor): void {
   const state = editor.getState();
-  if (draftIn(state)?.scaleSet === false && !readOnlyReason(state)) startScaling(editor, null);
+  if (draftIn(state)?.scaleSet === false && !readOnlyReason(state)) startScaling(editor);
 }
 
 export function pickWallToScaleBy(editor: Editor, point: Point): void {

@@ -13,6 +13,8 @@ export interface LocalFile {
   readonly mimeType: string;
 }
 
+export const bytesOf = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
+
 /** Copies the picture at a `/media` path to this device. Resolves to its address here. */
 export async function downloadPicture(url: string, name: string): Promise<string> {
   const options = { headers: bearer(useAccount.getState().token) as Record<string, string>, idempotent: true };

@@ -5,6 +5,8 @@ export function download({ uri, name }: Phone.LocalFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
+export const bytesOf: typeof Phone.bytesOf = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
 export const downloadPicture: typeof Phone.downloadPicture = async (url) =>
   URL.createObjectURL((await http.get<Blob>(url, { responseType: 'blob' })).data);
 

@@ -1,10 +1,11 @@
 import { MAX_IMAGE_PIXELS, newId } from '@planner/plan/model';
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { downloadPicture } from './deviceFiles';
+import { bytesOf, downloadPicture } from './deviceFiles';
 import { type Framing, pixelsToKeep, type Size } from './framing';
 import { uploadPicture } from './media';
-import { withPermission } from './permissions';
+import { AccessRefused, withPermission } from './permissions';
+import { isCutOff, isPng } from './pictureBytes';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -18,6 +19,10 @@ const PNG = 'image/png';
 const JPEG = 'image/jpeg';
 const ACCEPTED_TYPES = /^image\/(jpe?g|png|hei[cf])$/i;
 const JPEG_QUALITY = 0.92;
+
+const WRONG_KIND = "This kind of file can't be used. Choose a JPEG, PNG or HEIC picture, or a screenshot of a PDF.";
+const NEEDS_CAMERA =
+  'Taking a photo needs access to the camera. Allow it in Settings, or choose a picture from your library.';
 
 /** A PNG stays one: as a JPEG, its transparent parts would turn black. */
 async function rendered(context: ImageManipulatorContext, sourceType: string): Promise<Photo> {
@@ -40,30 +45,32 @@ async function decodedByServer(uri: string, mimeType: string): Promise<Photo> {
   return rendered(ImageManipulator.manipulate(copy), mimeType);
 }
 
+function explained(error: Error & { code?: string }): never {
+  // Before Android 10 the camera also asks for storage. In a browser, the picker turns away what is not a picture.
+  if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') throw new AccessRefused(NEEDS_CAMERA);
+  throw error.message.startsWith('Unsupported file type') ? new Error(WRONG_KIND) : error;
+}
+
 /** Resolves to nothing if the user cancels. */
 export async function pickPhoto(source: PhotoSource): Promise<Photo | undefined> {
-  if (source === 'camera') {
-    await withPermission(
-      requestCameraPermissionsAsync(),
-      'Taking a photo needs access to the camera. Allow it in Settings, or choose a picture from your library.',
-    );
-  }
+  if (source === 'camera') await withPermission(requestCameraPermissionsAsync(), NEEDS_CAMERA);
   // The system's own picker hands over only the chosen picture, so it needs no access to the library at all.
-  const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({
-    mediaTypes: 'images',
-  });
+  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const { assets } = await launch({ mediaTypes: 'images' }).catch(explained);
   if (!assets) return undefined;
 
-  const [{ uri, width, height, mimeType = JPEG }] = assets;
-  if (!ACCEPTED_TYPES.test(mimeType))
-    throw new Error("This kind of file can't be used. Choose a JPEG, PNG or HEIC picture.");
+  const [{ uri, width, height, mimeType: namedType = JPEG }] = assets;
+  if (!ACCEPTED_TYPES.test(namedType)) throw new Error(WRONG_KIND);
   if (width * height > MAX_IMAGE_PIXELS) {
     const megapixels = Math.ceil((width * height) / 1e6);
     throw new Error(
       `This picture has ${megapixels} megapixels, and the limit is ${MAX_IMAGE_PIXELS / 1e6}. Choose a smaller one.`,
     );
   }
-  return width > 0 && height > 0 ? { uri, width, height, mimeType } : decodedByServer(uri, mimeType);
+  const bytes = await bytesOf(uri);
+  const mimeType = isPng(bytes) ? PNG : namedType;
+  const opensHere = width > 0 && height > 0 && !isCutOff(bytes);
+  return opensHere ? { uri, width, height, mimeType } : decodedByServer(uri, mimeType);
 }
 
 /** Cropped, turned and at most 2,048 px long. A photo that needs none of these is left as it is. */

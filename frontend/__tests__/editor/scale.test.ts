@@ -20,7 +20,7 @@ test('A draft opens on its longest wall, a tap picks another, and the step can b
   expect(desk.form).toBeUndefined();
 
   startScaling(desk.editor);
-  expect(desk.type('8').lengthsMm).toEqual([6000, 6000, 8000, 8000]);
+  expect(desk.set('Real length', '8').lengthsMm).toEqual([6000, 6000, 8000, 8000]);
 });
 
 test('A blank or a refused length changes nothing, and dragging moves no wall', () => {

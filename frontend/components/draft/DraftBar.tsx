@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { useAiUsage } from '@/components/photo/AiUsage';
 import { Button, RoundButton, Txt } from '@/components/ui';
@@ -9,19 +9,24 @@ import { draftIn, floorIn } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 import { readOnlyReason } from '@/stores/editor';
 
+/** On a shorter screen, the keypad and this bar together would leave no room for the plan. */
+const ROOMY_HEIGHT_PT = 700;
+
 /** Over a plan that lies on a photo: the banner until the scale is set, the way to set it, and the photo's switch. */
 export function DraftBar(): ReactElement | null {
   const editor = useEditor();
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   const usage = useAiUsage();
-  const { draft, isTraced, hasWalls, isScaling } = useEditorState((state) => ({
+  const { draft, isTraced, hasWalls, isScaling, isTyping } = useEditorState((state) => ({
     draft: readOnlyReason(state) ? undefined : draftIn(state),
     isTraced: state.design.source === 'photo',
     hasWalls: floorIn(state).walls.length > 0,
+    isTyping: state.entry.fieldKey !== null,
     isScaling: state.focus?.kind === 'scale',
   }));
   useEffect(() => askForScale(editor), [editor]);
-  if (!draft) return null;
+  if (!draft || (isTyping && height < ROOMY_HEIGHT_PT)) return null;
 
   const scale = (): void => startScaling(editor);
   const title = isTraced ? 'AI draft' : 'Tracing a photo';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { toPixels } from '@planner/plan/drawing';
 import { useEditorState, useViewport } from '@/components/editor/useEditor';
 import { PrivateImage } from '@/components/ui';
+import { PALETTES } from '@/config/theme';
 import { photoOnShow } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -17,6 +18,8 @@ export function DraftPhoto(): ReactElement | null {
   if (!photo) return null;
   const { x, y } = toPixels(drawn, photo);
   const placing = {
+    // Faint enough that the plan's words keep their contrast over white paper.
+    opacity: palette === PALETTES.dark ? 0.2 : 0.4,
     height: (WIDTH_PT * photo.heightMm) / photo.widthMm,
     transform: [{ translateX: x }, { translateY: y }, { scale: (photo.widthMm * drawn.pxPerMm) / WIDTH_PT }],
   };
@@ -34,5 +37,5 @@ export function DraftPhoto(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  photo: { position: 'absolute', top: 0, left: 0, width: WIDTH_PT, transformOrigin: [0, 0, 0], opacity: 0.4 },
+  photo: { position: 'absolute', top: 0, left: 0, width: WIDTH_PT, transformOrigin: [0, 0, 0] },
 });

@@ -10,13 +10,15 @@ import { usePalette } from '@/hooks/usePalette';
 import type { Size } from '@/services/framing';
 
 const USUAL_SHAPE: Size = { width: 4, height: 3 };
+/** Most of the result shows at first, so that the change is not hidden under the photo. */
+const FIRST_SHARE = 0.25;
 const SPOKEN_STEP = 0.25;
 
 /** The photo to the left of a line that the user drags, and the result to its right. */
 export function BeforeAfter({ redesign: { sourceImageUrl, resultUrl = '' } }: { redesign: Redesign }): ReactElement {
   const palette = usePalette();
   const [shape, setShape] = useState(USUAL_SHAPE);
-  const [share, setShare] = useState(0.5);
+  const [share, setShare] = useState(FIRST_SHARE);
   const slideTo = (to: number): void => setShare(clamp(to, 0, 1));
 
   return (

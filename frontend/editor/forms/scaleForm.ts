@@ -56,7 +56,7 @@ export function scaleForm(editor: Editor, { face: key, report }: ScaleFocus): Fo
       shapes: [{ path: linesPath([face]), stroke: 'blue', strokePx: HIGHLIGHT_PX }],
       anchors: [face.from, face.to],
     },
-    // Every wall stays in view, since any of them may be picked.
-    extent: boxAround([face.from, face.to, ...layout.outsides.flat()]),
+    // Until the keypad needs the room, every wall stays in view, since any of them may be picked.
+    extent: boxAround([face.from, face.to, ...(state.entry.fieldKey ? [] : layout.outsides.flat())]),
   };
 }
