@@ -105,13 +105,14 @@ describe('random edits', () => {
   const anywhere = fc.tuple(mm(-1500, 8000), mm(-1500, 6000));
   const nudge = fc.tuple(mm(-1200, 1200), mm(-1200, 1200));
   /** A point on one of the walls that are there by then: often a corner. */
-  const onWall = fc
-    .tuple(fc.nat(), fc.constantFrom(0, 0.25, 0.5, 0.7, 1))
-    .map(([index, share]) => (desk: Desk): Pair => {
+  const onWall = fc.tuple(fc.nat(), fc.constantFrom(0, 0.25, 0.5, 0.7, 1)).map(([index, share]) => {
+    function find(desk: Desk): Pair {
       const frame = [...desk.layout.frames.values()][index % desk.layout.frames.size];
       const { x, y } = frame ? pointOnWall(frame, frame.lengthMm * share) : { x: 0, y: 0 };
       return [x, y];
-    });
+    }
+    return Object.assign(find, { toString: () => `${share} along wall ${index}` });
+  });
   const by = ([x, y]: Pair, [dx, dy]: Pair): Pair => [x + dx, y + dy];
   const move = <T extends unknown[]>(name: string, parts: fc.Arbitrary<T>, run: (desk: Desk, ...parts: T) => unknown) =>
     parts.map((values): Move =>
@@ -122,11 +123,14 @@ describe('random edits', () => {
   function fiddle(desk: Desk, index: number, value: number): void {
     const { fields = [] } = desk.form ?? {};
     const field = fields[index % fields.length];
-    if (field)
-      desk.set(
-        field.label,
-        field.quantity === 'angle' ? `${value % 360}` : `${field.key === 'thickness' ? value % 520 : value} mm`,
-      );
+    if (field) {
+      const typed = value % (field.quantity === 'angle' ? 360 : field.key === 'thickness' ? 520 : Infinity);
+      const rooms = desk.areas.length;
+      desk.set(field.label, field.quantity === 'angle' ? `${typed}` : `${typed} mm`);
+      // What is typed is refused or reads back exactly, unless a stub has grown to close a new room.
+      const read = desk.form?.fields.find(({ key }) => key === field.key)?.value;
+      if (desk.areas.length === rooms) expect(read).toBe(desk.problem ? field.value : typed);
+    }
     const { modes, choices = [], actions = [] } = desk.form ?? {};
     const labels = [...[modes, ...choices].flatMap((row) => row?.options ?? []), ...actions].map(({ label }) => label);
     if (labels.length > 0 && index % 3 === 0) desk.pick(labels[value % labels.length]);

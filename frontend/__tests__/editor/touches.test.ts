@@ -136,6 +136,14 @@ describe('changing walls', () => {
     expect(desk.state.changed.map(({ lengthMm }) => lengthMm).sort()).toEqual([1900, 1900, 2000, 2000]);
   });
 
+  test('a length that would carry a wall through another is refused, and a stub can grow to close a room', () => {
+    const desk = deskWithRoom().tap([2000, 3020]).walls('Up 1').press('Escape').tap([6000, -1000]).walls('Down 2');
+    desk.use('select').tap([2000, 2700]).set('Length', '3');
+    expect(desk.areas).toEqual(['5.9 m²', '5.9 m²']);
+    desk.tap([3500, -50]).open('Length').pick('Move right end').type('5');
+    expect(desk.problem).toBe('At that length the wall would run through another. Move that one first.');
+  });
+
   test('the user picks which end moves', () => {
     const desk = deskWithRoom().use('select').tapLength('4.00 m').pick('Move left end').type('5');
     expect(Math.min(...desk.floor.walls.map(({ x1 }) => x1))).toBe(-1000);

@@ -1,9 +1,10 @@
-import { faceWithKey, openingShapes } from '@planner/plan/drawing';
+import { faceWithKey, keyOfFace, openingShapes } from '@planner/plan/drawing';
 import { isOutsideWall, removeWall, setOutsideThickness } from '@planner/plan/edits';
-import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geometry';
-import { cutsOf, facesOfWall, layoutOf } from '@planner/plan/layout';
-import type { Side, WallBody } from '@planner/plan/model';
+import { bodyOutline, boxAround, distance, minus, type WallFrame } from '@planner/plan/geometry';
+import { cutsOf, type Face, facesOfWall, layoutOf } from '@planner/plan/layout';
+import { isRefusal, type Refusal, refuse, type Side, type WallBody } from '@planner/plan/model';
 import { resizeFace, setThickness, setWallBody } from '@planner/plan/reshape';
+import { nearest } from '@planner/plan/snapping';
 import { editFloor, reshapeFloor, tell } from '@/stores/editor';
 import { wallsShape } from '../sketch';
 import { type Editor, type FaceEnd, floorIn, NO_ENTRY, type WallFocus } from '../state';
@@ -19,6 +20,25 @@ function deleteWall(editor: Editor, wallId: string): void {
   if (refusal || lost.length === 0) return;
   const openings = lost.length === 1 ? lost[0].type : `${lost.length} openings`;
   editor.ports.notify(`Deleted the wall and its ${openings}. Undo brings them back.`);
+}
+
+/** The edit may divide the wall into other faces, so the one that was typed is looked for again. */
+function setLength(editor: Editor, focus: WallFocus, face: Face, lengthMm: number): Refusal | undefined {
+  const state = editor.getState();
+  const floor = floorIn(state);
+  const next = resizeFace(floor, face, lengthMm, focus.moving, state.units);
+  if (isRefusal(next)) return next;
+  const layout = layoutOf(next);
+  const still = focus.moving === 'to' ? 'from' : 'to';
+  const resized = facesOfWall(layout, focus.face.wallId).filter((other) => other.lengthMm === lengthMm);
+  const found = nearest(resized, (other) => distance(other[still], face[still]));
+  // A wall that bounds nothing yet is measured along its line, and may well be lengthened until it closes a room.
+  if (!found && layoutOf(floor).frames.get(focus.face.wallId)?.wall.body) {
+    return refuse('At that length the wall would run through another. Move that one first.');
+  }
+  const refusal = reshapeFloor(editor, next);
+  if (found && !refusal) editor.setState({ focus: { ...focus, face: keyOfFace(layout, found, focus.face.wallId) } });
+  return refusal;
 }
 
 function bodyOptions(editor: Editor, { wall, left }: WallFrame): Options {
@@ -50,7 +70,7 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
     label: face.space ? 'Length, inside' : 'Length',
     quantity: 'length',
     value: face.lengthMm,
-    apply: (mm) => reshapeFloor(editor, resizeFace(floor, face, mm, focus.moving, units)),
+    apply: (mm) => setLength(editor, focus, face, mm),
   };
   const thickness: Field = {
     key: 'thickness',
