@@ -132,8 +132,8 @@ test('a redesign changes the marked area, and goes to the device and to a galler
   await expect(slider).toBeVisible({ timeout: 70_000 });
   await expect(page.getByText('1 of 3')).toBeVisible();
   const box = (await slider.boundingBox())!;
-  await fingers.drag({ x: box.x + box.width / 2, y: box.y + 80 }, { x: box.x - 8, y: box.y + 80 });
-  await expect(slider).toHaveAttribute('aria-valuenow', '0');
+  await fingers.drag({ x: box.x + box.width / 2, y: box.y + 80 }, { x: box.x + box.width * 0.8, y: box.y + 80 });
+  await expect(slider).toHaveAttribute('aria-valuenow', '80');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save to device').tap()]);
   expect(await sharp(await download.path()).metadata()).toMatchObject({ format: 'jpeg', width: 800 });
 

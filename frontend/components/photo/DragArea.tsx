@@ -18,9 +18,7 @@ export function DragArea({ sidewaysOnly, onDown, onMove, style, ...rest }: Props
     .runOnJS(true)
     .maxPointers(1)
     .onBegin(({ x, y }) => onDown?.({ x, y }))
-    .onUpdate(({ x, y }) => onMove({ x, y }))
-    // In a browser, the move that leaves the area is not reported.
-    .onEnd(({ x, y }, isLifted) => isLifted && onMove({ x, y }));
+    .onUpdate(({ x, y }) => onMove({ x, y }));
   return (
     <GestureDetector
       gesture={sidewaysOnly ? pan.activeOffsetX([-SIDEWAYS_PT, SIDEWAYS_PT]) : pan.minDistance(0)}
