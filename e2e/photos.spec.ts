@@ -20,7 +20,7 @@ test('Acceptance 7: Photo import', async ({ app: page, account }) => {
   await expect(banner).toBeVisible({ timeout: 70_000 });
   await expect(page.getByText(SCALE_PROMPT)).toBeVisible();
   await expect(page.getByText('1 of 3')).toBeVisible();
-  await expect(page.getByTestId('draft-photo').locator('img')).toHaveJSProperty('complete', true);
+  await expect(page.getByTestId('draft-photo').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 
   await page.reload();
   await cardOf(page, 'Photo plan').tap();

@@ -10,7 +10,7 @@ import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RunProgress } from '@/components/photo/RunProgress';
 import { GalleryChoiceSheet } from '@/components/redesign/GalleryChoiceSheet';
 import { LeaveGuard } from '@/components/redesign/LeaveGuard';
-import { MaskPainter } from '@/components/redesign/MaskPainter';
+import { MaskPainter, pngOf } from '@/components/redesign/MaskPainter';
 import { REDESIGNERS } from '@/components/redesign/redesigners';
 import { RedesignView } from '@/components/redesign/RedesignView';
 import type { Stroke } from '@/components/redesign/strokes';
@@ -68,9 +68,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
     const asked = askedFor(wish);
     if (isRefusal(asked)) return setLack(asked.refused);
     run.start(async (report) => {
-      const maskPng =
-        strokes.length > 0 ? await new Promise<string>((done) => mask.current?.toDataURL(done)) : undefined;
-      const pictures = await current.upload(maskPng, report);
+      const pictures = await current.upload(strokes, () => pngOf(mask.current), report);
       if (designId) await sendWaitingDesigns();
       if (!navigation.isFocused()) return;
       report('working');

@@ -9,20 +9,21 @@ import type { Photo } from './photos';
 /** The work on one photo. It uploads each picture once, so that a retry is the very same request and costs no more. */
 export class RedesignSession {
   private imageUrl?: string;
-  private mask?: { readonly pngBase64: string; readonly url: string };
+  private mask?: { readonly marks: readonly unknown[]; readonly url: string };
   private key = newId();
 
   constructor(readonly photo: Photo) {}
 
+  /** `drawMask` gives the marks as a PNG in base64. It is asked again only when they have changed. */
   async upload(
-    maskPngBase64: string | undefined,
+    marks: readonly unknown[],
+    drawMask: () => Promise<string>,
     report: (stage: RunStage) => void,
   ): Promise<Pick<RedesignRequest, 'imageUrl' | 'maskUrl'>> {
     this.imageUrl ??= (await uploadPhoto(this.photo, WHOLE_PHOTO, report)).imageUrl;
-    if (!maskPngBase64) return { imageUrl: this.imageUrl };
-    if (this.mask?.pngBase64 !== maskPngBase64) {
-      const url = await uploadPicture(`data:image/png;base64,${maskPngBase64}`, 'image/png');
-      this.mask = { pngBase64: maskPngBase64, url };
+    if (marks.length === 0) return { imageUrl: this.imageUrl };
+    if (this.mask?.marks !== marks) {
+      this.mask = { marks, url: await uploadPicture(`data:image/png;base64,${await drawMask()}`, 'image/png') };
     }
     return { imageUrl: this.imageUrl, maskUrl: this.mask.url };
   }

@@ -22,6 +22,6 @@ export function promptProblem(prompt: string): string | undefined {
 
 export function askedFor({ kind, catalogIds, prompt }: Wish): Outcome<Pick<RedesignRequest, 'prompt' | 'catalogIds'>> {
   if (kind === 'items') return catalogIds.length > 0 ? { prompt: '', catalogIds } : refuse('Choose at least one item.');
-  const problem = prompt.trim() ? promptProblem(prompt) : 'Describe the change first.';
-  return problem ? refuse(problem) : { prompt: prompt.trim(), catalogIds: [] };
+  if (!prompt.trim()) return refuse('Describe the change first.');
+  return promptProblem(prompt) ? refuse('Shorten the description first.') : { prompt: prompt.trim(), catalogIds: [] };
 }
