@@ -1,7 +1,10 @@
 import type { Redesign } from '@planner/plan/api';
 import { facesOf, layoutOf } from '@planner/plan/layout';
+import { longestFace } from '@planner/plan/scale';
+import { formatLength } from '@planner/plan/units';
 import sharp from 'sharp';
-import { photographed, planImage } from '../backend/tests/imaging/planImage';
+import { FLAT, photographed, planImage } from '../backend/tests/imaging/planImage';
+import { areasOf } from '../plan/tests/floors';
 import { cardOf } from './support/accounts';
 import { Drafter } from './support/drawing';
 import { button, choosePhoto, roomPhoto, runsUsed, spendRuns, storedPicture } from './support/photos';
@@ -13,7 +16,7 @@ const UNREADABLE = "Couldn't read this plan; try a clearer, straight-on photo.";
 test('Acceptance 7: Photo import', async ({ app: page, account }) => {
   await button(page, 'From photo').tap();
   await expect(page.getByText('0 of 3')).toBeVisible();
-  await choosePhoto(page, Buffer.from(await photographed(await planImage())), 'image/jpeg');
+  await choosePhoto(page, Buffer.from(await photographed(await planImage({ turnDeg: 3 }))), 'image/jpeg');
   await button(page, 'Convert to plan').tap();
 
   const banner = page.getByRole('heading', { name: 'AI draft' });
@@ -26,9 +29,10 @@ test('Acceptance 7: Photo import', async ({ app: page, account }) => {
   await cardOf(page, 'Photo plan').tap();
   await expect(banner).toBeVisible();
   const drafter = await Drafter.on(page);
-  await drafter.set('Real length', '6543 mm');
+  const realMm = longestFace(layoutOf(FLAT))!.lengthMm;
+  await drafter.set('Real length', `${realMm} mm`);
   await expect(banner).toBeHidden();
-  await expect(drafter.label('6.543 m').first()).toBeVisible();
+  await expect(drafter.label(formatLength(realMm, 'metric')).first()).toBeVisible();
 
   await page.getByRole('switch', { name: 'Photo' }).tap();
   await expect(page.getByTestId('draft-photo')).toBeHidden();
@@ -42,7 +46,9 @@ test('Acceptance 7: Photo import', async ({ app: page, account }) => {
   const layout = layoutOf(floors[0]);
   expect({ source, draft }).toMatchObject({ source: 'photo', draft: { scaleSet: true, hidden: true } });
   expect(layout.spaces).toHaveLength(4);
-  expect(facesOf(layout).map(({ lengthMm }) => lengthMm)).toContain(6543);
+  expect(facesOf(layout).map(({ lengthMm }) => lengthMm)).toContain(realMm);
+  const lengthErrors = areasOf(floors[0]).map((area, i) => Math.abs(Math.sqrt(area / areasOf(FLAT)[i]) - 1));
+  expect(Math.max(...lengthErrors)).toBeLessThan(0.03);
   expect(await runsUsed(account)).toBe(1);
 });
 
