@@ -1,8 +1,17 @@
 import { catalogItem, itemSymbol } from '@planner/plan/catalogue';
-import { ringsPath } from '@planner/plan/drawing';
+import { pathPoint, ringsPath, type Shape } from '@planner/plan/drawing';
 import { copyBeside, putItem, removeItem, turnedTo } from '@planner/plan/edits';
 import { type Clash, clashOf, gapsOf } from '@planner/plan/fit';
-import { advance, boxAround, directionAt, itemOutline } from '@planner/plan/geometry';
+import {
+  advance,
+  boxAround,
+  directionAt,
+  distance,
+  headingDeg,
+  itemOutline,
+  minus,
+  toDegrees,
+} from '@planner/plan/geometry';
 import { type Layout, layoutOf } from '@planner/plan/layout';
 import type { PlacedItem, Point, Refusal } from '@planner/plan/model';
 import { editFloor, tell } from '@/stores/editor';
@@ -11,6 +20,7 @@ import { type Editor, floorIn, NO_ENTRY } from '../state';
 import type { Field, Form } from './form';
 
 const TURN_HANDLE_PX = 18;
+const TURN_ARC_PX = 22;
 
 const CLASH_MESSAGES: Record<Clash, string> = {
   wall: 'It is partly inside a wall.',
@@ -27,6 +37,18 @@ const SIZES = [
 /** Off the front right corner, where it is clear of the gaps that are shown from the sides. */
 export const turnHandle = (item: PlacedItem, pxPerMm: number): Point =>
   advance(itemOutline(item)[2], directionAt(item.rotationDeg + 45), TURN_HANDLE_PX / pxPerMm);
+
+/** The handle, on a short stretch of the circle that it goes round. */
+function withTurnHandle(sketch: Sketch, item: PlacedItem, pxPerMm: number): Sketch {
+  const handle = turnHandle(item, pxPerMm);
+  const radiusMm = distance(item, handle);
+  const halfDeg = toDegrees(TURN_ARC_PX / pxPerMm / radiusMm);
+  const [from, to] = [-halfDeg, halfDeg].map((deg) =>
+    pathPoint(advance(item, directionAt(headingDeg(minus(handle, item)) + deg), radiusMm)),
+  );
+  const arc: Shape = { path: `M${from}A${radiusMm} ${radiusMm} 0 0 1 ${to}`, stroke: 'blue', strokePx: 2.5 };
+  return { ...sketch, shapes: [...(sketch.shapes ?? []), arc], handles: [handle] };
+}
 
 export function itemSketch(layout: Layout, item: PlacedItem): Sketch {
   const ink = clashOf(layout, item) ? 'caution' : 'blue';
@@ -71,7 +93,7 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
       { label: 'Duplicate', icon: 'copy-outline', run: () => tell(editor, put(copyBeside(item))) },
     ],
     remove: () => tell(editor, editFloor(editor, removeItem(floor, id), { focus: null, entry: NO_ENTRY })),
-    sketch: { ...itemSketch(layout, item), handles: [turnHandle(item, editor.viewport.getState().drawn.pxPerMm)] },
+    sketch: withTurnHandle(itemSketch(layout, item), item, editor.viewport.getState().drawn.pxPerMm),
     extent: boxAround(itemOutline(item)),
   };
 }

@@ -53,7 +53,7 @@ export function fitRefusal(frame: WallFrame, { type, offsetMm, widthMm }: Openin
   if (fits) return undefined;
   const clearance = formatSmallLength(OPENING_CLEARANCE_MM, units);
   return refuse(
-    `A ${formatSmallLength(widthMm, units)} ${type} must fit within its wall, with ${clearance} clear at each end.`,
+    `The ${formatSmallLength(widthMm, units)} ${type} must fit within its wall, with ${clearance} clear at each end.`,
   );
 }
 
