@@ -10,14 +10,24 @@ export interface Plane {
 
 export const blankLike = ({ width, height }: Plane): Plane => ({ data: new Uint8Array(width * height), width, height });
 
-export function mapPlane(plane: Plane, valueOf: (value: number, index: number) => number): Plane {
+// These work through tables, as a call for each of two million pixels would take several times as long.
+
+export function mapPlane(plane: Plane, valueOf: (value: number) => number | boolean): Plane {
+  const table = Uint8Array.from({ length: 256 }, (_, value) => +valueOf(value));
   const result = blankLike(plane);
-  for (let i = 0; i < plane.data.length; i++) result.data[i] = valueOf(plane.data[i], i);
+  for (let i = 0; i < plane.data.length; i++) result.data[i] = table[plane.data[i]];
   return result;
 }
 
-export const maskOf = (plane: Plane, isSet: (value: number, index: number) => boolean): Plane =>
-  mapPlane(plane, (value, index) => +isSet(value, index));
+export function combine(first: Plane, second: Plane, valueOf: (a: number, b: number) => number | boolean): Plane {
+  const table = new Uint8Array(256 * 256).map((_, pair) => +valueOf(pair >> 8, pair & 255));
+  const result = blankLike(first);
+  for (let i = 0; i < first.data.length; i++) result.data[i] = table[(first.data[i] << 8) | second.data[i]];
+  return result;
+}
+
+export const without = (mask: Plane, cut: Plane): Plane => combine(mask, cut, (a, b) => a > b);
+export const inverse = (mask: Plane): Plane => mapPlane(mask, (value) => value === 0);
 
 export const isSetAt = ({ data, width, height }: Plane, { x, y }: Point): boolean =>
   x >= 0 && y >= 0 && x < width && y < height && data[(y | 0) * width + (x | 0)] > 0;

@@ -2,7 +2,7 @@
 import type { Box, Ring } from '@planner/plan/geometry';
 import openCv, { type Mat } from '@techstark/opencv-js';
 import type { Pixels } from './types';
-import { type Plane } from './plane';
+import { blankLike, type Plane } from './plane';
 
 let cv: typeof openCv;
 
@@ -92,8 +92,15 @@ export interface Blot extends Box {
   readonly areaPx: number;
 }
 
-/** The connected parts of a mask, and each pixel's label; 0 is the background. */
-export const blotsIn = (mask: Plane): { blots: Blot[]; labels: Int32Array } =>
+/** The connected parts of a mask. */
+export interface Blots {
+  readonly blots: Blot[];
+  /** Each pixel's blot; 0 is the background. */
+  readonly labels: Int32Array;
+  readonly mask: Plane;
+}
+
+export const blotsIn = (mask: Plane): Blots =>
   owning((own) => {
     const [labels, stats, centres] = [own(new cv.Mat()), own(new cv.Mat()), own(new cv.Mat())];
     const count = cv.connectedComponentsWithStats(own(matOf(mask)), labels, stats, centres, 8);
@@ -102,8 +109,22 @@ export const blotsIn = (mask: Plane): { blots: Blot[]; labels: Int32Array } =>
       const [minX, minY, width, height, areaPx] = table.subarray(5 * index + 5, 5 * index + 10);
       return { label: index + 1, minX, minY, maxX: minX + width, maxY: minY + height, areaPx };
     });
-    return { blots, labels: labels.data32S.slice() };
+    return { blots, labels: labels.data32S.slice(), mask };
   });
+
+export function maskOfBlots({ blots, labels, mask }: Blots, isKept: (blot: Blot) => boolean): Plane {
+  const table = Uint8Array.from([0, ...blots.map((blot) => +isKept(blot))]);
+  const kept = blankLike(mask);
+  for (let i = 0; i < labels.length; i++) kept.data[i] = table[labels[i]];
+  return kept;
+}
+
+/** The parts of a mask that reach the picture's edge. */
+export const partsAtEdge = (mask: Plane): Plane =>
+  maskOfBlots(
+    blotsIn(mask),
+    ({ minX, minY, maxX, maxY }) => minX === 0 || minY === 0 || maxX === mask.width || maxY === mask.height,
+  );
 
 /** The mask's outlines through the centres of its edge pixels. The mask lies to the left of every edge. */
 export const outlinesOf = (mask: Plane, tolerancePx: number, shape: 'exact' | 'convex' = 'exact'): Ring[] =>

@@ -1,5 +1,5 @@
 import type { Box } from '@planner/plan/geometry';
-import { areaOf, levelAt, maskOf, type Plane } from '../plane';
+import { areaOf, levelAt, mapPlane, type Plane } from '../plane';
 import type { Pixels } from '../types';
 import { blotsIn, greyOf, visionReady } from '../vision';
 import { mixed, type Rgb } from './colours';
@@ -31,7 +31,7 @@ function lightIn({ data }: Pixels, grey: Plane): Rgb {
 
 /** The separate marked patches from left to right, at most so many of the largest. */
 function patchesOf(mask: Plane, most: number): Box[] {
-  const patches = blotsIn(maskOf(mask, (cover) => cover > 0)).blots.sort((a, b) => areaOf(b) - areaOf(a));
+  const patches = blotsIn(mapPlane(mask, (cover) => cover > 0)).blots.sort((a, b) => areaOf(b) - areaOf(a));
   return patches
     .filter((patch, i) => i < most && areaOf(patch) > areaOf(patches[0]) / 12)
     .sort((a, b) => a.minX - b.minX);

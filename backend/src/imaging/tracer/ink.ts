@@ -1,8 +1,19 @@
 import { type Box, boxAround, clamp } from '@planner/plan/geometry';
 import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
 import { straightEdgesOf } from './edges';
-import { areaOf, bestBy, levelAt, longSideOf, mapPlane, maskOf, type Plane, sum, weightedQuantile } from '../plane';
-import { type Blot, blotsIn, blurred, closed, depthsIn, grown, opened } from '../vision';
+import {
+  areaOf,
+  bestBy,
+  combine,
+  inverse,
+  levelAt,
+  longSideOf,
+  type Plane,
+  sum,
+  weightedQuantile,
+  without,
+} from '../plane';
+import { type Blot, blotsIn, blurred, closed, depthsIn, grown, maskOfBlots, opened } from '../vision';
 
 /** The drawing's marks, without the lettering and symbols that stand apart from it. */
 export interface Ink {
@@ -29,12 +40,6 @@ export interface WallMask {
 /** The widest wall, as a share of the drawing, that two lines or hatching are taken to stand for. */
 const WIDEST_OUTLINED_SHARE = 0.035;
 
-const only = (mask: Plane, labels: Int32Array, blots: readonly Blot[]): Plane => {
-  const isKept = new Uint8Array(blots.reduce((most, { label }) => Math.max(most, label), 0) + 1);
-  for (const { label } of blots) isKept[label] = 1;
-  return maskOf(mask, (_, i) => isKept[labels[i]] === 1);
-};
-
 const toneBetween = ({ black }: Pick<Ink, 'black'>, share: number): number => black + share * (255 - black);
 
 const boxOver = (blots: readonly Blot[]): Box =>
@@ -59,11 +64,12 @@ export function inkOn(tones: Plane): Ink | undefined {
   const black = levelAt(smooth, 0.15, 190);
   const ground = closed(smooth, 15);
   const dark = toneBetween({ black }, 0.6);
-  const relief = mapPlane(smooth, (value, i) => ground.data[i] - value);
+  const relief = combine(ground, smooth, (paper, value) => paper - value);
   // Most of the sheet is bare, so the middling relief is the grain of the paper and the camera.
   const contrast = 0.055 * (255 - black) + 2.5 * levelAt(relief, 0.6);
-  const all = maskOf(smooth, (value, i) => value < dark || relief.data[i] > contrast);
-  const { blots, labels } = blotsIn(all);
+  const all = combine(smooth, relief, (value, depth) => value < dark || depth > contrast);
+  const found = blotsIn(all);
+  const { blots, labels } = found;
   const darkPx = new Uint32Array(blots.length + 1);
   for (let i = 0; i < labels.length; i++) if (smooth.data[i] < dark) darkPx[labels[i]]++;
 
@@ -87,8 +93,11 @@ export function inkOn(tones: Plane): Ink | undefined {
   const reachesPlan = (blot: Blot): boolean =>
     Math.max(extent.minX - blot.maxX, blot.minX - extent.maxX, extent.minY - blot.maxY, blot.minY - extent.maxY) < 0 ||
     longSideOf(blot) > planPx / 3;
-  const kept = blots.filter((blot) => longSideOf(blot) > planPx / 16 && !borders.includes(blot) && reachesPlan(blot));
-  return { marks: only(all, labels, kept), tones: smooth, black, extent, planPx };
+  const marks = maskOfBlots(
+    found,
+    (blot) => longSideOf(blot) > planPx / 16 && !borders.includes(blot) && reachesPlan(blot),
+  );
+  return { marks, tones: smooth, black, extent, planPx };
 }
 
 /** The width of the mask at each point of its strokes' middle lines. */
@@ -119,7 +128,7 @@ const widthAt = (widths: readonly number[], share: number, weightOf: (width: num
 
 const darkerThan = (ink: Ink, share: number): Plane => {
   const tone = toneBetween(ink, share);
-  return maskOf(ink.tones, (value, i) => value < tone && ink.marks.data[i] === 1);
+  return combine(ink.tones, ink.marks, (value, isMarked) => value < tone && isMarked === 1);
 };
 
 /** Ruled lines keep to the axes within a pixel or two; a hand does not. */
@@ -158,18 +167,19 @@ function outlinedWalls(ink: Ink): WallMask | undefined {
   const lines = darkerThan(ink, 0.65);
   const linePx = widthAt(strokeWidths(lines), 0.5, () => 1);
   if (linePx > ink.planPx / 150) return undefined;
-  const paper = maskOf(lines, (value) => value === 0);
-  const { blots, labels } = blotsIn(paper);
+  const paper = inverse(lines);
+  const cells = blotsIn(paper);
+  const { blots, labels } = cells;
   const depths = depthsIn(paper);
   const deepest = new Float32Array(blots.length + 1);
   for (let i = 0; i < labels.length; i++) deepest[labels[i]] = Math.max(deepest[labels[i]], depths[i]);
   const widestPx = WIDEST_OUTLINED_SHARE * ink.planPx;
-  const filled = maskOf(lines, (_, i) => 2 * deepest[labels[i]] < widestPx);
+  const filled = inverse(maskOfBlots(cells, ({ label }) => 2 * deepest[label] >= widestPx));
   // Stairs and tiles fill in as well, but to patches much wider than a wall.
   const patches = opened(filled, 1.4 * widestPx);
   const thinnestPx = Math.max(ink.planPx / 170, 2 * linePx);
-  const strips = maskOf(filled, (value, i) => value > patches.data[i]);
-  return { mask: opened(strips, thinnestPx, 'round'), thinnestPx, style: 'outlined', lines };
+
+  return { mask: opened(without(filled, patches), thinnestPx, 'round'), thinnestPx, style: 'outlined', lines };
 }
 
 /** Walls drawn as single lines, widened to a wall's usual thickness so that a wobbly stroke still holds a straight one. */

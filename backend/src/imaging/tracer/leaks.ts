@@ -2,23 +2,14 @@ import { distance, edgesOf, type Ring, signedAreaMm2, times } from '@planner/pla
 import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf, thicknessAt } from './bar';
 import type { Gap } from './breaks';
 import type { Point } from '@planner/plan/model';
-import { blankLike, isSetAt, mapPlane, maskOf, type Plane, sum } from '../plane';
-import { blotsIn, grown, opened, outlinesOf, resized } from '../vision';
+import { blankLike, combine, inverse, isSetAt, mapPlane, type Plane, sum, without } from '../plane';
+import { grown, opened, outlinesOf, partsAtEdge, resized } from '../vision';
 
 const SHRINK = 3;
 /** A room that lacks its bay window is still mostly walled; a balcony or a garden is not. */
 const WALLED_SHARE = 0.55;
 
-function outdoorsOf(mask: Plane): Plane {
-  const { width, height } = mask;
-  const { blots, labels } = blotsIn(maskOf(mask, (value) => value === 0));
-  const atEdge = new Set(
-    blots
-      .filter((blot) => blot.minX === 0 || blot.minY === 0 || blot.maxX === width || blot.maxY === height)
-      .map(({ label }) => label),
-  );
-  return maskOf(mask, (_, i) => atEdge.has(labels[i]));
-}
+const outdoorsOf = (mask: Plane): Plane => partsAtEdge(inverse(mask));
 
 function coarseWalls(bars: readonly Bar[], sheet: Plane): Plane {
   const walls = blankLike({
@@ -34,7 +25,7 @@ function coarseWalls(bars: readonly Bar[], sheet: Plane): Plane {
 
 /** Tells whether a point can be reached from the sheet's edge without passing a wall. */
 export function outdoorsTest(bars: readonly Bar[], sheet: Plane): (point: Point) => boolean {
-  const indoors = maskOf(outdoorsOf(coarseWalls(bars, sheet)), (value) => value === 0);
+  const indoors = inverse(outdoorsOf(coarseWalls(bars, sheet)));
   return (point) => !isSetAt(indoors, times(point, 1 / SHRINK));
 }
 
@@ -48,12 +39,8 @@ export function glazingRound(bars: readonly Bar[], marks: Plane, doorPx: number,
     walls.height,
   );
   const pastWalls = outdoorsOf(walls);
-  const pastLines = outdoorsOf(maskOf(lines, (value, i) => value + walls.data[i] > 0));
-  const leaks = opened(
-    maskOf(pastWalls, (value, i) => value > pastLines.data[i]),
-    (0.5 * doorPx) / SHRINK,
-    'round',
-  );
+  const pastLines = outdoorsOf(combine(lines, walls, Math.max));
+  const leaks = opened(without(pastWalls, pastLines), (0.5 * doorPx) / SHRINK, 'round');
   const tolerancePx = (0.1 * doorPx) / SHRINK;
   const reachPx = tolerancePx + 2;
   const nearWall = grown(walls, 2 * reachPx);

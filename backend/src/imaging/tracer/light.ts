@@ -1,5 +1,5 @@
-import { levelAt, mapPlane, maskOf, type Plane } from '../plane';
-import { blotsIn, blurred, closed, grown, resized, withLongEdge } from '../vision';
+import { combine, levelAt, mapPlane, type Plane } from '../plane';
+import { blurred, closed, grown, partsAtEdge, resized, withLongEdge } from '../vision';
 
 const COARSE_PX = 400;
 /** Wider than any wall, so that what is left is the paper. */
@@ -22,20 +22,9 @@ export function asDarkOnLight(grey: Plane): Plane {
 export function evenlyLit(grey: Plane): Plane {
   const bare = bareOf(grey, WIDEST_INK_SHARE);
   const dimmest = Math.max(1, DEEPEST_SHADOW * levelAt(bare, 0.9));
-  const { blots, labels } = blotsIn(maskOf(bare, (value) => value < dimmest));
-  const atEdge = new Set(
-    blots
-      .filter(({ minX, minY, maxX, maxY }) => minX === 0 || minY === 0 || maxX === bare.width || maxY === bare.height)
-      .map(({ label }) => label),
+  const table = grown(partsAtEdge(mapPlane(bare, (value) => value < dimmest)), 7);
+  const light = combine(bare, table, (value, isTable) => (isTable ? 0 : Math.max(value, dimmest)));
+  return combine(grey, resized(light, grey.width, grey.height), (value, paper) =>
+    value >= paper ? 255 : (255 * value) / paper,
   );
-  const table = grown(
-    maskOf(bare, (_, i) => atEdge.has(labels[i])),
-    7,
-  );
-  const light = resized(
-    mapPlane(bare, (value, i) => (table.data[i] ? 0 : Math.max(value, dimmest))),
-    grey.width,
-    grey.height,
-  );
-  return mapPlane(grey, (value, i) => (value >= light.data[i] ? 255 : (255 * value) / light.data[i]));
 }

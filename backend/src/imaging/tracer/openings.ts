@@ -26,7 +26,7 @@ export interface TracedWall {
   readonly bar: Bar;
 }
 
-const without = (spans: readonly Span[], [cutFrom, cutTo]: Span): Span[] =>
+const spansWithout = (spans: readonly Span[], [cutFrom, cutTo]: Span): Span[] =>
   spans
     .flatMap(([from, to]): Span[] => [
       [from, Math.min(to, cutFrom)],
@@ -80,7 +80,7 @@ export function openingsOf(
     const blocked = own.length > 0 ? junctionsOn(bar, walls) : [];
     return own.flatMap((gap) => {
       const span = spanOn(bar, gap);
-      const free = blocked.reduce(without, [span]);
+      const free = blocked.reduce(spansWithout, [span]);
       blocked.push(span);
       const type = typeOf(gap, layout, mmPerPx);
       return free.flatMap(([fromPx, toPx]): Opening[] => {

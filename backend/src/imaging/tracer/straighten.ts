@@ -17,7 +17,7 @@ import type { Pixels } from '../types';
 import { straightEdgesOf } from './edges';
 import { asDarkOnLight, evenlyLit } from './light';
 import { pageCorners } from './page';
-import { bestBy, maskOf, type Plane, sum } from '../plane';
+import { bestBy, mapPlane, type Plane, sum } from '../plane';
 import { greyOf, homographyOf, unwarped, withLongEdge } from '../vision';
 
 /** Every picture is traced at this size, so that tolerances in pixels mean the same for all. */
@@ -102,7 +102,7 @@ function squared({ photo, tones }: Sheet): Sheet {
     along: directionTo(from, to),
     lengthPx: distance(from, to),
   });
-  const ink = maskOf(tones, (value) => value < 170);
+  const ink = mapPlane(tones, (value) => value < 170);
   const lines = straightEdgesOf(ink, 2.5, SHEET_PX / 30)
     .map(toLine)
     .sort((a, b) => b.lengthPx - a.lengthPx)

@@ -1,7 +1,7 @@
 import { advance, leftOf, plus, times, toRadians } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
-import { bestBy, blankLike, isSetAt, maskOf, type Plane, shareSetAlong } from '../plane';
+import { bestBy, blankLike, isSetAt, type Plane, shareSetAlong, without } from '../plane';
 
 /** A door drawn in a gap: where it is hung, and the way that it opens. */
 export interface Swing {
@@ -22,7 +22,7 @@ const SURE_SCORE = 0.68;
 export function marksBesides(marks: Plane, bars: readonly Bar[]): Plane {
   const walls = blankLike(marks);
   for (const bar of bars) paint(walls, bar, 3);
-  return maskOf(marks, (value, i) => value > walls.data[i]);
+  return without(marks, walls);
 }
 
 const shareOf = (values: readonly number[], holds: (value: number) => boolean): number =>
