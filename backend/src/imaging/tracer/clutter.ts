@@ -33,7 +33,8 @@ export function withoutStrays(
   isOutdoors: (bar: Bar) => boolean,
   doorPx: number,
 ): Bar[] {
-  const groups = groupsOf([...solids, ...gaps.filter((gap) => !isOutdoors(gap))], TOUCH_PX);
+  const isAdrift = (gap: Bar): boolean => isOutdoors(gap) && !isSquare(gap);
+  const groups = groupsOf([...solids, ...gaps.filter((gap) => !isAdrift(gap))], TOUCH_PX);
   const mostPx = Math.max(...groups.map(lengthOf));
   const isInUse = (bar: Bar): boolean => bar.lengthPx > doorPx && !isOutdoors(bar);
   // A wing of the building counts even while it is open to the outdoors, if it turns a corner.
@@ -43,7 +44,7 @@ export function withoutStrays(
   };
   const kept = groups.filter((group) => group.some(isInUse) || isWing(group)).flat();
   const spans = (gap: Bar): boolean => [gap.from, gap.to].every((end) => kept.some((bar) => holds(bar, end, TOUCH_PX)));
-  return [...kept, ...gaps.filter((gap) => isOutdoors(gap) && spans(gap))];
+  return [...kept, ...gaps.filter((gap) => isAdrift(gap) && spans(gap))];
 }
 
 /** Arrowheads, hinges and letters that touch a wall leave nubs on it. One that links two walls is needed. */

@@ -83,10 +83,10 @@ export function coveringBars(walls: WallMask, planPx: number): Bar[] {
     }
   }
   if (style !== 'sketched') return chosen;
-  // A pen's width says nothing of the wall's, and a line a few degrees off was meant to be square.
+  // A pen's width says nothing of the wall's.
   const penPx = quantile(
     chosen.map((bar) => bar.thicknessPx),
     0.25,
   );
-  return chosen.map((bar) => squaredUp({ ...bar, thicknessPx: penPx }, 0.05 * bar.lengthPx));
+  return chosen.map((bar) => ({ ...bar, thicknessPx: penPx }));
 }

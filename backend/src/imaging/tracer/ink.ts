@@ -1,6 +1,7 @@
 import { type Box, boxAround, clamp } from '@planner/plan/geometry';
 import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
 import { straightEdgesOf } from './edges';
+import { blackOf } from './light';
 import {
   areaOf,
   bestBy,
@@ -61,7 +62,7 @@ function keepsToEdge({ label, minX, minY, maxX, maxY }: Blot, labels: Int32Array
 
 export function inkOn(tones: Plane): Ink | undefined {
   const smooth = blurred(tones, 0.8);
-  const black = levelAt(smooth, 0.15, 190);
+  const black = blackOf(smooth);
   const ground = closed(smooth, 15);
   const dark = toneBetween({ black }, 0.6);
   const relief = combine(ground, smooth, (paper, value) => paper - value);
@@ -185,8 +186,17 @@ function outlinedWalls(ink: Ink): WallMask | undefined {
 /** Walls drawn as single lines, widened to a wall's usual thickness so that a wobbly stroke still holds a straight one. */
 function sketchedWalls(ink: Ink): WallMask {
   const lines = darkerThan(ink, 0.7);
+  const penPx = widthAt(strokeWidths(lines), 0.5, () => 1);
+  // Handwriting is small, or packs far more line into its box than a wall does.
+  const isWall = (blot: Blot): boolean =>
+    longSideOf(blot) > ink.planPx / 3 ||
+    (longSideOf(blot) > ink.planPx / 14 && blot.areaPx < 1.7 * penPx * (blot.maxX - blot.minX + blot.maxY - blot.minY));
   const thinnestPx = ink.planPx / 120;
-  return { mask: grown(lines, thinnestPx, 'round'), thinnestPx, style: 'sketched' };
+  return {
+    mask: grown(maskOfBlots(blotsIn(closed(lines, 3)), isWall), thinnestPx, 'round'),
+    thinnestPx,
+    style: 'sketched',
+  };
 }
 
 /** The ways to read the ink, the most trusted first. */

@@ -12,15 +12,25 @@ import {
   pxLeftOf,
   reversed,
   spanOn,
+  squaredUp,
   stretchOf,
   touch,
   TOUCH_PX,
 } from './bar';
 import { bestBy } from '../plane';
 
+/** Freehand strokes wander, so the wall runs between their outermost ends. */
+function mergedStrokes(long: Bar, short: Bar, wobblePx: number): Bar | undefined {
+  const ends = [long.from, long.to, short.from, short.to].sort((a, b) => pxAlong(long, a) - pxAlong(long, b));
+  const whole = barBetween(ends[0], ends[3], long.thicknessPx);
+  const isStraight = ends.every((end) => Math.abs(pxLeftOf(whole, end)) < wobblePx + 0.015 * whole.lengthPx);
+  return isStraight && touch(long, short, wobblePx) ? whole : undefined;
+}
+
 function mergedPair(long: Bar, short: Bar, wobblePx: number): Bar | undefined {
-  if (!areParallel(long, short, 0.12)) return undefined;
-  const slackPx = wobblePx + Math.max(2, 0.2 * Math.max(long.thicknessPx, short.thicknessPx));
+  if (!areParallel(long, short, wobblePx > 0 ? 0.25 : 0.12)) return undefined;
+  if (wobblePx > 0) return mergedStrokes(long, short, wobblePx);
+  const slackPx = Math.max(2, 0.2 * Math.max(long.thicknessPx, short.thicknessPx));
   const offsets = [short.from, short.to].map((end) => pxLeftOf(long, end));
   const stepPx = Math.max(...offsets.map(Math.abs)) + Math.abs(long.thicknessPx - short.thicknessPx) / 2;
   const [fromPx, toPx] = spanOn(long, short);
@@ -117,6 +127,18 @@ function withLinks(bars: readonly Bar[], slackPx: number): Bar[] {
   return all;
 }
 
+/** A freehand wall within a few degrees of an axis was meant to be square. Walls that met still meet. */
+function squaredTogether(bars: readonly Bar[]): Bar[] {
+  const squared = bars.map((bar) => squaredUp(bar, 0.06 * bar.lengthPx));
+  return squared.map((bar, i) => {
+    const [from, to] = (['from', 'to'] as const).map((end) => {
+      const met = squared.find((other, j) => !areParallel(bar, other, 0.3) && holds(bars[j], bars[i][end], TOUCH_PX));
+      return (met && meetingPoint(bar.from, bar.along, met.from, met.along)) ?? bar[end];
+    });
+    return barBetween(from, to, bar.thicknessPx);
+  });
+}
+
 interface Tolerances {
   /** How far an end may fall short of the wall that it meets. */
   readonly slackPx: number;
@@ -132,5 +154,5 @@ export function joined(pieces: readonly Bar[], { slackPx, wobblePx, thickestPx }
     const others = bars.filter((other) => other !== bar);
     return barBetween(joinedEnd(reversed(bar), others, slackPx), joinedEnd(bar, others, slackPx), bar.thicknessPx);
   });
-  return withLinks(meeting, slackPx);
+  return withLinks(wobblePx > 0 ? squaredTogether(meeting) : meeting, slackPx);
 }

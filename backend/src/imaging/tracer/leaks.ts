@@ -6,6 +6,9 @@ import { blankLike, combine, inverse, isSetAt, mapPlane, type Plane, sum, withou
 import { grown, opened, outlinesOf, partsAtEdge, resized } from '../vision';
 
 const SHRINK = 3;
+const MARGIN_PX = 1.5;
+/** A crack up to this wide passes for closed here, so it must be closed in the end. */
+export const CRACK_PX = (2 * MARGIN_PX + 1) * SHRINK;
 /** A room that lacks its bay window is still mostly walled; a balcony or a garden is not. */
 const WALLED_SHARE = 0.55;
 
@@ -18,7 +21,7 @@ function coarseWalls(bars: readonly Bar[], sheet: Plane): Plane {
     height: Math.ceil(sheet.height / SHRINK),
   });
   for (const { from, to, thicknessPx } of bars) {
-    paint(walls, barBetween(times(from, 1 / SHRINK), times(to, 1 / SHRINK), thicknessPx / SHRINK), 1.5);
+    paint(walls, barBetween(times(from, 1 / SHRINK), times(to, 1 / SHRINK), thicknessPx / SHRINK), MARGIN_PX);
   }
   return walls;
 }

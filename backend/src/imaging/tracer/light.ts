@@ -28,3 +28,6 @@ export function evenlyLit(grey: Plane): Plane {
     value >= paper ? 255 : (255 * value) / paper,
   );
 }
+
+/** The tone of the darkest strokes on evenly lit paper. */
+export const blackOf = (tones: Plane): number => levelAt(tones, 0.15, 190);

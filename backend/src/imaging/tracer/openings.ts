@@ -74,9 +74,12 @@ export function openingsOf(
   walls: readonly TracedWall[],
   layout: Layout,
   mmPerPx: number,
+  wobblePx: number,
 ): Opening[] {
   const found = walls.flatMap(({ wall, bar }) => {
-    const own = gaps.filter((gap) => areParallel(bar, gap, 0.2) && holds(bar, middleOf(gap), gap.thicknessPx / 3));
+    const own = gaps.filter(
+      (gap) => areParallel(bar, gap, 0.3) && holds(bar, middleOf(gap), gap.thicknessPx / 3 + 2 * wobblePx),
+    );
     const blocked = own.length > 0 ? junctionsOn(bar, walls) : [];
     return own.flatMap((gap) => {
       const span = spanOn(bar, gap);

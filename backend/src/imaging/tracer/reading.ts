@@ -9,7 +9,7 @@ import {
   WALL_LENGTH_MM,
   WALL_THICKNESS_MM,
 } from '@planner/plan/model';
-import { type Bar, barBetween, pointOn, TOUCH_PX } from './bar';
+import { type Bar, barBetween, pointOn } from './bar';
 import { Breaks } from './breaks';
 import { withoutLeaves, withoutNubs, withoutStrays } from './clutter';
 import { coveringBars } from './cover';
@@ -17,7 +17,7 @@ import { framedIn } from './frames';
 import { closeGaps, usualDoorPx } from './gaps';
 import type { Ink, WallMask } from './ink';
 import { joined } from './join';
-import { outdoorsTest } from './leaks';
+import { CRACK_PX, outdoorsTest } from './leaks';
 import { openingsOf, type TracedWall } from './openings';
 
 /** The plan that one wall mask gives, at a scale guessed from its doors. */
@@ -54,7 +54,7 @@ export function readPlan(ink: Ink, wallMask: WallMask): Reading | undefined {
       .length;
   const wobblePx = wallMask.style === 'sketched' ? 0.2 * doorPx : 0;
   const pieces = withoutStrays(breaks.solids(), breaks.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
-  const slackPx = Math.max(TOUCH_PX, 0.12 * doorPx) + wobblePx;
+  const slackPx = Math.max(CRACK_PX, 0.12 * doorPx) + wobblePx;
   const bars = withoutNubs(joined(pieces, { slackPx, wobblePx, thickestPx: WALL_THICKNESS_MM.max / mmPerPx }), doorPx);
   const walls = bars
     .map((bar) => toWall(atLeast(bar, (WALL_LENGTH_MM.min + 2) / mmPerPx), mmPerPx))
@@ -71,5 +71,5 @@ export function readPlan(ink: Ink, wallMask: WallMask): Reading | undefined {
           .filter((gap) => gap.swing || sidesOutdoors(gap) > 0),
       ]
     : breaks.gaps;
-  return { bars, layout, openings: openingsOf(gaps, walls, layout, mmPerPx), mmPerPx };
+  return { bars, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
 }

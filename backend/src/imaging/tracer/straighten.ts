@@ -15,7 +15,7 @@ import {
 import type { Point } from '@planner/plan/model';
 import type { Pixels } from '../types';
 import { straightEdgesOf } from './edges';
-import { asDarkOnLight, evenlyLit } from './light';
+import { asDarkOnLight, blackOf, evenlyLit } from './light';
 import { pageCorners } from './page';
 import { bestBy, mapPlane, type Plane, sum } from '../plane';
 import { greyOf, homographyOf, unwarped, withLongEdge } from '../vision';
@@ -102,7 +102,8 @@ function squared({ photo, tones }: Sheet): Sheet {
     along: directionTo(from, to),
     lengthPx: distance(from, to),
   });
-  const ink = mapPlane(tones, (value) => value < 170);
+  const inkTone = 255 - 0.4 * (255 - blackOf(tones));
+  const ink = mapPlane(tones, (value) => value < inkTone);
   const lines = straightEdgesOf(ink, 2.5, SHEET_PX / 30)
     .map(toLine)
     .sort((a, b) => b.lengthPx - a.lengthPx)
