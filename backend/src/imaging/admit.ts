@@ -5,6 +5,7 @@ import { ImagingError, type Picture, type Pixels } from './types';
 
 type Format = 'JPEG' | 'PNG' | 'HEIC';
 
+const BOX_HEADER_BYTES = 8;
 const ACCEPTED = 'Choose a JPEG, PNG or HEIC picture.';
 const SIGNATURES: readonly [Format, RegExp][] = [
   ['JPEG', /^\xff\xd8\xff/],
@@ -23,6 +24,21 @@ function formatOf(upload: Uint8Array): Format {
   return known[0];
 }
 
+/** The decoder paints missing tiles grey without a word, so the sizes that the file states are checked first. */
+function isWholeHeic(upload: Uint8Array): boolean {
+  const view = new DataView(upload.buffer, upload.byteOffset, upload.length);
+  let end = 0;
+  while (end + BOX_HEADER_BYTES <= upload.length) {
+    const size = view.getUint32(end);
+    // The picture's data is the last thing needed. Some makers add a trailer of their own after it.
+    const isPictureData = String.fromCharCode(...upload.subarray(end + 4, end + 8)) === 'mdat';
+    // Size 1 means that a 64-bit size follows, and 0 that the box runs to the end.
+    end += Math.max(BOX_HEADER_BYTES, size === 1 ? Number(view.getBigUint64(end + 8)) : size);
+    if (isPictureData) return end <= upload.length;
+  }
+  return false;
+}
+
 const fitted = (image: Sharp): Sharp =>
   image.resize(IMAGE_LONG_EDGE_PX, IMAGE_LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true });
 
@@ -32,6 +48,7 @@ export async function admit(upload: Uint8Array, decodeHeic: (bytes: Uint8Array) 
   }
   const format = formatOf(upload);
   try {
+    if (format === 'HEIC' && !isWholeHeic(upload)) throw new RangeError('The picture data is cut off.');
     const { width, height } = await sharp(upload, { limitInputPixels: false, unlimited: format === 'HEIC' }).metadata();
     if (width * height > MAX_IMAGE_PIXELS) {
       const megapixels = Math.ceil((width * height) / 1e6);

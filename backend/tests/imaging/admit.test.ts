@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { admit } from '../../src/imaging/admit';
 import { startTestImaging } from './start';
 
 const imaging = startTestImaging();
@@ -38,4 +39,14 @@ test.each([
   ['a file of 21 MB', async () => Buffer.alloc(21 * 2 ** 20), 'too_large', /20 MB/],
 ])('%s is refused with its cause', async (_, make, fault, message) => {
   await expect(imaging.admit(await make())).rejects.toMatchObject({ fault, message: expect.stringMatching(message) });
+});
+
+test('a HEIC whose picture data stops short is refused before it is decoded', async () => {
+  // AVIF has the same container, and can be made here.
+  const whole = await grainy().avif({ effort: 0 }).toBuffer();
+  whole.write('heic', 8);
+  const decodeHeic = jest.fn(async () => ({ data: new Uint8Array(4), width: 1, height: 1, channels: 4 }));
+  await expect(admit(firstHalf(whole), decodeHeic)).rejects.toThrow(/HEIC file is cut off/);
+  expect(decodeHeic).not.toHaveBeenCalled();
+  await expect(admit(whole, decodeHeic)).resolves.toMatchObject({ contentType: 'image/jpeg' });
 });

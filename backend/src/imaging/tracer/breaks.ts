@@ -12,6 +12,7 @@ import {
   pxLeftOf,
   reversed,
   stretchOf,
+  thicknessAt,
   touch,
   TOUCH_PX,
 } from './bar';
@@ -44,6 +45,15 @@ export interface Leap {
   readonly landing?: End;
 }
 
+export const partitionThicknessPx = (bars: readonly Bar[], planPx: number): number =>
+  Math.min(
+    planPx / 65,
+    thicknessAt(
+      bars.filter((bar) => bar.lengthPx > planPx / 6),
+      0.1,
+    ),
+  );
+
 export function endsOf(bars: readonly Bar[]): End[] {
   return bars.flatMap((owner) => {
     const others = bars.filter((bar) => bar !== owner && touch(bar, owner, 4));
@@ -68,6 +78,13 @@ export function endsOf(bars: readonly Bar[]): End[] {
   });
 }
 
+/** A door may also be hung from the side of a wall's tip, as at the end of a corridor. */
+function sidesOfTip({ bar, owner, isJamb }: End): End[] {
+  if (!isJamb || bar.lengthPx < 3 * bar.thicknessPx) return [];
+  const across = crosswise(stretchOf(bar, bar.lengthPx - bar.thicknessPx, bar.lengthPx));
+  return [across, reversed(across)].map((side) => ({ bar: side, owner, isTip: false, isJamb: false }));
+}
+
 /** A loose piece belongs to a wall only if it stands squarely in that wall's line. Letters and arrows don't. */
 function isPierOf(wall: Bar, piece: Bar): boolean {
   const way = areParallel(wall, piece, 0.15) ? piece : crosswise(piece);
@@ -82,20 +99,29 @@ export class Breaks {
   readonly gaps: Gap[] = [];
   /** The marks that are not walls. */
   readonly fine: Plane;
+  readonly partitionPx: number;
   private readonly open: Set<End>;
   /** Each bar that is not yet known to be wall, with those that it touches. */
   private readonly loose = new Map<Bar, Bar[]>();
+  private readonly bars: Bar[] = [];
   private readonly seen = new Map<End, Leap>();
 
   constructor(
-    private readonly bars: readonly Bar[],
+    bars: readonly Bar[],
     readonly ink: Ink,
   ) {
-    this.open = new Set(endsOf(bars));
+    this.partitionPx = partitionThicknessPx(bars, ink.planPx);
     for (const group of groupsOf(bars, TOUCH_PX)) {
       const isWall = group.some((bar) => bar.lengthPx > Math.max(ink.planPx / 12, 2.5 * bar.thicknessPx));
+      const isLettering = group.every(
+        (bar) => bar.thicknessPx < 0.75 * this.partitionPx && bar.lengthPx < ink.planPx / 8,
+      );
+      if (isLettering) continue;
+      this.bars.push(...group);
       if (!isWall) for (const bar of group) this.loose.set(bar, group);
     }
+    const ends = endsOf(this.bars);
+    this.open = new Set([...ends, ...ends.flatMap(sidesOfTip)]);
     this.fine = marksBesides(ink.marks, this.solids());
   }
 
@@ -160,6 +186,12 @@ export class Breaks {
     });
   }
 
+  private isClaimed({ swing }: Gap): boolean {
+    return this.gaps.some(
+      (other) => swing && other.swing && distance(swing.middle, other.swing.middle) < 0.45 * swing.leafPx,
+    );
+  }
+
   private leapFrom(end: End): Leap | undefined {
     const { bar } = end;
     let target: Bar | undefined;
@@ -182,7 +214,8 @@ export class Breaks {
         distance(other.to, to) < Math.max(bar.thicknessPx, other.thicknessPx) / 2 + TOUCH_PX &&
         other.thicknessPx < 4 * bar.thicknessPx,
     );
-    const leap = { gap, end, target, landing };
+    // An arc fits a door across the corridor as well as the one that it was drawn for.
+    const leap = { gap: this.isClaimed(gap) ? { ...gap, swing: undefined } : gap, end, target, landing };
     this.seen.set(end, leap);
     return leap;
   }

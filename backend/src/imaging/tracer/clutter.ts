@@ -1,28 +1,21 @@
-import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, thicknessAt, touch, TOUCH_PX } from './bar';
-import { endsOf } from './breaks';
+import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, touch, TOUCH_PX } from './bar';
+import { endsOf, partitionThicknessPx } from './breaks';
 import type { Ink } from './ink';
 import { marksBesides, sweepsArc } from './symbols';
-
-export const partitionThicknessPx = (bars: readonly Bar[], planPx: number): number =>
-  Math.min(
-    planPx / 65,
-    thicknessAt(
-      bars.filter((bar) => bar.lengthPx > planPx / 6),
-      0.1,
-    ),
-  );
 
 /** Door leaves can be nearly as thick as partitions. They stand at a slant, or at the end of an arc. */
 export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Ink): Bar[] {
   const partitionPx = partitionThicknessPx(bars, planPx);
   const fine = marksBesides(marks, bars);
-  const tips = endsOf(bars).filter(({ isTip, bar }) => isTip && bar.lengthPx > 3 * bar.thicknessPx);
+  const tips = endsOf(bars).filter(({ isTip, bar }) => isTip && bar.lengthPx > 1.5 * bar.thicknessPx);
   return bars.filter((bar) => {
     if (bar.lengthPx > planPx / 5) return true;
     const own = tips.filter(({ owner }) => owner === bar);
     const share = bar.thicknessPx / partitionPx;
     if (!isSquare(bar)) return share > (own.length > 0 ? 0.85 : 0.66);
-    return share > 0.9 || !own.some((tip) => share < 0.4 || sweepsArc(fine, tip.bar));
+    return (
+      share > 0.9 || !own.some((tip) => share < (bar.lengthPx < planPx / 18 ? 0.6 : 0.4) || sweepsArc(fine, tip.bar))
+    );
   });
 }
 

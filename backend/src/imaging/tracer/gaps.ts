@@ -1,7 +1,7 @@
 import { clamp, distance, dot, meetingPoint } from '@planner/plan/geometry';
 import { areParallel, type Bar, barBetween, lengthOf, middleOf, pxAlong, TOUCH_PX } from './bar';
 import type { Breaks, End, Gap, Leap } from './breaks';
-import { partitionThicknessPx } from './clutter';
+
 import { quantile, shareSetAlong } from '../plane';
 import { glazingRound, outdoorsTest } from './leaks';
 
@@ -37,7 +37,7 @@ const isBay = (gap: Gap, breaks: Breaks, doorPx: number): boolean =>
 /** The surest kinds come first, so that a guess never takes the place of a drawn door. */
 function closeStraightGaps(breaks: Breaks, doorPx: number): void {
   const isUnder = (gap: Gap, doors: number): boolean => gap.lengthPx < doors * doorPx && isSlim(gap, doorPx);
-  const thinnestPx = 0.66 * partitionThicknessPx(breaks.solids(), breaks.ink.planPx);
+  const thinnestPx = 0.66 * breaks.partitionPx;
   const isApart = (gap: Gap): boolean =>
     (gap.thicknessPx > thinnestPx || isUnder(gap, 1.3)) && breaks.isClear(gap, 0.3 * doorPx);
 
@@ -59,7 +59,11 @@ function closeStraightGaps(breaks: Breaks, doorPx: number): void {
       gap.lines >= 2 && (end.isTip || landing !== undefined) && isUnder(gap, 5) && isApart(gap),
     ({ gap, end, landing }) =>
       end.isTip && end.bar.lengthPx > 1.2 * gap.thicknessPx && isUnder(gap, landing ? 1.7 : 1.3) && isApart(gap),
-    ({ gap }) => gap.swing?.hasArc === true && isUnder(gap, 1.4) && !isUnder(gap, 0.7) && isApart(gap),
+    ({ gap, landing }) =>
+      (landing ? gap.swing !== undefined : gap.swing?.hasArc === true) &&
+      isUnder(gap, 1.4) &&
+      !isUnder(gap, 0.7) &&
+      isApart(gap),
   ];
   rules.forEach((_, last) =>
     breaks.closeWhere(
@@ -82,7 +86,7 @@ function pairTips(breaks: Breaks, doorPx: number, choose: (routes: Routes) => (G
     pxAlong(end.bar, other.bar.to) > end.bar.lengthPx - end.bar.thicknessPx / 2 - TOUCH_PX;
   const pairs = tips
     .flatMap((a, i) => tips.slice(i + 1).map((b) => ({ a, b, apartPx: distance(a.bar.to, b.bar.to) })))
-    .filter(({ a, b, apartPx }) => apartPx < 5 * doorPx && isAhead(a, b) && isAhead(b, a))
+    .filter(({ a, b, apartPx }) => a.owner !== b.owner && apartPx < 5 * doorPx && isAhead(a, b) && isAhead(b, a))
     .sort((p, q) => p.apartPx - q.apartPx);
   for (const { a, b } of pairs) {
     if (!breaks.isOpen(a) || !breaks.isOpen(b)) continue;
@@ -107,6 +111,7 @@ function closeToOutdoors(breaks: Breaks, doorPx: number): void {
     breaks.closeWhere((leap) => isWanted(leap) && isSlim(leap.gap, doorPx) && isOutdoors(middleOf(leap.gap)));
   };
   closeLeaps(({ gap, end, landing }) => end.isTip && gap.lines >= (landing ? 1 : 2) && breaks.isClear(gap, 0));
+  closeLeaps(({ gap }) => holdsDoor(gap, doorPx) && gap.lengthPx < 1.5 * doorPx && breaks.isClear(gap, 0));
   // Bays come before the straight way across them, and terraces after the doors that lead onto them.
   breaks.close(glazingRound(walls(), marks, doorPx, WIDEST_BAY_DOORS * doorPx), []);
   closeLeaps(

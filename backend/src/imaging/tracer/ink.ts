@@ -132,12 +132,12 @@ const darkerThan = (ink: Ink, share: number): Plane => {
   return combine(ink.tones, ink.marks, (value, isMarked) => value < tone && isMarked === 1);
 };
 
-/** Ruled lines keep to the axes within a pixel or two; a hand does not. */
-function isFreehand(mask: Plane, planPx: number): boolean {
+/** Of the edges near an axis, how much keeps to it within a pixel or two, as a hand does not. */
+function ruledShareOf(mask: Plane, planPx: number): number {
   const edges = straightEdgesOf(mask, 2, planPx / 80).map(({ from, to }) => barBetween(from, to, 0));
   const nearAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.06 * edge.lengthPx)));
   const onAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.004 * edge.lengthPx + 0.3)));
-  return lengthOf(onAxis) < 0.55 * lengthOf(nearAxis);
+  return lengthOf(onAxis) / lengthOf(nearAxis);
 }
 
 /** Filled walls: what is left when strokes as fine as those of furniture and door swings are wiped away. */
@@ -146,7 +146,9 @@ function solidWalls(ink: Ink, tone: number): WallMask | undefined {
   const widths = strokeWidths(dark);
   const wallPx = widthAt(widths, 0.5, (width) => Math.min(width, ink.planPx / 30));
   if (wallPx < ink.planPx / 170) return undefined;
-  if (wallPx < ink.planPx / 50 && isFreehand(dark, ink.planPx)) return undefined;
+  // The more the strokes look like a pen's, the more ruled they must be to count as print.
+  const isPenLike = widthAt(widths, 0.5, () => 1) < ink.planPx / 90 && wallPx < ink.planPx / 70;
+  if (wallPx < ink.planPx / 50 && ruledShareOf(dark, ink.planPx) < (isPenLike ? 0.78 : 0.55)) return undefined;
   const fine = widths.filter((width) => width < 0.4 * wallPx);
   const linePx = widthAt(fine, 0.25, () => 1);
   const thinnestPx = clamp(

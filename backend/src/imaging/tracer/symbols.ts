@@ -7,6 +7,8 @@ import { bestBy, blankLike, isSetAt, type Plane, shareSetAlong, without } from '
 export interface Swing {
   readonly hinge: Point;
   readonly opens: Point;
+  /** The middle of the floor that it sweeps. */
+  readonly middle: Point;
   readonly leafPx: number;
   readonly hasArc: boolean;
   readonly score: number;
@@ -64,6 +66,7 @@ function swingAt(fine: Plane, gap: Bar, side: number, insetShare: number): Swing
   return {
     hinge,
     opens,
+    middle: at(45, 0.6),
     leafPx: gap.lengthPx,
     hasArc: arc - clutter >= SURE_SCORE,
     score: Math.max(arc + 0.15 * (leaf - 1), 0.85 * ajar) - 0.5 * clutter,
