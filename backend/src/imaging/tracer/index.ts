@@ -1,14 +1,14 @@
 import type { TracedPlan } from '@planner/plan/api';
-import { frameOf, signedAreaMm2 } from '@planner/plan/geometry';
+import { signedAreaMm2 } from '@planner/plan/geometry';
 import type { Opening, Wall } from '@planner/plan/model';
-import { ImagingError, type Pixels } from '../types';
-
-import { type Ink, inkOn, READINGS } from './ink';
+import { longestFace } from '@planner/plan/scale';
 import { areaOf, bestBy, levelAt, sum } from '../plane';
+import { ImagingError, type Pixels } from '../types';
+import { visionReady } from '../vision';
+import { type Ink, inkOn, READINGS } from './ink';
 import { type Reading, readPlan } from './reading';
 import { straightened } from './straighten';
 import { marksBesides } from './symbols';
-import { visionReady } from '../vision';
 
 export interface Traced {
   readonly walls: readonly Wall[];
@@ -21,6 +21,7 @@ export interface Traced {
 
 /** A room that seems larger has probably lost its partitions, and counts for no more than this. */
 const LARGE_ROOM_MM2 = 70e6;
+const NO_ROOM = 'No walls that close a room were found.';
 const NOT_A_DRAWING = 'This looks like a photo of a scene, not a drawing.';
 
 const unreadable = (cause: string): ImagingError =>
@@ -53,6 +54,7 @@ function bestReading(ink: Ink): Reading | undefined {
     if (roomShareOf(reading, ink, LARGE_ROOM_MM2) > 0.3) return reading;
     tried.push(reading);
   }
+  // A later reading is looser and finds more by chance, so it must do twice as well as the first.
   return bestBy(tried, (reading) => roomShareOf(reading, ink, LARGE_ROOM_MM2) * (reading === tried[0] ? 2 : 1));
 }
 
@@ -70,11 +72,12 @@ export async function tracePlan(upload: Pixels): Promise<Traced> {
     roomShareOf(reading, ink) < (isPaper ? 0.08 : 0.4) ||
     inkShareOf(reading, ink) < (isPaper ? 0.25 : 0.6)
   ) {
-    throw unreadable(isPaper ? 'No walls that close a room were found.' : NOT_A_DRAWING);
+    throw unreadable(isPaper ? NO_ROOM : NOT_A_DRAWING);
   }
 
   const { layout, openings, mmPerPx } = reading;
-  const [longest] = layout.floor.walls.map(frameOf).sort((a, b) => b.lengthMm - a.lengthMm);
-  const detectedWall = { wallId: longest.wall.id, lengthMm: Math.round(longest.lengthMm) };
+  const longest = longestFace(layout);
+  if (!longest) throw unreadable(NO_ROOM);
+  const detectedWall = { wallId: longest.walls[0].wallId, lengthMm: longest.lengthMm };
   return { walls: layout.floor.walls, openings, detectedWall, sheet: photo, mmPerPx };
 }

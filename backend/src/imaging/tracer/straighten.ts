@@ -58,7 +58,10 @@ const quarterTurned = ({ x, y }: Point): Point => ({ x: -y, y: x });
 function mainAxis(lines: readonly Line[]): Point {
   const squareTo = (axis: Point): Line[] =>
     [axis, quarterTurned(axis)].flatMap((way) => followers(lines, { ...way, w: 0 }));
-  const agreeing = squareTo(bestBy(lines, ({ along }) => totalPx(squareTo(along)))?.along ?? directionAt(0));
+  const upright = squareTo(directionAt(0));
+  const most = squareTo(bestBy(lines, ({ along }) => totalPx(squareTo(along)))?.along ?? directionAt(0));
+  // A plan with a slanted wing stays the way up that it was drawn.
+  const agreeing = totalPx(upright) > 0.7 * totalPx(most) ? upright : most;
   // Four times the angle is the same for all four ways of a square grid.
   const part = (wave: (radians: number) => number): number =>
     sum(agreeing.map(({ along, lengthPx }) => lengthPx ** 2 * wave(4 * Math.atan2(along.y, along.x))));
