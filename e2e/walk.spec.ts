@@ -90,6 +90,10 @@ test('a wide doorway joins two rooms that keep their names and areas, and the ta
   await walkTowards(page, fingers, { x: 5000, y: 1500 });
   await expect(page.getByText('Study · 8.9 m²')).toBeVisible();
   await expect(page.getByText('Drag here to walk')).toBeHidden();
+
+  await faceTowards(page, fingers, { x: 0, y: 0 });
+  await page.getByRole('radio', { name: 'Orbit' }).tap();
+  await expect(page.getByText('2 rooms · 20.7 m²')).toBeVisible();
 });
 
 test('the map and a double tap in Orbit both take you there, and the place outlasts a trip to the Editor and a turn of the phone', async ({

@@ -14,7 +14,7 @@ jest.mock('@/stores/library');
 jest.mock('@/viewer/painter', () => ({ painterOn: jest.fn() }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-gl', () => ({
-  GLView: (props) => require('react').createElement('GLView', { testID: 'gl', ...props }),
+  GLView: (props) => jest.requireActual('react').createElement('GLView', { testID: 'gl', ...props }),
 }));
 
 const Stack = createNativeStackNavigator();

@@ -21,7 +21,7 @@ export function Joystick({ held, rest, showsAtRest }: Props): ReactElement {
   const baseStyle = useAnimatedStyle(() => {
     const stick = held.get();
     const { x, y } = stick?.base ?? rest;
-    return { opacity: stick ? 1 : showsAtRest ? 0.85 : 0, transform: [{ translateX: x }, { translateY: y }] };
+    return { opacity: stick || showsAtRest ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
   }, [held, rest, showsAtRest]);
   const knobStyle = useAnimatedStyle(() => {
     const knob = held.get()?.knob;

@@ -7,7 +7,7 @@ import { PALETTES } from '@/config/theme';
 import { useIsShown } from '@/hooks/useIsShown';
 import { FixedPalette } from '@/hooks/usePalette';
 import { tick } from '@/services/haptics';
-import { listenToDesktop } from '@/viewer/desktopInput';
+import { listenToBrowser } from '@/viewer/browserInput';
 import type { Mode } from '@/viewer/places';
 import { Tour } from '@/viewer/Tour';
 import type { Viewport } from '@/viewer/view';
@@ -41,7 +41,7 @@ export function Walkthrough({ design, floor, viewport, mode, onBack, onNoGraphic
   // Before the other effects, so that letting go of the stick does not count the time away as walking.
   useLayoutEffect(() => {
     if (!isShown) return undefined;
-    const stopListening = listenToDesktop(tour);
+    const stopListening = listenToBrowser(tour);
     tour.setShown(true);
     return () => {
       stopListening();

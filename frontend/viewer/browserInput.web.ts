@@ -1,4 +1,4 @@
-import type * as OnPhone from './desktopInput';
+import type * as OnPhone from './browserInput';
 import { type Keys, STILL } from './Stroller';
 
 const ZOOM_PER_WHEEL_PX = 0.0015;
@@ -15,7 +15,7 @@ const KEYS: Record<string, Partial<Keys> | undefined> = {
   ArrowRight: { turn: 1 },
 };
 
-export const listenToDesktop: typeof OnPhone.listenToDesktop = (tour) => {
+export const listenToBrowser: typeof OnPhone.listenToBrowser = (tour) => {
   const held = new Set<string>();
   const total = (axis: keyof Keys): number =>
     Math.sign([...held].reduce((sum, code) => sum + (KEYS[code]?.[axis] ?? 0), 0));
@@ -25,7 +25,7 @@ export const listenToDesktop: typeof OnPhone.listenToDesktop = (tour) => {
   const listen = <Type extends keyof WindowEventMap>(
     type: Type,
     listener: (event: WindowEventMap[Type]) => void,
-  ): void => window.addEventListener(type, listener, { signal: listening.signal, capture: true });
+  ): void => window.addEventListener(type, listener, { signal: listening.signal, capture: true, passive: false });
 
   listen('keydown', (event) => {
     if (!KEYS[event.code] || event.ctrlKey || event.metaKey || event.altKey) return;
@@ -40,5 +40,10 @@ export const listenToDesktop: typeof OnPhone.listenToDesktop = (tour) => {
     steer();
   });
   listen('wheel', ({ deltaY }) => tour.pinch(Math.exp(-deltaY * ZOOM_PER_WHEEL_PX), STILL));
+  // Chrome takes a quick drag for a fling even where nothing scrolls, and then swallows the next tap to stop it.
+  listen('touchmove', (event) => {
+    if (event.cancelable && event.target instanceof Element && event.target.getAttribute('role') === 'img')
+      event.preventDefault();
+  });
   return () => listening.abort();
 };
