@@ -1,3 +1,4 @@
+import { button } from './support/accounts';
 import { boxAround } from '@planner/plan/geometry';
 import { nameRoom, settled } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
@@ -7,7 +8,7 @@ import { PALETTES } from '../frontend/config/theme';
 import { floorOf, rectangle } from '../plan/tests/floors';
 import { Drafter } from './support/drawing';
 import { type PrintedPage, readPdf } from './support/pdf';
-import { button, download, subscribe } from './support/pro';
+import { download, subscribe } from './support/pro';
 import { expect, test } from './support/test';
 
 const ODD_NAME = "<b>Tom & Jo's</b> 家";

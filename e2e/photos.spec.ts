@@ -5,9 +5,9 @@ import { formatLength } from '@planner/plan/units';
 import sharp from 'sharp';
 import { FLAT, photographed, planImage } from '../backend/tests/imaging/planImage';
 import { areasOf } from '../plan/tests/floors';
-import { cardOf } from './support/accounts';
+import { cardOf, button } from './support/accounts';
 import { Drafter } from './support/drawing';
-import { button, choosePhoto, roomPhoto, runsUsed, spendRuns, storedPicture } from './support/photos';
+import { choosePhoto, roomPhoto, runsUsed, spendRuns, storedPicture } from './support/photos';
 import { expect, test } from './support/test';
 
 const SCALE_PROMPT = 'Enter the real length of a highlighted wall.';

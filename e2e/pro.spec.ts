@@ -3,9 +3,10 @@ import { settled } from '@planner/plan/layout';
 import type { Page } from '@playwright/test';
 import { planImage } from '../backend/tests/imaging/planImage';
 import { floorOf, rectangle } from '../plan/tests/floors';
-import { Account, cardOf } from './support/accounts';
+import { Account, cardOf, button } from './support/accounts';
+import { spendRuns } from './support/photos';
 import { Drafter } from './support/drawing';
-import { button, buyMonthly, download, subscribe } from './support/pro';
+import { buyMonthly, download, subscribe } from './support/pro';
 import { expect, test } from './support/test';
 import { backToEditor, enterWalk } from './support/viewer';
 
@@ -28,17 +29,9 @@ async function switchTo(page: Page, floorName: string) {
   await expect(page.getByTestId('floor-name')).toHaveText(floorName);
 }
 
-async function spendFreeRuns(account: Account, picture: Buffer) {
-  const body = new FormData();
-  body.append('file', new Blob([new Uint8Array(picture)], { type: 'image/png' }), 'plan.png');
-  const headers = { Authorization: `Bearer ${account.token}` };
-  const { url } = await (await fetch(`${account.serverUrl}/media`, { method: 'POST', headers, body })).json();
-  for (let run = 0; run < 3; run++) await account.call('POST', '/ai/plan-import', { imageUrl: url });
-}
-
 test('Acceptance 9: Pro unlock', async ({ page, account }) => {
   const picture = await planImage();
-  await spendFreeRuns(account, picture);
+  await spendRuns(account, 3);
   await account.openApp(page);
   await button(page, 'From photo').tap();
   await expect(paywall(page)).toBeVisible();

@@ -69,7 +69,9 @@ async function ask<T>(url: string, method: string, body?: unknown, headers = {})
   return text && JSON.parse(text);
 }
 
-export const cardOf = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+/** A design's card is a button that bears its name. */
+export const cardOf = button;
 
 /** Signs in or registers through the form, which must be showing. */
 export async function fillInSignIn(page: Page, email: string, { password = PASSWORD, isNew = false } = {}) {

@@ -2,9 +2,7 @@ import type { User } from '@planner/plan/api';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { planImage } from '../../backend/tests/imaging/planImage';
-import type { Account } from './accounts';
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { type Account, button } from './accounts';
 
 export async function choosePhoto(page: Page, buffer: Buffer, mimeType = 'image/png') {
   const chooser = page.waitForEvent('filechooser');

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { testReceipt } from '@planner/plan/api';
 import type { Page } from '@playwright/test';
-import type { Account } from './accounts';
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { type Account, button } from './accounts';
 
 /** Another call changes the same purchase, so an expiry in the past ends it. */
 export const subscribe = (account: Account, expiresAt?: Date) =>

@@ -1,0 +1,120 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { planImage } from '../backend/tests/imaging/planImage';
+import { button, fillInSignIn, newEmail } from './support/accounts';
+import { Drafter } from './support/drawing';
+import { choosePhoto, roomPhoto } from './support/photos';
+import { buyMonthly } from './support/pro';
+import { expect, test } from './support/test';
+import { backToEditor, cameraAtRest } from './support/viewer';
+
+const SETTINGS = [
+  { width: 320, height: 568, colorScheme: 'light' },
+  { width: 390, height: 844, colorScheme: 'dark' },
+  { width: 844, height: 390, colorScheme: 'light' },
+  { width: 1280, height: 800, colorScheme: 'dark' },
+] as const;
+
+const RULES = [
+  'color-contrast',
+  'button-name',
+  'label',
+  'aria-command-name',
+  'aria-toggle-field-name',
+  'aria-input-field-name',
+];
+
+/** Controls that are on show and smaller than a thumb, or that stick out past the side of the screen. */
+const awkwardControls = (page: Page) =>
+  page.evaluate(() =>
+    [
+      ...document.querySelectorAll<HTMLElement>(
+        'button, input, [role=button], [role=radio], [role=switch], [role=tab], [role=checkbox]',
+      ),
+    ]
+      .filter((control) => control.checkVisibility({ opacityProperty: true }) && !control.closest('[aria-hidden=true]'))
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44 || offsetWidth > innerWidth)
+      .map(
+        (control) => `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth} by ${control.offsetHeight}`,
+      ),
+  );
+
+for (const { colorScheme, ...viewport } of SETTINGS) {
+  test(`every screen is readable and within reach at ${viewport.width} by ${viewport.height}, ${colorScheme}`, async ({
+    page,
+    server,
+  }, info) => {
+    test.slow();
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    let count = 0;
+    async function check(screen: string) {
+      // Sheets slide and messages fade, so a fault counts only if it lasts.
+      const faults = async () => {
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(RULES).analyze();
+        const found = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(-120)}`));
+        return [...found, ...(await awkwardControls(page))];
+      };
+      await expect.soft.poll(faults, { message: screen, timeout: 10_000 }).toEqual([]);
+      await page.screenshot({ path: info.outputPath(`${String(++count).padStart(2, '0')} ${screen}.png`) });
+    }
+    const open = async (control: string, screen = control) => {
+      await button(page, control).tap();
+      await check(screen);
+    };
+    const closeSheet = async () => {
+      await button(page, 'Close').tap();
+      await expect(button(page, 'Close')).toBeHidden();
+    };
+
+    await page.goto(server.url);
+    await open('Sign in', 'Sign-in');
+    await fillInSignIn(page, newEmail(), { isNew: true });
+    await page.getByText('No designs yet').waitFor();
+    await check('No designs');
+    await open('New plan');
+    await page.getByRole('button', { name: /start from a furnished sample/ }).tap();
+    await cameraAtRest(page);
+    await check('Walk');
+    await page.getByRole('radio', { name: 'Orbit' }).tap();
+    await cameraAtRest(page);
+    await check('Orbit');
+
+    await backToEditor(page);
+    const drafter = await Drafter.on(page);
+    await check('Editor');
+    await drafter.tapLabel('7.40 m');
+    await check('A wall');
+    await drafter.press('Done');
+    await page.getByRole('radio', { name: 'Furniture' }).tap();
+    await check('Catalogue');
+    await closeSheet();
+    await open('Export', 'Paywall');
+    await buyMonthly(page);
+    await button(page, 'PDF').waitFor();
+    await check('Export');
+    await closeSheet();
+    await open('Floors');
+    await closeSheet();
+
+    await open('Back', 'Designs');
+    await open('Options for Sample flat');
+    await open('Gallery');
+    await button(page, 'Back').tap();
+    await button(page, 'Redesign photo').tap();
+    await choosePhoto(page, await roomPhoto(), 'image/jpeg');
+    await button(page, 'Mark an area').waitFor();
+    await check('Redesign');
+    await page.reload();
+    await page.getByRole('tab', { name: 'Settings' }).tap();
+    await check('Settings');
+    await page.getByRole('tab', { name: 'Designs' }).tap();
+    await open('From photo');
+    await choosePhoto(page, Buffer.from(await planImage()));
+    await button(page, 'Rotate').waitFor();
+    await check('Crop');
+    await button(page, 'Convert to plan').tap();
+    await drafter.field('Real length').waitFor({ timeout: 70_000 });
+    await check('Draft');
+  });
+}
