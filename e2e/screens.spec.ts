@@ -49,7 +49,8 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     await page.emulateMedia({ colorScheme });
     let count = 0;
     async function check(screen: string) {
-      // Sheets slide and messages fade, so a fault counts only if it lasts.
+      // A trial tap waits until a sheet has stopped sliding. Messages fade, so a fault counts only if it lasts.
+      if (await button(page, 'Close').isVisible()) await button(page, 'Close').tap({ trial: true });
       const faults = async () => {
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(RULES).analyze();
         const found = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(-120)}`));
@@ -86,10 +87,10 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     await drafter.tapLabel('7.40 m');
     await check('A wall');
     await drafter.press('Done');
-    await page.getByRole('radio', { name: 'Furniture' }).tap();
-    await check('Catalogue');
+    await open('Furniture', 'Catalogue');
     await closeSheet();
-    await open('Export', 'Paywall');
+    await button(page, 'Export').tap();
+    await open('PDF', 'Paywall');
     await buyMonthly(page);
     await button(page, 'PDF').waitFor();
     await check('Export');
