@@ -1,10 +1,11 @@
+import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CredentialsForm } from '@/components/account/CredentialsForm';
-import { Emblem } from '@/components/account/Emblem';
+import appIcon from '@/assets/icon.png';
 import { ResetRequestForm } from '@/components/account/ResetRequestForm';
 import { Callout, Card, Page, Txt } from '@/components/ui';
-import { GAP } from '@/config/theme';
+import { GAP, RADIUS } from '@/config/theme';
 import { useAccount } from '@/stores/account';
 
 export function SignInScreen(): ReactElement {
@@ -14,7 +15,7 @@ export function SignInScreen(): ReactElement {
     <Page>
       <View style={styles.middle}>
         <View style={styles.welcome}>
-          <Emblem sizePt={72} />
+          <Image source={appIcon} alt="" style={styles.icon} />
           <Txt kind="title" role="heading" centred>
             Room Floor Plan Designer
           </Txt>
@@ -38,6 +39,7 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  icon: { width: 72, height: 72, borderRadius: RADIUS.m },
   middle: { gap: GAP.l, paddingTop: GAP.xxl },
   welcome: { alignItems: 'center', gap: GAP.m, paddingBottom: GAP.s },
 });

@@ -71,15 +71,6 @@ export interface DesignPage {
   readonly next: string | null;
 }
 
-export interface PlanImport {
-  readonly id: string;
-  readonly designId?: string;
-  readonly imageUrl: string;
-  readonly status: 'uploading' | 'analysing' | 'done' | 'failed';
-  readonly error?: string;
-  readonly createdAt: string;
-}
-
 export interface TracedPlan {
   readonly walls: readonly Wall[];
   readonly openings: readonly Opening[];
