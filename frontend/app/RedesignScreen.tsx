@@ -10,7 +10,7 @@ import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RunProgress } from '@/components/photo/RunProgress';
 import { GalleryChoiceSheet } from '@/components/redesign/GalleryChoiceSheet';
 import { LeaveGuard } from '@/components/redesign/LeaveGuard';
-import { MaskPainter, pngOf } from '@/components/redesign/MaskPainter';
+import { MaskPainter } from '@/components/redesign/MaskPainter';
 import { REDESIGNERS } from '@/components/redesign/redesigners';
 import { RedesignView } from '@/components/redesign/RedesignView';
 import type { Stroke } from '@/components/redesign/strokes';
@@ -22,6 +22,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { sendWaitingDesigns } from '@/services/gallery';
 import type { Photo } from '@/services/photos';
 import { RedesignSession } from '@/services/RedesignSession';
+import { pngOf } from '@/services/svgPicture';
 import { askedFor, NO_WISH } from '@/services/wish';
 import { useAccount } from '@/stores/account';
 import { useDesignSummaries } from '@/stores/library';
@@ -68,7 +69,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
     const asked = askedFor(wish);
     if (isRefusal(asked)) return setLack(asked.refused);
     run.start(async (report) => {
-      const pictures = await current.upload(strokes, () => pngOf(mask.current), report);
+      const pictures = await current.upload(strokes, () => pngOf(mask), report);
       if (designId) await sendWaitingDesigns();
       if (!navigation.isFocused()) return;
       report('working');

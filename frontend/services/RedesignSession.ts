@@ -17,13 +17,15 @@ export class RedesignSession {
   /** `drawMask` gives the marks as a PNG in base64. It is asked again only when they have changed. */
   async upload(
     marks: readonly unknown[],
-    drawMask: () => Promise<string>,
+    drawMask: () => Promise<string | undefined>,
     report: (stage: RunStage) => void,
   ): Promise<Pick<RedesignRequest, 'imageUrl' | 'maskUrl'>> {
     this.imageUrl ??= (await uploadPhoto(this.photo, WHOLE_PHOTO, report)).imageUrl;
     if (marks.length === 0) return { imageUrl: this.imageUrl };
     if (this.mask?.marks !== marks) {
-      this.mask = { marks, url: await uploadPicture(`data:image/png;base64,${await drawMask()}`, 'image/png') };
+      const png = await drawMask();
+      if (!png) throw new Error('The marked area could not be read. Try again.');
+      this.mask = { marks, url: await uploadPicture(`data:image/png;base64,${png}`, 'image/png') };
     }
     return { imageUrl: this.imageUrl, maskUrl: this.mask.url };
   }

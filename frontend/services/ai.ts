@@ -11,7 +11,6 @@ export const ALLOWANCE_SPENT = `You have used your ${FREE_AI_RUNS_PER_MONTH} fre
 
 /** The server stops a run at its limit and says so. The app waits long enough to hear that. */
 const PATIENCE_MS = AI_TIME_LIMIT_MS + 15_000;
-const UPLOAD_TIME_LIMIT_MS = 180_000;
 
 export const hasRunsLeft = ({ entitlement, aiRunsThisMonth }: User): boolean =>
   entitlement === 'pro' || aiRunsThisMonth < FREE_AI_RUNS_PER_MONTH;
@@ -52,7 +51,6 @@ export async function uploadPhoto(
 ): Promise<Upload> {
   const { uri, mimeType, width, height } = await framedPhoto(photo, framing);
   const imageUrl = await uploadPicture(uri, mimeType, {
-    timeout: UPLOAD_TIME_LIMIT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(Math.min(1, progress)),
   });
   return { imageUrl, width, height };

@@ -1,10 +1,9 @@
 import { type AxiosResponse, create as createAxios, isAxiosError } from 'axios';
 import { API_URL } from '@/config/apiUrl';
 import { errorIn } from './failures';
+import { TIME_LIMIT_MS } from './timeLimit';
 
 export { messageOf, NEEDS_CONNECTION, serverErrorOf } from './failures';
-
-const TIME_LIMIT_MS = 30_000;
 
 /** Speaks for whoever is signed in, unless a request brings its own token. */
 export const http = createAxios({ baseURL: API_URL, timeout: TIME_LIMIT_MS });

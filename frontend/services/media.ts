@@ -2,12 +2,15 @@ import type { AxiosRequestConfig } from 'axios';
 import { UNREACHABLE } from './failures';
 import { formFile } from './formFile';
 import { bearer, http } from './http';
+import { uploadTimeLimitMs } from './timeLimit';
 
 /** Uploads the picture at a file, data or blob address. Resolves to its `/media` path. */
 export async function uploadPicture(uri: string, type: string, options: AxiosRequestConfig = {}): Promise<string> {
+  const file = await formFile(uri, type);
   const form = new FormData();
-  form.append('file', await formFile(uri, type));
-  const { data } = await http.postForm<{ url?: string }>('/media', form, options);
+  form.append('file', file);
+  const timeout = uploadTimeLimitMs(file.size);
+  const { data } = await http.postForm<{ url?: string }>('/media', form, { timeout, ...options });
   if (typeof data?.url !== 'string') throw new Error(UNREACHABLE);
   return data.url;
 }

@@ -7,6 +7,7 @@ import { PALETTES } from '@/config/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { serverErrorOf } from '@/services/http';
 import { uploadThumbnail } from '@/services/media';
+import { pngOf } from '@/services/svgPicture';
 import { useAccount } from '@/stores/account';
 import { useFromLibrary, useLibrary } from '@/stores/library';
 
@@ -25,7 +26,8 @@ function Sitting({ design }: { design: Design }): ReactElement {
   const token = useAccount((account) => account.token);
   const picture = useRef<Svg>(null);
 
-  function upload(pngBase64: string): void {
+  function upload(pngBase64?: string): void {
+    if (!pngBase64) return;
     uploadThumbnail(design.id, design.version, pngBase64, token).then(
       (url) => library?.noteThumbnail(design, url),
       // With no answer, it is tried again when this is next mounted. A refusal must not hold up the others.
@@ -34,7 +36,7 @@ function Sitting({ design }: { design: Design }): ReactElement {
   }
 
   return (
-    <View aria-hidden style={styles.beneath} onLayout={() => picture.current?.toDataURL(upload)}>
+    <View aria-hidden style={styles.beneath} onLayout={() => void pngOf(picture).then(upload)}>
       <PlanPicture
         ref={picture}
         floor={design.floors[0]}

@@ -27,13 +27,6 @@ interface Props {
   maskRef: Ref<Svg>;
 }
 
-/** In base64. iOS answers with nothing if it could not draw, and no run should go out without the user's marks. */
-export async function pngOf(mask: Svg | null): Promise<string> {
-  const png = mask && (await new Promise<string | undefined>((resolve) => mask.toDataURL(resolve)));
-  if (!png) throw new Error('The marked area could not be read. Try again.');
-  return png;
-}
-
 export function MaskPainter({ photo, strokes, onChange, onAnotherPhoto, isLocked, maskRef }: Props): ReactElement {
   const palette = usePalette();
   const [isBrushOn, setBrushOn] = useState(false);

@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@planner/plan/api';
 import type { AxiosRequestConfig } from 'axios';
 import { errorIn, UNREACHABLE } from '../failures';
+import { uploadTimeLimitMs } from '../timeLimit';
 import { isDesign, isPage, isSummary } from './shape';
 import { type PutAnswer, SyncFailure, type Transport } from './types';
 
@@ -52,7 +53,8 @@ export function transportOver(
 
     async put(design, idempotencyKey) {
       const headers = { 'Idempotency-Key': idempotencyKey };
-      const reply = await ask({ method: 'PUT', url: `/designs/${design.id}`, data: design, headers });
+      const timeout = uploadTimeLimitMs(JSON.stringify(design).length);
+      const reply = await ask({ method: 'PUT', url: `/designs/${design.id}`, data: design, headers, timeout });
       const { data } = reply;
       return isSummary(data) && data.id === design.id ? { kind: 'saved', version: data.version } : refusalIn(reply);
     },
