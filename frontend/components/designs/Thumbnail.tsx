@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PlanPicture } from '@/components/plan/PlanPicture';
 import { Icon, PrivateImage } from '@/components/ui';
-import { GAP } from '@/config/theme';
+import { GAP, PALETTES, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useFromLibrary } from '@/stores/library';
 
@@ -16,10 +16,9 @@ interface Props {
 /** Drawn from the plan when that is on the device, and otherwise the picture that another device uploaded. */
 export function Thumbnail({ id, url, widthPt, heightPt }: Props): ReactElement {
   const floor = useFromLibrary((library) => library.design(id)?.floors[0]);
-  const isDark = useColorScheme() === 'dark';
   function picture(): ReactElement {
     if (floor?.walls.length) return <PlanPicture floor={floor} widthPx={widthPt - GAP.l} heightPx={heightPt - GAP.l} />;
-    if (!floor && url) return <View style={[styles.uploaded, isDark && styles.inverted]}><PrivateImage url={url} recyclingKey={id} alt="" style={styles.picture} /></View>;
+    if (!floor && url) return <PrivateImage url={url} recyclingKey={id} alt="" style={styles.uploaded} />;
     return <Icon name="grid-outline" color="strongLine" sizePt={36} />;
   }
   return (
@@ -31,8 +30,6 @@ export function Thumbnail({ id, url, widthPt, heightPt }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  uploaded: { position: 'absolute', inset: GAP.s },
-  picture: { flex: 1 },
-  // Uploads are drawn in the light theme.
-  inverted: { filter: 'invert(0.92) hue-rotate(180deg)' },
+  // Uploads are drawn in the light theme, and iOS cannot invert a picture, so they keep their paper.
+  uploaded: { position: 'absolute', inset: GAP.s, borderRadius: RADIUS.m, backgroundColor: PALETTES.light.paper },
 });
