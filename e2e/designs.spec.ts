@@ -61,3 +61,38 @@ test('One tap after registering, a new user is walking in the sample flat', asyn
   await button(page, 'Back').tap();
   await expect(cardOf(page, 'Sample flat')).toBeVisible();
 });
+
+test('A tap beside a sheet closes it, but asks first once something is typed', async ({ app }) => {
+  const name = app.getByLabel('Name', { exact: true });
+  await button(app, 'New plan').tap();
+  await name.fill('Attic');
+  await app.touchscreen.tap(195, 30);
+  await expect(button(app, 'Discard')).toBeVisible();
+  await expect(name).toHaveValue('Attic');
+  await button(app, 'Discard').tap();
+  await expect(name).toHaveCount(0);
+
+  await button(app, 'New plan').tap();
+  await name.tap();
+  await app.touchscreen.tap(195, 30);
+  await expect(name).toHaveCount(0);
+});
+
+test('An open sheet stays at the foot of a phone that is turned', async ({ page, account }) => {
+  await account.seed({ name: 'Flat' });
+  await account.openApp(page);
+  await button(page, 'Options for Flat').tap();
+  await button(page, 'Delete').tap();
+  for (const size of [
+    { width: 390, height: 844 },
+    { width: 844, height: 390 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(size);
+    const gapBelow = async () => {
+      const { y, height } = (await button(page, 'Keep it').boundingBox())!;
+      return Math.round(size.height - y - height);
+    };
+    await expect.poll(gapBelow).toBe(16);
+  }
+});

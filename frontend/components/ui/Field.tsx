@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONT, GAP, RADIUS, TOUCH_TARGET_PT, TYPE } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Txt } from './Txt';
+import { useTypedText } from './typedText';
 
 interface Props extends TextInputProps {
   label: string;
@@ -16,6 +17,7 @@ interface Props extends TextInputProps {
 export function Field({ label, error, hint, accessory, style, onFocus, onBlur, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  useTypedText(rest.value);
   const borderColor = error ? palette.bad : isFocused ? palette.blue : palette.line;
   const note = error || hint;
   return (
@@ -27,6 +29,8 @@ export function Field({ label, error, hint, accessory, style, onFocus, onBlur, .
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.softInk}
+          // In landscape, Android would otherwise cover the form with an editor of its own.
+          disableFullscreenUI
           {...rest}
           onFocus={(event) => {
             setFocused(true);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH_PT, GAP } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -29,9 +29,11 @@ export function Page({ title, onBack, scrollEnabled, children }: Props): ReactEl
           </Txt>
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {/* Android scrolls to the field when the room shrinks. iOS does so only when it sets the insets itself. */}
+      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'ios'} style={styles.fill}>
         <ScrollView
           scrollEnabled={scrollEnabled}
+          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.body, { paddingBottom: bottom + GAP.xl }]}
         >

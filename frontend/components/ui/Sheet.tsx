@@ -1,52 +1,88 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { COLUMN_WIDTH_PT, GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { Button } from './Button';
+import { Callout } from './Callout';
 import { Notices } from './Notices';
 import { RoundButton } from './RoundButton';
 import { Txt } from './Txt';
+import { CountTyped } from './typedText';
 
 interface Props {
   title: string;
   /** Called when the user dismisses the sheet. The parent then stops rendering it. */
   onClose: () => void;
+  /** `onClose` saves what was typed, so there is nothing to ask. */
+  keepsText?: boolean;
   children: ReactNode;
 }
 
 /** A modal bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, keepsText, children }: Props): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const sheet = useRef<ActionSheetRef>(null);
-  useEffect(() => sheet.current?.show(), []);
+  const [typedCount, countTyped] = useReducer((count: number, change: number) => count + change, 0);
+  const [isAsking, setAsking] = useState(false);
+  // The library places the sheet only when the sheet's own size changes, so turning the phone has to change it.
+  const [nudgePt, nudge] = useReducer((pt: number) => 1 - pt, 0);
+  const wouldLoseText = typedCount > 0 && !keepsText;
+  const close = (): void => sheet.current?.hide();
+
+  useEffect(() => {
+    // The sheet keeps clear only of a keyboard that it saw rise.
+    Keyboard.dismiss();
+    sheet.current?.show();
+  }, []);
+
+  /** The backdrop and Android's back button are also how people put the keyboard away. */
+  function mayClose(): boolean {
+    if (!wouldLoseText) return true;
+    Keyboard.dismiss();
+    setAsking(true);
+    return false;
+  }
 
   return (
     <ActionSheet
       ref={sheet}
       onClose={() => onClose()}
+      onRequestClose={mayClose}
       containerStyle={[styles.sheet, { backgroundColor: palette.card }]}
       backdropProps={{ 'aria-hidden': true, focusable: false }}
-      ExtraOverlayComponent={<Notices />}
+      ExtraOverlayComponent={
+        <>
+          <View style={styles.screen} onLayout={nudge} />
+          <Notices />
+        </>
+      }
     >
-      <View style={styles.header}>
+      <View style={[styles.header, { marginTop: nudgePt }]}>
         <Txt kind="heading" role="heading" numberOfLines={2} style={styles.title}>
           {title}
         </Txt>
-        <RoundButton label="Close" icon="close" onPress={() => sheet.current?.hide()} />
+        <RoundButton label="Close" icon="close" onPress={close} />
       </View>
+      {isAsking && wouldLoseText && (
+        <Callout mood="caution" message="What you typed is not saved." style={styles.question}>
+          <Button label="Discard" look="destructive" compact onPress={close} />
+        </Callout>
+      )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={{ maxHeight: height * 0.88 - 90 }}
         contentContainerStyle={styles.body}
       >
-        {children}
+        <CountTyped value={countTyped}>{children}</CountTyped>
       </ScrollView>
     </ActionSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   sheet: {
     maxWidth: COLUMN_WIDTH_PT,
     alignSelf: 'center',
@@ -55,5 +91,6 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, padding: GAP.l, paddingBottom: GAP.s },
   title: { flex: 1 },
+  question: { marginHorizontal: GAP.l, marginBottom: GAP.s, paddingVertical: GAP.xs, paddingRight: GAP.xs },
   body: { padding: GAP.l, paddingTop: GAP.xs, gap: GAP.m },
 });
