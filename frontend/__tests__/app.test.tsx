@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import * as SecureStore from 'expo-secure-store';
+import { BackHandler } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '@/app/App';
 import { http } from '@/services/http';
 import { SESSION_KEY } from '@/stores/account';
@@ -93,6 +95,38 @@ test('With no signal the app opens, and a plan is started, walked through and st
   await layOut();
   await press('Gallery');
   await see('Gallery of Sample flat');
+});
+
+test('The back button of Android leaves a step before it leaves the screen, and the app last', async () => {
+  const listeners = new Set<() => boolean>();
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const goBack = () => act(async () => [...listeners].reverse().some((listener) => listener()));
+  render(<App />);
+  await press('Forgot your password?');
+  expect(await goBack()).toBe(true);
+  await find('Sign in');
+  expect(await goBack()).toBe(false);
+
+  screen.unmount();
+  await startSignedIn();
+  await press('New plan');
+  await type('Name', 'Attic');
+  await press('Create plan');
+  await layOut();
+  await press('Wall', 'radio');
+  const { onTouchesDown, onTouchesUp } = getByGestureTestId('plan').handlers;
+  const fingers = [{ id: 0, x: 100, y: 200 }];
+  await act(async () => [onTouchesDown, onTouchesUp].map((on) => on({ changedTouches: fingers, allTouches: fingers })));
+  await find('Done');
+  await goBack();
+  await find('Wall', 'radio');
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  await goBack();
+  await find('Options for Attic');
+  listen.mockRestore();
 });
 
 test('Settings and the Paywall open', async () => {

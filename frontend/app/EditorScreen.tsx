@@ -17,9 +17,11 @@ import { FloorName } from '@/components/pro/FloorName';
 import { FloorsSheet } from '@/components/pro/FloorsSheet';
 import { ProButtons } from '@/components/pro/ProButtons';
 import { Callout, Page } from '@/components/ui';
-import { leaveField } from '@/editor/entry';
+import { closePanel, leaveField } from '@/editor/entry';
+import { formOf } from '@/editor/forms';
 import { type KeyPress, pressKey } from '@/editor/keys';
 import { Touches } from '@/editor/touches';
+import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
 import { tick } from '@/services/haptics';
 import { notify } from '@/services/notices';
@@ -80,6 +82,8 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
     saveUnits(editor);
     go();
   };
+  const goBack = leaveFor(() => navigation.goBack());
+  useBackButton(() => (formOf(editor) ? closePanel(editor) : goBack()));
   const view3d = (): void => navigation.navigate('Viewer', { designId: design.id, floorId: editor.getState().floorId });
 
   return (
@@ -89,7 +93,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
           edges={['top', 'left', 'right']}
           style={[styles.header, { backgroundColor: palette.card, borderColor: palette.line }]}
         >
-          <EditorHeader onBack={leaveFor(() => navigation.goBack())} onView3d={leaveFor(view3d)} />
+          <EditorHeader onBack={goBack} onView3d={leaveFor(view3d)} />
         </SafeAreaView>
         <View style={styles.fill}>
           <PlanCanvas touches={touches} underlay={UNDERLAY} />

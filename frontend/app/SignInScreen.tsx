@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddressProblem } from '@/components/account/AddressProblem';
 import { CredentialsForm } from '@/components/account/CredentialsForm';
 import appIcon from '@/assets/icon.png';
 import { ResetRequestForm } from '@/components/account/ResetRequestForm';
@@ -23,6 +24,7 @@ export function SignInScreen(): ReactElement {
             Draw your home from tape measurements, then walk through it in 3D.
           </Txt>
         </View>
+        <AddressProblem />
         {expiredEmail && (
           <Callout mood="caution" message="Sign in again to keep syncing. Your changes are safe on this device." />
         )}

@@ -2,6 +2,7 @@ import { emailRule } from '@planner/plan/schema';
 import { type ReactElement, useState } from 'react';
 import { object, string } from 'yup';
 import { Button, Callout, Field, Txt } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useForm } from '@/hooks/useForm';
 import { requestReset } from '@/services/accounts';
 import { followResetLink, secretIn } from '@/stores/resetLink';
@@ -24,6 +25,8 @@ export function ResetRequestForm({ email, onBack }: Props): ReactElement {
     setSentTo(values.email);
   });
   const paste = useForm({ link: '' }, LINK_RULES, ({ link }) => followResetLink(link));
+  const goBack = (): void => onBack(request.values.email);
+  useBackButton(goBack);
   return (
     <>
       <Txt kind="heading" role="heading">
@@ -50,7 +53,7 @@ export function ResetRequestForm({ email, onBack }: Props): ReactElement {
           <Button label="Send link" busy={request.isBusy} onPress={request.submit} />
         </>
       )}
-      <Button label="Back to sign in" look="plain" compact onPress={() => onBack(request.values.email)} />
+      <Button label="Back to sign in" look="plain" compact onPress={goBack} />
     </>
   );
 }
