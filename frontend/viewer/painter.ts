@@ -1,5 +1,6 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import Renderer from 'expo-three/build/Renderer';
+import { Platform } from 'react-native';
 import type { Painter } from './Tour';
 
 /** Older Expo Go builds derive their WebGL 2 context from WebGL 1's class, and three refuses it on sight of that. */
@@ -18,6 +19,9 @@ export function painterOn(gl: ExpoWebGLRenderingContext, onFailure: () => void):
   renderer.debug.onShaderError = onFailure;
   return {
     paint(scene, camera) {
+      // expo-gl queues frames without limit, so a slow phone would fall ever further behind the thumbs. This waits for
+      // the last one. On iOS it would also wait for as long as the app is not in front.
+      if (Platform.OS === 'android') gl.flushEXP();
       renderer.render(scene, camera);
       gl.endFrameEXP();
     },

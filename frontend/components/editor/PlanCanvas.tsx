@@ -47,11 +47,11 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
     transform: [{ scale: START_PX_PER_MM / drawn.pxPerMm }, { translateX: -drawn.xPx }, { translateY: -drawn.yPx }],
   };
 
+  // Touches are reported from the first pixel. With `minDistance`, iOS would want 20 fingers once a second one lands.
   const gesture = useMemo(
     () =>
       Gesture.Pan()
         .withTestId('plan')
-        .minDistance(0)
         .runOnJS(true)
         .onTouchesDown(({ changedTouches, allTouches }) => {
           // A finger whose lifting was never reported must not make every later touch a second finger.

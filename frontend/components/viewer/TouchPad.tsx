@@ -30,12 +30,12 @@ export function TouchPad({ tour, heightPt, isShown, showsJoystick }: Props): Rea
   useEffect(() => () => thumbs.cancelAll(), [thumbs, isShown, mode, rest]);
 
   // The pan is there to claim the touches. Its own figures blend all the fingers, so each is read by itself.
+  // It has no `minDistance`: with one, iOS would want 20 fingers once the second thumb lands.
   const gesture = useMemo(
     () =>
       Gesture.Pan()
         .withTestId('viewer-touches')
         .runOnJS(true)
-        .minDistance(0)
         .onTouchesDown(({ changedTouches, pointerType }) => {
           for (const { id, x, y } of changedTouches) {
             const mayWalk = pointerType !== PointerType.MOUSE || distance({ x, y }, rest) < JOYSTICK_PT / 2;
