@@ -21,6 +21,13 @@ test('a flat with a chimney breast, a bay and a bedroom', async ({ page, account
     await drafter.wall(direction, keys);
     expect(drafter.otherTaps - before).toBeLessThanOrEqual(2);
   }
+  async function baySide() {
+    const before = drafter.otherTaps;
+    await drafter.key('.3');
+    await drafter.choose('Bay');
+    await drafter.key('400 mm');
+    expect(drafter.otherTaps - before).toBeLessThanOrEqual(2);
+  }
   async function expectAreas() {
     await expect(drafter.label('15.2 m²')).toBeVisible();
     await expect(drafter.label('9.7 m²')).toBeVisible();
@@ -34,11 +41,9 @@ test('a flat with a chimney breast, a bay and a bedroom', async ({ page, account
   await square('Right', '1450 mm');
   await square('Down', '3600 mm');
   await square('Left', '1200 mm');
-  await drafter.choose('Bay');
-  await drafter.wall('Down and left', '300 mm 400 mm');
+  await baySide();
   await square('Left', '1200 mm');
-  await drafter.choose('Bay');
-  await drafter.wall('Up and left', '300 mm 400 mm');
+  await baySide();
   await square('Left', '1200 mm');
   await square('Up', '3600 mm');
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Design } from '@planner/plan/model';
 import { CatalogueSheet } from '@/components/editor/CatalogueSheet';
+import { ContentsSheet } from '@/components/editor/ContentsSheet';
 import { EditorControls } from '@/components/editor/EditorControls';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { HardwareKeys } from '@/components/editor/HardwareKeys';
@@ -114,6 +115,8 @@ function OpenSheet(): ReactElement | null {
   switch (sheet?.kind) {
     case 'catalogue':
       return <CatalogueSheet onClose={close} />;
+    case 'contents':
+      return <ContentsSheet onClose={close} />;
     case 'roomName':
       return <RoomNameSheet point={sheet.point} onClose={close} />;
     case 'settings':

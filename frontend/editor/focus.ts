@@ -1,14 +1,13 @@
 import { keyOfFace } from '@planner/plan/drawing';
-import { isOutsideWall } from '@planner/plan/edits';
-import { boxAround, distance, minus, type WallFrame } from '@planner/plan/geometry';
-import { type Face, framesNear, JOIN_MM, type Layout, layoutOf, looseEnds, otherSide } from '@planner/plan/layout';
+import type { WallFrame } from '@planner/plan/geometry';
+import { type Face, type Layout, layoutOf, otherSide } from '@planner/plan/layout';
 import type { Opening, Point, Side } from '@planner/plan/model';
-import { distanceToBody, faceNear } from '@planner/plan/snapping';
+import { faceNear } from '@planner/plan/snapping';
 import { formOf } from './forms';
-import { inReadingOrder } from './forms/form';
 import { spaceBeside } from './forms/openingForm';
 import { labelNear, labelsOnShow } from './labels';
-import { type Editor, type FaceEnd, floorIn, type Focus, NO_ENTRY, type OpeningFocus } from './state';
+import { likelyEndToMove } from './likelyEnd';
+import { type Editor, floorIn, type Focus, NO_ENTRY, type OpeningFocus } from './state';
 
 /** With its 18 px, this makes a length a target of 44. */
 export const LABEL_REACH_PX = 13;
@@ -17,23 +16,7 @@ export function focusOn(editor: Editor, focus: Focus | null, fieldKey: string | 
   editor.setState({ focus, entry: { ...NO_ENTRY, fieldKey }, changed: [], showsLooseEnds: false });
 }
 
-/** A loose end moves most freely, and a partition more readily than an outside wall. Failing those, right or bottom. */
-function likelyEndToMove(layout: Layout, face: Face): FaceEnd {
-  const loose = looseEnds(layout);
-  const isPartitionAt = (end: Point) => (frame: WallFrame) =>
-    distanceToBody(frame, end) <= JOIN_MM &&
-    face.walls.every(({ wallId }) => wallId !== frame.wall.id) &&
-    frame.wall.body !== undefined &&
-    !isOutsideWall(layout, frame.wall.id);
-  const freedom = (end: Point): number =>
-    loose.some((at) => distance(at, end) <= JOIN_MM)
-      ? 2
-      : Number(framesNear(layout)(boxAround([end])).some(isPartitionAt(end)));
-  const [[first], [last]] = inReadingOrder<FaceEnd>('from', 'to', minus(face.to, face.from));
-  return freedom(face[first]) > freedom(face[last]) ? first : last;
-}
-
-function focusOnFace(editor: Editor, face: Face, wallId: string | undefined, fieldKey: string | null): void {
+export function focusOnFace(editor: Editor, face: Face, wallId: string | undefined, fieldKey: string | null): void {
   const layout = layoutOf(floorIn(editor.getState()));
   const key = keyOfFace(layout, face, wallId);
   focusOn(

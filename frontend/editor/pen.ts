@@ -1,4 +1,4 @@
-import { addWalls, closingError, type Leg, nearestTo } from '@planner/plan/edits';
+import { addWalls, closingError, type Leg, nearestTo, WALL_IS_THERE, wallsBeyondShared } from '@planner/plan/edits';
 import {
   advance,
   type Box,
@@ -7,8 +7,10 @@ import {
   directionTo,
   distance,
   distanceToSegment,
+  dot,
   endOf,
   leftOf,
+  plus,
   type Segment,
   times,
 } from '@planner/plan/geometry';
@@ -35,12 +37,35 @@ export const TYPING_A_LENGTH = {
 
 const headingOf = ({ from, to }: Segment): Point => directionTo(from, to);
 
-/** Homes are mostly measured round in one sense, so the next wall probably turns the way that the run has. */
-export function likelyArrow(legs: readonly Leg[]): Point {
-  const headings = legs.map(headingOf);
-  const last = headings[headings.length - 1];
+/** A wall that turns by more than about 10° from straight on and from square is a splay or the side of a bay. */
+const LEAST_SLANT_SINE = 0.17;
+
+const isSlanted = (a: Point, b: Point): boolean =>
+  Math.min(Math.abs(cross(a, b)), Math.abs(dot(a, b))) > LEAST_SLANT_SINE;
+
+/** Homes are mostly measured round in one sense, so this is the side that the room is on. */
+function inward(headings: readonly Point[]): Point {
   const winding = headings.slice(1).reduce((sum, heading, i) => sum + cross(headings[i], heading), 0);
-  return nearestTo(times(leftOf(last), winding < -0.5 ? 1 : -1), AXES);
+  return times(leftOf(headings[headings.length - 1]), winding < -0.5 ? 1 : -1);
+}
+
+/** The next wall probably turns the way that the run has. After the side of a bay, it runs on as the one before. */
+function likelyArrow(legs: readonly Leg[]): Point {
+  const headings = legs.map(headingOf);
+  const [last, before, earlier] = [-1, -2, -3].map((index) => headings.at(index));
+  if (!last || !before || !isSlanted(before, last) || dot(before, last) < 0) return nearestTo(inward(headings), AXES);
+  const leansOut = dot(last, inward(headings.slice(0, -1))) < 0;
+  const leansBack = earlier !== undefined && isSlanted(earlier, before);
+  const isBaySide = !isSlanted(RIGHT, before) && (leansOut || leansBack);
+  return nearestTo(isBaySide ? before : inward(headings), AXES);
+}
+
+/** The side of a bay carries on along its wall. The first leans away from the room, and the second back again. */
+export function likelySlant(legs: readonly Leg[]): Point {
+  const headings = legs.map(headingOf);
+  const [last, before] = [headings[headings.length - 1], headings.at(-2)];
+  const leant = before && isSlanted(before, last) && dot(before, inward(headings)) < 0;
+  return plus(last, times(inward(headings), leant ? 1 : -1));
 }
 
 /** Not along a wall that is there already, and from the middle of a wall, into the room. */
@@ -48,6 +73,14 @@ function firstArrow(layout: Layout, at: Point): Point {
   const hosts = framesThrough(framesNear(layout), at);
   const free = AXES.filter((axis) => hosts.every((host) => distanceToSegment(advance(at, axis, 100), host) > JOIN_MM));
   return free.find((axis) => spaceAt(layout, advance(at, axis, WALL_THICKNESS_MM.max))) ?? free[0] ?? RIGHT;
+}
+
+/** From part way along a wall, into the room. From beyond its end, to the side of it that has no room yet. */
+function arrowAfterShared(layout: Layout, leg: Leg, isBeyondEnd: boolean): Point {
+  if (!isBeyondEnd) return firstArrow(layout, endOf(leg.wall, 'end'));
+  const left = leftOf(headingOf(leg));
+  const beside = advance(advance(leg.from, headingOf(leg), WALL_THICKNESS_MM.min), left, WALL_THICKNESS_MM.max);
+  return nearestTo(times(left, spaceAt(layout, beside) ? -1 : 1), AXES);
 }
 
 /** The wall that the pen has come along, as a tape would take it. */
@@ -81,14 +114,19 @@ export function startTyping(editor: Editor): void {
   placePen(editor, state.pen?.at ?? looseEnds(layoutOf(floor)).at(-1) ?? (newest ? endOf(newest, 'end') : midView));
 }
 
-/** Adds the next wall of a run. The run ends when it closes a room or a loop, unless its lengths failed to meet. */
+/**
+ * Adds the next wall of a run, or moves the pen along one that is there. The run ends when it closes a room or a loop,
+ * unless its lengths failed to meet.
+ */
 export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasTyped: boolean): Refusal | undefined {
   const state = editor.getState();
   const floor = floorIn(state);
-  const next = addWalls(floor, [leg.wall], state.units);
+  const lacking = wallsBeyondShared(layoutOf(floor), leg);
+  if (lacking?.length === 0 && !wasTyped) return WALL_IS_THERE;
+  const next = addWalls(floor, lacking ?? [leg.wall], state.units);
   if (isRefusal(next)) return next;
 
-  const legs = [...before, leg];
+  const legs = [...before, { ...leg, isShared: lacking !== undefined }];
   const miss = wasTyped ? closingError(floor, legs) : null;
   const isLoop = distance(leg.to, legs[0].from) <= JOIN_MM;
   if (!miss && (isLoop || layoutOf(next).spaces.length > layoutOf(floor).spaces.length)) {
@@ -96,9 +134,16 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
     if (!refusal && wasTyped) zoomToFit(editor);
     return refusal;
   }
-  const pen = { at: endOf(leg.wall, 'end'), legs, arrow: likelyArrow(legs), miss };
+  const at = endOf(leg.wall, 'end');
+  const pen = {
+    at,
+    legs,
+    arrow: lacking ? arrowAfterShared(layoutOf(next), leg, lacking.length > 0) : likelyArrow(legs),
+    miss,
+  };
   const panel = state.focus?.kind === 'pen' ? TYPING_A_LENGTH : { focus: null, entry: NO_ENTRY };
-  return editFloor(editor, next, { ...panel, pen });
+  // A copy, so that a move of the pen alone is a step that can be undone.
+  return editFloor(editor, { ...next }, { ...panel, pen });
 }
 
 export const extentOfRun = (pen: Pen): Box =>

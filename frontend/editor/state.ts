@@ -67,7 +67,7 @@ export interface Entry {
 }
 
 export type OpenSheet =
-  { kind: 'catalogue' } | { kind: 'settings' | 'floors' | 'export' } | { kind: 'roomName'; point: Point };
+  { kind: 'catalogue' } | { kind: 'contents' | 'settings' | 'floors' | 'export' } | { kind: 'roomName'; point: Point };
 
 export interface Step {
   readonly design: Design;

@@ -50,13 +50,25 @@ test.each([
   expect(seen).toBeGreaterThan(60);
 });
 
-test('a long name is shortened to its room', () => {
+test.each([
+  ['is shortened to a small room', 1500, { text: 'The long gal…', angleDeg: 0 }],
+  ['runs along a hall', 6000, { text: 'The long gallery on the north side', angleDeg: -90 }],
+])('a long name %s', (_, depthMm, words) => {
   const floor = nameRoom(
-    floorOf(rectangle(1200, 6000)),
+    floorOf(rectangle(1200, depthMm)),
     { x: 600, y: 600 },
     'The long gallery on the north side',
   ) as Floor;
-  expect(letteringOf(labelsOf(floor, fitted(floor))).words[0].text).toBe('The long gal…');
+  const camera = cameraPinning({ x: 0, y: 0 }, { x: 100, y: 100 }, 0.1);
+  expect(letteringOf(labelsOf(floor, { ...fitted(floor), camera })).words[0]).toMatchObject(words);
+});
+
+test("a room's label steps out of a door's swing", () => {
+  const walls = rectangle(1600, 2000);
+  const floor = floorOf(walls, { openings: [openingIn(walls[0], 300, { widthMm: 1000, swing: 'right' })] });
+  const camera = cameraPinning({ x: 0, y: 0 }, { x: 0, y: 0 }, 0.1);
+  const [label] = labelsOf(floor, { ...fitted(floor), camera }).rooms;
+  expect(label.centre.y - label.heightPx / 2).toBeGreaterThan(100);
 });
 
 test('a thousand walls are a handful of paths, made once', () => {

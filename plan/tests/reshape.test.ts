@@ -239,3 +239,12 @@ describe('an opening', () => {
     expect(openingRefusal(floor, openingIn(walls[0], offsetMm), 'metric')).toBeUndefined();
   });
 });
+
+test('a face is not carried through another wall', () => {
+  const walls = rectangle(4000, 3000);
+  const floor = plus(closed(walls), [wallBetween([5000, -1000], [5000, 1000])]);
+  const [face] = facesOfWall(layoutOf(floor), walls[0].id);
+  expect(resizeFace(floor, face, 6000, face.to.x > face.from.x ? 'to' : 'from')).toEqual({
+    refused: 'At that length the wall would run through another. Move that one first.',
+  });
+});

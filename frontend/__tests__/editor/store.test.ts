@@ -132,7 +132,9 @@ describe('random edits', () => {
       if (desk.areas.length === rooms) expect(read).toBe(desk.problem ? field.value : typed);
     }
     const { modes, choices = [], actions = [] } = desk.form ?? {};
-    const labels = [...[modes, ...choices].flatMap((row) => row?.options ?? []), ...actions].map(({ label }) => label);
+    const labels = [...[modes, ...choices].flatMap((row) => row?.options ?? []), ...actions]
+      .map(({ label }) => label)
+      .filter((label) => !label.startsWith('Knock through'));
     if (labels.length > 0 && index % 3 === 0) desk.pick(labels[value % labels.length]);
   }
 
@@ -166,7 +168,13 @@ describe('random edits', () => {
       ),
     },
   );
-  const deletion = move('delete', fc.tuple(onWall), (desk, at) => desk.use('select').tap(at(desk)).press('Delete'));
+  const deletion = move('delete', fc.tuple(onWall), (desk, at) => {
+    const knock = desk
+      .use('select')
+      .tap(at(desk))
+      .form?.actions?.find(({ label }) => label.startsWith('Knock through'));
+    return knock ? knock.run() : desk.press('Delete');
+  });
 
   test('leave a valid floor and lose nothing, and undoing them all restores it exactly', () => {
     let edits = 0;

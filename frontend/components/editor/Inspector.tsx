@@ -88,7 +88,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
         />
       </View>
 
-      <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
+      <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller} contentContainerStyle={styles.body}>
         {form.caution && !notesApart && <Caution {...form.caution} />}
         {rows.map((row) => (
           <View key={row[0].key} style={styles.body}>
@@ -109,9 +109,17 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
         ))}
         {!notesApart && form.choices?.map((choice) => <OptionsRow key={choice.label} {...choice} />)}
         {!active && form.actions && form.actions.length > 0 && (
-          <View style={styles.row}>
-            {form.actions.map(({ label, icon, run }) => (
-              <Button key={label} label={label} icon={icon} look="tinted" compact onPress={run} style={styles.fill} />
+          <View style={form.actionsInColumn ? styles.body : styles.row}>
+            {form.actions.map(({ label, icon, run }, index) => (
+              <Button
+                key={index}
+                label={label}
+                icon={icon}
+                look="tinted"
+                compact
+                onPress={run}
+                style={!form.actionsInColumn && styles.fill}
+              />
             ))}
           </View>
         )}

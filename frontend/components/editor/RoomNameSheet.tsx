@@ -31,7 +31,7 @@ export function RoomNameSheet({ point, onClose }: { point: Point; onClose: () =>
   }
 
   return (
-    <Sheet title={space ? `Room of ${formatArea(space.areaMm2, units)}` : 'Room'} onClose={dismiss}>
+    <Sheet title={space ? `Room of ${formatArea(space.areaMm2, units)}` : 'Room'} onClose={dismiss} keepsText>
       <View style={styles.names}>
         {USUAL_NAMES.map((usual) => (
           <Button key={usual} label={usual} look="tinted" compact onPress={() => save(usual)} style={styles.name} />

@@ -19,7 +19,7 @@ const TOOL_BUTTONS: readonly { name: ToolName | 'furniture'; label: string; icon
 ];
 
 const HINTS: Record<ToolName, string> = {
-  wall: 'Drag, or tap a start point',
+  wall: 'Drag, or tap a corner to measure from',
   room: 'Tap inside to name a room, or a wall to build on',
   door: 'Tap a wall to add a door or a doorway',
   window: 'Tap a wall to add a window',
@@ -39,6 +39,15 @@ export function ToolDock({ isWide }: { isWide: boolean }): ReactElement {
         </Txt>
         {tool === 'wall' && (
           <Button label="Type lengths" icon="keypad" look="plain" compact onPress={() => startTyping(editor)} />
+        )}
+        {tool === 'select' && (
+          <Button
+            label="List"
+            icon="list"
+            look="plain"
+            compact
+            onPress={() => editor.setState({ sheet: { kind: 'contents' } })}
+          />
         )}
         {tool === 'room' && (
           <Button label="Room by size" icon="add" look="plain" compact onPress={() => startRoomBySize(editor)} />

@@ -48,6 +48,8 @@ export interface Form {
   readonly caution?: { readonly message: string; readonly remedy?: Action };
   readonly choices?: readonly Options[];
   readonly actions?: readonly Action[];
+  /** For actions whose labels are too long to share a row. */
+  readonly actionsInColumn?: boolean;
   readonly arrows?: readonly Arrow[];
   /** For a form that makes something from all its fields at once. */
   readonly submit?: { readonly label: string; readonly run: (values: readonly number[]) => Refusal | undefined };

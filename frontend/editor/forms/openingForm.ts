@@ -8,7 +8,7 @@ import { highlightShape, type Sketch } from '../sketch';
 import { type Editor, floorIn, NO_ENTRY, type OpeningFocus, settingOf } from '../state';
 import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
 
-const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
+export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
 /** Far enough off a face to be clear of it. */
 const OFF_FACE_MM = 30;
 

@@ -1,22 +1,22 @@
 import {
-  clearStretch,
   closeKeepingLengths,
   type ClosingError,
+  closingLeg,
   cornerFromDiagonal,
   headingAtCorner,
   type Leg,
   nearestTo,
-  newWall,
+  onFaceMeasured,
   stepAlongAndOut,
   typedLeg,
 } from '@planner/plan/edits';
-import { directionTo, distance, endOf, frameOf, magnitude, plus, times } from '@planner/plan/geometry';
+import { distance, frameOf, magnitude, plus, times } from '@planner/plan/geometry';
 import { layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Point, refuse, type Units } from '@planner/plan/model';
 import { lengthRefusal } from '@planner/plan/reshape';
 import { formatLength, formatSmallLength } from '@planner/plan/units';
 import { editFloor, tell } from '@/stores/editor';
-import { addLeg, DOWN, extentOfRun, lastStretch, LEFT, likelyArrow, RIGHT, UP } from '../pen';
+import { addLeg, DOWN, extentOfRun, lastStretch, LEFT, likelySlant, RIGHT, UP } from '../pen';
 import { type Sketch, wallsShape } from '../sketch';
 import { type Editor, type EditorState, floorIn, NO_ENTRY, type Pen, type PenMode } from '../state';
 import { type Action, type Field, type Form, optionsOf, valuesSoFar } from './form';
@@ -30,7 +30,7 @@ const MODES: Record<PenMode, { name: string; fields: Field[] }> = {
   bay: {
     name: 'Bay',
     fields: [
-      { key: 'along', label: 'Along', quantity: 'length' },
+      { ...LENGTH, label: 'Along' },
       { key: 'out', label: 'Out or back', quantity: 'length' },
     ],
   },
@@ -84,21 +84,23 @@ function legFrom(state: EditorState, pen: Pen, mode: PenMode, values: readonly n
   const step = stride(state, pen, mode, values);
   if (isRefusal(step)) return step;
   const [direction, lengthMm] = step;
+  const [floor, last] = [floorIn(state), pen.legs.at(-1)];
   // The stored line may be longer than what was typed, so the limit is put to the typed length too.
-  return lengthRefusal(lengthMm, state.units) ?? typedLeg(floorIn(state), pen.at, direction, lengthMm);
+  return (
+    lengthRefusal(lengthMm, state.units) ??
+    onFaceMeasured(layoutOf(floor), last, typedLeg(floor, pen.at, direction, lengthMm))
+  );
 }
 
-/** The wall back to where the run began, named by its length so that it can be checked against the tape. */
+/** Named by its length, so that it can be checked against the tape. */
 function closingWall(editor: Editor, pen: Pen): Action | undefined {
-  if (pen.legs.length < 2) return undefined;
   const state = editor.getState();
-  const start = endOf(pen.legs[0].wall, 'start');
-  const stretch = clearStretch(layoutOf(floorIn(state)), { from: pen.at, to: start }, directionTo(pen.at, start));
-  const lengthMm = distance(stretch.from, stretch.to);
-  if (lengthRefusal(lengthMm, state.units)) return undefined;
+  const leg = closingLeg(floorIn(state), pen.legs, pen.arrow);
+  const lengthMm = leg ? distance(leg.from, leg.to) : 0;
+  if (!leg || lengthRefusal(lengthMm, state.units)) return undefined;
   return {
     label: `Close ${formatLength(lengthMm, state.units)}`,
-    run: () => tell(editor, addLeg(editor, pen.legs, { ...stretch, wall: newWall(pen.at, start) }, false)),
+    run: () => tell(editor, addLeg(editor, pen.legs, leg, false)),
   };
 }
 
@@ -117,12 +119,10 @@ function penSketch(state: EditorState, pen: Pen, mode: PenMode): Sketch {
 
 const arrowsIn = (mode: PenMode): [string, Point][] => (mode === 'bay' ? SLANTED_ARROWS : STRAIGHT_ARROWS);
 
+/** A length that is typed already is kept, so that choosing a mode also does the work of Next. */
 function setMode(editor: Editor, pen: Pen, mode: PenMode): void {
   const { texts } = editor.getState().entry;
-  const last = pen.legs.at(-1);
-  // The side of a bay carries on along its wall, and leans away from the room.
-  const wanted =
-    mode === 'bay' && last ? plus(directionTo(last.from, last.to), times(likelyArrow(pen.legs), -1)) : pen.arrow;
+  const wanted = mode === 'bay' && pen.legs.length > 0 ? likelySlant(pen.legs) : pen.arrow;
   const arrow = nearestTo(
     wanted,
     arrowsIn(mode).map(([, direction]) => direction),
@@ -135,6 +135,7 @@ function setMode(editor: Editor, pen: Pen, mode: PenMode): void {
 export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
   const state = editor.getState();
   const modeNames = Object.entries(MODES).map(([key, { name }]) => [key as PenMode, name] as const);
+  const canSwing = pen.miss?.kind === 'start' && pen.legs.slice(-2).every((leg) => !leg.isShared);
   const adjustCorner: Action = {
     label: 'Keep lengths, adjust corners',
     run: () =>
@@ -146,7 +147,7 @@ export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
     fields: MODES[mode].fields,
     shortcut: mode === 'length' ? closingWall(editor, pen) : undefined,
     caution: pen.miss
-      ? { message: missMessage(pen.miss, state.units), remedy: pen.miss.kind === 'start' ? adjustCorner : undefined }
+      ? { message: missMessage(pen.miss, state.units), remedy: canSwing ? adjustCorner : undefined }
       : undefined,
     arrows: arrowsIn(mode).map(([label, direction]) => ({
       label,

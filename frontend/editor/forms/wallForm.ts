@@ -1,25 +1,37 @@
 import { faceWithKey, keyOfFace, openingShapes } from '@planner/plan/drawing';
-import { isOutsideWall, removeWall, setOutsideThickness } from '@planner/plan/edits';
+import { isOutsideWall, knockThrough, removeWall, setOutsideThickness, sharedStretches } from '@planner/plan/edits';
 import { bodyOutline, boxAround, distance, minus, type WallFrame } from '@planner/plan/geometry';
-import { cutsOf, type Face, facesOfWall, layoutOf } from '@planner/plan/layout';
-import { isRefusal, type Refusal, refuse, type Side, type WallBody } from '@planner/plan/model';
+import { cutsOf, type Face, facesOfWall, layoutOf, roomOf } from '@planner/plan/layout';
+import { type Floor, isRefusal, type Outcome, type Refusal, type Side, type WallBody } from '@planner/plan/model';
 import { resizeFace, setThickness, setWallBody } from '@planner/plan/reshape';
 import { nearest } from '@planner/plan/snapping';
+import { formatArea } from '@planner/plan/units';
 import { editFloor, reshapeFloor, tell } from '@/stores/editor';
 import { wallsShape } from '../sketch';
 import { type Editor, type FaceEnd, floorIn, NO_ENTRY, type WallFocus } from '../state';
-import { type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
+import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
 
 const BODY_WORDS = { left: 'Left of line', right: 'Right of line', top: 'Above line', bottom: 'Below line' };
 
-function deleteWall(editor: Editor, wallId: string): void {
-  const floor = floorIn(editor.getState());
-  const lost = floor.openings.filter((opening) => opening.wallId === wallId);
-  const refusal = editFloor(editor, removeWall(floor, wallId), { focus: null, entry: NO_ENTRY });
-  tell(editor, refusal);
-  if (refusal || lost.length === 0) return;
-  const openings = lost.length === 1 ? lost[0].type : `${lost.length} openings`;
-  editor.ports.notify(`Deleted the wall and its ${openings}. Undo brings them back.`);
+function takeOut(editor: Editor, next: Outcome<Floor>): void {
+  const { openings } = floorIn(editor.getState());
+  const refusal = editFloor(editor, next, { focus: null, entry: NO_ENTRY });
+  if (refusal || isRefusal(next)) return tell(editor, refusal);
+  const lost = openings.filter((opening) => next.openings.every(({ id }) => id !== opening.id));
+  if (lost.length === 0) return;
+  const named = lost.length === 1 ? lost[0].type : `${lost.length} openings`;
+  editor.ports.notify(`Deleted the wall and its ${named}. Undo brings them back.`);
+}
+
+/** Deleting a wall that runs on past the room behind it would open more than that room. */
+function knockThroughs(editor: Editor, frame: WallFrame, face: Face): Action[] {
+  const state = editor.getState();
+  const floor = floorIn(state);
+  const layout = layoutOf(floor);
+  return sharedStretches(layout, frame, face).map((stretch) => {
+    const room = roomOf(layout, stretch.beyond)?.name ?? `the ${formatArea(stretch.beyond.areaMm2, state.units)} room`;
+    return { label: `Knock through to ${room}`, run: () => takeOut(editor, knockThrough(floor, frame, stretch)) };
+  });
 }
 
 /** The edit may divide the wall into other faces, so the one that was typed is looked for again. */
@@ -32,10 +44,6 @@ function setLength(editor: Editor, focus: WallFocus, face: Face, lengthMm: numbe
   const still = focus.moving === 'to' ? 'from' : 'to';
   const resized = facesOfWall(layout, focus.face.wallId).filter((other) => other.lengthMm === lengthMm);
   const found = nearest(resized, (other) => distance(other[still], face[still]));
-  // A wall that bounds nothing yet is measured along its line, and may well be lengthened until it closes a room.
-  if (!found && layoutOf(floor).frames.get(focus.face.wallId)?.wall.body) {
-    return refuse('At that length the wall would run through another. Move that one first.');
-  }
   const refusal = reshapeFloor(editor, next);
   if (found && !refusal) editor.setState({ focus: { ...focus, face: keyOfFace(layout, found, focus.face.wallId) } });
   return refusal;
@@ -113,7 +121,9 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
     title: 'Wall',
     fields: length ? [length, thickness] : [thickness],
     choices: choices(),
-    remove: () => deleteWall(editor, wallId),
+    actions: face && knockThroughs(editor, frame, face),
+    actionsInColumn: true,
+    remove: () => takeOut(editor, removeWall(floor, wallId)),
     face,
     sketch: {
       shapes: [wallsShape([frame]), ...openingShapes(cutsOf(layout).filter((cut) => cut.frame === frame))],

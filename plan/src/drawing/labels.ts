@@ -5,7 +5,10 @@ import {
   boxesTouch,
   directionAt,
   directionTo,
+  doorSwing,
+  edgesOf,
   headingDeg,
+  indexByBox,
   itemOutline,
   leftOf,
   magnitude,
@@ -15,7 +18,7 @@ import {
   ringContains,
   type Segment,
 } from '../geometry';
-import { type Face, labelPoint, type Layout, layoutOf, remember, roomOf, type Space } from '../layout';
+import { cutsOf, type Face, labelPoint, type Layout, layoutOf, remember, roomOf, type Space } from '../layout';
 import type { Floor, Point, Units } from '../model';
 import { formatArea, formatLength } from '../units';
 import { liesUnderfoot } from '../walking';
@@ -88,6 +91,8 @@ const SHORTEST_LABELLED_PX = 20;
 const SMALLEST_LABELLED_ROOM_PX = 36;
 /** In a room that looks smaller than this, lengths would hide the room itself. */
 const SMALLEST_MEASURED_ROOM_PX = 96;
+/** A room that is this many times as deep as it is wide is a hall. */
+const HALL_PROPORTION = 2;
 /** More than this on one screen would be neither readable nor quick to draw. */
 const MOST_LABELS = 160;
 /** A little over the average advance of a semibold sans-serif, so that the text needs no measuring. */
@@ -157,16 +162,26 @@ function placesFor(layout: Layout, face: Face, view: LabelView, tone: Tone): Len
   return [...(fitsOutside ? [outside] : []), ...insides, ...(tone === 'plain' ? [] : [inside])];
 }
 
-const itemBoxes = remember((items: Floor['items']) =>
-  items.filter((item) => !liesUnderfoot(item)).map((item) => boxAround(itemOutline(item))),
-);
+/** What a room's label would hide: furniture, the swing of each door, and walls that stand out into it. */
+const obstaclesNear = remember((layout: Layout) => {
+  const items = layout.floor.items.filter((item) => !liesUnderfoot(item)).map(itemOutline);
+  const swings = cutsOf(layout)
+    .filter(({ opening }) => opening.type === 'door')
+    .map(({ frame, opening }) => {
+      const { hinge, shut, open } = doorSwing(frame, opening);
+      return [advance(hinge, shut, opening.widthMm), advance(hinge, open, opening.widthMm)];
+    });
+  const faces = layout.solids.flatMap(edgesOf).map(({ from, to }) => [from, to]);
+  return indexByBox([...items, ...swings, ...faces], (points) => boxAround(points));
+});
 
-/** Where a room's label may step to be off the furniture, nearest first. */
-const ASIDE_STEPS_PX = [0, -14, 14, -28, 28, -42, 42, -56, 56]
+/** Where a room's label may step to be clear, nearest first. */
+const ASIDE_STEPS_PX = [0, 7, 14, 21, 28, 35, 42, 49, 56]
+  .flatMap((y) => (y === 0 ? [y] : [-y, y]))
   .flatMap((y) => [0, -20, 20, -40, 40].map((x) => ({ x, y })))
   .sort((a, b) => magnitude(a) - magnitude(b));
 
-/** The name and the area, or as much of them as the room can hold. */
+/** The name and the area, or as much of them as the room can hold. In a hall they run along it. */
 function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView): RoomLabel[] {
   const text = formatArea(space.areaMm2, units);
   const centre = toPixels(camera, labelPoint(space));
@@ -175,7 +190,7 @@ function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView
   const names = [letters.length, 18, 12, 7]
     .filter((count) => count > 0 && count <= letters.length)
     .map((count) => (count < letters.length ? `${letters.slice(0, count).join('').trim()}…` : letters.join('')));
-  const wordings = [
+  const level = [
     ...names.map((name) => ({
       ...areaOnly,
       name,
@@ -185,14 +200,21 @@ function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView
     areaOnly,
   ];
   const roomBox = boxAround(space.outline);
-  const furniture = itemBoxes(layout.floor.items).filter((box) => boxesTouch(box, roomBox));
+  const isHall = roomBox.maxY - roomBox.minY > HALL_PROPORTION * (roomBox.maxX - roomBox.minX);
+  const middle = toPixels(camera, { x: (roomBox.minX + roomBox.maxX) / 2, y: (roomBox.minY + roomBox.maxY) / 2 });
+  const wordings = isHall ? level.flatMap((label) => [label, { ...label, centre: middle, angleDeg: -90 }]) : level;
+
   const onPlan = (label: RoomLabel): Point[] => outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
-  const isClear = (label: RoomLabel): boolean => !furniture.some((box) => boxesTouch(box, boxAround(onPlan(label))));
-  const asides =
-    furniture.length === 0 ? [] : ASIDE_STEPS_PX.map((step) => ({ ...wordings[0], centre: plus(centre, step) }));
-  return [...asides.filter(isClear), ...wordings].filter((label) =>
-    onPlan(label).every((point) => ringContains(space.outline, point)),
-  );
+  const isInside = (label: RoomLabel): boolean => onPlan(label).every((point) => ringContains(space.outline, point));
+  const fitting = wordings.filter(isInside);
+  const best = fitting.at(0);
+  if (!best) return [];
+  const stepped = (step: Point): RoomLabel => ({ ...best, centre: plus(best.centre, step) });
+  const clearStep = ASIDE_STEPS_PX.find((step) => {
+    const label = stepped(step);
+    return obstaclesNear(layout)(boxAround(onPlan(label))).length === 0 && isInside(label);
+  });
+  return clearStep ? [stepped(clearStep), ...fitting] : fitting;
 }
 
 /** The labels that fit at this scale without touching. The rest appear as the view comes closer. */

@@ -42,10 +42,10 @@ function lengthWords({ text, centre, angleDeg, tone }: LengthLabel): Words {
   return { text, at, angleDeg, sizePx: LENGTH_FONT_PX, ink: TONES[tone].text, bold: false };
 }
 
-function roomWords({ name, text, centre }: RoomLabel): Words[] {
-  const at = (downPx: number): Point => ({ x: centre.x, y: centre.y + downPx });
-  const area: Words = { text, at: at(name ? 13 : 4), angleDeg: 0, sizePx: LENGTH_FONT_PX, ink: 'softInk', bold: false };
-  return name ? [{ text: name, at: at(-2), angleDeg: 0, sizePx: NAME_FONT_PX, ink: 'ink', bold: true }, area] : [area];
+function roomWords({ name, text, centre, angleDeg }: RoomLabel): Words[] {
+  const at = (downPx: number): Point => advance(centre, directionAt(angleDeg + 90), downPx);
+  const area: Words = { text, at: at(name ? 13 : 4), angleDeg, sizePx: LENGTH_FONT_PX, ink: 'softInk', bold: false };
+  return name ? [{ text: name, at: at(-2), angleDeg, sizePx: NAME_FONT_PX, ink: 'ink', bold: true }, area] : [area];
 }
 
 export function letteringOf({ lengths, rooms }: Labels): Lettering {

@@ -1,8 +1,10 @@
-import { advance, directionTo, distance, distanceToSegment, edgesOf, endOf, leftOf } from '../geometry';
-import { layoutOf } from '../layout';
+import { advance, directionTo, distance, distanceToSegment, edgesOf, endOf, leftOf, rounded } from '../geometry';
+import { buriedMm, framesNear, framesThrough, JOIN_MM, layoutOf } from '../layout';
 import { type Floor, type Outcome, type Point, refuse } from '../model';
 import { withPart } from './parts';
-import { crossingsOf, type Leg, EXACT_ENOUGH_MM, roundedKeepingDistance } from './typedWalls';
+import { onFaceMeasured } from './retracing';
+import { clearStretch, crossingsOf, type Leg, EXACT_ENOUGH_MM, roundedKeepingDistance, typedLeg } from './typedWalls';
+import { newWall } from './walls';
 
 /** By how much a run of typed walls fails to meet what it was evidently aimed at. */
 export interface ClosingError {
@@ -26,9 +28,11 @@ export function closingError(floor: Floor, legs: readonly Leg[]): ClosingError |
   };
 
   const runMm = legs.reduce((sumMm, leg) => sumMm + lengthOf(leg), 0);
-  if (legs.length >= 3 && distance(last.to, legs[0].from) <= runMm * CLOSING_SHARE) {
+  if (legs.length >= 3 && !legs[0].isShared && distance(last.to, legs[0].from) <= runMm * CLOSING_SHARE) {
     return unlessExact('start', legs[0].from);
   }
+
+  if (last.isShared) return null;
 
   const layout = layoutOf(floor);
   const direction = directionTo(last.from, last.to);
@@ -51,6 +55,33 @@ export function closingError(floor: Floor, legs: readonly Leg[]): ClosingError |
   return near.wall.body && isOnFace ? null : unlessExact('corner', near.corner);
 }
 
+/**
+ * The wall that would close a run. One that began on other walls closes on the first wall ahead, and any other goes
+ * back to where its first length was measured from.
+ */
+export function closingLeg(floor: Floor, legs: readonly Leg[], ahead: Point): Leg | undefined {
+  const last = legs.at(-1);
+  if (!last) return undefined;
+  const layout = layoutOf(floor);
+  const at = endOf(last.wall, 'end');
+  const legAhead = (direction: Point, reachMm: number): Leg => {
+    const clearMm = reachMm - buriedMm(layout, at, direction);
+    return onFaceMeasured(layout, last, typedLeg(floor, at, direction, clearMm));
+  };
+  const beganOnWall =
+    legs[0].isShared ||
+    framesThrough(framesNear(layout), endOf(legs[0].wall, 'start')).some(
+      ({ wall }) => wall.body && wall.id !== legs[0].wall.id,
+    );
+  const reachesMm = crossingsOf(layout, at, ahead)
+    .map(({ nearFaceMm }) => nearFaceMm)
+    .filter((mm) => mm > JOIN_MM);
+  if (beganOnWall && reachesMm.length > 0) return legAhead(ahead, Math.min(...reachesMm));
+  if (legs.length < 2 || legs[0].isShared) return undefined;
+  const start = rounded(legs[0].from);
+  return { ...clearStretch(layout, { from: at, to: start }, directionTo(at, start)), wall: newWall(at, start) };
+}
+
 /** Closes a run by swinging its last two walls until they meet the start. Every length stays as it was typed. */
 export function closeKeepingLengths(floor: Floor, legs: readonly Leg[]): Outcome<Floor> {
   const [first, second] = legs.slice(-2);
@@ -65,7 +96,7 @@ export function closeKeepingLengths(floor: Floor, legs: readonly Leg[]): Outcome
     .map((mm) => advance(advance(first.from, along, alongMm), leftOf(along), mm))
     .sort((a, b) => distance(a, first.to) - distance(b, first.to));
   const corner = roundedKeepingDistance(exact, [first.from, start]);
-  const end = endOf(legs[0].wall, 'start');
+  const end = rounded(start);
   const [firstWall, secondWall] = [first, second].map((leg) => floor.walls.find(({ id }) => id === leg.wall.id));
   if (!firstWall || !secondWall) return refuse('One of those walls has been removed.');
   const walls = withPart(withPart(floor.walls, { ...firstWall, x2: corner.x, y2: corner.y }), {

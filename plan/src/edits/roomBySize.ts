@@ -8,12 +8,11 @@ import {
   leftOf,
   midpoint,
   minus,
-  mmLeftOf,
   type Ring,
   type Segment,
   times,
 } from '../geometry';
-import { type Face, facesOfWall, JOIN_MM, type Layout, layoutOf, spaceAt } from '../layout';
+import { type Face, facesOfWall, type Layout, layoutOf, spaceAt } from '../layout';
 import {
   type Floor,
   isRefusal,
@@ -26,8 +25,8 @@ import {
   WALL_LENGTH_MM,
 } from '../model';
 import { formatLength } from '../units';
-import { carriedToLine } from './typedWalls';
-import { addWalls, newWall } from './walls';
+import { wallsLacking } from './retracing';
+import { addWalls } from './walls';
 
 /** Where a room goes: one inside corner, and the unit directions of its width and its depth from there. */
 export interface Site {
@@ -74,44 +73,6 @@ export function outlineAt({ corner, across, away }: Site, widthMm: number, depth
   return cross(across, away) > 0 ? ring : ring.reverse();
 }
 
-/** The stretches of a room's side, in millimetres from its start, that no wall stands along yet. */
-function openStretches(layout: Layout, side: Segment): [number, number][] {
-  const along = directionTo(side.from, side.to);
-  const alongMm = (point: Point): number => dot(minus(point, side.from), along);
-  const built = [...layout.frames.values()]
-    .filter((frame) =>
-      [side.from, side.to].every((end) => {
-        const leftMm = mmLeftOf(frame, end);
-        return leftMm <= frame.leftMm + JOIN_MM && leftMm >= -frame.rightMm - JOIN_MM;
-      }),
-    )
-    .filter((frame) => Math.abs(cross(frame.along, along)) < 0.01)
-    .map((frame) => [alongMm(frame.from), alongMm(frame.to)].sort((a, b) => a - b))
-    .sort((a, b) => a[0] - b[0]);
-
-  const lengthMm = alongMm(side.to);
-  const open: [number, number][] = [];
-  let reachedMm = 0;
-  for (const [fromMm, toMm] of [...built, [lengthMm, lengthMm]]) {
-    const stopMm = Math.min(fromMm, lengthMm);
-    if (stopMm - reachedMm > JOIN_MM) open.push([reachedMm, stopMm]);
-    reachedMm = Math.max(reachedMm, toMm);
-  }
-  return open;
-}
-
-function wallsAlong(layout: Layout, side: Segment): Wall[] {
-  const along = directionTo(side.from, side.to);
-  return openStretches(layout, side).map(([fromMm, toMm]) => {
-    // A stretch too short to be a wall reaches back into the wall that it continues.
-    const lackingMm = Math.max(0, WALL_LENGTH_MM.min + 2 * SIDE_TOLERANCE_MM - (toMm - fromMm));
-    const [startMm, endMm] = fromMm > 0 ? [fromMm - lackingMm, toMm] : [fromMm, toMm + lackingMm];
-    const start = carriedToLine(layout, advance(side.from, along, startMm), times(along, -1));
-    const end = carriedToLine(layout, advance(side.from, along, endMm), along);
-    return { ...newWall(start, end), body: 'left' };
-  });
-}
-
 /** Adds whichever walls are lacking for a room of exactly this size inside. */
 export function addRoom(floor: Floor, site: Site, widthMm: number, depthMm: number, units: Units): Outcome<Floor> {
   if (!isWithin(widthMm, ROOM_SIDE_MM) || !isWithin(depthMm, ROOM_SIDE_MM)) {
@@ -119,7 +80,9 @@ export function addRoom(floor: Floor, site: Site, widthMm: number, depthMm: numb
     return refuse(`Each side of a room must be between ${least} and ${most}.`);
   }
   const outline = outlineAt(site, widthMm, depthMm);
-  const walls = edgesOf(outline).flatMap((side) => wallsAlong(layoutOf(floor), side));
+  const walls = edgesOf(outline)
+    .flatMap((side) => wallsLacking(layoutOf(floor), side))
+    .map((wall): Wall => ({ ...wall, body: 'left' }));
   if (walls.length === 0) return refuse('There is a room of that size there already.');
   const after = addWalls(floor, walls, units);
   if (isRefusal(after)) return after;

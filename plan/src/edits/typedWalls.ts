@@ -54,6 +54,8 @@ export function roundedKeepingDistance(point: Point, others: readonly Point[]): 
 /** One wall of a run, with the stretch of it that was measured. */
 export interface Leg extends Segment {
   readonly wall: Wall;
+  /** It ran along a wall that was there already, so `wall` is only its line and is not on the floor. */
+  readonly isShared?: boolean;
 }
 
 /** A wall of exactly this length, measured from the face of whatever it starts on. */

@@ -16,6 +16,8 @@ import {
 import { openingRefusal, setThickness, wallRefusal } from '../reshape';
 import { withoutPart } from './parts';
 
+export const WALL_IS_THERE = refuse('There is a wall there already.');
+
 export function newWall(from: Point, to: Point): Wall {
   const [start, end] = [rounded(from), rounded(to)];
   return { id: newId(), x1: start.x, y1: start.y, x2: end.x, y2: end.y, thicknessMm: DEFAULT_WALL_THICKNESS_MM };
@@ -44,7 +46,7 @@ export function addWalls(floor: Floor, walls: readonly Wall[], units: Units): Ou
   for (const wall of walls) {
     const refusal = wallRefusal(wall, units);
     if (refusal) return refusal;
-    if (liesOnAnother(floor, wall)) return refuse('There is a wall there already.');
+    if (liesOnAnother(floor, wall)) return WALL_IS_THERE;
   }
   const after = settled({ ...floor, walls: [...floor.walls, ...walls] });
   return blockedOpening(floor, after, walls, units) ?? after;

@@ -8,6 +8,7 @@ import { lengthRefusal } from './rules';
 import { sideThrough } from './side';
 
 export const NO_SUCH_WALL = refuse('That wall is no longer there.');
+const THROUGH_ANOTHER = refuse('At that length the wall would run through another. Move that one first.');
 
 /** Slanted ends round to whole millimetres, so these are tried in turn until the face reads exactly what was typed. */
 const NUDGES: readonly Point[] = [STILL, STILL, { x: 1, y: 0 }, { x: -1, y: 0 }, { x: 0, y: 1 }, { x: 0, y: -1 }];
@@ -39,6 +40,13 @@ function stretching(layout: Layout, own: readonly WallFrame[], corner: Point, ou
   return new Map(ending.map((frame) => [frame, { start: shiftAt(frame.from), end: shiftAt(frame.to) }]));
 }
 
+/** A wall that bounds nothing yet is measured along its line, and may well be lengthened until it closes a room. */
+function isStillOneFace(own: readonly WallFrame[], changed: Floor, lengthMm: number): boolean {
+  return own.some(
+    ({ wall }) => !wall.body || facesOfWall(layoutOf(changed), wall.id).some((face) => face.lengthMm === lengthMm),
+  );
+}
+
 /** Gives a face a new length. One end stays still, and the side at the other is carried along, parallel to itself. */
 export function resizeFace(
   floor: Floor,
@@ -66,12 +74,15 @@ export function resizeFace(
     return lengthMm - distance(nearest(still), nearest(target));
   };
 
+  // A wall's whole span may have partitions on it already.
+  const wasOneFace = isStillOneFace(own, floor, face.lengthMm);
   let growthMm = lengthMm - distance(face.from, face.to);
   for (const nudge of NUDGES) {
     const changed = keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units));
     if (isRefusal(changed)) return changed;
     const missMm = shortfallMm(changed);
-    if (missMm > -0.5 && missMm <= 0.5) return changed;
+    if (missMm > -0.5 && missMm <= 0.5)
+      return !wasOneFace || isStillOneFace(own, changed, lengthMm) ? changed : THROUGH_ANOTHER;
     // Where walls overlap or bend slightly, the corner does not go quite as far as the wall does.
     if (nudge === STILL) growthMm += missMm;
   }

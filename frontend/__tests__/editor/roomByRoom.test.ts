@@ -1,0 +1,125 @@
+import { floorOf, rectangle } from '../../../plan/tests/floors';
+import { facesOf } from '@planner/plan/layout';
+import { contentsOf, placesOf } from '@/editor/contents';
+import { undo } from '@/stores/editor';
+import { Desk, deskWithRoom } from './desk';
+
+/** Each room's different inside lengths, such as `3000 4000`. */
+const sizes = ({ layout }: Desk) =>
+  layout.spaces
+    .map((space) => facesOf(layout).flatMap((face) => (face.space === space ? [face.lengthMm] : [])))
+    .map((lengths) => [...new Set(lengths)].sort((a, b) => a - b).join(' '))
+    .sort();
+
+/** A hall, a bedroom at its top left, and a bathroom in the corner between them. */
+function flat() {
+  const desk = new Desk().tap([0, 0]).walls('Right 1.15', 'Down 4.3', 'Left 1.15', 'Up 4.3').use('room');
+  desk.tap([-50, 600]).set('Along', '3.15').type('3.4');
+  return desk.tap([-700, 3200]).set('Along', '2.1').type('1.7').use('select');
+}
+
+describe('a room that is typed all the way round, beside another', () => {
+  test.each([
+    [['Right 2.5', 'Down 4', 'Left 2.5', 'Up 4'], '2500 4000'],
+    [['Down 4', 'Right 2.5', 'Up 4', 'Left 2.5'], '2500 4000'],
+    [['Down 2', 'Right 2.5', 'Up 2', 'Left 2.5'], '2000 2500'],
+  ])('has its size, and shares one wall: %s', (walls, size) => {
+    const desk = deskWithRoom()
+      .tap([4000, 0])
+      .walls(...walls);
+    expect(sizes(desk)).toEqual([size, '3000 4000']);
+    expect(desk.form).toBeUndefined();
+    expect(desk.use('select').tap([4050, 500]).press('Delete').areas.length).toBeLessThan(2);
+  });
+
+  test('shows what was typed, and turns toward the new room, before it is closed', () => {
+    const desk = deskWithRoom().tap([4000, 0]).walls('Down 4').type('2.5');
+    expect(desk.lengthsMm).toContain(2500);
+    expect(desk.state.pen?.at).toEqual({ x: 6600, y: 4000 });
+  });
+
+  test('closes square, on the wall ahead', () => {
+    const desk = deskWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.5').pick('Close 4.00 m');
+    expect(sizes(desk)).toEqual(['2500 4000', '3000 4000']);
+  });
+
+  test('keeps its lengths when it is out of square', () => {
+    const desk = deskWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.45', 'Up 4');
+    expect(sizes(desk.pick('Keep lengths, adjust corners'))).toEqual(['2450 2500 4000', '3000 4000']);
+  });
+});
+
+describe('a length that is typed along a wall is the distance to', () => {
+  const fromCorner = (...walls: string[]) =>
+    deskWithRoom()
+      .tap([0, 0])
+      .walls(...walls);
+
+  test('the near face of a partition', () => {
+    expect(sizes(fromCorner('Right 1.2').pick('Close 3.00 m'))).toEqual(['1200 3000', '2700 3000']);
+    expect(sizes(fromCorner('Down 1.2', 'Right 4'))).toEqual(['1200 4000', '1700 4000']);
+  });
+
+  test('a nib, or a chimney breast', () => {
+    expect(sizes(fromCorner('Right 1.2', 'Down 0.6'))).toEqual(['600 1200 2700 3000 4000']);
+    expect(sizes(fromCorner('Right 1.2', 'Down 0.35', 'Right 1.3', 'Up 0.35'))).toEqual([
+      '350 1200 1300 1500 3000 4000',
+    ]);
+  });
+
+  test('a place that undo takes back, with the walls left standing', () => {
+    const desk = fromCorner('Right 2.1');
+    undo(desk.editor);
+    expect(sizes(desk.walls('Right 1.2', 'Down 3'))).toEqual(['1200 3000', '2700 3000']);
+  });
+});
+
+test('a wall that is dragged over another is refused', () => {
+  expect(deskWithRoom().drag([0, 0], [2000, 0]).notices).toEqual(['There is a wall there already.']);
+});
+
+test.each([
+  ['3.40 m', '3.04', ['1150 4300', '1700 2100', '3040 3150']],
+  ['2.10 m', '2.4', ['1150 4300', '1700 2400', '3150 3400']],
+  ['1.70 m', '1.9', ['1150 4300', '1900 2100', '3150 3400']],
+])('correcting %s leaves the other rooms as they were measured', (label, typed, expected) => {
+  expect(sizes(flat().tapLength(label).type(typed))).toEqual(expected);
+});
+
+describe('knocking through a wall that runs on past the room behind it', () => {
+  test('leaves its outside part standing', () => {
+    const desk = flat().tap([-1500, 3170]).pick('Knock through to the 3.6 m² room');
+    expect(desk.areas).toEqual(['14.5 m²', '4.9 m²']);
+  });
+
+  test('takes the door between those rooms, and leaves the next room and its door', () => {
+    const desk = flat().use('door').tap([-50, 1500]).tap([-50, 3800]).use('select');
+    const [, kept] = desk.floor.openings;
+    desk.tap([-20, 400]).pick('Knock through to the 10.7 m² room');
+    expect(desk.areas).toEqual(['16.0 m²', '3.6 m²']);
+    expect(desk.floor.openings).toMatchObject([{ id: kept.id, offsetMm: kept.offsetMm }]);
+    expect(desk.notices).toEqual(['Deleted the wall and its door. Undo brings them back.']);
+  });
+});
+
+test('each side of a bay takes its mode and Add, and no arrow', () => {
+  const desk = new Desk().tap([0, 0]).walls('Right 4.2', 'Down 3.6', 'Left 1.2');
+  const baySide = () => desk.press('.').press('4').pick('Bay').type('0.3');
+  baySide().type('1');
+  baySide().type('1.2', '3.6');
+  expect(sizes(desk)).toEqual(['500 1000 1200 3600 4200']);
+});
+
+test('the list selects a wall or a window of a room without the canvas', () => {
+  const desk = new Desk(floorOf(rectangle(4000, 3000))).use('window').tap([2000, -50]).use('select');
+  const [room, ...others] = placesOf(desk.editor);
+  const select = (label: string) =>
+    contentsOf(desk.editor, room.space)
+      .find((one) => one.label === label)!
+      .select();
+  expect([room.label, others]).toEqual(['Room, 12.0 m²', []]);
+  select('Window at the top, 1200 mm wide');
+  expect(desk.shown('From left')).toBe('1400 mm');
+  select('Wall at the left, 3.00 m');
+  expect(desk.set('Length', '3.5').areas).toEqual(['14.0 m²']);
+});

@@ -1,0 +1,75 @@
+import { catalogItem } from '@planner/plan/catalogue';
+import { measuredFaces } from '@planner/plan/drawing';
+import { directionTo, leftOf, times } from '@planner/plan/geometry';
+import { cutsOf, labelPoint, layoutOf, roomOf, type Space, spaceAt } from '@planner/plan/layout';
+import type { Side } from '@planner/plan/model';
+import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
+import { focusOn, focusOnFace } from './focus';
+import { wayOf } from './forms/form';
+import { spaceBeside, TYPE_NAMES } from './forms/openingForm';
+import { type Editor, floorIn } from './state';
+
+/** Something on the plan, in words, for those who cannot see or hit it on the canvas. */
+export interface Listed {
+  readonly kind: 'name' | 'wall' | 'opening' | 'item';
+  readonly label: string;
+  readonly select: () => void;
+}
+
+const SIDES: readonly Side[] = ['left', 'right'];
+
+/** What is in a room, or with null, what is in none. */
+export function contentsOf(editor: Editor, space: Space | null): Listed[] {
+  const state = editor.getState();
+  const { units } = state;
+  const floor = floorIn(state);
+  const layout = layoutOf(floor);
+
+  const walls = measuredFaces(layout)
+    .filter((face) => face.space === space)
+    .map((face): Listed => {
+      const way = wayOf(times(leftOf(directionTo(face.from, face.to)), -1));
+      return {
+        kind: 'wall',
+        label: `Wall${space ? ` at the ${way}` : ''}, ${formatLength(face.lengthMm, units)}`,
+        select: () => focusOnFace(editor, face, undefined, null),
+      };
+    });
+  const openings = cutsOf(layout).flatMap(({ frame, opening }): Listed[] => {
+    const beside = SIDES.map((side) => spaceBeside(layout, frame, opening.offsetMm + opening.widthMm / 2, side));
+    const side = space ? SIDES[beside.indexOf(space)] : beside.some(Boolean) ? undefined : 'left';
+    if (!side) return [];
+    const way = wayOf(times(frame.left, side === 'left' ? -1 : 1));
+    return [
+      {
+        kind: 'opening',
+        label: `${TYPE_NAMES[opening.type]}${space ? ` at the ${way}` : ''}, ${formatSmallLength(opening.widthMm, units)} wide`,
+        select: () => focusOn(editor, { kind: 'opening', id: opening.id, side }),
+      },
+    ];
+  });
+  const items = floor.items
+    .filter((item) => (spaceAt(layout, item) ?? null) === space)
+    .map(({ id, catalogId }): Listed => ({
+      kind: 'item',
+      label: catalogItem(catalogId)?.name ?? 'Item',
+      select: () => focusOn(editor, { kind: 'item', id }),
+    }));
+  const naming = (room: Space): Listed => ({
+    kind: 'name',
+    label: 'Name this room',
+    select: () => editor.setState({ sheet: { kind: 'roomName', point: labelPoint(room) } }),
+  });
+  return [...(space ? [naming(space)] : []), ...walls, ...openings, ...items];
+}
+
+/** The rooms, and then the outdoors if anything is there. */
+export function placesOf(editor: Editor): { label: string; space: Space | null }[] {
+  const state = editor.getState();
+  const layout = layoutOf(floorIn(state));
+  const rooms = layout.spaces.map((space) => ({
+    label: `${roomOf(layout, space)?.name ?? 'Room'}, ${formatArea(space.areaMm2, state.units)}`,
+    space,
+  }));
+  return contentsOf(editor, null).length > 0 ? [...rooms, { label: 'Not in a room', space: null }] : rooms;
+}

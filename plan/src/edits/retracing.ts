@@ -1,0 +1,102 @@
+import {
+  advance,
+  cross,
+  directionTo,
+  dot,
+  frameOf,
+  minus,
+  mmLeftOf,
+  type Segment,
+  times,
+  type WallFrame,
+} from '../geometry';
+import { facesOfWall, JOIN_MM, type Layout, otherSide, spaceAt } from '../layout';
+import { type Point, type Wall, WALL_LENGTH_MM } from '../model';
+import { carriedToLine, EXACT_ENOUGH_MM, type Leg } from './typedWalls';
+import { newWall } from './walls';
+
+const SAME_LINE_SINE = 0.01;
+
+/** The walls in whose body a line runs, each with its stretch in millimetres from the line's start, in order. */
+function builtAlong(layout: Layout, line: Segment): { frame: WallFrame; fromMm: number; toMm: number }[] {
+  const along = directionTo(line.from, line.to);
+  const lengthMm = dot(minus(line.to, line.from), along);
+  const holdsLine = (frame: WallFrame): boolean =>
+    Math.abs(cross(frame.along, along)) < SAME_LINE_SINE &&
+    [line.from, line.to]
+      .map((end) => mmLeftOf(frame, end))
+      .every((leftMm) => leftMm <= frame.leftMm + JOIN_MM && leftMm >= -frame.rightMm - JOIN_MM);
+  return [...layout.frames.values()]
+    .filter(holdsLine)
+    .map((frame) => {
+      const endsMm = [frame.from, frame.to].map((end) => dot(minus(end, line.from), along));
+      return { frame, fromMm: Math.max(0, Math.min(...endsMm)), toMm: Math.min(lengthMm, Math.max(...endsMm)) };
+    })
+    .filter(({ fromMm, toMm }) => toMm - fromMm > JOIN_MM)
+    .sort((a, b) => a.fromMm - b.fromMm);
+}
+
+/** A wall for each stretch of a line that none stands along yet. */
+export function wallsLacking(layout: Layout, line: Segment): Wall[] {
+  const along = directionTo(line.from, line.to);
+  const lengthMm = dot(minus(line.to, line.from), along);
+  const walls: Wall[] = [];
+  let reachedMm = 0;
+  for (const { fromMm, toMm } of [...builtAlong(layout, line), { fromMm: lengthMm, toMm: lengthMm }]) {
+    if (fromMm - reachedMm > JOIN_MM) {
+      // A stretch too short to be a wall reaches back into the wall that it continues.
+      const shortMm = Math.max(0, WALL_LENGTH_MM.min + EXACT_ENOUGH_MM - (fromMm - reachedMm));
+      const [startMm, endMm] = reachedMm > 0 ? [reachedMm - shortMm, fromMm] : [0, fromMm + shortMm];
+      const start = carriedToLine(layout, advance(line.from, along, startMm), times(along, -1));
+      walls.push(newWall(start, carriedToLine(layout, advance(line.from, along, endMm), along)));
+    }
+    reachedMm = Math.max(reachedMm, toMm);
+  }
+  return walls;
+}
+
+/**
+ * A room's wall that a leg runs along is shared, and not built twice. Answers with the walls that are still lacking,
+ * which carry that wall on, or with undefined if the leg runs along none.
+ */
+export function wallsBeyondShared(layout: Layout, leg: Leg): Wall[] | undefined {
+  const shared = builtAlong(layout, leg)
+    .filter(({ frame }) => frame.wall.body)
+    .at(-1)?.frame;
+  const body = shared?.wall.body;
+  if (!shared || !body) return undefined;
+  const lacking = wallsLacking(layout, leg);
+  if (Math.abs(mmLeftOf(shared, leg.from)) > JOIN_MM) return lacking;
+  const isReversed = dot(shared.along, minus(leg.to, leg.from)) < 0;
+  const { thicknessMm } = shared.wall;
+  return lacking.map((wall) => ({
+    ...wall,
+    thicknessMm,
+    body: isReversed && body !== 'centre' ? otherSide(body) : body,
+  }));
+}
+
+/** A run that starts along an outside wall and goes on past its end is round a new room, so it is on the outer face. */
+function onOuterFace(layout: Layout, leg: Leg): Leg {
+  const shared = builtAlong(layout, leg).at(-1)?.frame;
+  const body = shared?.wall.body;
+  if (!shared || !body || body === 'centre' || Math.abs(mmLeftOf(shared, leg.from)) > JOIN_MM) return leg;
+  const boundsRoom = facesOfWall(layout, shared.wall.id).some(({ space }) => space);
+  if (!boundsRoom || wallsLacking(layout, leg).length === 0 || spaceAt(layout, leg.to)) return leg;
+  const outward = (point: Point): Point => advance(point, shared.left, shared.leftMm - shared.rightMm);
+  const { from, to } = frameOf(leg.wall);
+  return { from: outward(leg.from), to: outward(leg.to), wall: newWall(outward(from), outward(to)) };
+}
+
+/**
+ * A tape that has come along a room's wall stops at the near face of what stands out from it, and goes on round that
+ * face. So the thickness of a partition or a nib lies beyond the distance that was typed.
+ */
+export function onFaceMeasured(layout: Layout, last: Leg | undefined, leg: Leg): Leg {
+  if (!last) return onOuterFace(layout, leg);
+  if (!last.isShared) return last.wall.body ? { ...leg, wall: { ...leg.wall, body: last.wall.body } } : leg;
+  const { along, left } = frameOf(leg.wall);
+  const onward = dot(left, directionTo(last.from, last.to));
+  const entersRoom = Math.abs(onward) > SAME_LINE_SINE && spaceAt(layout, advance(leg.from, along, JOIN_MM));
+  return entersRoom ? { ...leg, wall: { ...leg.wall, body: onward > 0 ? 'left' : 'right' } } : leg;
+}
