@@ -28,7 +28,7 @@ const { result } = concurrently(
     {
       command: `npx expo start --port ${expoPort} {@}`,
       cwd: join(ROOT, 'frontend'),
-      env: { ...EXPO_ENV, EXPO_PUBLIC_API_PORT: apiPort },
+      env: { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
     },
   ],
   // Raw leaves Expo its terminal, for the QR code and the keys.

@@ -10,6 +10,9 @@ import { RoundButton } from './RoundButton';
 import { Txt } from './Txt';
 import { CountTyped } from './typedText';
 
+/** About twice as quick as the library's own spring. */
+const SLIDE = { mass: 1, stiffness: 800, damping: 52, overshootClamping: true };
+
 interface Props {
   title: string;
   /** Called when the user dismisses the sheet. The parent then stops rendering it. */
@@ -50,6 +53,7 @@ export function Sheet({ title, onClose, keepsText, children }: Props): ReactElem
       ref={sheet}
       onClose={() => onClose()}
       onRequestClose={mayClose}
+      openAnimationConfig={SLIDE}
       containerStyle={[styles.sheet, { backgroundColor: palette.card }]}
       backdropProps={{ 'aria-hidden': true, focusable: false }}
       ExtraOverlayComponent={
