@@ -32,7 +32,7 @@ module.exports = defineConfig([
   {
     files: ['plan/src/**'],
     rules: forbid(
-      ['react*', 'expo*', 'three*', 'node:*', '@planner/*', '**/frontend/**', '**/backend/**'],
+      ['react*', 'expo', 'expo-*', '@expo*', 'three*', 'node:*', '@planner/*', '**/frontend/**', '**/backend/**'],
       'plan/ is pure TypeScript, shared by the app and the server.',
     ),
   },
