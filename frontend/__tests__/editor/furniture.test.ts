@@ -22,6 +22,21 @@ test('a dragged item snaps flush into a corner and shows its gaps', () => {
   expect(desk.form?.sketch.measures?.map(({ lengthMm }) => lengthMm)).toEqual([2400, 2100]);
 });
 
+test.each([
+  [
+    [890, 380],
+    [1125, 475],
+  ],
+  [
+    [3150, 2500],
+    [2875, 2525],
+  ],
+] as const)('an item in the corner at %s stays there when its real size is typed', (corner, centre) => {
+  const desk = place(deskWithRoom(), 'sofa-2');
+  desk.drag(centreOf(desk), corner).set('Width', '2250').set('Depth', '950');
+  expect([centreOf(desk), desk.form?.caution]).toEqual([centre, undefined]);
+});
+
 test('it is sized, turned and duplicated from its panel', () => {
   const desk = place(deskWithRoom(), 'kitchen-unit').set('Width', '50 cm').set('Depth', '580').set('Height', '870');
   desk.set('Rotation', '-90').pick('Turn 90°').pick('Duplicate');

@@ -1,7 +1,7 @@
 import { catalogItem, itemSymbol } from '@planner/plan/catalogue';
 import { pathPoint, ringsPath, type Shape } from '@planner/plan/drawing';
 import { copyBeside, putItem, removeItem, turnedTo } from '@planner/plan/edits';
-import { type Clash, clashOf, gapsOf } from '@planner/plan/fit';
+import { type Clash, clashOf, gapsOf, resizedInPlace } from '@planner/plan/fit';
 import {
   advance,
   boxAround,
@@ -72,7 +72,7 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
     label,
     quantity: 'size',
     value: item[key],
-    apply: (mm) => put({ ...item, [key]: mm }),
+    apply: (mm) => put(resizedInPlace(layout, item, { [key]: mm })),
   }));
 
   return {

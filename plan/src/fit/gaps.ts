@@ -3,6 +3,7 @@ import {
   advance,
   boxAround,
   clamp,
+  directionAt,
   directionTo,
   distance,
   dot,
@@ -11,6 +12,7 @@ import {
   itemOutline,
   leftOf,
   minus,
+  rounded,
   type Segment,
 } from '../geometry';
 import { type Layout, remember } from '../layout';
@@ -57,16 +59,44 @@ export function obstaclesRound(layout: Layout, item: PlacedItem, reachMm: number
   return [...masonryNear(layout.solids)(box), ...neighbours.flatMap((other) => edgesOf(itemOutline(other)))];
 }
 
-/** From each side of an item to the nearest wall or neighbour. A side that stands flush has no gap. */
-export function gapsOf(layout: Layout, item: PlacedItem): Measure[] {
+/** The nearest wall or neighbour to each side of an item: back, right, front and left. */
+function clearancesOf(layout: Layout, item: PlacedItem): (Measure | undefined)[] {
   const obstacles = obstaclesRound(layout, item, FARTHEST_GAP_MM);
   const sides = edgesOf(itemOutline(item));
-  return sides.flatMap((side, index) => {
+  return sides.map((side, index) => {
     const { from, to } = sides[(index + 1) % sides.length];
-    const [least] = obstacles
+    return obstacles
       .flatMap((obstacle) => clearance(side, obstacle) ?? [])
       .filter(({ lengthMm }) => lengthMm > -distance(from, to) / 2 && lengthMm <= FARTHEST_GAP_MM)
-      .sort((a, b) => a.lengthMm - b.lengthMm);
-    return least && least.lengthMm >= 1 ? [{ ...least, lengthMm: Math.round(least.lengthMm) }] : [];
+      .sort((a, b) => a.lengthMm - b.lengthMm)
+      .at(0);
   });
+}
+
+/** From each side of an item to the nearest wall or neighbour. A side that stands flush has no gap. */
+export const gapsOf = (layout: Layout, item: PlacedItem): Measure[] =>
+  clearancesOf(layout, item).flatMap((least) =>
+    least && least.lengthMm >= 1 ? [{ ...least, lengthMm: Math.round(least.lengthMm) }] : [],
+  );
+
+/** An item with a new size. A side that stands flush stays so, and it grows into a wall only if it has no other way. */
+export function resizedInPlace(
+  layout: Layout,
+  item: PlacedItem,
+  size: Partial<Pick<PlacedItem, 'widthMm' | 'depthMm' | 'heightMm'>>,
+): PlacedItem {
+  const resized = { ...item, ...size };
+  const [back, right, front, left] = clearancesOf(layout, item).map((least) => least?.lengthMm ?? Infinity);
+  function shiftMm(growthMm: number, behindMm: number, aheadMm: number): number {
+    const nearerMm = Math.min(behindMm, aheadMm);
+    const awayMm = Math.abs(nearerMm) < 1 ? growthMm / 2 : Math.max(0, growthMm / 2 - Math.max(0, nearerMm));
+    return behindMm <= aheadMm ? awayMm : -awayMm;
+  }
+  const across = advance(item, directionAt(item.rotationDeg), shiftMm(resized.widthMm - item.widthMm, left, right));
+  const centre = advance(
+    across,
+    directionAt(item.rotationDeg + 90),
+    shiftMm(resized.depthMm - item.depthMm, back, front),
+  );
+  return { ...resized, ...rounded(centre) };
 }
