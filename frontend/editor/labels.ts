@@ -26,11 +26,13 @@ export function labelsOnShow(editor: Editor, form: Form | undefined): Labels {
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
   for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
   const hidesPlain = state.focus?.kind === 'item' || state.focus?.kind === 'opening';
-  return labelsOf(floorIn(state), labelView(editor), {
+  const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,
     measures: form?.sketch.measures,
     hidesPlain: form && hidesPlain,
   });
+  // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.
+  return state.focus?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;
 }
 
 export function labelNear<T extends Labels['lengths' | 'rooms'][number]>(

@@ -1,7 +1,7 @@
 import { type Design, isRefusal, newId } from '@planner/plan/model';
-import { isNewerFormat } from '@planner/plan/schema';
+import { NEWER_FORMAT, isNewerFormat } from '@planner/plan/schema';
 import { currentLibrary, saveDesign } from '@/stores/library';
-import { copyOf, NEWER_FORMAT } from './sync';
+import { copyOf } from './sync';
 
 /** Throws the reason if the design cannot be fetched or changed. */
 async function editable(id: string): Promise<Design> {

@@ -4,13 +4,12 @@ import { floorBelow } from '@planner/plan/edits';
 import { boundsOf, layoutOf, settled } from '@planner/plan/layout';
 import { type Design, type Floor, isRefusal, type Outcome, type Refusal, refuse } from '@planner/plan/model';
 import { boxOfDraft } from '@planner/plan/scale';
-import { isNewerFormat, parseDesign, proRefusal, sizeRefusal } from '@planner/plan/schema';
+import { isNewerFormat, NEWER_FORMAT, parseDesign, proRefusal, sizeRefusal } from '@planner/plan/schema';
 import { type Editor, type EditorState, floorIn, NO_ENTRY, photoOnShow, type Ports, type Step } from '@/editor/state';
 import { createViewport, showAll } from '@/editor/viewport';
 
 export const UNDO_STEPS = 200;
 
-const NEWER_FORMAT = 'This plan was made by a newer version of the app. Update the app to edit it.';
 const EXTRA_FLOOR = 'Editing more than one floor needs Pro. You can still view this floor and walk through it.';
 
 /** Cleared whenever the plan changes. */

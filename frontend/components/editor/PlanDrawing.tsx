@@ -44,7 +44,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
           <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(floor)} pxPerMm={pxPerMm} />
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
-        {!isRemeasuring && <LabelLayer labels={labels} />}
+        {!isRemeasuring && <LabelLayer labels={labels} isOverPhoto={isOverPhoto} />}
       </G>
     </Svg>
   );

@@ -5,10 +5,15 @@ import { FONT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { ShapeLayer } from './ShapeLayer';
 
+interface Props {
+  labels: Labels;
+  isOverPhoto?: boolean;
+}
+
 /** Lengths and room names. It belongs outside the scaled group, as labels are laid out in pixels. */
-export const LabelLayer = memo(function LabelLayer({ labels }: { labels: Labels }): ReactElement {
+export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Props): ReactElement {
   const palette = usePalette();
-  const { shapes, words } = letteringOf(labels);
+  const { shapes, words } = letteringOf(labels, isOverPhoto);
   return (
     <>
       <ShapeLayer shapes={shapes} pxPerMm={1} />

@@ -1,6 +1,6 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { type Design, type Outcome, refuse } from '@planner/plan/model';
-import { isNewerFormat } from '@planner/plan/schema';
+import { NEWER_FORMAT, isNewerFormat } from '@planner/plan/schema';
 import type { SyncContext } from './context';
 import { Edits } from './edits';
 import { Listing, newestFirst, summaryOf } from './listing';
@@ -10,7 +10,6 @@ import { Shelf, WRITE_FAILURE } from './shelf';
 import type { Entry, SaveState, Surroundings } from './types';
 
 export const DESIGN_GONE = 'This design has been deleted.';
-export const NEWER_FORMAT = 'This design was made by a newer version of the app. Update the app to change it.';
 
 /** One account's designs: on this device at once, and on the server when it can be reached. See docs/sync.md. */
 export class Library {

@@ -28,7 +28,7 @@ const TONES: Record<Tone, { line: Ink; fill: Ink; edge: Ink; text: Ink }> = {
 /** Half the height of a digit, in ems. */
 const BASELINE_DROP = 0.36;
 
-function pillPath({ centre, angleDeg, widthPx, heightPx }: LengthLabel): string {
+function pillPath({ centre, angleDeg, widthPx, heightPx }: LengthLabel | RoomLabel): string {
   const along = directionAt(angleDeg);
   const radiusPx = heightPx / 2;
   const corner = (x: number, y: number): string =>
@@ -48,12 +48,22 @@ function roomWords({ name, text, centre, angleDeg }: RoomLabel): Words[] {
   return name ? [{ text: name, at: at(-2), angleDeg, sizePx: NAME_FONT_PX, ink: 'ink', bold: true }, area] : [area];
 }
 
-export function letteringOf({ lengths, rooms }: Labels): Lettering {
+/** Over a photo, which has words of its own, a room's label needs a ground. */
+export function letteringOf({ lengths, rooms }: Labels, isOverPhoto = false): Lettering {
+  const grounds: Shape[] = isOverPhoto
+    ? [
+        {
+          path: rooms.map((room) => pillPath({ ...room, widthPx: room.widthPx + room.heightPx / 2 })).join(''),
+          fill: 'blueTint',
+        },
+      ]
+    : [];
   const byTone = Object.entries(TONES)
     .map(([tone, inks]) => ({ inks, labels: lengths.filter((label) => label.tone === tone) }))
     .filter(({ labels }) => labels.length > 0);
   return {
     shapes: [
+      ...grounds,
       ...byTone.map(({ inks, labels }) => ({
         path: linesPath(labels.flatMap(({ lines }) => lines)),
         stroke: inks.line,

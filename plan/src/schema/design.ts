@@ -186,3 +186,5 @@ export function parseDesign(value: unknown): Outcome<Design> {
   if (!nestsWithin(value, MAX_NESTING)) return refuse(`The design is nested more than ${MAX_NESTING} levels deep.`);
   return { ...value, ...known, floors: value.floors, ...(known.draft && { draft: value.draft }) } as Design;
 }
+
+export const NEWER_FORMAT = 'This design was made by a newer version of the app. Update the app to change it.';
