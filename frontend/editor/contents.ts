@@ -2,7 +2,7 @@ import { catalogItem } from '@planner/plan/catalogue';
 import { measuredFaces } from '@planner/plan/drawing';
 import { directionTo, leftOf, times } from '@planner/plan/geometry';
 import { cutsOf, labelPoint, layoutOf, roomOf, type Space, spaceAt } from '@planner/plan/layout';
-import type { Side } from '@planner/plan/model';
+import { SIDES } from '@planner/plan/model';
 import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
 import { focusOn, focusOnFace } from './focus';
 import { wayOf } from './forms/form';
@@ -15,8 +15,6 @@ export interface Listed {
   readonly label: string;
   readonly select: () => void;
 }
-
-const SIDES: readonly Side[] = ['left', 'right'];
 
 /** What is in a room, or with null, what is in none. */
 export function contentsOf(editor: Editor, space: Space | null): Listed[] {

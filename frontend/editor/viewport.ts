@@ -1,14 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import {
-  type Camera,
-  cameraFitting,
-  cameraPinning,
-  centreOfBox,
-  frameOfSize,
-  toPixels,
-  toPlan,
-} from '@planner/plan/drawing';
-import { type Box, clamp } from '@planner/plan/geometry';
+import { type Camera, cameraFitting, cameraPinning, frameOfSize, toPixels, toPlan } from '@planner/plan/drawing';
+import { type Box, centreOfBox, clamp } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 
 /** A room 4 m wide fits across a phone. */

@@ -1,4 +1,5 @@
 import { advance, cross, directionTo, distance, dot, leftOf, type Ring, type Segment } from '@planner/plan/geometry';
+import { ringsOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { type Finish, OUTDOORS } from './finishes';
 import { type Hole, holesIn } from './panels';
@@ -71,7 +72,7 @@ export function facadesOf(site: Site): Facade[] {
     ...outsides.flatMap((ring) => facadesOfRing(site, ring, OUTDOORS)),
     ...spaces.flatMap((space) => {
       const finish = site.finishOf(space);
-      return [space.outline, ...space.islands].flatMap((ring) => facadesOfRing(site, ring, finish));
+      return ringsOf(space).flatMap((ring) => facadesOfRing(site, ring, finish));
     }),
   ];
 }

@@ -1,6 +1,6 @@
 import { partsOf } from '@planner/plan/catalogue';
 import { advance, boxAround, type BoxSearch, dot, itemOutline, leftOf, minus } from '@planner/plan/geometry';
-import { intersect, reversed } from '@planner/plan/layout';
+import { intersect, reversed, ringsOf } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import type { Source } from './daylight';
 import { type Facade, mitredOff, offFacade } from './facades';
@@ -140,7 +140,7 @@ export function addWindowLight(
   const nearMm = opening.sillMm * WINDOW_LIGHT.throw;
   const farMm = Math.min(ceilingHeightMm, opening.sillMm + opening.heightMm) * WINDOW_LIGHT.throw;
   const paneMm = opening.widthMm / paneCount(opening.widthMm);
-  const room = [space.outline, ...space.islands].map(reversed);
+  const room = ringsOf(space).map(reversed);
   const pointAt = (sideMm: number, inMm: number): Point =>
     advance(advance(at, inwards, inMm), sideways, sideMm + inMm * slant);
   shade.paint(strength);

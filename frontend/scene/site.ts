@@ -1,4 +1,4 @@
-import { type Box, boxAround, type BoxSearch, indexByBox } from '@planner/plan/geometry';
+import { type Box, boxAround, type BoxSearch, centreOfBox, indexByBox, rounded } from '@planner/plan/geometry';
 import { type Cut, cutsOf, type Layout, ROUNDING_MM, type Space } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { type EdgeIndex, extentOf, indexEdges } from '@planner/plan/walking';
@@ -46,7 +46,7 @@ export interface Site {
 
 export function siteOf(layout: Layout, ceilingHeightMm: number): Site {
   const extent = extentOf(layout);
-  const origin = { x: Math.round((extent.minX + extent.maxX) / 2), y: Math.round((extent.minY + extent.maxY) / 2) };
+  const origin = rounded(centreOfBox(extent));
   const voids = cutsOf(layout)
     .filter(({ opening }) => opening.sillMm < ceilingHeightMm)
     .map((cut, order) => {

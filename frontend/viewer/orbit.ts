@@ -1,5 +1,14 @@
-import { centreOfBox } from '@planner/plan/drawing';
-import { advance, type Box, clamp, directionAt, dot, leftOf, minus, toRadians } from '@planner/plan/geometry';
+import {
+  advance,
+  type Box,
+  centreOfBox,
+  clamp,
+  directionAt,
+  dot,
+  leftOf,
+  minus,
+  toRadians,
+} from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { verticalFovFor, type View, type Viewport } from './view';
 

@@ -1,6 +1,5 @@
 import { type PerspectiveCamera, Vector3, Vector4 } from 'three';
-import { centreOfBox } from '@planner/plan/drawing';
-import { type Box, distance, toDegrees, toRadians, turnDeg } from '@planner/plan/geometry';
+import { type Box, centreOfBox, distance, toDegrees, toRadians, turnDeg } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import type { Spot } from '@planner/plan/walking';
 import { TERRACE_MM } from '@/scene/floors';

@@ -86,3 +86,15 @@ export const LIVING_ROOM: readonly Pair[] = [
   [1200, 3600],
   [0, 3600],
 ];
+
+/** 4,000 by 3,000, with a pier 200 wide and 400 deep in its top side. */
+export const ROOM_WITH_PIER: readonly Pair[] = [
+  [0, 0],
+  [2000, 0],
+  [2000, 400],
+  [2200, 400],
+  [2200, 0],
+  [4000, 0],
+  [4000, 3000],
+  [0, 3000],
+];

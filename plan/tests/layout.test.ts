@@ -9,6 +9,7 @@ import {
   LIVING_ROOM,
   loop,
   rectangle,
+  ROOM_WITH_PIER,
   turnedBy,
   wallBetween,
 } from './floors';
@@ -95,17 +96,7 @@ describe('the line drawn is the face measured', () => {
   });
 
   test('a wall is thinned so that it does not come through a narrow pier', () => {
-    const pier = [
-      [0, 0],
-      [2000, 0],
-      [2000, 400],
-      [2200, 400],
-      [2200, 0],
-      [4000, 0],
-      [4000, 3000],
-      [0, 3000],
-    ];
-    const floor = settled(floorOf(loop(pier, { thicknessMm: 300 })));
+    const floor = settled(floorOf(loop(ROOM_WITH_PIER, { thicknessMm: 300 })));
     expect(floor.walls.map(({ thicknessMm }) => thicknessMm)).toEqual([300, 200, 300, 200, 300, 300, 300, 300]);
     expect(areasOf(floor)).toEqual([12e6 - 80_000]);
   });

@@ -11,6 +11,7 @@ import {
   loop,
   openingIn,
   rectangle,
+  ROOM_WITH_PIER,
   turnedBy,
   wallBetween,
 } from './floors';
@@ -166,18 +167,7 @@ describe('changing a thickness changes no room', () => {
   });
 
   test('a wall that would come through a pier is refused', () => {
-    const floor = closed(
-      loop([
-        [0, 0],
-        [2000, 0],
-        [2000, 400],
-        [2200, 400],
-        [2200, 0],
-        [4000, 0],
-        [4000, 3000],
-        [0, 3000],
-      ]),
-    );
+    const floor = closed(loop(ROOM_WITH_PIER));
     expect(setThickness(floor, floor.walls[1].id, 300, 'right').refused).toMatch(/come through/);
   });
 });

@@ -1,4 +1,4 @@
-import type { Box } from '../geometry';
+import { type Box, centreOfBox } from '../geometry';
 import type { Point } from '../model';
 
 /** How the plan lies on a screen or a page: its scale, and where its origin falls in pixels. */
@@ -24,8 +24,6 @@ export const cameraPinning = (point: Point, pixel: Point, pxPerMm: number): Came
   xPx: pixel.x - point.x * pxPerMm,
   yPx: pixel.y - point.y * pxPerMm,
 });
-
-export const centreOfBox = (box: Box): Point => ({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 });
 
 /** A frame of pixels, less a margin on every side. */
 export const frameOfSize = (widthPx: number, heightPx: number, marginPx = 0): Box => ({

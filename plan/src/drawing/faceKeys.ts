@@ -1,5 +1,4 @@
-import { midpoint, mmAlong } from '../geometry';
-import { type Face, facesOf, facesOfWall, type Layout, remember } from '../layout';
+import { type Face, facesOf, facesOnSide, type Layout, remember } from '../layout';
 import type { Side } from '../model';
 
 /** Names a face so that it can be found again after an edit has moved it. */
@@ -8,15 +7,6 @@ export interface FaceKey {
   readonly side: Side;
   /** Partitions divide one side of a wall into several faces. They count from the wall's start. */
   readonly index: number;
-}
-
-export function facesOnSide(layout: Layout, wallId: string, side: Side): Face[] {
-  const frame = layout.frames.get(wallId);
-  if (!frame) return [];
-  const alongMm = (face: Face): number => mmAlong(frame, midpoint(face.from, face.to));
-  return facesOfWall(layout, wallId)
-    .filter((face) => face.walls.some((shown) => shown.wallId === wallId && shown.side === side))
-    .sort((a, b) => alongMm(a) - alongMm(b));
 }
 
 export function keyOfFace(layout: Layout, face: Face, wallId = face.walls[0].wallId): FaceKey {

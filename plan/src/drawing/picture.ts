@@ -1,6 +1,6 @@
 import { itemSymbol } from '../catalogue';
 import { advance, cross, doorSwing, openingOutline, pointOnWall, type Segment } from '../geometry';
-import { type Cut, cutsOf, type Layout, layoutOf, remember, solidsWithout } from '../layout';
+import { type Cut, cutsOf, type Layout, layoutOf, remember, ringsOf, solidsWithout } from '../layout';
 import type { Floor, PlacedItem } from '../model';
 import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 
@@ -11,11 +11,7 @@ const MOST_STACKED_ITEMS = 150;
 
 export const roomShapes = (layout: Layout): Shape[] =>
   ROOM_TINTS.map((fill, tint) => ({
-    path: ringsPath(
-      layout.spaces
-        .filter((_, index) => index % ROOM_TINTS.length === tint)
-        .flatMap((space) => [space.outline, ...space.islands]),
-    ),
+    path: ringsPath(layout.spaces.filter((_, index) => index % ROOM_TINTS.length === tint).flatMap(ringsOf)),
     fill,
   }));
 

@@ -1,5 +1,5 @@
 import { clamp, mmAlong, type WallFrame } from '../geometry';
-import { facesOfWall, type Layout, layoutOf } from '../layout';
+import { facesOfWall, facesOnSide, type Layout, layoutOf } from '../layout';
 import {
   DEFAULT_OPENING_SIZES,
   type Design,
@@ -60,8 +60,7 @@ export function cornersBeside(layout: Layout, opening: Opening, side: Side): [st
   const frame = layout.frames.get(opening.wallId);
   if (!frame) return [0, 0];
   const middleMm = opening.offsetMm + opening.widthMm / 2;
-  const stretch = facesOfWall(layout, opening.wallId)
-    .filter((face) => face.walls.some((shown) => shown.wallId === opening.wallId && shown.side === side))
+  const stretch = facesOnSide(layout, opening.wallId, side)
     .map((face) => [mmAlong(frame, face.from), mmAlong(frame, face.to)].sort((a, b) => a - b))
     .find(([startMm, endMm]) => startMm <= middleMm && middleMm <= endMm) ?? [0, frame.lengthMm];
   return [Math.round(stretch[0]), Math.round(stretch[1])];

@@ -23,6 +23,8 @@ export function boxAround(points: readonly Point[], marginMm = 0): Box {
   return { minX: minX - marginMm, minY: minY - marginMm, maxX: maxX + marginMm, maxY: maxY + marginMm };
 }
 
+export const centreOfBox = (box: Box): Point => ({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 });
+
 /** Gives the things whose boxes touch the one asked about. */
 export type BoxSearch<T> = (box: Box) => T[];
 

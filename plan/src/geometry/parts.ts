@@ -1,4 +1,4 @@
-import type { Opening, PlacedItem, Point, Wall, WallEnd } from '../model';
+import type { Opening, PlacedItem, Point, Side, Wall, WallEnd } from '../model';
 import { advance, directionAt, leftOf } from './point';
 import type { Ring } from './ring';
 import type { Segment } from './segment';
@@ -46,6 +46,9 @@ export const mmAlong = ({ from, along }: WallFrame, point: Point): number =>
 export const mmLeftOf = ({ from, left }: WallFrame, point: Point): number =>
   (point.x - from.x) * left.x + (point.y - from.y) * left.y;
 
+/** How far to the left of the wall's line one of its faces lies. */
+export const faceLineMm = (frame: WallFrame, side: Side): number => (side === 'left' ? frame.leftMm : -frame.rightMm);
+
 /** A stretch of a wall's body, clockwise from its left face. */
 export function bodyOutline(frame: WallFrame, fromMm = 0, toMm = frame.lengthMm, overhangMm = 0): Ring {
   const leftMm = frame.leftMm + overhangMm;
@@ -74,11 +77,7 @@ export function doorSwing(
 ): DoorSwing {
   const back = { x: -frame.along.x, y: -frame.along.y };
   return {
-    hinge: pointOnWall(
-      frame,
-      offsetMm + (hinge === 'end' ? widthMm : 0),
-      swing === 'left' ? frame.leftMm : -frame.rightMm,
-    ),
+    hinge: pointOnWall(frame, offsetMm + (hinge === 'end' ? widthMm : 0), faceLineMm(frame, swing)),
     shut: hinge === 'end' ? back : frame.along,
     open: swing === 'left' ? frame.left : leftOf(back),
   };

@@ -1,6 +1,7 @@
 import {
   advance,
   boxAround,
+  centreOfBox,
   cross,
   directionTo,
   distance,
@@ -32,7 +33,7 @@ const HALF_GAP_MM = JOIN_MM / 2 + 0.125;
 const PINCH_MM = 2 * HALF_GAP_MM * Math.SQRT2;
 const HORIZON_MM = 1000;
 
-const ringsOf = ({ outline, islands }: Space): Ring[] => [outline, ...islands];
+export const ringsOf = ({ outline, islands }: Space): Ring[] => [outline, ...islands];
 
 export const spaceContains = ({ outline, islands }: Space, point: Point): boolean =>
   ringContains(outline, point) && !islands.some((island) => ringContains(island, point));
@@ -114,8 +115,7 @@ export function airAround(masonry: readonly Ring[]): Air {
 export function fitsCircle(space: Space, diameterMm: number): boolean {
   const radiusMm = diameterMm / 2;
   if (space.areaMm2 < Math.PI * radiusMm ** 2) return false;
-  const { minX, minY, maxX, maxY } = boxAround(space.outline);
-  const middle = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const middle = centreOfBox(boxAround(space.outline));
   const rings = ringsOf(space);
   const fitsInMiddle =
     spaceContains(space, middle) &&

@@ -1,5 +1,5 @@
 import type { Floor, Wall } from '../model';
-import { airAround, fitsCircle } from './air';
+import { airAround, fitsCircle, ringsOf } from './air';
 import { masonryOf } from './masonry';
 import { remember } from './remember';
 import { settleWalls } from './settle';
@@ -14,8 +14,7 @@ function deriveShell(drawn: readonly Wall[]): Shell {
   const { walls, frames } = settleWalls(drawn);
   const { outsides, enclosed } = airAround(masonryOf(frames));
   const spaces = enclosed.filter((space) => fitsCircle(space, STANDING_ROOM_MM));
-  const solids = [...outsides];
-  for (const { outline, islands } of spaces) solids.push(outline, ...islands);
+  const solids = [...outsides, ...spaces.flatMap(ringsOf)];
   return { walls, frames: new Map(frames.map((frame) => [frame.wall.id, frame])), solids, outsides, spaces };
 }
 

@@ -1,4 +1,4 @@
-import { boxAround, type BoxSearch, mmAlong, mmLeftOf, type Segment, type WallFrame } from '../geometry';
+import { boxAround, type BoxSearch, faceLineMm, mmAlong, mmLeftOf, type Segment, type WallFrame } from '../geometry';
 import type { Side } from '../model';
 import { ROUNDING_MM } from './tolerances';
 
@@ -20,7 +20,7 @@ export function exposuresOn(edge: Segment, search: BoxSearch<WallFrame>): Exposu
     if (toMm - fromMm <= ROUNDING_MM) continue;
     // Air is to an edge's left, so an edge that runs with the wall is its left face.
     const side = endMm > startMm ? 'left' : 'right';
-    const startOffMm = mmLeftOf(frame, edge.from) - (side === 'left' ? frame.leftMm : -frame.rightMm);
+    const startOffMm = mmLeftOf(frame, edge.from) - faceLineMm(frame, side);
     const slope = (mmLeftOf(frame, edge.to) - mmLeftOf(frame, edge.from)) / (endMm - startMm);
     const isOnFace = (alongMm: number): boolean =>
       Math.abs(startOffMm + slope * (alongMm - startMm)) <= 2 * ROUNDING_MM;

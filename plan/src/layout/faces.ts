@@ -4,11 +4,15 @@ import {
   distance,
   distanceToSegment,
   edgesOf,
+  midpoint,
+  mmAlong,
   pointOnWall,
   type Ring,
   times,
   type WallFrame,
 } from '../geometry';
+import type { Side } from '../model';
+import { ringsOf } from './air';
 import { exposuresOn } from './exposure';
 import { buriedMm, framesNear, spaceAt } from './queries';
 import { ROUNDING_MM } from './tolerances';
@@ -57,9 +61,7 @@ const known = new WeakMap<Layout['solids'], readonly Face[]>();
 /** Every length that a tape could take along a wall, indoors and out. */
 export function facesOf(layout: Layout): readonly Face[] {
   const faces = known.get(layout.solids) ?? [
-    ...layout.spaces.flatMap((space) =>
-      [space.outline, ...space.islands].flatMap((ring) => facesRound(layout, ring, space)),
-    ),
+    ...layout.spaces.flatMap((space) => ringsOf(space).flatMap((ring) => facesRound(layout, ring, space))),
     ...[...layout.frames.values()].flatMap((frame) => (frame.wall.body ? [] : [lineAsFace(layout, frame)])),
     ...layout.outsides.flatMap((ring) => facesRound(layout, ring, null)),
   ];
@@ -70,3 +72,13 @@ export function facesOf(layout: Layout): readonly Face[] {
 /** Those that look into a room come first. */
 export const facesOfWall = (layout: Layout, wallId: string): Face[] =>
   facesOf(layout).filter(({ walls }) => walls.some((wall) => wall.wallId === wallId));
+
+/** In order from the wall's start. */
+export function facesOnSide(layout: Layout, wallId: string, side: Side): Face[] {
+  const frame = layout.frames.get(wallId);
+  if (!frame) return [];
+  const alongMm = (face: Face): number => mmAlong(frame, midpoint(face.from, face.to));
+  return facesOfWall(layout, wallId)
+    .filter((face) => face.walls.some((shown) => shown.wallId === wallId && shown.side === side))
+    .sort((a, b) => alongMm(a) - alongMm(b));
+}

@@ -1,4 +1,4 @@
-export { spaceContains } from './air';
+export { ringsOf, spaceContains } from './air';
 export * from './corners';
 export * from './derive';
 export * from './faces';

@@ -9,7 +9,7 @@ import {
   type Room,
   WALL_THICKNESS_MM,
 } from '../model';
-import { spaceContains } from './air';
+import { ringsOf, spaceContains } from './air';
 import { layoutOf } from './derive';
 import { facesOf } from './faces';
 import { labelPoint, spaceAt, spacesNear } from './queries';
@@ -37,8 +37,12 @@ const keyOf = (wallIds: readonly string[]): string => [...wallIds].sort().join()
 function spaceOfAnchor(layout: Layout, anchor: Point): Space | undefined {
   const direct = spaceAt(layout, anchor);
   if (direct || !layout.outsides.some((ring) => ringContains(ring, anchor))) return direct;
-  const gapMm = ({ outline, islands }: Space): number =>
-    Math.min(...[outline, ...islands].flatMap(edgesOf).map((edge) => distanceToSegment(anchor, edge)));
+  const gapMm = (space: Space): number =>
+    Math.min(
+      ...ringsOf(space)
+        .flatMap(edgesOf)
+        .map((edge) => distanceToSegment(anchor, edge)),
+    );
   return spacesNear(layout)(boxAround([anchor], WALL_THICKNESS_MM.max)).sort((a, b) => gapMm(a) - gapMm(b))[0];
 }
 

@@ -1,6 +1,6 @@
 import { edgesOf, frameOf, type Ring, type WallFrame } from '../geometry';
 import type { Wall } from '../model';
-import { airAround, fitsCircle } from './air';
+import { airAround, fitsCircle, ringsOf } from './air';
 import { type Exposure, exposuresOn } from './exposure';
 import { indexFrames } from './frameSearch';
 import { masonryOf } from './masonry';
@@ -32,6 +32,6 @@ export function neighboursOfUndecided(walls: readonly Wall[]): Map<WallFrame, Ne
 
   const { outsides, enclosed } = airAround(masonryOf(frames));
   note(outsides, null);
-  for (const space of enclosed) note([space.outline, ...space.islands], space);
+  for (const space of enclosed) note(ringsOf(space), space);
   return neighbours;
 }

@@ -16,7 +16,7 @@ import {
   type WallFrame,
 } from '../geometry';
 import type { Point } from '../model';
-import { spaceContains } from './air';
+import { ringsOf, spaceContains } from './air';
 import { cornersOf } from './corners';
 import { framesThrough, indexFrames } from './frameSearch';
 import { subtract } from './polygons';
@@ -37,9 +37,9 @@ export const spaceAt = (layout: Layout, point: Point): Space | undefined =>
   spacesNear(layout)(boxAround([point])).find((space) => spaceContains(space, point));
 
 /** The point furthest from the room's walls. */
-export const labelPoint = remember(({ outline, islands }: Space): Point => {
+export const labelPoint = remember((space: Space): Point => {
   const [x, y] = polylabel(
-    [outline, ...islands].map((ring) => ring.map((point) => [point.x, point.y])),
+    ringsOf(space).map((ring) => ring.map((point) => [point.x, point.y])),
     LABEL_PRECISION_MM,
   );
   return { x, y };

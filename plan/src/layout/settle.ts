@@ -1,5 +1,6 @@
 import { cross, distanceToSegment, dot, edgesOf, frameOf, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
-import { type Side, type Wall, type WallBody, WALL_THICKNESS_MM } from '../model';
+import { ringsOf } from './air';
+import { type Side, SIDES, type Wall, WALL_THICKNESS_MM, type WallBody } from '../model';
 import { cornersOf } from './corners';
 import { type Neighbour, neighboursOfUndecided } from './neighbours';
 import { JOIN_MM, PARALLEL_SINE } from './tolerances';
@@ -21,7 +22,6 @@ interface Divide {
 
 export const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
 
-const SIDES: readonly Side[] = ['left', 'right'];
 const sharedMm = (a: Neighbour, b: Neighbour): number => Math.min(a.toMm, b.toMm) - Math.max(a.fromMm, b.fromMm);
 
 function dividesOf(neighbours: readonly Neighbour[]): Divide[] {
@@ -85,7 +85,7 @@ function thicknessThatFits(frame: WallFrame, side: Side, neighbours: readonly Ne
   const sign = side === 'left' ? 1 : -1;
   const rooms = new Set(neighbours.flatMap(({ space, ...rest }) => (space && rest.side !== side ? [space] : [])));
   let thicknessMm = frame.wall.thicknessMm;
-  for (const edge of [...rooms].flatMap(({ outline, islands }) => [outline, ...islands].flatMap(edgesOf))) {
+  for (const edge of [...rooms].flatMap(ringsOf).flatMap(edgesOf)) {
     const startMm = mmAlong(frame, edge.from);
     const endMm = mmAlong(frame, edge.to);
     const fromMm = Math.max(0, Math.min(startMm, endMm));

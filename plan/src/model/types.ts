@@ -4,7 +4,8 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
 
 /** Seen from the wall's start. The left normal is (dy, -dx). */
-export type Side = 'left' | 'right';
+export const SIDES = ['left', 'right'] as const;
+export type Side = (typeof SIDES)[number];
 export type WallEnd = 'start' | 'end';
 export type WallBody = Side | 'centre';
 export type OpeningType = 'door' | 'window' | 'doorway';

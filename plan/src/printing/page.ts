@@ -1,5 +1,5 @@
-import { cameraPinning, centreOfBox, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
-import { advance, type Box, boxAround, doorSwing } from '../geometry';
+import { cameraPinning, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
+import { advance, type Box, boxAround, centreOfBox, doorSwing } from '../geometry';
 import { boundsOf, type Cut, cutsOf, layoutOf } from '../layout';
 import type { Design, Floor, Point } from '../model';
 import { caption, generousEms, type PrintedWords, type Printout, type Size } from './printout';

@@ -1,5 +1,5 @@
-import { advance, directionTo, distance, dot, minus, mmAlong, type WallFrame } from '../geometry';
-import { type Face, facesOf, facesOfWall, JOIN_MM, type Layout, layoutOf } from '../layout';
+import { advance, directionTo, distance, dot, faceLineMm, minus, type WallFrame } from '../geometry';
+import { type Face, facesOf, facesOfWall, facesOnSide, JOIN_MM, type Layout, layoutOf } from '../layout';
 import { type Floor, isRefusal, type Outcome, type Point, refuse, type Side, type Units, type WallEnd } from '../model';
 import { keepingRooms, shiftedWalls, withCarriedWalls } from './apply';
 import { allBy, carry, type Shifts, STILL } from './carry';
@@ -93,18 +93,15 @@ export function resizeFace(
 export function wallSpan(layout: Layout, wallId: string): (Face & { readonly side: Side }) | undefined {
   const frame = layout.frames.get(wallId);
   if (!frame) return undefined;
-  const faces = facesOfWall(layout, wallId);
   const spans = (['right', 'left'] as const).flatMap((side) => {
-    const sign = side === 'left' ? 1 : -1;
-    const onSide = faces
-      .filter(({ walls }) => walls.some((wall) => wall.wallId === wallId && wall.side === side))
-      .sort((a, b) => sign * (mmAlong(frame, a.from) - mmAlong(frame, b.from)));
+    const onSide = facesOnSide(layout, wallId, side);
+    if (side === 'right') onSide.reverse();
     const indoors = onSide.filter(({ space }) => space);
     const parts = indoors.length > 0 ? indoors : onSide;
     if (parts.length === 0) return [];
     const { from, space } = parts[0];
     const { to } = parts[parts.length - 1];
-    const isDrawnFace = (side === 'left' ? frame.leftMm : frame.rightMm) === 0;
+    const isDrawnFace = faceLineMm(frame, side) === 0;
     const span = {
       from,
       to,

@@ -1,14 +1,12 @@
-import { facesOnSide, measuredFaces } from '../drawing';
-import { distance, frameOf, midpoint, minus, mmLeftOf, pointOnWall, rounded, times, type WallFrame } from '../geometry';
-import { type Face, JOIN_MM, type Layout, layoutOf } from '../layout';
-import { type Floor, type Side, type Wall, WALL_LENGTH_MM } from '../model';
+import { measuredFaces } from '../drawing';
+import { distance, faceLineMm, frameOf, midpoint, minus, mmLeftOf, pointOnWall, rounded, times } from '../geometry';
+import { type Face, facesOnSide, JOIN_MM, type Layout, layoutOf } from '../layout';
+import { type Floor, type Wall, WALL_LENGTH_MM } from '../model';
 import { nearest } from '../snapping';
 
 /** The wall to offer first: a pixel's error matters least on the longest. */
 export const longestFace = (layout: Layout): Face | undefined =>
   nearest(measuredFaces(layout), ({ lengthMm }) => -lengthMm);
-
-const faceLineMm = (frame: WallFrame, side: Side): number => (side === 'left' ? frame.leftMm : -frame.rightMm);
 
 /** Several walls can make one face. A hair's step between them grows with the plan, and would cut that face in two. */
 export function keptFlush(walls: readonly Wall[], { walls: [first, ...others] }: Face): readonly Wall[] {

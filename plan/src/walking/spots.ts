@@ -2,6 +2,7 @@ import {
   advance,
   type Box,
   boxAround,
+  centreOfBox,
   directionAt,
   directionTo,
   distance,
@@ -120,8 +121,7 @@ export function startPose(obstacles: Obstacles): Pose {
     const middle = roomiestSpot(obstacles, space);
     if (middle) return takingInTheView(obstacles, space, middle);
   }
-  const { minX, minY, maxX, maxY } = extentOf(layout);
-  const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const centre = centreOfBox(extentOf(layout));
   if (isFreeSpot(obstacles, centre, ELBOW_ROOM_MM)) return { ...centre, headingDeg: longestViewDeg(obstacles, centre) };
   const spot = searchOutwards(centre, Infinity, (point) => isFreeSpot(obstacles, point, VIEWING_DISTANCE_MM)) ?? centre;
   return { ...spot, headingDeg: headingDeg(directionTo(spot, centre)) };
