@@ -40,11 +40,17 @@ export class Account {
     return Promise.all(designs.filter(({ deletedAt }) => !deletedAt).map(({ id }) => this.design(id)));
   }
 
+  /** The browser gets a sign-in of its own, so that signing out there leaves `call` working. */
+  async signInOn(page: Page): Promise<void> {
+    const credentials = { email: this.user.email, password: PASSWORD };
+    const session = await ask<SignedIn>(`${this.serverUrl}/auth/login`, 'POST', credentials);
+    await page.goto(`${this.serverUrl}/health`);
+    await page.evaluate((text) => localStorage.setItem('planner.session', text), JSON.stringify(session));
+  }
+
   /** Starts the app on Designs, signed in without the form. */
   async openApp(page: Page): Promise<void> {
-    await page.goto(`${this.serverUrl}/health`);
-    const session = JSON.stringify({ token: this.token, user: this.user });
-    await page.evaluate((text) => localStorage.setItem('planner.session', text), session);
+    await this.signInOn(page);
     await page.goto(this.serverUrl);
     await page.getByRole('heading', { name: 'Designs', exact: true }).waitFor();
   }
