@@ -1,5 +1,5 @@
 import { ImagingError } from '../src/imaging/types';
-import { Client, DAY_MS, describeApi, refusal, until, sceneForEachTest } from './support/client';
+import { aDesign, Client, DAY_MS, describeApi, refusal, until, sceneForEachTest } from './support/client';
 import { startTestServer } from './support/testServer';
 
 const never = () => new Promise(() => {});
@@ -11,6 +11,8 @@ describeApi('AI runs', (scene) => {
   let imageUrl: string;
   const trace = (key?: string) => importPlan(scene.ann, imageUrl, key);
   const redesign = (rest = {}) => scene.ann.call('POST /ai/redesign', { imageUrl, prompt: 'blue', ...rest });
+  const unsaved = async (kind: string, user = scene.ann) =>
+    (await user.call(`GET /ai/${kind}/unsaved`).expect(200)).body;
   /** Holds runs until the function that it gives is called. */
   const holdRuns = () => {
     let letGo = () => {};
@@ -93,6 +95,61 @@ describeApi('AI runs', (scene) => {
     letGo();
     await trace('key').expect(200);
     expect([scene.server.imaging.runs, await runsOf(scene.ann)]).toEqual([1, 1]);
+  });
+
+  test.each([
+    ['plan-import', trace],
+    ['redesign', redesign],
+  ])('a %s whose caller has gone is found again without its key, by its owner alone', async (kind, run) => {
+    const letGo = holdRuns();
+    const lost = run();
+    lost.catch(() => {});
+    await until(() => scene.server.imaging.runs > 0);
+    lost.abort();
+    expect(await unsaved(kind)).toEqual({ isRunning: true });
+    letGo();
+    await until(async () => !(await unsaved(kind)).isRunning);
+
+    const { latest } = await unsaved(kind, await scene.ann.signIn());
+    await scene.ann.call(`GET ${latest.resultUrl ?? latest.underlay.imageUrl}`).expect(200);
+    expect(await unsaved(kind, await scene.guest.register())).toEqual({ isRunning: false });
+    expect(await unsaved(kind === 'redesign' ? 'plan-import' : 'redesign')).toEqual({ isRunning: false });
+    expect(await runsOf(scene.ann)).toBe(1);
+  });
+
+  test('unsaved redesigns come up newest first, until each is in a gallery or removed', async () => {
+    const design = await scene.ann.save();
+    const older = (await redesign()).body;
+    scene.server.clock.aheadMs = 1000;
+    const newer = (await redesign()).body;
+    await redesign({ designId: design.id }).expect(200);
+    expect((await unsaved('redesign')).latest).toEqual(newer);
+    await scene.ann.call(`DELETE /redesigns/${newer.id}`).expect(204);
+    expect((await unsaved('redesign')).latest).toEqual(older);
+    await scene.ann.call(`PATCH /redesigns/${older.id}`, { designId: design.id }).expect(200);
+    expect(await unsaved('redesign')).toEqual({ isRunning: false });
+  });
+
+  test('an import is unsaved until its design arrives, and does not come back when that is deleted', async () => {
+    const { body } = await trace();
+    expect((await unsaved('plan-import')).latest).toEqual(body);
+    await scene.ann.save(aDesign({ id: body.designId }));
+    expect(await unsaved('plan-import')).toEqual({ isRunning: false });
+    await scene.ann.call(`DELETE /designs/${body.designId}?version=1`).expect(204);
+    expect(await unsaved('plan-import')).toEqual({ isRunning: false });
+  });
+
+  test('a run that failed or died with its server is not offered, nor waited for', async () => {
+    scene.server.imaging.before = () => Promise.reject(new ImagingError('cannot_act', 'The reason.'));
+    await redesign().expect(422);
+    const letGo = holdRuns();
+    const stuck = Promise.resolve(redesign());
+    await until(() => scene.server.imaging.runs === 2);
+    const next = await startTestServer({ store: scene.server.store, now: () => Date.now() + 1 });
+    expect(await unsaved('redesign', new Client(next.url, scene.ann.token))).toEqual({ isRunning: false });
+    await next.close();
+    letGo();
+    await stuck;
   });
 
   test('a key that is used again for another picture is another run', async () => {

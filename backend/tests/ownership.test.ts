@@ -39,6 +39,8 @@ const ATTEMPTS: Record<string, (theirs: Belongings, own: Belongings) => Attempt[
     ['', { prompt: 'blue', imageUrl, maskUrl: theirs.imageUrl }],
     ['', { prompt: 'blue', imageUrl, designId: theirs.design.id }],
   ],
+  'GET /ai/plan-import/unsaved': () => [],
+  'GET /ai/redesign/unsaved': () => [],
   'GET /designs/:id/redesigns': ({ design }) => [[design.id]],
   'GET /redesigns/:id': ({ redesignId }) => [[redesignId]],
   'PATCH /redesigns/:id': (theirs, own) => [

@@ -1,3 +1,4 @@
+import type { TracedPlan } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AiUsage } from '@/components/photo/AiUsage';
@@ -8,14 +9,16 @@ import { Failure } from '@/components/photo/Failure';
 import { Invitation } from '@/components/photo/Invitation';
 import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RunProgress } from '@/components/photo/RunProgress';
-import { Button, Callout, Page, Txt } from '@/components/ui';
+import { UnsavedOffer } from '@/components/photo/UnsavedOffer';
+import { Button, Page, Txt } from '@/components/ui';
 import { type RunStage, useAiRun } from '@/hooks/useAiRun';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { type Upload, uploadPhoto } from '@/services/ai';
+import { useUnsaved } from '@/hooks/useUnsaved';
+import { tracePlan, type Upload, uploadPhoto } from '@/services/ai';
 import { type Framing, turnedClockwise, WHOLE_PHOTO } from '@/services/framing';
 import { notify } from '@/services/notices';
 import type { Photo } from '@/services/photos';
-import { importPlan, startByHand, unfinishedImport } from '@/services/planImport';
+import { keepDraft, startByHand } from '@/services/planImport';
 import { useAccount } from '@/stores/account';
 import type { ScreenProps } from './routes';
 
@@ -31,22 +34,21 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
   const isOnline = useIsOnline();
   const { checkAllowance, ...run } = useAiRun();
   const [choice, setChoice] = useState<Choice>();
-  const [unfinished, setUnfinished] = useState<Upload>();
-
-  const userId = user?.id;
-  useEffect(() => {
-    if (userId)
-      void unfinishedImport(userId).then((upload) => (upload ? setUnfinished(upload) : void checkAllowance()));
-  }, [userId, checkAllowance]);
+  const unsaved = useUnsaved<TracedPlan>('plan-import');
+  useEffect(() => void checkAllowance(), [checkAllowance]);
   if (!user) return null;
 
-  function open({ id, name }: Design): void {
-    if (navigation.isFocused()) navigation.replace('Editor', { designId: id });
-    else notify(`“${name}” is ready in Designs.`);
+  function open(design?: Design): void {
+    if (!design) return;
+    if (navigation.isFocused()) navigation.replace('Editor', { designId: design.id });
+    else notify(`“${design.name}” is ready in Designs.`);
   }
+
+  const openDraft = (traced: TracedPlan): void => open(keepDraft(user, traced));
 
   function choose(next?: Choice): void {
     run.forgetFailure();
+    if (!next) unsaved.reload();
     setChoice(next);
   }
 
@@ -60,12 +62,11 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
     // Leaving during the upload cancels the run. Once it is sent, its draft is kept.
     if (!navigation.isFocused()) return;
     report('working');
-    open(await importPlan(user, upload));
+    openDraft(await tracePlan(upload.imageUrl));
   };
 
   const convert = (chosen: Choice): void =>
     run.start(async (report) => analyse(await uploaded(chosen, report), report));
-  const resume = (upload: Upload): void => run.start((report) => analyse(upload, report), true);
 
   const drawByHand = (chosen: Choice): void => {
     // If the photo cannot be uploaded, that must not stand between the user and drawing.
@@ -80,12 +81,7 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
           Photograph a floor plan flat and straight on, or choose one from a brochure. You get a draft that you can edit
           and walk through.
         </Invitation>
-        <Failure of={run.error} />
-        {unfinished && (
-          <Callout message="Your last import was interrupted. Finishing it will not be counted twice.">
-            <Button label="Finish it" compact disabled={!isOnline} onPress={() => resume(unfinished)} />
-          </Callout>
-        )}
+        <UnsavedOffer unsaved={unsaved} noun="import" onOpen={openDraft} />
         <PhotoButtons onPhoto={(photo) => choose({ photo, framing: WHOLE_PHOTO })} />
       </>
     );

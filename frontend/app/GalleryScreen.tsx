@@ -5,14 +5,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ConnectionNote } from '@/components/photo/ConnectionNote';
 import { Failure } from '@/components/photo/Failure';
 import { Invitation } from '@/components/photo/Invitation';
+import { DeleteButton } from '@/components/redesign/DeleteButton';
 import { captionOf, RedesignView } from '@/components/redesign/RedesignView';
-import { Button, Card, Page, PrivateImage, Sheet, Tappable, Txt } from '@/components/ui';
+import { Button, Card, Page, PrivateImage, Tappable, Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useTask } from '@/hooks/useTask';
 import { formatDay } from '@/services/dates';
-import { deleteRedesign, galleryPath, sendWaitingDesigns } from '@/services/gallery';
+import { galleryPath, sendWaitingDesigns } from '@/services/gallery';
 import { useDesignSummaries } from '@/stores/library';
 import type { ScreenProps } from './routes';
 
@@ -75,30 +75,6 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>): Re
         onPress={() => navigation.navigate('Redesign', { designId })}
       />
     </Page>
-  );
-}
-
-function DeleteButton({ redesign, onDeleted }: { redesign: Redesign; onDeleted: () => void }): ReactElement {
-  const [isAsking, setAsking] = useState(false);
-  const { run, running, error } = useTask<'delete'>();
-  const close = (): void => setAsking(false);
-  return (
-    <>
-      <Button label="Delete" icon="trash-outline" look="destructive" compact onPress={() => setAsking(true)} />
-      {isAsking && (
-        <Sheet title="Delete this redesign?" onClose={close}>
-          <Txt color="softInk">It will be removed from the gallery. This cannot be undone.</Txt>
-          <Failure of={error} />
-          <Button
-            label="Delete redesign"
-            look="destructive"
-            busy={Boolean(running)}
-            onPress={() => run('delete', () => deleteRedesign(redesign).then(onDeleted))}
-          />
-          <Button label="Keep it" look="plain" onPress={close} />
-        </Sheet>
-      )}
-    </>
   );
 }
 

@@ -8,6 +8,8 @@ import { Failure } from '@/components/photo/Failure';
 import { Invitation } from '@/components/photo/Invitation';
 import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RunProgress } from '@/components/photo/RunProgress';
+import { UnsavedOffer } from '@/components/photo/UnsavedOffer';
+import { DeleteButton } from '@/components/redesign/DeleteButton';
 import { GalleryChoiceSheet } from '@/components/redesign/GalleryChoiceSheet';
 import { LeaveGuard } from '@/components/redesign/LeaveGuard';
 import { MaskPainter } from '@/components/redesign/MaskPainter';
@@ -15,11 +17,13 @@ import { REDESIGNERS } from '@/components/redesign/redesigners';
 import { RedesignView } from '@/components/redesign/RedesignView';
 import type { Stroke } from '@/components/redesign/strokes';
 import { WishForm } from '@/components/redesign/WishForm';
-import { Button, Callout, Page } from '@/components/ui';
+import { Button, Callout, Page, Txt } from '@/components/ui';
 import { useAiRun } from '@/hooks/useAiRun';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUnsaved } from '@/hooks/useUnsaved';
 import { sendWaitingDesigns } from '@/services/gallery';
+import { notify } from '@/services/notices';
 import type { Photo } from '@/services/photos';
 import { RedesignSession } from '@/services/RedesignSession';
 import { pngOf } from '@/services/svgPicture';
@@ -28,11 +32,10 @@ import { useAccount } from '@/stores/account';
 import { useDesignSummaries } from '@/stores/library';
 import type { ScreenProps } from './routes';
 
-/** The latest picture stays until there is another, so that going back to the request does not lose a run. */
+/** The latest picture stays at hand until there is another. */
 interface Result {
   readonly redesign: Redesign;
   readonly isShown: boolean;
-  readonly isKept: boolean;
 }
 
 export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): ReactElement | null {
@@ -40,6 +43,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   const isOnline = useIsOnline();
   const summaries = useDesignSummaries();
   const { body: server } = useAnswer<{ redesigner: keyof typeof REDESIGNERS }>('/ai');
+  const unsaved = useUnsaved<Redesign>('redesign');
   const { checkAllowance, ...run } = useAiRun();
   const [session, setSession] = useState<RedesignSession>();
   const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
@@ -56,13 +60,20 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
 
   function choosePhoto(photo?: Photo): void {
     run.forgetFailure();
+    unsaved.reload();
     setStrokes([]);
     setSession(photo && new RedesignSession(photo));
   }
 
   function show(redesign: Redesign): void {
     setChoosingGallery(false);
-    setResult({ redesign, isShown: true, isKept: Boolean(redesign.designId) });
+    setResult({ redesign, isShown: true });
+    unsaved.reload();
+  }
+
+  function forgetResult(): void {
+    setResult(undefined);
+    unsaved.reload();
   }
 
   function generate(current: RedesignSession): void {
@@ -74,15 +85,11 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
       if (!navigation.isFocused()) return;
       report('working');
       show(await current.generate({ ...pictures, ...asked, designId }));
+      if (!navigation.isFocused()) notify(`Your redesign is ready in ${designId ? 'the gallery' : 'Redesign photo'}.`);
     });
   }
 
-  function loss(): string | undefined {
-    if (run.stage === 'working')
-      return designId ? undefined : 'The picture that is being made will be counted, and lost.';
-    if (result) return result.isKept ? undefined : 'Your redesign has not been saved, and will be lost.';
-    return strokes.length > 0 || wish.prompt.trim() ? 'What you have marked and typed will be lost.' : undefined;
-  }
+  const hasUnsentWish = run.stage !== 'working' && !(session && result) && (strokes.length > 0 || wish.prompt.trim());
 
   function request(current: RedesignSession): ReactElement {
     const isLocked = run.stage !== undefined;
@@ -135,21 +142,23 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
     const home = summaries.find(({ id }) => id === shown.redesign.designId);
     return (
       <>
-        <RedesignView
-          redesign={shown.redesign}
-          onSaved={() => setResult((last) => last && { ...last, isKept: true })}
-        />
+        <RedesignView redesign={shown.redesign} />
         {home ? (
           <Callout message={`Saved in the gallery of “${home.name}”.`}>
             <Button label="Open gallery" compact onPress={() => navigation.popTo('Gallery', { designId: home.id })} />
           </Callout>
         ) : (
-          <Button
-            label="Save to a gallery"
-            icon="albums-outline"
-            disabled={!isOnline}
-            onPress={() => setChoosingGallery(true)}
-          />
+          <>
+            <Button
+              label="Save to a gallery"
+              icon="albums-outline"
+              disabled={!isOnline}
+              onPress={() => setChoosingGallery(true)}
+            />
+            <Txt kind="caption" color="softInk" centred>
+              Outside a gallery, a redesign is kept here for 30 days.
+            </Txt>
+          </>
         )}
         <Button
           label="Try something else"
@@ -157,24 +166,26 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
           compact
           onPress={() => setResult({ ...shown, isShown: false })}
         />
+        {!home && <DeleteButton redesign={shown.redesign} onDeleted={forgetResult} />}
       </>
     );
   }
 
   // Each step starts at the top of the page.
-  const step = !session ? 'photo' : result?.isShown ? 'result' : 'request';
+  const step = result?.isShown ? 'result' : session ? 'request' : 'photo';
   return (
     <Page key={step} title="Redesign photo" onBack={() => navigation.goBack()}>
-      {!session && (
+      {step === 'photo' && (
         <>
           <Invitation icon="sparkles-outline" title="Try it in your own room">
             Start with a photo of the room. Then add furniture from the catalogue, or describe a change.
           </Invitation>
+          <UnsavedOffer unsaved={unsaved} noun="redesign" onOpen={show} />
           {redesigner && <Callout message={redesigner.ability} />}
           <PhotoButtons onPhoto={choosePhoto} />
         </>
       )}
-      {session && (result?.isShown ? outcome(result) : request(session))}
+      {result?.isShown ? outcome(result) : session && request(session)}
       <AiUsage />
       {result && isChoosingGallery && (
         <GalleryChoiceSheet
@@ -184,7 +195,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
           onClose={() => setChoosingGallery(false)}
         />
       )}
-      <LeaveGuard loss={loss()} />
+      <LeaveGuard loss={hasUnsentWish ? 'What you have marked and typed will be lost.' : undefined} />
     </Page>
   );
 }

@@ -13,7 +13,7 @@ export interface Pixels {
   readonly channels: 1 | 2 | 3 | 4;
 }
 
-export interface Tracing extends Omit<TracedPlan, 'underlay'> {
+export interface Tracing extends Omit<TracedPlan, 'designId' | 'underlay'> {
   readonly underlay: { readonly picture: Picture; readonly widthMm: number; readonly heightMm: number };
 }
 

@@ -46,6 +46,8 @@ export function signedInRoutes({ accounts, purge, designs, media, billing, ai, g
     'GET /ai': [answer(200, () => ({ redesigner: ai.redesigner }))],
     'POST /ai/plan-import': [json, answer(200, (c) => ai.importPlan(c.caller, c.body, c.idempotencyKey))],
     'POST /ai/redesign': [json, answer(200, (c) => ai.redesign(c.caller, c.body, c.idempotencyKey))],
+    'GET /ai/plan-import/unsaved': [answer(200, (c) => ai.unsavedImport(c.caller))],
+    'GET /ai/redesign/unsaved': [answer(200, (c) => ai.unsavedRedesign(c.caller))],
 
     'GET /designs/:id/redesigns': [answer(200, async (c) => ({ redesigns: await gallery.list(c.caller, c.id) }))],
     'GET /redesigns/:id': [answer(200, (c) => gallery.get(c.caller, c.id))],

@@ -1,4 +1,4 @@
-import type { Redesign, TracedPlan } from '@planner/plan/api';
+import type { Redesign, TracedPlan, Unsaved } from '@planner/plan/api';
 import { proItemRefusal, requests } from '@planner/plan/schema';
 import { input, throwIfRefused } from '@/ApiError';
 import type { Imaging, Picture, Tracing } from '@/imaging/types';
@@ -29,11 +29,21 @@ export class AiService {
       request,
       idempotencyKey,
       make: (signal) => this.context.imaging.trace(bytes, signal),
-      answer: async ({ underlay: { picture, ...size }, ...plan }) => ({
+      answer: async ({ underlay: { picture, ...size }, ...plan }, { id }) => ({
         ...plan,
+        designId: id,
         underlay: { ...size, imageUrl: await this.media.keep(caller, picture) },
       }),
     });
+  }
+
+  /** A deleted design keeps its row, so its import is not offered again. */
+  unsavedImport(caller: Caller): Promise<Unsaved<TracedPlan>> {
+    return this.runs.unsaved(caller, 'plan_import', ({ id }) => this.context.store.designs.get(id));
+  }
+
+  unsavedRedesign(caller: Caller): Promise<Unsaved<Redesign>> {
+    return this.runs.unsaved(caller, 'redesign', ({ designId }) => designId);
   }
 
   async redesign(caller: Caller, body: unknown, idempotencyKey?: string): Promise<Redesign> {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Unsaved } from '@planner/plan/api';
 import { ApiError, notFound } from '@/ApiError';
-import { amend, swap } from '@/db/rowWork';
+import { allOwnedBy, amend, swap } from '@/db/rowWork';
 import { mediaUrlsIn } from '@/models/designs';
 import type { RunRow } from '@/models/rows';
 import { isPro } from '@/models/users';
@@ -50,7 +51,7 @@ export class RunService {
       const earlier = await store.runs.getWithBody(id);
       if (earlier?.status === 'ok') return JSON.parse(earlier.body);
       if (earlier?.status === 'removed') throw notFound('result');
-      if (earlier?.status === 'running' && !this.quota.isAbandoned(earlier.startedAt)) {
+      if (earlier && this.isUnderWay(earlier)) {
         await sleep(POLL_MS);
         continue;
       }
@@ -59,6 +60,26 @@ export class RunService {
       if (await swap(store.runs, earlier, run)) return this.pending.add(this.perform(caller, run, job));
     }
     throw restarting();
+  }
+
+  /** A run is counted even if its answer never arrives, so the caller can find it again without its key. */
+  async unsaved<Answer>(
+    caller: Caller,
+    kind: RunRow['kind'],
+    isSaved: (run: RunRow) => unknown,
+  ): Promise<Unsaved<Answer>> {
+    const { runs } = this.context.store;
+    const own = (await allOwnedBy(runs, caller.userId)).filter((run) => run.kind === kind);
+    const isRunning = own.some((run) => this.isUnderWay(run));
+    for (const run of own.sort((a, b) => b.startedAt - a.startedAt)) {
+      const found = run.status === 'ok' && !(await isSaved(run)) ? await runs.getWithBody(run.id) : undefined;
+      if (found?.status === 'ok') return { latest: JSON.parse(found.body), isRunning };
+    }
+    return { isRunning };
+  }
+
+  private isUnderWay({ status, startedAt }: RunRow): boolean {
+    return status === 'running' && !this.quota.isAbandoned(startedAt);
   }
 
   private async perform<Made, Answer>(caller: Caller, run: RunRow, job: Job<Made, Answer>): Promise<Answer> {

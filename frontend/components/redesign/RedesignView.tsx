@@ -14,19 +14,10 @@ import { namesOfItems } from './ItemChoice';
 export const captionOf = ({ prompt, catalogIds }: Redesign): string =>
   [prompt, namesOfItems(catalogIds)].filter(Boolean).join(' · ');
 
-interface Props {
-  redesign: Redesign;
-  onSaved?: () => void;
-}
-
 /** A result beside its photo, with the ways to take it out of the app. */
-export function RedesignView({ redesign, onSaved }: Props): ReactElement {
+export function RedesignView({ redesign }: { redesign: Redesign }): ReactElement {
   const { run, running, error } = useTask<'save' | 'share'>();
-
-  async function save(): Promise<void> {
-    notify(await savePicture(await resultAsFile(redesign)));
-    onSaved?.();
-  }
+  const save = async (): Promise<void> => notify(await savePicture(await resultAsFile(redesign)));
 
   return (
     <>

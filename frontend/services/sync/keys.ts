@@ -5,7 +5,6 @@ const accountPrefix = (userId: string): string => `planner/${userId}/`;
 export const designPrefix = (userId: string): string => `${accountPrefix(userId)}design/`;
 export const listingKey = (userId: string): string => `${accountPrefix(userId)}listing`;
 export const unreadablePrefix = (userId: string): string => `${accountPrefix(userId)}unreadable/`;
-export const unfinishedImportKey = (userId: string): string => `${accountPrefix(userId)}import`;
 
 export async function eraseAccount(storage: DeviceStorage, userId: string): Promise<void> {
   const keys = await storage.getAllKeys();

@@ -72,6 +72,8 @@ export interface DesignPage {
 }
 
 export interface TracedPlan {
+  /** The id to save the draft under. Until a design has it, the import counts as unsaved. */
+  readonly designId: string;
   readonly walls: readonly Wall[];
   readonly openings: readonly Opening[];
   /** The longest wall, at the guessed scale. */
@@ -90,6 +92,12 @@ export interface Redesign {
   readonly resultUrl?: string;
   readonly status: 'queued' | 'generating' | 'done' | 'failed';
   readonly createdAt: string;
+}
+
+/** What the server holds of one kind of run that is not yet in a design or a gallery. */
+export interface Unsaved<Result> {
+  readonly latest?: Result;
+  readonly isRunning: boolean;
 }
 
 export const MAX_REDESIGN_ITEMS = 6;
