@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
+import express from 'express';
 
 export interface Settings {
   readonly host: string;
@@ -23,6 +24,16 @@ type Environment = Readonly<Record<string, string | undefined>>;
 const LOOPBACK = '127.0.0.1';
 const WEB = ['http:', 'https:'];
 
+function proxiesFrom(text: string): Settings['trustedProxies'] {
+  const proxies = /^\d+$/.test(text) ? Number(text) : text;
+  try {
+    express().set('trust proxy', proxies);
+    return proxies;
+  } catch {
+    throw new Error('TRUST_PROXY must be addresses or subnets, separated by commas, or a number of proxies.');
+  }
+}
+
 /** Throws an error that names the setting at fault. */
 export function readSettings(environment: Environment): Settings {
   const text = (name: string): string | undefined => environment[name]?.trim() || undefined;
@@ -40,10 +51,10 @@ export function readSettings(environment: Environment): Settings {
   const port = Number(text('PORT') ?? 3000);
   if (!Number.isInteger(port) || port < 0 || port > 65_535) throw new Error('PORT must be a number from 0 to 65535.');
   const publicUrl = address('PUBLIC_URL', WEB);
+  if (publicUrl && /[?#]/.test(publicUrl)) throw new Error('PUBLIC_URL must not have a ? or # part.');
   const smtpUrl = address('SMTP_URL', ['smtp:', 'smtps:']);
   const sender = text('MAIL_FROM') ?? `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
-  const proxies = text('TRUST_PROXY') ?? 'loopback';
-  const origins = text('ALLOWED_ORIGINS')?.split(',') ?? [];
+  const origins = text('ALLOWED_ORIGINS')?.match(/[^,\s]+/g) ?? [];
 
   return {
     host: publicUrl ? (text('BIND_ADDRESS') ?? '0.0.0.0') : LOOPBACK,
@@ -56,9 +67,9 @@ export function readSettings(environment: Environment): Settings {
     smtp: publicUrl && smtpUrl ? { url: smtpUrl, from: sender } : undefined,
     mailToFile: isSetTo('MAIL_TO', 'file') || !publicUrl,
     testPurchases: isSetTo('BILLING', 'test') || !publicUrl,
-    allowedOrigins: [publicUrl, ...origins.map((origin) => address('ALLOWED_ORIGINS', WEB, origin.trim()))].flatMap(
-      (url) => (url ? new URL(url).origin : []),
+    allowedOrigins: [publicUrl, ...origins.map((origin) => address('ALLOWED_ORIGINS', WEB, origin))].flatMap((url) =>
+      url ? new URL(url).origin : [],
     ),
-    trustedProxies: /^\d+$/.test(proxies) ? Number(proxies) : proxies,
+    trustedProxies: proxiesFrom(text('TRUST_PROXY') ?? 'loopback'),
   };
 }

@@ -74,6 +74,11 @@ test('what is over a limit is refused with the limit', async () => {
   await scene.ann.put(aDesign({ floors: Array.from({ length: 3 }, () => gridOfRooms(30, 30)) })).expect(200);
 });
 
+test('good JSON under another content type is told which header it lacks', async () => {
+  const answer = await scene.ann.call('PATCH /me').type('form').send('{"defaultUnits": "metric"}');
+  expect(answer).toMatchObject(naming(400, 'bad_request', 'Content-Type: application/json'));
+});
+
 test('an unknown address gets an error in the usual form', async () => {
   expect(await scene.guest.call('POST /nowhere')).toMatchObject(refusal(404, 'not_found'));
 });

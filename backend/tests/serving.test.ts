@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { openStore } from '../src/db/openStore';
 import { withoutCredentials } from '../src/log';
 import { mailerFor } from '../src/services/mailers';
 import { readSettings } from '../src/settings';
@@ -36,7 +37,18 @@ describe('Settings', () => {
     ['DIFFUSION_URL', 'localhost:7860'],
     ['ALLOWED_ORIGINS', '*'],
     ['BILLING', 'live'],
+    ['TRUST_PROXY', 'true'],
+    ['PUBLIC_URL', 'https://plans.example.com/#/'],
   ])('a wrong %s is named', (name, value) => expect(() => readSettings({ [name]: value })).toThrow(name));
+
+  test('a DATA_DIR that cannot be used is named', async () => {
+    await expect(openStore(readSettings({ DATA_DIR: join(__filename, 'data') }))).rejects.toThrow('DATA_DIR');
+  });
+
+  test('stray spaces and commas in a list of origins do no harm', () => {
+    const { allowedOrigins } = readSettings({ ALLOWED_ORIGINS: ' https://a.example/ , https://b.example, ' });
+    expect(allowedOrigins).toEqual(['https://a.example', 'https://b.example']);
+  });
 });
 
 describe('Local mode', () => {
@@ -126,6 +138,18 @@ describe('Served mode', () => {
     for (let i = 0; i < 15; i++) await signIn(scene.ann.email, PASSWORD).expect(200);
     for (let i = 0; i < 320; i++) design = await scene.ann.save(design);
     expect(design.version).toBe(320);
+  });
+});
+
+describe('Sign-ins that overlap', () => {
+  const scene = sceneForEachTest(undefined, { passwordCost: 2 ** 11 });
+
+  test('of thirty at once, all the right ones pass, and only ten wrong ones are tried', async () => {
+    const signIn = async (password: string) =>
+      (await scene.guest.call('POST /auth/login', { email: scene.ann.email, password })).status;
+    const burst = (password: string) => Promise.all(Array.from({ length: 30 }, () => signIn(password)));
+    expect(await burst(PASSWORD)).toEqual(Array(30).fill(200));
+    expect((await burst('a guess')).sort()).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
   });
 });
 

@@ -4,14 +4,19 @@ import type { Settings } from '@/settings';
 import { openSqlite } from './sqlite';
 import type { Store } from './store';
 
+const failedToOpen =
+  (what: string) =>
+  (error: Error): never => {
+    throw new Error(`Could not open ${what}: ${error.message}`);
+  };
+
 export async function openStore({ mongoUri, dataDir }: Settings): Promise<Store> {
   if (!mongoUri) {
-    await mkdir(dataDir, { recursive: true });
-    return openSqlite(join(dataDir, 'planner.sqlite'));
+    return mkdir(dataDir, { recursive: true })
+      .then(() => openSqlite(join(dataDir, 'planner.sqlite')))
+      .catch(failedToOpen(`the data in DATA_DIR (${dataDir})`));
   }
   // Loaded on demand, since Mongoose adds to the start-up time and memory of those who never use it.
   const { openMongo } = await import('./mongo');
-  return openMongo(mongoUri).catch((error: Error) => {
-    throw new Error(`Could not open the MongoDB that MONGODB_URI names: ${error.message}`);
-  });
+  return openMongo(mongoUri).catch(failedToOpen('the MongoDB that MONGODB_URI names'));
 }

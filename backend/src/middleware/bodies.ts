@@ -19,8 +19,15 @@ const explained =
       next(isTooLarge ? new ApiError('too_large', tooLarge) : new ApiError('bad_request', malformed));
     });
 
-const jsonUpTo = (limit: number, tooLarge: string): RequestHandler =>
-  explained(express.json({ limit }), 'The body is not a valid JSON object.', tooLarge);
+const onlyJson: RequestHandler = (request, _response, next) => {
+  if (request.is('json')) next();
+  else next(new ApiError('bad_request', 'Send a JSON object, with the header "Content-Type: application/json".'));
+};
+
+const jsonUpTo = (limit: number, tooLarge: string): RequestHandler[] => [
+  onlyJson,
+  explained(express.json({ limit }), 'The body is not a valid JSON object in UTF-8.', tooLarge),
+];
 
 export const smallJson = jsonUpTo(SMALL_BODY_BYTES, `The body can be at most ${SMALL_BODY_BYTES / 1024} kB.`);
 export const designJson = jsonUpTo(MAX_DESIGN_BYTES + SMALL_BODY_BYTES, DESIGN_TOO_LARGE);

@@ -31,13 +31,32 @@ const limiter = (limit: number, keyGenerator: KeyOf, counting: 'failures' | 'all
       next(new ApiError('rate_limited', `Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`)),
   });
 
+/** An attempt counts as a failure until it is answered, so those under one key wait for each other. */
+function oneAtATime(keyOf: (request: Request) => string): RequestHandler {
+  const lastInLine = new Map<string, Promise<unknown>>();
+  return async (request, response, next) => {
+    if (response.closed) return;
+    const key = keyOf(request);
+    const ahead = lastInLine.get(key);
+    const done = Promise.all([ahead, new Promise((resolve) => response.once('close', resolve))]);
+    lastInLine.set(key, done);
+    void done.then(() => lastInLine.get(key) === done && lastInLine.delete(key));
+    await ahead;
+    if (!response.closed) next();
+  };
+}
+
 export const registration = (): RequestHandler => limiter(PER_ADDRESS, address, 'failures');
 
 export function signIn(accounts: AccountService): RequestHandler[] {
   // By address, so that a stranger's guesses cannot lock the owner out. By stamp, so that a reset lifts the limit.
   const guessedPassword: KeyOf = async (request) =>
     [address(request), email(request), await accounts.passwordStampOf(email(request))].join(' ');
-  return [limiter(PER_ADDRESS, address, 'failures'), limiter(MISTAKES_PER_ACCOUNT, guessedPassword, 'failures')];
+  return [
+    limiter(PER_ADDRESS, address, 'failures'),
+    oneAtATime((request) => `${address(request)} ${email(request)}`),
+    limiter(MISTAKES_PER_ACCOUNT, guessedPassword, 'failures'),
+  ];
 }
 
 export const reset = (): RequestHandler[] => [
