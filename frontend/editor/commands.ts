@@ -1,15 +1,15 @@
 import type { CatalogItem } from '@planner/plan/catalogue';
-import { newItem, putItem } from '@planner/plan/edits';
+import { newItem, putItem, turnedTo } from '@planner/plan/edits';
 import { clashOf } from '@planner/plan/fit';
 import { distance, distanceToRing } from '@planner/plan/geometry';
-import { labelPoint, type Layout, layoutOf, spaceAt } from '@planner/plan/layout';
+import { labelPoint, type Layout, layoutOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { nearest } from '@planner/plan/snapping';
 import { editFloor, tell } from '@/stores/editor';
 import { leaveField } from './entry';
 import { type Editor, floorIn, NO_ENTRY, type ToolName } from './state';
 import { middleOfView } from './viewport';
 
+const ROOMS_SEARCHED = 6;
 const SEARCH_STEP_MM = 250;
 const SEARCH_STEPS = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
 
@@ -17,15 +17,33 @@ export function chooseTool(editor: Editor, tool: ToolName): void {
   if (leaveField(editor)) editor.setState({ tool, focus: null, entry: NO_ENTRY, pen: null, changed: [] });
 }
 
-/** As near as it fits to the middle of the room that is in view. */
-function inFreeSpot(layout: Layout, entry: CatalogItem, middle: Point): PlacedItem {
-  const room = spaceAt(layout, middle) ?? nearest(layout.spaces, ({ outline }) => distanceToRing(middle, outline));
-  const centre = room ? labelPoint(room) : middle;
+/** As near as it fits to the middle of a room, lying either way. */
+function inFreeSpot(
+  layout: Layout,
+  entry: CatalogItem,
+  room: Space | undefined,
+  centre: Point,
+): PlacedItem | undefined {
   const item = newItem(entry, centre);
   const spots = SEARCH_STEPS.flatMap((column) =>
     SEARCH_STEPS.map((row) => ({ ...item, x: item.x + column * SEARCH_STEP_MM, y: item.y + row * SEARCH_STEP_MM })),
-  ).sort((a, b) => distance(a, centre) - distance(b, centre));
-  return spots.find((spot) => spaceAt(layout, spot) === room && !clashOf(layout, spot)) ?? item;
+  )
+    .filter((spot) => spaceAt(layout, spot) === room)
+    .sort((a, b) => distance(a, centre) - distance(b, centre));
+  return [...spots, ...spots.map((spot) => turnedTo(spot, 90))].find((spot) => !clashOf(layout, spot));
+}
+
+/** In the room that is in view, or else in the nearest one that has space for it. */
+function inFreeRoom(layout: Layout, entry: CatalogItem, middle: Point): PlacedItem {
+  if (layout.spaces.length === 0) return inFreeSpot(layout, entry, undefined, middle) ?? newItem(entry, middle);
+  const inView = spaceAt(layout, middle);
+  const awayMm = (room: Space): number => (room === inView ? -1 : distanceToRing(middle, room.outline));
+  const rooms = [...layout.spaces].sort((a, b) => awayMm(a) - awayMm(b)).slice(0, ROOMS_SEARCHED);
+  for (const room of rooms) {
+    const item = inFreeSpot(layout, entry, room, labelPoint(room));
+    if (item) return item;
+  }
+  return newItem(entry, labelPoint(rooms[0]));
 }
 
 export function placeItem(editor: Editor, entry: CatalogItem): void {
@@ -33,7 +51,7 @@ export function placeItem(editor: Editor, entry: CatalogItem): void {
   const state = editor.getState();
   if (entry.pro && !state.isPro) return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`);
   const floor = floorIn(state);
-  const item = inFreeSpot(layoutOf(floor), entry, middleOfView(editor.viewport.getState()));
+  const item = inFreeRoom(layoutOf(floor), entry, middleOfView(editor.viewport.getState()));
   const focus = { kind: 'item', id: item.id } as const;
   tell(editor, editFloor(editor, putItem(floor, item, state.units), { tool: 'select', focus, entry: NO_ENTRY }));
 }

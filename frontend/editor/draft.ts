@@ -1,9 +1,8 @@
 import { keyOfFace, measuredFaces } from '@planner/plan/drawing';
-import { distanceToSegment } from '@planner/plan/geometry';
+import { distanceToSegment, nearest } from '@planner/plan/geometry';
 import { type Face, layoutOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { longestFace } from '@planner/plan/scale';
-import { nearest } from '@planner/plan/snapping';
 import { editDesign, readOnlyReason, tell } from '@/stores/editor';
 import { leaveField } from './entry';
 import { focusOn } from './focus';

@@ -1,6 +1,5 @@
-import { dot } from '@planner/plan/geometry';
+import { dot, nearest } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { nearest } from '@planner/plan/snapping';
 import { readOnlyReason, redo, undo } from '@/stores/editor';
 import { chooseField, enter, erase, typeText } from './entry';
 import { formOf } from './forms';

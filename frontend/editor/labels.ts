@@ -7,10 +7,9 @@ import {
   type Tone,
   toPixels,
 } from '@planner/plan/drawing';
-import { distanceToRing } from '@planner/plan/geometry';
+import { distanceToRing, nearest } from '@planner/plan/geometry';
 import type { Face } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { nearest } from '@planner/plan/snapping';
 import type { Form } from './forms/form';
 import { type Editor, floorIn } from './state';
 import { OVERSCAN_PX } from './viewport';

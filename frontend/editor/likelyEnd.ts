@@ -1,10 +1,9 @@
 import { boxAround, distance, minus, type WallFrame } from '@planner/plan/geometry';
-import { type Face, facesOf, framesNear, JOIN_MM, type Layout, looseEnds } from '@planner/plan/layout';
+import { type Face, type FaceEnd, facesOf, framesNear, JOIN_MM, type Layout, looseEnds } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { runThrough } from '@planner/plan/reshape';
 import { distanceToBody } from '@planner/plan/snapping';
 import { inReadingOrder } from './forms/form';
-import type { FaceEnd } from './state';
 
 const wallsAt = (layout: Layout, point: Point): WallFrame[] =>
   framesNear(layout)(boxAround([point])).filter((frame) => distanceToBody(frame, point) <= JOIN_MM);

@@ -131,7 +131,7 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
   const isLoop = distance(leg.to, legs[0].from) <= JOIN_MM;
   if (!miss && (isLoop || layoutOf(next).spaces.length > layoutOf(floor).spaces.length)) {
     const refusal = editFloor(editor, next, { focus: null, entry: NO_ENTRY });
-    if (!refusal && wasTyped) zoomToFit(editor);
+    if (!refusal && (wasTyped || state.focus?.kind === 'pen')) zoomToFit(editor);
     return refusal;
   }
   const at = endOf(leg.wall, 'end');

@@ -2,14 +2,13 @@ import type { StoreApi } from 'zustand';
 import type { FaceKey } from '@planner/plan/drawing';
 import type { ClosingError, Leg, Setting } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
-import type { Face } from '@planner/plan/layout';
+import type { Face, FaceEnd, Space } from '@planner/plan/layout';
 import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
 import type { Sketch } from './sketch';
 import type { Viewport } from './viewport';
 
 export type ToolName = 'wall' | 'room' | 'door' | 'window' | 'select';
 export type PenMode = 'length' | 'angle' | 'diagonal' | 'bay';
-export type FaceEnd = 'from' | 'to';
 
 /** The corner that the next typed wall starts from, and the run of walls that led to it. */
 export interface Pen {
@@ -20,12 +19,22 @@ export interface Pen {
   readonly miss: ClosingError | null;
 }
 
+/** The rooms that a typed size changed without being asked to. It holds for as long as the design has these floors. */
+export interface KnockOn {
+  readonly floors: Design['floors'];
+  readonly rooms: readonly Space[];
+  readonly before: Floor;
+  /** The floor with those rooms moved instead. */
+  readonly alone?: Floor;
+}
+
 export interface WallFocus {
   readonly kind: 'wall';
   readonly face: FaceKey;
   readonly moving: FaceEnd;
   readonly keep: Side;
   readonly allOutside: boolean;
+  readonly knockOn?: KnockOn;
 }
 
 export interface OpeningFocus {

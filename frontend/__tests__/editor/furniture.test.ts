@@ -1,4 +1,5 @@
 import { catalogItem } from '@planner/plan/catalogue';
+import { floorOf, rectangle } from '../../../plan/tests/floors';
 import { placeItem } from '@/editor/commands';
 import { turnHandle } from '@/editor/forms/itemForm';
 import { Desk, deskWithRoom, type Pair } from './desk';
@@ -35,6 +36,18 @@ test.each([
   const desk = place(deskWithRoom(), 'sofa-2');
   desk.drag(centreOf(desk), corner).set('Width', '2250').set('Depth', '950');
   expect([centreOf(desk), desk.form?.caution]).toEqual([centre, undefined]);
+});
+
+test('a quarter turn leaves an item in its corner', () => {
+  const desk = place(deskWithRoom(), 'sofa-2');
+  desk.drag(centreOf(desk), [890, 380]).pick('Turn 90°');
+  expect([centreOf(desk), desk.form?.caution]).toEqual([[450, 800], undefined]);
+});
+
+test('an item that is too large for the room in view goes to the nearest one that holds it', () => {
+  const desk = new Desk(floorOf([...rectangle(4000, 3000), ...rectangle(800, 1200, {}, [12_100, 12_000])]));
+  expect(centreOf(place(desk, 'sofa-2'))[0]).toBeLessThan(4000);
+  expect(desk.form?.caution).toBeUndefined();
 });
 
 test('it is sized, turned and duplicated from its panel', () => {

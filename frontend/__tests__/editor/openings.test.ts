@@ -18,7 +18,7 @@ test('it is placed from either inside corner, and a new width keeps its distance
 
 test('the corner is the face of a partition, in the room that is chosen', () => {
   const desk = deskWithRoom().use('room').tap([4050, 500]).type('2').use('wall').tap([4050, 1000]).walls('Right 2');
-  desk.use('door').tap([3990, 2000]).set('From top', '1500').pick('In right room');
+  desk.use('door').tap([3990, 2000]).set('From top', '1500').pick('From right room');
   expect(desk.shown('From top')).toBe('450 mm');
 });
 

@@ -86,6 +86,54 @@ test.each([
   expect(sizes(flat().tapLength(label).type(typed))).toEqual(expected);
 });
 
+describe('correcting a room between two others', () => {
+  const corrected = (typed: string) =>
+    flat()
+      .use('room')
+      .tap([1200, 600])
+      .set('Along', '4.3')
+      .type('2.9')
+      .use('select')
+      .tapLength('1.15 m')
+      .pick('Move right end')
+      .type(typed);
+
+  test('names the room that paid for it, which can be given its size back', () => {
+    const desk = corrected('1.25');
+    expect(desk.form?.caution?.message).toBe('That resized the 12.0 m² room.');
+    expect(sizes(desk.pick('Keep its size'))).toEqual(['1250 4300', '1700 2100', '2900 4300', '3150 3400']);
+    expect(desk.form?.caution).toBeUndefined();
+    expect(desk.shown('Length')).toBe('1.25 m');
+  });
+
+  test('offers nothing once it is undone', () => {
+    const desk = corrected('1.25');
+    undo(desk.editor);
+    expect(desk.form?.caution).toBeUndefined();
+  });
+
+  test('pushes a neighbour that is too small to pay', () => {
+    expect(sizes(corrected('4'))).toEqual(['1700 2100', '2900 4300', '3150 3400', '4000 4300']);
+  });
+});
+
+test('all outside walls include the outside part of a wall that is partly shared', () => {
+  const desk = deskWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
+  desk.tap([1000, -50]).open('Thickness').pick('All outside walls').type('300');
+  expect(sizes(desk)).toEqual(['2000 2500', '3000 4000']);
+  expect(desk.floor.walls.filter(({ thicknessMm }) => thicknessMm !== 300)).toMatchObject([
+    { x1: 4000, y1: 0, y2: 2000 },
+  ]);
+});
+
+test('a run that has gone past its start is offered no closing wall', () => {
+  const desk = new Desk().tap([0, 0]).walls('Right 4.35', 'Down 3.26', 'Left 4.35', 'Up 3.62');
+  expect(desk.form).toMatchObject({
+    caution: { message: 'These walls miss their start by 360 mm.' },
+    shortcut: undefined,
+  });
+});
+
 describe('knocking through a wall that runs on past the room behind it', () => {
   test('leaves its outside part standing', () => {
     const desk = flat().tap([-1500, 3170]).pick('Knock through to the 3.6 m² room');

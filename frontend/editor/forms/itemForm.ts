@@ -1,7 +1,7 @@
 import { catalogItem, itemSymbol } from '@planner/plan/catalogue';
 import { pathPoint, ringsPath, type Shape } from '@planner/plan/drawing';
-import { copyBeside, putItem, removeItem, turnedTo } from '@planner/plan/edits';
-import { type Clash, clashOf, gapsOf, resizedInPlace } from '@planner/plan/fit';
+import { copyBeside, putItem, removeItem } from '@planner/plan/edits';
+import { type Clash, clashOf, gapsOf, resizedInPlace, turnedInPlace } from '@planner/plan/fit';
 import {
   advance,
   boxAround,
@@ -84,12 +84,16 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
         label: 'Rotation',
         quantity: 'angle',
         value: item.rotationDeg,
-        apply: (deg) => put(turnedTo(item, deg)),
+        apply: (deg) => put(turnedInPlace(layout, item, deg)),
       },
     ],
     caution: clash && { message: CLASH_MESSAGES[clash] },
     actions: [
-      { label: 'Turn 90°', icon: 'refresh', run: () => tell(editor, put(turnedTo(item, item.rotationDeg + 90))) },
+      {
+        label: 'Turn 90°',
+        icon: 'refresh',
+        run: () => tell(editor, put(turnedInPlace(layout, item, item.rotationDeg + 90))),
+      },
       { label: 'Duplicate', icon: 'copy-outline', run: () => tell(editor, put(copyBeside(item))) },
     ],
     remove: () => tell(editor, editFloor(editor, removeItem(floor, id), { focus: null, entry: NO_ENTRY })),

@@ -1,9 +1,10 @@
+import { type FaceEnd } from '@planner/plan/layout';
 import { addRoom, freeSite, outlineAt, siteAgainst } from '@planner/plan/edits';
 import { boxAround, distance, edgesOf, minus } from '@planner/plan/geometry';
 import { isWithin, type Refusal, WALL_LENGTH_MM } from '@planner/plan/model';
 import { editFloor, zoomToFit } from '@/stores/editor';
 import { highlightShape } from '../sketch';
-import { type Editor, type FaceEnd, floorIn, type NewRoomFocus, NO_ENTRY } from '../state';
+import { type Editor, floorIn, type NewRoomFocus, NO_ENTRY } from '../state';
 import { type Field, type Form, inReadingOrder, optionsOf, readField } from './form';
 
 /** Stands for a side that has not been typed yet. */

@@ -1,6 +1,6 @@
 import { type Measure, swingPath } from '@planner/plan/drawing';
 import { cornersBeside, putOpening, removeOpening, setOpeningType, setOpeningWidth } from '@planner/plan/edits';
-import { boxAround, openingOutline, pointOnWall, type WallFrame } from '@planner/plan/geometry';
+import { boxAround, faceLineMm, openingOutline, pointOnWall, type WallFrame } from '@planner/plan/geometry';
 import { type Layout, layoutOf, otherSide, roomOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan/model';
 import { editFloor, tell } from '@/stores/editor';
@@ -12,17 +12,14 @@ export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 
 /** Far enough off a face to be clear of it. */
 const OFF_FACE_MM = 30;
 
-const faceLeftMm = (frame: WallFrame, side: Side, offMm = 0): number =>
-  side === 'left' ? frame.leftMm + offMm : -frame.rightMm - offMm;
-
 export const spaceBeside = (layout: Layout, frame: WallFrame, alongMm: number, side: Side): Space | undefined =>
-  spaceAt(layout, pointOnWall(frame, alongMm, faceLeftMm(frame, side, OFF_FACE_MM)));
+  spaceAt(layout, pointOnWall(frame, alongMm, faceLineMm(frame, side, OFF_FACE_MM)));
 
 /** The opening, marked, with its distance to the corner on either hand. */
 export function openingSketch(layout: Layout, frame: WallFrame, opening: Opening, side: Side): Sketch {
   const [startMm, endMm] = cornersBeside(layout, opening, side);
   const measure = (fieldKey: WallEnd, fromMm: number, toMm: number): Measure => {
-    const [first, last] = [fromMm, toMm].map((mm) => pointOnWall(frame, mm, faceLeftMm(frame, side)));
+    const [first, last] = [fromMm, toMm].map((mm) => pointOnWall(frame, mm, faceLineMm(frame, side)));
     return {
       ...(side === 'left' ? { from: first, to: last } : { from: last, to: first }),
       lengthMm: toMm - fromMm,
@@ -70,12 +67,12 @@ export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefin
 
   const rooms = inReadingOrder<Side>('right', 'left', frame.left).flatMap(([side, way]) => {
     const space = spaceBeside(layout, frame, offsetMm + widthMm / 2, side);
-    return space ? [[side, `In ${roomOf(layout, space)?.name ?? `${way} room`}`] as const] : [];
+    return space ? [[side, `From ${roomOf(layout, space)?.name ?? `${way} room`}`] as const] : [];
   });
   const cornersDiffer = cornersBeside(layout, opening, otherSide(focus.side)).join() !== [startMm, endMm].join();
   const measuredIn: Options[] =
     rooms.length === 2 && cornersDiffer
-      ? [optionsOf('Measured', rooms, focus.side, (side) => editor.setState({ focus: { ...focus, side } }))]
+      ? [optionsOf('Room measured from', rooms, focus.side, (side) => editor.setState({ focus: { ...focus, side } }))]
       : [];
   const flips: Action[] = [
     {

@@ -5,6 +5,7 @@ import {
   cornerFromDiagonal,
   headingAtCorner,
   type Leg,
+  liesOnAnother,
   nearestTo,
   onFaceMeasured,
   stepAlongAndOut,
@@ -97,7 +98,7 @@ function closingWall(editor: Editor, pen: Pen): Action | undefined {
   const state = editor.getState();
   const leg = closingLeg(floorIn(state), pen.legs, pen.arrow);
   const lengthMm = leg ? distance(leg.from, leg.to) : 0;
-  if (!leg || lengthRefusal(lengthMm, state.units)) return undefined;
+  if (!leg || lengthRefusal(lengthMm, state.units) || liesOnAnother(floorIn(state), leg.wall)) return undefined;
   return {
     label: `Close ${formatLength(lengthMm, state.units)}`,
     run: () => tell(editor, addLeg(editor, pen.legs, leg, false)),

@@ -1,15 +1,14 @@
-import { faceWithKey, keyOfFace, openingShapes } from '@planner/plan/drawing';
-import { isOutsideWall, knockThrough, removeWall, setOutsideThickness, sharedStretches } from '@planner/plan/edits';
-import { bodyOutline, boxAround, distance, minus, type WallFrame } from '@planner/plan/geometry';
-import { cutsOf, type Face, facesOfWall, layoutOf, roomOf } from '@planner/plan/layout';
-import { type Floor, isRefusal, type Outcome, type Refusal, type Side, type WallBody } from '@planner/plan/model';
-import { resizeFace, setThickness, setWallBody } from '@planner/plan/reshape';
-import { nearest } from '@planner/plan/snapping';
-import { formatArea } from '@planner/plan/units';
+import { faceWithKey, linesPath, openingShapes } from '@planner/plan/drawing';
+import { knockThrough, removeWall, sharedStretches } from '@planner/plan/edits';
+import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geometry';
+import { cutsOf, type Face, type FaceEnd, facesOfWall, layoutOf } from '@planner/plan/layout';
+import { type Floor, isRefusal, type Outcome, type Side, type WallBody } from '@planner/plan/model';
+import { isOutsideWall, setOutsideThickness, setThickness, setWallBody } from '@planner/plan/reshape';
 import { editFloor, reshapeFloor, tell } from '@/stores/editor';
 import { wallsShape } from '../sketch';
-import { type Editor, type FaceEnd, floorIn, NO_ENTRY, type WallFocus } from '../state';
+import { type Editor, floorIn, NO_ENTRY, type WallFocus } from '../state';
 import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
+import { knockOnCaution, resize, roomCalled, setLength } from './wallSizes';
 
 const BODY_WORDS = { left: 'Left of line', right: 'Right of line', top: 'Above line', bottom: 'Below line' };
 
@@ -29,24 +28,9 @@ function knockThroughs(editor: Editor, frame: WallFrame, face: Face): Action[] {
   const floor = floorIn(state);
   const layout = layoutOf(floor);
   return sharedStretches(layout, frame, face).map((stretch) => {
-    const room = roomOf(layout, stretch.beyond)?.name ?? `the ${formatArea(stretch.beyond.areaMm2, state.units)} room`;
+    const room = roomCalled(layout, stretch.beyond, state.units);
     return { label: `Knock through to ${room}`, run: () => takeOut(editor, knockThrough(floor, frame, stretch)) };
   });
-}
-
-/** The edit may divide the wall into other faces, so the one that was typed is looked for again. */
-function setLength(editor: Editor, focus: WallFocus, face: Face, lengthMm: number): Refusal | undefined {
-  const state = editor.getState();
-  const floor = floorIn(state);
-  const next = resizeFace(floor, face, lengthMm, focus.moving, state.units);
-  if (isRefusal(next)) return next;
-  const layout = layoutOf(next);
-  const still = focus.moving === 'to' ? 'from' : 'to';
-  const resized = facesOfWall(layout, focus.face.wallId).filter((other) => other.lengthMm === lengthMm);
-  const found = nearest(resized, (other) => distance(other[still], face[still]));
-  const refusal = reshapeFloor(editor, next);
-  if (found && !refusal) editor.setState({ focus: { ...focus, face: keyOfFace(layout, found, focus.face.wallId) } });
-  return refusal;
 }
 
 function bodyOptions(editor: Editor, { wall, left }: WallFrame): Options {
@@ -70,7 +54,7 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
   if (!frame) return undefined;
   const face = faceWithKey(layout, focus.face) ?? facesOfWall(layout, wallId).at(0);
   const refocus = (change: Partial<WallFocus>): void => editor.setState({ focus: { ...focus, ...change } });
-  const isOutside = isOutsideWall(layout, wallId);
+  const isOutside = isOutsideWall(layout, frame);
   const setsAll = isOutside && focus.allOutside;
 
   const length: Field | undefined = face && {
@@ -87,8 +71,9 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
     value: frame.wall.thicknessMm,
     appliesUnchanged: setsAll,
     apply: (mm) =>
-      reshapeFloor(
+      resize(
         editor,
+        focus,
         setsAll ? setOutsideThickness(floor, mm, units) : setThickness(floor, wallId, mm, focus.keep, units),
       ),
   };
@@ -120,13 +105,18 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
   return {
     title: 'Wall',
     fields: length ? [length, thickness] : [thickness],
+    caution: knockOnCaution(editor, focus),
     choices: choices(),
     actions: face && knockThroughs(editor, frame, face),
     actionsInColumn: true,
     remove: () => takeOut(editor, removeWall(floor, wallId)),
     face,
     sketch: {
-      shapes: [wallsShape([frame]), ...openingShapes(cutsOf(layout).filter((cut) => cut.frame === frame))],
+      shapes: [
+        wallsShape([frame]),
+        { path: linesPath([frame]), stroke: 'card', strokePx: 1.5, dashed: true },
+        ...openingShapes(cutsOf(layout).filter((cut) => cut.frame === frame)),
+      ],
       handles: [ends[focus.moving]],
       anchors: [ends[focus.moving === 'to' ? 'from' : 'to']],
     },

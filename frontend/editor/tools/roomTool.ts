@@ -1,8 +1,8 @@
 import { frontageOf } from '@planner/plan/edits';
-import { distance, distanceToSegment, rounded } from '@planner/plan/geometry';
+import { distance, distanceToSegment, nearest, rounded } from '@planner/plan/geometry';
 import { boundsOf, facesOfWall, layoutOf, NOT_CLOSED, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { nearest, snapPoint, wallNear } from '@planner/plan/snapping';
+import { snapPoint, wallNear } from '@planner/plan/snapping';
 import { focusOn } from '../focus';
 import { type Editor, floorIn, type NewRoomFocus } from '../state';
 import { middleOfView } from '../viewport';

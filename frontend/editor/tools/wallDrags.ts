@@ -10,7 +10,7 @@ import {
   plus,
   type WallFrame,
 } from '@planner/plan/geometry';
-import { type Face, facesOfWall, JOIN_MM, type Layout, layoutOf } from '@planner/plan/layout';
+import { type Face, type FaceEnd, facesOfWall, JOIN_MM, type Layout, layoutOf } from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Point } from '@planner/plan/model';
 import { keepingRooms, moveCorner, moveWall, wallSpan } from '@planner/plan/reshape';
 import { type Shift, type Snap, snapPoint, snapShift } from '@planner/plan/snapping';
@@ -29,7 +29,7 @@ function drop(editor: Editor, floor: Floor, moved: Outcome<Floor>): void {
 }
 
 /** The faces that end on a wall, and so lengthen or shorten as it is dragged. */
-function facesEndingOn(layout: Layout, frame: WallFrame): { face: Face; end: 'from' | 'to' }[] {
+function facesEndingOn(layout: Layout, frame: WallFrame): { face: Face; end: FaceEnd }[] {
   const own = facesOfWall(layout, frame.wall.id);
   const corners = own.flatMap(({ from, to }) => [from, to]);
   return measuredFaces(layout).flatMap((face) => {

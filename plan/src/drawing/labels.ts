@@ -87,6 +87,7 @@ const PILL_HEIGHT_PX = 18;
 const INSIDE_OFFSET_PX = 13;
 const OUTSIDE_OFFSET_PX = 18;
 const END_MARK_PX = 4;
+const ROOM_LABEL_MARGIN_PX = 2;
 const SHORTEST_LABELLED_PX = 20;
 const SMALLEST_LABELLED_ROOM_PX = 36;
 /** In a room that looks smaller than this, lengths would hide the room itself. */
@@ -204,7 +205,8 @@ function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView
   const middle = toPixels(camera, { x: (roomBox.minX + roomBox.maxX) / 2, y: (roomBox.minY + roomBox.maxY) / 2 });
   const wordings = isHall ? level.flatMap((label) => [label, { ...label, centre: middle, angleDeg: -90 }]) : level;
 
-  const onPlan = (label: RoomLabel): Point[] => outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
+  const onPlan = (label: RoomLabel): Point[] =>
+    outlineOfLabel(label, ROOM_LABEL_MARGIN_PX).map((pixel) => toPlan(camera, pixel));
   const isInside = (label: RoomLabel): boolean => onPlan(label).every((point) => ringContains(space.outline, point));
   const fitting = wordings.filter(isInside);
   const best = fitting.at(0);

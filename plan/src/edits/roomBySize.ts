@@ -12,7 +12,7 @@ import {
   type Segment,
   times,
 } from '../geometry';
-import { type Face, facesOfWall, type Layout, layoutOf, spaceAt } from '../layout';
+import { type Face, type FaceEnd, facesOfWall, type Layout, layoutOf, spaceAt } from '../layout';
 import {
   type Floor,
   isRefusal,
@@ -59,7 +59,7 @@ export function frontageOf(layout: Layout, face: Face, near: Point): Segment {
   };
 }
 
-export function siteAgainst({ from, to }: Segment, flushWith: 'from' | 'to'): Site {
+export function siteAgainst({ from, to }: Segment, flushWith: FaceEnd): Site {
   const along = directionTo(from, to);
   return flushWith === 'from'
     ? { corner: from, across: along, away: leftOf(along) }

@@ -1,9 +1,8 @@
 import { boxAround, boxesTouch, bodyOutline, distanceToSegment, frameOf, rounded } from '../geometry';
-import { facesOfWall, JOIN_MM, type Layout, layoutOf, settled } from '../layout';
+import { JOIN_MM, layoutOf, settled } from '../layout';
 import {
   DEFAULT_WALL_THICKNESS_MM,
   type Floor,
-  isRefusal,
   newId,
   type Outcome,
   type Point,
@@ -13,7 +12,7 @@ import {
   type Wall,
   WALL_THICKNESS_MM,
 } from '../model';
-import { openingRefusal, setThickness, wallRefusal } from '../reshape';
+import { openingRefusal, wallRefusal } from '../reshape';
 import { withoutPart } from './parts';
 
 export const WALL_IS_THERE = refuse('There is a wall there already.');
@@ -23,7 +22,7 @@ export function newWall(from: Point, to: Point): Wall {
   return { id: newId(), x1: start.x, y1: start.y, x2: end.x, y2: end.y, thicknessMm: DEFAULT_WALL_THICKNESS_MM };
 }
 
-function liesOnAnother(floor: Floor, wall: Wall): boolean {
+export function liesOnAnother(floor: Floor, wall: Wall): boolean {
   const { from, to } = frameOf(wall);
   return [...layoutOf(floor).frames.values()].some(
     (other) => distanceToSegment(from, other) <= JOIN_MM && distanceToSegment(to, other) <= JOIN_MM,
@@ -58,22 +57,3 @@ export const removeWall = (floor: Floor, wallId: string): Floor => ({
   walls: withoutPart(floor.walls, wallId),
   openings: floor.openings.filter((opening) => opening.wallId !== wallId),
 });
-
-/** Whether the wall has rooms on one side and only the outdoors on the other. */
-export function isOutsideWall(layout: Layout, wallId: string): boolean {
-  const sidesWithRooms = facesOfWall(layout, wallId)
-    .filter((face) => face.space)
-    .flatMap((face) => face.walls.filter((shown) => shown.wallId === wallId).map((shown) => shown.side));
-  return new Set(sidesWithRooms).size === 1;
-}
-
-export function setOutsideThickness(floor: Floor, thicknessMm: number, units: Units): Outcome<Floor> {
-  const layout = layoutOf(floor);
-  let result = floor;
-  for (const { id } of floor.walls.filter((wall) => isOutsideWall(layout, wall.id))) {
-    const next = setThickness(result, id, thicknessMm, 'left', units);
-    if (isRefusal(next)) return next;
-    result = next;
-  }
-  return result;
-}

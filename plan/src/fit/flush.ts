@@ -1,8 +1,18 @@
 import { turnedTo } from '../edits';
-import { boxAround, distanceToSegment, edgesOf, headingDeg, itemOutline, minus, plus, rounded } from '../geometry';
+import {
+  boxAround,
+  distanceToSegment,
+  edgesOf,
+  headingDeg,
+  itemOutline,
+  minus,
+  nearest,
+  plus,
+  rounded,
+} from '../geometry';
 import type { Layout } from '../layout';
 import type { PlacedItem } from '../model';
-import { nearest, toStep } from '../snapping';
+import { toStep } from '../snapping';
 import { clearance, masonryNear, obstaclesRound } from './gaps';
 
 /** An item that is this close to square with the wall that it is pushed against is turned square. */

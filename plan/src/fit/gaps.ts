@@ -1,4 +1,5 @@
 import type { Measure } from '../drawing';
+import { turnedTo } from '../edits';
 import {
   advance,
   boxAround,
@@ -99,4 +100,12 @@ export function resizedInPlace(
     shiftMm(resized.depthMm - item.depthMm, back, front),
   );
   return { ...resized, ...rounded(centre) };
+}
+
+/** An item at a new rotation. After a quarter turn, it still stands against what it stood against. */
+export function turnedInPlace(layout: Layout, item: PlacedItem, degrees: number): PlacedItem {
+  const turned = turnedTo(item, degrees);
+  if (Math.abs(turned.rotationDeg - item.rotationDeg) % 180 !== 90) return turned;
+  const { x, y } = resizedInPlace(layout, item, { widthMm: item.depthMm, depthMm: item.widthMm });
+  return { ...turned, x, y };
 }

@@ -1,4 +1,5 @@
 export * from './box';
+export * from './nearest';
 export * from './parts';
 export * from './point';
 export * from './ring';

@@ -46,8 +46,25 @@ export const mmAlong = ({ from, along }: WallFrame, point: Point): number =>
 export const mmLeftOf = ({ from, left }: WallFrame, point: Point): number =>
   (point.x - from.x) * left.x + (point.y - from.y) * left.y;
 
-/** How far to the left of the wall's line one of its faces lies. */
-export const faceLineMm = (frame: WallFrame, side: Side): number => (side === 'left' ? frame.leftMm : -frame.rightMm);
+/** A stretch of a wall, in millimetres from its start. */
+export interface Stretch {
+  readonly fromMm: number;
+  readonly toMm: number;
+}
+
+/** The part of a wall that a segment lies beside. It ends before it starts if there is none. */
+export function stretchOf(frame: WallFrame, { from, to }: Segment): Stretch {
+  const startMm = mmAlong(frame, from);
+  const endMm = mmAlong(frame, to);
+  return { fromMm: Math.max(0, Math.min(startMm, endMm)), toMm: Math.min(frame.lengthMm, Math.max(startMm, endMm)) };
+}
+
+/** Negative for the gap between two that lie apart. */
+export const sharedMm = (a: Stretch, b: Stretch): number => Math.min(a.toMm, b.toMm) - Math.max(a.fromMm, b.fromMm);
+
+/** How far to the left of the wall's line one of its faces lies, or a line so far out from that face. */
+export const faceLineMm = (frame: WallFrame, side: Side, outMm = 0): number =>
+  side === 'left' ? frame.leftMm + outMm : -frame.rightMm - outMm;
 
 /** A stretch of a wall's body, clockwise from its left face. */
 export function bodyOutline(frame: WallFrame, fromMm = 0, toMm = frame.lengthMm, overhangMm = 0): Ring {

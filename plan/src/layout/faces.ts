@@ -15,6 +15,7 @@ import type { Side } from '../model';
 import { ringsOf } from './air';
 import { exposuresOn } from './exposure';
 import { buriedMm, framesNear, spaceAt } from './queries';
+import { remember } from './remember';
 import { ROUNDING_MM } from './tolerances';
 import type { Face, Layout, Space } from './types';
 
@@ -69,9 +70,18 @@ export function facesOf(layout: Layout): readonly Face[] {
   return faces;
 }
 
+const facesByWall = remember((faces: readonly Face[]) => {
+  const byWall = new Map<string, Set<Face>>();
+  for (const face of faces) {
+    for (const { wallId } of face.walls) byWall.set(wallId, (byWall.get(wallId) ?? new Set<Face>()).add(face));
+  }
+  return byWall;
+});
+
 /** Those that look into a room come first. */
-export const facesOfWall = (layout: Layout, wallId: string): Face[] =>
-  facesOf(layout).filter(({ walls }) => walls.some((wall) => wall.wallId === wallId));
+export const facesOfWall = (layout: Layout, wallId: string): Face[] => [
+  ...(facesByWall(facesOf(layout)).get(wallId) ?? []),
+];
 
 /** In order from the wall's start. */
 export function facesOnSide(layout: Layout, wallId: string, side: Side): Face[] {

@@ -8,5 +8,6 @@ export * from './polygons';
 export * from './queries';
 export * from './remember';
 export { otherSide } from './settle';
+export * from './stretches';
 export * from './tolerances';
 export * from './types';

@@ -1,7 +1,8 @@
-import { cross, distanceToSegment, dot, edgesOf, frameOf, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
+import { cross, distanceToSegment, dot, edgesOf, frameOf, sharedMm, type WallFrame } from '../geometry';
 import { ringsOf } from './air';
 import { type Side, SIDES, type Wall, WALL_THICKNESS_MM, type WallBody } from '../model';
 import { cornersOf } from './corners';
+import { edgeBeside } from './exposure';
 import { type Neighbour, neighboursOfUndecided } from './neighbours';
 import { JOIN_MM, PARALLEL_SINE } from './tolerances';
 import type { Space } from './types';
@@ -21,8 +22,6 @@ interface Divide {
 }
 
 export const otherSide = (side: Side): Side => (side === 'left' ? 'right' : 'left');
-
-const sharedMm = (a: Neighbour, b: Neighbour): number => Math.min(a.toMm, b.toMm) - Math.max(a.fromMm, b.fromMm);
 
 function dividesOf(neighbours: readonly Neighbour[]): Divide[] {
   const [lefts, rights] = SIDES.map((side) => neighbours.filter((neighbour) => neighbour.side === side));
@@ -86,16 +85,11 @@ function thicknessThatFits(frame: WallFrame, side: Side, neighbours: readonly Ne
   const rooms = new Set(neighbours.flatMap(({ space, ...rest }) => (space && rest.side !== side ? [space] : [])));
   let thicknessMm = frame.wall.thicknessMm;
   for (const edge of [...rooms].flatMap(ringsOf).flatMap(edgesOf)) {
-    const startMm = mmAlong(frame, edge.from);
-    const endMm = mmAlong(frame, edge.to);
-    const fromMm = Math.max(0, Math.min(startMm, endMm));
-    const toMm = Math.min(frame.lengthMm, Math.max(startMm, endMm));
+    const beside = edgeBeside(frame, edge, JOIN_MM);
     // A face that meets this wall is mitred with it instead.
     const meetsWall = Math.min(distanceToSegment(frame.from, edge), distanceToSegment(frame.to, edge)) <= JOIN_MM;
-    if (toMm - fromMm <= JOIN_MM || (endMm - startMm) * sign < 0 || meetsWall) continue;
-    const startOffMm = sign * mmLeftOf(frame, edge.from);
-    const slope = (sign * mmLeftOf(frame, edge.to) - startOffMm) / (endMm - startMm);
-    const gapMm = Math.min(startOffMm + slope * (fromMm - startMm), startOffMm + slope * (toMm - startMm));
+    if (beside?.side !== side || meetsWall) continue;
+    const gapMm = Math.min(sign * beside.fromLeftMm, sign * beside.toLeftMm);
     if (gapMm > JOIN_MM) thicknessMm = Math.min(thicknessMm, Math.max(WALL_THICKNESS_MM.min, Math.round(gapMm)));
   }
   return thicknessMm;

@@ -33,6 +33,8 @@ export interface Cut {
   readonly outline: Ring;
 }
 
+export type FaceEnd = 'from' | 'to';
+
 /** A straight stretch of wall from corner to corner, as a tape would take it. Air lies to its left. */
 export interface Face extends Segment {
   readonly lengthMm: number;

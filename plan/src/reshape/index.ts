@@ -1,6 +1,7 @@
-export { keepingRooms } from './apply';
+export { keepingRooms, roomsResized } from './apply';
 export * from './drag';
-export { resizeFace, resizeWall, wallSpan } from './resize';
+export { resizeFace, resizeRoomAlone, resizeWall, wallSpan } from './resize';
 export { lengthRefusal, openingRefusal, wallRefusal } from './rules';
 export { runThrough } from './side';
+export { inPieces } from './split';
 export * from './thickness';

@@ -1,44 +1,30 @@
-import { advance, directionTo, distance, dot, faceLineMm, minus, type WallFrame } from '../geometry';
-import { type Face, facesOf, facesOfWall, facesOnSide, JOIN_MM, type Layout, layoutOf } from '../layout';
+import { advance, directionTo, distance, faceLineMm, leftOf, midpoint, nearest, type WallFrame } from '../geometry';
+import {
+  type Face,
+  type FaceEnd,
+  facesOfWall,
+  facesOnSide,
+  JOIN_MM,
+  type Layout,
+  layoutOf,
+  roomsAlong,
+  type RoomStretch,
+  type Space,
+  spaceAt,
+} from '../layout';
 import { type Floor, isRefusal, type Outcome, type Point, refuse, type Side, type Units, type WallEnd } from '../model';
-import { keepingRooms, shiftedWalls, withCarriedWalls } from './apply';
-import { allBy, carry, type Shifts, STILL } from './carry';
-import { contactsOf, endsAt, isAcross, joins } from './contacts';
+import { keepingRooms, roomsResized, shiftedWalls, withCarriedWalls } from './apply';
+import { STILL } from './carry';
+import { type MovingEnd, movingEnd, sideAt, stretching } from './movingEnd';
+import { withRoomsPushed } from './push';
 import { lengthRefusal } from './rules';
-import { sideThrough } from './side';
+import { readyFor, type Shove } from './ties';
 
 export const NO_SUCH_WALL = refuse('That wall is no longer there.');
 const THROUGH_ANOTHER = refuse('At that length the wall would run through another. Move that one first.');
 
 /** Slanted ends round to whole millimetres, so these are tried in turn until the face reads exactly what was typed. */
 const NUDGES: readonly Point[] = [STILL, STILL, { x: 1, y: 0 }, { x: -1, y: 0 }, { x: 0, y: 1 }, { x: 0, y: -1 }];
-
-const framesOn = (layout: Layout, face: Face): WallFrame[] =>
-  face.walls.flatMap(({ wallId }) => layout.frames.get(wallId) ?? []);
-
-/** How the walls' ends go for each millimetre that the face grows at one end. */
-function stretching(layout: Layout, own: readonly WallFrame[], corner: Point, outward: Point): Shifts {
-  const [last] = own
-    .flatMap((frame) => [frame.from, frame.to].map((at) => ({ frame, at })))
-    .sort((a, b) => dot(minus(b.at, a.at), outward));
-  const across = (frames: readonly WallFrame[]): WallFrame[] => frames.filter((frame) => isAcross(frame, last.frame));
-  const atEnd = contactsOf(layout, last.frame).filter((other) => joins(last.at, last.frame, other));
-  const roundCorner = facesOf(layout).filter(({ from, to }) => from === corner || to === corner);
-  const nextWalls = across(roundCorner.flatMap((face) => framesOn(layout, face)));
-  const stoppers = own
-    .flatMap((frame) => contactsOf(layout, frame))
-    .filter((other) => joins(corner, last.frame, other));
-  const isNearEnd = distance(corner, last.at) <= 2 * last.frame.wall.thicknessMm;
-  const [seed] = [...nextWalls, ...across(stoppers), ...(isNearEnd ? across(atEnd) : [])];
-
-  const mayCarry = (frame: WallFrame, isShallow: boolean): boolean =>
-    !own.includes(frame) && (isShallow || !frame.wall.body);
-  if (seed) return carry(layout, allBy(sideThrough(layout, [seed], mayCarry), outward), own);
-  // Nothing stands across this end, so it moves alone, with the end of any wall that carries straight on.
-  const shiftAt = (end: Point): Point => (distance(end, last.at) <= JOIN_MM ? outward : STILL);
-  const ending = [last.frame, ...atEnd.filter((other) => endsAt(other, last.at))];
-  return new Map(ending.map((frame) => [frame, { start: shiftAt(frame.from), end: shiftAt(frame.to) }]));
-}
 
 /** A wall that bounds nothing yet is measured along its line, and may well be lengthened until it closes a room. */
 function isStillOneFace(own: readonly WallFrame[], changed: Floor, lengthMm: number): boolean {
@@ -47,38 +33,31 @@ function isStillOneFace(own: readonly WallFrame[], changed: Floor, lengthMm: num
   );
 }
 
-/** Gives a face a new length. One end stays still, and the side at the other is carried along, parallel to itself. */
-export function resizeFace(
+/** Gives the floor with a face so much longer. The nudge is for rounding. */
+type Lengthen = (growthMm: number, nudge: Point) => Outcome<Floor>;
+
+function withExactLength(
   floor: Floor,
   face: Face,
+  end: MovingEnd,
   lengthMm: number,
-  moving: 'from' | 'to',
-  units: Units = 'metric',
+  lengthen: Lengthen,
 ): Outcome<Floor> {
-  if (lengthMm === face.lengthMm) return floor;
-  const layout = layoutOf(floor);
-  const own = framesOn(layout, face);
-  const refusal = own.length === 0 ? NO_SUCH_WALL : lengthRefusal(lengthMm, units);
-  if (refusal) return refusal;
-
-  const still = moving === 'to' ? face.from : face.to;
-  const outward = directionTo(still, face[moving]);
-  const shifts = stretching(layout, own, face[moving], outward);
+  const { own, still, outward } = end;
   const target = advance(still, outward, lengthMm);
   const shortfallMm = (changed: Floor): number => {
     const corners = own
       .flatMap(({ wall }) => facesOfWall(layoutOf(changed), wall.id))
       .flatMap(({ from, to }) => [from, to]);
-    const nearest = (point: Point): Point =>
-      corners.sort((a, b) => distance(a, point) - distance(b, point))[0] ?? still;
-    return lengthMm - distance(nearest(still), nearest(target));
+    const cornerNear = (point: Point): Point => nearest(corners, (corner) => distance(corner, point)) ?? still;
+    return lengthMm - distance(cornerNear(still), cornerNear(target));
   };
 
   // A wall's whole span may have partitions on it already.
   const wasOneFace = isStillOneFace(own, floor, face.lengthMm);
   let growthMm = lengthMm - distance(face.from, face.to);
   for (const nudge of NUDGES) {
-    const changed = keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units));
+    const changed = lengthen(growthMm, nudge);
     if (isRefusal(changed)) return changed;
     const missMm = shortfallMm(changed);
     if (missMm > -0.5 && missMm <= 0.5)
@@ -87,6 +66,53 @@ export function resizeFace(
     if (nudge === STILL) growthMm += missMm;
   }
   return refuse('The walls at that end cannot be carried to that length. Move the other end instead.');
+}
+
+/** Gives a face a new length. One end stays still, and the side at the other is carried along, parallel to itself. */
+export function resizeFace(
+  floor: Floor,
+  face: Face,
+  lengthMm: number,
+  moving: FaceEnd,
+  units: Units = 'metric',
+): Outcome<Floor> {
+  if (lengthMm === face.lengthMm) return floor;
+  const layout = layoutOf(floor);
+  const isThere = face.walls.some(({ wallId }) => layout.frames.has(wallId));
+  const refusal = isThere ? lengthRefusal(lengthMm, units) : NO_SUCH_WALL;
+  if (refusal) return refusal;
+  const end = movingEnd(layout, face, moving);
+  const shifts = stretching(layout, end);
+  return withExactLength(floor, face, end, lengthMm, (growthMm, nudge) =>
+    keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units)),
+  );
+}
+
+/** The side that moves and the rest of its room pull apart, so the side counts as a room of its own. */
+function shoveOfSide(layout: Layout, face: Face, moving: FaceEnd): Shove {
+  const end = movingEnd(layout, face, moving);
+  const side = sideAt(layout, end);
+  const inside = advance(midpoint(face.from, face.to), leftOf(directionTo(face.from, face.to)), JOIN_MM);
+  const room = spaceAt(layout, inside);
+  const sideAsRoom: Space = { outline: [], islands: [], areaMm2: 0 };
+  const roomsOn = (frame: WallFrame): RoomStretch[] =>
+    roomsAlong(layout, frame).map((each) =>
+      each.space === room && side.has(frame) ? { ...each, space: sideAsRoom } : each,
+    );
+  return { way: end.outward, pushed: [sideAsRoom], staying: room ? [room] : [], roomsOn };
+}
+
+/** As `resizeFace`, but the rooms beyond the side move with it and keep their sizes. There is no answer if they cannot. */
+export function resizeRoomAlone(floor: Floor, face: Face, lengthMm: number, moving: FaceEnd): Floor | undefined {
+  const whole = layoutOf(floor);
+  const { layout, fates } = readyFor(whole, (each) => shoveOfSide(each, face, moving));
+  if (!face.space || fates.giving.size > 0) return undefined;
+  const end = movingEnd(layout, face, moving);
+  const result = withExactLength(layout.floor, face, end, lengthMm, (growthMm, nudge) =>
+    withRoomsPushed(layout, { ...fates, by: advance(nudge, end.outward, growthMm) }, 'metric'),
+  );
+  if (isRefusal(result)) return undefined;
+  return roomsResized(whole, layoutOf(result)).length <= 1 ? result : undefined;
 }
 
 /** A wall's whole length from corner to corner, across any partitions, on the side that faces indoors. */

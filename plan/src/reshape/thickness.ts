@@ -1,15 +1,13 @@
-import { dot, mmAlong, plus, pointOnWall, rounded, times, type WallFrame } from '../geometry';
+import { clamp, faceLineMm, mmLeftOf, pointOnWall, times, type WallFrame } from '../geometry';
 import {
-  type Face,
-  facesOf,
-  facesOfWall,
+  facesAlong,
   type Layout,
   layoutOf,
   otherSide,
-  PARALLEL_SINE,
-  ROUNDING_MM,
+  roomsAlong,
+  type RoomStretch,
+  sidesIndoors,
   type Space,
-  spaceAt,
 } from '../layout';
 import {
   type Floor,
@@ -21,46 +19,59 @@ import {
   type Units,
   type WallBody,
 } from '../model';
-import { keepingRooms, type Placing, shiftedWalls, withCarriedWalls, withWalls } from './apply';
-import { allBy, carry, STILL } from './carry';
+import { keepingRooms, roomsResized, withWalls } from './apply';
+import { type Growth, NO_PUSH, withRoomsPushed } from './push';
 import { NO_SUCH_WALL } from './resize';
 import { wallRefusal } from './rules';
+import { splitByMarks } from './split';
+import { readyFor } from './ties';
 
-/** Rounding the ends of slanted walls changes an area by less than this share. */
-const SAME_AREA_SHARE = 0.001;
+/** Whether the wall has rooms on one side only. */
+export const isOutsideWall = (layout: Layout, frame: WallFrame): boolean =>
+  Boolean(frame.wall.body) && sidesIndoors(layout, frame).length === 1;
 
-function roomsBeside(layout: Layout, frame: WallFrame, side?: Side): Space[] {
-  const isBeside = ({ walls }: Face): boolean =>
-    walls.some((wall) => wall.wallId === frame.wall.id && (side ?? wall.side) === wall.side);
-  return facesOfWall(layout, frame.wall.id)
-    .filter(isBeside)
-    .flatMap(({ space }) => space ?? []);
+/** The motion goes from nothing at the face that stays to the whole growth at the other. */
+function growthOf(frame: WallFrame, thicknessMm: number, stillSide: Side): Growth {
+  const wasMm = frame.wall.thicknessMm;
+  const stillMm = faceLineMm(frame, stillSide);
+  const depthMm = (at: Point): number => clamp(mmLeftOf(frame, at), -frame.rightMm, frame.leftMm) - stillMm;
+  return { thicknessMm, motionAt: (at) => times(frame.left, (depthMm(at) * (thicknessMm - wasMm)) / wasMm) };
 }
 
-/** The rooms that a growing face pushes, then the rooms that those push, and the walls that go with them. */
-function pushedBy(layout: Layout, frame: WallFrame, keep: Side): { rooms: Set<Space>; walls: Set<WallFrame> } {
-  const kept = new Set(roomsBeside(layout, frame, keep));
-  const rooms = new Set(roomsBeside(layout, frame, otherSide(keep)).filter((room) => !kept.has(room)));
-  const walls = new Set<WallFrame>();
-  for (const room of rooms) {
-    for (const { wallId } of facesOf(layout).flatMap((face) => (face.space === room ? face.walls : []))) {
-      const other = layout.frames.get(wallId);
-      if (!other || other === frame || walls.has(other)) continue;
-      const slidesAlongItself = Math.abs(dot(other.left, frame.left)) <= PARALLEL_SINE;
-      const pushed = slidesAlongItself ? [] : roomsBeside(layout, other);
-      if (pushed.some((each) => kept.has(each))) continue;
-      walls.add(other);
-      for (const each of pushed) rooms.add(each);
-    }
-  }
-  return { rooms, walls };
+const totalMm2 = (rooms: readonly Space[]): number => rooms.reduce((sum, { areaMm2 }) => sum + areaMm2, 0);
+
+function growOutward(layout: Layout, frames: readonly WallFrame[], thicknessMm: number, units: Units): Outcome<Floor> {
+  const growths = new Map(frames.map((frame) => [frame, growthOf(frame, thicknessMm, sidesIndoors(layout, frame)[0])]));
+  const result = withRoomsPushed(layout, NO_PUSH, units, growths);
+  if (isRefusal(result)) return result;
+  const after = layoutOf(result);
+  const comesThrough = totalMm2(roomsResized(layout, after)) < totalMm2(roomsResized(after, layout));
+  return comesThrough ? refuse('A wall that thick would come through into a room.') : result;
 }
 
-const totalAreaMm2 = (floor: Floor): number => layoutOf(floor).spaces.reduce((sum, { areaMm2 }) => sum + areaMm2, 0);
+function growBetweenRooms(
+  whole: Layout,
+  frame: WallFrame,
+  thicknessMm: number,
+  keep: Side,
+  units: Units,
+): Outcome<Floor> {
+  const frameIn = ({ frames }: Layout): WallFrame => frames.get(frame.wall.id) ?? frame;
+  const { layout, fates } = readyFor(whole, (each) => {
+    const growing = frameIn(each);
+    const beside = (side: Side): Space[] =>
+      roomsAlong(each, growing).flatMap((room) => (room.side === side ? room.space : []));
+    const roomsOn = (other: WallFrame): RoomStretch[] => roomsAlong(each, other);
+    return { way: frame.left, pushed: beside(otherSide(keep)), staying: beside(keep), roomsOn, growing };
+  });
+  const growth = growthOf(frame, thicknessMm, keep);
+  const by = growth.motionAt(pointOnWall(frame, 0, faceLineMm(frame, otherSide(keep))));
+  return withRoomsPushed(layout, { ...fates, by }, units, new Map([[frameIn(layout), growth]]));
+}
 
 /**
- * Changes a thickness and no room's size. An outside wall grows outward. Between rooms, the face on the `keep` side
- * stays, and the rooms beyond the other face move along with all that is in them.
+ * Changes a thickness, and no room's size unless the rooms interlock. An outside wall grows outward. Between rooms, the
+ * face on the `keep` side stays, and the rooms beyond the other face move along with all that is in them.
  */
 export function setThickness(
   floor: Floor,
@@ -72,41 +83,33 @@ export function setThickness(
   const layout = layoutOf(floor);
   const frame = layout.frames.get(wallId);
   if (!frame) return NO_SUCH_WALL;
-  const { wall } = frame;
-  if (thicknessMm === wall.thicknessMm) return floor;
-  const refusal = wallRefusal({ ...wall, thicknessMm }, units);
+  if (thicknessMm === frame.wall.thicknessMm) return floor;
+  const wall = { ...frame.wall, thicknessMm };
+  const refusal = wallRefusal(wall, units);
   if (refusal) return refusal;
-  const indoors = wall.body
-    ? [keep, otherSide(keep)].filter((side) => roomsBeside(layout, frame, side).length > 0)
-    : [];
-  if (indoors.length === 0)
-    return keepingRooms(floor, withWalls(layout, new Map([[frame, { ...wall, thicknessMm }]]), units));
+  if (isOutsideWall(layout, frame)) return growOutward(layout, [frame], thicknessMm, units);
+  return wall.body && sidesIndoors(layout, frame).length > 0
+    ? growBetweenRooms(layout, frame, thicknessMm, keep, units)
+    : keepingRooms(floor, withWalls(layout, new Map([[frame, wall]]), units));
+}
 
-  const [stillSide] = indoors;
-  const push = times(frame.left, (stillSide === 'left' ? -1 : 1) * (thicknessMm - wall.thicknessMm));
-  const { rooms, walls } = pushedBy(layout, frame, stillSide);
-  const lineShare = (stillSide === 'left' ? frame.leftMm : frame.rightMm) / wall.thicknessMm;
-  const changed = shiftedWalls(carry(layout, allBy(walls, push).set(frame, times(push, lineShare))));
-  changed.set(frame, { ...(changed.get(frame) ?? wall), thicknessMm });
-
-  const pushAt = (...points: Point[]): Point =>
-    points.some((point) => rooms.has(spaceAt(layout, point) as Space)) ? push : STILL;
-  const withItsRoom: Placing = ({ offsetMm, widthMm }, before, after) => {
-    const besides = [before.leftMm + 2 * ROUNDING_MM, -before.rightMm - 2 * ROUNDING_MM];
-    const by = pushAt(...besides.map((leftMm) => pointOnWall(before, offsetMm + widthMm / 2, leftMm)));
-    return Math.round(mmAlong(after, plus(pointOnWall(before, offsetMm), by)));
-  };
-  const result = keepingRooms(floor, withCarriedWalls(layout, changed, units, withItsRoom));
-  if (isRefusal(result)) return result;
-  if (
-    rooms.size === 0 &&
-    indoors.length === 1 &&
-    totalAreaMm2(result) < totalAreaMm2(floor) - SAME_AREA_SHARE * roomsBeside(layout, frame)[0].areaMm2
-  ) {
-    return refuse('A wall that thick would come through into a room.');
-  }
-  const items = floor.items.map((item) => (pushAt(item) === STILL ? item : { ...item, ...rounded(plus(item, push)) }));
-  return rooms.size === 0 ? result : { ...result, items };
+/** Sets every outside wall at once. A wall that is outside for only part of its length is split there. */
+export function setOutsideThickness(floor: Floor, thicknessMm: number, units: Units = 'metric'): Outcome<Floor> {
+  const whole = layoutOf(floor);
+  const differing = ({ frames }: Layout): WallFrame[] =>
+    [...frames.values()].filter(({ wall }) => wall.body && wall.thicknessMm !== thicknessMm);
+  const shared = differing(whole).filter((frame) => sidesIndoors(whole, frame).length === 2);
+  const layout = layoutOf(
+    splitByMarks(whole, shared, (frame) => {
+      const faces = facesAlong(whole, frame);
+      const outdoors = faces.filter(({ face }) => !face.space);
+      return faces
+        .filter((shown) => outdoors.some(({ side }) => side === shown.side))
+        .map((shown) => ({ ...shown, isMarked: outdoors.includes(shown) }));
+    }),
+  );
+  const outside = differing(layout).filter((frame) => isOutsideWall(layout, frame));
+  return outside.length === 0 ? floor : growOutward(layout, outside, thicknessMm, units);
 }
 
 /** Puts the thickness on another side of the line. The line stays, so the rooms beside it change. */

@@ -1,8 +1,18 @@
 import { measuredFaces } from '../drawing';
-import { distance, faceLineMm, frameOf, midpoint, minus, mmLeftOf, pointOnWall, rounded, times } from '../geometry';
+import {
+  distance,
+  faceLineMm,
+  frameOf,
+  midpoint,
+  minus,
+  mmLeftOf,
+  nearest,
+  pointOnWall,
+  rounded,
+  times,
+} from '../geometry';
 import { type Face, facesOnSide, JOIN_MM, type Layout, layoutOf } from '../layout';
 import { type Floor, type Wall, WALL_LENGTH_MM } from '../model';
-import { nearest } from '../snapping';
 
 /** The wall to offer first: a pixel's error matters least on the longest. */
 export const longestFace = (layout: Layout): Face | undefined =>

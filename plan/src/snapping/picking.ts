@@ -8,22 +8,12 @@ import {
   minus,
   mmAlong,
   mmLeftOf,
+  nearest,
   type WallFrame,
 } from '../geometry';
 import { type Face, facesOfWall, type Layout } from '../layout';
 import type { Opening, PlacedItem, Point, Side } from '../model';
 import { measuredFaces } from '../drawing';
-
-/** The candidate with the least distance, if that is within reach. */
-export function nearest<T>(candidates: Iterable<T>, distanceMm: (one: T) => number, reachMm = Infinity): T | undefined {
-  let best: T | undefined;
-  let bestMm = Infinity;
-  for (const candidate of candidates) {
-    const mm = distanceMm(candidate);
-    if (mm < bestMm && mm <= reachMm) [best, bestMm] = [candidate, mm];
-  }
-  return best;
-}
 
 /** 0 for a point inside that stretch of the wall's body. */
 export function distanceToBody(frame: WallFrame, point: Point, fromMm = 0, toMm = frame.lengthMm): number {

@@ -9,6 +9,7 @@ import {
   meetingPoint,
   minus,
   mmLeftOf,
+  nearest,
   nearestOnSegment,
   pointOnWall,
   rounded,
@@ -18,7 +19,7 @@ import {
 import { JOIN_MM } from '../layout';
 import type { Point, Units } from '../model';
 import { MM_PER_INCH } from '../units';
-import { cornerNear, distanceToBody, nearest } from './picking';
+import { cornerNear, distanceToBody } from './picking';
 
 export const ANGLE_STEP_DEG = 15;
 

@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { facesOf, layoutOf, nameRoom, roomOf, settled, spaceAt } from '../src/layout';
+import { newDesign } from '../src/model';
+import { resizeRoomAlone, roomsResized, setOutsideThickness, setThickness } from '../src/reshape';
+import { parseDesign } from '../src/schema';
+import { areasOf, floorOf, insideLengthsOf, loop, openingIn, rectangle, turnedBy, wallBetween } from './floors';
+
+const WIDTH_MM = 9000;
+const ROW_MM = 3000;
+
+/** Rows of rooms inside four long walls. Each row has partitions of its own, which end mid-wall. */
+const rowsOfRooms = fc
+  .record({
+    rows: fc.array(fc.subarray([1500, 3200, 5100, 7400]), { minLength: 2, maxLength: 3 }),
+    outsideBody: fc.constantFrom('left', 'centre'),
+    insideBody: fc.constantFrom('left', 'centre', 'right'),
+    degrees: fc.constantFrom(0, 0, 90, 17, 211),
+  })
+  .map(({ rows, outsideBody, insideBody, degrees }) => {
+    const turned = turnedBy(degrees);
+    const depthMm = rows.length * ROW_MM;
+    const inner = (from, to) => wallBetween(turned(from), turned(to), { body: insideBody });
+    const outline = [
+      [0, 0],
+      [WIDTH_MM, 0],
+      [WIDTH_MM, depthMm],
+      [0, depthMm],
+    ];
+    const outside = loop(outline.map(turned), { body: outsideBody });
+    const walls = rows.flatMap((partitions, row) => [
+      ...(row === 0 ? [] : [inner([0, row * ROW_MM], [WIDTH_MM, row * ROW_MM])]),
+      ...partitions.map((x) => inner([x, row * ROW_MM], [x, (row + 1) * ROW_MM])),
+    ]);
+    const windows = rows.map((_, row) => openingIn(outside[1], row * ROW_MM + 1000, { type: 'window' }));
+    return { floor: floorOf([...outside, ...walls], { openings: windows }), slackMm: degrees % 90 === 0 ? 0 : 2 };
+  });
+
+function expectLengths(floor, lengthsMm, slackMm) {
+  const found = insideLengthsOf(floor);
+  expect(found).toHaveLength(lengthsMm.length);
+  expect(Math.max(...found.map((mm, i) => Math.abs(mm - lengthsMm[i])))).toBeLessThanOrEqual(slackMm);
+  expect(
+    parseDesign(newDesign({ ownerId: 'owner', name: 'Flat', units: 'metric', floors: [settled(floor)] })).refused,
+  ).toBeUndefined();
+}
+
+test('in rows of rooms, no thickness changes a length, though long walls run past several rooms', () => {
+  fc.assert(
+    fc.property(
+      rowsOfRooms,
+      fc.nat(),
+      fc.integer({ min: 25, max: 200 }),
+      fc.constantFrom('left', 'right'),
+      ({ floor, slackMm }, index, half, keep) => {
+        const thickened = setThickness(floor, floor.walls[index % floor.walls.length].id, 2 * half, keep);
+        expect(thickened.refused).toBeUndefined();
+        expectLengths(thickened, insideLengthsOf(floor), slackMm);
+        expect(thickened.openings).toHaveLength(floor.openings.length);
+      },
+    ),
+    { seed: 6, numRuns: 400 },
+  );
+});
+
+test('in rows of rooms, setting all outside walls changes no length', () => {
+  fc.assert(
+    fc.property(rowsOfRooms, fc.integer({ min: 25, max: 250 }), ({ floor, slackMm }, half) => {
+      const thickened = setOutsideThickness(floor, 2 * half);
+      expectLengths(thickened, insideLengthsOf(floor), slackMm);
+      expect(thickened.walls.slice(0, 4).map(({ thicknessMm }) => thicknessMm)).toEqual(Array(4).fill(2 * half));
+    }),
+    { seed: 7, numRuns: 100 },
+  );
+});
+
+test('in rows of rooms, a room can be made wider or narrower alone', () => {
+  fc.assert(
+    fc.property(
+      rowsOfRooms,
+      fc.nat(),
+      fc.integer({ min: -300, max: 600 }),
+      fc.constantFrom('from', 'to'),
+      ({ floor, slackMm }, index, growthMm, moving) => {
+        const faces = facesOf(layoutOf(floor)).filter(({ space }) => space);
+        const widths = faces.filter(({ lengthMm }) => Math.abs(lengthMm - 2900) > 120);
+        const face = widths[index % widths.length];
+        const expected = faces.map(
+          (other) => other.lengthMm + (other.space === face.space && widths.includes(other) ? growthMm : 0),
+        );
+        const resized = resizeRoomAlone(floor, face, face.lengthMm + growthMm, moving);
+        expectLengths(
+          resized,
+          expected.sort((a, b) => a - b),
+          slackMm,
+        );
+      },
+    ),
+    { seed: 8, numRuns: 300 },
+  );
+});
+
+describe('a living room across the ends of two bedrooms', () => {
+  const walls = [
+    ...rectangle(6000, 7000),
+    wallBetween([0, 4000], [6000, 4000]),
+    wallBetween([3000, 4000], [3000, 7000]),
+  ];
+  const openings = [openingIn(walls[1], 5000, { type: 'window' }), openingIn(walls[4], 5120)];
+  const floor = nameRoom(settled(floorOf(walls, { openings })), { x: 3060, y: 5000 }, 'Study');
+  const thickened = setThickness(floor, walls[5].id, 200, 'right');
+
+  test('keeps its width when their partition grows, and the outside wall takes a step', () => {
+    expect(areasOf(thickened)).toEqual(areasOf(floor));
+    expect(thickened.walls.slice(1, 3)).toMatchObject([
+      { x1: 6000, y1: 0, y2: 4000 },
+      { x1: 6100, y1: 4000, y2: 7000 },
+    ]);
+  });
+
+  test('the pushed room takes its name and window, and its door as far as the living room reaches', () => {
+    const layout = layoutOf(thickened);
+    expect(roomOf(layout, spaceAt(layout, { x: 5000, y: 5000 })).name).toBe('Study');
+    expect(thickened.openings).toMatchObject([{ wallId: thickened.walls[2].id, offsetMm: 1000 }, { offsetMm: 5200 }]);
+  });
+});
+
+test('where rooms interlock, the hall gives, and both rooms beside the wall keep their sizes', () => {
+  // The hall runs down the left of one room, along the bottom of both, and up the right of the other.
+  const walls = [
+    ...rectangle(9000, 5000),
+    ...[1200, 4500, 7800].map((x) => wallBetween([x, 0], [x, 3500], { body: 'centre' })),
+    wallBetween([1200, 3500], [7800, 3500], { body: 'centre' }),
+  ];
+  const floor = settled(floorOf(walls));
+  const after = layoutOf(setThickness(floor, walls[5].id, 200, 'right'));
+  expect(roomsResized(layoutOf(floor), after)).toEqual([spaceAt(after, { x: 4500, y: 4500 })]);
+});
