@@ -2,6 +2,7 @@ import type { User } from '@planner/plan/api';
 import { EXPIRY_CHECK_MS, watchExpiry } from '@/services/billing/expiry';
 import { localBilling, PURCHASE_DELAY_MS } from '@/services/billing/localBilling';
 import { fetchUser } from '@/services/billing/server';
+import { http } from '@/services/http';
 import { useAccount } from '@/stores/account';
 
 jest.mock('@/services/billing/server');
@@ -65,6 +66,18 @@ describe('the local store', () => {
     storage.setItem.mockRejectedValue(new Error('Full.'));
     expect(await buy()).toBe('purchased');
   });
+});
+
+test('a slow answer about the account does not take back a purchase that was made meanwhile', async () => {
+  const pro = proFor(DAY_MS);
+  const free = { ...pro, entitlement: 'free', subscription: undefined } as User;
+  useAccount.setState({ token: 'token', user: free });
+  const get = jest.spyOn(http, 'get').mockResolvedValueOnce({ data: free }).mockResolvedValueOnce({ data: pro });
+  const refreshed = useAccount.getState().refresh();
+  useAccount.getState().setUser(pro);
+  await refreshed;
+  expect(useAccount.getState().user).toEqual(pro);
+  get.mockRestore();
 });
 
 describe('at its expiry', () => {

@@ -66,8 +66,13 @@ export const useAccount = create<AccountState>((set, get) => {
     },
 
     async refresh() {
+      const before = get().user;
       const answer = await http.get<User>('/me').catch(() => undefined);
-      if (answer) get().setUser(answer.data);
+      const { user } = get();
+      if (!answer || !user) return;
+      // A slow answer may be older than a purchase or a setting that has come in since.
+      if (user === before) get().setUser(answer.data);
+      else await get().refresh();
     },
   };
 });
