@@ -1,10 +1,9 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { cardOf, fillInSignIn, newEmail, PASSWORD } from './support/accounts';
+import { button, cardOf, fillInSignIn, newEmail, PASSWORD } from './support/accounts';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const openSettings = (page: Page) => page.getByRole('tab', { name: 'Settings' }).tap();
 
 test('Acceptance 1: Empty account', async ({ page, server }) => {
@@ -21,11 +20,11 @@ test('A mistake, a wrong password and an unreachable server each show inline', a
   await expect(page.getByRole('alert')).toHaveText([/email address/, /at least 8/]);
 
   await fillInSignIn(page, email, { password: 'not the password' });
-  await expect(page.getByRole('alert')).toHaveText(/password/i);
+  await expect(page.getByRole('alert')).toHaveText(['Wrong email or password.']);
 
   await server.stop();
   await fillInSignIn(page, email);
-  await expect(page.getByRole('alert')).toHaveText(/cannot be reached/);
+  await expect(page.getByRole('alert')).toHaveText([/cannot be reached/]);
 
   await server.start();
   await button(page, 'Sign in').tap();
@@ -44,7 +43,9 @@ test('A password is reset through the mail, which signs other devices out', asyn
   await button(page, 'Send link').tap();
 
   const folder = join(server.dataDir, 'mail');
-  const mails = () => (existsSync(folder) ? readdirSync(folder) : []).map((name) => readFileSync(join(folder, name)));
+  // A mail is written under a passing name, which may be gone by the time it is read.
+  const finished = () => (existsSync(folder) ? readdirSync(folder) : []).filter((name) => name.endsWith('.txt'));
+  const mails = () => finished().map((name) => readFileSync(join(folder, name)));
   const link = () => /http\S+reset=\S+/.exec(mails().join())?.[0] ?? '';
   await expect.poll(link).not.toBe('');
   await page.getByLabel('Link from the mail').fill(link());
@@ -108,6 +109,6 @@ test('Deleting the account asks for the password, and leaves nothing on the devi
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Delete everything').tap();
   await fillInSignIn(page, account.user.email);
-  await expect(page.getByRole('alert')).toHaveText(/password/i);
+  await expect(page.getByRole('alert')).toHaveText(['Wrong email or password.']);
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });

@@ -1,10 +1,7 @@
 import { sampleFloor } from '@planner/plan/sample';
-import type { Page } from '@playwright/test';
-import { cardOf, fillInSignIn, newEmail } from './support/accounts';
+import { button, cardOf, fillInSignIn, newEmail } from './support/accounts';
 import { expect, test } from './support/test';
 import { backToEditor, cameraOf } from './support/viewer';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('Acceptance 12: Deleting a design', async ({ page, account, fingers, newDevice }) => {
   await account.seed({ name: 'Kept' });
@@ -65,6 +62,7 @@ test('One tap after registering, a new user is walking in the sample flat', asyn
 test('A tap beside a sheet closes it, but asks first once something is typed', async ({ app }) => {
   const name = app.getByLabel('Name', { exact: true });
   await button(app, 'New plan').tap();
+  await name.tap();
   await name.fill('Attic');
   await app.touchscreen.tap(195, 30);
   await expect(button(app, 'Discard')).toBeVisible();

@@ -76,14 +76,14 @@ test('a second finger cancels a stroke and zooms, and so does the wheel', async 
   await fingers.move({ x: x - 60, y });
   await fingers.up(1);
   await fingers.up();
-  expect((await widthPx()) / startPx).toBeCloseTo(2, 1);
+  await expect.poll(async () => (await widthPx()) / startPx).toBeCloseTo(2, 1);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
 
   await page.mouse.move(x, y);
   await page.mouse.wheel(0, 300);
   await expect.poll(widthPx).toBeLessThan(1.7 * startPx);
   await drafter.press('Zoom to fit');
-  expect(await widthPx()).toBeCloseTo(startPx, 1);
+  await expect.poll(widthPx).toBeCloseTo(startPx, 1);
 });
 
 test('a hardware keyboard types walls, deletes, undoes and backs out', async ({ page, account }) => {
@@ -98,9 +98,11 @@ test('a hardware keyboard types walls, deletes, undoes and backs out', async ({ 
 
   await drafter.choose('Select');
   await drafter.tapLabel('4.00 m');
+  await expect(drafter.field('Length')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(drafter.field('Length')).toBeHidden();
   await drafter.tapAt([-50, 600]);
+  await expect(drafter.field('Length')).toBeVisible();
   await page.keyboard.press('Delete');
   await expect(drafter.label('14.0 m²')).toBeHidden();
   await page.keyboard.press('Control+z');

@@ -73,11 +73,14 @@ test('the PNG is the whole plan on white, whatever the view and the theme', asyn
   expect(fitted.name).toBe('Flat - Ground floor.png');
 
   const { fingers } = drafter;
+  const widthPx = async () => (await drafter.spotOf([2100, 1500])).x - (await drafter.spotOf([1900, 1500])).x;
+  const fittedPx = await widthPx();
   await fingers.down({ x: 170, y: 420 }, 0);
   await fingers.down({ x: 220, y: 420 }, 1);
-  await fingers.move({ x: 380, y: 420 }, 1);
+  await fingers.move({ x: 300, y: 420 }, 1);
   await fingers.up(1);
   await fingers.up(0);
+  await expect.poll(widthPx).toBeGreaterThan(2 * fittedPx);
   await drafter.press('Export');
   expect((await download(page, 'PNG')).bytes.equals(fitted.bytes)).toBe(true);
 

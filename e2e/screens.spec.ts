@@ -49,8 +49,7 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     await page.emulateMedia({ colorScheme });
     let count = 0;
     async function check(screen: string) {
-      // A trial tap waits until a sheet has stopped sliding. Messages fade, so a fault counts only if it lasts.
-      if (await button(page, 'Close').isVisible()) await button(page, 'Close').tap({ trial: true });
+      // Messages fade, so a fault counts only if it lasts.
       const faults = async () => {
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(RULES).analyze();
         const found = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(-120)}`));
@@ -59,9 +58,19 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
       await expect.soft.poll(faults, { message: screen, timeout: 10_000 }).toEqual([]);
       await page.screenshot({ path: info.outputPath(`${String(++count).padStart(2, '0')} ${screen}.png`) });
     }
-    const open = async (control: string, screen = control) => {
+    const open = async (control: string, heading = control) => {
       await button(page, control).tap();
-      await check(screen);
+      await page.getByRole('heading', { name: heading, exact: true }).waitFor();
+      await check(heading);
+    };
+    const checkSheet = async (sheet: string) => {
+      // A trial tap waits until the sheet has stopped sliding.
+      await button(page, 'Close').tap({ trial: true });
+      await check(sheet);
+    };
+    const openSheet = async (control: string, sheet = control) => {
+      await button(page, control).tap();
+      await checkSheet(sheet);
     };
     const closeSheet = async () => {
       await button(page, 'Close').tap();
@@ -69,11 +78,13 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     };
 
     await page.goto(server.url);
-    await open('Sign in', 'Sign-in');
+    await button(page, 'Sign in').tap();
+    await page.getByText('Enter your email.').waitFor();
+    await check('Sign-in');
     await fillInSignIn(page, newEmail(), { isNew: true });
     await page.getByText('No designs yet').waitFor();
     await check('No designs');
-    await open('New plan');
+    await openSheet('New plan');
     await page.getByRole('button', { name: /start from a furnished sample/ }).tap();
     await cameraAtRest(page);
     await check('Walk');
@@ -85,22 +96,24 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     const drafter = await Drafter.on(page);
     await check('Editor');
     await drafter.tapLabel('7.40 m');
+    await drafter.field('Length').waitFor();
+    await drafter.atRest();
     await check('A wall');
     await drafter.press('Done');
-    await open('Furniture', 'Catalogue');
+    await openSheet('Furniture', 'Catalogue');
     await closeSheet();
     await button(page, 'Export').tap();
-    await open('PDF', 'Paywall');
+    await open('PDF', 'Get Pro');
     await buyMonthly(page);
     await button(page, 'PDF').waitFor();
-    await check('Export');
+    await checkSheet('Export');
     await closeSheet();
-    await open('Floors');
+    await openSheet('Floors');
     await closeSheet();
 
     await open('Back', 'Designs');
-    await open('Options for Sample flat');
-    await open('Gallery');
+    await openSheet('Options for Sample flat');
+    await open('Gallery', 'Gallery of Sample flat');
     await button(page, 'Back').tap();
     await button(page, 'Redesign photo').tap();
     await choosePhoto(page, await roomPhoto(), 'image/jpeg');
@@ -108,6 +121,7 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     await check('Redesign');
     await page.reload();
     await page.getByRole('tab', { name: 'Settings' }).tap();
+    await button(page, 'Sign out').waitFor();
     await check('Settings');
     await page.getByRole('tab', { name: 'Designs' }).tap();
     await open('From photo');

@@ -12,6 +12,8 @@ interface Spot {
 export class Fingers {
   private readonly held = new Map<number, Spot>();
 
+  private movedAtMs = -Infinity;
+
   private constructor(private readonly cdp: CDPSession) {}
 
   static async on(page: Page): Promise<Fingers> {
@@ -31,26 +33,28 @@ export class Fingers {
         y: from.y + ((to.y - from.y) * step) / steps,
       });
       await this.send('touchMove');
+      this.movedAtMs = performance.now();
     }
   }
 
   async up(finger = 0): Promise<void> {
     const spot = this.held.get(finger);
     this.held.delete(finger);
+    // Chromium takes a last finger lifted at speed for a fling, and then spends the next tap on stopping it.
+    const restMs = this.movedAtMs + REST_BEFORE_LIFTING_MS - performance.now();
+    if (this.held.size === 0 && restMs > 0) await delay(restMs);
     if (spot)
       await this.cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [{ ...spot, id: finger }] });
   }
 
+  /** The lift does not wait for the page, so a busy one cannot turn a tap into a long press. */
   async tap(spot: Spot): Promise<void> {
-    await this.down(spot);
-    await this.up();
+    await Promise.all([this.down(spot), this.up()]);
   }
 
   async drag(from: Spot, to: Spot): Promise<void> {
     await this.down(from);
     await this.move(to);
-    // Chromium takes a finger lifted at speed for a fling, and then spends the next tap on stopping it.
-    await delay(REST_BEFORE_LIFTING_MS);
     await this.up();
   }
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { testReceipt } from '@planner/plan/api';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { type Account, button } from './accounts';
 
 /** Another call changes the same purchase, so an expiry in the past ends it. */
@@ -16,8 +16,9 @@ export async function buyMonthly(page: Page) {
   await button(page, 'Confirm test purchase').tap();
 }
 
-/** From the Export sheet. */
+/** From the Export sheet, which then closes. */
 export async function download(page: Page, format: 'PDF' | 'PNG') {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, format).tap()]);
+  await expect(button(page, format)).toBeHidden();
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
