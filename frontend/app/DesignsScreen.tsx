@@ -11,6 +11,7 @@ import { StartButtons } from '@/components/designs/StartButtons';
 import { SyncProblems } from '@/components/designs/SyncProblems';
 import { Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
+import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { useAccount } from '@/stores/account';
 import { saveDesign, useDesignSummaries } from '@/stores/library';
 import type { Navigation } from './routes';
@@ -19,6 +20,7 @@ export function DesignsScreen(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const user = useAccount((account) => account.user);
   const summaries = useDesignSummaries();
+  const isOnItsSide = useIsOnItsSide();
   const [isStarting, setStarting] = useState(false);
   const [menuId, setMenuId] = useState<string>();
   const open = useCallback((designId: string) => navigation.navigate('Editor', { designId }), [navigation]);
@@ -42,15 +44,17 @@ export function DesignsScreen(): ReactElement | null {
 
   const inMenu = summaries.find(({ id }) => id === menuId);
   const header = (
-    <View style={styles.header}>
-      <Txt kind="display" role="heading">
-        Designs
-      </Txt>
-      <StartButtons
-        onNewPlan={() => setStarting(true)}
-        onFromPhoto={() => navigation.navigate('FromPhoto')}
-        onRedesign={() => navigation.navigate('Redesign')}
-      />
+    <View style={[styles.header, isOnItsSide && styles.low]}>
+      <View style={isOnItsSide ? styles.beside : styles.above}>
+        <Txt kind="display" role="heading">
+          Designs
+        </Txt>
+        <StartButtons
+          onNewPlan={() => setStarting(true)}
+          onFromPhoto={() => navigation.navigate('FromPhoto')}
+          onRedesign={() => navigation.navigate('Redesign')}
+        />
+      </View>
       <SyncProblems />
     </View>
   );
@@ -76,4 +80,7 @@ export function DesignsScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { gap: GAP.m, paddingTop: GAP.xl, paddingBottom: GAP.l },
+  low: { paddingTop: GAP.m },
+  above: { gap: GAP.m },
+  beside: { flexDirection: 'row', gap: GAP.xl },
 });

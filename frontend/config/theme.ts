@@ -7,6 +7,8 @@ const LIGHT = {
   raised: '#FFFFFF',
   line: '#E2E8F0',
   strongLine: '#CBD5E1',
+  /** Round whatever floats, where a shadow would not show. */
+  rim: 'transparent',
   ink: '#0F172A',
   softInk: '#475569',
   disabledInk: '#94A3B8',
@@ -47,6 +49,7 @@ const DARK: Palette = {
   raised: '#38383A',
   line: '#38383A',
   strongLine: '#48484A',
+  rim: '#48484A',
   ink: '#FFFFFF',
   softInk: '#B4B4BD',
   disabledInk: '#8E8E93',
@@ -79,6 +82,12 @@ export const SHADOW = {
   card: '0 2px 10px rgba(15, 23, 42, 0.06)',
   floating: '0 4px 16px rgba(15, 23, 42, 0.14)',
 } as const;
+
+/** A card that lies over other things. */
+export const floatingCard = ({ card, rim }: Palette): { backgroundColor: string; boxShadow: string } => ({
+  backgroundColor: card,
+  boxShadow: `0 0 0 1px ${rim}, ${SHADOW.floating}`,
+});
 
 /** One family for each weight, since Android does not pick a loaded font by `fontWeight`. */
 export const FONT = {

@@ -3,8 +3,11 @@ import { sampleFloor } from '@planner/plan/sample';
 import { formatLength } from '@planner/plan/units';
 import type { User } from '@planner/plan/api';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, Field, Sheet } from '@/components/ui';
+import { GAP } from '@/config/theme';
 import { useForm } from '@/hooks/useForm';
+import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { newPlanRules, readCeilingHeight } from '@/services/newPlan';
 import { UnitsChoice } from './UnitsChoice';
 
@@ -28,18 +31,29 @@ export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): Reac
     },
   );
   const { units } = form.values;
+  const isOnItsSide = useIsOnItsSide();
+  const share = isOnItsSide && styles.share;
   return (
     <Sheet title="New plan" onClose={onClose}>
-      <Field {...form.field('name')} label="Name" onSubmitEditing={form.submit} />
-      <UnitsChoice label="Units" value={units} onChange={(chosen) => form.set({ units: chosen })} />
-      <Field
-        {...form.field('ceiling')}
-        label="Ceiling height"
-        hint={`Optional. Left blank, it is ${formatLength(DEFAULT_CEILING_HEIGHT_MM, units)}.`}
-        keyboardType={units === 'metric' ? 'decimal-pad' : 'numbers-and-punctuation'}
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-      />
+      <View style={[styles.fields, isOnItsSide && styles.beside]}>
+        <View style={share}>
+          <Field {...form.field('name')} label="Name" onSubmitEditing={form.submit} />
+        </View>
+        <View style={share}>
+          <UnitsChoice label="Units" value={units} onChange={(chosen) => form.set({ units: chosen })} />
+        </View>
+        <View style={share}>
+          {' '}
+          <Field
+            {...form.field('ceiling')}
+            label="Ceiling height"
+            hint={`Optional. Left blank, it is ${formatLength(DEFAULT_CEILING_HEIGHT_MM, units)}.`}
+            keyboardType={units === 'metric' ? 'decimal-pad' : 'numbers-and-punctuation'}
+            autoCorrect={false}
+            onSubmitEditing={form.submit}
+          />
+        </View>
+      </View>
       <Button label="Create plan" onPress={form.submit} />
       <Button
         label="Or start from a furnished sample flat"
@@ -50,3 +64,9 @@ export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): Reac
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: GAP.m },
+  beside: { flexDirection: 'row' },
+  share: { flex: 1 },
+});

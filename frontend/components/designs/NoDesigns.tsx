@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
+import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { usePalette } from '@/hooks/usePalette';
 import { currentLibrary, useFromLibrary } from '@/stores/library';
 
@@ -20,6 +21,7 @@ const WORDS = {
 
 export function NoDesigns({ onSample }: { onSample: () => void }): ReactElement {
   const palette = usePalette();
+  const isOnItsSide = useIsOnItsSide();
   const state = useFromLibrary((library) => library.listState()) ?? 'loading';
   if (state === 'loading') {
     return <ActivityIndicator aria-label="Loading your designs" color={palette.blue} style={styles.block} />;
@@ -27,9 +29,11 @@ export function NoDesigns({ onSample }: { onSample: () => void }): ReactElement 
   const { icon, title, advice } = WORDS[state];
   return (
     <View style={styles.block}>
-      <View style={[styles.disc, { backgroundColor: palette.blueTint }]}>
-        <Icon name={icon} color="blueInk" sizePt={36} />
-      </View>
+      {!isOnItsSide && (
+        <View style={[styles.disc, { backgroundColor: palette.blueTint }]}>
+          <Icon name={icon} color="blueInk" sizePt={36} />
+        </View>
+      )}
       <Txt kind="heading" role="heading" centred>
         {title}
       </Txt>

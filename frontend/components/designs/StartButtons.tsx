@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Tappable, Txt } from '@/components/ui';
-import { GAP, RADIUS, SHADOW } from '@/config/theme';
+import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { usePalette } from '@/hooks/usePalette';
 import { NEEDS_CONNECTION } from '@/services/http';
 
@@ -40,12 +41,17 @@ interface TileProps {
 
 function Tile({ label, icon, isMain, ...rest }: TileProps): ReactElement {
   const palette = usePalette();
+  const isOnItsSide = useIsOnItsSide();
   const ink = rest.disabled ? 'disabledInk' : isMain ? 'white' : 'ink';
   return (
     <Tappable
       aria-label={label}
       {...rest}
-      style={[styles.tile, { backgroundColor: isMain ? palette.blueFill : palette.card }]}
+      style={[
+        styles.tile,
+        isOnItsSide ? styles.low : styles.tall,
+        { backgroundColor: isMain ? palette.blueFill : palette.card },
+      ]}
     >
       <Icon name={icon} color={ink} sizePt={24} />
       <Txt kind="label" color={ink} centred style={styles.label}>
@@ -56,19 +62,18 @@ function Tile({ label, icon, isMain, ...rest }: TileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  block: { gap: GAP.s },
+  block: { flexGrow: 1, gap: GAP.s },
   row: { flexDirection: 'row', gap: GAP.s },
   tile: {
     flex: 1,
-    minHeight: 80,
     alignItems: 'center',
-    paddingTop: GAP.l,
-    paddingBottom: GAP.m,
     paddingHorizontal: GAP.xs,
     gap: 6,
     borderRadius: RADIUS.m,
     boxShadow: SHADOW.card,
   },
+  tall: { minHeight: 80, paddingTop: GAP.l, paddingBottom: GAP.m },
+  low: { minHeight: TOUCH_TARGET_PT, flexDirection: 'row', justifyContent: 'center' },
   label: { fontSize: 13 },
   underLastTwo: { marginLeft: '34%' },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { CATALOGUE, type CatalogItem, CATEGORIES, type Category, CATEGORY_NAMES } from '@planner/plan/catalogue';
 import { cameraFitting, frameOfSize, itemShapes, svgTransform } from '@planner/plan/drawing';
@@ -44,9 +44,13 @@ export function CatalogueSheet({ onClose }: { onClose: () => void }): ReactEleme
   const [category, setCategory] = useState<Category>(CATEGORIES[0]);
   return (
     <Sheet title="Catalogue" onClose={onClose}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Segmented label="Category" choices={CATEGORY_CHOICES} value={category} onChange={setCategory} />
-      </ScrollView>
+      <Segmented
+        label="Category"
+        choices={CATEGORY_CHOICES}
+        value={category}
+        onChange={setCategory}
+        style={styles.categories}
+      />
       <View style={styles.list}>
         {CATALOGUE.filter((entry) => entry.category === category).map((entry) => (
           <Tappable
@@ -75,7 +79,8 @@ const LONGEST_CATEGORY = Math.max(
 );
 
 const styles = StyleSheet.create({
-  // As tall for every category, so that the row of categories stays under the thumb.
+  categories: { flexWrap: 'wrap' },
+  // As tall for every category, so that the categories stay under the thumb.
   list: { minHeight: LONGEST_CATEGORY * (SYMBOL_PX + 6), gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.m },
   symbol: { borderRadius: RADIUS.m - 2 },

@@ -27,7 +27,7 @@ export function ContentsSheet({ onClose }: { onClose: () => void }): ReactElemen
             <Fragment key={index}>
               <MenuRow
                 label={label}
-                icon="square-outline"
+                icon="home-outline"
                 aria-expanded={isOpen}
                 onPress={() => setOpenIndex(isOpen ? undefined : index)}
               >

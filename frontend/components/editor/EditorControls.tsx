@@ -1,13 +1,14 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Box } from '@planner/plan/geometry';
 import { DraftBar } from '@/components/draft/DraftBar';
 import { Callout } from '@/components/ui';
-import { COLUMN_WIDTH_PT, GAP, RADIUS, SHADOW } from '@/config/theme';
+import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { formOf } from '@/editor/forms';
 import { floorIn } from '@/editor/state';
 import { type Cover, reveal } from '@/editor/viewport';
+import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { usePalette } from '@/hooks/usePalette';
 import { readOnlyReason, zoomToFit } from '@/stores/editor';
 import { useSaveState } from '@/stores/library';
@@ -49,6 +50,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   }));
   const saveProblem = useSaveState(designId).reason;
   const isWide = width > height * WIDE_SHARE;
+  const isOnItsSide = useIsOnItsSide();
 
   const cover = useViewport((state) => state.cover);
   const extent = form && JSON.stringify(form.extent);
@@ -60,23 +62,24 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
     if (lastExtent.current) reveal(editor.viewport, lastExtent.current);
   }, [editor, extent, cover]);
 
-  function setCover(change: Partial<Cover>): void {
-    const { cover: known, isUntouched, glides } = editor.viewport.getState();
-    editor.viewport.setState({ cover: { ...known, ...change } });
-    if (isUntouched) zoomToFit(editor, glides);
-  }
+  const measure =
+    (coverOf: (layout: LayoutRectangle) => Partial<Cover>) =>
+    ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+      // A browser reports a screen that is hidden behind another as having no size.
+      if (layout.width === 0) return;
+      const { cover: known, isUntouched, glides } = editor.viewport.getState();
+      editor.viewport.setState({ cover: { ...known, ...coverOf(layout) } });
+      if (isUntouched) zoomToFit(editor, glides);
+    };
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
-  const isAside = isWide && form !== undefined;
+  const isAside = form ? isWide : isOnItsSide;
   const isShort = height < SHORT_PT;
-  const notesApart = isAside && isShort && isTyping;
+  const notesApart = form !== undefined && isAside && isShort && isTyping;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
       <View style={styles.open}>
-        <View
-          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCover({ topPx: layout.height })}
-          style={[styles.top, sides]}
-        >
+        <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
           <CanvasControls>{buttons}</CanvasControls>
           {saveProblem ? <Callout mood="error" message={saveProblem} /> : null}
           {lock ? <Callout mood="caution" message={lock} /> : null}
@@ -84,29 +87,29 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
           <DraftBar />
         </View>
         {isBlank && !form && !lock && <FirstSteps />}
-        {notesApart && (
-          <View style={[styles.notes, sides, { paddingBottom: insets.bottom + GAP.s }]}>
-            <InspectorNotes form={form} />
+        {isAside && (
+          <View
+            onLayout={measure(({ height: bottomPx }) => ({ bottomPx }))}
+            style={[styles.notes, sides, { paddingBottom: insets.bottom + GAP.s }]}
+          >
+            {notesApart && <InspectorNotes form={form} />}
           </View>
         )}
       </View>
       <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 &&
-          setCover(isAside ? { rightPx: layout.width, bottomPx: 0 } : { rightPx: 0, bottomPx: layout.height })
-        }
+        onLayout={measure((panel) => (isAside ? { rightPx: panel.width } : { rightPx: 0, bottomPx: panel.height }))}
         style={[
           { paddingBottom: insets.bottom + GAP.s },
           form
-            ? [isAside ? styles.sidePanel : styles.bottomPanel, { backgroundColor: palette.card }]
-            : [styles.dock, sides],
-          isAside && { width: SIDE_PANEL_PT + insets.right, paddingRight: sides.paddingRight },
+            ? [isAside ? styles.sidePanel : styles.bottomPanel, floatingCard(palette)]
+            : [styles.dock, isAside ? { paddingTop: GAP.s, paddingRight: sides.paddingRight } : sides],
+          form && isAside && { width: SIDE_PANEL_PT + insets.right, paddingRight: sides.paddingRight },
         ]}
       >
         {form ? (
           <Inspector form={form} isShort={isShort} notesApart={notesApart} />
         ) : (
-          !lock && <ToolDock isWide={isWide} />
+          !lock && <ToolDock shape={isAside ? 'column' : isWide ? 'oneRow' : 'twoRows'} />
         )}
       </View>
     </View>
@@ -129,7 +132,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAP.s + 2,
     borderTopLeftRadius: RADIUS.l,
     borderTopRightRadius: RADIUS.l,
-    boxShadow: SHADOW.floating,
   },
-  sidePanel: { padding: GAP.s, boxShadow: SHADOW.floating },
+  sidePanel: { padding: GAP.s },
 });

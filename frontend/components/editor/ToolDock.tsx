@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button, Icon, type IconName, Tappable, Txt } from '@/components/ui';
-import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
+import { floatingCard, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { chooseTool } from '@/editor/commands';
 import { startTyping } from '@/editor/pen';
 import type { ToolName } from '@/editor/state';
@@ -19,22 +19,29 @@ const TOOL_BUTTONS: readonly { name: ToolName | 'furniture'; label: string; icon
 ];
 
 const HINTS: Record<ToolName, string> = {
-  wall: 'Drag, or tap a corner to measure from',
+  wall: 'Drag to draw a wall, or tap where it starts',
   room: 'Tap inside to name a room, or a wall to build on',
   door: 'Tap a wall to add a door or a doorway',
   window: 'Tap a wall to add a window',
   select: 'Tap a length to change it, or drag a wall',
 };
 
+type Shape = 'twoRows' | 'oneRow' | 'column';
+
+interface Props {
+  shape: Shape;
+}
+
 /** The six tools, with a line that says what the current one does. */
-export function ToolDock({ isWide }: { isWide: boolean }): ReactElement {
+export function ToolDock({ shape }: Props): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
   const tool = useEditorState((state) => state.tool);
+  const parts = SHAPES[shape];
   return (
-    <View style={[styles.dock, isWide && styles.wide, { backgroundColor: palette.card }]}>
-      <View style={[styles.hintRow, isWide && styles.half]}>
-        <Txt kind="caption" color="softInk" numberOfLines={2} style={styles.hint}>
+    <View style={[styles.dock, parts.dock, floatingCard(palette)]}>
+      <View style={[styles.hintRow, parts.hintRow]}>
+        <Txt kind="caption" color="softInk" numberOfLines={2} centred={shape === 'column'} style={styles.hint}>
           {HINTS[tool]}
         </Txt>
         {tool === 'wall' && (
@@ -53,7 +60,7 @@ export function ToolDock({ isWide }: { isWide: boolean }): ReactElement {
           <Button label="Room by size" icon="add" look="plain" compact onPress={() => startRoomBySize(editor)} />
         )}
       </View>
-      <View role="toolbar" aria-label="Tools" style={[styles.tools, isWide && styles.half]}>
+      <View role="toolbar" aria-label="Tools" style={[styles.tools, parts.tools]}>
         {TOOL_BUTTONS.map(({ name, label, icon }) => {
           const isChosen = name === tool;
           return (
@@ -65,7 +72,7 @@ export function ToolDock({ isWide }: { isWide: boolean }): ReactElement {
               onPress={() =>
                 name === 'furniture' ? editor.setState({ sheet: { kind: 'catalogue' } }) : chooseTool(editor, name)
               }
-              style={[styles.tool, isChosen && { backgroundColor: palette.blueTint }]}
+              style={[styles.tool, parts.tool, isChosen && { backgroundColor: palette.blueTint }]}
             >
               <Icon name={icon} color={isChosen ? 'blueInk' : 'softInk'} />
               <Txt kind="tiny" color={isChosen ? 'blueInk' : 'softInk'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
@@ -80,10 +87,8 @@ export function ToolDock({ isWide }: { isWide: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dock: { width: '100%', maxWidth: 440, padding: 6, paddingTop: 0, borderRadius: RADIUS.l, boxShadow: SHADOW.floating },
+  dock: { padding: 6, borderRadius: RADIUS.l },
   hintRow: { minHeight: TOUCH_TARGET_PT, flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.m },
-  wide: { maxWidth: 760, flexDirection: 'row', paddingTop: 6 },
-  half: { flex: 1 },
   hint: { flex: 1 },
   tools: { flexDirection: 'row' },
   tool: {
@@ -96,3 +101,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
 });
+
+const SHAPES: Record<Shape, Partial<Record<'dock' | 'hintRow' | 'tools' | 'tool', ViewStyle>>> = {
+  twoRows: { dock: { width: '100%', maxWidth: 440, paddingTop: 0 } },
+  oneRow: { dock: { width: '100%', maxWidth: 760, flexDirection: 'row' }, hintRow: { flex: 1 }, tools: { flex: 1 } },
+  column: {
+    dock: { flex: 1, width: 190 },
+    hintRow: { height: 2 * TOUCH_TARGET_PT, flexDirection: 'column', paddingLeft: 0, paddingTop: 6 },
+    tools: { flex: 1, flexWrap: 'wrap' },
+    tool: { width: '50%', height: '33.3%' },
+  },
+};

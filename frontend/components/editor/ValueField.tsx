@@ -18,7 +18,7 @@ export function ValueField({ field }: { field: Field }): ReactElement {
   const text = typed || standing;
   const isBare = text === typed && /^[\d.,⅛-⅞¼-¾]*$/.test(typed);
   const unit = isBare ? `${field.quantity === 'angle' ? '' : ' '}${bareUnit(field.quantity, units)}` : '';
-  const borderColor = !isActive ? palette.line : entry.problem ? palette.bad : palette.blue;
+  const borderColor = !isActive ? palette.strongLine : entry.problem ? palette.bad : palette.blue;
 
   return (
     <Tappable

@@ -18,7 +18,7 @@ export function Field({ label, error, hint, accessory, style, onFocus, onBlur, .
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   useTypedText(rest.value);
-  const borderColor = error ? palette.bad : isFocused ? palette.blue : palette.line;
+  const borderColor = error ? palette.bad : isFocused ? palette.blue : palette.strongLine;
   const note = error || hint;
   return (
     <View style={styles.field}>

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { COLUMN_WIDTH_PT, SHADOW } from '@/config/theme';
 import { Callout } from './Callout';
 
-const BELOW_HEADER_PT = 68;
+const BELOW_HEADER_PT = 62;
 
 const LOOKS: ToastConfig = {
   info: ({ text1, isVisible }) => isVisible && <Callout message={text1 ?? ''} style={styles.notice} />,
@@ -18,5 +18,6 @@ export function Notices(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { width: '92%', maxWidth: COLUMN_WIDTH_PT, boxShadow: SHADOW.floating, pointerEvents: 'none' },
+  // It covers the Editor's top row of buttons whole, and leaves the plan in sight.
+  notice: { width: '97%', minHeight: 50, maxWidth: COLUMN_WIDTH_PT, boxShadow: SHADOW.floating, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ColorName, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
+import { type ColorName, floatingCard, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -16,14 +16,14 @@ interface Props extends TappableProps {
 
 export function RoundButton({ label, icon, look = 'well', color = 'ink', on, style, ...rest }: Props): ReactElement {
   const palette = usePalette();
-  const fill = on ? palette.blueFill : { well: palette.well, floating: palette.card, bare: undefined }[look];
+  const ground = { well: { backgroundColor: palette.well }, floating: floatingCard(palette), bare: undefined }[look];
   return (
     <Tappable
       aria-label={label}
       role={on === undefined ? 'button' : 'switch'}
       aria-checked={on}
       {...rest}
-      style={[styles.round, { backgroundColor: fill }, look === 'floating' && styles.floating, style]}
+      style={[styles.round, ground, on && { backgroundColor: palette.blueFill }, style]}
     >
       <Icon name={icon} color={rest.disabled ? 'disabledInk' : on ? 'white' : color} />
     </Tappable>
@@ -38,5 +38,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  floating: { boxShadow: SHADOW.floating },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { COLUMN_WIDTH_PT, GAP, RADIUS } from '@/config/theme';
+import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
 import { Callout } from './Callout';
@@ -54,7 +54,7 @@ export function Sheet({ title, onClose, keepsText, children }: Props): ReactElem
       onClose={() => onClose()}
       onRequestClose={mayClose}
       openAnimationConfig={SLIDE}
-      containerStyle={[styles.sheet, { backgroundColor: palette.card }]}
+      containerStyle={[styles.sheet, floatingCard(palette)]}
       backdropProps={{ 'aria-hidden': true, focusable: false }}
       ExtraOverlayComponent={
         <>

@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Taller than any phone is wide. */
+const LOW_PT = 500;
+
+/** A phone that lies on its side has width to spare and no height. */
+export function useIsOnItsSide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < LOW_PT && width > height;
+}
