@@ -53,7 +53,8 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
       const faults = async () => {
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(RULES).analyze();
         const found = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(-120)}`));
-        return [...found, ...(await awkwardControls(page))];
+        const isTooWide = await page.evaluate(() => document.body.scrollWidth > innerWidth);
+        return [...found, ...(await awkwardControls(page)), ...(isTooWide ? ['wider than the screen'] : [])];
       };
       await expect.soft.poll(faults, { message: screen, timeout: 10_000 }).toEqual([]);
       await page.screenshot({ path: info.outputPath(`${String(++count).padStart(2, '0')} ${screen}.png`) });

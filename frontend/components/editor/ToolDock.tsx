@@ -20,7 +20,7 @@ const TOOL_BUTTONS: readonly { name: ToolName | 'furniture'; label: string; icon
 
 const HINTS: Record<ToolName, string> = {
   wall: 'Drag to draw a wall, or tap where it starts',
-  room: 'Tap inside to name a room, or a wall to build on',
+  room: 'Tap a room to name, or a wall to build on',
   door: 'Tap a wall to add a door or a doorway',
   window: 'Tap a wall to add a window',
   select: 'Tap a length to change it, or drag a wall',

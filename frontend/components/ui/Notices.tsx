@@ -14,7 +14,8 @@ const LOOKS: ToastConfig = {
 
 /** Where `notify` shows its messages. The one mounted last is used, so a sheet has its own. */
 export function Notices(): ReactElement {
-  return <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + BELOW_HEADER_PT} />;
+  // Without a type, the library keeps a hidden message of its own, which is wider than a small phone.
+  return <Toast type="info" config={LOOKS} topOffset={useSafeAreaInsets().top + BELOW_HEADER_PT} />;
 }
 
 const styles = StyleSheet.create({
