@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { layoutOf } from '@planner/plan/layout';
 import { formatArea } from '@planner/plan/units';
 import { Pill, RoundButton } from '@/components/ui';
@@ -8,8 +8,9 @@ import { floorIn } from '@/editor/state';
 import { zoomToFit } from '@/stores/editor';
 import { useEditor, useEditorState } from './useEditor';
 
-/** On a narrower screen the buttons leave room for the area alone. */
-const ROOMY_WIDTH_PT = 360;
+/** In a narrower row the buttons leave room for the area alone, and then for nothing. */
+const ROOMY_PT = 344;
+const CRAMPED_PT = 296;
 
 /** The row along the top of the canvas: the total area, the snap switch, zoom to fit, and any further buttons. */
 export function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
@@ -19,13 +20,16 @@ export function CanvasControls({ children }: { children?: ReactNode }): ReactEle
     units: state.units,
     guided: state.guided,
   }));
-  const prefix = useWindowDimensions().width < ROOMY_WIDTH_PT ? '' : 'Total ';
+  const [widthPt, setWidthPt] = useState(ROOMY_PT);
+  const prefix = widthPt < ROOMY_PT ? '' : 'Total ';
   const { spaces } = layoutOf(floor);
   const totalMm2 = spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0);
   return (
-    <View style={styles.row}>
+    <View onLayout={({ nativeEvent }) => setWidthPt(nativeEvent.layout.width || widthPt)} style={styles.row}>
       <View style={styles.total}>
-        {spaces.length > 0 && <Pill testID="total-area">{`${prefix}${formatArea(totalMm2, units)}`}</Pill>}
+        {spaces.length > 0 && widthPt >= CRAMPED_PT && (
+          <Pill testID="total-area">{`${prefix}${formatArea(totalMm2, units)}`}</Pill>
+        )}
       </View>
       {children}
       <RoundButton

@@ -19,6 +19,8 @@ import { ToolDock } from './ToolDock';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
 
 const SIDE_PANEL_PT = 360;
+/** The panel leaves at least this much of the canvas, for its round buttons. */
+const LEAST_CANVAS_PT = 224;
 /** On a screen that is wider than this share of its height, the panel stands at the side. */
 const WIDE_SHARE = 1.2;
 /** Under this height, the keypad leaves room for only one row of fields. */
@@ -75,7 +77,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
   const isAside = form ? isWide : isOnItsSide;
   const isShort = height < SHORT_PT;
-  const notesApart = form !== undefined && isAside && isShort && isTyping;
+  const notesApart = form !== undefined && isAside && isOnItsSide && isTyping;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
       <View style={styles.open}>
@@ -103,7 +105,11 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
           form
             ? [isAside ? styles.sidePanel : styles.bottomPanel, floatingCard(palette)]
             : [styles.dock, isAside ? { paddingTop: GAP.s, paddingRight: sides.paddingRight } : sides],
-          form && isAside && { width: SIDE_PANEL_PT + insets.right, paddingRight: sides.paddingRight },
+          form &&
+            isAside && {
+              width: Math.min(SIDE_PANEL_PT + insets.right, width - LEAST_CANVAS_PT),
+              paddingRight: sides.paddingRight,
+            },
         ]}
       >
         {form ? (
@@ -133,5 +139,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.l,
     borderTopRightRadius: RADIUS.l,
   },
-  sidePanel: { padding: GAP.s },
+  sidePanel: { paddingTop: 6, paddingHorizontal: GAP.s },
 });

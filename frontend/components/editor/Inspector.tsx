@@ -46,6 +46,7 @@ export function InspectorNotes({ form }: { form: Form }): ReactElement {
     <>
       {form.caution && <Caution {...form.caution} />}
       {problem ? <Callout mood="error" message={problem} /> : null}
+      {form.submit && form.modes && <OptionsRow {...form.modes} />}
       {form.choices?.map((choice) => (
         <OptionsRow key={choice.label} {...choice} />
       ))}
@@ -57,7 +58,7 @@ interface Props {
   form: Form;
   /** With the keypad up, only the row of fields that is in use is shown. */
   isShort: boolean;
-  /** `InspectorNotes` is shown elsewhere. */
+  /** `InspectorNotes` is shown elsewhere, and the fields take the place of the title. */
   notesApart: boolean;
 }
 
@@ -68,25 +69,30 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
   const active = form.fields.find(({ key }) => key === entry.fieldKey);
   const rows = rowsOf(form.fields).filter((row) => !isShort || !active || row.includes(active));
   const { shortcut } = form;
+  const done = (
+    <RoundButton
+      label="Done"
+      icon={form.submit ? 'chevron-down' : 'checkmark'}
+      color="blueInk"
+      onPress={() => closePanel(editor)}
+    />
+  );
 
   return (
     <View role="form" aria-label={form.title} style={styles.panel}>
-      <View style={styles.row}>
-        {form.modes ? (
-          <OptionsRow {...form.modes} style={styles.fill} />
-        ) : (
-          <Txt kind="heading" role="heading" numberOfLines={1} style={[styles.fill, styles.title]}>
-            {form.title}
-          </Txt>
-        )}
-        {form.remove && <RoundButton label="Delete" icon="trash-outline" color="badInk" onPress={form.remove} />}
-        <RoundButton
-          label="Done"
-          icon={form.submit ? 'chevron-down' : 'checkmark'}
-          color="blueInk"
-          onPress={() => closePanel(editor)}
-        />
-      </View>
+      {!notesApart && (
+        <View style={styles.row}>
+          {form.modes ? (
+            <OptionsRow {...form.modes} style={styles.fill} />
+          ) : (
+            <Txt kind="heading" role="heading" numberOfLines={1} style={[styles.fill, styles.title]}>
+              {form.title}
+            </Txt>
+          )}
+          {form.remove && <RoundButton label="Delete" icon="trash-outline" color="badInk" onPress={form.remove} />}
+          {done}
+        </View>
+      )}
 
       <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller} contentContainerStyle={styles.body}>
         {form.caution && !notesApart && <Caution {...form.caution} />}
@@ -99,6 +105,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
               {shortcut && (
                 <Button label={shortcut.label} look="tinted" compact onPress={shortcut.run} style={styles.shortcut} />
               )}
+              {notesApart && done}
             </View>
             {entry.problem && !notesApart && active && row.includes(active) ? (
               <Txt kind="caption" color="badInk" role="alert" style={styles.title}>
