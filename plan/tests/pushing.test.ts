@@ -117,6 +117,13 @@ describe('a living room across the ends of two bedrooms', () => {
     ]);
   });
 
+  test('loses the step when it is given the width that the bedrooms add up to', () => {
+    const face = facesOf(layoutOf(thickened)).find(({ from, to }) => from.y === 0 && to.y === 0);
+    const widened = resizeRoomAlone(thickened, face, 6100, face.to.x > face.from.x ? 'to' : 'from');
+    const outside = facesOf(layoutOf(widened)).filter(({ space }) => !space);
+    expect(outside.map(({ lengthMm }) => lengthMm).sort()).toEqual([6300, 6300, 7200, 7200]);
+  });
+
   test('the pushed room takes its name and window, and its door as far as the living room reaches', () => {
     const layout = layoutOf(thickened);
     expect(roomOf(layout, spaceAt(layout, { x: 5000, y: 5000 })).name).toBe('Study');

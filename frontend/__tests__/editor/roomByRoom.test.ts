@@ -117,6 +117,13 @@ describe('correcting a room between two others', () => {
   });
 });
 
+test.each(['2.9', '3', '3.05', '3.1', '3.6'])('a room can be made %s m deep beside one of 3 m', (depth) => {
+  const desk = deskWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
+  desk.tapLength('2.00 m').pick('Move bottom end').type(depth);
+  if (desk.form?.caution) desk.pick('Keep its size');
+  expect([desk.problem, ...sizes(desk)]).toEqual([undefined, `2500 ${Number(depth) * 1000}`, '3000 4000']);
+});
+
 test('all outside walls include the outside part of a wall that is partly shared', () => {
   const desk = deskWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
   desk.tap([1000, -50]).open('Thickness').pick('All outside walls').type('300');

@@ -56,7 +56,7 @@ export function setLength(editor: Editor, focus: WallFocus, face: Face, lengthMm
 /** Names the other rooms that the last edit resized, and offers to move them instead where that can be done. */
 export function knockOnCaution(editor: Editor, { knockOn }: WallFocus): Form['caution'] {
   const state = editor.getState();
-  if (knockOn?.floors !== state.design.floors) return undefined;
+  if (knockOn?.floors !== state.design.floors || state.entry.fieldKey) return undefined;
   const { rooms, before, alone } = knockOn;
   const named =
     rooms.length === 1 ? roomCalled(layoutOf(floorIn(state)), rooms[0], state.units) : `${rooms.length} rooms`;

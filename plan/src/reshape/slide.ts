@@ -8,9 +8,14 @@ import { SHORTEST_MM } from './split';
 /** How far a wall's body goes, at a point in it. */
 export type Motion = (frame: WallFrame, at: Point) => Point;
 
-/** Whether another wall's end lands on this wall so near its tip that the two make a corner. */
-const isAtTip = (at: Point, other: WallFrame, frame: WallFrame, tip: Point): boolean =>
-  joins(at, other, frame) && Math.abs(dot(minus(at, tip), frame.along)) <= other.wall.thicknessMm + JOIN_MM;
+/** How far short of one of this wall's ends another wall meets it. Infinity if that one only runs past. */
+function shortOfMm(frame: WallFrame, end: Point, other: WallFrame): number {
+  if (joins(end, frame, other)) return 0;
+  const landings = [other.from, other.to].filter((at) => joins(at, other, frame));
+  const mm = Math.min(...landings.map((at) => Math.abs(dot(minus(at, end), frame.along))));
+  // So near the end, the two make a corner.
+  return mm <= other.wall.thicknessMm + JOIN_MM ? 0 : mm;
+}
 
 /**
  * Moves walls without turning any. Each end then slides along its own line, far enough to reach every wall that it met.
@@ -19,16 +24,22 @@ const isAtTip = (at: Point, other: WallFrame, frame: WallFrame, tip: Point): boo
 export function slide(layout: Layout, moved: readonly WallFrame[], motionOf: Motion): Shifts {
   function shiftOf(frame: WallFrame, end: Point, sign: 1 | -1): Point {
     const own = motionOf(frame, end);
-    const met = contactsOf(layout, frame).filter(
-      (other) => joins(end, frame, other) || [other.from, other.to].some((at) => isAtTip(at, other, frame, end)),
-    );
-    const relative = (other: WallFrame): Point => minus(motionOf(other, end), own);
+    const goesMm = (other: WallFrame): number => {
+      const by = minus(motionOf(other, end), own);
+      return (
+        sign * (isAcross(frame, other) ? dot(by, other.left) / dot(frame.along, other.left) : dot(by, frame.along))
+      );
+    };
+    const contacts = contactsOf(layout, frame);
+    const met = contacts.filter((other) => shortOfMm(frame, end, other) === 0);
     const across = met.filter((other) => isAcross(frame, other));
-    const outwardMm =
-      across.length > 0
-        ? across.map((other) => (sign * dot(relative(other), other.left)) / dot(frame.along, other.left))
-        : [0, ...met.map((other) => sign * dot(relative(other), frame.along))];
-    return advance(own, frame.along, sign * Math.max(...outwardMm));
+    // With no wall to carry on from this end, it also has to catch one that slides off from further back.
+    const behind = across.length === met.length ? contacts.filter((other) => isAcross(frame, other)) : [];
+    const outwardMm = Math.max(
+      ...(across.length > 0 ? across.map(goesMm) : [0, ...met.map(goesMm)]),
+      ...behind.map((other) => goesMm(other) - shortOfMm(frame, end, other)),
+    );
+    return advance(own, frame.along, sign * outwardMm);
   }
 
   function shiftsOf(frame: WallFrame): Shift {
