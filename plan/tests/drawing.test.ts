@@ -86,3 +86,10 @@ test.each([
   const wall = wallBetween([0, 0], [4000, 0]);
   expect(swingPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { hinge, swing }) })).toBe(path);
 });
+
+test('a door of 1,200 mm or more has a leaf on each jamb', () => {
+  const wall = wallBetween([0, 0], [4000, 0]);
+  const pathAt = (widthMm: number) => swingPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { widthMm }) });
+  expect(pathAt(1199)).toBe('M1000 50L1000 1249A1199 1199 0 0 0 2199 50');
+  expect(pathAt(1200)).toBe('M1000 50L1000 650A600 600 0 0 0 1600 50M2200 50L2200 650A600 600 0 0 1 1600 50');
+});

@@ -41,6 +41,12 @@ test.each(['start', 'end'])('a door hung at its %s clashes only on the side that
   expect(['right', 'left'].map((swing) => clashOf(roomWith([], { hinge, swing }), block))).toEqual(['door', undefined]);
 });
 
+test('a wide door sweeps only half its width, from each jamb', () => {
+  const room = roomWith([], { offsetMm: 1000, widthMm: 1800 });
+  const clashAt = (x: number, y: number) => clashOf(room, item('block', x, y));
+  expect([clashAt(1300, 1150), clashAt(2500, 1150), clashAt(1300, 1250)]).toEqual(['door', 'door', undefined]);
+});
+
 test('a gap is to the nearest thing in front of any part of a side, and a rug is no obstacle', () => {
   const sofa = item('sofa-2', 1000, 1000);
   const layout = roomWith([sofa, item('block', 2000, 2200), item('rug', 2900, 1000)]);

@@ -5,7 +5,7 @@ import {
   boxesTouch,
   directionAt,
   directionTo,
-  doorSwing,
+  doorLeaves,
   edgesOf,
   headingDeg,
   indexByBox,
@@ -167,11 +167,8 @@ function placesFor(layout: Layout, face: Face, view: LabelView, tone: Tone): Len
 const obstaclesNear = remember((layout: Layout) => {
   const items = layout.floor.items.filter((item) => !liesUnderfoot(item)).map(itemOutline);
   const swings = cutsOf(layout)
-    .filter(({ opening }) => opening.type === 'door')
-    .map(({ frame, opening }) => {
-      const { hinge, shut, open } = doorSwing(frame, opening);
-      return [advance(hinge, shut, opening.widthMm), advance(hinge, open, opening.widthMm)];
-    });
+    .flatMap(doorLeaves)
+    .map(({ hinge, shut, open, widthMm }) => [advance(hinge, shut, widthMm), advance(hinge, open, widthMm)]);
   const faces = layout.solids.flatMap(edgesOf).map(({ from, to }) => [from, to]);
   return indexByBox([...items, ...swings, ...faces], (points) => boxAround(points));
 });

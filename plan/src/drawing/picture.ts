@@ -1,5 +1,5 @@
 import { itemSymbol } from '../catalogue';
-import { advance, cross, doorSwing, openingOutline, pointOnWall, type Segment } from '../geometry';
+import { advance, cross, type DoorLeaf, doorLeaves, openingOutline, pointOnWall, type Segment } from '../geometry';
 import { type Cut, cutsOf, type Layout, layoutOf, remember, ringsOf, solidsWithout } from '../layout';
 import type { Floor, PlacedItem } from '../model';
 import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
@@ -20,18 +20,15 @@ export const masonryShape = (layout: Layout): Shape => ({
   fill: 'masonry',
 });
 
-/** The open leaf and the arc that its edge sweeps. */
-export function swingPath({ frame, opening }: Placement): string {
-  const { hinge, shut, open } = doorSwing(frame, opening);
-  const { widthMm } = opening;
+function leafSwingPath({ hinge, shut, open, widthMm }: DoorLeaf): string {
   const arc = `A${widthMm} ${widthMm} 0 0 ${cross(open, shut) > 0 ? 1 : 0}`;
   return `M${pathPoint(hinge)}L${pathPoint(advance(hinge, open, widthMm))}${arc} ${pathPoint(advance(hinge, shut, widthMm))}`;
 }
 
-function leafLine({ frame, opening }: Placement): Segment {
-  const { hinge, open } = doorSwing(frame, opening);
-  return { from: hinge, to: advance(hinge, open, opening.widthMm) };
-}
+/** Each open leaf and the arc that its edge sweeps. */
+export const swingPath = (placement: Placement): string => doorLeaves(placement).map(leafSwingPath).join('');
+
+const leafLine = ({ hinge, open, widthMm }: DoorLeaf): Segment => ({ from: hinge, to: advance(hinge, open, widthMm) });
 
 function lineAcross({ frame, opening }: Placement, leftMm: number): Segment {
   return {
@@ -52,7 +49,7 @@ export function openingShapes(placements: readonly Placement[]): Shape[] {
     { path: outlines([...doors, ...doorways]), fill: 'card' },
     { path: linesPath(lintels), stroke: 'disabledInk', dashed: true },
     { path: doors.map(swingPath).join(''), stroke: 'disabledInk' },
-    { path: linesPath(doors.map(leafLine)), stroke: 'softInk', strokePx: 1.75 },
+    { path: linesPath(doors.flatMap(doorLeaves).map(leafLine)), stroke: 'softInk', strokePx: 1.75 },
     { path: outlines(windows) + linesPath(glass), fill: 'card', stroke: 'blue' },
   ];
 }

@@ -6,7 +6,8 @@ import {
   type BoxSearch,
   directionAt,
   directionTo,
-  doorSwing,
+  type DoorLeaf,
+  doorLeaves,
   dot,
   edgesOf,
   indexByBox,
@@ -15,7 +16,7 @@ import {
   type Ring,
   times,
 } from '../geometry';
-import { type Cut, cutsOf, framesNear, type Layout, remember } from '../layout';
+import { cutsOf, framesNear, type Layout, remember } from '../layout';
 import type { PlacedItem } from '../model';
 import { liesUnderfoot } from '../walking';
 
@@ -35,19 +36,17 @@ function overlap(a: Ring, b: Ring): boolean {
   return !separates(a, b) && !separates(b, a);
 }
 
-function sweepOf({ frame, opening }: Cut): Ring {
-  const { hinge, shut, open } = doorSwing(frame, opening);
+function sweepOf({ hinge, shut, open, widthMm }: DoorLeaf): Ring {
   const [first, last] = dot(open, times(leftOf(shut), -1)) > 0 ? [shut, open] : [open, shut];
   const tips = SWEEP_STEPS_DEG.map(directionAt).map(({ x, y }) =>
-    advance(advance(hinge, first, x * opening.widthMm), last, y * opening.widthMm),
+    advance(advance(hinge, first, x * widthMm), last, y * widthMm),
   );
   return [hinge, ...tips];
 }
 
-const sweepsNear = remember((layout: Layout) => {
-  const doors = cutsOf(layout).filter(({ opening }) => opening.type === 'door');
-  return indexByBox(doors.map(sweepOf), (sweep) => boxAround(sweep));
-});
+const sweepsNear = remember((layout: Layout) =>
+  indexByBox(cutsOf(layout).flatMap(doorLeaves).map(sweepOf), (sweep) => boxAround(sweep)),
+);
 
 export const itemsNear = remember((items: readonly PlacedItem[]): BoxSearch<PlacedItem> =>
   indexByBox(items, (item) => boxAround(itemOutline(item))),

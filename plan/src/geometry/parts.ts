@@ -100,6 +100,22 @@ export function doorSwing(
   };
 }
 
+/** From this width up, a door is a pair of leaves. */
+export const DOUBLE_DOOR_MM = 1_200;
+
+export interface DoorLeaf extends DoorSwing {
+  readonly widthMm: number;
+}
+
+/** What swings in an opening: one leaf, or one from each jamb in a wide door, and none in a doorway or a window. */
+export function doorLeaves({ frame, opening }: { readonly frame: WallFrame; readonly opening: Opening }): DoorLeaf[] {
+  const { type, widthMm } = opening;
+  if (type !== 'door') return [];
+  if (widthMm < DOUBLE_DOOR_MM) return [{ ...doorSwing(frame, opening), widthMm }];
+  const ends: WallEnd[] = ['start', 'end'];
+  return ends.map((hinge) => ({ ...doorSwing(frame, { ...opening, hinge }), widthMm: widthMm / 2 }));
+}
+
 /** An item's footprint, clockwise from its back left corner. */
 export function itemOutline(item: PlacedItem): Ring {
   const across = directionAt(item.rotationDeg);

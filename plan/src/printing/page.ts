@@ -1,6 +1,6 @@
 import { cameraPinning, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
-import { advance, type Box, boxAround, centreOfBox, doorSwing } from '../geometry';
-import { boundsOf, type Cut, cutsOf, layoutOf } from '../layout';
+import { advance, type Box, boxAround, centreOfBox, type DoorLeaf, doorLeaves } from '../geometry';
+import { boundsOf, cutsOf, layoutOf } from '../layout';
 import type { Design, Floor, Point } from '../model';
 import { caption, generousEms, type PrintedWords, type Printout, type Size } from './printout';
 import { keyBlock, keyRooms } from './roomKey';
@@ -23,12 +23,10 @@ const LABEL_ROOM_PX = 34;
 
 const EVERYWHERE: Box = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
 
-/** The corners of the square that a door sweeps, away from its wall. */
-function reachOfDoor({ frame, opening }: Cut): Point[] {
-  if (opening.type !== 'door') return [];
-  const { hinge, shut, open } = doorSwing(frame, opening);
-  const tip = advance(hinge, open, opening.widthMm);
-  return [tip, advance(tip, shut, opening.widthMm)];
+/** The corners of the square that a leaf sweeps, away from its wall. */
+function reachOfLeaf({ hinge, shut, open, widthMm }: DoorLeaf): Point[] {
+  const tip = advance(hinge, open, widthMm);
+  return [tip, advance(tip, shut, widthMm)];
 }
 
 export function subjectOf(floor: Floor): Subject | undefined {
@@ -39,7 +37,7 @@ export function subjectOf(floor: Floor): Subject | undefined {
     { x: built.minX, y: built.minY },
     { x: built.maxX, y: built.maxY },
   ];
-  return { floor, bounds: boxAround([...corners, ...cutsOf(layout).flatMap(reachOfDoor)]) };
+  return { floor, bounds: boxAround([...corners, ...cutsOf(layout).flatMap(doorLeaves).flatMap(reachOfLeaf)]) };
 }
 
 /** The smallest page that holds the plan, with no key. */

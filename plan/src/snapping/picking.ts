@@ -2,7 +2,7 @@ import {
   distance,
   distanceToRing,
   distanceToSegment,
-  doorSwing,
+  doorLeaves,
   dot,
   itemOutline,
   minus,
@@ -68,10 +68,11 @@ export function openingNear(
 export function doorSweeping(layout: Layout, openings: readonly Opening[], point: Point): Opening | undefined {
   return openings.find((opening) => {
     const frame = layout.frames.get(opening.wallId);
-    if (!frame || opening.type !== 'door') return false;
-    const { hinge, shut, open } = doorSwing(frame, opening);
-    const reach = minus(point, hinge);
-    return dot(reach, shut) >= 0 && dot(reach, open) >= 0 && distance(point, hinge) <= opening.widthMm;
+    if (!frame) return false;
+    return doorLeaves({ frame, opening }).some(({ hinge, shut, open, widthMm }) => {
+      const reach = minus(point, hinge);
+      return dot(reach, shut) >= 0 && dot(reach, open) >= 0 && distance(point, hinge) <= widthMm;
+    });
   });
 }
 

@@ -1,5 +1,13 @@
 import { hangsFromCeiling } from '../catalogue';
-import { advance, boxAround, distanceToSegment, doorSwing, itemOutline, ringContains, type Segment } from '../geometry';
+import {
+  advance,
+  boxAround,
+  distanceToSegment,
+  doorLeaves,
+  itemOutline,
+  ringContains,
+  type Segment,
+} from '../geometry';
 import { cutsOf, type Layout, solidsWithout } from '../layout';
 import type { Opening, PlacedItem, Point } from '../model';
 import { type EdgeIndex, indexEdges } from './edges';
@@ -52,11 +60,6 @@ export function obstaclesOf(layout: Layout): Obstacles {
     return cellEdges;
   }
 
-  const leaves = passages
-    .filter(({ opening }) => opening.type === 'door')
-    .map(({ frame, opening }) => {
-      const { hinge, open } = doorSwing(frame, opening);
-      return [hinge, advance(hinge, open, opening.widthMm)];
-    });
+  const leaves = passages.flatMap(doorLeaves).map(({ hinge, open, widthMm }) => [hinge, advance(hinge, open, widthMm)]);
   return { layout, wallsAndLeaves: indexEdges([...masonry, ...leaves]), wallsAndItems, edgesNear };
 }
