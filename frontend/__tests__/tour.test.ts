@@ -304,6 +304,10 @@ describe('the tape', () => {
     expect(measure(TWO_ROOMS, [1500, 1400], from, to)).toBe(mm);
   });
 
+  test('gives a wall its thickness, from the two edges of a jamb', () => {
+    expect(measure(TWO_ROOMS, [3000, 2200], [3900, 1050, 1300], [4100, 1050, 1300])).toBe(200);
+  });
+
   test('hooks on the corners of furniture', () => {
     expect(measure({ ...TWO_ROOMS, items: [table] }, [2000, 2700], [1383, 1300, 740], [2617, 1300, 740], 8)).toBe(1234);
   });

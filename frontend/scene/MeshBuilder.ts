@@ -1,4 +1,4 @@
-import { BufferAttribute, BufferGeometry, InterleavedBuffer, InterleavedBufferAttribute } from 'three';
+import { BufferAttribute, BufferGeometry } from 'three';
 import type { Point } from '@planner/plan/model';
 
 export type Rgb = readonly [red: number, green: number, blue: number];
@@ -11,85 +11,112 @@ export const rgb = (hex: string): Rgb => {
 /** The scene is in metres. The plan's x is its x, height is its y, and the plan's y is its z. */
 export const METRES_PER_MM = 0.001;
 
-const FLOATS_PER_VERTEX = 13;
+const FIRST_CAPACITY = 256;
 
-function doubled<T extends Float32Array | Uint32Array>(values: T, larger: T): T {
+function enlarged<T extends Float32Array | Uint32Array>(values: T, larger: T): T {
   larger.set(values);
   return larger;
 }
 
+/** Some vertices and triangles that were drawn once, at a point of the plan. */
+interface Original {
+  readonly at: Point;
+  readonly firstVertex: number;
+  readonly endVertex: number;
+  readonly firstIndex: number;
+  readonly endIndex: number;
+}
+
 /**
  * Collects the triangles of one draw call straight into typed arrays. Positions are stored from `origin`, since a
- * 32-bit float cannot hold a millimetre of a plan that lies kilometres from zero.
+ * 32-bit float cannot hold a millimetre of a plan that lies kilometres from zero. A normal and a colour are four bytes
+ * each, written as one number.
  */
 export class MeshBuilder {
-  private vertices = new Float32Array(256 * FLOATS_PER_VERTEX);
-  private indices = new Uint32Array(768);
+  private capacity = 0;
+  private positions = new Float32Array(0);
+  private normals = new Uint32Array(0);
+  private paints = new Uint32Array(0);
+  private surfaces = new Float32Array(0);
+  private indices = new Uint32Array(0);
   private vertexCount = 0;
   private indexCount = 0;
-  private normalX = 0;
-  private normalY = 0;
-  private normalUp = 1;
-  private red = 1;
-  private green = 1;
-  private blue = 1;
+  private normal = 0;
+  private colour = 0;
+  private readonly originals = new Map<string, Original>();
 
-  constructor(private readonly origin: Point) {}
+  /** A patterned mesh keeps four more numbers for each vertex, whose meaning is up to its shader. */
+  constructor(
+    private readonly origin: Point,
+    private readonly isPatterned: boolean,
+  ) {}
+
+  /** Where the next triangle will be in the geometry's index. */
+  get nextIndex(): number {
+    return this.indexCount;
+  }
 
   /** Sets the normal of the vertices that follow. */
   facing(x: number, y: number, up: number): void {
-    this.normalX = x;
-    this.normalY = y;
-    this.normalUp = up;
+    this.normal = ((x * 127) & 255) | (((up * 127) & 255) << 8) | (((y * 127) & 255) << 16);
   }
 
-  /** Sets the colour of the vertices that follow. */
-  paint(colour: Rgb, brightness = 1): void {
-    this.red = colour[0] * brightness;
-    this.green = colour[1] * brightness;
-    this.blue = colour[2] * brightness;
+  /** Sets the colour of the vertices that follow. What glows takes no shadow. */
+  paint(colour: Rgb, brightness = 1, glows = false): void {
+    const scale = 255 * brightness;
+    const shown = (colour[0] * scale + 0.5) | ((colour[1] * scale + 0.5) << 8) | ((colour[2] * scale + 0.5) << 16);
+    this.colour = glows ? shown | (255 << 24) : shown;
   }
 
-  /** Adds a vertex at a plan point and gives its index. What a to d mean is up to the mesh's shader. */
-  vertex(x: number, y: number, heightMm: number, a = 0, b = 0, c = 0, d = 0): number {
-    const at = this.vertexCount * FLOATS_PER_VERTEX;
-    if (at === this.vertices.length) this.vertices = doubled(this.vertices, new Float32Array(at * 2));
-    const values = this.vertices;
-    values[at] = (x - this.origin.x) * METRES_PER_MM;
-    values[at + 1] = heightMm * METRES_PER_MM;
-    values[at + 2] = (y - this.origin.y) * METRES_PER_MM;
-    values[at + 3] = this.normalX;
-    values[at + 4] = this.normalUp;
-    values[at + 5] = this.normalY;
-    values[at + 6] = this.red;
-    values[at + 7] = this.green;
-    values[at + 8] = this.blue;
-    values[at + 9] = a;
-    values[at + 10] = b;
-    values[at + 11] = c;
-    values[at + 12] = d;
-    return this.vertexCount++;
+  /** Adds a vertex at a plan point and gives its index. */
+  vertex(x: number, y: number, heightMm: number): number {
+    const index = this.vertexCount++;
+    if (index === this.capacity) this.makeRoomForVertices();
+    const { positions, origin } = this;
+    const at = index * 3;
+    positions[at] = (x - origin.x) * METRES_PER_MM;
+    positions[at + 1] = heightMm * METRES_PER_MM;
+    positions[at + 2] = (y - origin.y) * METRES_PER_MM;
+    this.normals[index] = this.normal;
+    this.paints[index] = this.colour;
+    return index;
+  }
+
+  patternedVertex(x: number, y: number, heightMm: number, a: number, b: number, c: number, d = 0): number {
+    const index = this.vertex(x, y, heightMm);
+    const { surfaces } = this;
+    const at = index * 4;
+    surfaces[at] = a;
+    surfaces[at + 1] = b;
+    surfaces[at + 2] = c;
+    surfaces[at + 3] = d;
+    return index;
   }
 
   /** The corners run anticlockwise as seen from the front. */
   triangle(a: number, b: number, c: number): void {
-    const at = this.indexCount;
-    if (at === this.indices.length) this.indices = doubled(this.indices, new Uint32Array(at * 2));
-    this.indices[at] = a;
-    this.indices[at + 1] = b;
-    this.indices[at + 2] = c;
-    this.indexCount += 3;
+    const at = this.claimIndices(3);
+    const { indices } = this;
+    indices[at] = a;
+    indices[at + 1] = b;
+    indices[at + 2] = c;
   }
 
   quad(a: number, b: number, c: number, d: number): void {
-    this.triangle(a, b, c);
-    this.triangle(a, c, d);
+    const at = this.claimIndices(6);
+    const { indices } = this;
+    indices[at] = indices[at + 3] = a;
+    indices[at + 1] = b;
+    indices[at + 2] = indices[at + 4] = c;
+    indices[at + 5] = d;
   }
 
   /** An upright rectangle that faces to the left of the line from one point to the other. */
   upright(from: Point, to: Point, bottomMm: number, topMm: number): void {
-    const lengthMm = Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2) || 1;
-    this.facing((to.y - from.y) / lengthMm, (from.x - to.x) / lengthMm, 0);
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
+    const lengthMm = Math.sqrt(dx * dx + dy * dy) || 1;
+    this.facing(dy / lengthMm, -dx / lengthMm, 0);
     this.quad(
       this.vertex(to.x, to.y, bottomMm),
       this.vertex(from.x, from.y, bottomMm),
@@ -113,16 +140,59 @@ export class MeshBuilder {
     if (bottomMm > 0) this.level(corners, bottomMm, -1);
   }
 
+  /** Draws a shape the first time that its key is met, and after that moves a copy of it to `at`. */
+  stamp(key: string, at: Point, draw: () => void): void {
+    const original = this.originals.get(key);
+    if (original) return this.copy(original, at);
+    const { vertexCount: firstVertex, indexCount: firstIndex } = this;
+    draw();
+    this.originals.set(key, { at, firstVertex, firstIndex, endVertex: this.vertexCount, endIndex: this.indexCount });
+  }
+
   geometry(): BufferGeometry {
-    const buffer = new InterleavedBuffer(
-      this.vertices.slice(0, this.vertexCount * FLOATS_PER_VERTEX),
-      FLOATS_PER_VERTEX,
-    );
-    return new BufferGeometry()
-      .setAttribute('position', new InterleavedBufferAttribute(buffer, 3, 0))
-      .setAttribute('normal', new InterleavedBufferAttribute(buffer, 3, 3))
-      .setAttribute('paint', new InterleavedBufferAttribute(buffer, 3, 6))
-      .setAttribute('surface', new InterleavedBufferAttribute(buffer, 4, 9))
+    const count = this.vertexCount;
+    const geometry = new BufferGeometry()
+      .setAttribute('position', new BufferAttribute(this.positions.slice(0, count * 3), 3))
+      .setAttribute('normal', new BufferAttribute(new Int8Array(this.normals.slice(0, count).buffer), 4, true))
+      .setAttribute('paint', new BufferAttribute(new Uint8Array(this.paints.slice(0, count).buffer), 4, true))
       .setIndex(new BufferAttribute(this.indices.slice(0, this.indexCount), 1));
+    if (this.isPatterned) geometry.setAttribute('surface', new BufferAttribute(this.surfaces.slice(0, count * 4), 4));
+    return geometry;
+  }
+
+  private copy({ at: from, firstVertex, endVertex, firstIndex, endIndex }: Original, to: Point): void {
+    const first = this.vertexCount;
+    this.vertexCount += endVertex - firstVertex;
+    if (this.vertexCount > this.capacity) this.makeRoomForVertices();
+    const { positions } = this;
+    positions.copyWithin(first * 3, firstVertex * 3, endVertex * 3);
+    this.normals.copyWithin(first, firstVertex, endVertex);
+    this.paints.copyWithin(first, firstVertex, endVertex);
+    this.surfaces.copyWithin(first * 4, firstVertex * 4, endVertex * 4);
+    const eastM = (to.x - from.x) * METRES_PER_MM;
+    const southM = (to.y - from.y) * METRES_PER_MM;
+    for (let at = first * 3, end = this.vertexCount * 3; at < end; at += 3) {
+      positions[at] += eastM;
+      positions[at + 2] += southM;
+    }
+    let at = this.claimIndices(endIndex - firstIndex);
+    const { indices } = this;
+    for (let i = firstIndex, shift = first - firstVertex; i < endIndex; i++) indices[at++] = indices[i] + shift;
+  }
+
+  private makeRoomForVertices(): void {
+    const capacity = (this.capacity = Math.max(FIRST_CAPACITY, this.vertexCount * 2));
+    this.positions = enlarged(this.positions, new Float32Array(capacity * 3));
+    this.normals = enlarged(this.normals, new Uint32Array(capacity));
+    this.paints = enlarged(this.paints, new Uint32Array(capacity));
+    if (this.isPatterned) this.surfaces = enlarged(this.surfaces, new Float32Array(capacity * 4));
+  }
+
+  /** Gives the place of the first. */
+  private claimIndices(count: number): number {
+    const at = this.indexCount;
+    const end = (this.indexCount = at + count);
+    if (end > this.indices.length) this.indices = enlarged(this.indices, new Uint32Array(FIRST_CAPACITY + end * 2));
+    return at;
   }
 }

@@ -1,5 +1,5 @@
-import { advance, cross, directionTo, distance, dot, leftOf, type Ring, type Segment } from '@planner/plan/geometry';
-import { ringsOf } from '@planner/plan/layout';
+import { advance, cross, directionTo, distance, dot, type Ring, type Segment } from '@planner/plan/geometry';
+import { PARALLEL_SINE, ringsOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { type Finish, OUTDOORS } from './finishes';
 import { type Hole, holesIn } from './panels';
@@ -10,6 +10,8 @@ export interface Corner {
   readonly depth: number;
   /** Where lines that run 1 mm off the two faces meet, from the corner. */
   readonly mitre: Point;
+  /** Whether the air ends here in a wedge. */
+  readonly isAcute: boolean;
 }
 
 /** One flat side of the masonry, with air to its left. */
@@ -31,13 +33,15 @@ const LEAST_MITRE_SPREAD = 0.4;
 const FULL_SHADE_MM = 250;
 const HAIRLINE_MM = 12;
 
-export const FLAT: Corner = { depth: 0, mitre: { x: 0, y: 0 } };
+export const FLAT: Corner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
 
 function cornerBetween(before: Point, after: Point, shorterMm: number): Corner {
   const straightness = dot(before, after);
   const spread = Math.max(LEAST_MITRE_SPREAD, 1 + straightness);
+  const isInside = cross(before, after) < 0;
   return {
-    depth: cross(before, after) < 0 ? Math.min(1, 1 - straightness, Math.sqrt(shorterMm / FULL_SHADE_MM)) : 0,
+    isAcute: isInside && straightness < -PARALLEL_SINE,
+    depth: isInside ? Math.min(1, 1 - straightness, Math.sqrt(shorterMm / FULL_SHADE_MM)) : 0,
     mitre: { x: (before.y + after.y) / spread, y: -(before.x + after.x) / spread },
   };
 }
@@ -78,8 +82,10 @@ export function facadesOf(site: Site): Facade[] {
 }
 
 /** The point so far along a facade and so far off it. */
-export const offFacade = ({ from, along }: Facade, alongMm: number, offMm: number): Point =>
-  advance(advance(from, along, alongMm), leftOf(along), offMm);
+export const offFacade = ({ from, along }: Facade, alongMm: number, offMm: number): Point => ({
+  x: from.x + along.x * alongMm + along.y * offMm,
+  y: from.y + along.y * alongMm - along.x * offMm,
+});
 
 /** The same, but at either end on the mitre, so that strips along neighbouring facades meet. */
 export function mitredOff(facade: Facade, alongMm: number, offMm: number): Point {

@@ -1,7 +1,7 @@
-import type { Ring, WallFrame } from '@planner/plan/geometry';
+import type { WallFrame } from '@planner/plan/geometry';
 import { type Layout, remember } from '@planner/plan/layout';
 import { CEILING, FLOOR_COLOURS, FLOORING, type Flooring } from './finishes';
-import { addPatch, bandsOf, type Patch, patchOf } from './levels';
+import { addLevel, addPatch, bandsOf, type Patch, patchOf } from './levels';
 import { METRES_PER_MM } from './MeshBuilder';
 import type { Site } from './site';
 
@@ -23,12 +23,12 @@ function addFloorPatch({ layout, meshes, origin }: Site, patch: Patch, flooring:
     const eastM = (x - origin.x) * METRES_PER_MM;
     const southM = (y - origin.y) * METRES_PER_MM;
     const alongM = eastM * grain.x + southM * grain.y;
-    return meshes.floors.vertex(x, y, 0, alongM, southM * grain.x - eastM * grain.y, FLOORING[flooring]);
+    return meshes.floors.patternedVertex(x, y, 0, alongM, southM * grain.x - eastM * grain.y, FLOORING[flooring]);
   });
 }
 
 /** The floor that runs through an opening. */
-export const addThreshold = (site: Site, rings: readonly Ring[]): void => addFloorPatch(site, bandsOf(rings), 'boards');
+export const addThreshold = (site: Site, patch: Patch): void => addFloorPatch(site, patch, 'boards');
 
 /** Each room's floor and ceiling, and a terrace round them all. Until a room is closed, the terrace is its floor. */
 export function addFloorsAndCeilings(site: Site): void {
@@ -37,7 +37,7 @@ export function addFloorsAndCeilings(site: Site): void {
   for (const space of layout.spaces) {
     const patch = patchOf(space.outline, space.islands);
     addFloorPatch(site, patch, site.finishOf(space).flooring);
-    addPatch(meshes.ceilings, patch, -1, ({ x, y }) => meshes.ceilings.vertex(x, y, ceilingHeightMm));
+    addLevel(meshes.ceilings, patch, ceilingHeightMm, -1);
   }
   const terrace = [
     { x: extent.minX - TERRACE_MM, y: extent.minY - TERRACE_MM },

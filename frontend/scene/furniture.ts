@@ -1,8 +1,10 @@
-import { elevationMm, type Part, partsOf, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
-import { directionTo, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
+import { Box3, Vector3 } from 'three';
+import { elevationMm, type Part, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
+import { boxAround, directionTo, itemOutline, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { type MeshBuilder, rgb } from './MeshBuilder';
-import type { Site } from './site';
+import { type MeshBuilder, METRES_PER_MM, rgb } from './MeshBuilder';
+import type { Run } from './rays';
+import { modelKey, type Site } from './site';
 
 /** With more items than this, cushions lose their round edges, so that a full floor still fits a phone's memory. */
 const MOST_FINE_ITEMS = 120;
@@ -25,13 +27,17 @@ function addRounded(mesh: MeshBuilder, part: Part, slices: readonly Slice[]): vo
   const colour = rgb(part.colour);
   const count = slices[0].outline.length;
   const [lowMm, highMm] = [slices[0].heightMm, slices[0].heightMm + part.topMm - part.bottomMm];
-  const addRing = ({ outline, heightMm }: Slice, slope: Point): number[] => {
-    mesh.paint(colour, 1 - (FOOT_SHADE * (highMm - heightMm)) / (highMm - lowMm));
-    return outline.map(({ x, y }, i) => {
-      const outwards = leftOf(directionTo(outline[(i + count - 1) % count], outline[(i + 1) % count]));
-      mesh.facing(outwards.x * slope.x, outwards.y * slope.x, slope.y);
-      return mesh.vertex(x, y, heightMm, part.glows ? 1 : 0);
-    });
+  const { outline: waist } = slices[1];
+  const outwards = waist.map((_, i) => leftOf(directionTo(waist[(i + count - 1) % count], waist[(i + 1) % count])));
+  /** Gives the index of its first vertex. */
+  const addRing = ({ outline, heightMm }: Slice, slope: Point): number => {
+    mesh.paint(colour, 1 - (FOOT_SHADE * (highMm - heightMm)) / (highMm - lowMm), part.glows);
+    let last = 0;
+    for (let i = 0; i < count; i++) {
+      mesh.facing(outwards[i].x * slope.x, outwards[i].y * slope.x, slope.y);
+      last = mesh.vertex(outline[i].x, outline[i].y, heightMm);
+    }
+    return last + 1 - count;
   };
 
   // The two caps count as bands, the first facing down and the last up.
@@ -40,7 +46,7 @@ function addRounded(mesh: MeshBuilder, part: Part, slices: readonly Slice[]): vo
     ...slices.slice(1).map((slice, i) => slopeBetween(slices[i], slice)),
     { x: 0, y: 1 },
   ];
-  let below: number[] = [];
+  let below = 0;
   slices.forEach((slice, level) => {
     const [under, over] = [slopes[level], slopes[level + 1]];
     const isSmooth = under.x * over.x + under.y * over.y > SMOOTH_COSINE;
@@ -50,36 +56,71 @@ function addRounded(mesh: MeshBuilder, part: Part, slices: readonly Slice[]): vo
     const opening = isSmooth ? closing : addRing(slice, over);
     for (let i = 0; i < count; i++) {
       const next = (i + 1) % count;
-      if (level > 0) mesh.quad(below[next], below[i], closing[i], closing[next]);
+      if (level > 0) mesh.quad(below + next, below + i, closing + i, closing + next);
       if (i === 0 || next === 0) continue;
-      if (level === 0) mesh.triangle(closing[0], closing[i], closing[next]);
-      if (isLast) mesh.triangle(opening[0], opening[next], opening[i]);
+      if (level === 0) mesh.triangle(closing, closing + i, closing + next);
+      if (isLast) mesh.triangle(opening, opening + next, opening + i);
     }
     below = opening;
   });
 }
 
-function addItem(site: Site, item: PlacedItem, coarse: boolean): void {
-  const liftMm = elevationMm(item, site.ceilingHeightMm);
-  const mesh = liftMm + item.heightMm <= FLAT_MM ? site.meshes.rugs : site.meshes.furniture;
-  const place = placing(item);
-  for (const part of partsOf(item)) {
-    const slices = slicesOf(part, coarse).map(({ outline, heightMm }) => ({
+function addPart(mesh: MeshBuilder, part: Part, place: (point: Point) => Point, liftMm: number, coarse: boolean): void {
+  const slices = slicesOf(part, coarse);
+  if (slices[0].outline.length === 4) {
+    mesh.paint(rgb(part.colour));
+    mesh.block(slices[0].outline.map(place), part.bottomMm + liftMm, part.topMm + liftMm);
+  } else {
+    const placed = slices.map(({ outline, heightMm }) => ({
       outline: outline.map(place),
       heightMm: heightMm + liftMm,
     }));
-    if (slices[0].outline.length > 4) {
-      addRounded(mesh, part, slices);
-    } else {
-      mesh.paint(rgb(part.colour));
-      mesh.block(slices[0].outline, slices[0].heightMm, slices[1].heightMm);
-    }
+    addRounded(mesh, part, placed);
   }
 }
 
-export function addFurniture(site: Site): void {
+/** Items that are alike and turned alike are drawn once, and so are the legs and knobs that unlike ones share. */
+function addItem(site: Site, mesh: MeshBuilder, item: PlacedItem): void {
+  mesh.stamp(`${item.rotationDeg} ${modelKey(item)}`, item, () => {
+    const coarse = site.layout.floor.items.length > MOST_FINE_ITEMS;
+    const liftMm = elevationMm(item, site.ceilingHeightMm);
+    const place = placing(item);
+    for (const part of site.partsOf(item)) {
+      const { shape, colour, taper, glows, minX, maxX, minY, maxY, bottomMm, topMm } = part;
+      const draw = (): void => addPart(mesh, part, place, liftMm, coarse);
+      if (shape !== 'round' && shape !== 'ball') {
+        draw();
+        continue;
+      }
+      const tenthsMm = [maxX - minX, maxY - minY, bottomMm + liftMm, topMm + liftMm].map((mm) => Math.round(mm * 10));
+      mesh.stamp(
+        `${shape} ${colour} ${taper} ${glows} ${item.rotationDeg} ${tenthsMm}`,
+        place({ x: minX, y: minY }),
+        draw,
+      );
+    }
+  });
+}
+
+function boundsOf({ origin, ceilingHeightMm }: Site, item: PlacedItem): Box3 {
+  const { minX, minY, maxX, maxY } = boxAround(itemOutline(item));
+  const liftMm = elevationMm(item, ceilingHeightMm);
+  const cornerAt = (x: number, y: number, heightMm: number): Vector3 =>
+    new Vector3(x - origin.x, heightMm, y - origin.y).multiplyScalar(METRES_PER_MM);
+  return new Box3(cornerAt(minX - 1, minY - 1, liftMm - 1), cornerAt(maxX + 1, maxY + 1, liftMm + item.heightMm + 1));
+}
+
+/** Gives where each item lies in the furniture's mesh. Rugs are in a mesh of their own. */
+export function addFurniture(site: Site): Run[] {
+  const { rugs, furniture } = site.meshes;
   const { items } = site.layout.floor;
-  for (const item of [...items].sort((a, b) => a.heightMm - b.heightMm)) {
-    addItem(site, item, items.length > MOST_FINE_ITEMS);
-  }
+  const isFlat = (item: PlacedItem): boolean => elevationMm(item, site.ceilingHeightMm) + item.heightMm <= FLAT_MM;
+  for (const item of items.filter(isFlat).sort((a, b) => a.heightMm - b.heightMm)) addItem(site, rugs, item);
+  return items
+    .filter((item) => !isFlat(item))
+    .map((item) => {
+      const firstIndex = furniture.nextIndex;
+      addItem(site, furniture, item);
+      return { firstIndex, endIndex: furniture.nextIndex, bounds: boundsOf(site, item), item };
+    });
 }

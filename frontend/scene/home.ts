@@ -1,17 +1,20 @@
-import { BufferGeometry, Float32BufferAttribute, Mesh, Raycaster, Scene, Sphere, Vector3 } from 'three';
+import { BufferGeometry, Float32BufferAttribute, Mesh, Ray, Scene, Sphere, Vector3 } from 'three';
 import { boxAround, indexByBox } from '@planner/plan/geometry';
-import type { Layout } from '@planner/plan/layout';
-import { type Aim, blocksTheWay, type Spot } from '@planner/plan/walking';
+import { type Layout, remember } from '@planner/plan/layout';
+import { blocksTheWay, type Hit, type Spot } from '@planner/plan/walking';
 import { daylightOf, type Source, sourcesOf } from './daylight';
 import { facadesOf } from './facades';
 import { addFloorsAndCeilings } from './floors';
 import { addFurniture } from './furniture';
+import { addLeaf, leavesOf } from './leaves';
+import { addLinings } from './linings';
 import { materialsFor, noiseTexture } from './materials';
 import { METRES_PER_MM } from './MeshBuilder';
+import { indexTriangles, type RayHit, type Run } from './rays';
 import { addItemShade, addShadeBehind, addWallShade, addWindowLight } from './shade';
 import { type Layer, LAYERS, type Site, siteOf } from './site';
-import { addCasing, addDoorLeaf, addGlazing, addSkirting, footingsOf } from './trim';
-import { addFacade, addLining, addWallTops } from './walls';
+import { addCasing, addGlass, addSkirting, flatLeavesOn, footingsOf } from './trim';
+import { addFacade, addWallTops } from './walls';
 
 /** The walls, floors and ceilings themselves, with nothing that is fixed to them or stands on them. */
 export const SHELL: readonly Layer[] = ['walls', 'wallTops', 'floors', 'ceilings'];
@@ -20,7 +23,7 @@ export const SHELL: readonly Layer[] = ['walls', 'wallTops', 'floors', 'ceilings
 export interface HomeScene {
   readonly scene: Scene;
   /** The first front face, of these layers, that a line of sight meets. */
-  readonly look: (layers: readonly Layer[], eye: Spot, towards: Spot) => ReturnType<Aim['look']>;
+  readonly look: (layers: readonly Layer[], eye: Spot, towards: Spot) => Hit | null;
   /** Frees what a renderer holds of it. It can be drawn again afterwards. */
   readonly dispose: () => void;
 }
@@ -32,24 +35,23 @@ export const toSpot = ({ x, y, z }: Vector3, scale = 1 / METRES_PER_MM): Spot =>
   heightMm: y * scale,
 });
 
-function build(site: Site, windows: readonly Source[]): void {
+function addBuilding(site: Site, windows: readonly Source[]): void {
   addFloorsAndCeilings(site);
   addWallTops(site);
   for (const source of windows) addWindowLight(site, source);
   const facades = facadesOf(site);
+  const leaves = leavesOf(site);
+  const leavesOn = flatLeavesOn(leaves);
   for (const facade of facades) {
-    const footings = footingsOf(facade);
+    const footings = footingsOf(facade, facade.holes);
     addFacade(site, facade);
-    addSkirting(site, facade, footings);
+    addSkirting(site, facade, footings, leavesOn(facade));
     addWallShade(site, facade, footings);
     for (const hole of facade.holes) addCasing(site, facade, hole);
   }
-  for (const cut of site.voids) {
-    addLining(site, cut);
-    if (cut.opening.type === 'door') addDoorLeaf(site, cut);
-    if (cut.opening.type === 'window') addGlazing(site, cut);
-  }
-  addFurniture(site);
+  addLinings(site, facades);
+  for (const leaf of leaves) addLeaf(site, leaf);
+  for (const cut of site.voids) if (cut.opening.type === 'window') addGlass(site, cut);
   const standing = site.layout.floor.items.filter(blocksTheWay);
   const facadesNear = indexByBox(standing.length > 0 ? facades : [], ({ from, to }) => boxAround([from, to]));
   for (const item of standing) {
@@ -61,10 +63,28 @@ function build(site: Site, windows: readonly Source[]): void {
 const skyGeometry = (): BufferGeometry =>
   new BufferGeometry().setAttribute('position', new Float32BufferAttribute([-1, -1, 0, 3, -1, 0, -1, 3, 0], 3));
 
+function lookIn(meshes: readonly Mesh[], items: readonly Run[]): HomeScene['look'] {
+  // A mesh is indexed when a line of sight first needs it, since most visits measure nothing.
+  const searchOf = remember(({ name, geometry }: Mesh) =>
+    indexTriangles(geometry, name === 'furniture' ? items : undefined),
+  );
+  return (layers, eye, towards) => {
+    let hit = null as RayHit | null;
+    for (const mesh of meshes.filter(({ name }) => layers.includes(name as Layer))) {
+      const ray = new Ray(toWorld(eye).sub(mesh.position), toWorld(towards).normalize());
+      hit = searchOf(mesh)(ray, hit?.distanceM ?? Infinity) ?? hit;
+    }
+    return hit && { distanceMm: hit.distanceM / METRES_PER_MM, normal: toSpot(hit.normal, 1), item: hit.item };
+  };
+}
+
+const disposing = (parts: readonly { dispose(): void }[]) => (): void => parts.forEach((part) => part.dispose());
+
 export function buildHomeScene(layout: Layout, ceilingHeightMm: number): HomeScene {
   const site = siteOf(layout, ceilingHeightMm);
   const windows = sourcesOf(site);
-  build(site, windows);
+  addBuilding(site, windows);
+  const items = addFurniture(site);
   const daylight = daylightOf(site, windows);
   const noise = noiseTexture();
   const materials = materialsFor(daylight, noise, site);
@@ -81,16 +101,7 @@ export function buildHomeScene(layout: Layout, ceilingHeightMm: number): HomeSce
   const scene = new Scene().add(...meshes);
   scene.updateMatrixWorld();
 
-  return {
-    scene,
-    look(layers, eye, towards) {
-      const targets = meshes.filter(({ name }) => name !== 'sky' && layers.includes(name));
-      const [hit] = new Raycaster(toWorld(eye), toWorld(towards).normalize()).intersectObjects(targets);
-      return hit?.face ? { distanceMm: hit.distance / METRES_PER_MM, normal: toSpot(hit.face.normal, 1) } : null;
-    },
-    dispose() {
-      const parts = meshes.flatMap(({ geometry, material }) => [geometry, material]);
-      for (const part of [...parts, daylight.texture, noise]) part.dispose();
-    },
-  };
+  // Made outside this function, so that they do not keep the site, and its copy of every vertex, alive.
+  const held = meshes.flatMap(({ geometry, material }) => [geometry, material]);
+  return { scene, look: lookIn(meshes, items), dispose: disposing([...held, daylight.texture, noise]) };
 }

@@ -11,6 +11,14 @@ export interface Patch {
 
 const toVectors = (ring: Ring): Vector2[] => ring.map(({ x, y }) => new Vector2(x, y));
 
+const QUAD = [
+  [0, 1, 2],
+  [0, 2, 3],
+];
+
+/** A convex four-sided ring that runs clockwise. */
+export const patchOfQuad = (corners: Ring): Patch => ({ corners, triangles: QUAD });
+
 /** A floor's triangles. They meet corner to corner, so that no seam shows even right under the eye. */
 export function patchOf(outline: Ring, holes: readonly Ring[]): Patch {
   return {
@@ -102,6 +110,6 @@ export function addPatch(mesh: MeshBuilder, patch: Patch, up: 1 | -1, vertexAt: 
   }
 }
 
-export function addLevelRings(mesh: MeshBuilder, rings: readonly Ring[], heightMm: number, up: 1 | -1): void {
-  addPatch(mesh, bandsOf(rings), up, ({ x, y }) => mesh.vertex(x, y, heightMm));
+export function addLevel(mesh: MeshBuilder, patch: Patch, heightMm: number, up: 1 | -1): void {
+  addPatch(mesh, patch, up, ({ x, y }) => mesh.vertex(x, y, heightMm));
 }

@@ -32,6 +32,8 @@ export function noiseTexture(): DataTexture {
 
 /** A 16-bit depth buffer cannot tell skirting from its wall at a distance, so walls are drawn one step further off. */
 const GIVES_WAY = { polygonOffset: true, polygonOffsetFactor: 0, polygonOffsetUnits: 1 };
+/** A leaf that is hinged hard against a side wall lies in that wall's face. */
+const WINS_A_TIE = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -1 };
 /** Nothing is ever seen through the floor, so what lies flat on it is painted in order with no test of depth. */
 const PAINTED_OVER = { depthFunc: AlwaysDepth };
 
@@ -66,7 +68,7 @@ export function materialsFor(
     furniture: material(shaders.SOLID_FRAGMENT, {}, 1),
     wallShade: material(shaders.SHADE_FRAGMENT, { transparent: true, depthWrite: false }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),
-    leaves: material(shaders.SOLID_FRAGMENT, { transparent: true, defines: { CLEARS_THE_VIEW: 1 } }, 0.3),
+    leaves: material(shaders.LEAF_FRAGMENT, { transparent: true, ...WINS_A_TIE }, 0.3),
     sky: material(shaders.SKY_FRAGMENT, { vertexShader: shaders.SKY_VERTEX, depthWrite: false }),
   };
 }

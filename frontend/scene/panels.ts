@@ -16,12 +16,22 @@ export interface Hole extends Panel {
 
 const SLIVER_MM = 0.01;
 
-/** The shares of a line, on which a measure runs from `start` to `end`, between which the measure is within bounds. */
-function sharesWithin(start: number, end: number, low: number, high: number): [number, number] {
-  if (Math.abs(end - start) < SLIVER_MM) return start >= low && start <= high ? [0, 1] : [1, 0];
+/** A stretch of a line, in shares of its length. */
+interface Shares {
+  from: number;
+  to: number;
+}
+
+/** Narrows a stretch to where a measure, which runs from `start` to `end` along the whole line, is within bounds. */
+function narrow(shares: Shares, start: number, end: number, low: number, high: number): void {
+  if (Math.abs(end - start) < SLIVER_MM) {
+    if (start < low || start > high) shares.to = 0;
+    return;
+  }
   const atLow = (low - start) / (end - start);
   const atHigh = (high - start) / (end - start);
-  return [Math.max(0, Math.min(atLow, atHigh)), Math.min(1, Math.max(atLow, atHigh))];
+  shares.from = Math.max(shares.from, Math.min(atLow, atHigh));
+  shares.to = Math.min(shares.to, Math.max(atLow, atHigh));
 }
 
 /** Where openings empty the upright plane on a line, whichever walls they belong to. */
@@ -35,35 +45,47 @@ export function holesIn({ voids, voidsNear }: Site, { from, to }: Segment): Hole
     const endMm = mmAlong(frame, to) - opening.offsetMm;
     // A line that lies in a jamb, give or take rounding, is emptied too. One that crosses a jamb is cut exactly there.
     const slackMm = Math.abs(endMm - startMm) < 2 * ROUNDING_MM ? ROUNDING_MM : 0;
-    const along = sharesWithin(startMm, endMm, -slackMm, opening.widthMm + slackMm);
-    const across = sharesWithin(
+    const shares = { from: 0, to: 1 };
+    narrow(shares, startMm, endMm, -slackMm, opening.widthMm + slackMm);
+    narrow(
+      shares,
       mmLeftOf(frame, from),
       mmLeftOf(frame, to),
       -frame.rightMm - ROUNDING_MM,
       frame.leftMm + ROUNDING_MM,
     );
-    const fromMm = Math.max(along[0], across[0]) * lengthMm;
-    const toMm = Math.min(along[1], across[1]) * lengthMm;
+    const fromMm = shares.from * lengthMm;
+    const toMm = shares.to * lengthMm;
     if (toMm - fromMm > Math.min(2 * ROUNDING_MM, lengthMm / 2)) holes.push({ fromMm, toMm, bottomMm, topMm, cut });
   }
   return holes;
+}
+
+/** Puts a number into a short list that is in order. */
+export function insertInOrder(list: number[], value: number): void {
+  let place = list.length;
+  for (; place > 0 && list[place - 1] > value; place--) list[place] = list[place - 1];
+  list[place] = value;
 }
 
 /** What is left of a panel round some holes, which may overlap, as columns from its start to its end. */
 export function panelsAround(whole: Panel, holes: readonly Panel[]): Panel[] {
   if (whole.toMm <= whole.fromMm || whole.topMm <= whole.bottomMm) return [];
   if (holes.length === 0) return [whole];
-  const inside = holes
-    .filter(({ bottomMm, topMm }) => bottomMm < whole.topMm && topMm > whole.bottomMm)
-    .sort((a, b) => a.bottomMm - b.bottomMm);
-  const breaksMm = inside
-    .flatMap(({ fromMm, toMm }) => [fromMm, toMm])
-    .filter((mm) => mm > whole.fromMm && mm < whole.toMm)
-    .sort((a, b) => a - b);
+  const inside: Panel[] = [];
+  const breaksMm = [whole.toMm];
+  for (const hole of holes) {
+    const { fromMm, toMm } = hole;
+    if (hole.bottomMm >= whole.topMm || hole.topMm <= whole.bottomMm) continue;
+    inside.push(hole);
+    if (fromMm > whole.fromMm && fromMm < whole.toMm) insertInOrder(breaksMm, fromMm);
+    if (toMm > whole.fromMm && toMm < whole.toMm) insertInOrder(breaksMm, toMm);
+  }
+  if (inside.length > 1) inside.sort((a, b) => a.bottomMm - b.bottomMm);
 
   const panels: Panel[] = [];
   let fromMm = whole.fromMm;
-  for (const toMm of [...breaksMm, whole.toMm]) {
+  for (const toMm of breaksMm) {
     if (toMm - fromMm < SLIVER_MM) continue;
     const middleMm = (fromMm + toMm) / 2;
     let bottomMm = whole.bottomMm;

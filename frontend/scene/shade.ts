@@ -1,4 +1,4 @@
-import { partsOf } from '@planner/plan/catalogue';
+import type { Part } from '@planner/plan/catalogue';
 import { advance, boxAround, type BoxSearch, dot, itemOutline, leftOf, minus } from '@planner/plan/geometry';
 import { intersect, reversed, ringsOf } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
@@ -8,7 +8,6 @@ import { OUTDOORS } from './finishes';
 import { addPatch, bandsOf } from './levels';
 import { type Panel, panelsAround } from './panels';
 import type { Site } from './site';
-import { paneCount } from './trim';
 
 // A patch carries its strength as its red, a green of 1 if it is light and not shade, and four fades, each from 0 at an edge to 1 at full strength.
 
@@ -34,16 +33,17 @@ export function addWallShade(
   for (const { fromMm, toMm } of footings) {
     if (toMm - fromMm < Math.min(DOORWAY_FADE_MM, lengthMm)) continue;
     const run = 0.5 + (toMm - fromMm) / DOORWAY_FADE_MM;
-    const [fadeIn, fadeOut] = [fromMm > 0 ? 0 : 1, toMm < lengthMm ? 0 : 1];
+    const fadeIn = fromMm > 0 ? 0 : 1;
+    const fadeOut = toMm < lengthMm ? 0 : 1;
     const nearStart = offFacade(facade, fromMm, 0);
     const nearEnd = offFacade(facade, toMm, 0);
     const farStart = mitredOff(facade, fromMm, widthMm);
     const farEnd = mitredOff(facade, toMm, widthMm);
     shade.quad(
-      shade.vertex(nearStart.x, nearStart.y, 0, 1, 1, fadeIn, fadeOut + run),
-      shade.vertex(nearEnd.x, nearEnd.y, 0, 1, 1, fadeIn + run, fadeOut),
-      shade.vertex(farEnd.x, farEnd.y, 0, 0, 1, fadeIn + run, fadeOut),
-      shade.vertex(farStart.x, farStart.y, 0, 0, 1, fadeIn, fadeOut + run),
+      shade.patternedVertex(nearStart.x, nearStart.y, 0, 1, 1, fadeIn, fadeOut + run),
+      shade.patternedVertex(nearEnd.x, nearEnd.y, 0, 1, 1, fadeIn + run, fadeOut),
+      shade.patternedVertex(farEnd.x, farEnd.y, 0, 0, 1, fadeIn + run, fadeOut),
+      shade.patternedVertex(farStart.x, farStart.y, 0, 0, 1, fadeIn, fadeOut + run),
     );
   }
   if (isOutdoors) return;
@@ -51,10 +51,10 @@ export function addWallShade(
   const farEnd = mitredOff(facade, lengthMm, CEILING_STRIP.widthMm);
   shade.paint(CEILING_STRIP.strength);
   shade.quad(
-    shade.vertex(to.x, to.y, ceilingHeightMm, 1, 1, 1, 1),
-    shade.vertex(from.x, from.y, ceilingHeightMm, 1, 1, 1, 1),
-    shade.vertex(farStart.x, farStart.y, ceilingHeightMm, 0, 1, 1, 1),
-    shade.vertex(farEnd.x, farEnd.y, ceilingHeightMm, 0, 1, 1, 1),
+    shade.patternedVertex(to.x, to.y, ceilingHeightMm, 1, 1, 1, 1),
+    shade.patternedVertex(from.x, from.y, ceilingHeightMm, 1, 1, 1, 1),
+    shade.patternedVertex(farStart.x, farStart.y, ceilingHeightMm, 0, 1, 1, 1),
+    shade.patternedVertex(farEnd.x, farEnd.y, ceilingHeightMm, 0, 1, 1, 1),
   );
 }
 
@@ -67,10 +67,10 @@ export function addItemShade({ meshes: { shade } }: Site, item: PlacedItem): voi
   const [wide, deep] = [widthMm / blurMm, depthMm / blurMm];
   shade.paint(strength);
   shade.quad(
-    shade.vertex(frontLeft.x, frontLeft.y, 0, 0, wide, deep, 0),
-    shade.vertex(frontRight.x, frontRight.y, 0, wide, 0, deep, 0),
-    shade.vertex(backRight.x, backRight.y, 0, wide, 0, 0, deep),
-    shade.vertex(backLeft.x, backLeft.y, 0, 0, wide, 0, deep),
+    shade.patternedVertex(frontLeft.x, frontLeft.y, 0, 0, wide, deep, 0),
+    shade.patternedVertex(frontRight.x, frontRight.y, 0, wide, 0, deep, 0),
+    shade.patternedVertex(backRight.x, backRight.y, 0, wide, 0, 0, deep),
+    shade.patternedVertex(backLeft.x, backLeft.y, 0, 0, wide, 0, deep),
   );
 }
 
@@ -87,12 +87,12 @@ export function addShadeBehind(site: Site, item: PlacedItem, facadesNear: BoxSea
       .map((corner) => dot(minus(corner, facade.from), facade.along))
       .sort((a, b) => a - b);
     const isSideOn = touching.includes(outline[0]) !== touching.includes(outline[1]);
-    const topMm = Math.min(solidHeightMm(item, isSideOn), site.ceilingHeightMm - spreadMm);
+    const topMm = Math.min(solidHeightMm(site.partsOf(item), item, isSideOn), site.ceilingHeightMm - spreadMm);
     if (topMm === 0) continue;
     const vertexAt = (alongMm: number, heightMm: number): number => {
       const { x, y } = offFacade(facade, alongMm, offWallMm);
       const fade = (insideMm: number): number => (insideMm + spreadMm) / blurMm;
-      return wallShade.vertex(
+      return wallShade.patternedVertex(
         x,
         y,
         heightMm,
@@ -121,8 +121,8 @@ export function addShadeBehind(site: Site, item: PlacedItem, facadesNear: BoxSea
 }
 
 /** How high an item fills its width, or its depth: all of a wardrobe, a bed's headboard, and none of a lamp or a table. */
-function solidHeightMm(item: PlacedItem, isSideOn: boolean): number {
-  const broad = partsOf(item).filter(
+function solidHeightMm(parts: readonly Part[], item: PlacedItem, isSideOn: boolean): number {
+  const broad = parts.filter(
     ({ minX, maxX, minY, maxY, bottomMm, topMm }) =>
       (isSideOn ? (maxY - minY) / item.depthMm : (maxX - minX) / item.widthMm) > 0.8 &&
       topMm - bottomMm > item.heightMm * 0.2,
@@ -130,7 +130,7 @@ function solidHeightMm(item: PlacedItem, isSideOn: boolean): number {
   return broad.length > 0 ? Math.max(...broad.map(({ topMm }) => topMm)) : 0;
 }
 
-/** The soft pool of light that each pane of a window lays on the floor of its room. */
+/** The soft pool of light that a window lays on the floor of its room. */
 export function addWindowLight(
   { meshes: { shade }, ceilingHeightMm }: Site,
   { at, inwards, opening, space }: Source,
@@ -139,19 +139,18 @@ export function addWindowLight(
   const sideways = leftOf(inwards);
   const nearMm = opening.sillMm * WINDOW_LIGHT.throw;
   const farMm = Math.min(ceilingHeightMm, opening.sillMm + opening.heightMm) * WINDOW_LIGHT.throw;
-  const paneMm = opening.widthMm / paneCount(opening.widthMm);
+  const halfMm = opening.widthMm / 2;
   const room = ringsOf(space).map(reversed);
   const pointAt = (sideMm: number, inMm: number): Point =>
     advance(advance(at, inwards, inMm), sideways, sideMm + inMm * slant);
   shade.paint(strength);
-  for (let fromMm = -opening.widthMm / 2; fromMm < (opening.widthMm - paneMm) / 2; fromMm += paneMm) {
-    const toMm = fromMm + paneMm;
-    const pool = [pointAt(fromMm, nearMm), pointAt(toMm, nearMm), pointAt(toMm, farMm), pointAt(fromMm, farMm)];
-    addPatch(shade, bandsOf(intersect([pool], room)), 1, (corner) => {
-      const inMm = dot(minus(corner, at), inwards);
-      const sideMm = dot(minus(corner, at), sideways) - inMm * slant;
-      const fades = [sideMm - fromMm, toMm - sideMm, inMm - nearMm, (farMm - inMm) / 4].map((mm) => mm / blurMm);
-      return shade.vertex(corner.x, corner.y, 0, ...fades);
-    });
-  }
+  const pool = [pointAt(-halfMm, nearMm), pointAt(halfMm, nearMm), pointAt(halfMm, farMm), pointAt(-halfMm, farMm)];
+  addPatch(shade, bandsOf(intersect([pool], room)), 1, (corner) => {
+    const inMm = dot(minus(corner, at), inwards);
+    const sideMm = dot(minus(corner, at), sideways) - inMm * slant;
+    const [left, right, near, far] = [halfMm + sideMm, halfMm - sideMm, inMm - nearMm, (farMm - inMm) / 4].map(
+      (mm) => mm / blurMm,
+    );
+    return shade.patternedVertex(corner.x, corner.y, 0, left, right, near, far);
+  });
 }

@@ -1,15 +1,16 @@
 // Lengths are in metres. Colours stay as they are displayed, with no conversion to linear light and back.
 
 export const SURFACE_VERTEX = /* glsl */ `
-attribute vec3 paint;
-attribute vec4 surface;
+attribute vec4 paint, surface;
 varying vec3 vPlace, vNormal, vPaint, vToEye;
 varying vec4 vSurface;
+varying float vGlow;
 void main() {
   vec4 seen = modelViewMatrix * vec4(position, 1.0);
   vPlace = position;
   vNormal = normal;
-  vPaint = paint;
+  vPaint = paint.rgb;
+  vGlow = paint.a;
   vSurface = surface;
   vToEye = -seen.xyz * mat3(viewMatrix);
   gl_Position = projectionMatrix * seen;
@@ -108,23 +109,58 @@ void main() {
   gl_FragColor = vec4(vPaint * (0.925 + 0.085 * daylightAt(vPlace.xz).x), 1.0);
 }`;
 
-/** Trim and furniture. `surface` begins with 1 on a lampshade. */
-export const SOLID_FRAGMENT = /* glsl */ `
+const SOLID = /* glsl */ `
 ${LIT}
 uniform float contrast;
-void main() {
-  vec3 normal = normalize(vNormal);
+vec3 lightOnSolid(vec3 normal) {
   float sideways = 1.0 - abs(normal.y);
   float modelling = 0.1 * normal.y + dot(normal.xz, vec2(0.05, -0.035)) - 0.2 * sideways * exp(-vPlace.y * 3.5);
   float facingEye = 0.06 * dot(normal, normalize(vToEye)) - 0.03;
-  vec3 light = lightOn(normal) * (1.06 + contrast * modelling + facingEye) - 0.07 * contrast * max(normal.y, 0.0);
-  gl_FragColor = exposed(vPaint * mix(light, vec3(1.2), vSurface.x));
-  #ifdef CLEARS_THE_VIEW
-    // A door leaf can be walked through, so it fades as it comes straight at the eye and does not blind the walker.
-    vec2 backwards = normalize(vec2(viewMatrix[0].z, viewMatrix[2].z));
-    float inTheWay = smoothstep(0.35, 0.7, abs(dot(normal.xz, backwards))) * step(vToEye.y, 1.7);
-    gl_FragColor.a = 1.0 - inTheWay * (1.0 - smoothstep(0.2, 0.75, length(vToEye.xz)));
-  #endif
+  return lightOn(normal) * (1.06 + contrast * modelling + facingEye) - 0.07 * contrast * max(normal.y, 0.0);
+}
+`;
+
+/** Trim and furniture. */
+export const SOLID_FRAGMENT = /* glsl */ `
+${SOLID}
+varying float vGlow;
+void main() {
+  gl_FragColor = exposed(vPaint * mix(lightOnSolid(normalize(vNormal)), vec3(1.2), vGlow));
+}`;
+
+/** `surface` is the distance from the hinge and from the foot, and the leaf's width and height. It is 0 on an edge. */
+export const LEAF_FRAGMENT = /* glsl */ `
+${SOLID}
+const float MOULDING = 0.016;
+// How much of this pixel lies where the depth is over 0.
+float within(float depth, float pixel) { return clamp(depth / pixel + 0.5, 0.0, 1.0); }
+// A lever and its rose, from the spindle.
+float handle(vec2 at, vec2 pixel) {
+  float lever = within(0.009 - abs(at.y), pixel.y) * within(0.06 - abs(at.x + 0.055), pixel.x);
+  return max(lever, within(0.024 - length(at), max(pixel.x, pixel.y)));
+}
+void main() {
+  vec2 at = vSurface.xy, size = vSurface.zw, pixel = max(fwidth(at), 1e-5);
+  float isFace = step(0.01, size.x);
+  float stile = min(0.105, min(size.x / 4.0, size.y / 8.0)), lock = size.y * 0.48;
+  vec2 span = at.y < lock ? vec2(stile * 1.8, lock - stile * 0.7) : vec2(lock + stile * 0.7, size.y - stile);
+  vec2 depth = vec2(min(at.x, size.x - at.x) - stile, min(at.y - span.x, span.y - at.y));
+  float panel = within(depth.x, pixel.x) * within(depth.y, pixel.y) * isFace;
+  float field = within(depth.x - MOULDING, pixel.x) * within(depth.y - MOULDING, pixel.y) * isFace;
+  // A moulding is dark under the rail above it, and catches the light on the rail below.
+  float moulding = depth.x < depth.y ? 0.86 : (at.y - span.x < span.y - at.y ? 1.03 : 0.78);
+  vec3 colour = vPaint * (1.0 + (panel - field) * (moulding - 1.0) - field * 0.035);
+
+  vec2 fromSpindle = at - vec2(size.x - stile * 0.55, lock);
+  colour *= 1.0 - 0.2 * isFace * handle(fromSpindle + vec2(0.0, 0.014), pixel + 0.014);
+  colour = mix(colour, vec3(0.29, 0.31, 0.34) * (1.0 + 9.0 * fromSpindle.y), isFace * handle(fromSpindle, pixel));
+
+  // A leaf can be walked through, so it fades as it comes straight at the eye and does not blind the walker.
+  vec3 normal = normalize(vNormal);
+  vec2 backwards = normalize(vec2(viewMatrix[0].z, viewMatrix[2].z));
+  float inTheWay = smoothstep(0.35, 0.7, abs(dot(normal.xz, backwards))) * step(vToEye.y, 1.7);
+  gl_FragColor = exposed(colour * lightOnSolid(normal));
+  gl_FragColor.a = 1.0 - inTheWay * (1.0 - smoothstep(0.2, 0.75, length(vToEye.xz)));
 }`;
 
 export const SHADE_FRAGMENT = /* glsl */ `
@@ -136,11 +172,15 @@ void main() {
   gl_FragColor = vec4(mix(vec3(0.13, 0.1, 0.08), vec3(1.0, 0.97, 0.88), vPaint.g), vPaint.r * cover * sqrt(cover));
 }`;
 
+/** Glass has no bars to show that it is there, so it carries slanting gleams that slide as the eye moves. */
 export const GLASS_FRAGMENT = /* glsl */ `
-varying vec3 vNormal, vToEye;
+varying vec3 vPlace, vNormal, vToEye;
 void main() {
-  float glancing = 1.0 - abs(dot(vNormal, normalize(vToEye)));
-  gl_FragColor = vec4(0.86, 0.94, 1.0, 0.17 + 0.5 * glancing * glancing);
+  vec3 toEye = normalize(vToEye), sideways = vec3(vNormal.z, 0.0, -vNormal.x);
+  float glancing = 1.0 - abs(dot(vNormal, toEye));
+  float slant = fract((dot(vPlace + 0.5 * toEye, sideways) - 0.7 * vPlace.y) / 1.5);
+  float gleam = 2.0 - smoothstep(0.095, 0.11, abs(slant - 0.3)) - smoothstep(0.02, 0.035, abs(slant - 0.5));
+  gl_FragColor = vec4(mix(vec3(0.86, 0.94, 1.0), vec3(1.0), gleam), 0.17 + 0.11 * gleam + 0.5 * glancing * glancing);
 }`;
 
 /** One triangle that covers the screen at the far plane. */

@@ -1,3 +1,4 @@
+import { type Part, partsOf, type SizedItem } from '@planner/plan/catalogue';
 import { type Box, boxAround, type BoxSearch, centreOfBox, indexByBox, rounded } from '@planner/plan/geometry';
 import { type Cut, cutsOf, type Layout, ROUNDING_MM, type Space } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
@@ -21,6 +22,8 @@ export const LAYERS = [
 ] as const;
 export type Layer = (typeof LAYERS)[number];
 
+const PATTERNED: readonly Layer[] = ['floors', 'shade', 'walls', 'wallShade', 'leaves'];
+
 /** Walls run this far past the floor and the ceiling, so that no sky shows through the seam. */
 export const OVERRUN_MM = 1;
 
@@ -40,24 +43,33 @@ export interface Site {
   readonly voids: readonly Void[];
   readonly voidsNear: BoxSearch<Void>;
   readonly masonry: () => EdgeIndex;
+  /** Worked out once for each kind and size. */
+  readonly partsOf: (item: SizedItem) => readonly Part[];
   readonly finishOf: (space: Space) => Finish;
   readonly meshes: Readonly<Record<Layer, MeshBuilder>>;
 }
+
+/** The same for all items that have the same parts. */
+export const modelKey = ({ catalogId, widthMm, depthMm, heightMm }: SizedItem): string =>
+  `${widthMm} ${depthMm} ${heightMm} ${catalogId}`;
 
 export function siteOf(layout: Layout, ceilingHeightMm: number): Site {
   const extent = extentOf(layout);
   const origin = rounded(centreOfBox(extent));
   const voids = cutsOf(layout)
     .filter(({ opening }) => opening.sillMm < ceilingHeightMm)
-    .map((cut, order) => {
-      const { sillMm, heightMm } = cut.opening;
+    .map(({ opening, frame, outline }, order) => {
+      const { sillMm, heightMm } = opening;
       return {
-        ...cut,
+        opening,
+        frame,
+        outline,
         order,
         bottomMm: sillMm > 0 ? sillMm : -OVERRUN_MM,
         topMm: sillMm + heightMm < ceilingHeightMm ? sillMm + heightMm : ceilingHeightMm + OVERRUN_MM,
       };
     });
+  const models = new Map<string, Part[]>();
   let masonry: EdgeIndex | undefined;
   return {
     layout,
@@ -67,7 +79,14 @@ export function siteOf(layout: Layout, ceilingHeightMm: number): Site {
     voids,
     voidsNear: indexByBox(voids, ({ outline }) => boxAround(outline, 2 * ROUNDING_MM)),
     masonry: () => (masonry ??= indexEdges(layout.solids)),
+    partsOf(item) {
+      const key = modelKey(item);
+      if (!models.has(key)) models.set(key, partsOf(item));
+      return models.get(key)!;
+    },
     finishOf: finishesOf(layout),
-    meshes: Object.fromEntries(LAYERS.map((layer) => [layer, new MeshBuilder(origin)])) as Site['meshes'],
+    meshes: Object.fromEntries(
+      LAYERS.map((layer) => [layer, new MeshBuilder(origin, PATTERNED.includes(layer))]),
+    ) as Site['meshes'],
   };
 }

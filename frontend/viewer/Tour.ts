@@ -1,15 +1,15 @@
 import { PerspectiveCamera, type Scene } from 'three';
 import { createStore } from 'zustand/vanilla';
-import type { Box } from '@planner/plan/geometry';
 import { type Layout, type Space, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import * as walking from '@planner/plan/walking';
-import { buildHomeScene, type HomeScene, SHELL } from '@/scene/home';
+import { SHELL } from '@/scene/home';
 import { FrameLoop } from './FrameLoop';
-import { openingOrbit, type Orbit, orbitView, pinchedOrbit, type Subject, turnedOrbit } from './orbit';
+import { openingOrbit, type Orbit, orbitView, pinchedOrbit, turnedOrbit } from './orbit';
 import { lastPlace, leavePlace, type Mode } from './places';
 import { Stroller } from './Stroller';
 import { aimCamera, sightThrough, type View, viewBetween, type Viewport, walkFovDeg } from './view';
+import { type World, worldOf } from './world';
 
 /** What the controls show as text. It changes a few times a second at most, and never once a frame. */
 export interface Readings extends walking.Clearance {
@@ -36,13 +36,8 @@ export interface TourStart {
   readonly onBump: () => void;
 }
 
-interface World extends Subject {
-  readonly layout: Layout;
-  readonly extent: Box;
-  readonly obstacles: walking.Obstacles;
-  readonly home: HomeScene;
-}
-
+/** Stands in until Walk first places the walker. */
+const NOWHERE: walking.Pose = { x: 0, y: 0, headingDeg: 0 };
 const FLIGHT_S = 0.6;
 const READINGS_EVERY_S = 0.2;
 const LIVE_PRECISION_MM = 10;
@@ -50,15 +45,6 @@ const FINGERTIP_PT = 18;
 const LOOK_DEG_PER_PT = 0.28;
 /** A browser clears a new canvas again as it lays it out. */
 const FRAMES_FOR_NEW_SURFACE = 3;
-
-const worldOf = (layout: Layout, ceilingHeightMm: number, viewport: Viewport): World => ({
-  layout,
-  ceilingHeightMm,
-  viewport,
-  extent: walking.extentOf(layout),
-  obstacles: walking.obstaclesOf(layout),
-  home: buildHomeScene(layout, ceilingHeightMm),
-});
 
 /** One visit to a floor in 3D: the scene, the camera in both modes, and the tape. It knows nothing of React. */
 export class Tour {
@@ -84,9 +70,10 @@ export class Tour {
     const last = lastPlace(start.key, start.layout);
     this.world = worldOf(start.layout, start.ceilingHeightMm, start.viewport);
     this.orbit = openingOrbit(this.world.extent);
-    this.stroller = new Stroller(walking.resumePose(this.world.obstacles, last.pose), start.onBump);
+    this.stroller = new Stroller(last.pose ?? NOWHERE, start.onBump);
     this.hasStrolled = last.pose !== undefined;
     this.readings.setState({ mode: start.mode ?? last.mode ?? 'orbit' });
+    if (this.mode === 'walk') this.findFooting();
     this.aim();
     this.publishReadings();
   }
@@ -108,7 +95,7 @@ export class Tour {
     if (layout === this.world.layout && ceilingHeightMm === this.world.ceilingHeightMm) return;
     this.world.home.dispose();
     this.world = worldOf(layout, ceilingHeightMm, this.viewport);
-    this.stroller.pose = walking.resumePose(this.world.obstacles, this.pose);
+    if (this.mode === 'walk') this.findFooting();
     this.setTaping(this.readings.getState().tape !== null);
   }
 
@@ -141,11 +128,13 @@ export class Tour {
 
   setMode(mode: Mode): void {
     if (mode === this.mode) return;
+    if (mode === 'walk') this.findFooting();
     this.loop.wake();
     this.flight = this.start.reducesMotion ? undefined : { from: this.view(), share: 0 };
     this.stroller.halt();
     if (mode === 'orbit') this.orbit = openingOrbit(this.world.extent);
     this.readings.setState({ mode });
+    this.publishReadings(this.flight !== undefined);
   }
 
   /** Gives the walker an order, from now on. */
@@ -169,8 +158,9 @@ export class Tour {
   goTo({ x, y }: Point): void {
     const { headingDeg } = this.view();
     this.setMode('walk');
-    this.stroller.landAt(walking.landingPose(this.world.obstacles, { x, y, headingDeg }));
+    this.stroller.landAt(walking.landingPose(this.world.obstacles(), { x, y, headingDeg }));
     this.hasStrolled = true;
+    this.publishReadings(this.flight !== undefined);
     this.loop.wake();
   }
 
@@ -190,12 +180,14 @@ export class Tour {
 
   /** Places the tape's next end. After two, it starts afresh. */
   tapeTo(screenPt: Point): void {
-    const { tape } = this.readings.getState();
-    const first = tape?.length === 1 ? tape[0] : undefined;
-    const posts = walking.postsOf(this.world.layout, this.world.ceilingHeightMm);
-    const end = walking.tapeEndAt(this.aimAt(screenPt), posts, first);
-    if (end) this.readings.setState({ tape: first ? [first, end] : [end] });
+    const tape = walking.tapeAfterTap(this.aimAt(screenPt), this.world.marks(), this.readings.getState().tape ?? []);
+    this.readings.setState({ tape });
     this.loop.wake();
+  }
+
+  /** Puts the walker on free floor: where it was, or at the best start if it has been nowhere yet. */
+  private findFooting(): void {
+    this.stroller.pose = walking.resumePose(this.world.obstacles(), this.pose === NOWHERE ? undefined : this.pose);
   }
 
   private aimAt(screenPt: Point): walking.Aim {
@@ -233,7 +225,7 @@ export class Tour {
   }
 
   private advance(seconds: number): void {
-    this.stroller.advance(this.world.obstacles, seconds);
+    if (this.mode === 'walk') this.stroller.advance(this.world.obstacles(), seconds);
     this.sinceReadingsS += seconds;
     if (this.flight) this.flight.share += seconds / FLIGHT_S;
     if (this.flight && this.flight.share >= 1) this.flight = undefined;
@@ -249,14 +241,15 @@ export class Tour {
   }
 
   private publishReadings(isMoving = false): void {
-    const { aheadMm, acrossMm } = walking.clearanceAt(this.world.obstacles, this.pose);
+    this.sinceReadingsS = 0;
+    if (this.mode === 'orbit') return this.readings.setState({ isMoving });
+    const { aheadMm, acrossMm } = walking.clearanceAt(this.world.obstacles(), this.pose);
     const shown = (mm: number): number => Math.round(mm / LIVE_PRECISION_MM) * LIVE_PRECISION_MM;
     const { layout } = this.world;
     // A doorway belongs to no room. The last one stays, so that the name does not blink on the way through.
     const space =
       spaceAt(layout, this.pose) ??
       (walking.isInDoorway(layout, this.pose) ? this.readings.getState().space : undefined);
-    this.sinceReadingsS = 0;
     this.readings.setState({ aheadMm: shown(aheadMm), acrossMm: shown(acrossMm), space, isMoving });
   }
 }

@@ -35,7 +35,7 @@ function roundedOutline(box: Box, inset: Point, corner: Point, steps: number): R
   const ring: Point[] = [];
   for (let quarter = 0; quarter < 4; quarter++) {
     for (let step = 0; step <= steps; step++) {
-      const angle = ((quarter + step / (steps || 1)) * Math.PI) / 2;
+      const angle = ((quarter + step / steps) * Math.PI) / 2;
       ring.push({
         x: (quarter === 0 || quarter === 3 ? right : left) + corner.x * Math.cos(angle),
         y: (quarter < 2 ? front : back) + corner.y * Math.sin(angle),
@@ -57,9 +57,22 @@ function ellipse(box: Box, scale: number, sides: number): Ring {
  * They run up the outside and, for a hollow part, down the inside. `coarse` gives the fewest that keep the size.
  */
 export function slicesOf(part: Part, coarse = false): Slice[] {
-  const { bottomMm, topMm, taper = 1 } = part;
+  const { minX, minY, maxX, maxY, bottomMm, topMm, taper = 1 } = part;
+  const shape = coarse && part.shape === 'soft' ? 'box' : part.shape;
+  if (shape === 'box') {
+    const outline = [
+      { x: maxX, y: maxY },
+      { x: minX, y: maxY },
+      { x: minX, y: minY },
+      { x: maxX, y: minY },
+    ];
+    return [
+      { heightMm: bottomMm, outline },
+      { heightMm: topMm, outline },
+    ];
+  }
   const riseMm = topMm - bottomMm;
-  const narrowMm = Math.min(part.maxX - part.minX, part.maxY - part.minY);
+  const narrowMm = Math.min(maxX - minX, maxY - minY);
   const sides = coarse || narrowMm < 80 ? 8 : narrowMm < 260 ? 12 : 28;
   const round = (share: number, scale: number): Slice => ({
     heightMm: bottomMm + riseMm * share,
@@ -70,9 +83,7 @@ export function slicesOf(part: Part, coarse = false): Slice[] {
     outline: roundedOutline(part, { x: insetMm, y: insetMm }, { x: cornerMm, y: cornerMm }, steps),
   });
 
-  switch (coarse && part.shape === 'soft' ? 'box' : part.shape) {
-    case 'box':
-      return [boxy(bottomMm, 0, 0, 0), boxy(topMm, 0, 0, 0)];
+  switch (shape) {
     case 'soft': {
       const edgeMm = Math.min(SOFT_EDGE_MM, riseMm * 0.45, narrowMm * 0.35);
       const at = (heightMm: number, inset: number): Slice => boxy(heightMm, edgeMm * inset, edgeMm * (1.3 - inset), 3);

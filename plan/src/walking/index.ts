@@ -1,5 +1,6 @@
 export * from './clearance';
 export * from './edges';
+export * from './marks';
 export * from './obstacles';
 export * from './spots';
 export * from './tape';

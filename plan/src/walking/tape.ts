@@ -1,34 +1,26 @@
 import { elevationMm } from '../catalogue';
-import {
-  boxAround,
-  clamp,
-  cross,
-  directionTo,
-  distance,
-  dot,
-  indexByBox,
-  itemOutline,
-  minus,
-  openingOutline,
-  ringContains,
-} from '../geometry';
-import { cutsOf, type Layout } from '../layout';
-import type { Point } from '../model';
+import { clamp, directionAt, distance, dot, leftOf, minus } from '../geometry';
+import type { PlacedItem, Point } from '../model';
+import { LEAST_BEND, type Marks, type Post } from './marks';
 
 /** A point, or a direction, in three dimensions. */
 export interface Spot extends Point {
   readonly heightMm: number;
 }
 
-/** An upright edge that the tape hooks on: a corner of a wall or an item, or the side of an opening. */
-export interface Post extends Point {
-  readonly bottomMm: number;
-  readonly topMm: number;
-  readonly jamb?: { readonly openingId: string; readonly onLeftFace: boolean };
-}
-
 export interface TapeEnd extends Spot {
   readonly post?: Post;
+  /** Of the surface that it lies on, if it is not hooked on a post. */
+  readonly normal?: Spot;
+}
+
+type SurfaceEnd = Spot & { readonly normal: Spot };
+
+/** Where a line of sight ends. */
+export interface Hit {
+  readonly distanceMm: number;
+  readonly normal: Spot;
+  readonly item?: PlacedItem;
 }
 
 /** A tap, as a line of sight. */
@@ -39,17 +31,26 @@ export interface Aim {
   /** The angle that a fingertip covers. */
   readonly slackRad: number;
   /** The first surface in a unit direction from the eye. */
-  readonly look: (towards: Spot) => { readonly distanceMm: number; readonly normal: Spot } | null;
+  readonly look: (towards: Spot) => Hit | null;
 }
 
-/** The sine of the slightest bend in a wall that counts as a corner. */
-const LEAST_BEND = 0.1;
 /** A post still counts as seen when the line of sight clips what it belongs to this near to it. */
 const GRAZING_MM = 60;
 /** A post this many times as far as the surface that was tapped is not the one meant, and is seldom in sight. */
 const FURTHEST_SHARE = 1.5;
 /** A tape that slopes or slants by less than this was meant to be straight. */
 const MEANT_STRAIGHT = 0.2;
+
+/** A door front, an arm or a cushion that lies this near to a side of its item stands for that side. */
+const ITEM_SKIN_MM = 100;
+/** A side must face about as the surface does, or towards the eye, by this much in all. */
+const LEAST_LIKENESS = 0.3;
+
+const dot3 = (a: Spot, b: Spot): number => dot(a, b) + a.heightMm * b.heightMm;
+
+/** How far a spot lies in front of a plane. */
+const mmBefore = (spot: Spot, onPlane: Spot, normal: Spot): number =>
+  dot(minus(spot, onPlane), normal) + (spot.heightMm - onPlane.heightMm) * normal.heightMm;
 
 export const spanMm = (a: Spot, b: Spot): number => Math.hypot(a.x - b.x, a.y - b.y, a.heightMm - b.heightMm);
 
@@ -58,33 +59,6 @@ export const spotAlong = (from: Spot, towards: Spot, mm: number): Spot => ({
   y: from.y + towards.y * mm,
   heightMm: from.heightMm + towards.heightMm * mm,
 });
-
-export function postsOf(layout: Layout, ceilingHeightMm: number): Post[] {
-  const cuts = cutsOf(layout);
-  const cutsNear = indexByBox(cuts, ({ outline }) => boxAround(outline));
-  const corners = layout.solids.flatMap((ring) =>
-    ring.filter((corner, i) => {
-      const [before, after] = [directionTo(ring.at(i - 1)!, corner), directionTo(corner, ring[(i + 1) % ring.length])];
-      const bends = Math.abs(cross(before, after)) > LEAST_BEND || dot(before, after) < 0;
-      return bends && !cutsNear(boxAround([corner])).some(({ outline }) => ringContains(outline, corner));
-    }),
-  );
-  return [
-    ...corners.map(({ x, y }) => ({ x, y, bottomMm: 0, topMm: ceilingHeightMm })),
-    ...cuts.flatMap(({ frame, opening }) =>
-      openingOutline(frame, opening).map((corner, i) => ({
-        ...corner,
-        bottomMm: opening.sillMm,
-        topMm: Math.min(ceilingHeightMm, opening.sillMm + opening.heightMm),
-        jamb: { openingId: opening.id, onLeftFace: i < 2 },
-      })),
-    ),
-    ...layout.floor.items.flatMap((item) => {
-      const bottomMm = elevationMm(item, ceilingHeightMm);
-      return itemOutline(item).map((corner) => ({ ...corner, bottomMm, topMm: bottomMm + item.heightMm }));
-    }),
-  ];
-}
 
 function isInSight({ eye, look }: Aim, spot: Spot): boolean {
   const mm = spanMm(eye, spot);
@@ -96,23 +70,30 @@ function isInSight({ eye, look }: Aim, spot: Spot): boolean {
   return !hit || hit.distanceMm >= mm - GRAZING_MM;
 }
 
-/** The visible post nearest to the line of sight, within a fingertip of it. Near its foot or top, that end. */
-function hookedPost(aim: Aim, posts: readonly Post[], surfaceMm: number): TapeEnd | undefined {
+/** The visible post that was meant, within a fingertip of the line of sight. Near its foot or top, that end. */
+function hookedPost(aim: Aim, posts: readonly Post[], surface?: SurfaceEnd): TapeEnd | undefined {
   const { eye, towards, slackRad } = aim;
-  return posts
-    .flatMap((post) => {
-      const rangeMm = dot(minus(post, eye), towards) / dot(towards, towards);
-      if (!(rangeMm > 0 && rangeMm < surfaceMm * FURTHEST_SHARE)) return [];
-      const passing = spotAlong(eye, towards, rangeMm);
-      const { x, y, bottomMm, topMm } = post;
-      const aimedMm = clamp(passing.heightMm, bottomMm, topMm);
-      const missRad = spanMm(passing, { x, y, heightMm: aimedMm }) / rangeMm;
-      const endMm = aimedMm - bottomMm < topMm - aimedMm ? bottomMm : topMm;
-      const heightMm = Math.abs(endMm - aimedMm) <= slackRad * rangeMm ? endMm : aimedMm;
-      return missRad <= slackRad ? [{ missRad, end: { x, y, heightMm, post } }] : [];
-    })
-    .sort((a, b) => a.missRad - b.missRad)
-    .find(({ end }) => isInSight(aim, end))?.end;
+  const furthestMm = surface ? spanMm(eye, surface) * FURTHEST_SHARE : Infinity;
+  // Nearly all posts are well to one side, and this rules them out cheaply.
+  const isNearTheLine = ({ x, y }: Post): boolean =>
+    Math.abs((x - eye.x) * towards.y - (y - eye.y) * towards.x) <= slackRad * furthestMm;
+  const underFinger = posts.filter(isNearTheLine).flatMap((post) => {
+    const rangeMm = dot(minus(post, eye), towards) / dot(towards, towards);
+    if (!(rangeMm > 0 && rangeMm < furthestMm)) return [];
+    const passing = spotAlong(eye, towards, rangeMm);
+    const { x, y, bottomMm, topMm } = post;
+    const aimedMm = clamp(passing.heightMm, bottomMm, topMm);
+    const missRad = spanMm(passing, { x, y, heightMm: aimedMm }) / rangeMm;
+    const endMm = aimedMm - bottomMm < topMm - aimedMm ? bottomMm : topMm;
+    const end = { x, y, heightMm: Math.abs(endMm - aimedMm) <= slackRad * rangeMm ? endMm : aimedMm, post };
+    const isBehind = surface !== undefined && mmBefore(end, surface, surface.normal) < -GRAZING_MM;
+    return missRad <= slackRad && !isBehind ? [{ missRad, rangeMm, end }] : [];
+  });
+  // Of two edges that the eye can hardly tell apart, such as those of one jamb, the nearer is meant.
+  const nearestMm = underFinger.reduce((mm, { rangeMm }) => Math.min(mm, rangeMm), Infinity);
+  const doubtOf = ({ missRad, rangeMm }: (typeof underFinger)[number]): number =>
+    missRad + Math.min(slackRad / 2, 1 - nearestMm / rangeMm);
+  return underFinger.sort((a, b) => doubtOf(a) - doubtOf(b)).find(({ end }) => isInSight(aim, end))?.end;
 }
 
 const isNearlyLevel = (a: Spot, b: Spot): boolean =>
@@ -133,10 +114,17 @@ function squaredOnPost(first: TapeEnd, end: TapeEnd, hooked: Post, posts: readon
   return { x, y, heightMm, post };
 }
 
+/** The foot of the square line from a spot to a surface, if that is about where `end` was put on the surface. */
+function squareFrom(from: Spot, end: Spot, normal: Spot): Spot | undefined {
+  const offMm = mmBefore(end, from, normal);
+  const opposite = spotAlong(from, normal, offMm);
+  return spanMm(opposite, end) <= MEANT_STRAIGHT * Math.abs(offMm) ? opposite : undefined;
+}
+
 function squaredOnSurface(first: Spot, end: Spot, normal: Spot): Spot {
-  const offMm = dot(minus(end, first), normal) + (end.heightMm - first.heightMm) * normal.heightMm;
-  const opposite = spotAlong(first, normal, offMm);
-  if (spanMm(opposite, end) <= MEANT_STRAIGHT * Math.abs(offMm)) return opposite;
+  const square = squareFrom(first, end, normal);
+  if (square) return square;
+  const opposite = spotAlong(first, normal, mmBefore(end, first, normal));
   if (Math.abs(normal.heightMm) > LEAST_BEND) return end;
   if (isNearlyLevel(first, end)) return { ...end, heightMm: first.heightMm };
   const isNearlyPlumb = distance(opposite, end) <= MEANT_STRAIGHT * Math.abs(end.heightMm - first.heightMm);
@@ -144,14 +132,48 @@ function squaredOnSurface(first: Spot, end: Spot, normal: Spot): Spot {
 }
 
 /**
- * Where a tap puts an end of the tape: on a corner or jamb if one is under the finger, or else on the surface there.
- * The second end is then pulled level, plumb or square with the first where it nearly is. Null for the sky.
+ * An item's size was typed, and its model only fills that size: a wardrobe's doors lie behind its handles. So a spot
+ * just inside a side or the top is moved out to it.
  */
-export function tapeEndAt(aim: Aim, posts: readonly Post[], first?: TapeEnd): TapeEnd | null {
-  const hit = aim.look(aim.towards);
-  const hooked = hookedPost(aim, posts, hit?.distanceMm ?? Infinity);
-  if (hooked?.post) return first ? squaredOnPost(first, hooked, hooked.post, posts) : hooked;
-  if (!hit) return null;
-  const end = spotAlong(aim.eye, aim.towards, hit.distanceMm);
-  return first ? squaredOnSurface(first, end, hit.normal) : end;
+function onTypedSide(item: PlacedItem, liftMm: number, surface: SurfaceEnd, towards: Spot): SurfaceEnd {
+  const facing = spotAlong(surface.normal, towards, -1);
+  const across = directionAt(item.rotationDeg);
+  const centre = { x: item.x, y: item.y, heightMm: liftMm + item.heightMm / 2 };
+  const axes: [axis: Spot, sizeMm: number][] = [
+    [{ ...across, heightMm: 0 }, item.widthMm],
+    [{ ...leftOf(across), heightMm: 0 }, item.depthMm],
+    [{ x: 0, y: 0, heightMm: 1 }, item.heightMm],
+  ];
+  const [side] = axes
+    .map(([axis, sizeMm]) => {
+      const outwards = spotAlong({ x: 0, y: 0, heightMm: 0 }, axis, Math.sign(dot3(axis, facing)));
+      return { outwards, likeness: dot3(outwards, facing), depthMm: sizeMm / 2 - mmBefore(surface, centre, outwards) };
+    })
+    .filter(({ likeness, depthMm }) => likeness >= LEAST_LIKENESS && depthMm <= ITEM_SKIN_MM)
+    .sort((a, b) => b.likeness - a.likeness);
+  return side ? { ...spotAlong(surface, side.outwards, side.depthMm), normal: side.outwards } : surface;
+}
+
+function tappedSurface({ eye, towards, look }: Aim, ceilingHeightMm: number): SurfaceEnd | undefined {
+  const hit = look(towards);
+  if (!hit) return undefined;
+  const { distanceMm, normal, item } = hit;
+  const surface = { ...spotAlong(eye, towards, distanceMm), normal };
+  return item ? onTypedSide(item, elevationMm(item, ceilingHeightMm), surface, towards) : surface;
+}
+
+/**
+ * The tape's ends after a tap. An end goes on a corner or jamb if one is under the finger, or else on the surface there;
+ * the sky takes none. A second is pulled level, plumb or square with the first where it nearly is. A third starts afresh.
+ */
+export function tapeAfterTap(aim: Aim, marks: Marks, ends: readonly TapeEnd[]): readonly TapeEnd[] {
+  const surface = tappedSurface(aim, marks.ceilingHeightMm);
+  const end: TapeEnd | undefined = hookedPost(aim, marks.posts, surface) ?? surface;
+  if (!end) return ends;
+  if (ends.length !== 1) return [end];
+  const [first] = ends;
+  if (end.normal) return [first, squaredOnSurface(first, end, end.normal)];
+  const hooked = squaredOnPost(first, end, end.post!, marks.posts);
+  // An end on a post cannot slide, so the one on a surface does, and the order of the taps makes no difference.
+  return [(first.normal && squareFrom(hooked, first, first.normal)) ?? first, hooked];
 }
