@@ -3,7 +3,7 @@ import { facesOf, layoutOf, nameRoom, roomOf, settled, spaceAt } from '../src/la
 import { newDesign } from '../src/model';
 import { resizeRoomAlone, roomsResized, setOutsideThickness, setThickness } from '../src/reshape';
 import { parseDesign } from '../src/schema';
-import { areasOf, floorOf, insideLengthsOf, loop, openingIn, rectangle, turnedBy, wallBetween } from './floors';
+import { areasOf, chain, floorOf, insideLengthsOf, loop, openingIn, rectangle, turnedBy, wallBetween } from './floors';
 
 const WIDTH_MM = 9000;
 const ROW_MM = 3000;
@@ -141,4 +141,38 @@ test('where rooms interlock, the hall gives, and both rooms beside the wall keep
   const floor = settled(floorOf(walls));
   const after = layoutOf(setThickness(floor, walls[5].id, 200, 'right'));
   expect(roomsResized(layoutOf(floor), after)).toEqual([spaceAt(after, { x: 4500, y: 4500 })]);
+});
+
+test('all outside walls leave out two that stand back to back', () => {
+  const floor = settled(floorOf([...rectangle(4000, 3000), ...rectangle(2000, 3000, {}, [4250, 0])]));
+  const thickened = setOutsideThickness(floor, 300);
+  expect(thickened.walls.map(({ thicknessMm }) => thicknessMm)).toEqual([300, 100, 300, 300, 300, 300, 300, 100]);
+  expect(areasOf(thickened)).toEqual(areasOf(floor));
+});
+
+test('a wall that ends on a thinned wall is not left standing in the room that moved up to it', () => {
+  const left = { body: 'left' };
+  const walls = [
+    ...rectangle(1170, 1340, left),
+    ...chain(
+      [
+        [0, 0],
+        [0, -2520],
+        [900, -2520],
+        [900, 0],
+      ],
+      left,
+    ),
+    ...chain(
+      [
+        [0, 1340],
+        [-3830, 1340],
+        [-3830, 100],
+        [0, 100],
+      ],
+      left,
+    ),
+  ];
+  const floor = floorOf(walls);
+  expect(insideLengthsOf(setThickness(floor, walls[3].id, 70, 'left'))).toEqual(insideLengthsOf(floor));
 });

@@ -3,6 +3,7 @@ import { type Cut, cutsOf, type Layout, ROUNDING_MM, type Space, spaceAt } from 
 import { type Floor, isRefusal, OPENING_CLEARANCE_MM, type Outcome, type Point, type Units, type Wall } from '../model';
 import { keepingRooms, type Placing, shiftedWalls, withCarriedWalls } from './apply';
 import { STILL } from './carry';
+import { withoutNewNibs } from './nibs';
 import { type Motion, slide } from './slide';
 import { wallOver } from './split';
 import { type Fates, wallsMoving } from './ties';
@@ -72,6 +73,10 @@ export function withRoomsPushed(
     if (slideMm !== 0 || wall !== frame.wall) changed.set(frame, wall);
   }
   const place: Placing = ({ id }, before, after) => Math.round(mmAlong(after, starts.get(id) ?? before.from));
-  const result = keepingRooms(layout.floor, withCarriedWalls(layout, changed, units, place));
+  const result = withoutNewNibs(
+    layout,
+    keepingRooms(layout.floor, withCarriedWalls(layout, changed, units, place)),
+    units,
+  );
   return isRefusal(result) ? result : withContentsMoved(layout, result, push);
 }

@@ -16,6 +16,7 @@ import { type Floor, isRefusal, type Outcome, type Point, refuse, type Side, typ
 import { keepingRooms, roomsResized, shiftedWalls, withCarriedWalls } from './apply';
 import { STILL } from './carry';
 import { type MovingEnd, movingEnd, sideAt, stretching } from './movingEnd';
+import { insideFaceCount, withoutNewNibs } from './nibs';
 import { withRoomsPushed } from './push';
 import { lengthRefusal } from './rules';
 import { readyFor, type Shove } from './ties';
@@ -84,7 +85,11 @@ export function resizeFace(
   const end = movingEnd(layout, face, moving);
   const shifts = stretching(layout, end);
   return withExactLength(floor, face, end, lengthMm, (growthMm, nudge) =>
-    keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units)),
+    withoutNewNibs(
+      layout,
+      keepingRooms(floor, withCarriedWalls(layout, shiftedWalls(shifts, growthMm, nudge), units)),
+      units,
+    ),
   );
 }
 
@@ -112,7 +117,10 @@ export function resizeRoomAlone(floor: Floor, face: Face, lengthMm: number, movi
     withRoomsPushed(layout, { ...fates, by: advance(nudge, end.outward, growthMm) }, 'metric'),
   );
   if (isRefusal(result)) return undefined;
-  return roomsResized(whole, layoutOf(result)).length <= 1 ? result : undefined;
+  const after = layoutOf(result);
+  return roomsResized(whole, after).length <= 1 && insideFaceCount(after) <= insideFaceCount(whole)
+    ? result
+    : undefined;
 }
 
 /** A wall's whole length from corner to corner, across any partitions, on the side that faces indoors. */

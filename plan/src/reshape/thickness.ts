@@ -1,13 +1,19 @@
-import { clamp, faceLineMm, mmLeftOf, pointOnWall, times, type WallFrame } from '../geometry';
+import { bodyOutline, boxAround, clamp, faceLineMm, mmLeftOf, pointOnWall, times, type WallFrame } from '../geometry';
 import {
   facesAlong,
+  intersect,
+  JOIN_MM,
   type Layout,
   layoutOf,
   otherSide,
+  reversed,
+  ringsOf,
   roomsAlong,
   type RoomStretch,
+  ROUNDING_MM,
   sidesIndoors,
   type Space,
+  spacesNear,
 } from '../layout';
 import {
   type Floor,
@@ -93,7 +99,24 @@ export function setThickness(
     : keepingRooms(floor, withWalls(layout, new Map([[frame, wall]]), units));
 }
 
-/** Sets every outside wall at once. A wall that is outside for only part of its length is split there. */
+/** Whether an outside wall can be this thick without reaching a room that stands close behind it. */
+function hasSpaceBehind(layout: Layout, frame: WallFrame, thicknessMm: number): boolean {
+  const outside = otherSide(sidesIndoors(layout, frame)[0]);
+  const growthMm = thicknessMm - frame.wall.thicknessMm;
+  const reach = {
+    ...frame,
+    [outside === 'left' ? 'leftMm' : 'rightMm']: Math.abs(faceLineMm(frame, outside)) + growthMm,
+  };
+  const body = bodyOutline(reach, JOIN_MM, frame.lengthMm - JOIN_MM, -2 * ROUNDING_MM);
+  return spacesNear(layout)(boxAround(body)).every(
+    (space) => intersect([body], ringsOf(space).map(reversed)).length === 0,
+  );
+}
+
+/**
+ * Sets every outside wall at once, but for any that would then reach into a room. A wall that is outside for only part
+ * of its length is split there.
+ */
 export function setOutsideThickness(floor: Floor, thicknessMm: number, units: Units = 'metric'): Outcome<Floor> {
   const whole = layoutOf(floor);
   const differing = ({ frames }: Layout): WallFrame[] =>
@@ -108,7 +131,9 @@ export function setOutsideThickness(floor: Floor, thicknessMm: number, units: Un
         .map((shown) => ({ ...shown, isMarked: outdoors.includes(shown) }));
     }),
   );
-  const outside = differing(layout).filter((frame) => isOutsideWall(layout, frame));
+  const outside = differing(layout).filter(
+    (frame) => isOutsideWall(layout, frame) && hasSpaceBehind(layout, frame, thicknessMm),
+  );
   return outside.length === 0 ? floor : growOutward(layout, outside, thicknessMm, units);
 }
 
