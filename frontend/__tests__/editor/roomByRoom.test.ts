@@ -133,6 +133,18 @@ test('all outside walls include the outside part of a wall that is partly shared
   ]);
 });
 
+test('a room that fits only from the other corner says so, and is added from there', () => {
+  const desk = flat().use('room').tap([-2250, 4700]).set('Along', '2.5').type('2');
+  expect(desk.problem).toBe('Another wall is in the way of a room that size. It fits from the top corner.');
+  expect(desk.pick('From top corner').problem).toBeUndefined();
+  expect(sizes(desk.press('Enter'))).toContain('2000 2500');
+});
+
+test('a wall that lies wholly between two rooms can be knocked through too', () => {
+  const desk = deskWithRoom().tap([0, 0]).walls('Right 1.2', 'Down 3').use('select');
+  expect(desk.tap([1210, 700]).pick('Knock through to the 8.1 m² room').areas).toEqual(['12.0 m²']);
+});
+
 test('a run that has gone past its start is offered no closing wall', () => {
   const desk = new Desk().tap([0, 0]).walls('Right 4.35', 'Down 3.26', 'Left 4.35', 'Up 3.62');
   expect(desk.form).toMatchObject({

@@ -1,7 +1,7 @@
-import { type FaceEnd } from '@planner/plan/layout';
 import { addRoom, freeSite, outlineAt, siteAgainst } from '@planner/plan/edits';
 import { boxAround, distance, edgesOf, minus } from '@planner/plan/geometry';
-import { isWithin, type Refusal, WALL_LENGTH_MM } from '@planner/plan/model';
+import type { FaceEnd } from '@planner/plan/layout';
+import { isRefusal, isWithin, type Refusal, refuse, WALL_LENGTH_MM } from '@planner/plan/model';
 import { editFloor, zoomToFit } from '@/stores/editor';
 import { highlightShape } from '../sketch';
 import { type Editor, floorIn, type NewRoomFocus, NO_ENTRY } from '../state';
@@ -9,6 +9,11 @@ import { type Field, type Form, inReadingOrder, optionsOf, readField } from './f
 
 /** Stands for a side that has not been typed yet. */
 const SKETCHED_SIDE_MM = 2000;
+
+/** What has been typed is kept, but not the reason why it did not fit at the last place. */
+export function moveSite(editor: Editor, focus: NewRoomFocus): void {
+  editor.setState(({ entry }) => ({ focus, entry: { ...entry, problem: undefined } }));
+}
 
 export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
   const state = editor.getState();
@@ -32,6 +37,11 @@ export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
 
   function add([width, depth]: readonly number[]): Refusal | undefined {
     const room = addRoom(floorIn(state), site, width, depth, state.units);
+    const [otherEnd, otherWay] = ends.find(([end]) => end !== flushWith) ?? [];
+    if (isRefusal(room) && frontage && otherEnd) {
+      const fitsThere = !isRefusal(addRoom(floorIn(state), siteAgainst(frontage, otherEnd), width, depth, state.units));
+      if (fitsThere) return refuse(`${room.refused} It fits from the ${otherWay} corner.`);
+    }
     const refusal = editFloor(editor, room, { focus: null, entry: NO_ENTRY });
     if (!refusal) zoomToFit(editor);
     return refusal;
@@ -41,7 +51,7 @@ export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
     title: 'New room',
     fields,
     choices: frontage && [
-      optionsOf('Lined up', flushOptions, flushWith, (end) => editor.setState({ focus: { ...focus, flushWith: end } })),
+      optionsOf('Lined up', flushOptions, flushWith, (end) => moveSite(editor, { ...focus, flushWith: end })),
     ],
     submit: { label: 'Add', run: add },
     sketch: {

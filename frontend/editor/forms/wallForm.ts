@@ -22,7 +22,7 @@ function takeOut(editor: Editor, next: Outcome<Floor>): void {
   editor.ports.notify(`Deleted the wall and its ${named}. Undo brings them back.`);
 }
 
-/** Deleting a wall that runs on past the room behind it would open more than that room. */
+/** Unlike deleting, this leaves whatever of the wall runs on past the two rooms. */
 function knockThroughs(editor: Editor, frame: WallFrame, face: Face): Action[] {
   const state = editor.getState();
   const floor = floorIn(state);

@@ -4,6 +4,7 @@ import { boundsOf, facesOfWall, layoutOf, NOT_CLOSED, spaceAt } from '@planner/p
 import type { Point } from '@planner/plan/model';
 import { snapPoint, wallNear } from '@planner/plan/snapping';
 import { focusOn } from '../focus';
+import { moveSite } from '../forms/newRoomForm';
 import { type Editor, floorIn, type NewRoomFocus } from '../state';
 import { middleOfView } from '../viewport';
 import { mmIn, REACH_PX, SNAP_PX, snapRules, type Tool } from './tool';
@@ -39,9 +40,7 @@ function tap(editor: Editor, point: Point): void {
   const state = editor.getState();
   if (state.focus?.kind === 'newRoom') {
     const corner = snapPoint(snapRules(editor), point).point;
-    return editor.setState({
-      focus: roomAgainst(editor, point, REACH_PX) ?? { kind: 'newRoom', corner, flushWith: 'from' },
-    });
+    return moveSite(editor, roomAgainst(editor, point, REACH_PX) ?? { kind: 'newRoom', corner, flushWith: 'from' });
   }
   if (spaceAt(layoutOf(floorIn(state)), point)) return editor.setState({ sheet: { kind: 'roomName', point } });
 

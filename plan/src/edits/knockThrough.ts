@@ -17,7 +17,7 @@ function remainders(layout: Layout, frame: WallFrame, { fromMm, toMm }: Stretch)
   ];
 }
 
-/** Where a face backs onto other rooms, on a wall that goes on further and so cannot simply be deleted. */
+/** Where a face backs onto other rooms. */
 export function sharedStretches(layout: Layout, frame: WallFrame, face: Face): SharedStretch[] {
   if (!face.space) return [];
   const own = stretchOf(frame, face);
@@ -27,8 +27,7 @@ export function sharedStretches(layout: Layout, frame: WallFrame, face: Face): S
       beyond: space,
       fromMm: Math.round(Math.max(fromMm, own.fromMm)),
       toMm: Math.round(Math.min(toMm, own.toMm)),
-    }))
-    .filter((shared) => remainders(layout, frame, shared).length > 0);
+    }));
 }
 
 /** Takes a stretch out of a wall, with the openings that are in it. The rest of the wall keeps its own. */
