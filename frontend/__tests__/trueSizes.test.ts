@@ -109,11 +109,12 @@ describe('a door leaf', () => {
     ['lies on a side wall that is flush with its jamb', 100, 50, 50],
     ['lies on a side wall that overlaps its jamb', 160, 50, 80],
     ['stays at its jamb when the side wall is near', 100, 60, 60],
-  ])('%s, with no skirting through it', (_, thicknessMm, offsetMm, faceAtMm) => {
+  ])('%s, with no skirting or window sill through it', (_, thicknessMm, offsetMm, faceAtMm) => {
     const partition = wallBetween([4000, 0], [4000, 3000], { body: 'centre' });
     const walls = [...rectangle(8000, 3000, { body: 'centre', thicknessMm }), partition];
-    const { look } = sceneOf(floorOf(walls, { openings: [openingIn(partition, offsetMm, { swing: 'left' })] }));
-    for (const heightMm of [40, 990, 2000]) {
+    const window = openingIn(walls[0], 4500, { type: 'window', sillMm: 900, heightMm: 1200 });
+    const { look } = sceneOf(floorOf(walls, { openings: [openingIn(partition, offsetMm, { swing: 'left' }), window] }));
+    for (const heightMm of [40, 890, 990, 2000]) {
       const [eye, north] = [
         { x: 4780, y: 1000, heightMm },
         { x: 0, y: -1, heightMm: 0 },

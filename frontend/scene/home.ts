@@ -13,7 +13,7 @@ import { METRES_PER_MM } from './MeshBuilder';
 import { indexTriangles, type RayHit, type Run } from './rays';
 import { addItemShade, addShadeBehind, addWallShade, addWindowLight } from './shade';
 import { type Layer, LAYERS, type Site, siteOf } from './site';
-import { addCasing, addGlass, addSkirting, flatLeavesOn, footingsOf } from './trim';
+import { addCasing, addGlass, addSkirting, coversOn, footingsOf } from './trim';
 import { addFacade, addWallTops } from './walls';
 
 /** The walls, floors and ceilings themselves, with nothing that is fixed to them or stands on them. */
@@ -41,13 +41,14 @@ function addBuilding(site: Site, windows: readonly Source[]): void {
   for (const source of windows) addWindowLight(site, source);
   const facades = facadesOf(site);
   const leaves = leavesOf(site);
-  const leavesOn = flatLeavesOn(leaves);
+  const coversOf = coversOn(leaves);
   for (const facade of facades) {
     const footings = footingsOf(facade, facade.holes);
+    const covers = coversOf(facade);
     addFacade(site, facade);
-    addSkirting(site, facade, footings, leavesOn(facade));
+    addSkirting(site, facade, footings, covers);
     addWallShade(site, facade, footings);
-    for (const hole of facade.holes) addCasing(site, facade, hole);
+    for (const hole of facade.holes) addCasing(site, facade, hole, covers);
   }
   addLinings(site, facades);
   for (const leaf of leaves) addLeaf(site, leaf);

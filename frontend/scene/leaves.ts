@@ -16,6 +16,8 @@ import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
 import type { Site, Void } from './site';
 
 const THICKNESS_MM = 40;
+/** A side wall further off than this matters neither to a leaf nor to the trim behind it. */
+const NEAR_MM = 60;
 const GAP_MM = 6;
 const SMALLEST_MM = 50;
 /** How far from the door's wall, and from its jamb, a line must run to be clear of them whatever the rounding. */
@@ -25,6 +27,8 @@ const CLEAR_MM = 5;
 export interface Leaf extends Segment {
   readonly widthMm: number;
   readonly thicknessMm: number;
+  /** From its face back to a side wall. Infinity if none is near. */
+  readonly spareMm: number;
   readonly bottomMm: number;
   readonly topMm: number;
   /** The unit directions from the hinge along the leaf, and across the opening. */
@@ -40,7 +44,7 @@ function leafOf(site: Site, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
   const { hinge: jamb, shut, open } = hung;
   const halfMm = hung.widthMm / 2;
   const middle = advance(jamb, shut, halfMm);
-  const edges = site.masonry().edgesIn(boxAround([advance(jamb, open, hung.widthMm), middle], THICKNESS_MM + CLEAR_MM));
+  const edges = site.masonry().edgesIn(boxAround([advance(jamb, open, hung.widthMm), middle], NEAR_MM));
   // A line that starts in a pier beside the jamb is not stopped by the face that it comes out of.
   const reachMm = (from: Point, direction: Point): number =>
     edges
@@ -62,6 +66,7 @@ function leafOf(site: Site, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
     to: advance(from, open, widthMm),
     widthMm,
     thicknessMm,
+    spareMm,
     bottomMm: opening.sillMm + GAP_MM,
     topMm: topMm - GAP_MM,
     open,

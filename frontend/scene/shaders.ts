@@ -158,7 +158,8 @@ void main() {
   // A leaf can be walked through, so it fades as it comes straight at the eye and does not blind the walker.
   vec3 normal = normalize(vNormal);
   vec2 backwards = normalize(vec2(viewMatrix[0].z, viewMatrix[2].z));
-  float inTheWay = smoothstep(0.35, 0.7, abs(dot(normal.xz, backwards))) * step(vToEye.y, 1.7);
+  // Its edge goes with it, or would be left standing like a pole.
+  float inTheWay = max(1.0 - isFace, smoothstep(0.35, 0.7, abs(dot(normal.xz, backwards)))) * step(vToEye.y, 1.7);
   gl_FragColor = exposed(colour * lightOnSolid(normal));
   gl_FragColor.a = 1.0 - inTheWay * (1.0 - smoothstep(0.2, 0.75, length(vToEye.xz)));
 }`;

@@ -19,19 +19,24 @@ export const footingsOf = ({ lengthMm }: Facade, gaps: readonly Panel[]): Panel[
     ({ bottomMm }) => bottomMm === 0,
   );
 
-/** Finds where door leaves lie so flat on a facade that its skirting would come through them. */
-export function flatLeavesOn(leaves: readonly Leaf[]): (facade: Facade) => Panel[] {
-  const flat = leaves.filter(({ thicknessMm }) => thicknessMm <= SKIRTING.proudMm);
-  if (flat.length === 0) return () => [];
-  const near = indexByBox(flat, ({ from, to }) => boxAround([from, to], SKIRTING.proudMm + 1));
+/** The part of a facade that a door leaf covers, and how far off it the leaf's face is. */
+export interface Cover extends Panel {
+  readonly offMm: number;
+}
+
+/** Finds where door leaves lie so close to a facade that its trim could come through them. */
+export function coversOn(leaves: readonly Leaf[]): (facade: Facade) => Cover[] {
+  const close = leaves.filter(({ spareMm }) => spareMm <= SILL.proudMm);
+  if (close.length === 0) return () => [];
+  const near = indexByBox(close, ({ from, to }) => boxAround([from, to], SILL.proudMm));
   return ({ from, to, along }) =>
-    near(boxAround([from, to])).flatMap((leaf) => {
-      const [hinge, tip] = [minus(leaf.from, from), minus(leaf.to, from)];
-      const isOnIt = [hinge, tip].every((end) => Math.abs(dot(end, leftOf(along))) <= SKIRTING.proudMm + 1);
-      const endsMm = [dot(hinge, along), dot(tip, along)];
-      // No stub of skirting is left between the hinge and the corner.
-      const panel = { fromMm: Math.min(...endsMm) - 1, toMm: Math.max(...endsMm) + 1, bottomMm: 0, topMm: leaf.topMm };
-      return isOnIt && leaf.bottomMm < SKIRTING.heightMm ? [panel] : [];
+    near(boxAround([from, to])).flatMap(({ bottomMm, topMm, ...leaf }) => {
+      const ends = [minus(leaf.from, from), minus(leaf.to, from)];
+      const offMm = Math.max(...ends.map((end) => Math.abs(dot(end, leftOf(along)))));
+      const [fromMm, toMm] = ends.map((end) => dot(end, along)).sort((a, b) => a - b);
+      // It is taken a little large, so that no stub of trim is left under it or between its hinge and the corner.
+      const cover = { fromMm: fromMm - 1, toMm: toMm + 1, bottomMm: bottomMm - SKIRTING.heightMm, topMm, offMm };
+      return offMm <= SILL.proudMm ? [cover] : [];
     });
 }
 
@@ -48,10 +53,13 @@ function gapsAtFront(site: Site, facade: Facade, proudMm: number): Panel[] {
   });
 }
 
-export function addSkirting(site: Site, facade: Facade, footings: readonly Panel[], leaves: readonly Panel[]): void {
+export function addSkirting(site: Site, facade: Facade, footings: readonly Panel[], covers: readonly Cover[]): void {
   if (facade.finish === OUTDOORS || facade.finish.tiledWalls) return;
   const { trim } = site.meshes;
-  const gaps = [...leaves, ...gapsAtFront(site, facade, SKIRTING.proudMm)];
+  const gaps = [
+    ...covers.filter(({ offMm }) => offMm < SKIRTING.proudMm + 1),
+    ...gapsAtFront(site, facade, SKIRTING.proudMm),
+  ];
   const boards = gaps.length > 0 ? footingsOf(facade, [...facade.holes, ...gaps]) : footings;
   trim.paint(JOINERY);
   for (const { fromMm, toMm, topMm } of boards) {
@@ -93,7 +101,7 @@ function addBoards(trim: MeshBuilder, facade: Facade, boards: readonly Panel[], 
 }
 
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
-export function addCasing(site: Site, facade: Facade, hole: Hole): void {
+export function addCasing(site: Site, facade: Facade, hole: Hole, covers: readonly Cover[]): void {
   const { ceilingHeightMm } = site;
   const { trim } = site.meshes;
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;
@@ -101,7 +109,12 @@ export function addCasing(site: Site, facade: Facade, hole: Hole): void {
   const isBareGap = cut.opening.type === 'doorway' && topMm > ceilingHeightMm;
   if (isBareGap || !isParallel(facade, cut)) return;
   const reachMm = SILL.hornMm + CASING.setBackMm;
-  const gaps = [...facade.holes, ...gapsAtFront(site, facade, bottomMm > 0 ? SILL.proudMm : CASING.proudMm)];
+  const proudMm = bottomMm > 0 ? SILL.proudMm : CASING.proudMm;
+  const gaps = [
+    ...facade.holes,
+    ...covers.filter(({ offMm }) => offMm < proudMm + 1),
+    ...gapsAtFront(site, facade, proudMm),
+  ];
   const inReach = gaps.filter((each) => each.fromMm < toMm + reachMm && each.toMm > fromMm - reachMm);
 
   const draw = (): void => {
