@@ -15,18 +15,35 @@ export const blankLike = ({ width, height }: Plane): Plane => ({ data: new Uint8
 export function mapPlane(plane: Plane, valueOf: (value: number) => number | boolean): Plane {
   const table = Uint8Array.from({ length: 256 }, (_, value) => +valueOf(value));
   const result = blankLike(plane);
-  for (let i = 0; i < plane.data.length; i++) result.data[i] = table[plane.data[i]];
+  const [from, to] = [plane.data, result.data];
+  for (let i = 0; i < to.length; i++) to[i] = table[from[i]];
   return result;
 }
 
-export function combine(first: Plane, second: Plane, valueOf: (a: number, b: number) => number | boolean): Plane {
+type Mix = (first: Plane, second: Plane) => Plane;
+
+function mixBy(valueOf: (a: number, b: number) => number | boolean): Mix {
   const table = new Uint8Array(256 * 256).map((_, pair) => +valueOf(pair >> 8, pair & 255));
-  const result = blankLike(first);
-  for (let i = 0; i < first.data.length; i++) result.data[i] = table[(first.data[i] << 8) | second.data[i]];
-  return result;
+  return (first, second) => {
+    const result = blankLike(first);
+    const [a, b, to] = [first.data, second.data, result.data];
+    for (let i = 0; i < to.length; i++) to[i] = table[(a[i] << 8) | b[i]];
+    return result;
+  };
 }
 
-export const without = (mask: Plane, cut: Plane): Plane => combine(mask, cut, (a, b) => a > b);
+export const combine = (first: Plane, second: Plane, valueOf: (a: number, b: number) => number | boolean): Plane =>
+  mixBy(valueOf)(first, second);
+
+export const without: Mix = mixBy((inMask, inCut) => inMask > inCut);
+export const both: Mix = mixBy(Math.min);
+
+export function countOf({ data }: Plane): number {
+  let count = 0;
+  for (let i = 0; i < data.length; i++) count += data[i];
+  return count;
+}
+
 export const inverse = (mask: Plane): Plane => mapPlane(mask, (value) => value === 0);
 
 export const isSetAt = ({ data, width, height }: Plane, { x, y }: Point): boolean =>

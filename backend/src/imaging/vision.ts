@@ -76,6 +76,18 @@ export const opened = morphed('MORPH_OPEN');
 export const closed = morphed('MORPH_CLOSE');
 export const grown = morphed('MORPH_DILATE');
 
+/** The parts of a mask that run this far along a row or a column. */
+export const longRunsIn = (mask: Plane, lengthPx: number): Plane =>
+  filtered(mask, (from, to, own) => {
+    const odd = 2 * Math.floor(lengthPx / 2) + 1;
+    const [inRows, inColumns] = [new cv.Size(odd, 1), new cv.Size(1, odd)].map((size) => {
+      const runs = own(new cv.Mat());
+      cv.morphologyEx(from, runs, cv.MORPH_OPEN, own(cv.getStructuringElement(cv.MORPH_RECT, size)));
+      return runs;
+    });
+    cv.bitwise_or(inRows, inColumns, to);
+  });
+
 export const splitByOtsu = (plane: Plane): Plane =>
   filtered(plane, (from, to) => cv.threshold(from, to, 0, 1, cv.THRESH_BINARY + cv.THRESH_OTSU));
 

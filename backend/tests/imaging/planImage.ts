@@ -49,6 +49,9 @@ export const FLAT: Floor = floorOf([top, slant, right, bottom, left, spine, bedr
 export interface PlanLook {
   readonly floor?: Floor;
   readonly walls?: 'solid' | 'grey' | 'outlined' | 'hatched' | 'pen';
+  readonly fill?: string;
+  /** Dimension lines, indoors and out, with these ends. A pen then draws door swings too. */
+  readonly dimensions?: 'arrows' | 'ticks';
   readonly longEdgePx?: number;
   readonly turnDeg?: number;
   /** How much smaller the far edge of the page looks than its middle. */
@@ -59,6 +62,7 @@ export interface PlanLook {
 }
 
 const INK = '#151515';
+const PEN_MM = 36;
 const FILLS = { solid: INK, grey: '#999', outlined: 'none', hatched: 'url(#hatch)' };
 
 /** A PNG of the plan, with its doors, windows, furniture, lettering and a compass rose. */
@@ -106,7 +110,7 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
     const arc = Array.from({ length: 16 }, (_, i) => directionAt(6 * i)).map(({ x, y }) =>
       advance(advance(hinge, shut, x * opening.widthMm), open, y * opening.widthMm),
     );
-    return line([...arc, hinge]);
+    return line([...arc, hinge], walls === 'pen' ? PEN_MM : undefined);
   });
   const penStrokes = [...layout.frames.values()].flatMap((frame, n) => {
     const doors = cuts
@@ -120,7 +124,7 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
         ? []
         : line(
             Array.from({ length: 41 }, (_, step) => wobbling(fromMm + ((stops[i + 1] - fromMm) * step) / 40)),
-            36,
+            PEN_MM,
           ),
     );
   });
@@ -131,11 +135,57 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
   const rose = { x: maxX + 800, y: minY + 200 };
   const star = Array.from({ length: 8 }, (_, i) => advance(rose, directionAt(45 * i), i % 2 ? 130 : 520));
 
+  const dimension = (fromX: number, toX: number, y: number, extensionMm = 0) => [
+    line(
+      [
+        { x: fromX, y },
+        { x: toX, y },
+      ],
+      PEN_MM,
+    ),
+    words(String(toX - fromX), { x: (fromX + toX) / 2, y: y - 100 }, 200),
+    ...[
+      [fromX, 1],
+      [toX, -1],
+    ].flatMap(([x, way]) => [
+      line(
+        look.dimensions === 'arrows'
+          ? [
+              { x: x + 260 * way, y: y - 110 },
+              { x, y },
+              { x: x + 260 * way, y: y + 110 },
+            ]
+          : [
+              { x: x - 140, y: y + 140 },
+              { x: x + 140, y: y - 140 },
+            ],
+        PEN_MM,
+      ),
+      extensionMm
+        ? line(
+            [
+              { x, y: y - 150 },
+              { x, y: y + extensionMm },
+            ],
+            PEN_MM,
+          )
+        : '',
+    ]),
+  ];
+  const notes = look.dimensions
+    ? [
+        ...symbols.filter((_, i) => cuts[i].opening.type === 'door'),
+        ...dimension(0, 4200, -900, 800),
+        ...dimension(4200, 8200, -900, 800),
+        ...dimension(60, 4140, 900),
+      ]
+    : [];
+
   const drawing =
     walls === 'pen'
-      ? penStrokes
+      ? [...penStrokes, ...notes]
       : [
-          shape(solidsWithout(layout, cuts), FILLS[walls], walls === 'solid' ? 0 : 16),
+          shape(solidsWithout(layout, cuts), look.fill ?? FILLS[walls], walls === 'solid' ? 0 : 16),
           ...symbols,
           ...furniture,
           shape([star], INK),

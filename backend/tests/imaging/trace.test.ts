@@ -77,6 +77,34 @@ test('a freehand sketch gives its rooms and its doors', async () => {
   expect(typesOf(floor)).toEqual(['door', 'door', 'door', 'door']);
 });
 
+test.each(['arrows', 'ticks'])(
+  "a sketch's door swings, and its dimension lines with %s, are not walls",
+  async (dimensions) => {
+    const { floor } = await traced(await photographed(await planImage({ walls: 'pen', dimensions, turnDeg: -2 })));
+    const shares = (of) => areasOf(of).map((area) => area / areasOf(of).at(-1));
+    expect(shares(floor)).toEqual(shares(FLAT).map((share) => expect.closeTo(share, 1)));
+    expect(typesOf(floor)).toEqual(['door', 'door', 'door', 'door']);
+  },
+);
+
+test.each(['solid', 'outlined'])('a faded scan of %s walls is read like a fresh one', async (walls) => {
+  const faded = sharp(await planImage({ walls, turnDeg: 1, longEdgePx: 2048 })).linear(0.2, 195);
+  expectTheFlat((await traced(await faded.jpeg().toBuffer())).floor);
+});
+
+test.each([
+  ['black', '#151515', 55],
+  ['coloured', '#d98a4a', 75],
+])('thin %s partitions are walls, also between thick outer ones', async (_, fill, thicknessMm) => {
+  const walls = FLAT.walls.map((wall) => (wall.thicknessMm < 200 ? { ...wall, thicknessMm } : wall));
+  const { floor } = await traced(
+    await sharp(await planImage({ floor: { ...FLAT, walls }, fill }))
+      .blur(1.2)
+      .toBuffer(),
+  );
+  expect([floor.walls.length, areasOf(floor).length]).toEqual([9, 4]);
+});
+
 test('a draft can be saved, is near its true size, and names its longest wall', async () => {
   const { floor, detectedWall } = await traced(await planImage());
   expect(parseDesign(newDesign({ ownerId: 'me', name: 'Flat', units: 'metric', floors: [floor] }))).not.toHaveProperty(

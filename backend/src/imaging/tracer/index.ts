@@ -2,7 +2,7 @@ import type { TracedPlan } from '@planner/plan/api';
 import { signedAreaMm2 } from '@planner/plan/geometry';
 import type { Opening, Wall } from '@planner/plan/model';
 import { longestFace } from '@planner/plan/scale';
-import { areaOf, bestBy, levelAt, sum } from '../plane';
+import { areaOf, bestBy, countOf, levelAt, sum } from '../plane';
 import { ImagingError, type Pixels } from '../types';
 import { visionReady } from '../vision';
 import { type Ink, inkOn, READINGS } from './ink';
@@ -21,6 +21,8 @@ export interface Traced {
 
 /** A room that seems larger has probably lost its partitions, and counts for no more than this. */
 const LARGE_ROOM_MM2 = 70e6;
+/** More of the drawing than this is never wall, and trying to read it would take long. */
+const MOST_WALL_SHARE = 0.35;
 const NO_ROOM = 'No walls that close a room were found.';
 const NOT_A_DRAWING = 'This looks like a photo of a scene, not a drawing.';
 
@@ -34,7 +36,7 @@ const roomShareOf = ({ layout, mmPerPx }: Reading, ink: Ink, largestMm2 = Infini
   areaOf(ink.extent);
 
 /** How much of the dark ink the walls account for. */
-function inkShareOf({ bars }: Reading, { tones, marks, black }: Ink): number {
+function inkShareOf({ bars, marks }: Reading, { tones, black }: Ink): number {
   const rest = marksBesides(marks, bars);
   let [dark, walled] = [0, 0];
   for (let i = 0; i < marks.data.length; i++) {
@@ -49,7 +51,8 @@ function bestReading(ink: Ink): Reading | undefined {
   const tried: Reading[] = [];
   for (const wallsIn of READINGS) {
     const wallMask = wallsIn(ink);
-    const reading = wallMask && readPlan(ink, wallMask);
+    const isLikely = wallMask && countOf(wallMask.mask) < MOST_WALL_SHARE * areaOf(ink.extent);
+    const reading = isLikely && readPlan(ink, wallMask);
     if (!reading) continue;
     if (roomShareOf(reading, ink, LARGE_ROOM_MM2) > 0.3) return reading;
     tried.push(reading);

@@ -1,20 +1,25 @@
 import { type Box, boxAround, clamp } from '@planner/plan/geometry';
+import { swingsIn } from './arcs';
 import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
+import { dimensionsIn } from './dimensions';
 import { straightEdgesOf } from './edges';
 import { blackOf } from './light';
 import {
   areaOf,
   bestBy,
+  both,
   combine,
+  countOf,
   inverse,
   levelAt,
   longSideOf,
+  mapPlane,
   type Plane,
   sum,
   weightedQuantile,
   without,
 } from '../plane';
-import { type Blot, blotsIn, blurred, closed, depthsIn, grown, maskOfBlots, opened } from '../vision';
+import { type Blot, blotsIn, blurred, closed, depthsIn, grown, longRunsIn, maskOfBlots, opened } from '../vision';
 
 /** The drawing's marks, without the lettering and symbols that stand apart from it. */
 export interface Ink {
@@ -36,6 +41,8 @@ export interface WallMask {
   readonly style: 'solid' | 'outlined' | 'sketched';
   /** For outlined walls, the lines that were filled in between. */
   readonly lines?: Plane;
+  /** For a sketch, the marks without its dimension lines and the paper's rules, which would pass for windows. */
+  readonly marks?: Plane;
 }
 
 /** The widest wall, as a share of the drawing, that two lines or hatching are taken to stand for. */
@@ -150,13 +157,35 @@ function solidWalls(ink: Ink, tone: number): WallMask | undefined {
   const isPenLike = widthAt(widths, 0.5, () => 1) < ink.planPx / 90 && wallPx < ink.planPx / 70;
   if (wallPx < ink.planPx / 50 && ruledShareOf(dark, ink.planPx) < (isPenLike ? 0.78 : 0.55)) return undefined;
   const fine = widths.filter((width) => width < 0.4 * wallPx);
-  const linePx = widthAt(fine, 0.25, () => 1);
+  // Where furniture is drawn paler than this tone, the finest dark strokes are the partitions themselves.
+  const paleLinePx = widthAt(strokeWidths(darkerThan(ink, 0.8)), 0.25, () => 1);
+  const linePx = Math.min(
+    widthAt(fine, 0.25, () => 1),
+    tone < 0.8 ? paleLinePx - 2 : Infinity,
+  );
   const thinnestPx = clamp(
     1.6 * linePx + 1,
     Math.min(ink.planPx / 260, 0.5 * wallPx),
     Math.min(ink.planPx / 150, 0.5 * wallPx),
   );
   return { mask: opened(dark, thinnestPx, 'round'), thinnestPx, style: 'solid' };
+}
+
+/** The tone that parts walls from paper. Grey or coloured walls need a paler one, or their partitions break up. */
+function wallEdgeTone(ink: Ink): number {
+  const { tones, black, planPx } = ink;
+  const dark = darkerThan(ink, 0.6);
+  const thick = without(opened(dark, planPx / 110), opened(dark, planPx / 20));
+  if (countOf(thick) < planPx ** 2 / 100) return 0.45;
+  const wallShare =
+    (levelAt(
+      combine(tones, thick, (value, isThick) => (isThick ? value : 255)),
+      0.3,
+      255,
+    ) -
+      black) /
+    (255 - black);
+  return Math.max(0.45, wallShare + 0.4 * (1 - wallShare));
 }
 
 /** A large house at a small size, whose partitions are no thicker than lines but darker than its furniture. */
@@ -175,9 +204,18 @@ function outlinedWalls(ink: Ink): WallMask | undefined {
   const { blots, labels } = cells;
   const depths = depthsIn(paper);
   const deepest = new Float32Array(blots.length + 1);
-  for (let i = 0; i < labels.length; i++) deepest[labels[i]] = Math.max(deepest[labels[i]], depths[i]);
+  const totalDepth = new Float64Array(blots.length + 1);
+  for (let i = 0; i < labels.length; i++) {
+    deepest[labels[i]] = Math.max(deepest[labels[i]], depths[i]);
+    totalDepth[labels[i]] += depths[i];
+  }
   const widestPx = WIDEST_OUTLINED_SHARE * ink.planPx;
-  const filled = inverse(maskOfBlots(cells, ({ label }) => 2 * deepest[label] >= widestPx));
+  // A strip's mean depth is a quarter of its width. A long one stays a wall where it widens into a pier.
+  const isNarrow = ({ label, areaPx }: Blot): boolean =>
+    2 * deepest[label] < widestPx ||
+    ((4 * totalDepth[label]) / areaPx < 0.5 * widestPx && deepest[label] < widestPx && areaPx > 3 * widestPx ** 2);
+  const filled = inverse(maskOfBlots(cells, (cell) => !isNarrow(cell)));
+  if (countOf(filled) < 1.2 * countOf(lines)) return undefined;
   // Stairs and tiles fill in as well, but to patches much wider than a wall.
   const patches = opened(filled, 1.4 * widestPx);
   const thinnestPx = Math.max(ink.planPx / 170, 2 * linePx);
@@ -186,24 +224,40 @@ function outlinedWalls(ink: Ink): WallMask | undefined {
 }
 
 /** Walls drawn as single lines, widened to a wall's usual thickness so that a wobbly stroke still holds a straight one. */
-function sketchedWalls(ink: Ink): WallMask {
-  const lines = darkerThan(ink, 0.7);
-  const penPx = widthAt(strokeWidths(lines), 0.5, () => 1);
-  // Handwriting is small, or packs far more line into its box than a wall does.
+function sketchedWalls(ink: Ink): WallMask | undefined {
+  const { planPx } = ink;
+  const isRuledPaper = countOf(ink.marks) > 0.1 * areaOf(ink.extent);
+  const penTone = toneBetween(ink, isRuledPaper ? 0.55 : 0.7);
+  const dark = mapPlane(ink.tones, (value) => value < penTone);
+  const strokes = both(dark, ink.marks);
+  if (countOf(strokes) > 0.12 * areaOf(ink.extent)) return undefined;
+  const penPx = widthAt(strokeWidths(strokes), 0.5, () => 1);
+  const long = longRunsIn(strokes, planPx / 40);
+  const drawn = without(
+    strokes,
+    dimensionsIn({ lines: strokes, long, writing: without(dark, grown(long, 3)), penPx, planPx }),
+  );
+  const found = blotsIn(closed(without(drawn, swingsIn(drawn, penPx, planPx)), 3));
+  const longPx = new Uint32Array(found.blots.length + 1);
+  for (let i = 0; i < found.labels.length; i++) longPx[found.labels[i]] += long.data[i];
+  // Handwriting is small, and is neither one stroke nor mostly long ones.
   const isWall = (blot: Blot): boolean =>
-    longSideOf(blot) > ink.planPx / 3 ||
-    (longSideOf(blot) > ink.planPx / 14 && blot.areaPx < 1.7 * penPx * (blot.maxX - blot.minX + blot.maxY - blot.minY));
-  const thinnestPx = ink.planPx / 120;
+    longSideOf(blot) > planPx / 3 ||
+    (longSideOf(blot) > planPx / 25 && longPx[blot.label] > 0.55 * blot.areaPx) ||
+    (longSideOf(blot) > planPx / 14 &&
+      blot.areaPx < 1.3 * penPx * Math.hypot(blot.maxX - blot.minX, blot.maxY - blot.minY));
+  const thinnestPx = planPx / 120;
   return {
-    mask: grown(maskOfBlots(blotsIn(closed(lines, 3)), isWall), thinnestPx, 'round'),
+    mask: grown(maskOfBlots(found, isWall), thinnestPx, 'round'),
     thinnestPx,
     style: 'sketched',
+    marks: grown(drawn, 3),
   };
 }
 
 /** The ways to read the ink, the most trusted first. */
 export const READINGS: readonly ((ink: Ink) => WallMask | undefined)[] = [
-  (ink) => solidWalls(ink, 0.45),
+  (ink) => solidWalls(ink, wallEdgeTone(ink)),
   outlinedWalls,
   (ink) => solidWalls(ink, 0.8),
   hairlineWalls,

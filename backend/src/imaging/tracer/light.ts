@@ -1,3 +1,4 @@
+import { clamp } from '@planner/plan/geometry';
 import { combine, levelAt, mapPlane, type Plane } from '../plane';
 import { blurred, closed, grown, partsAtEdge, resized, withLongEdge } from '../vision';
 
@@ -6,6 +7,8 @@ const COARSE_PX = 400;
 const WIDEST_INK_SHARE = 1 / 8;
 /** Anything darker than this share of the paper is not paper in shadow. */
 const DEEPEST_SHADOW = 0.3;
+/** A drawing with nothing darker than this is faint. */
+const FAINTEST_PRINT = 130;
 
 /** The picture at a coarse size, without ink up to this share of it across. */
 export const bareOf = (grey: Plane, inkShare: number): Plane =>
@@ -26,6 +29,22 @@ export function evenlyLit(grey: Plane): Plane {
   const light = combine(bare, table, (value, isTable) => (isTable ? 0 : Math.max(value, dimmest)));
   return combine(grey, resized(light, grey.width, grey.height), (value, paper) =>
     value >= paper ? 255 : (255 * value) / paper,
+  );
+}
+
+/** A faint scan or a pencil drawing gets black ink, also where it has faded more than elsewhere. */
+export function deepened(tones: Plane): Plane {
+  const smooth = blurred(tones, 0.7);
+  if (levelAt(smooth, 0.001) < FAINTEST_PRINT) return tones;
+  // At a coarse size, grain and dust have all but gone.
+  const soft = blurred(withLongEdge(tones, 2 * COARSE_PX), 0.7);
+  const [darkest, paper] = [levelAt(soft, 0.004), levelAt(soft, 0.5)];
+  const grain = levelAt(soft, 0.85) - paper;
+  if (paper < 215 || paper - darkest < 12 + 3 * grain) return tones;
+  const depths = mapPlane(soft, (value) => clamp(paper - value, (paper - darkest) / 2, paper - darkest));
+  const nearby = blurred(withLongEdge(grown(withLongEdge(grown(depths, 5), 200), 25), 200), 6);
+  return combine(smooth, resized(nearby, tones.width, tones.height), (value, depth) =>
+    clamp(255 - (215 * (paper - value)) / depth, 0, 255),
   );
 }
 

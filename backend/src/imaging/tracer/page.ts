@@ -13,7 +13,7 @@ import {
 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { bareOf } from './light';
-import { bestBy, isSetAt, type Plane, quantile } from '../plane';
+import { bestBy, countOf, isSetAt, type Plane, quantile } from '../plane';
 import { outlinesOf, splitByOtsu } from '../vision';
 
 const SMALLEST_PAGE_SHARE = 0.2;
@@ -41,7 +41,7 @@ export function pageCorners(grey: Plane): Ring | undefined {
   const largest = bestBy(outlinesOf(bright, bare.width / 50, 'convex'), areaPx);
   if (!largest || areaPx(largest) < SMALLEST_PAGE_SHARE * bare.data.length) return undefined;
   // Much brightness outside it means that this is a room in the plan, and not the page.
-  if (bright.data.reduce((count, value) => count + value, 0) > 1.15 * areaPx(largest)) return undefined;
+  if (countOf(bright) > 1.15 * areaPx(largest)) return undefined;
   const sides = edgesOf(signedAreaMm2(largest) > 0 ? largest : [...largest].reverse()).filter((side) =>
     standsOut(bare, side),
   );

@@ -19,10 +19,13 @@ import type { Ink, WallMask } from './ink';
 import { joined } from './join';
 import { CRACK_PX, outdoorsTest } from './leaks';
 import { openingsOf, type TracedWall } from './openings';
+import type { Plane } from '../plane';
 
 /** The plan that one wall mask gives, at a scale guessed from its doors. */
 export interface Reading {
   readonly bars: readonly Bar[];
+  /** The marks that the walls were looked for among. */
+  readonly marks: Plane;
   readonly layout: Layout;
   readonly openings: readonly Opening[];
   readonly mmPerPx: number;
@@ -40,7 +43,8 @@ function atLeast(bar: Bar, shortestPx: number): Bar {
   return barBetween(pointOn(bar, -extraPx), pointOn(bar, bar.lengthPx + extraPx), bar.thicknessPx);
 }
 
-export function readPlan(ink: Ink, wallMask: WallMask): Reading | undefined {
+export function readPlan(whole: Ink, wallMask: WallMask): Reading | undefined {
+  const ink = { ...whole, marks: wallMask.marks ?? whole.marks };
   const solids = withoutLeaves(coveringBars(wallMask, ink.planPx), ink);
   const breaks = new Breaks(solids, ink);
   if (breaks.solids().length === 0) return undefined;
@@ -71,5 +75,5 @@ export function readPlan(ink: Ink, wallMask: WallMask): Reading | undefined {
           .filter((gap) => gap.swing || sidesOutdoors(gap) > 0),
       ]
     : breaks.gaps;
-  return { bars, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
+  return { bars, marks: ink.marks, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
 }

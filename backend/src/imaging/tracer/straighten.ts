@@ -15,7 +15,7 @@ import {
 import type { Point } from '@planner/plan/model';
 import type { Pixels } from '../types';
 import { straightEdgesOf } from './edges';
-import { asDarkOnLight, blackOf, evenlyLit } from './light';
+import { asDarkOnLight, blackOf, deepened, evenlyLit } from './light';
 import { pageCorners } from './page';
 import { bestBy, mapPlane, type Plane, sum } from '../plane';
 import { greyOf, homographyOf, unwarped, withLongEdge } from '../vision';
@@ -151,5 +151,5 @@ export function straightened(upload: Pixels): Sheet {
   const whole = withLongEdge(upload, SHEET_PX);
   const corners = pageCorners(greyOf(whole));
   const photo = corners ? croppedToPage(whole, corners) : whole;
-  return squared({ photo, tones: evenlyLit(asDarkOnLight(greyOf(photo))) });
+  return squared({ photo, tones: deepened(evenlyLit(asDarkOnLight(greyOf(photo)))) });
 }
