@@ -47,6 +47,9 @@ export interface WallMask {
 
 /** The widest wall, as a share of the drawing, that two lines or hatching are taken to stand for. */
 const WIDEST_OUTLINED_SHARE = 0.035;
+/** Shares of the way from black to white. */
+const DARK_TONE = 0.45;
+const PALE_TONE = 0.8;
 
 const toneBetween = ({ black }: Pick<Ink, 'black'>, share: number): number => black + share * (255 - black);
 
@@ -158,10 +161,10 @@ function solidWalls(ink: Ink, tone: number): WallMask | undefined {
   if (wallPx < ink.planPx / 50 && ruledShareOf(dark, ink.planPx) < (isPenLike ? 0.78 : 0.55)) return undefined;
   const fine = widths.filter((width) => width < 0.4 * wallPx);
   // Where furniture is drawn paler than this tone, the finest dark strokes are the partitions themselves.
-  const paleLinePx = widthAt(strokeWidths(darkerThan(ink, 0.8)), 0.25, () => 1);
+  const paleLinePx = widthAt(strokeWidths(darkerThan(ink, PALE_TONE)), 0.25, () => 1);
   const linePx = Math.min(
     widthAt(fine, 0.25, () => 1),
-    tone < 0.8 ? paleLinePx - 2 : Infinity,
+    tone < PALE_TONE ? paleLinePx - 2 : Infinity,
   );
   const thinnestPx = clamp(
     1.6 * linePx + 1,
@@ -174,23 +177,20 @@ function solidWalls(ink: Ink, tone: number): WallMask | undefined {
 /** The tone that parts walls from paper. Grey or coloured walls need a paler one, or their partitions break up. */
 function wallEdgeTone(ink: Ink): number {
   const { tones, black, planPx } = ink;
-  const dark = darkerThan(ink, 0.6);
-  const thick = without(opened(dark, planPx / 110), opened(dark, planPx / 20));
-  if (countOf(thick) < planPx ** 2 / 100) return 0.45;
-  const wallShare =
-    (levelAt(
-      combine(tones, thick, (value, isThick) => (isThick ? value : 255)),
-      0.3,
-      255,
-    ) -
-      black) /
-    (255 - black);
-  return Math.max(0.45, wallShare + 0.4 * (1 - wallShare));
+  const toneFor = (walls: Plane): number => {
+    if (countOf(walls) < planPx ** 2 / 100) return DARK_TONE;
+    const wallTones = combine(tones, walls, (value, isWall) => (isWall ? value : 255));
+    const share = (levelAt(wallTones, 0.3, 255) - black) / (255 - black);
+    return Math.max(DARK_TONE, share + 0.4 * (1 - share));
+  };
+  const thick = opened(darkerThan(ink, 0.6), planPx / 110);
+  // Filled rooms are left out only where it can matter, as that is slow.
+  return toneFor(thick) > DARK_TONE ? toneFor(without(thick, opened(thick, planPx / 20))) : DARK_TONE;
 }
 
 /** A large house at a small size, whose partitions are no thicker than lines but darker than its furniture. */
 function hairlineWalls(ink: Ink): WallMask | undefined {
-  const thick = solidWalls(ink, 0.45);
+  const thick = solidWalls(ink, DARK_TONE);
   return thick && { ...thick, mask: opened(darkerThan(ink, 0.5), 3), thinnestPx: 3.5 };
 }
 
@@ -259,7 +259,7 @@ function sketchedWalls(ink: Ink): WallMask | undefined {
 export const READINGS: readonly ((ink: Ink) => WallMask | undefined)[] = [
   (ink) => solidWalls(ink, wallEdgeTone(ink)),
   outlinedWalls,
-  (ink) => solidWalls(ink, 0.8),
+  (ink) => solidWalls(ink, PALE_TONE),
   hairlineWalls,
   sketchedWalls,
 ];
