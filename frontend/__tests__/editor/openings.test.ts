@@ -82,3 +82,8 @@ test('the ceiling cannot be lowered through an opening', () => {
   expect(setCeilingHeight(design, 2000, 'metric')).toEqual({ refused: expect.stringContaining('door reaches 2.04 m') });
   expect(setCeilingHeight(design, 2040, 'metric')).toMatchObject({ ceilingHeightMm: 2040 });
 });
+
+test('a pair of doors has a swing to flip, but no hinge', () => {
+  const desk = deskWithRoom().use('door').tap([2000, -50]).set('Width', '1400');
+  expect(desk.form?.actions?.map(({ label }) => label)).toEqual(['Flip swing']);
+});

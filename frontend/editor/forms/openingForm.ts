@@ -1,6 +1,6 @@
 import { type Measure, swingPath } from '@planner/plan/drawing';
 import { cornersBeside, putOpening, removeOpening, setOpeningType, setOpeningWidth } from '@planner/plan/edits';
-import { boxAround, faceLineMm, openingOutline, pointOnWall, type WallFrame } from '@planner/plan/geometry';
+import { boxAround, doorLeaves, faceLineMm, openingOutline, pointOnWall, type WallFrame } from '@planner/plan/geometry';
 import { type Layout, layoutOf, otherSide, roomOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan/model';
 import { editFloor, tell } from '@/stores/editor';
@@ -74,14 +74,17 @@ export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefin
     rooms.length === 2 && cornersDiffer
       ? [optionsOf('Room measured from', rooms, focus.side, (side) => editor.setState({ focus: { ...focus, side } }))]
       : [];
-  const flips: Action[] = [
-    {
-      label: 'Flip hinge',
-      icon: 'swap-horizontal',
-      run: () => tell(editor, change({ hinge: hinge === 'start' ? 'end' : 'start' })),
-    },
-    { label: 'Flip swing', icon: 'swap-vertical', run: () => tell(editor, change({ swing: otherSide(swing) })) },
-  ];
+  const flipHinge: Action = {
+    label: 'Flip hinge',
+    icon: 'swap-horizontal',
+    run: () => tell(editor, change({ hinge: hinge === 'start' ? 'end' : 'start' })),
+  };
+  const flipSwing: Action = {
+    label: 'Flip swing',
+    icon: 'swap-vertical',
+    run: () => tell(editor, change({ swing: otherSide(swing) })),
+  };
+  const flips = doorLeaves({ frame, opening }).length === 1 ? [flipHinge, flipSwing] : [flipSwing];
 
   const { fieldKey } = state.entry;
   return {
