@@ -2,7 +2,7 @@ import type { Redesign, TracedPlan, Unsaved } from '@planner/plan/api';
 import { facesOf, layoutOf } from '@planner/plan/layout';
 import { longestFace } from '@planner/plan/scale';
 import { formatLength } from '@planner/plan/units';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { FLAT, photographed, planImage } from '../backend/tests/imaging/planImage';
 import { areasOf } from '../plan/tests/floors';
@@ -13,6 +13,11 @@ import { expect, test } from './support/test';
 
 const SCALE_PROMPT = 'Enter the real length of a highlighted wall.';
 const UNREADABLE = "Couldn't read this plan; try a clearer, straight-on photo.";
+
+async function boxAtRest(locator: Locator) {
+  await locator.tap({ trial: true });
+  return (await locator.boundingBox())!;
+}
 
 const paywallOf = (page: Page) => button(page, 'Restore purchases');
 
@@ -174,7 +179,7 @@ test('a redesign changes the marked area, and goes to the device and to a galler
   await expect(page.getByText('This server uses the built-in preview.')).toBeVisible();
   await choosePhoto(page, await roomPhoto(), 'image/jpeg');
   await button(page, 'Mark an area').tap();
-  const { x, y, width, height } = (await page.getByTestId('brush').boundingBox())!;
+  const { x, y, width, height } = await boxAtRest(page.getByTestId('brush'));
   await fingers.drag({ x: x + width * 0.1, y: y + height / 4 }, { x: x + width * 0.4, y: y + height / 4 });
   await page.getByRole('radio', { name: 'Describe it' }).tap();
   await page.getByLabel('What should change?').fill('Paint it blue');
@@ -183,7 +188,7 @@ test('a redesign changes the marked area, and goes to the device and to a galler
   const slider = page.getByRole('slider', { name: 'Before and after' });
   await expect(slider).toBeVisible({ timeout: 70_000 });
   await expect(page.getByText('1 of 3')).toBeVisible();
-  const box = (await slider.boundingBox())!;
+  const box = await boxAtRest(slider);
   await fingers.drag({ x: box.x + box.width / 2, y: box.y + 80 }, { x: box.x + box.width * 0.8, y: box.y + 80 });
   await expect(slider).toHaveAttribute('aria-valuenow', '80');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save to device').tap()]);

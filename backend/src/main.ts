@@ -1,11 +1,13 @@
 #!/usr/bin/env node
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 import dotenv from 'dotenv';
 import { openStore } from './db/openStore';
 import { startImaging } from './imaging';
 import { consoleLog as log, withoutCredentials } from './log';
 import { startServer } from './server';
 import { readSettings, type Settings } from './settings';
+import { USAGE } from './usage';
 
 function announce(settings: Settings, port: number): void {
   log.info(`Room Floor Plan Designer is running at http://localhost:${port}`);
@@ -15,7 +17,13 @@ function announce(settings: Settings, port: number): void {
   if (settings.publicUrl && settings.testPurchases) log.info('BILLING=test: anyone can get Pro without paying.');
 }
 
+function hintFor({ code }: NodeJS.ErrnoException): string {
+  if (code === 'EADDRINUSE') return '. Set PORT to another port.';
+  return String(code).startsWith('ERR_PARSE_ARGS') ? `\n\n${USAGE}` : '';
+}
+
 async function main(): Promise<void> {
+  if (parseArgs({ options: { help: { type: 'boolean', short: 'h' } } }).values.help) return log.info(USAGE);
   // The data folder holds password hashes, the token secret and reset links.
   process.umask(0o077);
   dotenv.config({ quiet: true });
@@ -36,8 +44,7 @@ async function main(): Promise<void> {
 main().then(
   () => process.exit(0),
   (error: NodeJS.ErrnoException) => {
-    const hint = error.code === 'EADDRINUSE' ? '. Set PORT to another port.' : '';
-    console.error(withoutCredentials(error.message) + hint);
+    console.error(withoutCredentials(error.message) + hintFor(error));
     process.exit(1);
   },
 );

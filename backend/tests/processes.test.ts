@@ -1,4 +1,5 @@
 // These start the built server, which `npm test` and `npm run build` keep fresh.
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
@@ -6,6 +7,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 import type { Design } from '@planner/plan/model';
 import { RunningServer } from '../../e2e/support/server';
+import { readSettings } from '../src/settings';
 import { aDesign, Client, PASSWORD, until } from './support/client';
 import { describeWithMongo, scratchMongoUri } from './support/stores';
 
@@ -92,6 +94,25 @@ describe('A process on SQLite', () => {
     expect(filesIn(server.dataDir).includes('Secret den')).toBe(true);
     await ann.call('DELETE /account', { password: PASSWORD }).expect(204);
     expect([ann.email, 'Secret den'].filter((trace) => filesIn(server.dataDir).includes(trace))).toEqual([]);
+  });
+
+  test('--help lists every setting, any other argument is refused, and neither starts the server', () => {
+    servers.push(new RunningServer());
+    const { dataDir } = servers[0];
+    const options = { env: { PORT: '0', DATA_DIR: dataDir }, encoding: 'utf8', timeout: 30_000 } as const;
+    const run = (argument: string) =>
+      spawnSync(process.execPath, [join(__dirname, '../../dist/server/main.js'), argument], options);
+    const settings = new Set<string | symbol>();
+    readSettings(
+      new Proxy({}, { get: (_, name) => (settings.add(name), name === 'PUBLIC_URL' ? 'http://localhost' : undefined) }),
+    );
+
+    const help = run('--help');
+    expect([help.status, new Set(help.stdout.match(/(?<=^ {2})[A-Z_]+/gm))]).toEqual([0, settings]);
+    for (const argument of ['--port=80', 'start']) {
+      expect(run(argument)).toMatchObject({ status: 1, stderr: expect.stringContaining(argument.split('=')[0]) });
+    }
+    expect(readdirSync(dataDir)).toEqual([]);
   });
 
   test('with a MongoDB that does not answer, it stops and never falls back', async () => {

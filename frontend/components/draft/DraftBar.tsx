@@ -33,7 +33,7 @@ export function DraftBar(): ReactElement | null {
   const advice = !hasWalls
     ? 'Draw a wall whose length you know, then set the scale.'
     : isScaling
-      ? 'Tap another wall to use that one.'
+      ? 'Tap any wall to highlight it.'
       : 'Lengths are only guesses.';
   return (
     <View style={styles.row}>
