@@ -115,15 +115,6 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
                 setWish(next);
               }}
             />
-            <ConnectionNote />
-            <Failure of={lack ?? run.error} />
-            <Button
-              label="Generate"
-              icon="sparkles"
-              disabled={!isOnline}
-              busy={run.isBusy}
-              onPress={() => generate(current)}
-            />
             {result && (
               <Button
                 label="Show the last result"
@@ -134,6 +125,22 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
             )}
           </>
         )}
+      </>
+    );
+  }
+
+  function generateButton(current: RedesignSession): ReactElement {
+    return (
+      <>
+        <ConnectionNote />
+        <Failure of={lack ?? run.error} />
+        <Button
+          label="Generate"
+          icon="sparkles"
+          disabled={!isOnline}
+          busy={run.isBusy}
+          onPress={() => generate(current)}
+        />
       </>
     );
   }
@@ -174,7 +181,12 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   // Each step starts at the top of the page.
   const step = result?.isShown ? 'result' : session ? 'request' : 'photo';
   return (
-    <Page key={step} title="Redesign photo" onBack={() => navigation.goBack()}>
+    <Page
+      key={step}
+      title="Redesign photo"
+      onBack={() => navigation.goBack()}
+      footer={step === 'request' && session && run.stage === undefined && generateButton(session)}
+    >
       {step === 'photo' && (
         <>
           <Invitation icon="sparkles-outline" title="Try it in your own room">

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { toPixels } from '@planner/plan/drawing';
 import { useEditorState, useViewport } from '@/components/editor/useEditor';
 import { PrivateImage } from '@/components/ui';
-import { PALETTES } from '@/config/theme';
 import { photoOnShow } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -19,7 +18,7 @@ export function DraftPhoto(): ReactElement | null {
   const { x, y } = toPixels(drawn, photo);
   const placing = {
     // Faint enough that the plan's words keep their contrast over white paper.
-    opacity: palette === PALETTES.dark ? 0.2 : 0.4,
+    opacity: 0.4,
     height: (WIDTH_PT * photo.heightMm) / photo.widthMm,
     transform: [{ translateX: x }, { translateY: y }, { scale: (photo.widthMm * drawn.pxPerMm) / WIDTH_PT }],
   };

@@ -3,13 +3,16 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { DraftPhoto } from '@/components/draft/DraftPhoto';
+import { PALETTES } from '@/config/theme';
+import { photoOnShow } from '@/editor/state';
 import type { Touches } from '@/editor/touches';
 import { START_PX_PER_MM } from '@/editor/viewport';
+import { FixedPalette } from '@/hooks/usePalette';
 import { zoomToFit } from '@/stores/editor';
 import { DragPreview, DragReadout } from './DragPreview';
 import { PlanDrawing } from './PlanDrawing';
 import { useBrowserInput } from './useBrowserInput';
-import { useEditor, useViewport } from './useEditor';
+import { useEditor, useEditorState, useViewport } from './useEditor';
 
 const GLIDE = { duration: 220 };
 
@@ -28,6 +31,8 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
   const editor = useEditor();
   const { viewport } = editor;
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
+  // A photo of a plan is dark ink on white, and cannot be read when dimmed to suit the dark theme.
+  const overPhoto = useEditorState((state) => photoOnShow(state) !== undefined) ? PALETTES.light : undefined;
   const surface = useRef<View>(null);
   useBrowserInput(surface, viewport);
 
@@ -73,20 +78,28 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View ref={surface} testID="plan" collapsable={false} onLayout={measure} style={styles.surface}>
-        {widthPx > 0 && (
-          <Animated.View style={[styles.layer, moved]}>
-            <View style={[styles.layer, unmoved]}>
-              <DraftPhoto />
-              <PlanDrawing underlay={underlay} />
-            </View>
-          </Animated.View>
-        )}
-        <DragPreview widthPx={widthPx} heightPx={heightPx} />
-        <DragReadout widthPx={widthPx} />
-      </View>
-    </GestureDetector>
+    <FixedPalette value={overPhoto}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surface}
+          testID="plan"
+          collapsable={false}
+          onLayout={measure}
+          style={[styles.surface, { backgroundColor: overPhoto?.paper }]}
+        >
+          {widthPx > 0 && (
+            <Animated.View style={[styles.layer, moved]}>
+              <View style={[styles.layer, unmoved]}>
+                <DraftPhoto />
+                <PlanDrawing underlay={underlay} />
+              </View>
+            </Animated.View>
+          )}
+          <DragPreview widthPx={widthPx} heightPx={heightPx} />
+          <DragReadout widthPx={widthPx} />
+        </View>
+      </GestureDetector>
+    </FixedPalette>
   );
 });
 

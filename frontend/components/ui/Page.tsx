@@ -12,11 +12,13 @@ interface Props {
   onBack?: () => void;
   /** Off while a finger is painting or cropping. */
   scrollEnabled?: boolean;
+  /** Stays in sight below the part that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling column that keeps clear of the notch, the home bar and the keyboard. */
-export function Page({ title, onBack, scrollEnabled, children }: Props): ReactElement {
+export function Page({ title, onBack, scrollEnabled, footer, children }: Props): ReactElement {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -35,7 +37,7 @@ export function Page({ title, onBack, scrollEnabled, children }: Props): ReactEl
           scrollEnabled={scrollEnabled}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.body, { paddingBottom: bottom + GAP.xl }]}
+          contentContainerStyle={[styles.column, styles.body, { paddingBottom: footer ? GAP.s : bottom + GAP.xl }]}
         >
           {title && !onBack ? (
             <Txt kind="display" role="heading" style={styles.largeTitle}>
@@ -44,6 +46,9 @@ export function Page({ title, onBack, scrollEnabled, children }: Props): ReactEl
           ) : null}
           {children}
         </ScrollView>
+        {footer ? (
+          <View style={[styles.column, styles.footer, { paddingBottom: bottom + GAP.s }]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH_PT, alignSelf: 'center', paddingHorizontal: GAP.l },
   bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.m, paddingVertical: GAP.s },
   body: { flexGrow: 1, paddingTop: GAP.s, gap: GAP.l },
+  footer: { paddingTop: GAP.s, gap: GAP.s },
   largeTitle: { marginTop: GAP.l },
 });

@@ -202,9 +202,10 @@ function placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView
   const middle = toPixels(camera, { x: (roomBox.minX + roomBox.maxX) / 2, y: (roomBox.minY + roomBox.maxY) / 2 });
   const wordings = isHall ? level.flatMap((label) => [label, { ...label, centre: middle, angleDeg: -90 }]) : level;
 
-  const onPlan = (label: RoomLabel): Point[] =>
-    outlineOfLabel(label, ROOM_LABEL_MARGIN_PX).map((pixel) => toPlan(camera, pixel));
-  const isInside = (label: RoomLabel): boolean => onPlan(label).every((point) => ringContains(space.outline, point));
+  const onPlan = (label: RoomLabel, marginPx = 0): Point[] =>
+    outlineOfLabel(label, marginPx).map((pixel) => toPlan(camera, pixel));
+  const isInside = (label: RoomLabel): boolean =>
+    onPlan(label, ROOM_LABEL_MARGIN_PX).every((point) => ringContains(space.outline, point));
   const fitting = wordings.filter(isInside);
   const best = fitting.at(0);
   if (!best) return [];
