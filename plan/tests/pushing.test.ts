@@ -176,3 +176,7 @@ test('a wall that ends on a thinned wall is not left standing in the room that m
   const floor = floorOf(walls);
   expect(insideLengthsOf(setThickness(floor, walls[3].id, 70, 'left'))).toEqual(insideLengthsOf(floor));
 });
+
+test.each([49, 501, 9000])('all outside walls cannot be %i mm thick', (mm) => {
+  expect(setOutsideThickness(settled(floorOf(rectangle(4000, 3000))), mm).refused).toMatch(/50 mm and 500 mm thick/);
+});

@@ -33,15 +33,16 @@ export function lengthRefusal(lengthMm: number, units: Units): Refusal | undefin
   return refuse(`A wall must be between ${formatSmallLength(min, units)} and ${formatLength(max, units)} long.`);
 }
 
+export function thicknessRefusal(thicknessMm: number, units: Units): Refusal | undefined {
+  if (isWithin(thicknessMm, WALL_THICKNESS_MM)) return undefined;
+  const { min, max } = WALL_THICKNESS_MM;
+  return refuse(`A wall must be between ${formatSmallLength(min, units)} and ${formatSmallLength(max, units)} thick.`);
+}
+
 export function wallRefusal(wall: Wall, units: Units): Refusal | undefined {
-  if (!isWithin(wall.thicknessMm, WALL_THICKNESS_MM)) {
-    const { min, max } = WALL_THICKNESS_MM;
-    return refuse(
-      `A wall must be between ${formatSmallLength(min, units)} and ${formatSmallLength(max, units)} thick.`,
-    );
-  }
   const isTooFar = [wall.x1, wall.y1, wall.x2, wall.y2].some((mm) => Math.abs(mm) > MAX_COORDINATE_MM);
   return (
+    thicknessRefusal(wall.thicknessMm, units) ??
     lengthRefusal(frameOf(wall).lengthMm, units) ??
     (isTooFar ? refuse(`A plan must stay within ${MAX_COORDINATE_MM / 1e6} km of its starting point.`) : undefined)
   );

@@ -28,7 +28,7 @@ import {
 import { keepingRooms, roomsResized, withWalls } from './apply';
 import { type Growth, NO_PUSH, withRoomsPushed } from './push';
 import { NO_SUCH_WALL } from './resize';
-import { wallRefusal } from './rules';
+import { thicknessRefusal } from './rules';
 import { splitByMarks } from './split';
 import { readyFor } from './ties';
 
@@ -91,7 +91,7 @@ export function setThickness(
   if (!frame) return NO_SUCH_WALL;
   if (thicknessMm === frame.wall.thicknessMm) return floor;
   const wall = { ...frame.wall, thicknessMm };
-  const refusal = wallRefusal(wall, units);
+  const refusal = thicknessRefusal(thicknessMm, units);
   if (refusal) return refusal;
   if (isOutsideWall(layout, frame)) return growOutward(layout, [frame], thicknessMm, units);
   return wall.body && sidesIndoors(layout, frame).length > 0
@@ -118,6 +118,8 @@ function hasSpaceBehind(layout: Layout, frame: WallFrame, thicknessMm: number): 
  * of its length is split there.
  */
 export function setOutsideThickness(floor: Floor, thicknessMm: number, units: Units = 'metric'): Outcome<Floor> {
+  const refusal = thicknessRefusal(thicknessMm, units);
+  if (refusal) return refusal;
   const whole = layoutOf(floor);
   const differing = ({ frames }: Layout): WallFrame[] =>
     [...frames.values()].filter(({ wall }) => wall.body && wall.thicknessMm !== thicknessMm);
