@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 import { backToEditor, cameraOf } from './support/viewer';
 
 test('Acceptance 12: Deleting a design', async ({ page, account, fingers, newDevice }) => {
-  await account.seed({ name: 'Kept' });
+  const kept = await account.seed({ name: 'Kept' });
   await account.seed({ name: 'Unwanted' });
   await account.openApp(page);
   const box = (await cardOf(page, 'Unwanted').boundingBox())!;
@@ -14,7 +14,7 @@ test('Acceptance 12: Deleting a design', async ({ page, account, fingers, newDev
   await button(page, 'Delete').tap();
   await button(page, 'Delete design').tap();
   await expect(cardOf(page, 'Unwanted')).toHaveCount(0);
-  await expect.poll(() => account.designs()).toHaveLength(1);
+  await expect.poll(() => account.designIds()).toEqual([kept.id]);
 
   const second = await newDevice();
   await fillInSignIn(second, account.user.email);

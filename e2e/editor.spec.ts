@@ -92,7 +92,10 @@ test('a hardware keyboard types walls, deletes, undoes and backs out', async ({ 
   const drafter = await Drafter.on(page);
   await drafter.tapAt([0, 0]);
   await drafter.wall('Down', '3');
-  await page.keyboard.type(',5\n');
+  // Space must not press the key that was just tapped again, or erasing would leave a digit behind.
+  await page.keyboard.press('Space');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('3,5\n');
   await page.keyboard.press('ArrowRight');
   await page.keyboard.type('400 cm\n3.5\n4\n');
   await expect(drafter.label('14.0 m²')).toBeVisible();

@@ -35,9 +35,14 @@ export class Account {
   }
 
   /** The first page of what the server has, without the deleted ones. */
-  async designs(): Promise<Design[]> {
+  async designIds(): Promise<string[]> {
     const { designs } = await this.call<DesignPage>('GET', '/designs');
-    return Promise.all(designs.filter(({ deletedAt }) => !deletedAt).map(({ id }) => this.design(id)));
+    return designs.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
+  }
+
+  /** Throws if one is deleted meanwhile. */
+  async designs(): Promise<Design[]> {
+    return Promise.all((await this.designIds()).map((id) => this.design(id)));
   }
 
   /** The browser gets a sign-in of its own, so that signing out there leaves `call` working. */
