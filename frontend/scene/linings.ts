@@ -9,6 +9,7 @@ import {
   rayDistanceMm,
   type Ring,
   type Segment,
+  type Stretch,
 } from '@planner/plan/geometry';
 import { ROUNDING_MM, subtract } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
@@ -22,8 +23,6 @@ import { addPanels } from './walls';
 
 const BEHIND_MM = ROUNDING_MM + 0.5;
 const REVEAL: Finish = { flooring: 'boards', wall: JOINERY };
-
-type Stretch = Pick<Hole, 'fromMm' | 'toMm'>;
 
 /** The stretches of a line that lie in masonry. */
 function buriedStretches(site: Site, { from, to }: Segment): Stretch[] {

@@ -1,11 +1,9 @@
-import { boxAround, distance, mmAlong, mmLeftOf, type Segment } from '@planner/plan/geometry';
+import { boxAround, distance, mmAlong, mmLeftOf, type Segment, type Stretch } from '@planner/plan/geometry';
 import { ROUNDING_MM } from '@planner/plan/layout';
 import type { Site, Void } from './site';
 
 /** An upright rectangle on a line: from and to are measured along it. */
-export interface Panel {
-  readonly fromMm: number;
-  readonly toMm: number;
+export interface Panel extends Stretch {
   readonly bottomMm: number;
   readonly topMm: number;
 }

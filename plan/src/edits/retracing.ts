@@ -7,6 +7,7 @@ import {
   minus,
   mmLeftOf,
   type Segment,
+  type Stretch,
   times,
   type WallFrame,
 } from '../geometry';
@@ -18,7 +19,7 @@ import { newWall } from './walls';
 const SAME_LINE_SINE = 0.01;
 
 /** The walls in whose body a line runs, each with its stretch in millimetres from the line's start, in order. */
-function builtAlong(layout: Layout, line: Segment): { frame: WallFrame; fromMm: number; toMm: number }[] {
+function builtAlong(layout: Layout, line: Segment): (Stretch & { frame: WallFrame })[] {
   const along = directionTo(line.from, line.to);
   const lengthMm = dot(minus(line.to, line.from), along);
   const holdsLine = (frame: WallFrame): boolean =>

@@ -101,7 +101,7 @@ export function doorSwing(
 }
 
 /** From this width up, a door is a pair of leaves. */
-export const DOUBLE_DOOR_MM = 1_200;
+const DOUBLE_DOOR_MM = 1_200;
 
 export interface DoorLeaf extends DoorSwing {
   readonly widthMm: number;
