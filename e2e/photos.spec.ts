@@ -1,6 +1,6 @@
 import type { Redesign, TracedPlan, Unsaved } from '@planner/plan/api';
 import { facesOf, layoutOf } from '@planner/plan/layout';
-import { longestFace } from '@planner/plan/scale';
+import { longestFace } from '@planner/plan/photoDraft';
 import { formatLength } from '@planner/plan/units';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';

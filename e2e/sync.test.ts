@@ -102,7 +102,7 @@ describe('saving', () => {
   });
 
   test('A design in a newer format opens, but is never rewritten', async () => {
-    const newer = { ...fresh('Future'), formatVersion: FORMAT_VERSION + 1, stairs: [1] };
+    const newer = { ...fresh('Future'), formatVersion: FORMAT_VERSION + 1, lifts: [1] };
     const stored = { ...newer, version: 3 };
     const methods: unknown[] = [];
     phone.send = async ({ method }) => (methods.push(method), { status: 200, data: stored });

@@ -1,4 +1,4 @@
-import './services/randomValues';
+import './services/device/randomValues';
 import { registerRootComponent } from 'expo';
 import { App } from './app/App';
 

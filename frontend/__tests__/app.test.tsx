@@ -5,7 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { BackHandler } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '@/app/App';
-import { http } from '@/services/http';
+import { http } from '@/services/api/http';
 import { SESSION_KEY } from '@/stores/account';
 
 const user = {

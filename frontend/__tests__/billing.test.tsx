@@ -2,7 +2,7 @@ import type { User } from '@planner/plan/api';
 import { EXPIRY_CHECK_MS, watchExpiry } from '@/services/billing/expiry';
 import { localBilling, PURCHASE_DELAY_MS } from '@/services/billing/localBilling';
 import { fetchUser } from '@/services/billing/server';
-import { http } from '@/services/http';
+import { http } from '@/services/api/http';
 import { useAccount } from '@/stores/account';
 
 jest.mock('@/services/billing/server');

@@ -1,5 +1,5 @@
-import { formatDay } from '@/services/dates';
-import { newPlanRules, readCeilingHeight } from '@/services/newPlan';
+import { formatDay } from '@/services/device/dates';
+import { newPlanRules, readCeilingHeight } from '@/components/designs/newPlanRules';
 
 test.each([
   ['', 'metric', 2500],

@@ -6,9 +6,9 @@ import { shareAsync } from 'expo-sharing';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
-import { useEasel } from '@/components/pro/useEasel';
+import { useOffscreenRenderer } from '@/components/export/useOffscreenRenderer';
 import { exportPdf, exportPng } from '@/services/export';
-import type { Easel } from '@/services/export/easel';
+import type { OffscreenRenderer } from '@/services/export/offscreenRenderer';
 import { fileNameOf } from '@/services/export/fileName';
 import { floorOf, rectangle } from '../../plan/tests/floors';
 
@@ -45,9 +45,9 @@ test('the PDF is printed on its paper in whole points, and shared under the name
 });
 
 test('the PNG is captured from a white view that holds the exact text, and is gone afterwards', async () => {
-  const easels: Easel[] = [];
+  const easels: OffscreenRenderer[] = [];
   function Studio() {
-    const { easel, stage } = useEasel();
+    const { easel, stage } = useOffscreenRenderer();
     easels.push(easel);
     return stage;
   }

@@ -1,4 +1,4 @@
-import { draggedCrop, pixelsToKeep, turnedClockwise, WHOLE_PHOTO } from '@/services/framing';
+import { draggedCrop, pixelsToKeep, turnedClockwise, WHOLE_PHOTO } from '@/services/photos/framing';
 
 const SCREEN = { width: 400, height: 200 };
 const MIDDLE = { minX: 0.25, minY: 0.25, maxX: 0.75, maxY: 0.75 };

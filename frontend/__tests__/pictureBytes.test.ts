@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { isCutOff, isPng } from '@/services/pictureBytes';
+import { isCutOff, isPng } from '@/services/photos/pictureBytes';
 
 const picture = () =>
   sharp(Buffer.from(Array.from({ length: 64 * 64 }, (_, i) => (i * i) % 251)), {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { directionAt, doorSwing, frameOf, pointOnWall, ringContains, signedAreaMm2 } from '@planner/plan/geometry';
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
 import { sampleFloor } from '@planner/plan/sample';
-import { indexEdges, obstaclesOf, spotAlong, stepWalker } from '@planner/plan/walking';
+import { indexEdges, obstaclesOf, pointAlongRay, stepWalker } from '@planner/plan/walking';
 import { buildHomeScene, SHELL } from '@/scene/home';
-import { bandsOf } from '@/scene/levels';
+import { bandsOf } from '@/scene/triangulate';
 import { floorOf, gridOfRooms, loop, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';
 
@@ -87,7 +87,7 @@ test('in any tangle of walls and openings, a line of sight ends on masonry and p
         ));
     const around = (at) =>
       [0, 45, 90, 135, 180, 225, 270, 315].map((deg, i) =>
-        spotAlong(at, { ...directionAt(deg), heightMm: i % 2 ? 1 : -1 }, 3),
+        pointAlongRay(at, { ...directionAt(deg), heightMm: i % 2 ? 1 : -1 }, 3),
       );
 
     for (const { from, heightMm, degrees, rise, atCut } of rays) {
@@ -99,9 +99,9 @@ test('in any tangle of walls and openings, a line of sight ends on masonry and p
       const [level, slope] = [directionAt(degrees), directionAt(rise)];
       const towards = { x: level.x * slope.x, y: level.y * slope.x, heightMm: slope.y };
       const { distanceMm } = look(SHELL, eye, towards);
-      expect(around(spotAlong(eye, towards, distanceMm)).some(isSolid)).toBe(true);
+      expect(around(pointAlongRay(eye, towards, distanceMm)).some(isSolid)).toBe(true);
       for (let mm = 0; mm < distanceMm; mm += 20) {
-        const at = spotAlong(eye, towards, mm);
+        const at = pointAlongRay(eye, towards, mm);
         if (isSolid(at)) expect(around(at).every(isSolid)).toBe(false);
       }
     }

@@ -3,7 +3,7 @@ import { Raycaster } from 'three';
 import { CATALOGUE, hangsFromCeiling } from '@planner/plan/catalogue';
 import { advance, directionAt, doorLeaves, leftOf, pointOnWall, times } from '@planner/plan/geometry';
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
-import { marksOf, spanMm, spotAlong, tapeAfterTap } from '@planner/plan/walking';
+import { tapeTargetsOf, spanMm, pointAlongRay, tapeAfterTap } from '@planner/plan/walking';
 import { buildHomeScene, SHELL, toWorld } from '@/scene/home';
 import { floorOf, loop, openingIn, rectangle, turnedBy, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';
@@ -161,7 +161,7 @@ describe('the tape', () => {
   /** Taps towards each target from its eye, with a fingertip as wide as on a phone. */
   function measurer(floor) {
     const { layout, look } = sceneOf(floor);
-    const marks = marksOf(layout, CEILING_MM);
+    const marks = tapeTargetsOf(layout, CEILING_MM);
     const aimAt = (eye, target) => {
       const rangeMm = spanMm(eye, target);
       const [x, y, heightMm] = ['x', 'y', 'heightMm'].map((axis) => (target[axis] - eye[axis]) / rangeMm);
@@ -264,7 +264,7 @@ test('an item among others like it has the same shape as when it stands alone', 
     const [alone, among] = [[item], [...before, item]].map((items) => sceneOf(floorOf([], { items })));
     for (const [degrees, up] of rays) {
       const towards = { ...directionAt(degrees + 0.3), heightMm: -0.2 };
-      const eye = spotAlong({ x: 7, y: 11, heightMm: up * item.heightMm }, towards, -3000);
+      const eye = pointAlongRay({ x: 7, y: 11, heightMm: up * item.heightMm }, towards, -3000);
       const [wanted, got] = [alone, among].map(({ look }) => look(['furniture'], eye, towards)?.distanceMm ?? -1);
       expect(got).toBeCloseTo(wanted, 0);
     }

@@ -1,8 +1,8 @@
 // Uploads as a phone sends them, up to the native call.
 import { File } from 'expo-file-system';
-import { http } from '@/services/http';
-import { uploadPicture } from '@/services/media';
-import { pngOf } from '@/services/svgPicture';
+import { http } from '@/services/api/http';
+import { uploadPicture } from '@/services/api/media';
+import { pngOf } from '@/services/device/svgPicture';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 

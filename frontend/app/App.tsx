@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Notices } from '@/components/ui';
 import { FONT_FILES } from '@/config/fonts';
 import { usePalette } from '@/hooks/usePalette';
-import { startServices } from '@/services/startServices';
+import { startServices } from '@/app/startServices';
 import { Navigator } from './Navigator';
 
 export function App(): ReactElement {

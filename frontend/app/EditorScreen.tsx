@@ -12,10 +12,10 @@ import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
 import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
 import { EditorContext, useEditor, useEditorState } from '@/components/editor/useEditor';
-import { ExportSheet } from '@/components/pro/ExportSheet';
-import { FloorBelow } from '@/components/pro/FloorBelow';
-import { FloorName } from '@/components/pro/FloorName';
-import { FloorsSheet } from '@/components/pro/FloorsSheet';
+import { ExportSheet } from '@/components/export/ExportSheet';
+import { FloorBelow } from '@/components/floors/FloorBelow';
+import { FloorName } from '@/components/floors/FloorName';
+import { FloorsSheet } from '@/components/floors/FloorsSheet';
 import { ProButtons } from '@/components/pro/ProButtons';
 import { Callout, Page } from '@/components/ui';
 import { closePanel, leaveField } from '@/editor/entry';
@@ -24,10 +24,10 @@ import { type KeyPress, pressKey } from '@/editor/keys';
 import { Touches } from '@/editor/touches';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
-import { tick } from '@/services/haptics';
-import { notify } from '@/services/notices';
+import { tick } from '@/services/device/haptics';
+import { notify } from '@/services/device/notices';
 import { useIsPro } from '@/stores/account';
-import { createEditor, follow, saveUnits } from '@/stores/editor';
+import { createEditor, adoptDesign, saveUnits } from '@/editor/store';
 import { currentDesign, saveDesign, useDesign } from '@/stores/library';
 import type { Navigation, ScreenProps } from './routes';
 
@@ -66,7 +66,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
   const onKey = useCallback((press: KeyPress) => pressKey(editor, touches, press), [editor, touches]);
 
   // The library is asked again, since an edit may have been made after this render.
-  useEffect(() => follow(editor, currentDesign(design.id) ?? design), [editor, design]);
+  useEffect(() => adoptDesign(editor, currentDesign(design.id) ?? design), [editor, design]);
   useEffect(() => editor.setState({ isPro }), [editor, isPro]);
   useFocusEffect(
     useCallback(() => {

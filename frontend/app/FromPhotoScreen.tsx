@@ -14,11 +14,11 @@ import { Button, Page, Txt } from '@/components/ui';
 import { type RunStage, useAiRun } from '@/hooks/useAiRun';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { tracePlan, type Upload, uploadPhoto } from '@/services/ai';
-import { type Framing, turnedClockwise, WHOLE_PHOTO } from '@/services/framing';
-import { notify } from '@/services/notices';
-import type { Photo } from '@/services/photos';
-import { keepDraft, startByHand } from '@/services/planImport';
+import { tracePlan, type Upload, uploadPhoto } from '@/services/api/ai';
+import { type Framing, turnedClockwise, WHOLE_PHOTO } from '@/services/photos/framing';
+import { notify } from '@/services/device/notices';
+import type { Photo } from '@/services/photos/pickPhoto';
+import { keepDraft, startByHand } from '@/stores/planImport';
 import { useAccount } from '@/stores/account';
 import type { ScreenProps } from './routes';
 

@@ -11,8 +11,8 @@ import { Button, Card, Page, PrivateImage, Tappable, Txt } from '@/components/ui
 import { GAP } from '@/config/theme';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatDay } from '@/services/dates';
-import { galleryPath, sendWaitingDesigns } from '@/services/gallery';
+import { formatDay } from '@/services/device/dates';
+import { galleryPath, sendWaitingDesigns } from '@/stores/gallery';
 import { useDesignSummaries } from '@/stores/library';
 import type { ScreenProps } from './routes';
 

@@ -5,8 +5,8 @@ import { PasswordField } from '@/components/account/fields';
 import { Button, Callout, Card, Page, Txt } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useForm } from '@/hooks/useForm';
-import { confirmReset } from '@/services/accounts';
-import { notify } from '@/services/notices';
+import { confirmReset } from '@/stores/accountActions';
+import { notify } from '@/services/device/notices';
 import { useAccount } from '@/stores/account';
 import { followResetLink, useResetLink } from '@/stores/resetLink';
 

@@ -4,7 +4,7 @@ import { Checkout } from '@/components/pro/Checkout';
 import { EndTestPurchase } from '@/components/pro/EndTestPurchase';
 import { SubscriptionCard } from '@/components/pro/SubscriptionCard';
 import { Callout, Page } from '@/components/ui';
-import { notify } from '@/services/notices';
+import { notify } from '@/services/device/notices';
 import { useAccount } from '@/stores/account';
 import type { ScreenProps } from './routes';
 

@@ -16,18 +16,18 @@ import { MaskPainter } from '@/components/redesign/MaskPainter';
 import { REDESIGNERS } from '@/components/redesign/redesigners';
 import { RedesignView } from '@/components/redesign/RedesignView';
 import type { Stroke } from '@/components/redesign/strokes';
-import { WishForm } from '@/components/redesign/WishForm';
+import { RedesignForm } from '@/components/redesign/RedesignForm';
 import { Button, Callout, Page, Txt } from '@/components/ui';
 import { useAiRun } from '@/hooks/useAiRun';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { sendWaitingDesigns } from '@/services/gallery';
-import { notify } from '@/services/notices';
-import type { Photo } from '@/services/photos';
-import { RedesignSession } from '@/services/RedesignSession';
-import { pngOf } from '@/services/svgPicture';
-import { askedFor, NO_WISH } from '@/services/wish';
+import { sendWaitingDesigns } from '@/stores/gallery';
+import { notify } from '@/services/device/notices';
+import type { Photo } from '@/services/photos/pickPhoto';
+import { RedesignSession } from '@/stores/RedesignSession';
+import { pngOf } from '@/services/device/svgPicture';
+import { askedFor, NO_CHOICE } from '@/services/photos/redesignChoice';
 import { useAccount } from '@/stores/account';
 import { useDesignSummaries } from '@/stores/library';
 import type { ScreenProps } from './routes';
@@ -47,7 +47,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   const { checkAllowance, ...run } = useAiRun();
   const [session, setSession] = useState<RedesignSession>();
   const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
-  const [wish, setWish] = useState(NO_WISH);
+  const [wish, setWish] = useState(NO_CHOICE);
   const [lack, setLack] = useState<string>();
   const [result, setResult] = useState<Result>();
   const [isChoosingGallery, setChoosingGallery] = useState(false);
@@ -107,7 +107,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
           <RunProgress stage={run.stage} work="Generating" />
         ) : (
           <>
-            <WishForm
+            <RedesignForm
               wish={wish}
               redesigner={redesigner}
               onChange={(next) => {

@@ -8,8 +8,8 @@ import { SubscriptionSettings } from '@/components/pro/SubscriptionSettings';
 import { Callout, Card, Icon, MenuRow, Page, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { setDefaultUnits } from '@/services/accounts';
-import { messageOf } from '@/services/http';
+import { setDefaultUnits } from '@/stores/accountActions';
+import { messageOf } from '@/services/api/http';
 import { useAccount } from '@/stores/account';
 
 export function SettingsScreen(): ReactElement | null {

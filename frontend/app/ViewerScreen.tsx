@@ -3,7 +3,7 @@ import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'rea
 import { Button, Page, Txt } from '@/components/ui';
 import { Walkthrough } from '@/components/viewer/Walkthrough';
 import { useDesign } from '@/stores/library';
-import type { Viewport } from '@/viewer/view';
+import type { ScreenSize } from '@/viewer/view';
 import type { ScreenProps } from './routes';
 
 const NO_GRAPHICS = "3D isn't available: this device or browser could not start its graphics. Your plan is unharmed.";
@@ -13,7 +13,7 @@ const SKY = '#E3F0F7';
 export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): ReactElement {
   const { designId, floorId, mode } = route.params;
   const { design, error } = useDesign(designId);
-  const [viewport, setViewport] = useState<Viewport>();
+  const [viewport, setViewport] = useState<ScreenSize>();
   const [hasGraphics, setHasGraphics] = useState(true);
   const floor = design?.floors.find(({ id }) => id === floorId);
   const goBack = (): void => navigation.goBack();

@@ -4,7 +4,7 @@ import { clashOf } from '@planner/plan/fit';
 import { distance, distanceToRing } from '@planner/plan/geometry';
 import { labelPoint, type Layout, layoutOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { editFloor, tell } from '@/stores/editor';
+import { editFloor, showRefusal } from '@/editor/store';
 import { leaveField } from './entry';
 import { type Editor, floorIn, NO_ENTRY, type ToolName } from './state';
 import { middleOfView } from './viewport';
@@ -14,7 +14,7 @@ const SEARCH_STEP_MM = 250;
 const SEARCH_STEPS = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
 
 export function chooseTool(editor: Editor, tool: ToolName): void {
-  if (leaveField(editor)) editor.setState({ tool, focus: null, entry: NO_ENTRY, pen: null, changed: [] });
+  if (leaveField(editor)) editor.setState({ tool, selection: null, entry: NO_ENTRY, pen: null, changed: [] });
 }
 
 /** As near as it fits to the middle of a room, lying either way. */
@@ -52,6 +52,9 @@ export function placeItem(editor: Editor, entry: CatalogItem): void {
   if (entry.pro && !state.isPro) return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`);
   const floor = floorIn(state);
   const item = inFreeRoom(layoutOf(floor), entry, middleOfView(editor.viewport.getState()));
-  const focus = { kind: 'item', id: item.id } as const;
-  tell(editor, editFloor(editor, putItem(floor, item, state.units), { tool: 'select', focus, entry: NO_ENTRY }));
+  const selection = { kind: 'item', id: item.id } as const;
+  showRefusal(
+    editor,
+    editFloor(editor, putItem(floor, item, state.units), { tool: 'select', selection, entry: NO_ENTRY }),
+  );
 }

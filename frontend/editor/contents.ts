@@ -1,10 +1,9 @@
 import { catalogItem } from '@planner/plan/catalogue';
-import { measuredFaces } from '@planner/plan/drawing';
 import { directionTo, leftOf, times } from '@planner/plan/geometry';
-import { cutsOf, labelPoint, layoutOf, roomOf, type Space, spaceAt } from '@planner/plan/layout';
+import { cutsOf, labelPoint, layoutOf, measuredFaces, roomOf, type Space, spaceAt } from '@planner/plan/layout';
 import { SIDES } from '@planner/plan/model';
 import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
-import { focusOn, focusOnFace } from './focus';
+import { select, faceSelection } from './selection';
 import { wayOf } from './forms/form';
 import { spaceBeside, TYPE_NAMES } from './forms/openingForm';
 import { type Editor, floorIn } from './state';
@@ -30,7 +29,7 @@ export function contentsOf(editor: Editor, space: Space | null): Listed[] {
       return {
         kind: 'wall',
         label: `Wall${space ? ` at the ${way}` : ''}, ${formatLength(face.lengthMm, units)}`,
-        select: () => focusOnFace(editor, face, undefined, null),
+        select: () => faceSelection(editor, face, undefined, null),
       };
     });
   const openings = cutsOf(layout).flatMap(({ frame, opening }): Listed[] => {
@@ -42,7 +41,7 @@ export function contentsOf(editor: Editor, space: Space | null): Listed[] {
       {
         kind: 'opening',
         label: `${TYPE_NAMES[opening.type]}${space ? ` at the ${way}` : ''}, ${formatSmallLength(opening.widthMm, units)} wide`,
-        select: () => focusOn(editor, { kind: 'opening', id: opening.id, side }),
+        select: () => select(editor, { kind: 'opening', id: opening.id, side }),
       },
     ];
   });
@@ -51,7 +50,7 @@ export function contentsOf(editor: Editor, space: Space | null): Listed[] {
     .map(({ id, catalogId }): Listed => ({
       kind: 'item',
       label: catalogItem(catalogId)?.name ?? 'Item',
-      select: () => focusOn(editor, { kind: 'item', id }),
+      select: () => select(editor, { kind: 'item', id }),
     }));
   const naming = (room: Space): Listed => ({
     kind: 'name',

@@ -1,18 +1,17 @@
-import { keyOfFace, measuredFaces } from '@planner/plan/drawing';
 import { distanceToSegment, nearest } from '@planner/plan/geometry';
-import { type Face, layoutOf } from '@planner/plan/layout';
+import { type Face, keyOfFace, layoutOf, measuredFaces } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { longestFace } from '@planner/plan/scale';
-import { editDesign, readOnlyReason, tell } from '@/stores/editor';
+import { longestFace } from '@planner/plan/photoDraft';
+import { editDesign, readOnlyReason, showRefusal } from '@/editor/store';
 import { leaveField } from './entry';
-import { focusOn } from './focus';
+import { select } from './selection';
 import { draftIn, type Editor, floorIn } from './state';
 
 const PICK_REACH_PX = 44;
 
 function measureBy(editor: Editor, face: Face | undefined, fieldKey: string | null): void {
   const layout = layoutOf(floorIn(editor.getState()));
-  if (face) focusOn(editor, { kind: 'scale', face: keyOfFace(layout, face) }, fieldKey);
+  if (face) select(editor, { kind: 'scale', face: keyOfFace(layout, face) }, fieldKey);
 }
 
 /** Opens the scale step on the longest wall. The keypad waits, so that any wall can be seen and picked first. */
@@ -43,5 +42,5 @@ export function pickWallToScaleBy(editor: Editor, point: Point): void {
 export function togglePhoto(editor: Editor): void {
   const { design, past, future, pen } = editor.getState();
   const draft = design.draft && { ...design.draft, hidden: !design.draft.hidden };
-  tell(editor, editDesign(editor, { ...design, draft }, { past, future, pen }));
+  showRefusal(editor, editDesign(editor, { ...design, draft }, { past, future, pen }));
 }

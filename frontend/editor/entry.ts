@@ -1,12 +1,12 @@
 import { isRefusal } from '@planner/plan/model';
 import { formOf } from './forms';
 import { type Field, type Form, readField } from './forms/form';
-import { type Editor, type Entry, NO_ENTRY } from './state';
+import { type Editor, type KeypadEntry, NO_ENTRY } from './state';
 
 const LONGEST_ENTRY_CHARS = 24;
 const EIGHTHS = '⅛¼⅜½⅝¾⅞';
 
-function setEntry(editor: Editor, change: Partial<Entry>): void {
+function setEntry(editor: Editor, change: Partial<KeypadEntry>): void {
   editor.setState(({ entry }) => ({ entry: { ...entry, problem: undefined, ...change } }));
 }
 
@@ -68,7 +68,7 @@ function submit(editor: Editor, form: Form): void {
 }
 
 /** The field that the enter key goes on to, in a form that gathers several values before it acts. */
-export function fieldAfter(form: Form, { fieldKey, texts }: Entry): Field | undefined {
+export function fieldAfter(form: Form, { fieldKey, texts }: KeypadEntry): Field | undefined {
   if (!form.submit) return undefined;
   const later = form.fields.slice(form.fields.findIndex(({ key }) => key === fieldKey) + 1);
   return later.find(({ key }) => !texts[key]);
@@ -105,5 +105,5 @@ export function chooseField(editor: Editor, fieldKey: string): void {
 }
 
 export function closePanel(editor: Editor): void {
-  if (leaveField(editor)) editor.setState({ focus: null, entry: NO_ENTRY });
+  if (leaveField(editor)) editor.setState({ selection: null, entry: NO_ENTRY });
 }

@@ -1,6 +1,6 @@
 import { floorBelow, nextFloor, removeFloor } from '@planner/plan/edits';
 import { isRefusal, type Refusal } from '@planner/plan/model';
-import { editDesign, showFloor, zoomToFit } from '@/stores/editor';
+import { editDesign, showFloor, zoomToFit } from '@/editor/store';
 import type { Editor } from './state';
 
 export function switchFloor(editor: Editor, floorId: string): void {

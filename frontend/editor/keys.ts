@@ -1,6 +1,6 @@
 import { dot, nearest } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { readOnlyReason, redo, undo } from '@/stores/editor';
+import { readOnlyReason, redo, undo } from '@/editor/store';
 import { chooseField, enter, erase, typeText } from './entry';
 import { formOf } from './forms';
 import type { Form } from './forms/form';
@@ -25,7 +25,7 @@ function escape(editor: Editor, touches: Touches): void {
   const { entry } = editor.getState();
   if (touches.cancelStroke()) return;
   if (hasTyped({ entry })) editor.setState({ entry: { fieldKey: entry.fieldKey, texts: {} } });
-  else editor.setState({ focus: null, entry: NO_ENTRY, pen: null, changed: [], showsLooseEnds: false });
+  else editor.setState({ selection: null, entry: NO_ENTRY, pen: null, changed: [], showsLooseEnds: false });
 }
 
 /** Among slanted arrows a key changes only its own axis. */

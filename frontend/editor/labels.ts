@@ -24,14 +24,14 @@ export function labelsOnShow(editor: Editor, form: Form | undefined): Labels {
   const state = editor.getState();
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
   for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
-  const hidesPlain = state.focus?.kind === 'item' || state.focus?.kind === 'opening';
+  const hidesPlain = state.selection?.kind === 'item' || state.selection?.kind === 'opening';
   const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,
     measures: form?.sketch.measures,
     hidesPlain: form && hidesPlain,
   });
   // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.
-  return state.focus?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;
+  return state.selection?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;
 }
 
 export function labelNear<T extends Labels['lengths' | 'rooms'][number]>(

@@ -17,7 +17,7 @@ import {
 import { framesNear, framesThrough, JOIN_MM, type Layout, layoutOf, looseEnds, spaceAt } from '@planner/plan/layout';
 import { isRefusal, type Point, type Refusal, WALL_THICKNESS_MM } from '@planner/plan/model';
 import { faceNear } from '@planner/plan/snapping';
-import { editFloor, zoomToFit } from '@/stores/editor';
+import { editFloor, zoomToFit } from '@/editor/store';
 import { type Editor, floorIn, NO_ENTRY, type Pen } from './state';
 import { middleOfView } from './viewport';
 
@@ -31,7 +31,7 @@ const AXES = [RIGHT, DOWN, LEFT, UP];
 const RUN_KEPT_IN_VIEW = 12;
 
 export const TYPING_A_LENGTH = {
-  focus: { kind: 'pen', mode: 'length' },
+  selection: { kind: 'pen', mode: 'length' },
   entry: { fieldKey: 'length', texts: {} },
 } as const;
 
@@ -130,8 +130,8 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
   const miss = wasTyped ? closingError(floor, legs) : null;
   const isLoop = distance(leg.to, legs[0].from) <= JOIN_MM;
   if (!miss && (isLoop || layoutOf(next).spaces.length > layoutOf(floor).spaces.length)) {
-    const refusal = editFloor(editor, next, { focus: null, entry: NO_ENTRY });
-    if (!refusal && (wasTyped || state.focus?.kind === 'pen')) zoomToFit(editor);
+    const refusal = editFloor(editor, next, { selection: null, entry: NO_ENTRY });
+    if (!refusal && (wasTyped || state.selection?.kind === 'pen')) zoomToFit(editor);
     return refusal;
   }
   const at = endOf(leg.wall, 'end');
@@ -141,7 +141,7 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
     arrow: lacking ? arrowAfterShared(layoutOf(next), leg, lacking.length > 0) : likelyArrow(legs),
     miss,
   };
-  const panel = state.focus?.kind === 'pen' ? TYPING_A_LENGTH : { focus: null, entry: NO_ENTRY };
+  const panel = state.selection?.kind === 'pen' ? TYPING_A_LENGTH : { selection: null, entry: NO_ENTRY };
   // A copy, so that a move of the pen alone is a step that can be undone.
   return editFloor(editor, { ...next }, { ...panel, pen });
 }

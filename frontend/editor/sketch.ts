@@ -1,8 +1,9 @@
-import { circlesPath, linesPath, type Measure, ringsPath, type Shape } from '@planner/plan/drawing';
+import { circlesPath, linesPath, ringsPath, type Shape } from '@planner/plan/drawing';
 import { clashingItems } from '@planner/plan/fit';
 import {
   advance,
   bodyOutline,
+  type Dimension,
   itemOutline,
   leftOf,
   type Ring,
@@ -16,7 +17,7 @@ import type { Floor, Point } from '@planner/plan/model';
 export interface Sketch {
   readonly shapes?: readonly Shape[];
   readonly guides?: readonly Segment[];
-  readonly measures?: readonly Measure[];
+  readonly measures?: readonly Dimension[];
   /** Filled dots: the ends that move. */
   readonly handles?: readonly Point[];
   /** Hollow dots: the ends that stay. */

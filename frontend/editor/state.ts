@@ -1,8 +1,7 @@
 import type { StoreApi } from 'zustand';
-import type { FaceKey } from '@planner/plan/drawing';
-import type { ClosingError, Leg, Setting } from '@planner/plan/edits';
+import type { ClosingError, Leg, OpeningContext } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
-import type { Face, FaceEnd, Space } from '@planner/plan/layout';
+import type { Face, FaceEnd, FaceKey, Space } from '@planner/plan/layout';
 import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
 import type { Sketch } from './sketch';
 import type { Viewport } from './viewport';
@@ -28,7 +27,7 @@ export interface KnockOn {
   readonly alone?: Floor;
 }
 
-export interface WallFocus {
+export interface WallSelection {
   readonly kind: 'wall';
   readonly face: FaceKey;
   readonly moving: FaceEnd;
@@ -37,14 +36,14 @@ export interface WallFocus {
   readonly knockOn?: KnockOn;
 }
 
-export interface OpeningFocus {
+export interface OpeningSelection {
   readonly kind: 'opening';
   readonly id: string;
   /** The side of the wall whose corners it is measured from. */
   readonly side: Side;
 }
 
-export interface NewRoomFocus {
+export interface NewRoomSelection {
   readonly kind: 'newRoom';
   /** The stretch of wall to build against. Without one, the room stands free with a corner at `corner`. */
   readonly frontage?: Segment;
@@ -52,7 +51,7 @@ export interface NewRoomFocus {
   readonly corner: Point;
 }
 
-export interface ScaleFocus {
+export interface ScaleSelection {
   readonly kind: 'scale';
   readonly face: FaceKey;
   /** What the step had to adjust to make these floors. */
@@ -60,16 +59,16 @@ export interface ScaleFocus {
 }
 
 /** What the panel under the plan is about. */
-export type Focus =
-  | WallFocus
-  | OpeningFocus
-  | NewRoomFocus
-  | ScaleFocus
+export type Selection =
+  | WallSelection
+  | OpeningSelection
+  | NewRoomSelection
+  | ScaleSelection
   | { readonly kind: 'item'; readonly id: string }
   | { readonly kind: 'pen'; readonly mode: PenMode };
 
 /** What has been typed into the panel and not yet used. The keypad is up while there is a `fieldKey`. */
-export interface Entry {
+export interface KeypadEntry {
   readonly fieldKey: string | null;
   readonly texts: Readonly<Record<string, string>>;
   readonly problem?: string;
@@ -78,23 +77,23 @@ export interface Entry {
 export type OpenSheet =
   { kind: 'catalogue' } | { kind: 'contents' | 'settings' | 'floors' | 'export' } | { kind: 'roomName'; point: Point };
 
-export interface Step {
+export interface UndoStep {
   readonly design: Design;
   readonly floorId: string;
   readonly pen: Pen | null;
 }
 
-export interface EditorState extends Step {
-  readonly past: readonly Step[];
-  readonly future: readonly Step[];
+export interface EditorState extends UndoStep {
+  readonly past: readonly UndoStep[];
+  readonly future: readonly UndoStep[];
   /** The units on show. They go into the design with the next edit, or when the Editor is left. */
   readonly units: Units;
   readonly isPro: boolean;
   readonly tool: ToolName;
   /** The snap switch. */
   readonly guided: boolean;
-  readonly focus: Focus | null;
-  readonly entry: Entry;
+  readonly selection: Selection | null;
+  readonly entry: KeypadEntry;
   readonly sheet: OpenSheet | null;
   /** What a drag in progress would do. */
   readonly preview: Sketch | null;
@@ -117,19 +116,19 @@ export interface Editor extends StoreApi<EditorState> {
   readonly ports: Ports;
 }
 
-export const NO_ENTRY: Entry = { fieldKey: null, texts: {} };
+export const NO_ENTRY: KeypadEntry = { fieldKey: null, texts: {} };
 
-export const floorIn = ({ design, floorId }: Pick<Step, 'design' | 'floorId'>): Floor =>
+export const floorIn = ({ design, floorId }: Pick<UndoStep, 'design' | 'floorId'>): Floor =>
   design.floors.find(({ id }) => id === floorId) ?? design.floors[0];
 
-export const settingOf = ({ design, units }: EditorState): Setting => ({
+export const openingContextOf = ({ design, units }: EditorState): OpeningContext => ({
   ceilingHeightMm: design.ceilingHeightMm,
   units,
 });
 
 /** The photo lies under the first floor only. */
-export const draftIn = (state: Step): Draft | undefined =>
+export const draftIn = (state: UndoStep): Draft | undefined =>
   floorIn(state) === state.design.floors[0] ? state.design.draft : undefined;
 
-export const photoOnShow = (state: Step): Draft | undefined =>
+export const photoOnShow = (state: UndoStep): Draft | undefined =>
   state.design.draft?.hidden ? undefined : draftIn(state);

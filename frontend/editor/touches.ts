@@ -1,7 +1,7 @@
 import { toPlan } from '@planner/plan/drawing';
 import { distance, midpoint } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { readOnlyReason } from '@/stores/editor';
+import { readOnlyReason } from '@/editor/store';
 import { pickWallToScaleBy } from './draft';
 import { leaveField } from './entry';
 import { formOf } from './forms';
@@ -84,7 +84,7 @@ export class Touches {
 
   /** The scale step takes every tap in place of the tool, and one finger pans. */
   private isScaling(): boolean {
-    return this.editor.getState().focus?.kind === 'scale' && formOf(this.editor) !== undefined;
+    return this.editor.getState().selection?.kind === 'scale' && formOf(this.editor) !== undefined;
   }
 
   private tap(point: Point): void {

@@ -16,7 +16,7 @@ const FIT_MARGIN_PX = 34;
 /** A picture that is stretched by more than this looks soft. */
 const MOST_STRETCH = 1.7;
 
-export interface Cover {
+export interface CoveredEdges {
   readonly topPx: number;
   readonly rightPx: number;
   readonly bottomPx: number;
@@ -36,7 +36,7 @@ export interface ViewportState {
   readonly widthPx: number;
   readonly heightPx: number;
   /** How much of the canvas lies under controls. */
-  readonly cover: Cover;
+  readonly cover: CoveredEdges;
 }
 
 export type Viewport = StoreApi<ViewportState>;

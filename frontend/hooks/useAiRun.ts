@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { Navigation } from '@/app/routes';
-import { ALLOWANCE_SPENT, hasRunsLeft, NoReply } from '@/services/ai';
-import { messageOf, serverErrorOf } from '@/services/http';
+import { ALLOWANCE_SPENT, hasRunsLeft, NoReply } from '@/services/api/ai';
+import { messageOf, serverErrorOf } from '@/services/api/http';
 import { useAccount } from '@/stores/account';
 import { type Task, useTask } from './useTask';
 

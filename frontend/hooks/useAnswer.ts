@@ -1,8 +1,8 @@
 import { isRecord } from '@planner/plan/schema';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { UNREACHABLE } from '@/services/failures';
-import { http } from '@/services/http';
+import { UNREACHABLE } from '@/services/api/failures';
+import { http } from '@/services/api/http';
 import { useIsOnline } from './useIsOnline';
 
 export interface Answer<Body> {

@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import type { ObjectSchema } from 'yup';
-import { messageOf } from '@/services/http';
+import { messageOf } from '@/services/api/http';
 
 interface FieldProps {
   value: string;
@@ -8,7 +8,7 @@ interface FieldProps {
   onChangeText: (text: string) => void;
 }
 
-export interface Form<Values> {
+export interface FormState<Values> {
   readonly values: Values;
   readonly isBusy: boolean;
   /** What the last submission threw. */
@@ -24,7 +24,7 @@ export function useForm<Values extends Record<keyof Values, string>>(
   initialValues: Values,
   rules: ObjectSchema<object>,
   onSubmit: (values: Values) => Promise<void> | void,
-): Form<Values> {
+): FormState<Values> {
   const formik = useFormik({
     initialValues,
     validationSchema: rules,

@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 import { billing, type Product } from '@/services/billing';
-import { messageOf } from '@/services/http';
+import { messageOf } from '@/services/api/http';
 import { useIsOnline } from './useIsOnline';
 
-interface Listing {
+interface ProductsState {
   readonly products?: readonly Product[];
   readonly failure?: string;
 }
 
 /** What the store sells. It is asked again when the connection comes back. */
-export function useProducts(): Listing & { retry(): void } {
+export function useProducts(): ProductsState & { retry(): void } {
   const isOnline = useIsOnline();
   const [tries, setTries] = useState(0);
-  const [listing, setListing] = useState<Listing>({});
+  const [listing, setListing] = useState<ProductsState>({});
 
   useEffect(() => {
     let isCurrent = true;

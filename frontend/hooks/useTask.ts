@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '@/services/http';
+import { messageOf } from '@/services/api/http';
 
 export interface Task<Name> {
   readonly running?: Name;

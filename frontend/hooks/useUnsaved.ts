@@ -1,6 +1,6 @@
 import type { Unsaved } from '@planner/plan/api';
 import { useEffect } from 'react';
-import { sendWaitingDesigns } from '@/services/gallery';
+import { sendWaitingDesigns } from '@/stores/gallery';
 import { useAccount } from '@/stores/account';
 import { useAnswer } from './useAnswer';
 

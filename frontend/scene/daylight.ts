@@ -3,7 +3,7 @@ import { advance, boxAround, clamp, pointOnWall, times } from '@planner/plan/geo
 import { type Space, spaceAt } from '@planner/plan/layout';
 import type { Opening, Point } from '@planner/plan/model';
 import { METRES_PER_MM } from './MeshBuilder';
-import type { Site } from './site';
+import type { SceneContext } from './sceneContext';
 
 /** Light from the windows across the plan: red is how much, and green and blue the way that it comes from. */
 export interface Daylight {
@@ -28,7 +28,7 @@ const REACH_MM = 7_000;
 /** A window is no point: within about this distance its light hardly grows. */
 const SOFTNESS_MM = 1_500;
 
-export function sourcesOf({ layout, voids }: Site): Source[] {
+export function sourcesOf({ layout, voids }: SceneContext): Source[] {
   return voids.flatMap(({ frame, opening }) => {
     if (opening.type !== 'window') return [];
     const middleMm = opening.offsetMm + opening.widthMm / 2;
@@ -42,7 +42,7 @@ export function sourcesOf({ layout, voids }: Site): Source[] {
 }
 
 /** Bakes the windows' light, which walls stop. It is there to give rooms depth, and claims no compass bearing. */
-export function daylightOf(site: Site, sources: readonly Source[]): Daylight {
+export function daylightOf(site: SceneContext, sources: readonly Source[]): Daylight {
   const { extent, origin } = site;
   const longSideMm = Math.max(extent.maxX - extent.minX, extent.maxY - extent.minY);
   const texelMm = sources.length > 0 ? Math.max(FINEST_TEXEL_MM, longSideMm / MOST_TEXELS_ACROSS) : longSideMm;

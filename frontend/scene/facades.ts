@@ -3,9 +3,9 @@ import { PARALLEL_SINE, ringsOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { type Finish, OUTDOORS } from './finishes';
 import { type Hole, holesIn } from './panels';
-import type { Site } from './site';
+import type { SceneContext } from './sceneContext';
 
-export interface Corner {
+export interface FacadeCorner {
   /** 1 in an inside corner of a right angle or sharper, down to 0 where the wall is straight or bends away. */
   readonly depth: number;
   /** Where lines that run 1 mm off the two faces meet, from the corner. */
@@ -20,8 +20,8 @@ export interface Facade extends Segment {
   /** The direction that it is lit as: its own, but for a hairline step between two walls, which takes theirs. */
   readonly lit: Point;
   readonly lengthMm: number;
-  readonly start: Corner;
-  readonly end: Corner;
+  readonly start: FacadeCorner;
+  readonly end: FacadeCorner;
   readonly holes: readonly Hole[];
   readonly finish: Finish;
 }
@@ -33,9 +33,9 @@ const LEAST_MITRE_SPREAD = 0.4;
 const FULL_SHADE_MM = 250;
 const HAIRLINE_MM = 12;
 
-export const FLAT: Corner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
+export const FLAT: FacadeCorner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
 
-function cornerBetween(before: Point, after: Point, shorterMm: number): Corner {
+function cornerBetween(before: Point, after: Point, shorterMm: number): FacadeCorner {
   const straightness = dot(before, after);
   const spread = Math.max(LEAST_MITRE_SPREAD, 1 + straightness);
   const isInside = cross(before, after) < 0;
@@ -46,7 +46,7 @@ function cornerBetween(before: Point, after: Point, shorterMm: number): Corner {
   };
 }
 
-function facadesOfRing(site: Site, ring: Ring, finish: Finish): Facade[] {
+function facadesOfRing(site: SceneContext, ring: Ring, finish: Finish): Facade[] {
   const count = ring.length;
   const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
   const lengthsMm = ring.map((from, i) => distance(from, ring[(i + 1) % count]));
@@ -70,7 +70,7 @@ function facadesOfRing(site: Site, ring: Ring, finish: Finish): Facade[] {
   });
 }
 
-export function facadesOf(site: Site): Facade[] {
+export function facadesOf(site: SceneContext): Facade[] {
   const { outsides, spaces } = site.layout;
   return [
     ...outsides.flatMap((ring) => facadesOfRing(site, ring, OUTDOORS)),

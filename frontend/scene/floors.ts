@@ -1,22 +1,22 @@
 import type { WallFrame } from '@planner/plan/geometry';
-import { type Layout, remember } from '@planner/plan/layout';
+import { type Layout, memoize } from '@planner/plan/layout';
 import { CEILING, FLOOR_COLOURS, FLOORING, type Flooring } from './finishes';
-import { addLevel, addPatch, bandsOf, type Patch, patchOf } from './levels';
+import { addLevel, addPatch, bandsOf, type Patch, patchOf } from './triangulate';
 import { METRES_PER_MM } from './MeshBuilder';
-import type { Site } from './site';
+import type { SceneContext } from './sceneContext';
 
 export const TERRACE_MM = 1_200;
 /** With more free-standing walls than this, the terrace is filled the quick way. */
 const MOST_SEAMLESS_HOLES = 100;
 
 /** Boards and tiles run along the longest wall, in every room alike, so that they carry on through doorways. */
-const grainOf = remember(({ frames }: Layout) => {
+const grainOf = memoize(({ frames }: Layout) => {
   let longest: Pick<WallFrame, 'along' | 'lengthMm'> = { along: { x: 1, y: 0 }, lengthMm: 0 };
   for (const frame of frames.values()) if (frame.lengthMm > longest.lengthMm) longest = frame;
   return longest.along;
 });
 
-function addFloorPatch({ layout, meshes, origin }: Site, patch: Patch, flooring: Flooring): void {
+function addFloorPatch({ layout, meshes, origin }: SceneContext, patch: Patch, flooring: Flooring): void {
   const grain = grainOf(layout);
   meshes.floors.paint(FLOOR_COLOURS[flooring]);
   addPatch(meshes.floors, patch, 1, ({ x, y }) => {
@@ -28,10 +28,10 @@ function addFloorPatch({ layout, meshes, origin }: Site, patch: Patch, flooring:
 }
 
 /** The floor that runs through an opening. */
-export const addThreshold = (site: Site, patch: Patch): void => addFloorPatch(site, patch, 'boards');
+export const addThreshold = (site: SceneContext, patch: Patch): void => addFloorPatch(site, patch, 'boards');
 
 /** Each room's floor and ceiling, and a terrace round them all. Until a room is closed, the terrace is its floor. */
-export function addFloorsAndCeilings(site: Site): void {
+export function addFloorsAndCeilings(site: SceneContext): void {
   const { layout, meshes, extent, ceilingHeightMm } = site;
   meshes.ceilings.paint(CEILING);
   for (const space of layout.spaces) {

@@ -4,7 +4,7 @@ import { boxAround, directionTo, itemOutline, leftOf, signedAreaMm2 } from '@pla
 import type { PlacedItem, Point } from '@planner/plan/model';
 import { type MeshBuilder, METRES_PER_MM, rgb } from './MeshBuilder';
 import type { Run } from './rays';
-import { modelKey, type Site } from './site';
+import { modelKey, type SceneContext } from './sceneContext';
 
 /** With more items than this, cushions lose their round edges, so that a full floor still fits a phone's memory. */
 const MOST_FINE_ITEMS = 120;
@@ -80,7 +80,7 @@ function addPart(mesh: MeshBuilder, part: Part, place: (point: Point) => Point, 
 }
 
 /** Items that are alike and turned alike are drawn once, and so are the legs and knobs that unlike ones share. */
-function addItem(site: Site, mesh: MeshBuilder, item: PlacedItem): void {
+function addItem(site: SceneContext, mesh: MeshBuilder, item: PlacedItem): void {
   mesh.stamp(`${item.rotationDeg} ${modelKey(item)}`, item, () => {
     const coarse = site.layout.floor.items.length > MOST_FINE_ITEMS;
     const liftMm = elevationMm(item, site.ceilingHeightMm);
@@ -102,7 +102,7 @@ function addItem(site: Site, mesh: MeshBuilder, item: PlacedItem): void {
   });
 }
 
-function boundsOf({ origin, ceilingHeightMm }: Site, item: PlacedItem): Box3 {
+function boundsOf({ origin, ceilingHeightMm }: SceneContext, item: PlacedItem): Box3 {
   const { minX, minY, maxX, maxY } = boxAround(itemOutline(item));
   const liftMm = elevationMm(item, ceilingHeightMm);
   const cornerAt = (x: number, y: number, heightMm: number): Vector3 =>
@@ -111,7 +111,7 @@ function boundsOf({ origin, ceilingHeightMm }: Site, item: PlacedItem): Box3 {
 }
 
 /** Gives where each item lies in the furniture's mesh. Rugs are in a mesh of their own. */
-export function addFurniture(site: Site): Run[] {
+export function addFurniture(site: SceneContext): Run[] {
   const { rugs, furniture } = site.meshes;
   const { items } = site.layout.floor;
   const isFlat = (item: PlacedItem): boolean => elevationMm(item, site.ceilingHeightMm) + item.heightMm <= FLAT_MM;

@@ -1,7 +1,7 @@
 import { BufferGeometry, Float32BufferAttribute, Mesh, Ray, Scene, Sphere, Vector3 } from 'three';
 import { boxAround, indexByBox } from '@planner/plan/geometry';
-import { type Layout, remember } from '@planner/plan/layout';
-import { blocksTheWay, type Hit, type Spot } from '@planner/plan/walking';
+import { type Layout, memoize } from '@planner/plan/layout';
+import { blocksTheWay, type Hit, type Point3 } from '@planner/plan/walking';
 import { daylightOf, type Source, sourcesOf } from './daylight';
 import { facadesOf } from './facades';
 import { addFloorsAndCeilings } from './floors';
@@ -12,7 +12,7 @@ import { materialsFor, noiseTexture } from './materials';
 import { METRES_PER_MM } from './MeshBuilder';
 import { indexTriangles, type RayHit, type Run } from './rays';
 import { addItemShade, addShadeBehind, addWallShade, addWindowLight } from './shade';
-import { type Layer, LAYERS, type Site, siteOf } from './site';
+import { type Layer, LAYERS, type SceneContext, sceneContextOf } from './sceneContext';
 import { addCasing, addGlass, addSkirting, coversOn, footingsOf } from './trim';
 import { addFacade, addWallTops } from './walls';
 
@@ -23,19 +23,20 @@ export const SHELL: readonly Layer[] = ['walls', 'wallTops', 'floors', 'ceilings
 export interface HomeScene {
   readonly scene: Scene;
   /** The first front face, of these layers, that a line of sight meets. */
-  readonly look: (layers: readonly Layer[], eye: Spot, towards: Spot) => Hit | null;
+  readonly look: (layers: readonly Layer[], eye: Point3, towards: Point3) => Hit | null;
   /** Frees what a renderer holds of it. It can be drawn again afterwards. */
   readonly dispose: () => void;
 }
 
-export const toWorld = ({ x, y, heightMm }: Spot): Vector3 => new Vector3(x, heightMm, y).multiplyScalar(METRES_PER_MM);
-export const toSpot = ({ x, y, z }: Vector3, scale = 1 / METRES_PER_MM): Spot => ({
+export const toWorld = ({ x, y, heightMm }: Point3): Vector3 =>
+  new Vector3(x, heightMm, y).multiplyScalar(METRES_PER_MM);
+export const toPoint3 = ({ x, y, z }: Vector3, scale = 1 / METRES_PER_MM): Point3 => ({
   x: x * scale,
   y: z * scale,
   heightMm: y * scale,
 });
 
-function addBuilding(site: Site, windows: readonly Source[]): void {
+function addBuilding(site: SceneContext, windows: readonly Source[]): void {
   addFloorsAndCeilings(site);
   addWallTops(site);
   for (const source of windows) addWindowLight(site, source);
@@ -66,7 +67,7 @@ const skyGeometry = (): BufferGeometry =>
 
 function lookIn(meshes: readonly Mesh[], items: readonly Run[]): HomeScene['look'] {
   // A mesh is indexed when a line of sight first needs it, since most visits measure nothing.
-  const searchOf = remember(({ name, geometry }: Mesh) =>
+  const searchOf = memoize(({ name, geometry }: Mesh) =>
     indexTriangles(geometry, name === 'furniture' ? items : undefined),
   );
   return (layers, eye, towards) => {
@@ -75,14 +76,14 @@ function lookIn(meshes: readonly Mesh[], items: readonly Run[]): HomeScene['look
       const ray = new Ray(toWorld(eye).sub(mesh.position), toWorld(towards).normalize());
       hit = searchOf(mesh)(ray, hit?.distanceM ?? Infinity) ?? hit;
     }
-    return hit && { distanceMm: hit.distanceM / METRES_PER_MM, normal: toSpot(hit.normal, 1), item: hit.item };
+    return hit && { distanceMm: hit.distanceM / METRES_PER_MM, normal: toPoint3(hit.normal, 1), item: hit.item };
   };
 }
 
 const disposing = (parts: readonly { dispose(): void }[]) => (): void => parts.forEach((part) => part.dispose());
 
 export function buildHomeScene(layout: Layout, ceilingHeightMm: number): HomeScene {
-  const site = siteOf(layout, ceilingHeightMm);
+  const site = sceneContextOf(layout, ceilingHeightMm);
   const windows = sourcesOf(site);
   addBuilding(site, windows);
   const items = addFurniture(site);

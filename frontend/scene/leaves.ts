@@ -13,7 +13,7 @@ import {
 import type { Point } from '@planner/plan/model';
 import { JOINERY } from './finishes';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
-import type { Site, Void } from './site';
+import type { SceneContext, Void } from './sceneContext';
 
 const THICKNESS_MM = 40;
 /** A side wall further off than this matters neither to a leaf nor to the trim behind it. */
@@ -40,7 +40,7 @@ export interface Leaf extends Segment {
  * Open at a right angle as on the plan, and wholly behind its jamb. Beside a wall it is as thin as it must be to fit
  * there, and it stops short of a wall that it would swing into.
  */
-function leafOf(site: Site, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
+function leafOf(site: SceneContext, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
   const { hinge: jamb, shut, open } = hung;
   const halfMm = hung.widthMm / 2;
   const middle = advance(jamb, shut, halfMm);
@@ -74,7 +74,7 @@ function leafOf(site: Site, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
   };
 }
 
-export const leavesOf = (site: Site): Leaf[] =>
+export const leavesOf = (site: SceneContext): Leaf[] =>
   site.voids
     .flatMap((cut) => doorLeaves(cut).map((hung) => leafOf(site, cut, hung)))
     .filter(({ widthMm, bottomMm, topMm }) => Math.min(widthMm, topMm - bottomMm) >= SMALLEST_MM);
@@ -93,7 +93,7 @@ function addFace(mesh: MeshBuilder, leaf: Leaf, hinge: Point, tip: Point, normal
   else mesh.quad(hingeFoot, tipFoot, tipTop, hingeTop);
 }
 
-export function addLeaf({ meshes: { leaves } }: Site, leaf: Leaf): void {
+export function addLeaf({ meshes: { leaves } }: SceneContext, leaf: Leaf): void {
   const { from, to, open, shut, thicknessMm, bottomMm, topMm } = leaf;
   const back = times(shut, -1);
   const backFrom = advance(from, back, thicknessMm);

@@ -16,16 +16,16 @@ import type { Point } from '@planner/plan/model';
 import { type Facade, FLAT } from './facades';
 import { CEILING, type Finish, JOINERY } from './finishes';
 import { addThreshold } from './floors';
-import { addLevel, bandsOf, type Patch, patchOfQuad } from './levels';
+import { addLevel, bandsOf, type Patch, patchOfQuad } from './triangulate';
 import { type Hole, holesIn, panelsAround } from './panels';
-import type { Site, Void } from './site';
+import type { SceneContext, Void } from './sceneContext';
 import { addPanels } from './walls';
 
 const BEHIND_MM = ROUNDING_MM + 0.5;
 const REVEAL: Finish = { flooring: 'boards', wall: JOINERY };
 
 /** The stretches of a line that lie in masonry. */
-function buriedStretches(site: Site, { from, to }: Segment): Stretch[] {
+function buriedStretches(site: SceneContext, { from, to }: Segment): Stretch[] {
   const along = directionTo(from, to);
   const lengthMm = distance(from, to);
   const crossingsMm = site
@@ -39,7 +39,14 @@ function buriedStretches(site: Site, { from, to }: Segment): Stretch[] {
     .filter(({ fromMm, toMm }) => site.masonry().covers(advance(from, along, (fromMm + toMm) / 2)));
 }
 
-function addReveal(site: Site, cut: Void, from: Point, to: Point, holes: readonly Hole[], stretch?: Stretch): void {
+function addReveal(
+  site: SceneContext,
+  cut: Void,
+  from: Point,
+  to: Point,
+  holes: readonly Hole[],
+  stretch?: Stretch,
+): void {
   const along = directionTo(from, to);
   const lengthMm = distance(from, to);
   const reveal = { from, to, along, lit: along, lengthMm, start: FLAT, end: FLAT, holes, finish: REVEAL };
@@ -48,7 +55,7 @@ function addReveal(site: Site, cut: Void, from: Point, to: Point, holes: readonl
 }
 
 /** The masonry that an opening lays bare at its sides: its jambs, and any wall that runs on behind it. */
-function addReveals(site: Site, cut: Void): void {
+function addReveals(site: SceneContext, cut: Void): void {
   for (const { from: to, to: from } of edgesOf(cut.outline)) {
     const inwards = leftOf(directionTo(from, to));
     const behind = { from: advance(from, inwards, -BEHIND_MM), to: advance(to, inwards, -BEHIND_MM) };
@@ -64,7 +71,7 @@ function addReveals(site: Site, cut: Void): void {
 }
 
 /** An opening's head and sill, less what its neighbours have taken of them or have drawn already. */
-function addHeadAndSill(site: Site, cut: Void, neighbours: readonly Void[]): void {
+function addHeadAndSill(site: SceneContext, cut: Void, neighbours: readonly Void[]): void {
   const { meshes, ceilingHeightMm } = site;
   const outlineOf = ({ frame, opening }: Void): Ring => openingOutline(frame, opening, ROUNDING_MM);
   const whole = outlineOf(cut);
@@ -89,7 +96,7 @@ function addHeadAndSill(site: Site, cut: Void, neighbours: readonly Void[]): voi
 }
 
 /** For each opening, how many facades it shows on at its whole width, with wall to spare on both sides. */
-function countClearFaces({ voids }: Site, facades: readonly Facade[]): Uint8Array {
+function countClearFaces({ voids }: SceneContext, facades: readonly Facade[]): Uint8Array {
   const counts = new Uint8Array(voids.length);
   for (const { holes, lengthMm } of facades) {
     for (const { fromMm, toMm, cut } of holes) {
@@ -101,7 +108,7 @@ function countClearFaces({ voids }: Site, facades: readonly Facade[]): Uint8Arra
 }
 
 /** The inside of every opening. Most go straight from air to air and touch no other, which leaves nothing to look up. */
-export function addLinings(site: Site, facades: readonly Facade[]): void {
+export function addLinings(site: SceneContext, facades: readonly Facade[]): void {
   const clearFaces = countClearFaces(site, facades);
   for (const cut of site.voids) {
     const { outline } = cut;

@@ -11,7 +11,7 @@ import {
 import type { Daylight } from './daylight';
 import { METRES_PER_MM } from './MeshBuilder';
 import * as shaders from './shaders';
-import type { Layer, Site } from './site';
+import type { Layer, SceneContext } from './sceneContext';
 
 const NOISE_SIZE = 64;
 
@@ -40,7 +40,7 @@ const PAINTED_OVER = { depthFunc: AlwaysDepth };
 export function materialsFor(
   daylight: Daylight,
   noise: DataTexture,
-  { ceilingHeightMm, extent }: Site,
+  { ceilingHeightMm, extent }: SceneContext,
 ): Record<Layer | 'sky', ShaderMaterial> {
   const material = (fragmentShader: string, rest?: ShaderMaterialParameters, contrast = 0): ShaderMaterial =>
     new ShaderMaterial({

@@ -1,6 +1,6 @@
 import { boxAround, distance, mmAlong, mmLeftOf, type Segment, type Stretch } from '@planner/plan/geometry';
 import { ROUNDING_MM } from '@planner/plan/layout';
-import type { Site, Void } from './site';
+import type { SceneContext, Void } from './sceneContext';
 
 /** An upright rectangle on a line: from and to are measured along it. */
 export interface Panel extends Stretch {
@@ -33,7 +33,7 @@ function narrow(shares: Shares, start: number, end: number, low: number, high: n
 }
 
 /** Where openings empty the upright plane on a line, whichever walls they belong to. */
-export function holesIn({ voids, voidsNear }: Site, { from, to }: Segment): Hole[] {
+export function holesIn({ voids, voidsNear }: SceneContext, { from, to }: Segment): Hole[] {
   const holes: Hole[] = [];
   if (voids.length === 0) return holes;
   const lengthMm = distance(from, to);

@@ -1,6 +1,6 @@
 import { Box3, type BufferGeometry, type Ray, Sphere, Triangle, Vector3 } from 'three';
 import { type Box, boxAround, indexByBox } from '@planner/plan/geometry';
-import { remember } from '@planner/plan/layout';
+import { memoize } from '@planner/plan/layout';
 import type { PlacedItem } from '@planner/plan/model';
 
 export interface RayHit {
@@ -70,7 +70,7 @@ const fromAbove = (a: Vector3, b: Vector3): Box =>
 export function indexTriangles(geometry: BufferGeometry, items?: readonly Run[]): RaySearch {
   const positions = geometry.getAttribute('position').array;
   const indices = geometry.getIndex()?.array ?? [];
-  const split = remember(({ firstIndex, endIndex }: Pick<Run, 'firstIndex' | 'endIndex'>): Run[] => {
+  const split = memoize(({ firstIndex, endIndex }: Pick<Run, 'firstIndex' | 'endIndex'>): Run[] => {
     const parts: Run[] = [];
     for (let next = firstIndex; next < endIndex; next = parts[parts.length - 1].endIndex) {
       parts.push(runFrom(positions, indices, next, endIndex));

@@ -5,9 +5,9 @@ import type { PlacedItem, Point } from '@planner/plan/model';
 import type { Source } from './daylight';
 import { type Facade, mitredOff, offFacade } from './facades';
 import { OUTDOORS } from './finishes';
-import { addPatch, bandsOf } from './levels';
+import { addPatch, bandsOf } from './triangulate';
 import { type Panel, panelsAround } from './panels';
-import type { Site } from './site';
+import type { SceneContext } from './sceneContext';
 
 // A patch carries its strength as its red, a green of 1 if it is light and not shade, and four fades, each from 0 at an edge to 1 at full strength.
 
@@ -22,7 +22,7 @@ const DOORWAY_FADE_MM = 200;
 
 /** The dusk that gathers where a wall meets the floor and the ceiling. */
 export function addWallShade(
-  { meshes: { shade }, ceilingHeightMm }: Site,
+  { meshes: { shade }, ceilingHeightMm }: SceneContext,
   facade: Facade,
   footings: readonly Panel[],
 ): void {
@@ -59,7 +59,7 @@ export function addWallShade(
 }
 
 /** The soft shadow that sets an item on the floor. */
-export function addItemShade({ meshes: { shade } }: Site, item: PlacedItem): void {
+export function addItemShade({ meshes: { shade } }: SceneContext, item: PlacedItem): void {
   const { blurMm, spreadMm, strength } = UNDER_ITEM;
   const widthMm = item.widthMm + 2 * spreadMm;
   const depthMm = item.depthMm + 2 * spreadMm;
@@ -75,7 +75,7 @@ export function addItemShade({ meshes: { shade } }: Site, item: PlacedItem): voi
 }
 
 /** The shadow round an item on a wall that it stands against. */
-export function addShadeBehind(site: Site, item: PlacedItem, facadesNear: BoxSearch<Facade>): void {
+export function addShadeBehind(site: SceneContext, item: PlacedItem, facadesNear: BoxSearch<Facade>): void {
   const { wallShade } = site.meshes;
   const { withinMm, offWallMm, blurMm, spreadMm, strength } = BEHIND_ITEM;
   const outline = itemOutline(item);
@@ -132,7 +132,7 @@ function solidHeightMm(parts: readonly Part[], item: PlacedItem, isSideOn: boole
 
 /** The soft pool of light that a window lays on the floor of its room. */
 export function addWindowLight(
-  { meshes: { shade }, ceilingHeightMm }: Site,
+  { meshes: { shade }, ceilingHeightMm }: SceneContext,
   { at, inwards, opening, space }: Source,
 ): void {
   const { slant, blurMm, strength } = WINDOW_LIGHT;

@@ -6,7 +6,7 @@ import { JOINERY, OUTDOORS } from './finishes';
 import type { Leaf } from './leaves';
 import type { MeshBuilder } from './MeshBuilder';
 import { type Hole, holesIn, type Panel, panelsAround } from './panels';
-import type { Site, Void } from './site';
+import type { SceneContext, Void } from './sceneContext';
 
 // All trim lies beside an opening and never in it, so that the opening keeps the size that was measured.
 const SKIRTING = { heightMm: 90, proudMm: 12 };
@@ -20,12 +20,12 @@ export const footingsOf = ({ lengthMm }: Facade, gaps: readonly Panel[]): Panel[
   );
 
 /** The part of a facade that a door leaf covers, and how far off it the leaf's face is. */
-export interface Cover extends Panel {
+export interface CoveredStretch extends Panel {
   readonly offMm: number;
 }
 
 /** Finds where door leaves lie so close to a facade that its trim could come through them. */
-export function coversOn(leaves: readonly Leaf[]): (facade: Facade) => Cover[] {
+export function coversOn(leaves: readonly Leaf[]): (facade: Facade) => CoveredStretch[] {
   const close = leaves.filter(({ spareMm }) => spareMm <= SILL.proudMm);
   if (close.length === 0) return () => [];
   const near = indexByBox(close, ({ from, to }) => boxAround([from, to], SILL.proudMm));
@@ -44,7 +44,7 @@ const isParallel = ({ along }: Facade, { frame }: Void): boolean =>
   Math.abs(cross(along, frame.along)) <= PARALLEL_SINE;
 
 /** Where a facade slants into another wall, trim that stands so far proud of it may reach an opening in that wall. */
-function gapsAtFront(site: Site, facade: Facade, proudMm: number): Panel[] {
+function gapsAtFront(site: SceneContext, facade: Facade, proudMm: number): Panel[] {
   const { start, end, holes, lengthMm } = facade;
   if (!start.isAcute && !end.isAcute && holes.every(({ cut }) => isParallel(facade, cut))) return [];
   return [0.25, 0.5, 0.75, 1].flatMap((share) => {
@@ -53,7 +53,12 @@ function gapsAtFront(site: Site, facade: Facade, proudMm: number): Panel[] {
   });
 }
 
-export function addSkirting(site: Site, facade: Facade, footings: readonly Panel[], covers: readonly Cover[]): void {
+export function addSkirting(
+  site: SceneContext,
+  facade: Facade,
+  footings: readonly Panel[],
+  covers: readonly CoveredStretch[],
+): void {
   if (facade.finish === OUTDOORS || facade.finish.tiledWalls) return;
   const { trim } = site.meshes;
   const gaps = [
@@ -101,7 +106,7 @@ function addBoards(trim: MeshBuilder, facade: Facade, boards: readonly Panel[], 
 }
 
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
-export function addCasing(site: Site, facade: Facade, hole: Hole, covers: readonly Cover[]): void {
+export function addCasing(site: SceneContext, facade: Facade, hole: Hole, covers: readonly CoveredStretch[]): void {
   const { ceilingHeightMm } = site;
   const { trim } = site.meshes;
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;
@@ -148,7 +153,7 @@ export function addCasing(site: Site, facade: Facade, hole: Hole, covers: readon
 }
 
 /** One clear pane halfway through the wall. A door that overlaps the window takes its share away. */
-export function addGlass(site: Site, { frame, opening, topMm }: Void): void {
+export function addGlass(site: SceneContext, { frame, opening, topMm }: Void): void {
   const { glass } = site.meshes;
   const { widthMm, sillMm } = opening;
   const from = pointOnWall(frame, opening.offsetMm, (frame.leftMm - frame.rightMm) / 2);

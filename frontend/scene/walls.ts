@@ -1,10 +1,10 @@
 import { solidsWithout } from '@planner/plan/layout';
 import type { Facade } from './facades';
 import { WALL_TOP } from './finishes';
-import { addLevel, bandsOf } from './levels';
+import { addLevel, bandsOf } from './triangulate';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
 import { insertInOrder, type Panel, panelsAround } from './panels';
-import { OVERRUN_MM, type Site } from './site';
+import { OVERRUN_MM, type SceneContext } from './sceneContext';
 
 /** How far from a corner its shade is taken to start where the corner is not an inside one, so that none shows. */
 const UNSHADED_M = 3;
@@ -53,12 +53,12 @@ export function addPanels(mesh: MeshBuilder, facade: Facade, panels: readonly Pa
   }
 }
 
-export function addFacade({ meshes, ceilingHeightMm }: Site, facade: Facade): void {
+export function addFacade({ meshes, ceilingHeightMm }: SceneContext, facade: Facade): void {
   const whole = { fromMm: 0, toMm: facade.lengthMm, bottomMm: -OVERRUN_MM, topMm: ceilingHeightMm + OVERRUN_MM };
   addPanels(meshes.walls, facade, panelsAround(whole, facade.holes));
 }
 
-export function addWallTops({ layout, voids, ceilingHeightMm, meshes }: Site): void {
+export function addWallTops({ layout, voids, ceilingHeightMm, meshes }: SceneContext): void {
   const fullHeight = voids.filter(({ topMm }) => topMm > ceilingHeightMm);
   meshes.wallTops.paint(WALL_TOP);
   addLevel(meshes.wallTops, bandsOf(solidsWithout(layout, fullHeight)), ceilingHeightMm + OVERRUN_MM, 1);

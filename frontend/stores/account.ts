@@ -1,10 +1,10 @@
 import type { SignedIn, User } from '@planner/plan/api';
 import { isRecord } from '@planner/plan/schema';
 import { create } from 'zustand';
-import { UNREACHABLE } from '@/services/failures';
-import { http, sendAs } from '@/services/http';
-import { keystore } from '@/services/keystore';
-import { notify } from '@/services/notices';
+import { UNREACHABLE } from '@/services/api/failures';
+import { http, sendAs } from '@/services/api/http';
+import { keystore } from '@/services/device/keystore';
+import { notify } from '@/services/device/notices';
 import { parsedOrNothing } from '@/services/sync';
 
 /** The token and its user are one record, so one account's designs can never go out under another's token. */

@@ -1,5 +1,5 @@
 import type * as OnPhone from './browserInput';
-import { type Keys, STILL } from './Stroller';
+import { type Keys, STILL } from './WalkController';
 
 const ZOOM_PER_WHEEL_PX = 0.0015;
 

@@ -10,7 +10,7 @@ import {
   toRadians,
 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { verticalFovFor, type View, type Viewport } from './view';
+import { verticalFovFor, type View, type ScreenSize } from './view';
 
 /** A camera that circles a point of the plan. */
 export interface Orbit extends Point {
@@ -21,10 +21,10 @@ export interface Orbit extends Point {
 }
 
 /** What is orbited, and on what screen. */
-export interface Subject {
+export interface OrbitTarget {
   readonly extent: Box;
   readonly ceilingHeightMm: number;
-  readonly viewport: Viewport;
+  readonly viewport: ScreenSize;
 }
 
 /** Steep enough to see over the walls into each room, and turned just enough to show their height. */
@@ -39,11 +39,11 @@ const MARGIN_PT = { side: 14, end: 60 };
 
 export const openingOrbit = (extent: Box): Orbit => ({ ...centreOfBox(extent), ...OPENING });
 
-const fovDeg = (viewport: Viewport): number => Math.max(NARROW_FOV_DEG, verticalFovFor(NARROW_FOV_DEG, viewport));
-const focalPt = (viewport: Viewport): number => viewport.heightPt / 2 / Math.tan(toRadians(fovDeg(viewport) / 2));
+const fovDeg = (viewport: ScreenSize): number => Math.max(NARROW_FOV_DEG, verticalFovFor(NARROW_FOV_DEG, viewport));
+const focalPt = (viewport: ScreenSize): number => viewport.heightPt / 2 / Math.tan(toRadians(fovDeg(viewport) / 2));
 
 /** The distance from which the opening view shows every corner of the plan, at floor and at ceiling. */
-function fittingMm({ extent, ceilingHeightMm, viewport }: Subject): number {
+function fittingMm({ extent, ceilingHeightMm, viewport }: OrbitTarget): number {
   const forwards = directionAt(OPENING.headingDeg);
   const tilt = directionAt(OPENING.tiltDeg);
   const acrossSlope = Math.max(1, viewport.widthPt / 2 - MARGIN_PT.side) / focalPt(viewport);
@@ -62,7 +62,7 @@ function fittingMm({ extent, ceilingHeightMm, viewport }: Subject): number {
   return Math.max(NEAREST_MM, ...distancesMm);
 }
 
-export function orbitView(orbit: Orbit, subject: Subject): View {
+export function orbitView(orbit: Orbit, subject: OrbitTarget): View {
   const distanceMm = fittingMm(subject) * orbit.zoom;
   const tilt = directionAt(orbit.tiltDeg);
   return {
@@ -81,7 +81,7 @@ export const turnedOrbit = (orbit: Orbit, dragPt: Point): Orbit => ({
 });
 
 /** Zooms by a factor and slides the plan along with the fingers, but never out of sight. */
-export function pinchedOrbit(orbit: Orbit, subject: Subject, factor: number, slidePt: Point): Orbit {
+export function pinchedOrbit(orbit: Orbit, subject: OrbitTarget, factor: number, slidePt: Point): Orbit {
   const { extent, viewport } = subject;
   const wholeMm = fittingMm(subject);
   const mmPerPt = (wholeMm * orbit.zoom) / focalPt(viewport);

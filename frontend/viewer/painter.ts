@@ -1,7 +1,7 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import Renderer from 'expo-three/build/Renderer';
 import { Platform } from 'react-native';
-import type { Painter } from './Tour';
+import type { Painter } from './ViewerSession';
 
 /** Older Expo Go builds derive their WebGL 2 context from WebGL 1's class, and three refuses it on sight of that. */
 function rendererOn(gl: ExpoWebGLRenderingContext): Renderer {

@@ -1,18 +1,18 @@
 import { type PerspectiveCamera, Vector3, Vector4 } from 'three';
 import { type Box, centreOfBox, distance, toDegrees, toRadians, turnDeg } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import type { Spot } from '@planner/plan/walking';
+import type { Point3 } from '@planner/plan/walking';
 import { TERRACE_MM } from '@/scene/floors';
-import { toSpot, toWorld } from '@/scene/home';
+import { toPoint3, toWorld } from '@/scene/home';
 import { METRES_PER_MM } from '@/scene/MeshBuilder';
 
-export interface Viewport {
+export interface ScreenSize {
   readonly widthPt: number;
   readonly heightPt: number;
 }
 
 /** Where the camera is and how it is turned. It has no roll. */
-export interface View extends Spot {
+export interface View extends Point3 {
   readonly headingDeg: number;
   readonly pitchDeg: number;
   readonly verticalFovDeg: number;
@@ -24,10 +24,10 @@ const PORTRAIT_ACROSS_FOV_DEG = 55;
 const NEAREST_MM = 100;
 
 /** The upright angle of a lens that spans this angle across the screen. */
-export const verticalFovFor = (acrossDeg: number, { widthPt, heightPt }: Viewport): number =>
+export const verticalFovFor = (acrossDeg: number, { widthPt, heightPt }: ScreenSize): number =>
   2 * toDegrees(Math.atan((Math.tan(toRadians(acrossDeg / 2)) * heightPt) / widthPt));
 
-export const walkFovDeg = (viewport: Viewport): number =>
+export const walkFovDeg = (viewport: ScreenSize): number =>
   Math.max(LANDSCAPE_VERTICAL_FOV_DEG, verticalFovFor(PORTRAIT_ACROSS_FOV_DEG, viewport));
 
 export function viewBetween(from: View, to: View, share: number): View {
@@ -43,7 +43,13 @@ export function viewBetween(from: View, to: View, share: number): View {
 }
 
 /** Points a camera, with its near and far planes as tight round the plan as they can be: Android has 16 bits of depth. */
-export function aimCamera(camera: PerspectiveCamera, view: View, viewport: Viewport, extent: Box, topMm: number): void {
+export function aimCamera(
+  camera: PerspectiveCamera,
+  view: View,
+  viewport: ScreenSize,
+  extent: Box,
+  topMm: number,
+): void {
   const centre = centreOfBox(extent);
   const reachMm = distance(view, centre) + distance(centre, { x: extent.minX, y: extent.minY }) + 2 * TERRACE_MM;
   camera.position.copy(toWorld(view));
@@ -57,9 +63,9 @@ export function aimCamera(camera: PerspectiveCamera, view: View, viewport: Viewp
 }
 
 /** The unit direction in which a point of the screen looks. */
-export function sightThrough(camera: PerspectiveCamera, { widthPt, heightPt }: Viewport, { x, y }: Point): Spot {
+export function sightThrough(camera: PerspectiveCamera, { widthPt, heightPt }: ScreenSize, { x, y }: Point): Point3 {
   const far = new Vector3((2 * x) / widthPt - 1, 1 - (2 * y) / heightPt, 1).unproject(camera);
-  return toSpot(far.sub(camera.position).normalize(), 1);
+  return toPoint3(far.sub(camera.position).normalize(), 1);
 }
 
 /** The part of a line that is in the picture, in points, and whether each end is the line's own. */
@@ -70,7 +76,12 @@ export interface LineOnScreen {
   readonly showsTo: boolean;
 }
 
-export function lineOnScreen(camera: PerspectiveCamera, viewport: Viewport, from: Spot, to: Spot): LineOnScreen | null {
+export function lineOnScreen(
+  camera: PerspectiveCamera,
+  viewport: ScreenSize,
+  from: Point3,
+  to: Point3,
+): LineOnScreen | null {
   const [start, end] = [from, to].map((spot) =>
     new Vector4(...toWorld(spot).toArray(), 1)
       .applyMatrix4(camera.matrixWorldInverse)

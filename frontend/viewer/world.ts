@@ -1,23 +1,23 @@
 import type { Box } from '@planner/plan/geometry';
 import type { Layout } from '@planner/plan/layout';
-import { extentOf, type Marks, marksOf, type Obstacles, obstaclesOf } from '@planner/plan/walking';
+import { extentOf, type TapeTargets, tapeTargetsOf, type Obstacles, obstaclesOf } from '@planner/plan/walking';
 import { buildHomeScene, type HomeScene } from '@/scene/home';
-import type { Subject } from './orbit';
-import type { Viewport } from './view';
+import type { OrbitTarget } from './orbit';
+import type { ScreenSize } from './view';
 
 /** All that a tour derives from one state of its floor. */
-export interface World extends Subject {
+export interface World extends OrbitTarget {
   readonly layout: Layout;
   readonly extent: Box;
   readonly home: HomeScene;
   /** Orbit needs neither of these, so each is worked out when it is first asked for. */
   readonly obstacles: () => Obstacles;
-  readonly marks: () => Marks;
+  readonly marks: () => TapeTargets;
 }
 
-export function worldOf(layout: Layout, ceilingHeightMm: number, viewport: Viewport): World {
+export function worldOf(layout: Layout, ceilingHeightMm: number, viewport: ScreenSize): World {
   let obstacles: Obstacles | undefined;
-  let marks: Marks | undefined;
+  let marks: TapeTargets | undefined;
   return {
     layout,
     ceilingHeightMm,
@@ -25,6 +25,6 @@ export function worldOf(layout: Layout, ceilingHeightMm: number, viewport: Viewp
     extent: extentOf(layout),
     home: buildHomeScene(layout, ceilingHeightMm),
     obstacles: () => (obstacles ??= obstaclesOf(layout)),
-    marks: () => (marks ??= marksOf(layout, ceilingHeightMm)),
+    marks: () => (marks ??= tapeTargetsOf(layout, ceilingHeightMm)),
   };
 }

@@ -8,10 +8,10 @@ import { parseDesign } from '../src/schema';
 import {
   blocksTheWay,
   clearanceAt,
-  isFreeSpot,
+  isFreePoint,
   landingPose,
   letsThrough,
-  nearestFreeSpot,
+  nearestFreePoint,
   obstaclesOf,
   resumePose,
   startPose,
@@ -127,7 +127,7 @@ describe('the walker', () => {
       const items = floor.items.filter(blocksTheWay).map(itemOutline);
       const edges = [...walls, ...items].flatMap(edgesOf);
       const isInHall = ({ x, y }) => x > -500 && y > -500 && x < HALL_MM.width + 500 && y < HALL_MM.depth + 500;
-      let at = nearestFreeSpot(obstacles, from);
+      let at = nearestFreePoint(obstacles, from);
       const startedInHall = isInHall(at);
       const isClear = () =>
         walls.filter((ring) => ringContains(ring, at)).length % 2 === 0 &&
@@ -181,7 +181,7 @@ describe('a walk starts', () => {
     ['a cupboard too small to stand in', floorOf(rectangle(390, 390))],
   ])('on free floor in %s', (_, floor) => {
     const obstacles = obstaclesIn(floor);
-    expect(isFreeSpot(obstacles, startPose(obstacles))).toBe(true);
+    expect(isFreePoint(obstacles, startPose(obstacles))).toBe(true);
   });
 
   test('where it was left, or as near as an edit allows', () => {
@@ -192,7 +192,7 @@ describe('a walk starts', () => {
   });
 
   test('in the same room when a wardrobe is put on the spot, although the garden is nearer', () => {
-    const { y } = nearestFreeSpot(room([itemAt(2000, 500, { widthMm: 4000 })]), { x: 2000, y: 200 });
+    const { y } = nearestFreePoint(room([itemAt(2000, 500, { widthMm: 4000 })]), { x: 2000, y: 200 });
     expect(y).toBeGreaterThanOrEqual(1200);
   });
 

@@ -1,6 +1,6 @@
 import { deriveLayout } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
-import type { Spot } from '@planner/plan/walking';
+import type { Point3 } from '@planner/plan/walking';
 import { buildHomeScene, type HomeScene, SHELL } from '@/scene/home';
 
 type Triple = [x: number, y: number, heightMm: number];
@@ -11,7 +11,7 @@ interface Question {
   rays: { from: Triple; towards: Triple }[];
 }
 
-const spotOf = ([x, y, heightMm]: Triple): Spot => ({ x, y, heightMm });
+const spotOf = ([x, y, heightMm]: Triple): Point3 => ({ x, y, heightMm });
 
 export const sceneOf = ({ floor, ceilingHeightMm }: Question): HomeScene =>
   buildHomeScene(deriveLayout(floor), ceilingHeightMm);

@@ -1,6 +1,6 @@
 import { deriveLayout } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
-import { nearestFreeSpot, obstaclesOf, stepWalker } from '@planner/plan/walking';
+import { nearestFreePoint, obstaclesOf, stepWalker } from '@planner/plan/walking';
 
 interface Question {
   floor: Floor;
@@ -10,7 +10,7 @@ interface Question {
 
 export function walk({ floor, from, moves }: Question): object {
   const obstacles = obstaclesOf(deriveLayout(floor));
-  let position = nearestFreeSpot(obstacles, { x: from[0], y: from[1] });
+  let position = nearestFreePoint(obstacles, { x: from[0], y: from[1] });
   for (const { stick, seconds, fps } of moves) {
     for (let frame = 0; frame < seconds * fps; frame++) {
       position = stepWalker(

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { AI_TIME_LIMIT_MS } from '@planner/plan/model';
 import { admit } from './admit';
-import { openLane } from './lane';
+import { createJobQueue } from './jobQueue';
 import { asJpeg, imageOf, inColour, pixelsOf } from './pixels';
 import { redesignWith } from './redesign';
 import { WorkThread } from './thread';
@@ -24,7 +24,7 @@ export function startImaging({
   workerFile = join(__dirname, 'imaging-worker.js'),
 }: ImagingSettings = {}): Imaging {
   const thread = new WorkThread(workerFile);
-  const uploads = openLane(UPLOADS_AT_ONCE, UPLOADS_THAT_MAY_WAIT);
+  const uploads = createJobQueue(UPLOADS_AT_ONCE, UPLOADS_THAT_MAY_WAIT);
 
   return {
     redesigner: diffusionUrl ? 'generator' : 'preview',

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { openLane } from './lane';
+import { createJobQueue } from './jobQueue';
 import { ImagingError } from './types';
 import type { Reply, Tasks } from './worker';
 
@@ -8,7 +8,7 @@ const JOBS_THAT_MAY_WAIT = 4;
 
 /** The worker thread, with the short queue in front of it. */
 export class WorkThread {
-  private readonly lane = openLane(1, JOBS_THAT_MAY_WAIT);
+  private readonly lane = createJobQueue(1, JOBS_THAT_MAY_WAIT);
   private readonly closing = new AbortController();
   private worker: Worker;
 

@@ -2,7 +2,7 @@
 import type { Box, Ring } from '@planner/plan/geometry';
 import openCv, { type Mat } from '@techstark/opencv-js';
 import type { Pixels } from './types';
-import { blankLike, type Plane } from './plane';
+import { blankLike, type GrayImage } from './grayImage';
 
 let cv: typeof openCv;
 
@@ -22,13 +22,13 @@ function owning<T>(work: (own: Own) => T): T {
   }
 }
 
-function matOf({ data, width, height }: Plane): Mat {
+function matOf({ data, width, height }: GrayImage): Mat {
   const mat = new cv.Mat(height, width, data.length === width * height ? cv.CV_8UC1 : cv.CV_8UC3);
   mat.data.set(data);
   return mat;
 }
 
-function filtered<Image extends Plane>(image: Image, filter: (from: Mat, to: Mat, own: Own) => void): Image {
+function filtered<Image extends GrayImage>(image: Image, filter: (from: Mat, to: Mat, own: Own) => void): Image {
   return owning((own) => {
     const to = own(new cv.Mat());
     filter(own(matOf(image)), to, own);
@@ -36,30 +36,30 @@ function filtered<Image extends Plane>(image: Image, filter: (from: Mat, to: Mat
   });
 }
 
-export function greyOf(photo: Pixels): Plane {
+export function greyOf(photo: Pixels): GrayImage {
   const { data, width, height } = filtered(photo, (from, to) => cv.cvtColor(from, to, cv.COLOR_RGB2GRAY));
   return { data, width, height };
 }
 
-export const resized = <Image extends Plane>(image: Image, width: number, height: number): Image =>
+export const resized = <Image extends GrayImage>(image: Image, width: number, height: number): Image =>
   filtered(image, (from, to) => {
     const size = new cv.Size(Math.max(1, Math.round(width)), Math.max(1, Math.round(height)));
     cv.resize(from, to, size, 0, 0, width < image.width ? cv.INTER_AREA : cv.INTER_CUBIC);
   });
 
-export function withLongEdge<Image extends Plane>(image: Image, longEdgePx: number): Image {
+export function withLongEdge<Image extends GrayImage>(image: Image, longEdgePx: number): Image {
   const factor = longEdgePx / Math.max(image.width, image.height);
   return resized(image, image.width * factor, image.height * factor);
 }
 
-export const blurred = (plane: Plane, sigmaPx: number): Plane =>
+export const blurred = (plane: GrayImage, sigmaPx: number): GrayImage =>
   filtered(plane, (from, to) => cv.GaussianBlur(from, to, new cv.Size(0, 0), sigmaPx));
 
 type Shape = 'round' | 'square';
 
 const morphed =
   (operation: 'MORPH_OPEN' | 'MORPH_CLOSE' | 'MORPH_DILATE') =>
-  (plane: Plane, acrossPx: number, shape: Shape = 'square'): Plane =>
+  (plane: GrayImage, acrossPx: number, shape: Shape = 'square'): GrayImage =>
     filtered(plane, (from, to, own) => {
       // An even kernel would shift the picture.
       const odd = 2 * Math.floor(acrossPx / 2) + 1;
@@ -77,7 +77,7 @@ export const closed = morphed('MORPH_CLOSE');
 export const grown = morphed('MORPH_DILATE');
 
 /** The parts of a mask that run this far along a row or a column. */
-export const longRunsIn = (mask: Plane, lengthPx: number): Plane =>
+export const longRunsIn = (mask: GrayImage, lengthPx: number): GrayImage =>
   filtered(mask, (from, to, own) => {
     const odd = 2 * Math.floor(lengthPx / 2) + 1;
     const [inRows, inColumns] = [new cv.Size(odd, 1), new cv.Size(1, odd)].map((size) => {
@@ -88,11 +88,11 @@ export const longRunsIn = (mask: Plane, lengthPx: number): Plane =>
     cv.bitwise_or(inRows, inColumns, to);
   });
 
-export const splitByOtsu = (plane: Plane): Plane =>
+export const splitByOtsu = (plane: GrayImage): GrayImage =>
   filtered(plane, (from, to) => cv.threshold(from, to, 0, 1, cv.THRESH_BINARY + cv.THRESH_OTSU));
 
 /** For each pixel of a mask, how far it is to the nearest pixel outside. */
-export const depthsIn = (mask: Plane): Float32Array =>
+export const depthsIn = (mask: GrayImage): Float32Array =>
   owning((own) => {
     const depths = own(new cv.Mat());
     cv.distanceTransform(own(matOf(mask)), depths, cv.DIST_L2, 5);
@@ -109,10 +109,10 @@ export interface Blots {
   readonly blots: Blot[];
   /** Each pixel's blot; 0 is the background. */
   readonly labels: Int32Array;
-  readonly mask: Plane;
+  readonly mask: GrayImage;
 }
 
-export const blotsIn = (mask: Plane): Blots =>
+export const blotsIn = (mask: GrayImage): Blots =>
   owning((own) => {
     const [labels, stats, centres] = [own(new cv.Mat()), own(new cv.Mat()), own(new cv.Mat())];
     const count = cv.connectedComponentsWithStats(own(matOf(mask)), labels, stats, centres, 8);
@@ -124,7 +124,7 @@ export const blotsIn = (mask: Plane): Blots =>
     return { blots, labels: labels.data32S.slice(), mask };
   });
 
-export function maskOfBlots({ blots, labels, mask }: Blots, isKept: (blot: Blot) => boolean): Plane {
+export function maskOfBlots({ blots, labels, mask }: Blots, isKept: (blot: Blot) => boolean): GrayImage {
   const table = Uint8Array.from([0, ...blots.map((blot) => +isKept(blot))]);
   const kept = blankLike(mask);
   for (let i = 0; i < labels.length; i++) kept.data[i] = table[labels[i]];
@@ -132,14 +132,14 @@ export function maskOfBlots({ blots, labels, mask }: Blots, isKept: (blot: Blot)
 }
 
 /** The parts of a mask that reach the picture's edge. */
-export const partsAtEdge = (mask: Plane): Plane =>
+export const partsAtEdge = (mask: GrayImage): GrayImage =>
   maskOfBlots(
     blotsIn(mask),
     ({ minX, minY, maxX, maxY }) => minX === 0 || minY === 0 || maxX === mask.width || maxY === mask.height,
   );
 
 /** The mask's outlines through the centres of its edge pixels. The mask lies to the left of every edge. */
-export const outlinesOf = (mask: Plane, tolerancePx: number, shape: 'exact' | 'convex' = 'exact'): Ring[] =>
+export const outlinesOf = (mask: GrayImage, tolerancePx: number, shape: 'exact' | 'convex' = 'exact'): Ring[] =>
   owning((own) => {
     const contours = own(new cv.MatVector());
     const simple = own(new cv.Mat());
@@ -169,7 +169,7 @@ export const homographyOf = (from: Ring, to: Ring): number[] =>
   ]);
 
 /** Stretches four corners, clockwise from the top left, over a new picture. Beyond the old one it is white. */
-export function unwarped<Image extends Plane>(image: Image, corners: Ring, width: number, height: number): Image {
+export function unwarped<Image extends GrayImage>(image: Image, corners: Ring, width: number, height: number): Image {
   const frame = [0, 1, 2, 3].map((i) => ({ x: i === 1 || i === 2 ? width : 0, y: i > 1 ? height : 0 }));
   return filtered(image, (from, to, own) => {
     const matrix = own(cv.matFromArray(3, 3, cv.CV_64F, homographyOf(corners, frame)));

@@ -1,5 +1,5 @@
-import { measuredFaces, toPixels } from '@planner/plan/drawing';
-import { layoutOf, roomOf, settled } from '@planner/plan/layout';
+import { toPixels } from '@planner/plan/drawing';
+import { layoutOf, measuredFaces, roomOf, settled } from '@planner/plan/layout';
 import { type Design, emptyFloor, type Floor, newDesign, type Point, type Units } from '@planner/plan/model';
 import { formatArea } from '@planner/plan/units';
 import { chooseTool } from '@/editor/commands';
@@ -10,7 +10,7 @@ import { type KeyPress, pressKey } from '@/editor/keys';
 import { labelsOnShow } from '@/editor/labels';
 import { type Editor, floorIn, type ToolName } from '@/editor/state';
 import { Touches } from '@/editor/touches';
-import { createEditor } from '@/stores/editor';
+import { createEditor } from '@/editor/store';
 
 export type Pair = readonly [x: number, y: number];
 

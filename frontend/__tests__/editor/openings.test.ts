@@ -1,5 +1,5 @@
 import { setCeilingHeight } from '@planner/plan/edits';
-import { undo } from '@/stores/editor';
+import { undo } from '@/editor/store';
 import { floorOf, openingIn, rectangle, wallBetween } from '../../../plan/tests/floors';
 import { Desk, deskWithRoom } from './desk';
 

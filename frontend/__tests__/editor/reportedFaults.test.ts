@@ -6,7 +6,7 @@ import { isRefusal } from '@planner/plan/model';
 import { parseDesign } from '@planner/plan/schema';
 import { placeItem } from '@/editor/commands';
 import { closePanel } from '@/editor/entry';
-import { editFloor, saveUnits, undo } from '@/stores/editor';
+import { editFloor, saveUnits, undo } from '@/editor/store';
 import { floorOf, openingIn, rectangle, wallBetween } from '../../../plan/tests/floors';
 import { Desk, deskWithRoom } from './desk';
 

@@ -1,7 +1,7 @@
 import { floorOf, rectangle } from '../../../plan/tests/floors';
 import { facesOf } from '@planner/plan/layout';
 import { contentsOf, placesOf } from '@/editor/contents';
-import { undo } from '@/stores/editor';
+import { undo } from '@/editor/store';
 import { Desk, deskWithRoom } from './desk';
 
 /** Each room's different inside lengths, such as `3000 4000`. */

@@ -1,5 +1,5 @@
 import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
-import { undo } from '@/stores/editor';
+import { undo } from '@/editor/store';
 import { floorOf, rectangle } from '../../../plan/tests/floors';
 import { Desk } from './desk';
 

@@ -11,14 +11,14 @@ import { labelsOnShow } from '@/editor/labels';
 import {
   editDesign,
   editFloor,
-  follow,
+  adoptDesign,
   readOnlyReason,
   redo,
   saveUnits,
   showFloor,
   undo,
   UNDO_STEPS,
-} from '@/stores/editor';
+} from '@/editor/store';
 import { floorOf, rectangle, wallBetween } from '../../../plan/tests/floors';
 import { Desk, deskWithRoom, type Pair } from './desk';
 
@@ -43,7 +43,7 @@ describe('history', () => {
   test('undoes the name and the ceiling but not the units, and leaves the version to the library', () => {
     const desk = new Desk();
     editDesign(desk.editor, { ...desk.state.design, name: 'House', ceilingHeightMm: 3000 });
-    follow(desk.editor, { ...desk.state.design, version: 7 });
+    adoptDesign(desk.editor, { ...desk.state.design, version: 7 });
     desk.editor.setState({ units: 'imperial' });
     undo(desk.editor);
     expect(desk.saves.at(-1)).toMatchObject({ name: 'Flat', ceilingHeightMm: 2500, units: 'imperial', version: 7 });
@@ -70,7 +70,7 @@ test('a change of units is saved on leaving, and is no undo step', () => {
 test('floors from another device replace those on show, and undo cannot wipe them', () => {
   const desk = deskWithRoom();
   const theirs = floorOf(rectangle(2000, 2000));
-  follow(desk.editor, { ...desk.state.design, floors: [theirs] });
+  adoptDesign(desk.editor, { ...desk.state.design, floors: [theirs] });
   undo(desk.editor);
   expect(desk.floor).toBe(theirs);
 });

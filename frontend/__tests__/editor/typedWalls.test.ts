@@ -2,7 +2,7 @@ import { distance, endOf } from '@planner/plan/geometry';
 import fc from 'fast-check';
 import { addEighths, erase, finishWithUnit, typeText } from '@/editor/entry';
 import { startRoomBySize } from '@/editor/tools/roomTool';
-import { undo } from '@/stores/editor';
+import { undo } from '@/editor/store';
 import { Desk, deskWithRoom } from './desk';
 
 function livingRoom(): Desk {

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { object } from 'yup';
 import { Button, Callout, Segmented } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { enter } from '@/services/accounts';
+import { enter } from '@/stores/accountActions';
 import { EmailField, PasswordField } from './fields';
 
 const WAYS = [

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { Button, Callout, Sheet, Txt } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { deleteAccount } from '@/services/accounts';
+import { deleteAccount } from '@/stores/accountActions';
 import { PasswordField } from './fields';
 
 const RULES = object({ password: currentPasswordRule });

@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 import { Button, Callout, Field, Txt } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useForm } from '@/hooks/useForm';
-import { requestReset } from '@/services/accounts';
+import { requestReset } from '@/stores/accountActions';
 import { followResetLink, secretIn } from '@/stores/resetLink';
 import { EmailField } from './fields';
 

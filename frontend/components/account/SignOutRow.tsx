@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Button, MenuRow, Sheet, Txt } from '@/components/ui';
-import { signOut } from '@/services/accounts';
+import { signOut } from '@/stores/accountActions';
 import { currentLibrary, useFromLibrary } from '@/stores/library';
 
 /** Signs out at once when everything is synced, and otherwise asks first. */

@@ -4,7 +4,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { RoundButton, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { formatDay } from '@/services/dates';
+import { formatDay } from '@/services/device/dates';
 import { useSaveState } from '@/stores/library';
 import { Thumbnail } from './Thumbnail';
 

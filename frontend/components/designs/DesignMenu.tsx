@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { object } from 'yup';
 import { Button, Callout, Field, MenuRow, Sheet, Txt } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { duplicateDesign, renameDesign } from '@/services/designActions';
+import { duplicateDesign, renameDesign } from '@/stores/designActions';
 import { currentLibrary, useSaveState } from '@/stores/library';
 
 const NAME_RULES = object({ name: nameRule });

@@ -8,7 +8,7 @@ import { Button, Field, Sheet } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { useForm } from '@/hooks/useForm';
 import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
-import { newPlanRules, readCeilingHeight } from '@/services/newPlan';
+import { newPlanRules, readCeilingHeight } from '@/components/designs/newPlanRules';
 import { UnitsChoice } from './UnitsChoice';
 
 interface Props {

@@ -5,7 +5,7 @@ import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { usePalette } from '@/hooks/usePalette';
-import { NEEDS_CONNECTION } from '@/services/http';
+import { NEEDS_CONNECTION } from '@/services/api/http';
 
 interface Props {
   onNewPlan: () => void;

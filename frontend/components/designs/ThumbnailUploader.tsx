@@ -5,9 +5,9 @@ import type Svg from 'react-native-svg';
 import { PlanPicture } from '@/components/plan/PlanPicture';
 import { PALETTES } from '@/config/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { serverErrorOf } from '@/services/http';
-import { uploadThumbnail } from '@/services/media';
-import { pngOf } from '@/services/svgPicture';
+import { serverErrorOf } from '@/services/api/http';
+import { uploadThumbnail } from '@/services/api/media';
+import { pngOf } from '@/services/device/svgPicture';
 import { useAccount } from '@/stores/account';
 import { useFromLibrary, useLibrary } from '@/stores/library';
 

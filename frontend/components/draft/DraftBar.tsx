@@ -7,7 +7,7 @@ import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
 import { draftIn, floorIn } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
-import { readOnlyReason } from '@/stores/editor';
+import { readOnlyReason } from '@/editor/store';
 
 /** On a shorter screen, the keypad and this bar together would leave no room for the plan. */
 const ROOMY_HEIGHT_PT = 700;
@@ -23,7 +23,7 @@ export function DraftBar(): ReactElement | null {
     isTraced: state.design.source === 'photo',
     hasWalls: floorIn(state).walls.length > 0,
     isTyping: state.entry.fieldKey !== null,
-    isScaling: state.focus?.kind === 'scale',
+    isScaling: state.selection?.kind === 'scale',
   }));
   useEffect(() => askForScale(editor), [editor]);
   if (!draft || (isTyping && height < ROOMY_HEIGHT_PT)) return null;

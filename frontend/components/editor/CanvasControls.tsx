@@ -5,7 +5,7 @@ import { formatArea } from '@planner/plan/units';
 import { Pill, RoundButton } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { floorIn } from '@/editor/state';
-import { zoomToFit } from '@/stores/editor';
+import { zoomToFit } from '@/editor/store';
 import { useEditor, useEditorState } from './useEditor';
 
 /** In a narrower row the buttons leave room for the area alone, and then for nothing. */

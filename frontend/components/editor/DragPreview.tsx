@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { measureLabel, svgTransform } from '@planner/plan/drawing';
+import { dimensionLabel, svgTransform } from '@planner/plan/drawing';
 import { clamp } from '@planner/plan/geometry';
 import { LabelLayer } from '@/components/plan/LabelLayer';
 import { ShapeLayer } from '@/components/plan/ShapeLayer';
@@ -22,7 +22,7 @@ export function DragPreview({ widthPx, heightPx }: { widthPx: number; heightPx: 
   const preview = useEditorState((state) => state.preview);
   if (!preview) return null;
   const view = labelView(editor);
-  const lengths = (preview.measures ?? []).map((measure) => measureLabel(measure, view));
+  const lengths = (preview.measures ?? []).map((measure) => dimensionLabel(measure, view));
   return (
     <View style={styles.preview}>
       <Svg width={widthPx} height={heightPx}>

@@ -7,10 +7,10 @@ import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { formOf } from '@/editor/forms';
 import { floorIn } from '@/editor/state';
-import { type Cover, reveal } from '@/editor/viewport';
+import { type CoveredEdges, reveal } from '@/editor/viewport';
 import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
 import { usePalette } from '@/hooks/usePalette';
-import { readOnlyReason, zoomToFit } from '@/stores/editor';
+import { readOnlyReason, zoomToFit } from '@/editor/store';
 import { useSaveState } from '@/stores/library';
 import { CanvasControls } from './CanvasControls';
 import { FirstSteps } from './FirstSteps';
@@ -65,7 +65,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   }, [editor, extent, cover]);
 
   const measure =
-    (coverOf: (layout: LayoutRectangle) => Partial<Cover>) =>
+    (coverOf: (layout: LayoutRectangle) => Partial<CoveredEdges>) =>
     ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
       // A browser reports a screen that is hidden behind another as having no size.
       if (layout.width === 0) return;

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, RoundButton, Segmented, Tappable, Txt } from '@/components/ui';
 import { type ColorName, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { redo, undo } from '@/stores/editor';
+import { redo, undo } from '@/editor/store';
 import { useSaveState } from '@/stores/library';
 import { useEditor, useEditorState } from './useEditor';
 

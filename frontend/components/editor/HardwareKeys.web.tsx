@@ -16,7 +16,7 @@ export function HardwareKeys({ onKey }: HardwareKeysProps): null {
       event.preventDefault();
       event.stopPropagation();
     }
-    // A button in focus is pressed by the release of Space.
+    // A button in selection is pressed by the release of Space.
     const keepRelease = (event: KeyboardEvent): void => void (isUsed && event.preventDefault());
     const forgetTab = (): void => void (hasTabbed = false);
     window.addEventListener('keydown', listen, true);

@@ -8,7 +8,7 @@ import { photoOnShow } from '@/editor/state';
 import type { Touches } from '@/editor/touches';
 import { START_PX_PER_MM } from '@/editor/viewport';
 import { FixedPalette } from '@/hooks/usePalette';
-import { zoomToFit } from '@/stores/editor';
+import { zoomToFit } from '@/editor/store';
 import { DragPreview, DragReadout } from './DragPreview';
 import { PlanDrawing } from './PlanDrawing';
 import { useBrowserInput } from './useBrowserInput';

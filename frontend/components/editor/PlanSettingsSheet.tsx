@@ -6,8 +6,8 @@ import { nameRule } from '@planner/plan/schema';
 import { formatLength } from '@planner/plan/units';
 import { Button, Callout, Field, Sheet } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { readCeilingHeight } from '@/services/newPlan';
-import { editDesign } from '@/stores/editor';
+import { readCeilingHeight } from '@/components/designs/newPlanRules';
+import { editDesign } from '@/editor/store';
 import { useEditor, useEditorState } from './useEditor';
 
 interface Props {

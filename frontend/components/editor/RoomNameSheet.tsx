@@ -6,7 +6,7 @@ import { formatArea } from '@planner/plan/units';
 import { Button, Field, Sheet } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { floorIn } from '@/editor/state';
-import { editFloor, tell } from '@/stores/editor';
+import { editFloor, showRefusal } from '@/editor/store';
 import { useEditor, useEditorState } from './useEditor';
 
 const USUAL_NAMES = ['Living room', 'Bedroom', 'Kitchen', 'Bathroom', 'Hall', 'Study'];
@@ -26,7 +26,7 @@ export function RoomNameSheet({ point, onClose }: { point: Point; onClose: () =>
   }
   /** Swiping the sheet away keeps what was typed. */
   function dismiss(): void {
-    if (name.trim() !== '') tell(editor, editFloor(editor, nameRoom(floorIn(editor.getState()), point, name)));
+    if (name.trim() !== '') showRefusal(editor, editFloor(editor, nameRoom(floorIn(editor.getState()), point, name)));
     onClose();
   }
 

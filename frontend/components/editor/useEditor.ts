@@ -22,12 +22,12 @@ export const useViewport = <T>(select: (state: ViewportState) => T): T =>
 
 export function useOpenForm(): Form | undefined {
   const editor = useEditor();
-  const inputs = useEditorState(({ design, floorId, units, focus, entry, pen }) => [
+  const inputs = useEditorState(({ design, floorId, units, selection, entry, pen }) => [
     design.floors,
     design.ceilingHeightMm,
     floorId,
     units,
-    focus,
+    selection,
     entry,
     pen,
   ]);

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { GAP } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { draggedCrop, type Framing, type Size, turnedSize } from '@/services/framing';
-import type { Photo } from '@/services/photos';
+import { draggedCrop, type Framing, type Size, turnedSize } from '@/services/photos/framing';
+import type { Photo } from '@/services/photos/pickPhoto';
 import { DragArea } from './DragArea';
 import { PhotoFrame } from './PhotoFrame';
 

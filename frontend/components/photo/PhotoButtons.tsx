@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTask } from '@/hooks/useTask';
-import { type Photo, type PhotoSource, pickPhoto } from '@/services/photos';
+import { type Photo, type PhotoSource, pickPhoto } from '@/services/photos/pickPhoto';
 import { ConnectionNote } from './ConnectionNote';
 import { Failure } from './Failure';
 

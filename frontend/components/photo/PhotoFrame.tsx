@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Size } from '@/services/framing';
+import type { Size } from '@/services/photos/framing';
 
 interface Props {
   /** Only its proportions count. */

@@ -7,7 +7,7 @@ import { PhotoFrame } from '@/components/photo/PhotoFrame';
 import { Icon, Pill, PrivateImage } from '@/components/ui';
 import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import type { Size } from '@/services/framing';
+import type { Size } from '@/services/photos/framing';
 
 const USUAL_SHAPE: Size = { width: 4, height: 3 };
 /** Most of the result shows at first, so that the change is not hidden under the photo. */

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Failure } from '@/components/photo/Failure';
 import { Button, Sheet, Txt } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
-import { deleteRedesign } from '@/services/gallery';
+import { deleteRedesign } from '@/stores/gallery';
 
 export function DeleteButton({ redesign, onDeleted }: { redesign: Redesign; onDeleted: () => void }): ReactElement {
   const [isAsking, setAsking] = useState(false);

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Failure } from '@/components/photo/Failure';
 import { Button, MenuRow, Sheet, Txt } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
-import { formatDay } from '@/services/dates';
-import { addToGallery } from '@/services/gallery';
+import { formatDay } from '@/services/device/dates';
+import { addToGallery } from '@/stores/gallery';
 import { saveDesign, useDesignSummaries } from '@/stores/library';
 
 const ROWS_AT_A_TIME = 30;

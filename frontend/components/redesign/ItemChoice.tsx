@@ -8,7 +8,7 @@ import type { Navigation } from '@/app/routes';
 import { Icon, ProBadge, Segmented, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { notify } from '@/services/notices';
+import { notify } from '@/services/device/notices';
 import { useIsPro } from '@/stores/account';
 
 const SHELVES = CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES[value] }));

@@ -8,7 +8,7 @@ import { PhotoFrame } from '@/components/photo/PhotoFrame';
 import { Button, RoundButton, Segmented } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import type { Photo } from '@/services/photos';
+import type { Photo } from '@/services/photos/pickPhoto';
 import { BRUSH_WIDTHS, SHEET_WIDTH, type Stroke, strokeAt, withLastExtended } from './strokes';
 
 const BRUSHES = [

@@ -5,9 +5,9 @@ import { ConnectionNote } from '@/components/photo/ConnectionNote';
 import { Failure } from '@/components/photo/Failure';
 import { Button, Txt } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
-import { savePicture, shareFile } from '@/services/deviceFiles';
-import { resultAsFile } from '@/services/gallery';
-import { notify } from '@/services/notices';
+import { savePicture, shareFile } from '@/services/device/deviceFiles';
+import { resultAsFile } from '@/stores/gallery';
+import { notify } from '@/services/device/notices';
 import { BeforeAfter } from './BeforeAfter';
 import { namesOfItems } from './ItemChoice';
 

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useMemo } from 'react';
 import { API_URL } from '@/config/apiUrl';
-import { bearer } from '@/services/http';
+import { bearer } from '@/services/api/http';
 import { useAccount } from '@/stores/account';
 
 interface Props extends Omit<ImageProps, 'source'> {

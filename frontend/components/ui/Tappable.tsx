@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { tick } from '@/services/haptics';
+import { tick } from '@/services/device/haptics';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Pill, RoundButton, Segmented } from '@/components/ui';
 import { GAP, SHADOW } from '@/config/theme';
-import type { Viewport } from '@/viewer/view';
+import type { ScreenSize } from '@/viewer/view';
 import { FirstHint } from './FirstHint';
 import { Minimap } from './Minimap';
 import { Distances, PlaceName, type ReadoutProps, TapePrompt } from './Readouts';
@@ -16,7 +16,7 @@ const MODES = [
 ] as const;
 
 interface Props extends ReadoutProps {
-  viewport: Viewport;
+  viewport: ScreenSize;
   showsSteps: boolean;
   onShowSteps: (shows: boolean) => void;
   onBack: () => void;

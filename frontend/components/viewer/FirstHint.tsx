@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { distance } from '@planner/plan/geometry';
 import { Pill } from '@/components/ui';
 import { GAP } from '@/config/theme';
-import type { Tour } from '@/viewer/Tour';
+import type { ViewerSession } from '@/viewer/ViewerSession';
 import { JOYSTICK_PT } from './Joystick';
 
 const SEEN_KEY = 'planner.walkHintSeen';
 const LEARNT_AFTER_MM = 500;
 
 /** Says what each thumb does, until the first steps have been taken on this device. */
-export function FirstHint({ tour, isLandscape }: { tour: Tour; isLandscape: boolean }): ReactElement | null {
+export function FirstHint({ tour, isLandscape }: { tour: ViewerSession; isLandscape: boolean }): ReactElement | null {
   const [isDue, setDue] = useState(false);
   // If storage fails, the worst outcome is a hint too many or too few.
   useEffect(

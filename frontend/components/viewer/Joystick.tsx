@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import Svg, { Path } from 'react-native-svg';
 import type { Point } from '@planner/plan/model';
 import { PALETTES, RADIUS, SHADOW } from '@/config/theme';
-import type { HeldStick } from '@/viewer/Thumbs';
+import type { HeldStick } from '@/viewer/TouchInput';
 
 export const JOYSTICK_PT = 128;
 const KNOB_PT = 56;

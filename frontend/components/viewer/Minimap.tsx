@@ -10,8 +10,8 @@ import { extentOf } from '@planner/plan/walking';
 import { pictureCamera, PlanPicture } from '@/components/plan/PlanPicture';
 import { RADIUS, SHADOW } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import type { Tour } from '@/viewer/Tour';
-import { type Viewport, walkFovDeg } from '@/viewer/view';
+import type { ViewerSession } from '@/viewer/ViewerSession';
+import { type ScreenSize, walkFovDeg } from '@/viewer/view';
 
 const CONE_PT = 40;
 const DOT_PT = 5;
@@ -21,12 +21,12 @@ const LONGEST_PT = 220;
 const MOST_OBLONG = 1.7;
 
 interface Props {
-  tour: Tour;
+  tour: ViewerSession;
   layout: Layout;
-  viewport: Viewport;
+  viewport: ScreenSize;
 }
 
-function conePath(viewport: Viewport): string {
+function conePath(viewport: ScreenSize): string {
   const slope = (Math.tan(toRadians(walkFovDeg(viewport) / 2)) * viewport.widthPt) / viewport.heightPt;
   const x = CONE_PT / Math.hypot(1, slope);
   return `M0 0L${x} ${-x * slope}A${CONE_PT} ${CONE_PT} 0 0 1 ${x} ${x * slope}Z`;

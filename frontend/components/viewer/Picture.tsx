@@ -2,13 +2,13 @@ import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 import { Component, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { painterOn } from '@/viewer/painter';
-import type { Tour } from '@/viewer/Tour';
+import type { ViewerSession } from '@/viewer/ViewerSession';
 
 /** A phone whose graphics cannot start says nothing: the context just never comes. */
 const CONTEXT_PATIENCE_MS = 15_000;
 
 interface Props {
-  tour: Tour;
+  tour: ViewerSession;
   onFailure: () => void;
 }
 

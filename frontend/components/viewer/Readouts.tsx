@@ -7,11 +7,11 @@ import { EYE_HEIGHT_MM } from '@planner/plan/walking';
 import { Pill, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import type { Tour } from '@/viewer/Tour';
+import type { ViewerSession } from '@/viewer/ViewerSession';
 import { placeText, reachText, summaryText } from '@/viewer/words';
 
 export interface ReadoutProps {
-  tour: Tour;
+  tour: ViewerSession;
   layout: Layout;
   units: Units;
 }
@@ -26,7 +26,7 @@ export function PlaceName({ tour, layout, units }: ReadoutProps): ReactElement {
 
 const TAPE_PROMPTS = ['Tap where the tape starts', 'Tap the other end', 'Tap to measure again'];
 
-export function TapePrompt({ tour }: { tour: Tour }): ReactElement | null {
+export function TapePrompt({ tour }: { tour: ViewerSession }): ReactElement | null {
   const ends = useStore(tour.readings, ({ tape }) => tape?.length);
   return ends === undefined ? null : <Pill>{TAPE_PROMPTS[ends]}</Pill>;
 }

@@ -7,7 +7,7 @@ import { formatLength } from '@planner/plan/units';
 import { spanMm } from '@planner/plan/walking';
 import { Txt } from '@/components/ui';
 import { GAP, PALETTES, RADIUS, SHADOW } from '@/config/theme';
-import type { Tour } from '@/viewer/Tour';
+import type { ViewerSession } from '@/viewer/ViewerSession';
 import { type LineOnScreen, lineOnScreen } from '@/viewer/view';
 
 const { caution, white } = PALETTES.light;
@@ -28,7 +28,15 @@ function End({ line, end }: { line: SharedLine; end: 'from' | 'to' }): ReactElem
 }
 
 /** The tape and its length, pinned to the scene as the camera moves. */
-export function TapeLine({ tour, units, widthPt }: { tour: Tour; units: Units; widthPt: number }): ReactElement {
+export function TapeLine({
+  tour,
+  units,
+  widthPt,
+}: {
+  tour: ViewerSession;
+  units: Units;
+  widthPt: number;
+}): ReactElement {
   const tape = useStore(tour.readings, (readings) => readings.tape);
   const line = useSharedValue<LineOnScreen | null>(null);
   useEffect(

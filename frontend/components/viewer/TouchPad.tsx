@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { distance } from '@planner/plan/geometry';
 import { GAP } from '@/config/theme';
-import { type HeldStick, Thumbs } from '@/viewer/Thumbs';
-import type { Tour } from '@/viewer/Tour';
+import { type HeldStick, TouchInput } from '@/viewer/TouchInput';
+import type { ViewerSession } from '@/viewer/ViewerSession';
 import { Joystick, JOYSTICK_PT } from './Joystick';
 
 interface Props {
-  tour: Tour;
+  tour: ViewerSession;
   heightPt: number;
   isShown: boolean;
   showsJoystick: boolean;
@@ -22,7 +22,7 @@ export function TouchPad({ tour, heightPt, isShown, showsJoystick }: Props): Rea
   const { left, bottom } = useSafeAreaInsets();
   const mode = useStore(tour.readings, (readings) => readings.mode);
   const held = useSharedValue<HeldStick | null>(null);
-  const thumbs = useMemo(() => new Thumbs(tour, (stick) => held.set(stick)), [tour, held]);
+  const thumbs = useMemo(() => new TouchInput(tour, (stick) => held.set(stick)), [tour, held]);
   const rest = useMemo(
     () => ({ x: left + GAP.xl + JOYSTICK_PT / 2, y: heightPt - bottom - GAP.xl - JOYSTICK_PT / 2 }),
     [left, bottom, heightPt],

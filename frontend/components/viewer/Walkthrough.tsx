@@ -6,11 +6,11 @@ import type { Design, Floor } from '@planner/plan/model';
 import { PALETTES } from '@/config/theme';
 import { useIsShown } from '@/hooks/useIsShown';
 import { FixedPalette } from '@/hooks/usePalette';
-import { tick } from '@/services/haptics';
+import { tick } from '@/services/device/haptics';
 import { listenToBrowser } from '@/viewer/browserInput';
 import type { Mode } from '@/viewer/places';
-import { Tour } from '@/viewer/Tour';
-import type { Viewport } from '@/viewer/view';
+import { ViewerSession } from '@/viewer/ViewerSession';
+import type { ScreenSize } from '@/viewer/view';
 import { Controls } from './Controls';
 import { Picture } from './Picture';
 import { TapeLine } from './TapeLine';
@@ -19,7 +19,7 @@ import { TouchPad } from './TouchPad';
 interface Props {
   design: Design;
   floor: Floor;
-  viewport: Viewport;
+  viewport: ScreenSize;
   mode?: Mode;
   onBack: () => void;
   onNoGraphics: () => void;
@@ -33,7 +33,7 @@ export function Walkthrough({ design, floor, viewport, mode, onBack, onNoGraphic
   const [showsSteps, setShowsSteps] = useState(false);
   const key = `${design.id}/${floor.id}`;
   const [tour] = useState(
-    () => new Tour({ key, layout, ceilingHeightMm, viewport, mode, reducesMotion, onBump: tick }),
+    () => new ViewerSession({ key, layout, ceilingHeightMm, viewport, mode, reducesMotion, onBump: tick }),
   );
 
   useEffect(() => tour.show(layout, ceilingHeightMm), [tour, layout, ceilingHeightMm]);

@@ -37,7 +37,7 @@ export interface Arrow {
   readonly choose: () => void;
 }
 
-/** Everything that the panel shows for the thing in focus, and how that thing is marked on the plan. */
+/** Everything that the panel shows for the thing in selection, and how that thing is marked on the plan. */
 export interface Form {
   readonly title: string;
   /** Shown in place of the title. */

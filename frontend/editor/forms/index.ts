@@ -7,22 +7,22 @@ import { penForm } from './penForm';
 import { scaleForm } from './scaleForm';
 import { wallForm } from './wallForm';
 
-/** Undefined when nothing is in focus, or what was in focus has gone. */
+/** Undefined when nothing is in selection, or what was in selection has gone. */
 export function formOf(editor: Editor): Form | undefined {
-  const { focus, pen } = editor.getState();
-  switch (focus?.kind) {
+  const { selection, pen } = editor.getState();
+  switch (selection?.kind) {
     case 'wall':
-      return wallForm(editor, focus);
+      return wallForm(editor, selection);
     case 'opening':
-      return openingForm(editor, focus);
+      return openingForm(editor, selection);
     case 'item':
-      return itemForm(editor, focus.id);
+      return itemForm(editor, selection.id);
     case 'newRoom':
-      return newRoomForm(editor, focus);
+      return newRoomForm(editor, selection);
     case 'scale':
-      return scaleForm(editor, focus);
+      return scaleForm(editor, selection);
     case 'pen':
-      return pen ? penForm(editor, pen, focus.mode) : undefined;
+      return pen ? penForm(editor, pen, selection.mode) : undefined;
     default:
       return undefined;
   }

@@ -14,7 +14,7 @@ import {
 } from '@planner/plan/geometry';
 import { type Layout, layoutOf } from '@planner/plan/layout';
 import type { PlacedItem, Point, Refusal } from '@planner/plan/model';
-import { editFloor, tell } from '@/stores/editor';
+import { editFloor, showRefusal } from '@/editor/store';
 import { highlightShape, type Sketch } from '../sketch';
 import { type Editor, floorIn, NO_ENTRY } from '../state';
 import type { Field, Form } from './form';
@@ -65,7 +65,7 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
   if (!item) return undefined;
   const layout = layoutOf(floor);
   const put = (next: PlacedItem): Refusal | undefined =>
-    editFloor(editor, putItem(floor, next, state.units), { focus: { kind: 'item', id: next.id } });
+    editFloor(editor, putItem(floor, next, state.units), { selection: { kind: 'item', id: next.id } });
   const clash = clashOf(layout, item);
   const sizes = SIZES.map(([key, label]): Field => ({
     key,
@@ -92,11 +92,11 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
       {
         label: 'Turn 90°',
         icon: 'refresh',
-        run: () => tell(editor, put(turnedInPlace(layout, item, item.rotationDeg + 90))),
+        run: () => showRefusal(editor, put(turnedInPlace(layout, item, item.rotationDeg + 90))),
       },
-      { label: 'Duplicate', icon: 'copy-outline', run: () => tell(editor, put(copyBeside(item))) },
+      { label: 'Duplicate', icon: 'copy-outline', run: () => showRefusal(editor, put(copyBeside(item))) },
     ],
-    remove: () => tell(editor, editFloor(editor, removeItem(floor, id), { focus: null, entry: NO_ENTRY })),
+    remove: () => showRefusal(editor, editFloor(editor, removeItem(floor, id), { selection: null, entry: NO_ENTRY })),
     sketch: withTurnHandle(itemSketch(layout, item), item, editor.viewport.getState().drawn.pxPerMm),
     extent: boxAround(itemOutline(item)),
   };

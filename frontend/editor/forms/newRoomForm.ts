@@ -1,24 +1,24 @@
-import { addRoom, freeSite, outlineAt, siteAgainst } from '@planner/plan/edits';
+import { addRoom, freePlacement, outlineAt, placementAgainst } from '@planner/plan/edits';
 import { boxAround, distance, edgesOf, minus } from '@planner/plan/geometry';
 import type { FaceEnd } from '@planner/plan/layout';
 import { isRefusal, isWithin, type Refusal, refuse, WALL_LENGTH_MM } from '@planner/plan/model';
-import { editFloor, zoomToFit } from '@/stores/editor';
+import { editFloor, zoomToFit } from '@/editor/store';
 import { highlightShape } from '../sketch';
-import { type Editor, floorIn, type NewRoomFocus, NO_ENTRY } from '../state';
+import { type Editor, floorIn, type NewRoomSelection, NO_ENTRY } from '../state';
 import { type Field, type Form, inReadingOrder, optionsOf, readField } from './form';
 
 /** Stands for a side that has not been typed yet. */
 const SKETCHED_SIDE_MM = 2000;
 
 /** What has been typed is kept, but not the reason why it did not fit at the last place. */
-export function moveSite(editor: Editor, focus: NewRoomFocus): void {
-  editor.setState(({ entry }) => ({ focus, entry: { ...entry, problem: undefined } }));
+export function movePlacement(editor: Editor, selection: NewRoomSelection): void {
+  editor.setState(({ entry }) => ({ selection, entry: { ...entry, problem: undefined } }));
 }
 
-export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
+export function newRoomForm(editor: Editor, selection: NewRoomSelection): Form {
   const state = editor.getState();
-  const { frontage, flushWith } = focus;
-  const site = frontage ? siteAgainst(frontage, flushWith) : freeSite(focus.corner);
+  const { frontage, flushWith } = selection;
+  const site = frontage ? placementAgainst(frontage, flushWith) : freePlacement(selection.corner);
   const fields: Field[] = [
     {
       key: 'width',
@@ -39,10 +39,12 @@ export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
     const room = addRoom(floorIn(state), site, width, depth, state.units);
     const [otherEnd, otherWay] = ends.find(([end]) => end !== flushWith) ?? [];
     if (isRefusal(room) && frontage && otherEnd) {
-      const fitsThere = !isRefusal(addRoom(floorIn(state), siteAgainst(frontage, otherEnd), width, depth, state.units));
+      const fitsThere = !isRefusal(
+        addRoom(floorIn(state), placementAgainst(frontage, otherEnd), width, depth, state.units),
+      );
       if (fitsThere) return refuse(`${room.refused} It fits from the ${otherWay} corner.`);
     }
-    const refusal = editFloor(editor, room, { focus: null, entry: NO_ENTRY });
+    const refusal = editFloor(editor, room, { selection: null, entry: NO_ENTRY });
     if (!refusal) zoomToFit(editor);
     return refusal;
   }
@@ -51,7 +53,7 @@ export function newRoomForm(editor: Editor, focus: NewRoomFocus): Form {
     title: 'New room',
     fields,
     choices: frontage && [
-      optionsOf('Lined up', flushOptions, flushWith, (end) => moveSite(editor, { ...focus, flushWith: end })),
+      optionsOf('Lined up', flushOptions, flushWith, (end) => movePlacement(editor, { ...selection, flushWith: end })),
     ],
     submit: { label: 'Add', run: add },
     sketch: {

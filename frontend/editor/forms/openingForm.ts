@@ -1,11 +1,19 @@
-import { type Measure, swingPath } from '@planner/plan/drawing';
+import { swingPath } from '@planner/plan/drawing';
 import { cornersBeside, putOpening, removeOpening, setOpeningType, setOpeningWidth } from '@planner/plan/edits';
-import { boxAround, doorLeaves, faceLineMm, openingOutline, pointOnWall, type WallFrame } from '@planner/plan/geometry';
+import {
+  boxAround,
+  type Dimension,
+  doorLeaves,
+  faceLineMm,
+  openingOutline,
+  pointOnWall,
+  type WallFrame,
+} from '@planner/plan/geometry';
 import { type Layout, layoutOf, otherSide, roomOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan/model';
-import { editFloor, tell } from '@/stores/editor';
+import { editFloor, showRefusal } from '@/editor/store';
 import { highlightShape, type Sketch } from '../sketch';
-import { type Editor, floorIn, NO_ENTRY, type OpeningFocus, settingOf } from '../state';
+import { type Editor, floorIn, NO_ENTRY, type OpeningSelection, openingContextOf } from '../state';
 import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
 
 export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
@@ -18,7 +26,7 @@ export const spaceBeside = (layout: Layout, frame: WallFrame, alongMm: number, s
 /** The opening, marked, with its distance to the corner on either hand. */
 export function openingSketch(layout: Layout, frame: WallFrame, opening: Opening, side: Side): Sketch {
   const [startMm, endMm] = cornersBeside(layout, opening, side);
-  const measure = (fieldKey: WallEnd, fromMm: number, toMm: number): Measure => {
+  const measure = (fieldKey: WallEnd, fromMm: number, toMm: number): Dimension => {
     const [first, last] = [fromMm, toMm].map((mm) => pointOnWall(frame, mm, faceLineMm(frame, side)));
     return {
       ...(side === 'left' ? { from: first, to: last } : { from: last, to: first }),
@@ -39,15 +47,15 @@ export function openingSketch(layout: Layout, frame: WallFrame, opening: Opening
   };
 }
 
-export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefined {
+export function openingForm(editor: Editor, selection: OpeningSelection): Form | undefined {
   const state = editor.getState();
   const floor = floorIn(state);
   const layout = layoutOf(floor);
-  const opening = floor.openings.find(({ id }) => id === focus.id);
+  const opening = floor.openings.find(({ id }) => id === selection.id);
   const frame = opening && layout.frames.get(opening.wallId);
   if (!opening || !frame) return undefined;
   const { offsetMm, widthMm, heightMm, sillMm, hinge = 'start', swing = 'right' } = opening;
-  const setting = settingOf(state);
+  const setting = openingContextOf(state);
   const change = (changed: Partial<Opening>): Refusal | undefined =>
     editFloor(editor, putOpening(floor, { ...opening, ...changed }, setting));
   const size = (key: string, label: string, value: number, apply: Field['apply']): Field => ({
@@ -58,7 +66,7 @@ export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefin
     apply,
   });
 
-  const [startMm, endMm] = cornersBeside(layout, opening, focus.side);
+  const [startMm, endMm] = cornersBeside(layout, opening, selection.side);
   const distances = inReadingOrder('start', 'end', frame.along).map(([end, way]) =>
     end === 'start'
       ? size(end, `From ${way} corner`, offsetMm - startMm, (mm) => change({ offsetMm: startMm + mm }))
@@ -69,20 +77,24 @@ export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefin
     const space = spaceBeside(layout, frame, offsetMm + widthMm / 2, side);
     return space ? [[side, `From ${roomOf(layout, space)?.name ?? `${way} room`}`] as const] : [];
   });
-  const cornersDiffer = cornersBeside(layout, opening, otherSide(focus.side)).join() !== [startMm, endMm].join();
+  const cornersDiffer = cornersBeside(layout, opening, otherSide(selection.side)).join() !== [startMm, endMm].join();
   const measuredIn: Options[] =
     rooms.length === 2 && cornersDiffer
-      ? [optionsOf('Room measured from', rooms, focus.side, (side) => editor.setState({ focus: { ...focus, side } }))]
+      ? [
+          optionsOf('Room measured from', rooms, selection.side, (side) =>
+            editor.setState({ selection: { ...selection, side } }),
+          ),
+        ]
       : [];
   const flipHinge: Action = {
     label: 'Flip hinge',
     icon: 'swap-horizontal',
-    run: () => tell(editor, change({ hinge: hinge === 'start' ? 'end' : 'start' })),
+    run: () => showRefusal(editor, change({ hinge: hinge === 'start' ? 'end' : 'start' })),
   };
   const flipSwing: Action = {
     label: 'Flip swing',
     icon: 'swap-vertical',
-    run: () => tell(editor, change({ swing: otherSide(swing) })),
+    run: () => showRefusal(editor, change({ swing: otherSide(swing) })),
   };
   const flips = doorLeaves({ frame, opening }).length === 1 ? [flipHinge, flipSwing] : [flipSwing];
 
@@ -90,11 +102,11 @@ export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefin
   return {
     title: TYPE_NAMES[opening.type],
     modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, (type) => {
-      if (type !== opening.type) tell(editor, editFloor(editor, setOpeningType(floor, opening, type, setting)));
+      if (type !== opening.type) showRefusal(editor, editFloor(editor, setOpeningType(floor, opening, type, setting)));
     }),
     fields: [
       size('width', 'Width', widthMm, (mm) =>
-        editFloor(editor, setOpeningWidth(floor, opening, mm, focus.side, setting)),
+        editFloor(editor, setOpeningWidth(floor, opening, mm, selection.side, setting)),
       ),
       size('height', 'Height', heightMm, (mm) => change({ heightMm: mm })),
       size('sill', 'Sill', sillMm, (mm) => change({ sillMm: mm })),
@@ -102,8 +114,9 @@ export function openingForm(editor: Editor, focus: OpeningFocus): Form | undefin
     ],
     choices: !fieldKey || fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [],
     actions: opening.type === 'door' ? flips : [],
-    remove: () => tell(editor, editFloor(editor, removeOpening(floor, opening.id), { focus: null, entry: NO_ENTRY })),
-    sketch: openingSketch(layout, frame, opening, focus.side),
+    remove: () =>
+      showRefusal(editor, editFloor(editor, removeOpening(floor, opening.id), { selection: null, entry: NO_ENTRY })),
+    sketch: openingSketch(layout, frame, opening, selection.side),
     extent: boxAround(openingOutline(frame, opening, opening.type === 'door' ? widthMm : 0), 200),
   };
 }

@@ -16,7 +16,7 @@ import { layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Point, refuse, type Units } from '@planner/plan/model';
 import { lengthRefusal } from '@planner/plan/reshape';
 import { formatLength, formatSmallLength } from '@planner/plan/units';
-import { editFloor, tell } from '@/stores/editor';
+import { editFloor, showRefusal } from '@/editor/store';
 import { addLeg, DOWN, extentOfRun, lastStretch, LEFT, likelySlant, RIGHT, UP } from '../pen';
 import { type Sketch, wallsShape } from '../sketch';
 import { type Editor, type EditorState, floorIn, NO_ENTRY, type Pen, type PenMode } from '../state';
@@ -101,7 +101,7 @@ function closingWall(editor: Editor, pen: Pen): Action | undefined {
   if (!leg || lengthRefusal(lengthMm, state.units) || liesOnAnother(floorIn(state), leg.wall)) return undefined;
   return {
     label: `Close ${formatLength(lengthMm, state.units)}`,
-    run: () => tell(editor, addLeg(editor, pen.legs, leg, false)),
+    run: () => showRefusal(editor, addLeg(editor, pen.legs, leg, false)),
   };
 }
 
@@ -130,7 +130,7 @@ function setMode(editor: Editor, pen: Pen, mode: PenMode): void {
   );
   const { fields } = MODES[mode];
   const fieldKey = (fields.find(({ key }) => !texts[key]) ?? fields[0]).key;
-  editor.setState({ focus: { kind: 'pen', mode }, pen: { ...pen, arrow }, entry: { fieldKey, texts } });
+  editor.setState({ selection: { kind: 'pen', mode }, pen: { ...pen, arrow }, entry: { fieldKey, texts } });
 }
 
 export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
@@ -140,7 +140,10 @@ export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
   const adjustCorner: Action = {
     label: 'Keep lengths, adjust corners',
     run: () =>
-      tell(editor, editFloor(editor, closeKeepingLengths(floorIn(state), pen.legs), { focus: null, entry: NO_ENTRY })),
+      showRefusal(
+        editor,
+        editFloor(editor, closeKeepingLengths(floorIn(state), pen.legs), { selection: null, entry: NO_ENTRY }),
+      ),
   };
   return {
     title: 'Next wall',

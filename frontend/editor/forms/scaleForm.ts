@@ -1,10 +1,10 @@
-import { faceWithKey, keyOfFace, linesPath } from '@planner/plan/drawing';
+import { linesPath } from '@planner/plan/drawing';
 import { boxAround } from '@planner/plan/geometry';
-import { type Face, layoutOf } from '@planner/plan/layout';
+import { type Face, faceWithKey, keyOfFace, layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Refusal } from '@planner/plan/model';
-import { longestFace, scaleDraft } from '@planner/plan/scale';
-import { editDesign, zoomToFit } from '@/stores/editor';
-import { type Editor, floorIn, NO_ENTRY, type ScaleFocus } from '../state';
+import { longestFace, scaleDraft } from '@planner/plan/photoDraft';
+import { editDesign, zoomToFit } from '@/editor/store';
+import { type Editor, floorIn, NO_ENTRY, type ScaleSelection } from '../state';
 import type { Form } from './form';
 
 const PROMPT = 'Enter the real length of a highlighted wall.';
@@ -17,10 +17,10 @@ function setScale(editor: Editor, face: Face, lengthMm: number): Refusal | undef
   const { floors } = scaled.design;
   // What was adjusted stays on show until the user has read it.
   const report = { floors, message: ['The scale is set.', ...scaled.adjustments].join(' ') };
-  const focus = { kind: 'scale', face: keyOfFace(layoutOf(floors[0]), scaled.face), report } as const;
+  const selection = { kind: 'scale', face: keyOfFace(layoutOf(floors[0]), scaled.face), report } as const;
   const refusal = editDesign(editor, scaled.design, {
     entry: NO_ENTRY,
-    focus: scaled.adjustments.length > 0 ? focus : null,
+    selection: scaled.adjustments.length > 0 ? selection : null,
   });
   if (refusal) return refusal;
   editor.viewport.setState({ isUntouched: true });
@@ -28,7 +28,7 @@ function setScale(editor: Editor, face: Face, lengthMm: number): Refusal | undef
   return undefined;
 }
 
-export function scaleForm(editor: Editor, { face: key, report }: ScaleFocus): Form | undefined {
+export function scaleForm(editor: Editor, { face: key, report }: ScaleSelection): Form | undefined {
   const state = editor.getState();
   const layout = layoutOf(floorIn(state));
   const face = faceWithKey(layout, key) ?? longestFace(layout);

@@ -1,12 +1,12 @@
-import { faceWithKey, linesPath, openingShapes } from '@planner/plan/drawing';
+import { linesPath, openingShapes } from '@planner/plan/drawing';
 import { knockThrough, removeWall, sharedStretches } from '@planner/plan/edits';
 import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geometry';
-import { cutsOf, type Face, type FaceEnd, facesOfWall, layoutOf } from '@planner/plan/layout';
+import { cutsOf, type Face, type FaceEnd, facesOfWall, faceWithKey, layoutOf } from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Side, type WallBody } from '@planner/plan/model';
 import { isOutsideWall, setOutsideThickness, setThickness, setWallBody } from '@planner/plan/reshape';
-import { editFloor, reshapeFloor, tell } from '@/stores/editor';
+import { editFloor, reshapeFloor, showRefusal } from '@/editor/store';
 import { wallsShape } from '../sketch';
-import { type Editor, floorIn, NO_ENTRY, type WallFocus } from '../state';
+import { type Editor, floorIn, NO_ENTRY, type WallSelection } from '../state';
 import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
 import { knockOnCaution, resize, roomCalled, setLength } from './wallSizes';
 
@@ -14,8 +14,8 @@ const BODY_WORDS = { left: 'Left of line', right: 'Right of line', top: 'Above l
 
 function takeOut(editor: Editor, next: Outcome<Floor>): void {
   const { openings } = floorIn(editor.getState());
-  const refusal = editFloor(editor, next, { focus: null, entry: NO_ENTRY });
-  if (refusal || isRefusal(next)) return tell(editor, refusal);
+  const refusal = editFloor(editor, next, { selection: null, entry: NO_ENTRY });
+  if (refusal || isRefusal(next)) return showRefusal(editor, refusal);
   const lost = openings.filter((opening) => next.openings.every(({ id }) => id !== opening.id));
   if (lost.length === 0) return;
   const named = lost.length === 1 ? lost[0].type : `${lost.length} openings`;
@@ -40,29 +40,29 @@ function bodyOptions(editor: Editor, { wall, left }: WallFrame): Options {
   );
   return optionsOf<WallBody>('Side of the line', [first, ['centre', 'Centred'], last], wall.body, (body) => {
     if (body !== wall.body)
-      tell(editor, reshapeFloor(editor, setWallBody(floorIn(editor.getState()), wall.id, body, units)));
+      showRefusal(editor, reshapeFloor(editor, setWallBody(floorIn(editor.getState()), wall.id, body, units)));
   });
 }
 
-export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
+export function wallForm(editor: Editor, selection: WallSelection): Form | undefined {
   const state = editor.getState();
   const { units } = state;
   const floor = floorIn(state);
   const layout = layoutOf(floor);
-  const { wallId } = focus.face;
+  const { wallId } = selection.face;
   const frame = layout.frames.get(wallId);
   if (!frame) return undefined;
-  const face = faceWithKey(layout, focus.face) ?? facesOfWall(layout, wallId).at(0);
-  const refocus = (change: Partial<WallFocus>): void => editor.setState({ focus: { ...focus, ...change } });
+  const face = faceWithKey(layout, selection.face) ?? facesOfWall(layout, wallId).at(0);
+  const refocus = (change: Partial<WallSelection>): void => editor.setState({ selection: { ...selection, ...change } });
   const isOutside = isOutsideWall(layout, frame);
-  const setsAll = isOutside && focus.allOutside;
+  const setsAll = isOutside && selection.allOutside;
 
   const length: Field | undefined = face && {
     key: 'length',
     label: face.space ? 'Length, inside' : 'Length',
     quantity: 'length',
     value: face.lengthMm,
-    apply: (mm) => setLength(editor, focus, face, mm),
+    apply: (mm) => setLength(editor, selection, face, mm),
   };
   const thickness: Field = {
     key: 'thickness',
@@ -73,8 +73,8 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
     apply: (mm) =>
       resize(
         editor,
-        focus,
-        setsAll ? setOutsideThickness(floor, mm, units) : setThickness(floor, wallId, mm, focus.keep, units),
+        selection,
+        setsAll ? setOutsideThickness(floor, mm, units) : setThickness(floor, wallId, mm, selection.keep, units),
       ),
   };
 
@@ -83,7 +83,7 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
     if (face && state.entry.fieldKey === 'length') {
       const ends = inReadingOrder<FaceEnd>('from', 'to', minus(face.to, face.from));
       const labelled = ends.map(([end, way]) => [end, `Move ${way} end`] as const);
-      return [optionsOf('End that moves', labelled, focus.moving, (moving) => refocus({ moving }))];
+      return [optionsOf('End that moves', labelled, selection.moving, (moving) => refocus({ moving }))];
     }
     if (state.entry.fieldKey !== 'thickness') return [bodyOptions(editor, frame)];
     if (isOutside) {
@@ -92,20 +92,20 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
         [true, 'All outside walls'],
       ] as const;
       return [
-        optionsOf<boolean>('Walls to change', labelled, focus.allOutside, (allOutside) => refocus({ allOutside })),
+        optionsOf<boolean>('Walls to change', labelled, selection.allOutside, (allOutside) => refocus({ allOutside })),
       ];
     }
     const sides = inReadingOrder<Side>('right', 'left', frame.left).map(
       ([side, way]) => [side, `Keep ${way} face`] as const,
     );
-    return frame.wall.body ? [optionsOf('Face that stays', sides, focus.keep, (keep) => refocus({ keep }))] : [];
+    return frame.wall.body ? [optionsOf('Face that stays', sides, selection.keep, (keep) => refocus({ keep }))] : [];
   }
 
   const ends = face ?? frame;
   return {
     title: 'Wall',
     fields: length ? [length, thickness] : [thickness],
-    caution: knockOnCaution(editor, focus),
+    caution: knockOnCaution(editor, selection),
     choices: choices(),
     actions: face && knockThroughs(editor, frame, face),
     actionsInColumn: true,
@@ -117,8 +117,8 @@ export function wallForm(editor: Editor, focus: WallFocus): Form | undefined {
         { path: linesPath([frame]), stroke: 'card', strokePx: 1.5, dashed: true },
         ...openingShapes(cutsOf(layout).filter((cut) => cut.frame === frame)),
       ],
-      handles: [ends[focus.moving]],
-      anchors: [ends[focus.moving === 'to' ? 'from' : 'to']],
+      handles: [ends[selection.moving]],
+      anchors: [ends[selection.moving === 'to' ? 'from' : 'to']],
     },
     extent: boxAround(face ? [face.from, face.to] : bodyOutline(frame), frame.wall.thicknessMm),
   };

@@ -1,11 +1,19 @@
-import { changedFaces, keyOfFace } from '@planner/plan/drawing';
 import { distance, nearest } from '@planner/plan/geometry';
-import { type Face, facesOfWall, type Layout, layoutOf, roomOf, type Space } from '@planner/plan/layout';
+import {
+  changedFaces,
+  type Face,
+  facesOfWall,
+  keyOfFace,
+  type Layout,
+  layoutOf,
+  roomOf,
+  type Space,
+} from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Refusal, type Units } from '@planner/plan/model';
 import { resizeFace, resizeRoomAlone, roomsResized } from '@planner/plan/reshape';
 import { formatArea } from '@planner/plan/units';
-import { editFloor, reshapeFloor, tell } from '@/stores/editor';
-import { type Editor, floorIn, type WallFocus } from '../state';
+import { editFloor, reshapeFloor, showRefusal } from '@/editor/store';
+import { type Editor, floorIn, type WallSelection } from '../state';
 import type { Form } from './form';
 
 export const roomCalled = (layout: Layout, space: Space, units: Units): string =>
@@ -18,10 +26,10 @@ interface Intent {
   readonly alone?: () => Floor | undefined;
 }
 
-/** Makes an edit, and notes in the focus which other rooms it resized. */
+/** Makes an edit, and notes in the selection which other rooms it resized. */
 export function resize(
   editor: Editor,
-  focus: WallFocus,
+  selection: WallSelection,
   next: Outcome<Floor>,
   intent: Intent = {},
 ): Refusal | undefined {
@@ -31,30 +39,30 @@ export function resize(
   const rooms = roomsResized(layoutOf(before), layoutOf(next)).filter((room) => room !== intent.room);
   const { floors } = editor.getState().design;
   const knockOn = rooms.length > 0 ? { floors, rooms, before, alone: intent.alone?.() } : undefined;
-  editor.setState({ focus: { ...focus, knockOn } });
+  editor.setState({ selection: { ...selection, knockOn } });
   return undefined;
 }
 
-export function setLength(editor: Editor, focus: WallFocus, face: Face, lengthMm: number): Refusal | undefined {
+export function setLength(editor: Editor, selection: WallSelection, face: Face, lengthMm: number): Refusal | undefined {
   const state = editor.getState();
   const floor = floorIn(state);
-  const alone = (): Floor | undefined => resizeRoomAlone(floor, face, lengthMm, focus.moving);
-  const carried = resizeFace(floor, face, lengthMm, focus.moving, state.units);
+  const alone = (): Floor | undefined => resizeRoomAlone(floor, face, lengthMm, selection.moving);
+  const carried = resizeFace(floor, face, lengthMm, selection.moving, state.units);
   // A room that cannot grow at its neighbour's cost may still push it along.
   const next = (isRefusal(carried) && lengthMm > face.lengthMm && alone()) || carried;
   if (isRefusal(next)) return next;
 
   // The edit may divide the wall into other faces, so the one that was typed is looked for again.
   const layout = layoutOf(next);
-  const still = focus.moving === 'to' ? 'from' : 'to';
-  const resized = facesOfWall(layout, focus.face.wallId).filter((other) => other.lengthMm === lengthMm);
+  const still = selection.moving === 'to' ? 'from' : 'to';
+  const resized = facesOfWall(layout, selection.face.wallId).filter((other) => other.lengthMm === lengthMm);
   const found = nearest(resized, (other) => distance(other[still], face[still]));
-  const key = found ? keyOfFace(layout, found, focus.face.wallId) : focus.face;
-  return resize(editor, { ...focus, face: key }, next, { room: found?.space, alone });
+  const key = found ? keyOfFace(layout, found, selection.face.wallId) : selection.face;
+  return resize(editor, { ...selection, face: key }, next, { room: found?.space, alone });
 }
 
 /** Names the other rooms that the last edit resized, and offers to move them instead where that can be done. */
-export function knockOnCaution(editor: Editor, { knockOn }: WallFocus): Form['caution'] {
+export function knockOnCaution(editor: Editor, { knockOn }: WallSelection): Form['caution'] {
   const state = editor.getState();
   if (knockOn?.floors !== state.design.floors || state.entry.fieldKey) return undefined;
   const { rooms, before, alone } = knockOn;
@@ -64,7 +72,8 @@ export function knockOnCaution(editor: Editor, { knockOn }: WallFocus): Form['ca
     message: `That resized ${named}.`,
     remedy: alone && {
       label: rooms.length === 1 ? 'Keep its size' : 'Keep their sizes',
-      run: () => tell(editor, editFloor(editor, alone, { changed: changedFaces(layoutOf(before), layoutOf(alone)) })),
+      run: () =>
+        showRefusal(editor, editFloor(editor, alone, { changed: changedFaces(layoutOf(before), layoutOf(alone)) })),
     },
   };
 }

@@ -4,11 +4,11 @@ import { headingDeg, minus, mmAlong, plus, rounded } from '@planner/plan/geometr
 import { layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Opening, type PlacedItem, type Point } from '@planner/plan/model';
 import { ANGLE_STEP_DEG, openingNear, sideOf, toStep } from '@planner/plan/snapping';
-import { editFloor, tell } from '@/stores/editor';
-import { openingFocus } from '../focus';
+import { editFloor, showRefusal } from '@/editor/store';
+import { openingSelection } from '../selection';
 import { itemSketch } from '../forms/itemForm';
 import { openingSketch } from '../forms/openingForm';
-import { type Editor, floorIn, settingOf } from '../state';
+import { type Editor, floorIn, openingContextOf } from '../state';
 import { type Drag, snapRules } from './tool';
 
 /** Slides the opening at a point along its wall. It stops at whatever is in its way, and hops past if pulled on. */
@@ -19,7 +19,7 @@ export function dragOpening(editor: Editor, start: Point, reachMm: number): Drag
   const opening = openingNear(layout, floor.openings, start, reachMm);
   const frame = opening && layout.frames.get(opening.wallId);
   if (!opening || !frame) return undefined;
-  const { side } = openingFocus(layout, frame, opening, sideOf(frame, start));
+  const { side } = openingSelection(layout, frame, opening, sideOf(frame, start));
   const [cornerMm] = cornersBeside(layout, opening, side);
   const stepMm = state.guided ? snapRules(editor).stepMm : 1;
 
@@ -36,7 +36,7 @@ export function dragOpening(editor: Editor, start: Point, reachMm: number): Drag
     preview: (point) => openingSketch(layout, frame, slidTo(point), side),
     drop(point) {
       const slid = slidTo(point);
-      if (slid !== opening) tell(editor, editFloor(editor, putOpening(floor, slid, settingOf(state))));
+      if (slid !== opening) showRefusal(editor, editFloor(editor, putOpening(floor, slid, openingContextOf(state))));
     },
   };
 }
@@ -44,7 +44,7 @@ export function dragOpening(editor: Editor, start: Point, reachMm: number): Drag
 function dropItem(editor: Editor, before: PlacedItem, after: PlacedItem): void {
   if (after.x === before.x && after.y === before.y && after.rotationDeg === before.rotationDeg) return;
   const state = editor.getState();
-  tell(editor, editFloor(editor, putItem(floorIn(state), after, state.units)));
+  showRefusal(editor, editFloor(editor, putItem(floorIn(state), after, state.units)));
 }
 
 export function dragItem(editor: Editor, item: PlacedItem, start: Point): Drag {

@@ -3,9 +3,9 @@ import { mmAlong } from '@planner/plan/geometry';
 import { layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Point } from '@planner/plan/model';
 import { openingNear, sideOf, toStep, wallNear } from '@planner/plan/snapping';
-import { editFloor, tell } from '@/stores/editor';
-import { editLengthAt, focusOn, indoorSide, openingFocus } from '../focus';
-import { type Editor, floorIn, NO_ENTRY, settingOf } from '../state';
+import { editFloor, showRefusal } from '@/editor/store';
+import { editLengthAt, select, indoorSide, openingSelection } from '../selection';
+import { type Editor, floorIn, NO_ENTRY, openingContextOf } from '../state';
 import { dragOpening } from './drags';
 import { mmIn, REACH_PX, snapRules, type Tool } from './tool';
 
@@ -15,20 +15,23 @@ function tap(editor: Editor, type: 'door' | 'window', point: Point): void {
   const layout = layoutOf(floor);
   const touched = openingNear(layout, floor.openings, point, mmIn(editor, REACH_PX));
   const frame = touched ? layout.frames.get(touched.wallId) : wallNear(layout, point, mmIn(editor, REACH_PX));
-  const isOnGap = state.focus?.kind === 'opening' && !touched && editLengthAt(editor, point, 0);
+  const isOnGap = state.selection?.kind === 'opening' && !touched && editLengthAt(editor, point, 0);
   if (isOnGap) return;
   if (!frame) {
-    if (!state.focus) editor.ports.notify(`Tap the wall where the ${type} goes.`);
-    return focusOn(editor, null);
+    if (!state.selection) editor.ports.notify(`Tap the wall where the ${type} goes.`);
+    return select(editor, null);
   }
-  if (touched) return focusOn(editor, openingFocus(layout, frame, touched, sideOf(frame, point)));
+  if (touched) return select(editor, openingSelection(layout, frame, touched, sideOf(frame, point)));
 
   const middleMm = toStep(mmAlong(frame, point), snapRules(editor).stepMm);
   const swing = indoorSide(layout, frame, middleMm, sideOf(frame, point));
-  const opening = newOpening(floor, type, { wallId: frame.wall.id, middleMm, swing }, settingOf(state));
-  if (isRefusal(opening)) return tell(editor, opening);
-  const focus = openingFocus(layout, frame, opening, swing);
-  tell(editor, editFloor(editor, putOpening(floor, opening, settingOf(state)), { focus, entry: NO_ENTRY }));
+  const opening = newOpening(floor, type, { wallId: frame.wall.id, middleMm, swing }, openingContextOf(state));
+  if (isRefusal(opening)) return showRefusal(editor, opening);
+  const selection = openingSelection(layout, frame, opening, swing);
+  showRefusal(
+    editor,
+    editFloor(editor, putOpening(floor, opening, openingContextOf(state)), { selection, entry: NO_ENTRY }),
+  );
 }
 
 export const openingTool = (type: 'door' | 'window'): Tool => ({

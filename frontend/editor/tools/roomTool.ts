@@ -3,9 +3,9 @@ import { distance, distanceToSegment, nearest, rounded } from '@planner/plan/geo
 import { boundsOf, facesOfWall, layoutOf, NOT_CLOSED, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { snapPoint, wallNear } from '@planner/plan/snapping';
-import { focusOn } from '../focus';
-import { moveSite } from '../forms/newRoomForm';
-import { type Editor, floorIn, type NewRoomFocus } from '../state';
+import { select } from '../selection';
+import { movePlacement } from '../forms/newRoomForm';
+import { type Editor, floorIn, type NewRoomSelection } from '../state';
 import { middleOfView } from '../viewport';
 import { mmIn, REACH_PX, SNAP_PX, snapRules, type Tool } from './tool';
 
@@ -18,11 +18,11 @@ export function startRoomBySize(editor: Editor): void {
     bounds ? { x: bounds.maxX + APART_MM, y: bounds.minY } : middleOfView(editor.viewport.getState()),
   );
   editor.setState({ tool: 'room' });
-  focusOn(editor, { kind: 'newRoom', corner, flushWith: 'from' }, 'width');
+  select(editor, { kind: 'newRoom', corner, flushWith: 'from' }, 'width');
 }
 
 /** A room against the wall at a point, on its outer side if it has one, and lined up with its nearer end. */
-function roomAgainst(editor: Editor, point: Point, reachPx: number): NewRoomFocus | undefined {
+function roomAgainst(editor: Editor, point: Point, reachPx: number): NewRoomSelection | undefined {
   const layout = layoutOf(floorIn(editor.getState()));
   const frame = wallNear(layout, point, mmIn(editor, reachPx));
   if (!frame?.wall.body) return undefined;
@@ -38,15 +38,18 @@ function roomAgainst(editor: Editor, point: Point, reachPx: number): NewRoomFocu
 
 function tap(editor: Editor, point: Point): void {
   const state = editor.getState();
-  if (state.focus?.kind === 'newRoom') {
+  if (state.selection?.kind === 'newRoom') {
     const corner = snapPoint(snapRules(editor), point).point;
-    return moveSite(editor, roomAgainst(editor, point, REACH_PX) ?? { kind: 'newRoom', corner, flushWith: 'from' });
+    return movePlacement(
+      editor,
+      roomAgainst(editor, point, REACH_PX) ?? { kind: 'newRoom', corner, flushWith: 'from' },
+    );
   }
   if (spaceAt(layoutOf(floorIn(state)), point)) return editor.setState({ sheet: { kind: 'roomName', point } });
 
   const against = roomAgainst(editor, point, SNAP_PX);
-  if (against) return focusOn(editor, against, 'depth');
-  focusOn(editor, null);
+  if (against) return select(editor, against, 'depth');
+  select(editor, null);
   editor.setState({ showsLooseEnds: true });
   editor.ports.notify(NOT_CLOSED, 'error');
 }

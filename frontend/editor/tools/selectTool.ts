@@ -2,7 +2,7 @@ import { distance } from '@planner/plan/geometry';
 import { labelPoint, layoutOf } from '@planner/plan/layout';
 import type { Opening, Point } from '@planner/plan/model';
 import { cornerNear, doorSweeping, itemNear, openingNear, sideOf, wallNear } from '@planner/plan/snapping';
-import { editLengthAt, focusOn, focusOnWall, LABEL_REACH_PX, openingFocus } from '../focus';
+import { editLengthAt, select, wallSelection, LABEL_REACH_PX, openingSelection } from '../selection';
 import { formOf } from '../forms';
 import { turnHandle } from '../forms/itemForm';
 import { labelNear, labelsOnShow } from '../labels';
@@ -18,18 +18,18 @@ function tap(editor: Editor, point: Point): void {
 
   function pickOpening(opening: Opening | undefined): boolean {
     const frame = opening && layout.frames.get(opening.wallId);
-    if (frame) focusOn(editor, openingFocus(layout, frame, opening, sideOf(frame, point)));
+    if (frame) select(editor, openingSelection(layout, frame, opening, sideOf(frame, point)));
     return Boolean(frame);
   }
   function pickWall(reachPx: number): boolean {
     if (pickOpening(openingNear(layout, floor.openings, point, mmIn(editor, reachPx)))) return true;
     const frame = wallNear(layout, point, mmIn(editor, reachPx));
-    if (frame) focusOnWall(editor, frame.wall.id, point);
+    if (frame) wallSelection(editor, frame.wall.id, point);
     return Boolean(frame);
   }
   function pickItem(reachPx: number): boolean {
     const item = itemNear(floor.items, point, mmIn(editor, reachPx));
-    if (item) focusOn(editor, { kind: 'item', id: item.id });
+    if (item) select(editor, { kind: 'item', id: item.id });
     return Boolean(item);
   }
   function pickRoomName(): boolean {
@@ -47,14 +47,14 @@ function tap(editor: Editor, point: Point): void {
     pickWall(REACH_PX) ||
     pickRoomName() ||
     pickItem(SNAP_PX);
-  if (!isPicked) focusOn(editor, null);
+  if (!isPicked) select(editor, null);
 }
 
 function drag(editor: Editor, start: Point): Drag | undefined {
   const state = editor.getState();
   const floor = floorIn(state);
   const layout = layoutOf(floor);
-  const chosen = floor.items.find(({ id }) => state.focus?.kind === 'item' && state.focus.id === id);
+  const chosen = floor.items.find(({ id }) => state.selection?.kind === 'item' && state.selection.id === id);
   const handle = chosen && turnHandle(chosen, editor.viewport.getState().drawn.pxPerMm);
   if (handle && distance(start, handle) <= mmIn(editor, REACH_PX) && !itemNear([chosen], start, 0)) {
     return turnItem(editor, chosen, start);

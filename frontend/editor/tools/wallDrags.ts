@@ -1,6 +1,6 @@
-import { type Measure, measuredFaces } from '@planner/plan/drawing';
 import {
   advance,
+  type Dimension,
   directionTo,
   distance,
   frameOf,
@@ -10,12 +10,20 @@ import {
   plus,
   type WallFrame,
 } from '@planner/plan/geometry';
-import { type Face, type FaceEnd, facesOfWall, JOIN_MM, type Layout, layoutOf } from '@planner/plan/layout';
+import {
+  type Face,
+  type FaceEnd,
+  facesOfWall,
+  JOIN_MM,
+  type Layout,
+  layoutOf,
+  measuredFaces,
+} from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Point } from '@planner/plan/model';
 import { keepingRooms, moveCorner, moveWall, wallSpan } from '@planner/plan/reshape';
-import { type Shift, type Snap, snapPoint, snapShift } from '@planner/plan/snapping';
+import { type SnappedMove, type Snap, snapPoint, snapMove } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
-import { reshapeFloor, tell } from '@/stores/editor';
+import { reshapeFloor, showRefusal } from '@/editor/store';
 import { type Sketch, wallsShape } from '../sketch';
 import { type Editor, floorIn } from '../state';
 import { type Drag, snapMarks, snapRules } from './tool';
@@ -25,7 +33,7 @@ const touchedWalls = (before: Floor, after: Floor): WallFrame[] =>
   after.walls.filter((wall, index) => wall !== before.walls[index]).map(frameOf);
 
 function drop(editor: Editor, floor: Floor, moved: Outcome<Floor>): void {
-  tell(editor, reshapeFloor(editor, keepingRooms(floor, moved)));
+  showRefusal(editor, reshapeFloor(editor, keepingRooms(floor, moved)));
 }
 
 /** The faces that end on a wall, and so lengthen or shorten as it is dragged. */
@@ -46,9 +54,10 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
   const { floor } = layout;
   const rules = snapRules(editor);
   const neighbours = facesEndingOn(layout, frame);
-  const shiftTo = (point: Point): Shift => snapShift(rules, frame, mmLeftOf(frame, point) - mmLeftOf(frame, start));
+  const shiftTo = (point: Point): SnappedMove =>
+    snapMove(rules, frame, mmLeftOf(frame, point) - mmLeftOf(frame, start));
 
-  const lengthsAt = (leftMm: number): Measure[] =>
+  const lengthsAt = (leftMm: number): Dimension[] =>
     neighbours.flatMap(({ face, end }) => {
       const met = meetingPoint(
         face.from,
@@ -96,7 +105,7 @@ export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
   const snapTo = (point: Point): Snap => snapPoint(rules, plus(corner, minus(point, start)));
 
   /** As much of a wall's line is buried in its neighbours as before, near enough, until the floor is derived again. */
-  function lengthOf({ wall, from, to, lengthMm }: WallFrame): Measure[] {
+  function lengthOf({ wall, from, to, lengthMm }: WallFrame): Dimension[] {
     const before = spans.get(wall.id);
     if (!before?.span) return [];
     const ends = before.span.side === 'left' ? { from, to } : { from: to, to: from };

@@ -5,8 +5,8 @@ import type { Point } from '@planner/plan/model';
 import { wallRefusal } from '@planner/plan/reshape';
 import { cornerNear, snapPoint, snapWallEnd, wallNear } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
-import { tell } from '@/stores/editor';
-import { editLengthAt, LABEL_REACH_PX } from '../focus';
+import { showRefusal } from '@/editor/store';
+import { editLengthAt, LABEL_REACH_PX } from '../selection';
 import { addLeg, lastStretch, placePen } from '../pen';
 import { wallsShape } from '../sketch';
 import { type Editor, floorIn } from '../state';
@@ -54,7 +54,7 @@ function drag(editor: Editor, touched: Point): Drag {
       };
     },
     drop(point) {
-      tell(editor, addLeg(editor, legs, legTo(snapWallEnd(rules, start, point).point), false));
+      showRefusal(editor, addLeg(editor, legs, legTo(snapWallEnd(rules, start, point).point), false));
     },
   };
 }

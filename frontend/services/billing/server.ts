@@ -1,7 +1,7 @@
 import type { User } from '@planner/plan/api';
 import type { AxiosRequestConfig } from 'axios';
-import { UNREACHABLE } from '../failures';
-import { http } from '../http';
+import { UNREACHABLE } from '../api/failures';
+import { http } from '../api/http';
 import type { BillingServer } from './types';
 
 /** A Wi-Fi login page answers 200 to anything, so an answer is known by one of its fields. */

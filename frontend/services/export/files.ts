@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 import { PALETTES } from '@/config/theme';
-import type { Easel } from './easel';
+import type { OffscreenRenderer } from './offscreenRenderer';
 
 /** Whoever gets the file sees its name, and the libraries give it a random one. */
 async function shareAs(uri: string, fileName: string, options: SharingOptions): Promise<void> {
@@ -24,7 +24,7 @@ export async function deliverPdf(plan: PlanDocument, fileName: string): Promise<
   await shareAs(uri, fileName, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
-export async function deliverPng(printout: Printout, fileName: string, easel: Easel): Promise<void> {
+export async function deliverPng(printout: Printout, fileName: string, easel: OffscreenRenderer): Promise<void> {
   // The usual way of capturing on iOS gives a blank picture of a view that is larger than the screen.
   const uri = await easel(printout, (view) => captureRef(view, { format: 'png', useRenderInContext: true }));
   // iOS gives a bare path.

@@ -1,9 +1,9 @@
 import { svgOf } from '@planner/plan/printing';
 import { PALETTES } from '@/config/theme';
-import { download } from '../deviceFiles.web';
-import { NEEDS_CONNECTION } from '../failures';
+import { download } from '../device/deviceFiles.web';
+import { NEEDS_CONNECTION } from '../api/failures';
 import { blankCanvas } from './canvas';
-import { pngSize } from './easel';
+import { pngSize } from './offscreenRenderer';
 import type * as Phone from './files';
 
 /** The browser reads the file some time after the click, and does not say when. */

@@ -1,6 +1,6 @@
 import { type Design, type Floor, isRefusal, type Outcome } from '@planner/plan/model';
 import { documentOf, imageOf } from '@planner/plan/printing';
-import type { Easel } from './easel';
+import type { OffscreenRenderer } from './offscreenRenderer';
 import { fileNameOf } from './fileName';
 import { deliverPdf, deliverPng } from './files';
 
@@ -14,7 +14,7 @@ export async function exportPdf(design: Design): Promise<void> {
   await deliverPdf(accepted(documentOf(design)), fileNameOf(design.name, 'pdf'));
 }
 
-export async function exportPng(design: Design, floor: Floor, easel: Easel): Promise<void> {
+export async function exportPng(design: Design, floor: Floor, easel: OffscreenRenderer): Promise<void> {
   const name = design.floors.length > 1 ? `${design.name} - ${floor.name}` : design.name;
   await deliverPng(accepted(imageOf(design, floor)), fileNameOf(name, 'png'), easel);
 }

@@ -7,11 +7,11 @@ import {
   setLineJoin,
 } from '@cantoo/pdf-lib';
 import { pathAttributes } from '@planner/plan/drawing';
-import { type Layer, type PlanDocument, PX_PER_PT } from '@planner/plan/printing';
+import { type PrintLayer, type PlanDocument, PX_PER_PT } from '@planner/plan/printing';
 import { PALETTES } from '@/config/theme';
 import { pdfColor, typesetter } from './pdfWords';
 
-function drawLayer(page: PDFPage, { camera, shapes }: Layer): void {
+function drawLayer(page: PDFPage, { camera, shapes }: PrintLayer): void {
   for (const shape of shapes) {
     const { d, fillOpacity, strokeWidth, strokeDasharray } = pathAttributes(shape, PALETTES.light, camera.pxPerMm);
     page.drawSvgPath(d, {

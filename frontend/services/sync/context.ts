@@ -1,8 +1,8 @@
 import type { Listing } from './listing';
-import type { Shelf } from './shelf';
-import type { Surroundings } from './types';
+import type { LocalDesignStore } from './LocalDesignStore';
+import type { SyncDependencies } from './types';
 
-export interface SyncContext extends Surroundings {
-  readonly shelf: Shelf;
+export interface SyncContext extends SyncDependencies {
+  readonly shelf: LocalDesignStore;
   readonly listing: Listing;
 }

@@ -1,7 +1,7 @@
 import type { Design } from '@planner/plan/model';
-import type { DesignEntry, Entry } from './types';
+import type { DesignEntry, StoredEntry } from './types';
 
-export const hasDesign = (entry?: Entry): entry is DesignEntry => entry?.design !== undefined;
+export const hasDesign = (entry?: StoredEntry): entry is DesignEntry => entry?.design !== undefined;
 
 /** A design just as the server has it. */
 export const synced = (design: Design): DesignEntry => ({ id: design.id, version: design.version, design });
@@ -9,7 +9,7 @@ export const synced = (design: Design): DesignEntry => ({ id: design.id, version
 export const unsent = (design: Design, changeId: string): DesignEntry => ({ ...synced(design), changeId });
 
 /** The same change, now built on another version, which answers every earlier upload. */
-export const rebased = (entry: Entry, version: number): Entry => ({
+export const rebased = (entry: StoredEntry, version: number): StoredEntry => ({
   ...entry,
   version,
   design: entry.design && { ...entry.design, version },

@@ -5,9 +5,9 @@ import type { SyncContext } from './context';
 import { Edits } from './edits';
 import { Listing, newestFirst, summaryOf } from './listing';
 import { pullDesign } from './pull';
-import { Rounds, UPLOAD_DELAY_MS } from './rounds';
-import { Shelf, WRITE_FAILURE } from './shelf';
-import type { Entry, SaveState, Surroundings } from './types';
+import { SyncScheduler, UPLOAD_DELAY_MS } from './SyncScheduler';
+import { LocalDesignStore, WRITE_FAILURE } from './LocalDesignStore';
+import type { StoredEntry, SaveState, SyncDependencies } from './types';
 
 export const DESIGN_GONE = 'This design has been deleted.';
 
@@ -17,21 +17,21 @@ export class Library {
   readonly ready: Promise<void>;
   private readonly context: SyncContext;
   private readonly edits: Edits;
-  private readonly rounds: Rounds;
+  private readonly rounds: SyncScheduler;
   private readonly listeners = new Set<() => void>();
   private readonly heldIds: string[] = [];
   private sortedSummaries?: DesignSummary[];
   private isConnected = true;
 
-  constructor(surroundings: Surroundings) {
+  constructor(surroundings: SyncDependencies) {
     const listing = new Listing(surroundings);
-    const canEvict = ({ id, version, changeId }: Entry): boolean =>
+    const canEvict = ({ id, version, changeId }: StoredEntry): boolean =>
       !changeId && !this.heldIds.includes(id) && version <= (listing.get(id)?.version ?? 0);
-    const shelf = new Shelf(surroundings, canEvict, this.announce);
+    const shelf = new LocalDesignStore(surroundings, canEvict, this.announce);
     this.context = { ...surroundings, shelf, listing };
     this.edits = new Edits(this.context);
     this.ready = listing.load().then(() => shelf.reload());
-    this.rounds = new Rounds(this.context, this.ready, this.announce);
+    this.rounds = new SyncScheduler(this.context, this.ready, this.announce);
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -147,7 +147,7 @@ export class Library {
   /** A design whose picture on the server is missing or out of date. */
   nextWithoutThumbnail(): Design | undefined {
     const { shelf, listing } = this.context;
-    const isDue = ({ id, changeId, needsThumbnail }: Entry): boolean =>
+    const isDue = ({ id, changeId, needsThumbnail }: StoredEntry): boolean =>
       !changeId && !this.heldIds.includes(id) && (needsThumbnail ?? !listing.get(id)?.thumbnailUrl);
     return shelf.all().find(isDue)?.design;
   }

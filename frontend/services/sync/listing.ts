@@ -1,7 +1,7 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { listingKey } from './keys';
 import { isSummary, parsedOrNothing } from './shape';
-import type { Surroundings } from './types';
+import type { SyncDependencies } from './types';
 
 /** About 400 kB. Older designs than these are listed once the server is reached. */
 const STORED_SUMMARIES = 2_000;
@@ -22,7 +22,7 @@ export class Listing {
   private summaries = new Map<string, DesignSummary>();
   private needsStoring = false;
 
-  constructor(private readonly surroundings: Surroundings) {}
+  constructor(private readonly surroundings: SyncDependencies) {}
 
   get(id: string): DesignSummary | undefined {
     return this.summaries.get(id);

@@ -4,8 +4,8 @@ import type { SyncContext } from './context';
 import { conflictCopyOf, haveEqualContent } from './copies';
 import { conflictNotice, keptNotice } from './edits';
 import { hasDesign, rebased, synced, unsent } from './entries';
-import type { Change } from './shelf';
-import type { DesignEntry, Entry } from './types';
+import type { Change } from './LocalDesignStore';
+import type { DesignEntry, StoredEntry } from './types';
 
 /** Sends one design's waiting change. What comes of a conflict may be left dirty for the next round. */
 export async function push(context: SyncContext, id: string): Promise<void> {
@@ -34,7 +34,7 @@ async function upload(context: SyncContext, sent: DesignEntry, changeId: string)
 }
 
 /** Changes the entry only if the user has done nothing to it since it was sent. */
-async function ifUnchanged({ shelf }: SyncContext, sent: Entry, change: Change): Promise<boolean> {
+async function ifUnchanged({ shelf }: SyncContext, sent: StoredEntry, change: Change): Promise<boolean> {
   let isUnchanged = false;
   await shelf.change(sent.id, (stored) => {
     isUnchanged = stored?.changeId === sent.changeId;
@@ -44,7 +44,7 @@ async function ifUnchanged({ shelf }: SyncContext, sent: Entry, change: Change):
 }
 
 /** Moves whatever waits, be it the change that was sent or a later one, on to another version. */
-async function rebase({ shelf }: SyncContext, sent: Entry, version: number): Promise<void> {
+async function rebase({ shelf }: SyncContext, sent: StoredEntry, version: number): Promise<void> {
   await shelf.change(sent.id, (stored) =>
     stored?.changeId && stored.version === sent.version ? rebased(stored, version) : undefined,
   );
@@ -59,7 +59,7 @@ async function accept({ shelf, listing }: SyncContext, sent: DesignEntry, versio
   });
 }
 
-async function park(context: SyncContext, sent: Entry, refusal: string): Promise<void> {
+async function park(context: SyncContext, sent: StoredEntry, refusal: string): Promise<void> {
   const isParked = await ifUnchanged(context, sent, { ...sent, refusal });
   if (isParked && sent.refusal !== refusal && sent.design)
     context.tell(`“${sent.design.name}” is not saved. ${refusal}`);
@@ -119,7 +119,7 @@ async function keepAsProCopy(context: SyncContext, sent: DesignEntry): Promise<b
   return true;
 }
 
-async function pushDeletion(context: SyncContext, sent: Entry): Promise<void> {
+async function pushDeletion(context: SyncContext, sent: StoredEntry): Promise<void> {
   const { transport, listing, tell } = context;
   const answer = await transport.remove(sent.id, sent.version);
   if (answer.kind === 'conflict') {

@@ -1,6 +1,6 @@
 import type { DesignPage, DesignSummary } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
-import type { Entry } from './types';
+import type { StoredEntry } from './types';
 
 // These tell our own data from a damaged record or a Wi-Fi login page. The full schema is not used, as a
 // design that breaks a limit must still open, so that it can be put right.
@@ -25,8 +25,8 @@ export function isDesign(value: unknown): value is Design {
   );
 }
 
-export function isEntry(value: unknown): value is Entry {
-  const { id, version, design, changeId } = (value ?? {}) as Partial<Entry>;
+export function isEntry(value: unknown): value is StoredEntry {
+  const { id, version, design, changeId } = (value ?? {}) as Partial<StoredEntry>;
   return typeof id === 'string' && Number.isInteger(version) && (design ? isDesign(design) : Boolean(changeId));
 }
 

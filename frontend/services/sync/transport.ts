@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@planner/plan/api';
 import type { AxiosRequestConfig } from 'axios';
-import { errorIn, UNREACHABLE } from '../failures';
-import { uploadTimeLimitMs } from '../timeLimit';
+import { errorIn, UNREACHABLE } from '../api/failures';
+import { uploadTimeLimitMs } from '../api/timeLimit';
 import { isDesign, isPage, isSummary } from './shape';
 import { type PutAnswer, SyncFailure, type Transport } from './types';
 

@@ -2,7 +2,7 @@ import type { DesignPage } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
 
 /** All that the device knows of one design. It is stored whole, so the dirty mark is never apart from the edit. */
-export interface Entry {
+export interface StoredEntry {
   readonly id: string;
   /** The server's version that this is based on; 0 when the server has none. */
   readonly version: number;
@@ -19,7 +19,7 @@ export interface Entry {
   readonly needsThumbnail?: boolean;
 }
 
-export type DesignEntry = Entry & { readonly design: Design };
+export type DesignEntry = StoredEntry & { readonly design: Design };
 
 export interface DeviceStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -58,7 +58,7 @@ export interface Clock {
   after(delayMs: number, task: () => void): () => void;
 }
 
-export interface Surroundings {
+export interface SyncDependencies {
   readonly userId: string;
   readonly storage: DeviceStorage;
   readonly transport: Transport;

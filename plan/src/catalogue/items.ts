@@ -21,9 +21,16 @@ export interface CatalogItem {
   readonly role?: 'seat' | 'table' | 'hanging';
 }
 
-type Row = [id: string, name: string, widthMm: number, depthMm: number, heightMm: number, extra?: Partial<CatalogItem>];
+type CatalogRow = [
+  id: string,
+  name: string,
+  widthMm: number,
+  depthMm: number,
+  heightMm: number,
+  extra?: Partial<CatalogItem>,
+];
 
-const ROWS: Record<Category, Row[]> = {
+const ROWS: Record<Category, CatalogRow[]> = {
   sofas: [
     ['sofa-2', 'Two-seat sofa', 1600, 900, 820],
     ['sofa-3', 'Three-seat sofa', 2100, 900, 820],

@@ -85,3 +85,8 @@ export function itemSymbol(item: PlacedItem): Ring[] {
     .map((ring) => ring.map(place));
   return rings.length > 0 ? rings : [itemOutline(item)];
 }
+
+const HIGHEST_UNDERFOOT_MM = 100;
+
+export const liesUnderfoot = (item: PlacedItem): boolean =>
+  item.heightMm <= HIGHEST_UNDERFOOT_MM && !hangsFromCeiling(item);

@@ -2,11 +2,11 @@ import type { Box, Ring } from '../geometry';
 import type { Point } from '../model';
 
 /** `soft` is a cushion, `round` an upright cylinder or cone, `tub` a hollow box and `bowl` a hollow round. */
-export type Shape = 'box' | 'soft' | 'round' | 'ball' | 'tub' | 'bowl';
+export type SolidShape = 'box' | 'soft' | 'round' | 'ball' | 'tub' | 'bowl';
 
 /** One solid of an item, which fills its box. x runs right from the item's centre and y towards its front. */
 export interface Part extends Box {
-  readonly shape: Shape;
+  readonly shape: SolidShape;
   /** As #RRGGBB. */
   readonly colour: string;
   readonly bottomMm: number;

@@ -1,5 +1,4 @@
 export * from './camera';
-export * from './faceKeys';
 export * from './grid';
 export * from './labels';
 export * from './lettering';

@@ -1,8 +1,10 @@
+import { liesUnderfoot } from '../catalogue';
 import {
   advance,
   type Box,
   boxAround,
   boxesTouch,
+  type Dimension,
   directionAt,
   directionTo,
   doorLeaves,
@@ -18,24 +20,14 @@ import {
   ringContains,
   type Segment,
 } from '../geometry';
-import { cutsOf, type Face, labelPoint, type Layout, layoutOf, remember, roomOf, type Space } from '../layout';
+import { cutsOf, type Face, labelPoint, type Layout, layoutOf, memoize, roomOf, type Space } from '../layout';
 import type { Floor, Point, Units } from '../model';
 import { formatArea, formatLength } from '../units';
-import { liesUnderfoot } from '../walking';
 import { boxSeen, type Camera, toPixels, toPlan } from './camera';
-import { measuredFaces } from './faceKeys';
+import { measuredFaces } from '../layout/faceKeys';
 import { TakenBoxes } from './TakenBoxes';
 
 export type Tone = 'plain' | 'selected' | 'changed';
-
-/** A distance to show where it lies, such as the gap from a sofa to a wall. */
-export interface Measure extends Segment {
-  readonly lengthMm: number;
-  /** It runs along a face, with air to its left, and is drawn a little way out from it. */
-  readonly alongWall?: boolean;
-  /** The field in which it can be changed. */
-  readonly fieldKey?: string;
-}
 
 /** Labels are in pixels, since text keeps its size at any zoom. */
 interface Placed {
@@ -76,7 +68,7 @@ export interface LabelView {
 /** What must show, whatever else has to make way. */
 export interface Emphasis {
   readonly tones?: ReadonlyMap<Face, Tone>;
-  readonly measures?: readonly Measure[];
+  readonly measures?: readonly Dimension[];
   /** Leaves out the walls' own lengths, so that the measures stand alone. */
   readonly hidesPlain?: boolean;
 }
@@ -109,7 +101,7 @@ export function outlineOfLabel({ centre, angleDeg, widthPx, heightPx }: Placed, 
 }
 
 /** A length on a dimension line that lies so many pixels to the left of what is measured. */
-function lengthLabel(measure: Measure, view: LabelView, tone: Tone, leftPx: number): LengthLabel {
+function lengthLabel(measure: Dimension, view: LabelView, tone: Tone, leftPx: number): LengthLabel {
   const along = directionTo(measure.from, measure.to);
   const left = leftOf(along);
   const [from, to] = [measure.from, measure.to].map((end) => advance(toPixels(view.camera, end), left, leftPx));
@@ -131,7 +123,7 @@ function lengthLabel(measure: Measure, view: LabelView, tone: Tone, leftPx: numb
 }
 
 /** A pill that is longer than its line would hide what is measured, so it steps aside. */
-export function measureLabel(measure: Measure, view: LabelView): LengthLabel {
+export function dimensionLabel(measure: Dimension, view: LabelView): LengthLabel {
   const label = lengthLabel(measure, view, 'selected', measure.alongWall ? INSIDE_OFFSET_PX : 0);
   const isCramped = label.widthPx > measure.lengthMm * view.camera.pxPerMm;
   const aside = leftOf(directionTo(measure.from, measure.to));
@@ -164,7 +156,7 @@ function placesFor(layout: Layout, face: Face, view: LabelView, tone: Tone): Len
 }
 
 /** What a room's label would hide: furniture, the swing of each door, and walls that stand out into it. */
-const obstaclesNear = remember((layout: Layout) => {
+const obstaclesNear = memoize((layout: Layout) => {
   const items = layout.floor.items.filter((item) => !liesUnderfoot(item)).map(itemOutline);
   const swings = cutsOf(layout)
     .flatMap(doorLeaves)
@@ -233,7 +225,7 @@ export function labelsOf(floor: Floor, view: LabelView, { tones, measures = [], 
   }
 
   const stressed = [...(tones ?? [])].flatMap(([face, tone]) => place(() => placesFor(layout, face, view, tone)));
-  const measured = measures.flatMap((measure) => place(() => [measureLabel(measure, view)]));
+  const measured = measures.flatMap((measure) => place(() => [dimensionLabel(measure, view)]));
   const rooms = layout.spaces
     .filter((space) => Math.sqrt(space.areaMm2) * pxPerMm >= SMALLEST_LABELLED_ROOM_PX)
     .filter((space) => boxesTouch(boxAround(space.outline), seen))

@@ -1,6 +1,6 @@
 import { itemSymbol } from '../catalogue';
 import { advance, cross, type DoorLeaf, doorLeaves, openingOutline, pointOnWall, type Segment } from '../geometry';
-import { type Cut, cutsOf, type Layout, layoutOf, remember, ringsOf, solidsWithout } from '../layout';
+import { type Cut, cutsOf, type Layout, layoutOf, memoize, ringsOf, solidsWithout } from '../layout';
 import type { Floor, PlacedItem } from '../model';
 import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 
@@ -15,7 +15,7 @@ export const roomShapes = (layout: Layout): Shape[] =>
     fill,
   }));
 
-export const masonryShape = (layout: Layout): Shape => ({
+export const wallsShapeOf = (layout: Layout): Shape => ({
   path: ringsPath(solidsWithout(layout, cutsOf(layout))),
   fill: 'masonry',
 });
@@ -66,16 +66,16 @@ export function itemShapes(items: readonly PlacedItem[]): Shape[] {
 /** The whole floor without its labels, bottom layer first. It is the same at every scale, so it is made once. */
 export const pictureOf = (floor: Floor): readonly Shape[] => pictureOfLayout(layoutOf(floor));
 
-const pictureOfLayout = remember((layout: Layout) =>
+const pictureOfLayout = memoize((layout: Layout) =>
   [
     ...roomShapes(layout),
     ...itemShapes(layout.floor.items),
-    masonryShape(layout),
+    wallsShapeOf(layout),
     ...openingShapes(cutsOf(layout)),
   ].filter((shape) => shape.path !== ''),
 );
 
 /** For a floor that lies over a photo, which has to show through its rooms. */
-export const untintedPictureOf = remember((floor: Floor): readonly Shape[] =>
+export const untintedPictureOf = memoize((floor: Floor): readonly Shape[] =>
   pictureOf(floor).filter(({ fill }) => !ROOM_TINTS.some((tint) => tint === fill)),
 );

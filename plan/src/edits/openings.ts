@@ -20,7 +20,7 @@ import { formatLength } from '../units';
 import { withoutPart, withPart } from './parts';
 
 /** What an opening's limits and messages depend on besides its floor. */
-export type Setting = Pick<Design, 'ceilingHeightMm' | 'units'>;
+export type OpeningContext = Pick<Design, 'ceilingHeightMm' | 'units'>;
 
 /** A new opening shrinks to suit a short wall, but not below this. */
 const NARROWEST_NEW_MM = 400;
@@ -28,7 +28,7 @@ const NO_WALL = refuse('That wall is no longer there.');
 
 const headMm = (opening: Opening): number => opening.sillMm + opening.heightMm;
 
-function ceilingRefusal(opening: Opening, { ceilingHeightMm, units }: Setting): Refusal | undefined {
+function ceilingRefusal(opening: Opening, { ceilingHeightMm, units }: OpeningContext): Refusal | undefined {
   if (headMm(opening) <= ceilingHeightMm) return undefined;
   const [top, ceiling] = [headMm(opening), ceilingHeightMm].map((mm) => formatLength(mm, units));
   return refuse(`The top of this ${opening.type} would be at ${top}, above the ceiling at ${ceiling}.`);
@@ -38,7 +38,7 @@ function ceilingRefusal(opening: Opening, { ceilingHeightMm, units }: Setting): 
  * Adds an opening or changes one. A stored plan may already break a rule, so only what changes is checked: a door that
  * overlaps another can still be flipped, or given a new height.
  */
-export function putOpening(floor: Floor, opening: Opening, setting: Setting): Outcome<Floor> {
+export function putOpening(floor: Floor, opening: Opening, setting: OpeningContext): Outcome<Floor> {
   const was = floor.openings.find(({ id }) => id === opening.id);
   const isInPlace = was?.offsetMm === opening.offsetMm && was.widthMm === opening.widthMm;
   const fault = openingRefusal(floor, opening, setting.units);
@@ -109,7 +109,12 @@ export interface OpeningPlace {
 }
 
 /** An opening of the usual size about a point on a wall. A door is hung on the side of the nearer corner. */
-export function newOpening(floor: Floor, type: OpeningType, place: OpeningPlace, setting: Setting): Outcome<Opening> {
+export function newOpening(
+  floor: Floor,
+  type: OpeningType,
+  place: OpeningPlace,
+  setting: OpeningContext,
+): Outcome<Opening> {
   const { wallId, middleMm, swing } = place;
   const layout = layoutOf(floor);
   const spot = {
@@ -134,7 +139,7 @@ export function setOpeningWidth(
   opening: Opening,
   widthMm: number,
   side: Side,
-  setting: Setting,
+  setting: OpeningContext,
 ): Outcome<Floor> {
   const [startMm, endMm] = cornersBeside(layoutOf(floor), opening, side);
   const growthMm = widthMm - opening.widthMm;
@@ -145,7 +150,12 @@ export function setOpeningWidth(
 }
 
 /** A door and a doorway share their heights. To or from a window, the usual ones are taken. */
-export function setOpeningType(floor: Floor, opening: Opening, type: OpeningType, setting: Setting): Outcome<Floor> {
+export function setOpeningType(
+  floor: Floor,
+  opening: Opening,
+  type: OpeningType,
+  setting: OpeningContext,
+): Outcome<Floor> {
   const heights =
     (type === 'window') === (opening.type === 'window') ? {} : usualHeights(type, setting.ceilingHeightMm);
   return putOpening(floor, { ...opening, type, ...heights }, setting);

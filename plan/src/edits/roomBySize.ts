@@ -29,7 +29,7 @@ import { wallsLacking } from './retracing';
 import { addWalls } from './walls';
 
 /** Where a room goes: one inside corner, and the unit directions of its width and its depth from there. */
-export interface Site {
+export interface RoomPlacement {
   readonly corner: Point;
   readonly across: Point;
   readonly away: Point;
@@ -39,7 +39,11 @@ const ROOM_SIDE_MM = { min: 400, max: WALL_LENGTH_MM.max };
 /** Rounding the corners of a slanted room moves each side by less than this. */
 const SIDE_TOLERANCE_MM = 1;
 
-export const freeSite = (corner: Point): Site => ({ corner, across: { x: 1, y: 0 }, away: { x: 0, y: 1 } });
+export const freePlacement = (corner: Point): RoomPlacement => ({
+  corner,
+  across: { x: 1, y: 0 },
+  away: { x: 0, y: 1 },
+});
 
 /**
  * The stretch of a face that a new room lines up with. Outdoors, that is the part that backs onto the room nearest to
@@ -59,7 +63,7 @@ export function frontageOf(layout: Layout, face: Face, near: Point): Segment {
   };
 }
 
-export function siteAgainst({ from, to }: Segment, flushWith: FaceEnd): Site {
+export function placementAgainst({ from, to }: Segment, flushWith: FaceEnd): RoomPlacement {
   const along = directionTo(from, to);
   return flushWith === 'from'
     ? { corner: from, across: along, away: leftOf(along) }
@@ -67,14 +71,20 @@ export function siteAgainst({ from, to }: Segment, flushWith: FaceEnd): Site {
 }
 
 /** The inside faces, clockwise. */
-export function outlineAt({ corner, across, away }: Site, widthMm: number, depthMm: number): Ring {
+export function outlineAt({ corner, across, away }: RoomPlacement, widthMm: number, depthMm: number): Ring {
   const beside = advance(corner, across, widthMm);
   const ring = [corner, beside, advance(beside, away, depthMm), advance(corner, away, depthMm)];
   return cross(across, away) > 0 ? ring : ring.reverse();
 }
 
 /** Adds whichever walls are lacking for a room of exactly this size inside. */
-export function addRoom(floor: Floor, site: Site, widthMm: number, depthMm: number, units: Units): Outcome<Floor> {
+export function addRoom(
+  floor: Floor,
+  site: RoomPlacement,
+  widthMm: number,
+  depthMm: number,
+  units: Units,
+): Outcome<Floor> {
   if (!isWithin(widthMm, ROOM_SIDE_MM) || !isWithin(depthMm, ROOM_SIDE_MM)) {
     const [least, most] = [ROOM_SIDE_MM.min, ROOM_SIDE_MM.max].map((mm) => formatLength(mm, units));
     return refuse(`Each side of a room must be between ${least} and ${most}.`);

@@ -1,4 +1,4 @@
-import { catalogItem, hangsFromCeiling } from '../catalogue';
+import { catalogItem, hangsFromCeiling, liesUnderfoot } from '../catalogue';
 import {
   advance,
   bodyOutline,
@@ -16,9 +16,8 @@ import {
   type Ring,
   times,
 } from '../geometry';
-import { cutsOf, framesNear, type Layout, remember } from '../layout';
+import { cutsOf, framesNear, type Layout, memoize } from '../layout';
 import type { PlacedItem } from '../model';
-import { liesUnderfoot } from '../walking';
 
 export type Clash = 'wall' | 'item' | 'door';
 
@@ -44,11 +43,11 @@ function sweepOf({ hinge, shut, open, widthMm }: DoorLeaf): Ring {
   return [hinge, ...tips];
 }
 
-const sweepsNear = remember((layout: Layout) =>
+const sweepsNear = memoize((layout: Layout) =>
   indexByBox(cutsOf(layout).flatMap(doorLeaves).map(sweepOf), (sweep) => boxAround(sweep)),
 );
 
-export const itemsNear = remember((items: readonly PlacedItem[]): BoxSearch<PlacedItem> =>
+export const itemsNear = memoize((items: readonly PlacedItem[]): BoxSearch<PlacedItem> =>
   indexByBox(items, (item) => boxAround(itemOutline(item))),
 );
 
@@ -73,6 +72,6 @@ export function clashOf(layout: Layout, item: PlacedItem): Clash | undefined {
     : undefined;
 }
 
-export const clashingItems = remember((layout: Layout): readonly PlacedItem[] =>
+export const clashingItems = memoize((layout: Layout): readonly PlacedItem[] =>
   layout.floor.items.filter((item) => clashOf(layout, item)),
 );

@@ -13,7 +13,7 @@ import {
 import type { Layout } from '../layout';
 import type { PlacedItem } from '../model';
 import { toStep } from '../snapping';
-import { clearance, masonryNear, obstaclesRound } from './gaps';
+import { clearance, wallEdgesNear, obstaclesRound } from './gaps';
 
 /** An item that is this close to square with the wall that it is pushed against is turned square. */
 const SQUARING_DEG = 8;
@@ -21,7 +21,7 @@ const SQUARING_DEG = 8;
 function squaredToWall(layout: Layout, item: PlacedItem, radiusMm: number): PlacedItem {
   const outline = itemOutline(item);
   const face = nearest(
-    masonryNear(layout.solids)(boxAround(outline, radiusMm)),
+    wallEdgesNear(layout.solids)(boxAround(outline, radiusMm)),
     ({ from, to }) => Math.min(...outline.map((corner) => distanceToSegment(corner, { from, to }))),
     radiusMm,
   );

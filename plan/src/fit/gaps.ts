@@ -1,9 +1,9 @@
-import type { Measure } from '../drawing';
 import { turnedTo } from '../edits';
 import {
   advance,
   boxAround,
   clamp,
+  type Dimension,
   directionAt,
   directionTo,
   distance,
@@ -16,7 +16,7 @@ import {
   rounded,
   type Segment,
 } from '../geometry';
-import { type Layout, remember } from '../layout';
+import { type Layout, memoize } from '../layout';
 import type { PlacedItem } from '../model';
 import { canCollide, itemsNear } from './clashes';
 
@@ -30,12 +30,12 @@ const STEEPEST_SLOPE = 2;
 /** A straight stretch of something solid, with open air to its left. */
 export type Obstacle = Segment;
 
-export const masonryNear = remember((solids: Layout['solids']) =>
+export const wallEdgesNear = memoize((solids: Layout['solids']) =>
   indexByBox(solids.flatMap(edgesOf), ({ from, to }) => boxAround([from, to])),
 );
 
 /** How far a side can move outward before any part of it meets the obstacle, and where it would. Negative is an overlap. */
-export function clearance(side: Segment, obstacle: Obstacle): Measure | undefined {
+export function clearance(side: Segment, obstacle: Obstacle): Dimension | undefined {
   const along = directionTo(side.from, side.to);
   const outward = leftOf(along);
   const [first, last] = [obstacle.to, obstacle.from].map((point) => minus(point, side.from));
@@ -57,11 +57,11 @@ export function clearance(side: Segment, obstacle: Obstacle): Measure | undefine
 export function obstaclesRound(layout: Layout, item: PlacedItem, reachMm: number): Obstacle[] {
   const box = boxAround(itemOutline(item), reachMm);
   const neighbours = itemsNear(layout.floor.items)(box).filter((other) => canCollide(item, other));
-  return [...masonryNear(layout.solids)(box), ...neighbours.flatMap((other) => edgesOf(itemOutline(other)))];
+  return [...wallEdgesNear(layout.solids)(box), ...neighbours.flatMap((other) => edgesOf(itemOutline(other)))];
 }
 
 /** The nearest wall or neighbour to each side of an item: back, right, front and left. */
-function clearancesOf(layout: Layout, item: PlacedItem): (Measure | undefined)[] {
+function clearancesOf(layout: Layout, item: PlacedItem): (Dimension | undefined)[] {
   const obstacles = obstaclesRound(layout, item, FARTHEST_GAP_MM);
   const sides = edgesOf(itemOutline(item));
   return sides.map((side, index) => {
@@ -75,7 +75,7 @@ function clearancesOf(layout: Layout, item: PlacedItem): (Measure | undefined)[]
 }
 
 /** From each side of an item to the nearest wall or neighbour. A side that stands flush has no gap. */
-export const gapsOf = (layout: Layout, item: PlacedItem): Measure[] =>
+export const gapsOf = (layout: Layout, item: PlacedItem): Dimension[] =>
   clearancesOf(layout, item).flatMap((least) =>
     least && least.lengthMm >= 1 ? [{ ...least, lengthMm: Math.round(least.lengthMm) }] : [],
   );

@@ -31,3 +31,12 @@ export function rayDistanceMm(origin: Point, direction: Point, { from, to }: Seg
   const reachMm = cross(offset, along) / turn;
   return share >= 0 && share <= 1 && reachMm >= 0 ? reachMm : Infinity;
 }
+
+/** A distance to show where it lies, such as the gap from a sofa to a wall. */
+export interface Dimension extends Segment {
+  readonly lengthMm: number;
+  /** It runs along a face, with air to its left, and is drawn a little way out from it. */
+  readonly alongWall?: boolean;
+  /** The field in which it can be changed. */
+  readonly fieldKey?: string;
+}

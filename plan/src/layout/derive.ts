@@ -1,7 +1,7 @@
 import type { Floor, Wall } from '../model';
-import { airAround, fitsCircle, ringsOf } from './air';
-import { masonryOf } from './masonry';
-import { remember } from './remember';
+import { enclosureOf, fitsCircle, ringsOf } from './enclosedSpaces';
+import { wallOutlinesOf } from './wallOutlines';
+import { memoize } from './memoize';
 import { settleWalls } from './settle';
 import type { Layout } from './types';
 
@@ -12,7 +12,7 @@ const STANDING_ROOM_MM = 379.5;
 
 function deriveShell(drawn: readonly Wall[]): Shell {
   const { walls, frames } = settleWalls(drawn);
-  const { outsides, enclosed } = airAround(masonryOf(frames));
+  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames));
   const spaces = enclosed.filter((space) => fitsCircle(space, STANDING_ROOM_MM));
   const solids = [...outsides, ...spaces.flatMap(ringsOf)];
   return { walls, frames: new Map(frames.map((frame) => [frame.wall.id, frame])), solids, outsides, spaces };
@@ -35,7 +35,7 @@ export function layoutOf(floor: Floor): Layout {
   let [recent] = place < 0 ? [] : recentShells.splice(place, 1);
   if (!recent) {
     const shell = deriveShell(floor.walls);
-    recent = { drawn: floor.walls, shell, layoutOfFloor: remember((each: Floor) => layoutFrom(each, shell)) };
+    recent = { drawn: floor.walls, shell, layoutOfFloor: memoize((each: Floor) => layoutFrom(each, shell)) };
   }
   recentShells.unshift(recent);
   recentShells.splice(SHELLS_KEPT);

@@ -12,10 +12,10 @@ import {
   type WallFrame,
 } from '../geometry';
 import type { Side } from '../model';
-import { ringsOf } from './air';
+import { ringsOf } from './enclosedSpaces';
 import { exposuresOn } from './exposure';
 import { buriedMm, framesNear, spaceAt } from './queries';
-import { remember } from './remember';
+import { memoize } from './memoize';
 import { ROUNDING_MM } from './tolerances';
 import type { Face, Layout, Space } from './types';
 
@@ -70,7 +70,7 @@ export function facesOf(layout: Layout): readonly Face[] {
   return faces;
 }
 
-const facesByWall = remember((faces: readonly Face[]) => {
+const facesByWall = memoize((faces: readonly Face[]) => {
   const byWall = new Map<string, Set<Face>>();
   for (const face of faces) {
     for (const { wallId } of face.walls) byWall.set(wallId, (byWall.get(wallId) ?? new Set<Face>()).add(face));

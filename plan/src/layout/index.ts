@@ -1,12 +1,13 @@
-export { ringsOf, spaceContains } from './air';
+export { ringsOf, spaceContains } from './enclosedSpaces';
 export * from './corners';
 export * from './derive';
+export * from './faceKeys';
 export * from './faces';
 export * from './frameSearch';
 export * from './names';
 export * from './polygons';
 export * from './queries';
-export * from './remember';
+export * from './memoize';
 export { otherSide } from './settle';
 export * from './stretches';
 export * from './tolerances';

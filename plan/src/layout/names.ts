@@ -9,16 +9,16 @@ import {
   type Room,
   WALL_THICKNESS_MM,
 } from '../model';
-import { ringsOf, spaceContains } from './air';
+import { ringsOf, spaceContains } from './enclosedSpaces';
 import { layoutOf } from './derive';
 import { facesOf } from './faces';
 import { labelPoint, spaceAt, spacesNear } from './queries';
-import { remember } from './remember';
+import { memoize } from './memoize';
 import type { Face, Layout, Space } from './types';
 
 export const NOT_CLOSED = 'Room outline is not closed.';
 
-const wallIdsBySpace = remember((faces: readonly Face[]) => {
+const wallIdsBySpace = memoize((faces: readonly Face[]) => {
   const ids = new Map<Space, Set<string>>();
   for (const { space, walls } of faces) {
     if (!space) continue;
@@ -47,7 +47,7 @@ function spaceOfAnchor(layout: Layout, anchor: Point): Space | undefined {
 }
 
 /** The name that shows in each room. The others lie dormant. */
-const shownRooms = remember((layout: Layout): ReadonlyMap<Space, Room> => {
+const shownRooms = memoize((layout: Layout): ReadonlyMap<Space, Room> => {
   const shown = new Map<Space, Room>();
   if (layout.floor.rooms.length === 0) return shown;
   const byWalls = new Map(layout.spaces.map((space) => [keyOf(wallIdsOf(layout, space)), space]));

@@ -1,9 +1,9 @@
 import { edgesOf, frameOf, type Ring, type WallFrame } from '../geometry';
 import type { Wall } from '../model';
-import { airAround, fitsCircle, ringsOf } from './air';
+import { enclosureOf, fitsCircle, ringsOf } from './enclosedSpaces';
 import { type Exposure, exposuresOn } from './exposure';
 import { indexFrames } from './frameSearch';
-import { masonryOf } from './masonry';
+import { wallOutlinesOf } from './wallOutlines';
 import type { Space } from './types';
 
 /** What lies beside a stretch of a wall. A pier is too narrow to have been measured from inside. */
@@ -30,7 +30,7 @@ export function neighboursOfUndecided(walls: readonly Wall[]): Map<WallFrame, Ne
     for (const exposure of exposures) neighbours.get(exposure.frame)?.push({ ...exposure, kind, space });
   };
 
-  const { outsides, enclosed } = airAround(masonryOf(frames));
+  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames));
   note(outsides, null);
   for (const space of enclosed) note(ringsOf(space), space);
   return neighbours;

@@ -16,18 +16,18 @@ import {
   type WallFrame,
 } from '../geometry';
 import type { Point } from '../model';
-import { ringsOf, spaceContains } from './air';
+import { ringsOf, spaceContains } from './enclosedSpaces';
 import { cornersOf } from './corners';
 import { framesThrough, indexFrames } from './frameSearch';
 import { subtract } from './polygons';
-import { remember } from './remember';
+import { memoize } from './memoize';
 import { JOIN_MM, PARALLEL_SINE, ROUNDING_MM } from './tolerances';
 import type { Cut, Layout, Space } from './types';
 
 const LABEL_PRECISION_MM = 50;
 
-const spaceSearch = remember((spaces: Layout['spaces']) => indexByBox(spaces, ({ outline }) => boxAround(outline)));
-const frameSearch = remember((frames: Layout['frames']) => indexFrames([...frames.values()]));
+const spaceSearch = memoize((spaces: Layout['spaces']) => indexByBox(spaces, ({ outline }) => boxAround(outline)));
+const frameSearch = memoize((frames: Layout['frames']) => indexFrames([...frames.values()]));
 
 /** Finds the walls whose bodies may touch a box. */
 export const framesNear = (layout: Layout): BoxSearch<WallFrame> => frameSearch(layout.frames);
@@ -37,7 +37,7 @@ export const spaceAt = (layout: Layout, point: Point): Space | undefined =>
   spacesNear(layout)(boxAround([point])).find((space) => spaceContains(space, point));
 
 /** The point furthest from the room's walls. */
-export const labelPoint = remember((space: Space): Point => {
+export const labelPoint = memoize((space: Space): Point => {
   const [x, y] = polylabel(
     ringsOf(space).map((ring) => ring.map((point) => [point.x, point.y])),
     LABEL_PRECISION_MM,
@@ -77,7 +77,7 @@ export function buriedMm(layout: Layout, from: Point, direction: Point): number 
   return Math.max(0, ...depths);
 }
 
-export const cutsOf = remember(({ floor, frames }: Layout): readonly Cut[] =>
+export const cutsOf = memoize(({ floor, frames }: Layout): readonly Cut[] =>
   floor.openings.flatMap((opening) => {
     const frame = frames.get(opening.wallId);
     return frame ? [{ opening, frame, outline: openingOutline(frame, opening) }] : [];

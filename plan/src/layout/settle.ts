@@ -1,5 +1,5 @@
 import { cross, distanceToSegment, dot, edgesOf, frameOf, sharedMm, type WallFrame } from '../geometry';
-import { ringsOf } from './air';
+import { ringsOf } from './enclosedSpaces';
 import { type Side, SIDES, type Wall, WALL_THICKNESS_MM, type WallBody } from '../model';
 import { cornersOf } from './corners';
 import { edgeBeside } from './exposure';

@@ -10,6 +10,13 @@ export const WALL_THICKNESS_MM: Range = { min: 50, max: 500 };
 export const CEILING_HEIGHT_MM: Range = { min: 2_000, max: 6_000 };
 export const OPENING_SIZE_MM: Range = { min: 100, max: 50_000 };
 export const ITEM_SIZE_MM: Range = { min: 1, max: 50_000 };
+export const LOW_WALL_HEIGHT_MM: Range = { min: 100, max: CEILING_HEIGHT_MM.max };
+export const SLAB_MM: Range = { min: 50, max: 2_000 };
+export const SLOPE_REACH_MM: Range = { min: 100, max: 50_000 };
+export const STAIR_WIDTH_MM: Range = { min: 400, max: 5_000 };
+export const STAIR_RUN_MM: Range = { min: 100, max: 20_000 };
+export const STAIR_STEPS: Range = { min: 1, max: 50 };
+export const STAIR_PIECES: Range = { min: 1, max: 9 };
 export const OPENING_CLEARANCE_MM = 50;
 export const MAX_COORDINATE_MM = 10_000_000;
 
@@ -28,6 +35,7 @@ export const FREE_AI_RUNS_PER_MONTH = 3;
 export const AI_TIME_LIMIT_MS = 60_000;
 
 export const DEFAULT_CEILING_HEIGHT_MM = 2_500;
+export const DEFAULT_SLAB_MM = 250;
 export const DEFAULT_WALL_THICKNESS_MM = 100;
 export const DEFAULT_OPENING_SIZES = {
   door: { widthMm: 800, heightMm: 2_040, sillMm: 0 },

@@ -10,6 +10,13 @@ export type WallEnd = 'start' | 'end';
 export type WallBody = Side | 'centre';
 export type OpeningType = 'door' | 'window' | 'doorway';
 
+export const DOOR_KINDS = ['hinged', 'double', 'sliding', 'folding', 'garage'] as const;
+export type DoorKind = (typeof DOOR_KINDS)[number];
+export const FLOOR_FINISHES = ['boards', 'tiles', 'carpet'] as const;
+export type FloorFinish = (typeof FLOOR_FINISHES)[number];
+export const WALL_COLOURS = ['white', 'cream', 'grey', 'sage', 'blue', 'navy', 'blush', 'terracotta'] as const;
+export type WallColour = (typeof WALL_COLOURS)[number];
+
 export interface Point {
   readonly x: number;
   readonly y: number;
@@ -24,6 +31,8 @@ export interface Wall {
   readonly thicknessMm: number;
   /** The side of the line on which the thickness lies. Absent until the wall bounds a room. */
   readonly body?: WallBody;
+  /** Only a low wall has this. Any other reaches the ceiling. */
+  readonly heightMm?: number;
 }
 
 export interface Opening {
@@ -37,6 +46,8 @@ export interface Opening {
   readonly sillMm: number;
   readonly hinge?: WallEnd;
   readonly swing?: Side;
+  /** If absent, a door is hinged, or double from 1,200 mm wide. */
+  readonly doorKind?: DoorKind;
 }
 
 export interface Room {
@@ -46,6 +57,11 @@ export interface Room {
   readonly areaMm2: number;
   /** A point inside the room, by which it keeps its name. */
   readonly anchor?: Point;
+  /** In place of its floor's, and no higher. */
+  readonly ceilingHeightMm?: number;
+  /** If absent, these are guessed from the name. */
+  readonly floorFinish?: FloorFinish;
+  readonly wallColour?: WallColour;
 }
 
 export interface PlacedItem {
@@ -58,6 +74,46 @@ export interface PlacedItem {
   readonly widthMm: number;
   readonly depthMm: number;
   readonly heightMm: number;
+  /** Its underside above the floor. */
+  readonly elevationMm?: number;
+  /** The user's own name for it. */
+  readonly name?: string;
+  /** Left and right are swapped. */
+  readonly mirrored?: boolean;
+}
+
+/** Each step is a riser with its tread. A turn is a square as wide as the stair: a landing at 1 step, else winders. */
+export type StairPiece =
+  | { readonly kind: 'flight'; readonly runMm: number; readonly steps: number }
+  | { readonly kind: Side; readonly steps: number };
+
+/** All steps rise equally, and the last tread is level with the floor above. */
+export interface Stair {
+  readonly id: string;
+  /** The middle of the bottom step's front edge. At rotation 0 it climbs toward -y. */
+  readonly x: number;
+  readonly y: number;
+  readonly rotationDeg: number;
+  readonly widthMm: number;
+  readonly pieces: readonly StairPiece[];
+}
+
+/** A line with no thickness that splits an open space into rooms. */
+export interface Divider {
+  readonly id: string;
+  readonly x1: number;
+  readonly y1: number;
+  readonly x2: number;
+  readonly y2: number;
+}
+
+/** In the room on that side of the wall, the ceiling rises from `lowMm` at the face to full height `reachMm` from it. */
+export interface Slope {
+  readonly id: string;
+  readonly wallId: string;
+  readonly side: Side;
+  readonly lowMm: number;
+  readonly reachMm: number;
 }
 
 export interface Floor {
@@ -68,6 +124,13 @@ export interface Floor {
   readonly openings: readonly Opening[];
   readonly rooms: readonly Room[];
   readonly items: readonly PlacedItem[];
+  readonly stairs?: readonly Stair[];
+  readonly dividers?: readonly Divider[];
+  readonly slopes?: readonly Slope[];
+  /** In place of the design's. */
+  readonly ceilingHeightMm?: number;
+  /** The structure above this floor. */
+  readonly slabMm?: number;
 }
 
 /** The photo that lies under the first floor of an imported plan. */

@@ -1,6 +1,6 @@
 import { type Ink, pathAttributes, svgTransform } from '../drawing';
 import type { PlanDocument } from './outputs';
-import type { Layer, PrintedWords, Printout } from './printout';
+import type { PrintLayer, PrintedWords, Printout } from './printout';
 
 export type Inks = Readonly<Record<Ink, string>>;
 
@@ -19,7 +19,7 @@ function element(tag: string, attributes: object, content = ''): string {
   return `<${tag}${given.map(([name, value]) => ` ${dashed(name)}="${value}"`).join('')}>${content}</${tag}>`;
 }
 
-function layerMarkup({ camera, shapes }: Layer, inks: Inks): string {
+function layerMarkup({ camera, shapes }: PrintLayer, inks: Inks): string {
   const paths = shapes.map((shape) => element('path', pathAttributes(shape, inks, camera.pxPerMm)));
   return element('g', { transform: svgTransform(camera) }, paths.join(''));
 }

@@ -1,5 +1,5 @@
 import { type Design, type Floor, type Outcome, refuse } from '../model';
-import { compose, type Heading, sizeNeeded, type Subject, subjectOf } from './page';
+import { compose, type PageHeading, sizeNeeded, type PrintedFloor, printedFloorOf } from './page';
 import { type PageSetup, pageSetups, PX_PER_PT, pxPerMmAt } from './papers';
 import type { Printout } from './printout';
 
@@ -16,9 +16,13 @@ export interface PlanDocument extends PageSetup {
   readonly pages: readonly Printout[];
 }
 
-export const hasSomethingToPrint = (floor: Floor): boolean => subjectOf(floor) !== undefined;
+export const hasSomethingToPrint = (floor: Floor): boolean => printedFloorOf(floor) !== undefined;
 
-function pagesOn({ paper, scale }: PageSetup, heading: Heading, subjects: readonly Subject[]): Printout[] | undefined {
+function pagesOn(
+  { paper, scale }: PageSetup,
+  heading: PageHeading,
+  subjects: readonly PrintedFloor[],
+): Printout[] | undefined {
   const pxPerMm = pxPerMmAt(scale);
   const widthPx = paper.widthPt * PX_PER_PT;
   const heightPx = paper.heightPt * PX_PER_PT;
@@ -31,8 +35,8 @@ function pagesOn({ paper, scale }: PageSetup, heading: Heading, subjects: readon
 }
 
 /** Each floor that has something on it, one to a page. */
-export function documentOf(design: Heading & Pick<Design, 'floors'>): Outcome<PlanDocument> {
-  const subjects = design.floors.flatMap((floor) => subjectOf(floor) ?? []);
+export function documentOf(design: PageHeading & Pick<Design, 'floors'>): Outcome<PlanDocument> {
+  const subjects = design.floors.flatMap((floor) => printedFloorOf(floor) ?? []);
   if (subjects.length === 0) return refuse(NOTHING_TO_EXPORT);
   for (const setup of pageSetups(design.units)) {
     const pages = pagesOn(setup, design, subjects);
@@ -42,8 +46,8 @@ export function documentOf(design: Heading & Pick<Design, 'floors'>): Outcome<Pl
 }
 
 /** One floor on a page that is cut to fit it. It has a scale bar but states no scale, as a picture has no size. */
-export function imageOf(heading: Heading, floor: Floor): Outcome<Printout> {
-  const subject = subjectOf(floor);
+export function imageOf(heading: PageHeading, floor: Floor): Outcome<Printout> {
+  const subject = printedFloorOf(floor);
   if (!subject) return refuse(EMPTY_FLOOR);
   const { minX, minY, maxX, maxY } = subject.bounds;
   const pxPerMm = Math.min(pxPerMmAt(PICTURE_SCALE), LONGEST_PICTURED_PLAN_PX / Math.max(maxX - minX, maxY - minY));

@@ -2,14 +2,14 @@ import { cameraPinning, labelsOf, type Lettering, letteringOf, pictureOf } from 
 import { advance, type Box, boxAround, centreOfBox, type DoorLeaf, doorLeaves } from '../geometry';
 import { boundsOf, cutsOf, layoutOf } from '../layout';
 import type { Design, Floor, Point } from '../model';
-import { caption, generousEms, type PrintedWords, type Printout, type Size } from './printout';
+import { caption, generousEms, type PrintedWords, type Printout, type PageSize } from './printout';
 import { keyBlock, keyRooms } from './roomKey';
 import { scaleBar } from './scaleBar';
 
-export type Heading = Pick<Design, 'name' | 'units'>;
+export type PageHeading = Pick<Design, 'name' | 'units'>;
 
 /** A floor that has something on it. */
-export interface Subject {
+export interface PrintedFloor {
   readonly floor: Floor;
   readonly bounds: Box;
 }
@@ -29,7 +29,7 @@ function reachOfLeaf({ hinge, shut, open, widthMm }: DoorLeaf): Point[] {
   return [tip, advance(tip, shut, widthMm)];
 }
 
-export function subjectOf(floor: Floor): Subject | undefined {
+export function printedFloorOf(floor: Floor): PrintedFloor | undefined {
   const layout = layoutOf(floor);
   const built = boundsOf(layout);
   if (!built) return undefined;
@@ -41,13 +41,17 @@ export function subjectOf(floor: Floor): Subject | undefined {
 }
 
 /** The smallest page that holds the plan, with no key. */
-export const sizeNeeded = ({ bounds }: Subject, pxPerMm: number): Size => ({
+export const sizeNeeded = ({ bounds }: PrintedFloor, pxPerMm: number): PageSize => ({
   widthPx: (bounds.maxX - bounds.minX) * pxPerMm + 2 * (MARGIN_PX + LABEL_ROOM_PX),
   heightPx: (bounds.maxY - bounds.minY) * pxPerMm + 2 * (MARGIN_PX + LABEL_ROOM_PX) + HEADER_PX + FOOTER_PX,
 });
 
 /** In pixels from the plan's centre. */
-function letter({ floor, bounds }: Subject, { units }: Heading, pxPerMm: number): Lettering & { keyLines: string[] } {
+function letter(
+  { floor, bounds }: PrintedFloor,
+  { units }: PageHeading,
+  pxPerMm: number,
+): Lettering & { keyLines: string[] } {
   const camera = cameraPinning(centreOfBox(bounds), { x: 0, y: 0 }, pxPerMm);
   const view = { camera, frame: EVERYWHERE, units, mostLabels: Infinity };
   const labels = labelsOf(floor, view);
@@ -71,7 +75,7 @@ export interface Composition {
 }
 
 /** Lays a floor out for a page of this width: the titles, the plan, its key and a scale bar. */
-export function compose(heading: Heading, subject: Subject, pxPerMm: number, widthPx: number): Composition {
+export function compose(heading: PageHeading, subject: PrintedFloor, pxPerMm: number, widthPx: number): Composition {
   const innerPx = widthPx - 2 * MARGIN_PX;
   const { shapes, words, keyLines } = letter(subject, heading, pxPerMm);
   const key = keyBlock(keyLines, { widthPx: innerPx, heightPx: innerPx / 3 });

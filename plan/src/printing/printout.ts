@@ -1,7 +1,7 @@
 import type { Camera, Shape, Words } from '../drawing';
 import type { Point } from '../model';
 
-export interface Size {
+export interface PageSize {
   readonly widthPx: number;
   readonly heightPx: number;
 }
@@ -11,14 +11,14 @@ export interface PrintedWords extends Words {
   readonly anchor: 'start' | 'middle' | 'end';
 }
 
-export interface Layer {
+export interface PrintLayer {
   readonly camera: Camera;
   readonly shapes: readonly Shape[];
 }
 
 /** One floor on a white page, ready to draw in pixels: the layers in order, then the words. */
-export interface Printout extends Size {
-  readonly layers: readonly Layer[];
+export interface Printout extends PageSize {
+  readonly layers: readonly PrintLayer[];
   readonly words: readonly PrintedWords[];
 }
 

@@ -2,7 +2,7 @@ import { type LabelView, type RoomLabel, toPixels } from '../drawing';
 import { labelPoint, type Layout, roomOf } from '../layout';
 import type { Point } from '../model';
 import { formatArea } from '../units';
-import { caption, generousEms, type PrintedWords, type Size, SMALL_PRINT_PX } from './printout';
+import { caption, generousEms, type PrintedWords, type PageSize, SMALL_PRINT_PX } from './printout';
 
 const LINE_EMS = 1.6;
 const GUTTER_EMS = 2;
@@ -34,7 +34,7 @@ export interface KeyBlock {
 }
 
 /** Sets the lines in columns, in smaller print if that is what it takes to stay within `room`. */
-export function keyBlock(lines: readonly string[], room: Size, sizePx = SMALL_PRINT_PX): KeyBlock {
+export function keyBlock(lines: readonly string[], room: PageSize, sizePx = SMALL_PRINT_PX): KeyBlock {
   const columnPx = (Math.max(0, ...lines.map(generousEms)) + GUTTER_EMS) * sizePx;
   const rowCount = Math.ceil(lines.length / Math.floor(room.widthPx / columnPx));
   const rowPx = sizePx * LINE_EMS;

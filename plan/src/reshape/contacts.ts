@@ -1,5 +1,5 @@
 import { boxAround, cross, distance, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
-import { framesNear, JOIN_MM, type Layout, remember } from '../layout';
+import { framesNear, JOIN_MM, type Layout, memoize } from '../layout';
 import type { Point } from '../model';
 
 /** Walls within 10° of each other make one side. Sliding a corner along so slight a bend would throw it far away. */
@@ -25,8 +25,8 @@ export function joins(end: Point, owner: WallFrame, other: WallFrame): boolean {
   );
 }
 
-const contactsIn = remember((layout: Layout) =>
-  remember((frame: WallFrame): readonly WallFrame[] =>
+const contactsIn = memoize((layout: Layout) =>
+  memoize((frame: WallFrame): readonly WallFrame[] =>
     framesNear(layout)(boxAround([frame.from, frame.to], frame.wall.thicknessMm)).filter(
       (other) =>
         other !== frame &&

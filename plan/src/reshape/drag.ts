@@ -1,5 +1,5 @@
 import { boxAround, distance, frameOf, meetingPoint, minus, mmLeftOf, pointOnWall, type WallFrame } from '../geometry';
-import { framesNear, JOIN_MM, type Layout, layoutOf, remember } from '../layout';
+import { framesNear, JOIN_MM, type Layout, layoutOf, memoize } from '../layout';
 import { type Floor, isRefusal, type Outcome, type Point, refuse, type Units } from '../model';
 import { shiftedWalls, withCarriedWalls, withWalls } from './apply';
 import { allBy, carry, type Shift, type Shifts, STILL } from './carry';
@@ -8,8 +8,8 @@ import { NO_SUCH_WALL } from './resize';
 import { runThrough, sideThrough } from './side';
 
 /** Worked out once for a drag: how the ends go for each millimetre that the wall moves to its left. */
-const slidingIn = remember((layout: Layout) =>
-  remember((frame: WallFrame): Shifts => {
+const slidingIn = memoize((layout: Layout) =>
+  memoize((frame: WallFrame): Shifts => {
     const side = sideThrough(layout, [frame], (_, isShallow) => isShallow);
     // A small room is not a feature of one of its own walls.
     const isAnchored = [...side].some((part) => contactsOf(layout, part).some((other) => !side.has(other)));

@@ -1,13 +1,11 @@
 import { nearest, type Stretch, type WallFrame } from '../geometry';
-import { facesOf, JOIN_MM, type Layout, layoutOf, remember, roomsAlong, ROUNDING_MM } from '../layout';
+import { facesOf, JOIN_MM, type Layout, layoutOf, memoize, roomsAlong, ROUNDING_MM } from '../layout';
 import { type Floor, isRefusal, type Outcome, type Point, type Units, WALL_THICKNESS_MM } from '../model';
 import { keepingRooms, roomsResized, withWalls } from './apply';
 import { contactsOf, joins } from './contacts';
 import { SHORTEST_MM, wallOver } from './split';
 
-export const insideFaceCount = remember(
-  (layout: Layout): number => facesOf(layout).filter(({ space }) => space).length,
-);
+export const insideFaceCount = memoize((layout: Layout): number => facesOf(layout).filter(({ space }) => space).length);
 
 /** What is left of a wall without a tip that has come through into a room. A short wall goes back whole. */
 function withoutTip(before: Layout, after: Layout, frame: WallFrame): Stretch | undefined {

@@ -3,11 +3,16 @@ import {
   CEILING_HEIGHT_MM,
   DEFAULT_CEILING_HEIGHT_MM,
   type Design,
+  type Divider,
+  DOOR_KINDS,
   type Draft,
   type Floor,
+  FLOOR_FINISHES,
   FORMAT_VERSION,
   isRefusal,
+  isWithin,
   ITEM_SIZE_MM,
+  LOW_WALL_HEIGHT_MM,
   MAX_COORDINATE_MM,
   MAX_NAME_CHARS,
   type Opening,
@@ -18,8 +23,19 @@ import {
   type Point,
   refuse,
   type Room,
+  SIDES,
+  SLAB_MM,
+  type Slope,
+  SLOPE_REACH_MM,
+  type Stair,
+  STAIR_PIECES,
+  STAIR_RUN_MM,
+  STAIR_STEPS,
+  STAIR_WIDTH_MM,
+  type StairPiece,
   UNIT_SYSTEMS,
   type Wall,
+  WALL_COLOURS,
   WALL_LENGTH_MM,
   WALL_THICKNESS_MM,
 } from '../model';
@@ -53,6 +69,8 @@ export const units = oneOf(UNIT_SYSTEMS);
 
 const partId = textLike(/^[\w.:-]{1,64}$/, 'an id of up to 64 letters, digits and dashes');
 const coordinate = wholeIn(PLANE_MM);
+const rotation = wholeIn({ min: -360, max: 360 });
+const aboveFloor = wholeIn({ min: 0, max: CEILING_HEIGHT_MM.max });
 const isoText = textLike(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/, 'an ISO 8601 time');
 
 /** In UTC, so that times compare as text. */
@@ -98,6 +116,7 @@ const wall = recordOf<Wall>({
   y2: coordinate,
   thicknessMm: wholeIn(WALL_THICKNESS_MM),
   body: optional(oneOf(['left', 'centre', 'right'])),
+  heightMm: optional(wholeIn(LOW_WALL_HEIGHT_MM)),
 });
 
 const opening = recordOf<Opening>({
@@ -107,9 +126,10 @@ const opening = recordOf<Opening>({
   offsetMm: coordinate,
   widthMm: wholeIn(OPENING_SIZE_MM),
   heightMm: wholeIn(OPENING_SIZE_MM),
-  sillMm: wholeIn({ min: 0, max: CEILING_HEIGHT_MM.max }),
+  sillMm: aboveFloor,
   hinge: optional(oneOf(['start', 'end'])),
-  swing: optional(oneOf(['left', 'right'])),
+  swing: optional(oneOf(SIDES)),
+  doorKind: optional(oneOf(DOOR_KINDS)),
 });
 
 const room = recordOf<Room>({
@@ -118,6 +138,9 @@ const room = recordOf<Room>({
   wallIds: listOf(partId),
   areaMm2: numberIn({ min: 0, max: SPAN_MM.max ** 2 }),
   anchor: optional(recordOf<Point>({ x: numberIn(PLANE_MM), y: numberIn(PLANE_MM) })),
+  ceilingHeightMm: optional(wholeIn(CEILING_HEIGHT_MM)),
+  floorFinish: optional(oneOf(FLOOR_FINISHES)),
+  wallColour: optional(oneOf(WALL_COLOURS)),
 });
 
 const item = recordOf<PlacedItem>({
@@ -125,10 +148,43 @@ const item = recordOf<PlacedItem>({
   catalogId: partId,
   x: coordinate,
   y: coordinate,
-  rotationDeg: wholeIn({ min: -360, max: 360 }),
+  rotationDeg: rotation,
   widthMm: wholeIn(ITEM_SIZE_MM),
   depthMm: wholeIn(ITEM_SIZE_MM),
   heightMm: wholeIn(ITEM_SIZE_MM),
+  elevationMm: optional(aboveFloor),
+  name: optional(name),
+  mirrored: optional(flag),
+});
+
+const steps = wholeIn(STAIR_STEPS);
+const flight = recordOf<Extract<StairPiece, { kind: 'flight' }>>({
+  kind: oneOf(['flight']),
+  runMm: wholeIn(STAIR_RUN_MM),
+  steps,
+});
+const turn = recordOf<Exclude<StairPiece, { kind: 'flight' }>>({ kind: oneOf(SIDES), steps });
+const stairPiece: Reader<StairPiece> = (value) => (isRecord(value) && value.kind === 'flight' ? flight : turn)(value);
+
+const stair = recordOf<Stair>({
+  id: partId,
+  x: coordinate,
+  y: coordinate,
+  rotationDeg: rotation,
+  widthMm: wholeIn(STAIR_WIDTH_MM),
+  pieces: checked(listOf(stairPiece), ({ length }) =>
+    isWithin(length, STAIR_PIECES) ? undefined : `must hold ${STAIR_PIECES.min} to ${STAIR_PIECES.max} pieces`,
+  ),
+});
+
+const divider = recordOf<Divider>({ id: partId, x1: coordinate, y1: coordinate, x2: coordinate, y2: coordinate });
+
+const slope = recordOf<Slope>({
+  id: partId,
+  wallId: partId,
+  side: oneOf(SIDES),
+  lowMm: aboveFloor,
+  reachMm: wholeIn(SLOPE_REACH_MM),
 });
 
 const floor = recordOf<Floor>({
@@ -139,6 +195,11 @@ const floor = recordOf<Floor>({
   openings: partsOf(opening),
   rooms: partsOf(room),
   items: partsOf(item),
+  stairs: optional(partsOf(stair)),
+  dividers: optional(partsOf(divider)),
+  slopes: optional(partsOf(slope)),
+  ceilingHeightMm: optional(wholeIn(CEILING_HEIGHT_MM)),
+  slabMm: optional(wholeIn(SLAB_MM)),
 });
 
 const draft = recordOf<Draft>({

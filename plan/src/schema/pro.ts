@@ -1,7 +1,7 @@
 import { catalogItem } from '../catalogue';
 import { type Design, type Refusal, refuse } from '../model';
 
-type Floors = Pick<Design, 'floors'>;
+type WithFloors = Pick<Design, 'floors'>;
 
 /** How much of what Pro unlocks a design holds. */
 export interface ProUsage {
@@ -11,7 +11,7 @@ export interface ProUsage {
 
 const MORE_FLOORS = 'More than one floor needs Pro.';
 
-function proItemCounts({ floors }: Floors): Map<string, number> {
+function proItemCounts({ floors }: WithFloors): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { catalogId } of floors.flatMap(({ items }) => items)) {
     if (catalogItem(catalogId)?.pro) counts.set(catalogId, (counts.get(catalogId) ?? 0) + 1);
@@ -25,7 +25,7 @@ function isSameData(a: unknown, b: unknown): boolean {
   return Object.keys({ ...a, ...b }).every((key) => isSameData(Reflect.get(a, key), Reflect.get(b, key)));
 }
 
-export const proUsageOf = (design: Floors): ProUsage => ({
+export const proUsageOf = (design: WithFloors): ProUsage => ({
   floors: design.floors.length,
   proItems: [...proItemCounts(design).values()].reduce((sum, count) => sum + count, 0),
 });
@@ -36,7 +36,7 @@ export const proItemRefusal = (catalogId: string): Refusal | undefined => {
 };
 
 /** Why a free user may not make this change. What a design already holds stays; `before` is absent for a new one. */
-export function proRefusal(before: Floors | undefined, after: Floors): Refusal | undefined {
+export function proRefusal(before: WithFloors | undefined, after: WithFloors): Refusal | undefined {
   const floors = before?.floors ?? [];
   if (after.floors.length > Math.max(floors.length, 1)) return refuse(MORE_FLOORS);
   if (!isSameData(floors.slice(1), after.floors.slice(1))) {
@@ -48,7 +48,7 @@ export function proRefusal(before: Floors | undefined, after: Floors): Refusal |
 }
 
 /** Why a free user may not store this duplicate or conflict copy. */
-export function copyRefusal(source: ProUsage, copy: Floors): Refusal | undefined {
+export function copyRefusal(source: ProUsage, copy: WithFloors): Refusal | undefined {
   const { floors, proItems } = proUsageOf(copy);
   if (floors > source.floors) return refuse(MORE_FLOORS);
   return proItems > source.proItems ? refuse('Adding Pro items needs Pro.') : undefined;

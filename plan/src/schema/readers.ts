@@ -7,7 +7,7 @@ import { isWithin, type Outcome, type Range, refuse } from '../model';
 export type Reader<T> = (value: unknown) => T;
 
 /** Gathers its path on the way out, so that good input pays nothing for it. */
-export class Misfit {
+export class ReadError {
   readonly path: (string | number)[] = [];
   constructor(
     readonly problem: string,
@@ -16,14 +16,14 @@ export class Misfit {
 }
 
 export function reject(problem: string): never {
-  throw new Misfit(problem);
+  throw new ReadError(problem);
 }
 
 export function readWith<T>(reader: Reader<T>, value: unknown, subject: string): Outcome<T> {
   try {
     return reader(value);
   } catch (error) {
-    if (!(error instanceof Misfit)) throw error;
+    if (!(error instanceof ReadError)) throw error;
     if (error.isSentence) return refuse(error.problem);
     const path = error.path.map((step) => (typeof step === 'number' ? `[${step}]` : `.${step}`)).join('');
     return refuse(`${subject}${path && `'s ${path.slice(1)}`} ${error.problem}.`);
@@ -34,7 +34,7 @@ function readAt<T>(step: string | number, reader: Reader<T>, value: unknown): T 
   try {
     return reader(value);
   } catch (error) {
-    if (error instanceof Misfit) error.path.unshift(step);
+    if (error instanceof ReadError) error.path.unshift(step);
     throw error;
   }
 }
@@ -117,6 +117,6 @@ export const typedAs =
     try {
       return rule.validateSync(optional(anyText)(value));
     } catch (error) {
-      throw error instanceof ValidationError ? new Misfit(error.message, true) : error;
+      throw error instanceof ValidationError ? new ReadError(error.message, true) : error;
     }
   };

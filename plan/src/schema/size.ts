@@ -1,6 +1,14 @@
 import { type Design, MAX_DESIGN_BYTES, MAX_FLOORS, MAX_PARTS_PER_FLOOR, type Refusal, refuse } from '../model';
 
-const PART_NAMES = { walls: 'walls', openings: 'doors and windows', rooms: 'named rooms', items: 'items' } as const;
+const PART_NAMES = {
+  walls: 'walls',
+  openings: 'doors and windows',
+  rooms: 'named rooms',
+  items: 'items',
+  stairs: 'stairs',
+  dividers: 'dividers',
+  slopes: 'slopes',
+} as const;
 
 export const DESIGN_TOO_LARGE = `A design can take at most ${MAX_DESIGN_BYTES / 1_000_000} MB.`;
 
@@ -13,7 +21,7 @@ function utf8Bytes(text: string): number {
 export function sizeRefusal(design: Design): Refusal | undefined {
   if (design.floors.length > MAX_FLOORS) return refuse(`A design can have at most ${MAX_FLOORS} floors.`);
   for (const part of Object.keys(PART_NAMES) as (keyof typeof PART_NAMES)[]) {
-    if (design.floors.some((floor) => floor[part].length > MAX_PARTS_PER_FLOOR)) {
+    if (design.floors.some((floor) => (floor[part]?.length ?? 0) > MAX_PARTS_PER_FLOOR)) {
       return refuse(`A floor can have at most ${MAX_PARTS_PER_FLOOR.toLocaleString('en-GB')} ${PART_NAMES[part]}.`);
     }
   }

@@ -11,9 +11,8 @@ import {
   nearest,
   type WallFrame,
 } from '../geometry';
-import { type Face, facesOfWall, type Layout } from '../layout';
+import { type Face, facesOfWall, type Layout, measuredFaces } from '../layout';
 import type { Opening, PlacedItem, Point, Side } from '../model';
-import { measuredFaces } from '../drawing';
 
 /** 0 for a point inside that stretch of the wall's body. */
 export function distanceToBody(frame: WallFrame, point: Point, fromMm = 0, toMm = frame.lengthMm): number {

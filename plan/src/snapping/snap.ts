@@ -132,13 +132,13 @@ export function snapWallEnd(rules: SnapRules, start: Point, point: Point): Snap 
   return rules.guided ? alongLine(rules, start, direction, onRay, 'free') : snapAt(point, 'free');
 }
 
-export interface Shift {
+export interface SnappedMove {
   readonly leftMm: number;
   readonly guides: readonly Segment[];
 }
 
 /** How far a wall that is dragged sideways goes: into line with a corner if one is near, or else by a round amount. */
-export function snapShift(rules: SnapRules, frame: WallFrame, leftMm: number): Shift {
+export function snapMove(rules: SnapRules, frame: WallFrame, leftMm: number): SnappedMove {
   if (!rules.guided) return { leftMm: Math.round(leftMm), guides: [] };
   const middle = pointOnWall(frame, frame.lengthMm / 2, leftMm);
   const inLine: Point[] = [];

@@ -1,4 +1,4 @@
-import { hangsFromCeiling } from '../catalogue';
+import { hangsFromCeiling, liesUnderfoot } from '../catalogue';
 import {
   advance,
   boxAround,
@@ -15,14 +15,10 @@ import { type EdgeIndex, indexEdges } from './edges';
 export const WALKER_RADIUS_MM = 200;
 export const EYE_HEIGHT_MM = 1_600;
 const HIGHEST_SILL_MM = 250;
-const HIGHEST_UNDERFOOT_MM = 100;
 const CELL_MM = 400;
 
 export const letsThrough = ({ type, sillMm, heightMm }: Opening): boolean =>
   type !== 'window' && sillMm <= HIGHEST_SILL_MM && sillMm + heightMm > EYE_HEIGHT_MM;
-
-export const liesUnderfoot = (item: PlacedItem): boolean =>
-  item.heightMm <= HIGHEST_UNDERFOOT_MM && !hangsFromCeiling(item);
 
 export const blocksTheWay = (item: PlacedItem): boolean => !liesUnderfoot(item) && !hangsFromCeiling(item);
 

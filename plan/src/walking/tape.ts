@@ -1,37 +1,37 @@
 import { elevationMm } from '../catalogue';
 import { clamp, directionAt, distance, dot, leftOf, minus } from '../geometry';
 import type { PlacedItem, Point } from '../model';
-import { LEAST_BEND, type Marks, type Post } from './marks';
+import { LEAST_BEND, type TapeTargets, type Post } from './tapeTargets';
 
 /** A point, or a direction, in three dimensions. */
-export interface Spot extends Point {
+export interface Point3 extends Point {
   readonly heightMm: number;
 }
 
-export interface TapeEnd extends Spot {
+export interface TapeEnd extends Point3 {
   readonly post?: Post;
   /** Of the surface that it lies on, if it is not hooked on a post. */
-  readonly normal?: Spot;
+  readonly normal?: Point3;
 }
 
-type SurfaceEnd = Spot & { readonly normal: Spot };
+type SurfaceEnd = Point3 & { readonly normal: Point3 };
 
 /** Where a line of sight ends. */
 export interface Hit {
   readonly distanceMm: number;
-  readonly normal: Spot;
+  readonly normal: Point3;
   readonly item?: PlacedItem;
 }
 
 /** A tap, as a line of sight. */
 export interface Aim {
-  readonly eye: Spot;
+  readonly eye: Point3;
   /** Of unit length. */
-  readonly towards: Spot;
+  readonly towards: Point3;
   /** The angle that a fingertip covers. */
   readonly slackRad: number;
   /** The first surface in a unit direction from the eye. */
-  readonly look: (towards: Spot) => Hit | null;
+  readonly look: (towards: Point3) => Hit | null;
 }
 
 /** A post still counts as seen when the line of sight clips what it belongs to this near to it. */
@@ -46,21 +46,21 @@ const ITEM_SKIN_MM = 100;
 /** A side must face about as the surface does, or towards the eye, by this much in all. */
 const LEAST_LIKENESS = 0.3;
 
-const dot3 = (a: Spot, b: Spot): number => dot(a, b) + a.heightMm * b.heightMm;
+const dot3 = (a: Point3, b: Point3): number => dot(a, b) + a.heightMm * b.heightMm;
 
 /** How far a spot lies in front of a plane. */
-const mmBefore = (spot: Spot, onPlane: Spot, normal: Spot): number =>
+const mmBefore = (spot: Point3, onPlane: Point3, normal: Point3): number =>
   dot(minus(spot, onPlane), normal) + (spot.heightMm - onPlane.heightMm) * normal.heightMm;
 
-export const spanMm = (a: Spot, b: Spot): number => Math.hypot(a.x - b.x, a.y - b.y, a.heightMm - b.heightMm);
+export const spanMm = (a: Point3, b: Point3): number => Math.hypot(a.x - b.x, a.y - b.y, a.heightMm - b.heightMm);
 
-export const spotAlong = (from: Spot, towards: Spot, mm: number): Spot => ({
+export const pointAlongRay = (from: Point3, towards: Point3, mm: number): Point3 => ({
   x: from.x + towards.x * mm,
   y: from.y + towards.y * mm,
   heightMm: from.heightMm + towards.heightMm * mm,
 });
 
-function isInSight({ eye, look }: Aim, spot: Spot): boolean {
+function isInSight({ eye, look }: Aim, spot: Point3): boolean {
   const mm = spanMm(eye, spot);
   const hit = look({
     x: (spot.x - eye.x) / mm,
@@ -80,7 +80,7 @@ function hookedPost(aim: Aim, posts: readonly Post[], surface?: SurfaceEnd): Tap
   const underFinger = posts.filter(isNearTheLine).flatMap((post) => {
     const rangeMm = dot(minus(post, eye), towards) / dot(towards, towards);
     if (!(rangeMm > 0 && rangeMm < furthestMm)) return [];
-    const passing = spotAlong(eye, towards, rangeMm);
+    const passing = pointAlongRay(eye, towards, rangeMm);
     const { x, y, bottomMm, topMm } = post;
     const aimedMm = clamp(passing.heightMm, bottomMm, topMm);
     const missRad = spanMm(passing, { x, y, heightMm: aimedMm }) / rangeMm;
@@ -96,7 +96,7 @@ function hookedPost(aim: Aim, posts: readonly Post[], surface?: SurfaceEnd): Tap
   return underFinger.sort((a, b) => doubtOf(a) - doubtOf(b)).find(({ end }) => isInSight(aim, end))?.end;
 }
 
-const isNearlyLevel = (a: Spot, b: Spot): boolean =>
+const isNearlyLevel = (a: Point3, b: Point3): boolean =>
   Math.abs(a.heightMm - b.heightMm) <= MEANT_STRAIGHT * distance(a, b);
 
 function squaredOnPost(first: TapeEnd, end: TapeEnd, hooked: Post, posts: readonly Post[]): TapeEnd {
@@ -115,16 +115,16 @@ function squaredOnPost(first: TapeEnd, end: TapeEnd, hooked: Post, posts: readon
 }
 
 /** The foot of the square line from a spot to a surface, if that is about where `end` was put on the surface. */
-function squareFrom(from: Spot, end: Spot, normal: Spot): Spot | undefined {
+function squareFrom(from: Point3, end: Point3, normal: Point3): Point3 | undefined {
   const offMm = mmBefore(end, from, normal);
-  const opposite = spotAlong(from, normal, offMm);
+  const opposite = pointAlongRay(from, normal, offMm);
   return spanMm(opposite, end) <= MEANT_STRAIGHT * Math.abs(offMm) ? opposite : undefined;
 }
 
-function squaredOnSurface(first: Spot, end: Spot, normal: Spot): Spot {
+function squaredOnSurface(first: Point3, end: Point3, normal: Point3): Point3 {
   const square = squareFrom(first, end, normal);
   if (square) return square;
-  const opposite = spotAlong(first, normal, mmBefore(end, first, normal));
+  const opposite = pointAlongRay(first, normal, mmBefore(end, first, normal));
   if (Math.abs(normal.heightMm) > LEAST_BEND) return end;
   if (isNearlyLevel(first, end)) return { ...end, heightMm: first.heightMm };
   const isNearlyPlumb = distance(opposite, end) <= MEANT_STRAIGHT * Math.abs(end.heightMm - first.heightMm);
@@ -135,30 +135,30 @@ function squaredOnSurface(first: Spot, end: Spot, normal: Spot): Spot {
  * An item's size was typed, and its model only fills that size: a wardrobe's doors lie behind its handles. So a spot
  * just inside a side or the top is moved out to it.
  */
-function onTypedSide(item: PlacedItem, liftMm: number, surface: SurfaceEnd, towards: Spot): SurfaceEnd {
-  const facing = spotAlong(surface.normal, towards, -1);
+function onTypedSide(item: PlacedItem, liftMm: number, surface: SurfaceEnd, towards: Point3): SurfaceEnd {
+  const facing = pointAlongRay(surface.normal, towards, -1);
   const across = directionAt(item.rotationDeg);
   const centre = { x: item.x, y: item.y, heightMm: liftMm + item.heightMm / 2 };
-  const axes: [axis: Spot, sizeMm: number][] = [
+  const axes: [axis: Point3, sizeMm: number][] = [
     [{ ...across, heightMm: 0 }, item.widthMm],
     [{ ...leftOf(across), heightMm: 0 }, item.depthMm],
     [{ x: 0, y: 0, heightMm: 1 }, item.heightMm],
   ];
   const [side] = axes
     .map(([axis, sizeMm]) => {
-      const outwards = spotAlong({ x: 0, y: 0, heightMm: 0 }, axis, Math.sign(dot3(axis, facing)));
+      const outwards = pointAlongRay({ x: 0, y: 0, heightMm: 0 }, axis, Math.sign(dot3(axis, facing)));
       return { outwards, likeness: dot3(outwards, facing), depthMm: sizeMm / 2 - mmBefore(surface, centre, outwards) };
     })
     .filter(({ likeness, depthMm }) => likeness >= LEAST_LIKENESS && depthMm <= ITEM_SKIN_MM)
     .sort((a, b) => b.likeness - a.likeness);
-  return side ? { ...spotAlong(surface, side.outwards, side.depthMm), normal: side.outwards } : surface;
+  return side ? { ...pointAlongRay(surface, side.outwards, side.depthMm), normal: side.outwards } : surface;
 }
 
 function tappedSurface({ eye, towards, look }: Aim, ceilingHeightMm: number): SurfaceEnd | undefined {
   const hit = look(towards);
   if (!hit) return undefined;
   const { distanceMm, normal, item } = hit;
-  const surface = { ...spotAlong(eye, towards, distanceMm), normal };
+  const surface = { ...pointAlongRay(eye, towards, distanceMm), normal };
   return item ? onTypedSide(item, elevationMm(item, ceilingHeightMm), surface, towards) : surface;
 }
 
@@ -166,7 +166,7 @@ function tappedSurface({ eye, towards, look }: Aim, ceilingHeightMm: number): Su
  * The tape's ends after a tap. An end goes on a corner or jamb if one is under the finger, or else on the surface there;
  * the sky takes none. A second is pulled level, plumb or square with the first where it nearly is. A third starts afresh.
  */
-export function tapeAfterTap(aim: Aim, marks: Marks, ends: readonly TapeEnd[]): readonly TapeEnd[] {
+export function tapeAfterTap(aim: Aim, marks: TapeTargets, ends: readonly TapeEnd[]): readonly TapeEnd[] {
   const surface = tappedSurface(aim, marks.ceilingHeightMm);
   const end: TapeEnd | undefined = hookedPost(aim, marks.posts, surface) ?? surface;
   if (!end) return ends;

@@ -13,7 +13,7 @@ export interface Pose extends Point {
   readonly headingDeg: number;
 }
 
-export interface Step extends Point {
+export interface WalkStep extends Point {
   /** Whether something held the walker back or turned it aside. */
   readonly touching: boolean;
 }
@@ -62,7 +62,7 @@ function allowedMove(wanted: Point, limits: readonly Limit[]): Point {
 }
 
 /** Walks for a while with the stick, which is in plan axes, held still. A stick longer than 1 counts as 1. */
-export function stepWalker(obstacles: Obstacles, from: Point, stick: Point, seconds: number): Step {
+export function stepWalker(obstacles: Obstacles, from: Point, stick: Point, seconds: number): WalkStep {
   const move = times(stick, (WALK_SPEED_MM_PER_S * seconds) / Math.max(1, magnitude(stick)));
   const strides = Math.ceil(magnitude(move) / STRIDE_MM);
   const stride = times(move, 1 / strides);

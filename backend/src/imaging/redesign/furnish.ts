@@ -1,6 +1,6 @@
 import type { CatalogItem } from '@planner/plan/catalogue';
 import { type Box, boxAround, clamp, toRadians } from '@planner/plan/geometry';
-import { blankLike, type Plane } from '../plane';
+import { blankLike, type GrayImage } from '../grayImage';
 import type { Pixels } from '../types';
 import { blurred, resized } from '../vision';
 import type { Rgb } from './colours';
@@ -145,7 +145,7 @@ const CREASE_MM = 70;
 const DEEPEST_CREASE = 130;
 
 /** How much each pixel lies behind those round it, where less light reaches. It parts cushions of one colour. */
-function creasesOf(nearest: Float32Array, fineWidth: number, photo: Pixels): Plane {
+function creasesOf(nearest: Float32Array, fineWidth: number, photo: Pixels): GrayImage {
   const creases = blankLike(photo);
   const reach = Math.ceil(photo.width / 120);
   const steps = [1, fineWidth, fineWidth + 1, fineWidth - 1].map((step) => step * reach);

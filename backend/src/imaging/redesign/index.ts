@@ -1,12 +1,12 @@
 import { type CatalogItem, catalogItem } from '@planner/plan/catalogue';
 import sharp from 'sharp';
-import { openLane } from '../lane';
+import { createJobQueue } from '../jobQueue';
 import { asJpeg, imageOf, inColour, pixelsOf } from '../pixels';
 import type { WorkThread } from '../thread';
 import { type Imaging, ImagingError, type Pixels, type RedesignJob } from '../types';
 import { generate } from './generator';
 import { isUnsafe } from './safety';
-import { wishOf } from './wish';
+import { wishOf } from './parsePrompt';
 
 /** A generator runs one job at a time, and a longer queue would only run into the time limit. */
 const GENERATOR_JOBS_THAT_MAY_WAIT = 2;
@@ -32,7 +32,7 @@ async function maskFor({ width, height }: Pixels, bytes?: Uint8Array): Promise<P
 }
 
 export function redesignWith(thread: WorkThread, diffusionUrl?: string): Imaging['redesign'] {
-  const generatorLane = openLane(1, GENERATOR_JOBS_THAT_MAY_WAIT);
+  const generatorLane = createJobQueue(1, GENERATOR_JOBS_THAT_MAY_WAIT);
 
   return async ({ prompt, catalogIds, ...pictures }: RedesignJob, signal) => {
     if (isUnsafe(prompt)) throw new ImagingError('unsafe', "This request can't be generated.");

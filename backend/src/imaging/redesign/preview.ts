@@ -1,19 +1,19 @@
 import type { Box } from '@planner/plan/geometry';
-import { areaOf, levelAt, mapPlane, type Plane } from '../plane';
+import { areaOf, levelAt, mapImage, type GrayImage } from '../grayImage';
 import type { Pixels } from '../types';
 import { blotsIn, greyOf, visionReady } from '../vision';
 import { mixed, type Rgb } from './colours';
 import { furnish } from './furnish';
 import { repaint } from './repaint';
-import type { Wish } from './wish';
+import type { ParsedPrompt } from './parsePrompt';
 
-export interface PreviewJob extends Wish {
+export interface PreviewJob extends ParsedPrompt {
   readonly photo: Pixels;
-  readonly mask?: Plane;
+  readonly mask?: GrayImage;
 }
 
 /** What white would look like in this room, judged from its brighter parts. */
-function lightIn({ data }: Pixels, grey: Plane): Rgb {
+function lightIn({ data }: Pixels, grey: GrayImage): Rgb {
   const bright = levelAt(grey, 0.8);
   const totals = [0, 0, 0];
   let count = 0;
@@ -30,8 +30,8 @@ function lightIn({ data }: Pixels, grey: Plane): Rgb {
 }
 
 /** The separate marked patches from left to right, at most so many of the largest. */
-function patchesOf(mask: Plane, most: number): Box[] {
-  const patches = blotsIn(mapPlane(mask, (cover) => cover > 0)).blots.sort((a, b) => areaOf(b) - areaOf(a));
+function patchesOf(mask: GrayImage, most: number): Box[] {
+  const patches = blotsIn(mapImage(mask, (cover) => cover > 0)).blots.sort((a, b) => areaOf(b) - areaOf(a));
   return patches
     .filter((patch, i) => i < most && areaOf(patch) > areaOf(patches[0]) / 12)
     .sort((a, b) => a.minX - b.minX);

@@ -1,4 +1,4 @@
-import { type Plane, weightedQuantile } from '../plane';
+import { type GrayImage, weightedQuantile } from '../grayImage';
 import type { Pixels } from '../types';
 import { luminanceOf, type Rgb } from './colours';
 
@@ -6,7 +6,7 @@ import { luminanceOf, type Rgb } from './colours';
 const NOISE_FLOOR = 45;
 
 /** Paints the marked pixels. Each keeps its brightness against the rest of the area, which is its light and texture. */
-export function repaint({ data }: Pixels, mask: Plane, grey: Plane, paint: Rgb): void {
+export function repaint({ data }: Pixels, mask: GrayImage, grey: GrayImage, paint: Rgb): void {
   const weights = new Array<number>(256).fill(0);
   mask.data.forEach((cover, i) => (weights[grey.data[i]] += cover));
   const usual = weightedQuantile(

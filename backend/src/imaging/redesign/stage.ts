@@ -1,6 +1,6 @@
 import { type CatalogItem, elevationMm, type Part, partsOf, placing, slicesOf } from '@planner/plan/catalogue';
 import { DEFAULT_CEILING_HEIGHT_MM, type Point } from '@planner/plan/model';
-import { bestBy, sum } from '../plane';
+import { bestBy, sum } from '../grayImage';
 import { mixed, type Rgb, rgbOfHex } from './colours';
 
 /** x runs right, y towards the camera and z up, in millimetres from the middle of the group's floor. */

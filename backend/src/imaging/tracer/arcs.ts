@@ -2,7 +2,7 @@
 import { advance, distance, leftOf } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, paint } from './bar';
-import { blankLike, type Plane } from '../plane';
+import { blankLike, type GrayImage } from '../grayImage';
 import { grown } from '../vision';
 import { AXES, cutNear, hitsFrom, indexesOf, pointAt, stepOf, turned } from './strokes';
 
@@ -20,7 +20,7 @@ interface Quadrant {
   readonly fit: number;
 }
 
-function quadrantsIn(lines: Plane, planPx: number): Quadrant[] {
+function quadrantsIn(lines: GrayImage, planPx: number): Quadrant[] {
   const near = grown(lines, planPx / 170);
   const hinges = indexesOf(lines, 2);
   const found: Quadrant[] = [];
@@ -55,7 +55,7 @@ function quadrantsIn(lines: Plane, planPx: number): Quadrant[] {
 }
 
 /** The mask of the door swings: quarter circles, each with a leaf at one end and an empty doorway at the other. */
-export function swingsIn(lines: Plane, penPx: number, planPx: number): Plane {
+export function swingsIn(lines: GrayImage, penPx: number, planPx: number): GrayImage {
   const found = blankLike(lines);
   for (const { hinge, radiusPx, leaf, side } of quadrantsIn(lines, planPx)) {
     const cutAt = (at: Point, across: Point): Bar | undefined => cutNear(lines, at, across, 0.1 * radiusPx, 3 * penPx);

@@ -1,6 +1,6 @@
 import { advance, cross, directionTo, distance, dot, leftOf, minus, type Segment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { type Plane, sum, weightedQuantile } from '../plane';
+import { type GrayImage, sum, weightedQuantile } from '../grayImage';
 
 /** Bars this near each other are one piece of ink. */
 export const TOUCH_PX = 3.5;
@@ -129,7 +129,7 @@ export function groupsOf(bars: readonly Bar[], marginPx: number): Bar[][] {
 
 /** Visits the index of each pixel under a bar; more than once, if the step is under a pixel. */
 export function eachPixel(
-  plane: Plane,
+  plane: GrayImage,
   bar: Bar,
   marginPx: number,
   stepPx: number,
@@ -144,7 +144,7 @@ export function eachPixel(
   }
 }
 
-export const paint = (mask: Plane, bar: Bar, marginPx: number): void =>
+export const paint = (mask: GrayImage, bar: Bar, marginPx: number): void =>
   eachPixel(mask, bar, marginPx, 0.7, (index) => (mask.data[index] = 1));
 
 /** Turned about its middle onto the nearer axis, if that moves its ends by no more than so much. */

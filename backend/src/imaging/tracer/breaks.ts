@@ -17,7 +17,7 @@ import {
   TOUCH_PX,
 } from './bar';
 import type { Ink } from './ink';
-import type { Plane } from '../plane';
+import type { GrayImage } from '../grayImage';
 import { linesAcross, marksBesides, type Swing, swingIn } from './symbols';
 
 /** A break in a wall, and what is drawn in it. */
@@ -98,7 +98,7 @@ function isPierOf(wall: Bar, piece: Bar): boolean {
 export class Breaks {
   readonly gaps: Gap[] = [];
   /** The marks that are not walls. */
-  readonly fine: Plane;
+  readonly fine: GrayImage;
   readonly partitionPx: number;
   private readonly open: Set<End>;
   /** Each bar that is not yet known to be wall, with those that it touches. */

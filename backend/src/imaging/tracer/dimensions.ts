@@ -3,7 +3,7 @@
 import { advance, distance, dot, leftOf, minus } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, barBetween, eachPixel, paint, pointOn, stretchOf } from './bar';
-import { blankLike, both, type Plane, shareSetAlong, without } from '../plane';
+import { blankLike, both, type GrayImage, shareSetAlong, without } from '../grayImage';
 import { grown } from '../vision';
 import { AXES, cutNear, hitsFrom, indexesOf, pointAt, stepOf, turned } from './strokes';
 
@@ -14,11 +14,11 @@ const ON_BARB = [1, 0.85, 0.7, 0.55, 0.4];
 const PAST_BARB = [2.8, 3.4];
 
 interface Drawing {
-  readonly lines: Plane;
+  readonly lines: GrayImage;
   /** The lines that run far along a row or a column. */
-  readonly long: Plane;
+  readonly long: GrayImage;
   /** All other ink, also where it stands apart from the lines. */
-  readonly writing: Plane;
+  readonly writing: GrayImage;
   readonly penPx: number;
   readonly planPx: number;
 }
@@ -29,7 +29,7 @@ interface Mark {
   readonly along: Point;
 }
 
-function marksAlong(along: Point, indexes: readonly number[], short: Plane, drawing: Drawing): Mark[] {
+function marksAlong(along: Point, indexes: readonly number[], short: GrayImage, drawing: Drawing): Mark[] {
   const { lines, penPx, planPx } = drawing;
   const barbAt = (degrees: number): ((index: number) => boolean) => {
     const way = turned(along, degrees);
@@ -97,7 +97,7 @@ function extensionAt(end: Point, along: Point, drawing: Drawing): Bar[] {
 }
 
 /** The mask of a drawing's dimension lines and their extension lines, less the places where others cross them. */
-export function dimensionsIn(drawing: Drawing): Plane {
+export function dimensionsIn(drawing: Drawing): GrayImage {
   const { lines, long, writing, penPx, planPx } = drawing;
   const short = both(lines, writing);
   const found = blankLike(lines);

@@ -1,19 +1,19 @@
 import { advance, directionTo, distance, edgesOf, leftOf, type Segment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { isSetAt, type Plane, sum } from '../plane';
+import { isSetAt, type GrayImage, sum } from '../grayImage';
 import { outlinesOf } from '../vision';
 
 const STEP_PX = 0.5;
 
 /** How far the mask goes on from a point, up to a limit. */
-export function runPx(mask: Plane, from: Point, direction: Point, limitPx: number): number {
+export function runPx(mask: GrayImage, from: Point, direction: Point, limitPx: number): number {
   let px = 0;
   while (px < limitPx && isSetAt(mask, advance(from, direction, px + STEP_PX / 2))) px += STEP_PX;
   return px;
 }
 
 /** Polygon corners sit on stray pixels, so each side is fitted again to the mask's edge along its middle. */
-function refitted(mask: Plane, { from, to }: Segment, tolerancePx: number): Segment {
+function refitted(mask: GrayImage, { from, to }: Segment, tolerancePx: number): Segment {
   const lengthPx = distance(from, to);
   const along = directionTo(from, to);
   const inward = leftOf(along);
@@ -37,7 +37,7 @@ function refitted(mask: Plane, { from, to }: Segment, tolerancePx: number): Segm
 }
 
 /** The straight stretches of a mask's outline. The mask lies to their left. */
-export const straightEdgesOf = (mask: Plane, tolerancePx: number, shortestPx: number): Segment[] =>
+export const straightEdgesOf = (mask: GrayImage, tolerancePx: number, shortestPx: number): Segment[] =>
   outlinesOf(mask, tolerancePx)
     .flatMap(edgesOf)
     .filter(({ from, to }) => distance(from, to) >= shortestPx)

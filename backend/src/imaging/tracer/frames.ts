@@ -1,11 +1,11 @@
 import { type Bar, stretchesWhere } from './bar';
 import type { Breaks, Gap } from './breaks';
-import { isSetAt, type Plane } from '../plane';
+import { isSetAt, type GrayImage } from '../grayImage';
 
 const INSIDE_SHARES = [0, -0.1, 0.1, -0.2, 0.2];
 
 /** An outlined wall runs on through its openings: a window is a line along its inside, and a door a cell with a swing. */
-export function framedIn(wall: Bar, lines: Plane, breaks: Breaks, doorPx: number): Gap[] {
+export function framedIn(wall: Bar, lines: GrayImage, breaks: Breaks, doorPx: number): Gap[] {
   const runs = (isInked: boolean): Bar[] =>
     INSIDE_SHARES.flatMap((share) =>
       stretchesWhere(wall, (point) => isSetAt(lines, point) === isInked, share * wall.thicknessPx),

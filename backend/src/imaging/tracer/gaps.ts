@@ -2,7 +2,7 @@ import { clamp, distance, dot, meetingPoint } from '@planner/plan/geometry';
 import { areParallel, type Bar, barBetween, lengthOf, middleOf, pxAlong, TOUCH_PX } from './bar';
 import type { Breaks, End, Gap, Leap } from './breaks';
 
-import { quantile, shareSetAlong } from '../plane';
+import { quantile, shareSetAlong } from '../grayImage';
 import { glazingRound, outdoorsTest } from './leaks';
 
 /** A home has about this many door widths of wall. */

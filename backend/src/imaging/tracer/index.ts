@@ -1,8 +1,8 @@
 import type { TracedPlan } from '@planner/plan/api';
 import { signedAreaMm2 } from '@planner/plan/geometry';
 import type { Opening, Wall } from '@planner/plan/model';
-import { longestFace } from '@planner/plan/scale';
-import { areaOf, bestBy, countOf, levelAt, sum } from '../plane';
+import { longestFace } from '@planner/plan/photoDraft';
+import { areaOf, bestBy, countOf, levelAt, sum } from '../grayImage';
 import { ImagingError, type Pixels } from '../types';
 import { visionReady } from '../vision';
 import { type Ink, inkOn, READINGS } from './ink';

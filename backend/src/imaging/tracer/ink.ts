@@ -13,19 +13,19 @@ import {
   inverse,
   levelAt,
   longSideOf,
-  mapPlane,
-  type Plane,
+  mapImage,
+  type GrayImage,
   sum,
   weightedQuantile,
   without,
-} from '../plane';
+} from '../grayImage';
 import { type Blot, blotsIn, blurred, closed, depthsIn, grown, longRunsIn, maskOfBlots, opened } from '../vision';
 
 /** The drawing's marks, without the lettering and symbols that stand apart from it. */
 export interface Ink {
   /** Every mark, however faint: window lines and door swings are among these. */
-  readonly marks: Plane;
-  readonly tones: Plane;
+  readonly marks: GrayImage;
+  readonly tones: GrayImage;
   /** The tone of the darkest strokes. */
   readonly black: number;
   readonly extent: Box;
@@ -35,14 +35,14 @@ export interface Ink {
 
 /** One way to tell the walls from the rest of the ink. */
 export interface WallMask {
-  readonly mask: Plane;
+  readonly mask: GrayImage;
   /** Nothing narrower is a wall. */
   readonly thinnestPx: number;
   readonly style: 'solid' | 'outlined' | 'sketched';
   /** For outlined walls, the lines that were filled in between. */
-  readonly lines?: Plane;
+  readonly lines?: GrayImage;
   /** For a sketch, the marks without its dimension lines and the paper's rules, which would pass for windows. */
-  readonly marks?: Plane;
+  readonly marks?: GrayImage;
 }
 
 /** The widest wall, as a share of the drawing, that two lines or hatching are taken to stand for. */
@@ -70,7 +70,7 @@ function keepsToEdge({ label, minX, minY, maxX, maxY }: Blot, labels: Int32Array
   return true;
 }
 
-export function inkOn(tones: Plane): Ink | undefined {
+export function inkOn(tones: GrayImage): Ink | undefined {
   const smooth = blurred(tones, 0.8);
   const black = blackOf(smooth);
   const ground = closed(smooth, 15);
@@ -112,7 +112,7 @@ export function inkOn(tones: Plane): Ink | undefined {
 }
 
 /** The width of the mask at each point of its strokes' middle lines. */
-function strokeWidths(mask: Plane): number[] {
+function strokeWidths(mask: GrayImage): number[] {
   const depths = depthsIn(mask);
   const widths: number[] = [];
   const row = mask.width;
@@ -137,13 +137,13 @@ const widthAt = (widths: readonly number[], share: number, weightOf: (width: num
     share,
   );
 
-const darkerThan = (ink: Ink, share: number): Plane => {
+const darkerThan = (ink: Ink, share: number): GrayImage => {
   const tone = toneBetween(ink, share);
   return combine(ink.tones, ink.marks, (value, isMarked) => value < tone && isMarked === 1);
 };
 
 /** Of the edges near an axis, how much keeps to it within a pixel or two, as a hand does not. */
-function ruledShareOf(mask: Plane, planPx: number): number {
+function ruledShareOf(mask: GrayImage, planPx: number): number {
   const edges = straightEdgesOf(mask, 2, planPx / 80).map(({ from, to }) => barBetween(from, to, 0));
   const nearAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.06 * edge.lengthPx)));
   const onAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.004 * edge.lengthPx + 0.3)));
@@ -177,7 +177,7 @@ function solidWalls(ink: Ink, tone: number): WallMask | undefined {
 /** The tone that parts walls from paper. Grey or coloured walls need a paler one, or their partitions break up. */
 function wallEdgeTone(ink: Ink): number {
   const { tones, black, planPx } = ink;
-  const toneFor = (walls: Plane): number => {
+  const toneFor = (walls: GrayImage): number => {
     if (countOf(walls) < planPx ** 2 / 100) return DARK_TONE;
     const wallTones = combine(tones, walls, (value, isWall) => (isWall ? value : 255));
     const share = (levelAt(wallTones, 0.3, 255) - black) / (255 - black);
@@ -228,7 +228,7 @@ function sketchedWalls(ink: Ink): WallMask | undefined {
   const { planPx } = ink;
   const isRuledPaper = countOf(ink.marks) > 0.1 * areaOf(ink.extent);
   const penTone = toneBetween(ink, isRuledPaper ? 0.55 : 0.7);
-  const dark = mapPlane(ink.tones, (value) => value < penTone);
+  const dark = mapImage(ink.tones, (value) => value < penTone);
   const strokes = both(dark, ink.marks);
   if (countOf(strokes) > 0.12 * areaOf(ink.extent)) return undefined;
   const penPx = widthAt(strokeWidths(strokes), 0.5, () => 1);

@@ -17,7 +17,7 @@ import {
   touch,
   TOUCH_PX,
 } from './bar';
-import { bestBy } from '../plane';
+import { bestBy } from '../grayImage';
 
 /** Freehand strokes wander, so the wall runs between their outermost ends. */
 function mergedStrokes(long: Bar, short: Bar, wobblePx: number): Bar | undefined {

@@ -2,7 +2,7 @@ import { distance, edgesOf, type Ring, signedAreaMm2, times } from '@planner/pla
 import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf, thicknessAt } from './bar';
 import type { Gap } from './breaks';
 import type { Point } from '@planner/plan/model';
-import { blankLike, combine, inverse, isSetAt, mapPlane, type Plane, sum, without } from '../plane';
+import { blankLike, combine, inverse, isSetAt, mapImage, type GrayImage, sum, without } from '../grayImage';
 import { grown, opened, outlinesOf, partsAtEdge, resized } from '../vision';
 
 const SHRINK = 3;
@@ -12,9 +12,9 @@ export const CRACK_PX = (2 * MARGIN_PX + 1) * SHRINK;
 /** A room that lacks its bay window is still mostly walled; a balcony or a garden is not. */
 const WALLED_SHARE = 0.55;
 
-const outdoorsOf = (mask: Plane): Plane => partsAtEdge(inverse(mask));
+const outdoorsOf = (mask: GrayImage): GrayImage => partsAtEdge(inverse(mask));
 
-function coarseWalls(bars: readonly Bar[], sheet: Plane): Plane {
+function coarseWalls(bars: readonly Bar[], sheet: GrayImage): GrayImage {
   const walls = blankLike({
     ...sheet,
     width: Math.ceil(sheet.width / SHRINK),
@@ -27,17 +27,17 @@ function coarseWalls(bars: readonly Bar[], sheet: Plane): Plane {
 }
 
 /** Tells whether a point can be reached from the sheet's edge without passing a wall. */
-export function outdoorsTest(bars: readonly Bar[], sheet: Plane): (point: Point) => boolean {
+export function outdoorsTest(bars: readonly Bar[], sheet: GrayImage): (point: Point) => boolean {
   const indoors = inverse(outdoorsOf(coarseWalls(bars, sheet)));
   return (point) => !isSetAt(indoors, times(point, 1 / SHRINK));
 }
 
 /** Glazing of any shape: where a room is open to the outdoors in walls, but closed by fine lines, those are windows. */
-export function glazingRound(bars: readonly Bar[], marks: Plane, doorPx: number, longestPx: number): Gap[] {
+export function glazingRound(bars: readonly Bar[], marks: GrayImage, doorPx: number, longestPx: number): Gap[] {
   const thicknessPx = thicknessAt(bars, 0.5);
   const walls = coarseWalls(bars, marks);
   const lines = resized(
-    mapPlane(marks, (value) => 255 * value),
+    mapImage(marks, (value) => 255 * value),
     walls.width,
     walls.height,
   );

@@ -13,7 +13,7 @@ import {
 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { bareOf } from './light';
-import { bestBy, countOf, isSetAt, type Plane, quantile } from '../plane';
+import { bestBy, countOf, isSetAt, type GrayImage, quantile } from '../grayImage';
 import { outlinesOf, splitByOtsu } from '../vision';
 
 const SMALLEST_PAGE_SHARE = 0.2;
@@ -21,7 +21,7 @@ const WALL_SHARE = 1 / 20;
 const PROBE_PX = 4;
 
 /** A page is brighter than its ground, with a sharp step that no shadow makes. */
-function standsOut(bare: Plane, { from, to }: Segment): boolean {
+function standsOut(bare: GrayImage, { from, to }: Segment): boolean {
   const valueAt = ({ x, y }: Point): number => bare.data[(y | 0) * bare.width + (x | 0)];
 
   const along = directionTo(from, to);
@@ -34,7 +34,7 @@ function standsOut(bare: Plane, { from, to }: Segment): boolean {
 }
 
 /** The corners of the sheet of paper, clockwise from its top left, if all four of its edges show. */
-export function pageCorners(grey: Plane): Ring | undefined {
+export function pageCorners(grey: GrayImage): Ring | undefined {
   const bare = bareOf(grey, WALL_SHARE);
   const bright = splitByOtsu(bare);
   const areaPx = (ring: Ring): number => Math.abs(signedAreaMm2(ring));

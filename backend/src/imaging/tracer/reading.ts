@@ -19,13 +19,13 @@ import type { Ink, WallMask } from './ink';
 import { joined } from './join';
 import { CRACK_PX, outdoorsTest } from './leaks';
 import { openingsOf, type TracedWall } from './openings';
-import type { Plane } from '../plane';
+import type { GrayImage } from '../grayImage';
 
 /** The plan that one wall mask gives, at a scale guessed from its doors. */
 export interface Reading {
   readonly bars: readonly Bar[];
   /** The marks that the walls were looked for among. */
-  readonly marks: Plane;
+  readonly marks: GrayImage;
   readonly layout: Layout;
   readonly openings: readonly Opening[];
   readonly mmPerPx: number;

@@ -17,7 +17,7 @@ import type { Pixels } from '../types';
 import { straightEdgesOf } from './edges';
 import { asDarkOnLight, blackOf, deepened, evenlyLit } from './light';
 import { pageCorners } from './page';
-import { bestBy, mapPlane, type Plane, sum } from '../plane';
+import { bestBy, mapImage, type GrayImage, sum } from '../grayImage';
 import { greyOf, homographyOf, unwarped, withLongEdge } from '../vision';
 
 /** Every picture is traced at this size, so that tolerances in pixels mean the same for all. */
@@ -30,7 +30,7 @@ const FAMILY_COSINE = Math.cos(toRadians(12));
 export interface Sheet {
   readonly photo: Pixels;
   /** The same picture in grey, evenly lit. */
-  readonly tones: Plane;
+  readonly tones: GrayImage;
 }
 
 /** A stretch of edge, placed from the picture's centre. */
@@ -106,7 +106,7 @@ function squared({ photo, tones }: Sheet): Sheet {
     lengthPx: distance(from, to),
   });
   const inkTone = 255 - 0.4 * (255 - blackOf(tones));
-  const ink = mapPlane(tones, (value) => value < inkTone);
+  const ink = mapImage(tones, (value) => value < inkTone);
   const lines = straightEdgesOf(ink, 2.5, SHEET_PX / 30)
     .map(toLine)
     .sort((a, b) => b.lengthPx - a.lengthPx)

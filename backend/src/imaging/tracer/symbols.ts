@@ -1,7 +1,7 @@
 import { advance, leftOf, plus, times, toRadians } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
-import { bestBy, blankLike, isSetAt, type Plane, shareSetAlong, without } from '../plane';
+import { bestBy, blankLike, isSetAt, type GrayImage, shareSetAlong, without } from '../grayImage';
 
 /** A door drawn in a gap: where it is hung, and the way that it opens. */
 export interface Swing {
@@ -21,7 +21,7 @@ const LEAF_RADII = [0.25, 0.32, 0.39, 0.46, 0.53, 0.6, 0.67, 0.74, 0.81];
 
 const SURE_SCORE = 0.68;
 
-export function marksBesides(marks: Plane, bars: readonly Bar[]): Plane {
+export function marksBesides(marks: GrayImage, bars: readonly Bar[]): GrayImage {
   const walls = blankLike(marks);
   for (const bar of bars) paint(walls, bar, 3);
   return without(marks, walls);
@@ -31,7 +31,7 @@ const shareOf = (values: readonly number[], holds: (value: number) => boolean): 
   values.filter(holds).length / values.length;
 
 /** How many lines run the whole length of a gap within the wall's thickness. A broad band counts as two. */
-export function linesAcross(marks: Plane, gap: Bar): number {
+export function linesAcross(marks: GrayImage, gap: Bar): number {
   const halfPx = gap.thicknessPx / 2 + 2;
   let [lines, inkedPx, wasInked] = [0, 0, false];
   for (let leftPx = -halfPx; leftPx <= halfPx; leftPx++) {
@@ -45,7 +45,7 @@ export function linesAcross(marks: Plane, gap: Bar): number {
 }
 
 /** Looks for a quarter circle, or a leaf standing ajar, hung at the gap's start on one side of the wall. */
-function swingAt(fine: Plane, gap: Bar, side: number, insetShare: number): Swing {
+function swingAt(fine: GrayImage, gap: Bar, side: number, insetShare: number): Swing {
   const opens = times(leftOf(gap.along), side);
   const hinge = pointOn(gap, 0, side * gap.thicknessPx * insetShare);
   const towards = (degrees: number): Point =>
@@ -74,13 +74,13 @@ function swingAt(fine: Plane, gap: Bar, side: number, insetShare: number): Swing
 }
 
 /** Whether a bar is the leaf of a door that is hung at the bar's start: an arc leaves its other end. */
-export const sweepsArc = (fine: Plane, bar: Bar): boolean =>
+export const sweepsArc = (fine: GrayImage, bar: Bar): boolean =>
   [0, 0.15].some((buried) =>
     [1, -1].some((side) => swingAt(fine, stretchOf(bar, buried * bar.lengthPx, bar.lengthPx), side, 0).hasArc),
   );
 
 /** The door that is drawn in a gap, with one leaf or two. `fine` holds the marks that are not walls. */
-export function swingIn(fine: Plane, gap: Bar): Swing | undefined {
+export function swingIn(fine: GrayImage, gap: Bar): Swing | undefined {
   const swings = [1, -1].flatMap((side) =>
     [0.5, 0].flatMap((inset) => {
       const ways = [

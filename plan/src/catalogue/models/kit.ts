@@ -1,4 +1,4 @@
-import type { Part, Shape } from '../solids';
+import type { Part, SolidShape } from '../solids';
 
 export type Span = readonly [fromMm: number, toMm: number];
 
@@ -30,7 +30,7 @@ export const PAINT = {
 } as const;
 
 const solid =
-  (shape: Shape) =>
+  (shape: SolidShape) =>
   (colour: string, [minX, maxX]: Span, [minY, maxY]: Span, [bottomMm, topMm]: Span, rest?: Partial<Part>): Part => ({
     shape,
     colour,

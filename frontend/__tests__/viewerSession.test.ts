@@ -1,0 +1,337 @@
+import { Vector3 } from 'three';
+import { distance } from '@planner/plan/geometry';
+import { layoutOf } from '@planner/plan/layout';
+import { newId } from '@planner/plan/model';
+import { spanMm } from '@planner/plan/walking';
+import { toPoint3, toWorld } from '@/scene/home';
+import { STICK_REACH_PT, TouchInput } from '@/viewer/TouchInput';
+import { ViewerSession } from '@/viewer/ViewerSession';
+import { lineOnScreen } from '@/viewer/view';
+import { floorOf, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
+
+const PORTRAIT = { widthPt: 390, heightPt: 844 };
+const LANDSCAPE = { widthPt: 844, heightPt: 390 };
+const LEFT = { x: 100, y: 600 };
+const RIGHT = { x: 300, y: 500 };
+
+// The door runs from y = 1050 to 1950, and the near face of its wall is at x = 3900.
+const partition = wallBetween([4000, 0], [4000, 3000], { thicknessMm: 200, body: 'centre' });
+const TWO_ROOMS = floorOf([...rectangle(7000, 3000), partition], {
+  openings: [openingIn(partition, 1050, { widthMm: 900 })],
+});
+const HALL = floorOf(rectangle(40_000, 40_000));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  globalThis.requestAnimationFrame = (frame) => setTimeout(frame, 20);
+  globalThis.cancelAnimationFrame = clearTimeout;
+});
+afterEach(() => jest.clearAllTimers());
+
+const wait = (seconds) => jest.advanceTimersByTime(seconds * 1000);
+
+function visit(floor, start = {}) {
+  const [paint, onBump, showStick] = [jest.fn(), jest.fn(), jest.fn()];
+  const layout = layoutOf(floor);
+  const tour = new ViewerSession({
+    key: newId(),
+    layout,
+    ceilingHeightMm: 2500,
+    viewport: PORTRAIT,
+    mode: 'walk',
+    reducesMotion: false,
+    onBump,
+    ...start,
+  });
+  tour.setPainter(() => ({ paint, dispose() {} }));
+  tour.setShown(true);
+  wait(1);
+  const thumbs = new TouchInput(tour, showStick);
+  const onScreen = (x, y, heightMm) => {
+    const seen = toWorld({ x, y, heightMm }).project(tour.camera);
+    return { x: ((1 + seen.x) * tour.viewport.widthPt) / 2, y: ((1 - seen.y) * tour.viewport.heightPt) / 2 };
+  };
+  return {
+    ...{ tour, thumbs, paint, onBump, showStick, onScreen },
+    standAt(x, y, headingDeg = 0) {
+      tour.steer((stroller) => stroller.landAt({ x, y, headingDeg }));
+      wait(1);
+    },
+    push(rightShare, forwardsShare) {
+      thumbs.down(0, LEFT);
+      thumbs.move(0, { x: LEFT.x + rightShare * STICK_REACH_PT, y: LEFT.y - forwardsShare * STICK_REACH_PT });
+    },
+    tap(at, offPt = 0) {
+      thumbs.down(2, { x: at.x + offPt, y: at.y });
+      thumbs.up(2);
+    },
+  };
+}
+
+describe('the thumbs', () => {
+  test.each([
+    [0, 1, 1400, 0],
+    [0, 3, 1400, 0],
+    [0, 0.5, 700, 0],
+    [0, -1, -1400, 0],
+    [1, 0, 0, 1400],
+    [0, 0.1, 0, 0],
+  ])(
+    'facing east, a stick %d right and %d forwards goes %d east and %d south in a second',
+    (right, forwards, east, south) => {
+      const { tour, standAt, push, thumbs } = visit(HALL);
+      standAt(9000, 9000);
+      push(right, forwards);
+      wait(1);
+      thumbs.up(0);
+      wait(1);
+      expect(tour.pose).toMatchObject({ x: expect.closeTo(9000 + east), y: expect.closeTo(9000 + south) });
+    },
+  );
+
+  test('walk and look at once, with the joystick under the left one', () => {
+    const { tour, standAt, push, thumbs, showStick } = visit(HALL);
+    standAt(9000, 9000);
+    push(0, 1);
+    thumbs.down(1, RIGHT);
+    thumbs.move(1, { x: RIGHT.x + 80, y: RIGHT.y });
+    wait(1);
+    expect(showStick).toHaveBeenLastCalledWith({ base: LEFT, knob: { x: 0, y: -STICK_REACH_PT } });
+    expect(tour.pose.headingDeg).toBeCloseTo(22.4);
+    expect(tour.pose.y).toBeGreaterThan(9400);
+  });
+
+  test('cannot tip the head over, roll it, or move the eye from 1.6 m', () => {
+    const { tour, thumbs, push } = visit(HALL);
+    push(1, 1);
+    thumbs.down(1, RIGHT);
+    thumbs.move(1, { x: 0, y: -5000 });
+    wait(1);
+    expect(tour.camera.getWorldDirection(new Vector3()).y).toBeCloseTo(Math.sin((75 * Math.PI) / 180));
+    expect(tour.camera.matrixWorld.elements[1]).toBeCloseTo(0);
+    expect(tour.camera.position.y).toBeCloseTo(1.6);
+  });
+
+  test('feel one tick on meeting a wall, and another only after leaving it', () => {
+    const { standAt, push, thumbs, onBump } = visit(TWO_ROOMS);
+    standAt(3000, 500);
+    for (const [forwards, ticks] of [
+      [1, 1],
+      [1, 1],
+      [-0.5, 1],
+      [1, 2],
+    ]) {
+      push(0, forwards);
+      wait(2);
+      thumbs.up(0);
+      expect(onBump).toHaveBeenCalledTimes(ticks);
+    }
+  });
+});
+
+test('the lens is 65° high in landscape and 55° across in portrait', () => {
+  expect(visit(HALL, { viewport: LANDSCAPE }).tour.camera.fov).toBe(65);
+  const { fov, aspect } = visit(HALL).tour.camera;
+  expect((Math.atan(Math.tan((fov * Math.PI) / 360) * aspect) * 360) / Math.PI).toBeCloseTo(55);
+});
+
+describe('drawing', () => {
+  test('stops while nothing moves', () => {
+    const { paint, push, thumbs } = visit(HALL);
+    push(0, 1);
+    wait(1);
+    thumbs.up(0);
+    wait(1);
+    paint.mockClear();
+    wait(5);
+    expect(paint).not.toHaveBeenCalled();
+  });
+
+  test('leaves the readings alone on most frames', () => {
+    const { tour, paint, push } = visit(HALL);
+    const onReadings = jest.fn();
+    tour.readings.subscribe(onReadings);
+    paint.mockClear();
+    push(0, 1);
+    wait(2);
+    expect(paint).toHaveBeenCalledTimes(100);
+    expect(onReadings.mock.calls.length).toBeLessThanOrEqual(10);
+  });
+
+  test('stops while the app is away, and comes back on the same spot with the stick released', () => {
+    const { tour, paint, push } = visit(HALL);
+    push(0, 1);
+    wait(1);
+    tour.setShown(false);
+    const left = tour.pose;
+    paint.mockClear();
+    wait(30);
+    expect(paint).not.toHaveBeenCalled();
+    tour.setShown(true);
+    wait(2);
+    expect(paint).toHaveBeenCalledTimes(1);
+    expect(tour.pose).toEqual(left);
+  });
+
+  test('moves to a new context when the old one is thrown away', () => {
+    const { tour, paint } = visit(HALL);
+    const next = { paint: jest.fn(), dispose: jest.fn() };
+    paint.mockClear();
+    tour.setPainter(() => next);
+    wait(1);
+    expect([paint.mock.calls.length > 0, next.paint.mock.calls.length > 0]).toEqual([false, true]);
+  });
+});
+
+describe('your place', () => {
+  test('is kept for the next visit, and moved clear of what was put there meanwhile', () => {
+    const first = visit(TWO_ROOMS, { key: 'kept' });
+    first.tour.goTo({ x: 5500, y: 1500 });
+    first.tour.setShown(false);
+    const again = visit(TWO_ROOMS, { key: 'kept', mode: undefined }).tour;
+    expect([again.mode, again.pose]).toEqual(['walk', first.tour.pose]);
+
+    const block = {
+      id: 'a',
+      catalogId: 'block',
+      x: 5600,
+      y: 1500,
+      rotationDeg: 0,
+      widthMm: 600,
+      depthMm: 600,
+      heightMm: 600,
+    };
+    expect(
+      distance(visit({ ...TWO_ROOMS, items: [block] }, { key: 'kept' }).tour.pose, { x: 5100, y: 1500 }),
+    ).toBeLessThan(30);
+  });
+
+  test('is given up when it was taken among loose walls and now lies outside the rooms', () => {
+    const first = visit(floorOf([]), { key: 'loose' });
+    first.tour.goTo({ x: -3000, y: -3000 });
+    first.tour.setShown(false);
+    expect(visit(TWO_ROOMS, { key: 'loose' }).tour.readings.getState().space).toBeDefined();
+  });
+
+  test('keeps the name of the last room while in a doorway', () => {
+    const { tour, standAt } = visit(TWO_ROOMS);
+    const areasMm2 = [3000, 4000, 5000].map((x) => (standAt(x, 1500), tour.readings.getState().space.areaMm2));
+    expect(areasMm2).toEqual([11_700_000, 11_700_000, 8_700_000]);
+  });
+});
+
+describe('Orbit', () => {
+  test.each([PORTRAIT, LANDSCAPE])('frames the whole plan on a screen of %j', (viewport) => {
+    const { onScreen } = visit(TWO_ROOMS, { mode: 'orbit', viewport });
+    const corners = [-100, 7100].flatMap((x) => [-100, 3100].flatMap((y) => [0, 2500].map((up) => onScreen(x, y, up))));
+    const shares = corners.map(({ x, y }) =>
+      Math.max(Math.abs(x / viewport.widthPt - 0.5), Math.abs(y / viewport.heightPt - 0.5)),
+    );
+    expect(Math.max(...shares)).toBeLessThan(0.5);
+    expect(Math.max(...shares)).toBeGreaterThan(0.3);
+  });
+
+  test('is not mirrored: east is to the right and south is down', () => {
+    const { onScreen } = visit(TWO_ROOMS, { mode: 'orbit' });
+    expect(onScreen(7000, 0, 0).x).toBeGreaterThan(onScreen(0, 0, 0).x);
+    expect(onScreen(0, 3000, 0).y).toBeGreaterThan(onScreen(0, 0, 0).y);
+  });
+
+  test('comes twice as near when two fingers spread to twice the distance', () => {
+    const { tour, thumbs } = visit(HALL, { mode: 'orbit' });
+    const riseM = () => tour.camera.position.y - 1.25;
+    const beforeM = riseM();
+    thumbs.down(0, { x: 150, y: 400 });
+    thumbs.down(1, { x: 250, y: 400 });
+    thumbs.move(1, { x: 350, y: 400 });
+    wait(1);
+    expect(beforeM / riseM()).toBeCloseTo(2);
+  });
+
+  test('walks from a floor that is tapped twice', () => {
+    const { tour, tap, onScreen } = visit(TWO_ROOMS, { mode: 'orbit' });
+    const floorSpot = onScreen(5500, 800, 0);
+    tap(floorSpot);
+    wait(1);
+    tap(floorSpot);
+    expect(tour.mode).toBe('orbit');
+    tap(floorSpot);
+    wait(1);
+    expect(toPoint3(tour.camera.position)).toEqual({
+      x: expect.closeTo(5500, 0),
+      y: expect.closeTo(800, 0),
+      heightMm: expect.closeTo(1600),
+    });
+  });
+});
+
+describe('the tape', () => {
+  function measure(floor, [x, y], from, to, offPt = 0) {
+    const { tour, standAt, tap, onScreen } = visit(floor);
+    tour.setTaping(true);
+    for (const [end, off] of [
+      [from, offPt],
+      [to, -offPt],
+    ]) {
+      standAt(x, y, (Math.atan2(end[1] - y, end[0] - x) * 180) / Math.PI);
+      tap(onScreen(...end), off);
+    }
+    return Math.round(spanMm(...tour.readings.getState().tape));
+  }
+  const table = {
+    id: 'a',
+    catalogId: 'block',
+    x: 2000,
+    y: 1000,
+    rotationDeg: 0,
+    widthMm: 1234,
+    depthMm: 600,
+    heightMm: 750,
+  };
+
+  test.each([-12, 0, 12])('gives a door its width, level, from taps %d points off its jambs', (offPt) => {
+    expect(measure(TWO_ROOMS, [1500, 1300], [3900, 1050, 1300], [3900, 1950, 1400], offPt)).toBe(900);
+  });
+
+  test.each([
+    ['a door from the near edge of one jamb to the far edge of the other', [3900, 1050, 1300], [4100, 1950, 1300], 900],
+    ['the height of a door', [3900, 1050, 20], [3900, 1050, 2020], 2040],
+    ['a wall from corner to corner', [3900, 0, 1200], [3900, 3000, 1450], 3000],
+    ['a room from wall to wall, square across', [1500, 0, 1200], [1800, 3000, 1400], 3000],
+    ['floor to ceiling', [3000, 1500, 0], [3200, 1600, 2500], 2500],
+    ['a true diagonal', [3900, 0, 0], [3900, 3000, 2500], 3905],
+  ])('measures %s', (_, from, to, mm) => {
+    expect(measure(TWO_ROOMS, [1500, 1400], from, to)).toBe(mm);
+  });
+
+  test('gives a wall its thickness, from the two edges of a jamb', () => {
+    expect(measure(TWO_ROOMS, [3000, 2200], [3900, 1050, 1300], [4100, 1050, 1300])).toBe(200);
+  });
+
+  test('hooks on the corners of furniture', () => {
+    expect(measure({ ...TWO_ROOMS, items: [table] }, [2000, 2700], [1383, 1300, 740], [2617, 1300, 740], 8)).toBe(1234);
+  });
+
+  test('does not hook on a corner that is behind a wall', () => {
+    const { tour, standAt, tap, onScreen } = visit(TWO_ROOMS);
+    standAt(1000, 500);
+    tour.setTaping(true);
+    tap(onScreen(7000, 0, 1400));
+    expect(tour.readings.getState().tape[0].x).toBeCloseTo(3900, 0);
+  });
+
+  test('ignores the sky, and shows only the part of itself that is in front', () => {
+    const { tour, standAt, tap } = visit(floorOf([]));
+    standAt(0, 0);
+    tour.setTaping(true);
+    tap({ x: 200, y: 50 });
+    expect(tour.readings.getState().tape).toEqual([]);
+    const [behind, ahead] = [-1000, 3000].map((x) => ({ x, y: 0, heightMm: 0 }));
+    expect(lineOnScreen(tour.camera, PORTRAIT, behind, behind)).toBeNull();
+    expect(lineOnScreen(tour.camera, PORTRAIT, behind, ahead)).toMatchObject({
+      from: { y: expect.closeTo(844) },
+      showsFrom: false,
+      showsTo: true,
+    });
+  });
+});

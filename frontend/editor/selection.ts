@@ -1,0 +1,63 @@
+import type { WallFrame } from '@planner/plan/geometry';
+import { type Face, keyOfFace, type Layout, layoutOf, otherSide } from '@planner/plan/layout';
+import type { Opening, Point, Side } from '@planner/plan/model';
+import { faceNear } from '@planner/plan/snapping';
+import { formOf } from './forms';
+import { spaceBeside } from './forms/openingForm';
+import { labelNear, labelsOnShow } from './labels';
+import { likelyEndToMove } from './likelyEnd';
+import { type Editor, floorIn, type Selection, NO_ENTRY, type OpeningSelection } from './state';
+
+/** With its 18 px, this makes a length a target of 44. */
+export const LABEL_REACH_PX = 13;
+
+export function select(editor: Editor, selection: Selection | null, fieldKey: string | null = null): void {
+  editor.setState({ selection, entry: { ...NO_ENTRY, fieldKey }, changed: [], showsLooseEnds: false });
+}
+
+export function faceSelection(editor: Editor, face: Face, wallId: string | undefined, fieldKey: string | null): void {
+  const layout = layoutOf(floorIn(editor.getState()));
+  const key = keyOfFace(layout, face, wallId);
+  select(
+    editor,
+    { kind: 'wall', face: key, moving: likelyEndToMove(layout, face), keep: key.side, allOutside: false },
+    fieldKey,
+  );
+}
+
+export function wallSelection(editor: Editor, wallId: string, point: Point): void {
+  const face = faceNear(layoutOf(floorIn(editor.getState())), wallId, point);
+  if (face) return faceSelection(editor, face, wallId, null);
+  // A wall that is buried in others has no face, but can still be deleted.
+  select(editor, {
+    kind: 'wall',
+    face: { wallId, side: 'left', index: 0 },
+    moving: 'to',
+    keep: 'left',
+    allOutside: false,
+  });
+}
+
+/** Brings up the keypad for the length at a point, and answers whether there is one. */
+export function editLengthAt(editor: Editor, point: Point, reachPx: number): boolean {
+  const label = labelNear(editor, labelsOnShow(editor, formOf(editor)).lengths, point, reachPx);
+  if (label?.face) faceSelection(editor, label.face, undefined, 'length');
+  else if (label?.fieldKey) select(editor, editor.getState().selection, label.fieldKey);
+  return Boolean(label?.face ?? label?.fieldKey);
+}
+
+/** The side that was touched, unless only the other side has a room. */
+export function indoorSide(layout: Layout, frame: WallFrame, alongMm: number, touched: Side): Side {
+  return [touched, otherSide(touched)].find((side) => spaceBeside(layout, frame, alongMm, side)) ?? touched;
+}
+
+export const openingSelection = (
+  layout: Layout,
+  frame: WallFrame,
+  opening: Opening,
+  touched: Side,
+): OpeningSelection => ({
+  kind: 'opening',
+  id: opening.id,
+  side: indoorSide(layout, frame, opening.offsetMm + opening.widthMm / 2, touched),
+});

@@ -1,0 +1,115 @@
+import { ShapeUtils, Vector2 } from 'three';
+import type { Ring } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import type { MeshBuilder } from './MeshBuilder';
+
+/** Corners, and the indices of triangles that run clockwise on the plan. */
+export interface Patch {
+  readonly corners: readonly Point[];
+  readonly triangles: readonly (readonly number[])[];
+}
+
+const toVectors = (ring: Ring): Vector2[] => ring.map(({ x, y }) => new Vector2(x, y));
+
+const QUAD = [
+  [0, 1, 2],
+  [0, 2, 3],
+];
+
+/** A convex four-sided ring that runs clockwise. */
+export const patchOfQuad = (corners: Ring): Patch => ({ corners, triangles: QUAD });
+
+/** A floor's triangles. They meet corner to corner, so that no seam shows even right under the eye. */
+export function patchOf(outline: Ring, holes: readonly Ring[]): Patch {
+  return {
+    corners: holes.length > 0 ? [outline, ...holes].flat() : outline,
+    triangles: ShapeUtils.triangulateShape(toVectors(outline), holes.map(toVectors)),
+  };
+}
+
+interface PatchEdge {
+  readonly top: Point;
+  readonly bottomY: number;
+  readonly slope: number;
+  x: number;
+  /** The side that closes the band to its right, and where that band began. */
+  partner: PatchEdge | null;
+  sinceY: number;
+}
+
+function sidesOf(rings: readonly Ring[]): PatchEdge[] {
+  const sides: PatchEdge[] = [];
+  for (const ring of rings) {
+    for (let i = 0, a = ring[ring.length - 1]; i < ring.length; a = ring[i++]) {
+      const b = ring[i];
+      if (a.y === b.y) continue;
+      const slope = (b.x - a.x) / (b.y - a.y);
+      sides.push({ top: a.y < b.y ? a : b, bottomY: Math.max(a.y, b.y), slope, x: 0, partner: null, sinceY: 0 });
+    }
+  }
+  return sides.sort((a, b) => a.top.y - b.top.y);
+}
+
+const xAt = ({ top, slope }: PatchEdge, y: number): number => top.x + (y - top.y) * slope;
+
+/**
+ * Fills rings that do not cross, holes and all, with bands, in one sweep down the plan. `patchOf` slows with the square
+ * of the number of holes, and the top of the walls has one for every room.
+ */
+export function bandsOf(rings: readonly Ring[]): Patch {
+  const corners: Point[] = [];
+  const triangles: number[][] = [];
+  const closeBand = (left: PatchEdge, y: number): void => {
+    const { partner, sinceY } = left;
+    if (!partner) return;
+    const first = corners.length;
+    corners.push({ x: xAt(left, sinceY), y: sinceY }, { x: xAt(partner, sinceY), y: sinceY });
+    corners.push({ x: xAt(partner, y), y }, { x: xAt(left, y), y });
+    triangles.push([first, first + 1, first + 2], [first, first + 2, first + 3]);
+  };
+
+  const sides = sidesOf(rings);
+  const stops = Float64Array.from(new Set(sides.flatMap(({ top, bottomY }) => [top.y, bottomY]))).sort();
+  const crossed: PatchEdge[] = [];
+  let next = 0;
+  stops.forEach((y, stop) => {
+    const middleY = (y + stops[stop + 1]) / 2;
+    while (next < sides.length && sides[next].top.y === y) crossed.push(sides[next++]);
+    // Drops the sides that end here, and sorts the rest by insertion, since all but the new ones are in order.
+    let count = 0;
+    for (let i = 0; i < crossed.length; i++) {
+      const side = crossed[i];
+      if (side.bottomY === y) {
+        closeBand(side, y);
+        continue;
+      }
+      side.x = side.top.x + (middleY - side.top.y) * side.slope;
+      let place = count++;
+      for (; place > 0 && crossed[place - 1].x > side.x; place--) crossed[place] = crossed[place - 1];
+      crossed[place] = side;
+    }
+    crossed.length = count;
+    for (let i = 0; i < count; i++) {
+      const side = crossed[i];
+      const partner = i % 2 === 0 ? crossed[i + 1] : null;
+      if (side.partner === partner) continue;
+      closeBand(side, y);
+      side.partner = partner;
+      side.sinceY = y;
+    }
+  });
+  return { corners, triangles };
+}
+
+/** Lays a patch level, facing up or down. `vertexAt` adds the vertex for a corner. */
+export function addPatch(mesh: MeshBuilder, patch: Patch, up: 1 | -1, vertexAt: (corner: Point) => number): void {
+  mesh.facing(0, 0, up);
+  const indices = patch.corners.map(vertexAt);
+  for (const triangle of patch.triangles) {
+    mesh.triangle(indices[triangle[1 + up]], indices[triangle[1]], indices[triangle[1 - up]]);
+  }
+}
+
+export function addLevel(mesh: MeshBuilder, patch: Patch, heightMm: number, up: 1 | -1): void {
+  addPatch(mesh, patch, up, ({ x, y }) => mesh.vertex(x, y, heightMm));
+}

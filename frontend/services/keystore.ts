@@ -1,8 +1,0 @@
-import * as SecureStore from 'expo-secure-store';
-import type { DeviceStorage } from './sync';
-
-export const keystore: Omit<DeviceStorage, 'getAllKeys'> = {
-  getItem: (key) => SecureStore.getItemAsync(key),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value),
-  removeItem: (key) => SecureStore.deleteItemAsync(key),
-};

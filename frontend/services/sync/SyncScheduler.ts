@@ -1,0 +1,107 @@
+import type { SyncContext } from './context';
+import { pullDesign, pullListing } from './pull';
+import { push } from './push';
+import { SyncFailure } from './types';
+
+export const UPLOAD_DELAY_MS = 2_000;
+const LONGEST_RETRY_DELAY_MS = 60_000;
+
+/** Decides when to talk to the server. Only one round runs at a time. */
+export class SyncScheduler {
+  /** Why the last round did not finish. */
+  failure?: SyncFailure;
+  hasPulled = false;
+  private failuresInARow = 0;
+  private wantsPull = false;
+  private isStopped = false;
+  private cancelTimer?: () => void;
+  private last: Promise<void>;
+  private next?: Promise<void>;
+
+  constructor(
+    private readonly context: SyncContext,
+    ready: Promise<void>,
+    private readonly onChange: () => void,
+  ) {
+    this.last = ready;
+  }
+
+  runAfter(delayMs: number): void {
+    this.cancelTimer?.();
+    if (!this.isStopped) this.cancelTimer = this.context.clock.after(delayMs, () => void this.run());
+  }
+
+  /** Resolves when a round that began after this call has ended, whether or not it reached the server. */
+  run(withPull = false): Promise<void> {
+    this.wantsPull ||= withPull;
+    this.next ??= this.last = this.last.then(() => {
+      this.next = undefined;
+      return this.round();
+    });
+    return this.next;
+  }
+
+  /** A request that is under way may still be answered, but nothing is sent after it. */
+  stop(): void {
+    this.isStopped = true;
+    this.cancelTimer?.();
+  }
+
+  private async round(): Promise<void> {
+    if (this.isStopped) return;
+    const { shelf, listing } = this.context;
+    const isPulling = this.wantsPull;
+    this.wantsPull = false;
+    this.cancelTimer?.();
+    this.cancelTimer = undefined;
+    let failure: SyncFailure | undefined;
+    const forEach = async (ids: string[], step: (context: SyncContext, id: string) => Promise<void>): Promise<void> => {
+      for (const id of ids) {
+        if (this.isStopped) return;
+        await step(this.context, id).catch((error: unknown) => {
+          failure = asFailure(error);
+          if (failure.kind !== 'busy') throw failure;
+        });
+      }
+    };
+
+    try {
+      await shelf.retryWrites();
+      if (isPulling) await shelf.reload();
+      // A parked design is tried again at each pull, as what refused it (a lapsed subscription) may have changed.
+      await forEach(this.waitingIds(isPulling), push);
+      if (isPulling && !this.isStopped) {
+        const staleIds = await pullListing(this.context);
+        this.hasPulled = true;
+        this.onChange();
+        await forEach(staleIds, pullDesign);
+      }
+    } catch (error) {
+      failure = asFailure(error);
+    }
+    if (!this.isStopped) await listing.store();
+    this.wantsPull ||= isPulling && failure !== undefined;
+    this.finish(failure);
+  }
+
+  private finish(failure?: SyncFailure): void {
+    this.failure = failure;
+    const needsRetry = failure !== undefined || this.context.shelf.hasUnwritten;
+    this.failuresInARow = needsRetry ? this.failuresInARow + 1 : 0;
+    if (failure?.kind !== 'signedOut' && !this.cancelTimer && (needsRetry || this.waitingIds(false).length > 0)) {
+      const doublings = Math.max(this.failuresInARow - 1, 0);
+      this.runAfter(Math.min(UPLOAD_DELAY_MS * 2 ** doublings, LONGEST_RETRY_DELAY_MS));
+    }
+    this.onChange();
+  }
+
+  private waitingIds(withParked: boolean): string[] {
+    return this.context.shelf
+      .all()
+      .filter(({ changeId, refusal }) => changeId && (withParked || !refusal))
+      .map(({ id }) => id);
+  }
+}
+
+const asFailure = (error: unknown): SyncFailure =>
+  error instanceof SyncFailure ? error : new SyncFailure('busy', String(error));

@@ -1,0 +1,21 @@
+import { type Design, isRefusal, newId } from '@planner/plan/model';
+import { NEWER_FORMAT, isNewerFormat } from '@planner/plan/schema';
+import { currentLibrary, saveDesign } from '@/stores/library';
+import { copyOf } from '@/services/sync';
+
+/** Throws the reason if the design cannot be fetched or changed. */
+async function editable(id: string): Promise<Design> {
+  const design = await currentLibrary()?.open(id);
+  if (!design || isRefusal(design)) throw new Error(design?.refused ?? 'Sign in first.');
+  if (isNewerFormat(design)) throw new Error(NEWER_FORMAT);
+  return design;
+}
+
+export async function renameDesign(id: string, name: string): Promise<void> {
+  const design = await editable(id);
+  if (design.name !== name) saveDesign({ ...design, name });
+}
+
+export async function duplicateDesign(id: string): Promise<void> {
+  saveDesign({ ...copyOf(await editable(id), newId(), ' (copy)'), createdAt: new Date().toISOString() });
+}

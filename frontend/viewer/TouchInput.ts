@@ -1,0 +1,101 @@
+import { distance, magnitude, midpoint, minus, times } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
+import { STILL } from './WalkController';
+import type { ViewerSession } from './ViewerSession';
+
+/** How far the thumb travels for full speed. */
+export const STICK_REACH_PT = 52;
+/** Below this share of the reach, a resting thumb does not creep. Above it, speed is in proportion to the reach. */
+const DEAD_ZONE = 0.12;
+const TAP_SLOP_PT = 8;
+const DOUBLE_TAP = { withinMs: 450, withinPt: 40 };
+
+/** Where the joystick is held, and how far its knob is pushed from there. */
+export interface HeldStick {
+  readonly base: Point;
+  readonly knob: Point;
+}
+
+interface Finger {
+  readonly start: Point;
+  readonly isStick: boolean;
+  at: Point;
+  isTap: boolean;
+}
+
+/** Gives each finger its job as it lands, so that one thumb walks while the other looks. */
+export class TouchInput {
+  private readonly fingers = new Map<number, Finger>();
+  private lastTap?: { readonly at: Point; readonly timeMs: number };
+
+  constructor(
+    private readonly tour: ViewerSession,
+    private readonly showStick: (stick: HeldStick | null) => void,
+  ) {}
+
+  /** `mayWalk` is false for a pointer that should only look, wherever it lands. */
+  down(id: number, at: Point, mayWalk = true): void {
+    const { mode, viewport } = this.tour;
+    const others = [...this.fingers.values()];
+    const isStick = mayWalk && mode === 'walk' && at.x < viewport.widthPt / 2 && !others.some((other) => other.isStick);
+    const isPinch = mode === 'orbit' && others.length > 0;
+    if (isPinch) others.forEach((other) => (other.isTap = false));
+    this.fingers.set(id, { start: at, at, isStick, isTap: !isPinch });
+    if (isStick && !this.isTaping) this.showStick({ base: at, knob: STILL });
+  }
+
+  move(id: number, at: Point): void {
+    const finger = this.fingers.get(id);
+    if (!finger || (finger.isTap && distance(at, finger.start) < TAP_SLOP_PT)) return;
+    const before = finger.at;
+    finger.at = at;
+    finger.isTap = false;
+    const partner = this.tour.mode === 'orbit' && [...this.fingers.values()].find((other) => other !== finger);
+    if (finger.isStick) {
+      this.push(finger);
+    } else if (partner) {
+      const factor = Math.max(1, distance(at, partner.at)) / Math.max(1, distance(before, partner.at));
+      this.tour.pinch(factor, minus(midpoint(at, partner.at), midpoint(before, partner.at)));
+    } else {
+      this.tour.drag(minus(at, before));
+    }
+  }
+
+  up(id: number): void {
+    const finger = this.fingers.get(id);
+    this.cancel(id);
+    if (finger?.isTap) this.tap(finger.start);
+  }
+
+  cancel(id: number): void {
+    if (this.fingers.get(id)?.isStick) {
+      this.tour.steer((stroller) => (stroller.stick = STILL));
+      this.showStick(null);
+    }
+    this.fingers.delete(id);
+  }
+
+  cancelAll(): void {
+    [...this.fingers.keys()].forEach((id) => this.cancel(id));
+  }
+
+  private get isTaping(): boolean {
+    return this.tour.readings.getState().tape !== null;
+  }
+
+  private push({ start, at }: Finger): void {
+    const offset = minus(at, start);
+    const stick = times(offset, 1 / Math.max(STICK_REACH_PT, magnitude(offset)));
+    this.tour.steer((stroller) => (stroller.stick = magnitude(stick) < DEAD_ZONE ? STILL : stick));
+    this.showStick({ base: start, knob: times(stick, STICK_REACH_PT) });
+  }
+
+  private tap(at: Point): void {
+    if (this.isTaping) return this.tour.tapeTo(at);
+    const last = this.lastTap;
+    const timeMs = performance.now();
+    const isDouble = last && timeMs - last.timeMs < DOUBLE_TAP.withinMs && distance(at, last.at) < DOUBLE_TAP.withinPt;
+    this.lastTap = isDouble ? undefined : { at, timeMs };
+    if (isDouble && this.tour.mode === 'orbit') this.tour.walkFrom(at);
+  }
+}
