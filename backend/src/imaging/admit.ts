@@ -3,17 +3,17 @@ import sharp, { type Sharp } from 'sharp';
 import { asJpeg, asPng, imageOf } from './pixels';
 import { ImagingError, type Picture, type Pixels } from './types';
 
-type Format = 'JPEG' | 'PNG' | 'HEIC';
+type UploadFormat = 'JPEG' | 'PNG' | 'HEIC';
 
 const BOX_HEADER_BYTES = 8;
 const ACCEPTED = 'Choose a JPEG, PNG or HEIC picture.';
-const SIGNATURES: readonly [Format, RegExp][] = [
+const SIGNATURES: readonly [UploadFormat, RegExp][] = [
   ['JPEG', /^\xff\xd8\xff/],
   ['PNG', /^\x89PNG/],
   ['HEIC', /^.{4}ftyp(heic|heix|hevc|hevx|mif1|msf1)/s],
 ];
 
-function formatOf(upload: Uint8Array): Format {
+function formatOf(upload: Uint8Array): UploadFormat {
   if (upload.length === 0) throw new ImagingError('bad_image', `This file is empty. ${ACCEPTED}`);
   const head = String.fromCharCode(...upload.subarray(0, 12));
   if (head.startsWith('%PDF')) {

@@ -16,10 +16,10 @@ export const blankLike = ({ width, height }: GrayImage): GrayImage => ({
 
 // These work through tables, as a call for each of two million pixels would take several times as long.
 
-export function mapImage(plane: GrayImage, valueOf: (value: number) => number | boolean): GrayImage {
+export function mapImage(image: GrayImage, valueOf: (value: number) => number | boolean): GrayImage {
   const table = Uint8Array.from({ length: 256 }, (_, value) => +valueOf(value));
-  const result = blankLike(plane);
-  const [from, to] = [plane.data, result.data];
+  const result = blankLike(image);
+  const [from, to] = [image.data, result.data];
   for (let i = 0; i < to.length; i++) to[i] = table[from[i]];
   return result;
 }

@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { createJobQueue } from './jobQueue';
 import { ImagingError } from './types';
-import type { Reply, Tasks } from './worker';
+import type { WorkerReply, Tasks } from './worker';
 
 const JOBS_THAT_MAY_WAIT = 4;
 
 /** The worker thread, with the short queue in front of it. */
 export class WorkThread {
-  private readonly lane = createJobQueue(1, JOBS_THAT_MAY_WAIT);
+  private readonly queue = createJobQueue(1, JOBS_THAT_MAY_WAIT);
   private readonly closing = new AbortController();
   private worker: Worker;
 
@@ -22,7 +22,7 @@ export class WorkThread {
     signal: AbortSignal,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     const stop = AbortSignal.any([signal, this.closing.signal]);
-    return await this.lane(async () => {
+    return await this.queue(async () => {
       const reply = await this.ask({ task, input }, stop);
       if ('result' in reply) return reply.result as Awaited<ReturnType<Tasks[Name]>>;
       if (reply.fault) throw new ImagingError(reply.fault, reply.message);
@@ -37,7 +37,7 @@ export class WorkThread {
     await this.worker.terminate();
   }
 
-  private async ask(question: object, signal: AbortSignal): Promise<Reply> {
+  private async ask(question: object, signal: AbortSignal): Promise<WorkerReply> {
     this.worker.postMessage(question);
     try {
       const [reply] = await once(this.worker, 'message', { signal });

@@ -15,7 +15,7 @@ const TASKS = {
 };
 
 export type Tasks = typeof TASKS;
-export type Reply = { readonly result: unknown } | { readonly message: string; readonly fault?: ImagingFault };
+export type WorkerReply = { readonly result: unknown } | { readonly message: string; readonly fault?: ImagingFault };
 
 parentPort?.on('message', async ({ task, input }: { task: keyof Tasks; input: never }) => {
   try {

@@ -3,21 +3,21 @@ import type { Box } from '../geometry';
 import { settled } from '../layout';
 import { type DesignStart, type Draft, emptyFloor } from '../model';
 
-type Start = Pick<DesignStart, 'source' | 'floors' | 'draft'>;
+type DraftStart = Pick<DesignStart, 'source' | 'floors' | 'draft'>;
 
 /** A first guess at how much of the ground a photo of a home's plan covers. */
 const GUESSED_LONG_EDGE_MM = 12_000;
 
 const UNSCALED = { x: 0, y: 0, scaleSet: false } as const;
 
-export const tracedStart = ({ walls, openings, underlay }: TracedPlan): Start => ({
+export const tracedStart = ({ walls, openings, underlay }: TracedPlan): DraftStart => ({
   source: 'photo',
   floors: [settled({ ...emptyFloor(), walls, openings })],
   draft: { ...underlay, ...UNSCALED },
 });
 
 /** An empty plan over a photo, for the user to trace. */
-export function byHandStart(imageUrl: string, widthPx: number, heightPx: number): Start {
+export function byHandStart(imageUrl: string, widthPx: number, heightPx: number): DraftStart {
   const mmPerPx = GUESSED_LONG_EDGE_MM / Math.max(widthPx, heightPx);
   return {
     source: 'manual',

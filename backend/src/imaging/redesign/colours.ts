@@ -2,10 +2,10 @@ import cssColours from 'color-name';
 import { plainWords } from './words';
 
 /** Red, green and blue, from 0 to 255. */
-export type Rgb = readonly number[];
+export type RgbColour = readonly number[];
 
-export const rgbOfHex = (hex: string): Rgb => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
-export const mixed = (from: Rgb, to: Rgb, share: number): Rgb =>
+export const rgbOfHex = (hex: string): RgbColour => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+export const mixed = (from: RgbColour, to: RgbColour, share: number): RgbColour =>
   from.map((value, i) => value + share * (to[i] - value));
 export const luminanceOf = (red: number, green: number, blue: number): number =>
   0.299 * red + 0.587 * green + 0.114 * blue;
@@ -54,15 +54,17 @@ const PAINTS = {
   mauve: '#A9879F',
 };
 
-const COLOURS = new Map<string, Rgb>([
+const COLOURS = new Map<string, RgbColour>([
   ...Object.entries(cssColours),
-  ...Object.entries({ ...FAMILIES, ...PAINTS }).map(([name, hex]): [string, Rgb] => [name, rgbOfHex(hex)]),
+  ...Object.entries({ ...FAMILIES, ...PAINTS }).map(([name, hex]): [string, RgbColour] => [name, rgbOfHex(hex)]),
 ]);
 
 const [WHITE, BLACK] = [rgbOfHex('#FFFFFF'), rgbOfHex('#000000')];
-const SHADES = new Map<string, (colour: Rgb) => Rgb>([
-  ...['light', 'pale', 'pastel', 'soft'].map((word) => [word, (colour: Rgb) => mixed(colour, WHITE, 0.5)] as const),
-  ...['dark', 'deep'].map((word) => [word, (colour: Rgb) => mixed(colour, BLACK, 0.45)] as const),
+const SHADES = new Map<string, (colour: RgbColour) => RgbColour>([
+  ...['light', 'pale', 'pastel', 'soft'].map(
+    (word) => [word, (colour: RgbColour) => mixed(colour, WHITE, 0.5)] as const,
+  ),
+  ...['dark', 'deep'].map((word) => [word, (colour: RgbColour) => mixed(colour, BLACK, 0.45)] as const),
 ]);
 
 /** What follows these, up to the next clause, is the colour to get rid of or to leave alone. */
@@ -70,9 +72,9 @@ const NOT_WANTED =
   /\b(instead of|rather than|not|no|from|keep|keeping|leave|to (match|go with))\b.*?(?=\b(to|but|and|make|paint)\b|$)/g;
 
 /** The colour that a prompt asks for. Of several it is the last, as in "paint the white wall blue". */
-export function colourNamedIn(prompt: string): Rgb | undefined {
+export function colourNamedIn(prompt: string): RgbColour | undefined {
   const words = prompt.split(/[,.;!]/).flatMap((clause) => plainWords(clause).replace(NOT_WANTED, '').split(' '));
-  let named: Rgb | undefined;
+  let named: RgbColour | undefined;
   for (let i = 0; i < words.length; i++) {
     const shade = SHADES.get(words[i - 1]);
     const pair = SHADES.has(words[i]) ? undefined : COLOURS.get(`${words[i]}${words[i + 1]}`);

@@ -2,8 +2,8 @@ import type { CatalogItem } from '@planner/plan/catalogue';
 import { type Box, boxAround, clamp, toRadians } from '@planner/plan/geometry';
 import { blankLike, type GrayImage } from '../grayImage';
 import type { Pixels } from '../types';
-import { blurred, resized } from '../vision';
-import type { Rgb } from './colours';
+import { blurred, resized } from '../openCv';
+import type { RgbColour } from './colours';
 import { fillConvex, type Projected } from './raster';
 import { type Facet, staged, type Vertex } from './stage';
 
@@ -104,7 +104,7 @@ function castShadows(photo: Pixels, facets: readonly Facet[], camera: Camera, ar
   }
 }
 
-function drawFacets(photo: Pixels, facets: readonly Facet[], camera: Camera, light: Rgb): void {
+function drawFacets(photo: Pixels, facets: readonly Facet[], camera: Camera, light: RgbColour): void {
   const fine = { width: FINE * photo.width, height: FINE * photo.height };
   const nearest = new Float32Array(fine.width * fine.height);
   const shown = new Uint32Array(nearest.length);
@@ -163,7 +163,13 @@ function creasesOf(nearest: Float32Array, fineWidth: number, photo: Pixels): Gra
 }
 
 /** Draws the items into an area of the photo, in its light. */
-export function furnish(photo: Pixels, items: readonly CatalogItem[], area: Box, light: Rgb, colour?: Rgb): void {
+export function furnish(
+  photo: Pixels,
+  items: readonly CatalogItem[],
+  area: Box,
+  light: RgbColour,
+  colour?: RgbColour,
+): void {
   // Turned a little, so that a side shows.
   const isOnLeft = area.minX + area.maxX < photo.width;
   const facets = staged(items, isOnLeft ? 10 : -10, colour);

@@ -6,7 +6,7 @@ import type { WorkThread } from '../thread';
 import { type Imaging, ImagingError, type Pixels, type RedesignJob } from '../types';
 import { generate } from './generator';
 import { isUnsafe } from './safety';
-import { wishOf } from './parsePrompt';
+import { parsePrompt } from './parsePrompt';
 
 /** A generator runs one job at a time, and a longer queue would only run into the time limit. */
 const GENERATOR_JOBS_THAT_MAY_WAIT = 2;
@@ -32,7 +32,7 @@ async function maskFor({ width, height }: Pixels, bytes?: Uint8Array): Promise<P
 }
 
 export function redesignWith(thread: WorkThread, diffusionUrl?: string): Imaging['redesign'] {
-  const generatorLane = createJobQueue(1, GENERATOR_JOBS_THAT_MAY_WAIT);
+  const generatorQueue = createJobQueue(1, GENERATOR_JOBS_THAT_MAY_WAIT);
 
   return async ({ prompt, catalogIds, ...pictures }: RedesignJob, signal) => {
     if (isUnsafe(prompt)) throw new ImagingError('unsafe', "This request can't be generated.");
@@ -40,9 +40,9 @@ export function redesignWith(thread: WorkThread, diffusionUrl?: string): Imaging
     const photo = await pixelsOf(inColour(pictures.photo));
     const mask = await maskFor(photo, pictures.mask);
     if (diffusionUrl) {
-      return asJpeg(await generatorLane(() => generate(diffusionUrl, { photo, mask, prompt, items }, signal), signal));
+      return asJpeg(await generatorQueue(() => generate(diffusionUrl, { photo, mask, prompt, items }, signal), signal));
     }
-    const wish = wishOf(prompt, items, mask !== undefined);
-    return asJpeg(imageOf(await thread.run('drawPreview', { photo, mask, ...wish }, signal)));
+    const parsed = parsePrompt(prompt, items, mask !== undefined);
+    return asJpeg(imageOf(await thread.run('drawPreview', { photo, mask, ...parsed }, signal)));
   };
 }

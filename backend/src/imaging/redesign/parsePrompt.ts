@@ -1,14 +1,14 @@
 import type { CatalogItem } from '@planner/plan/catalogue';
 import { ImagingError } from '../types';
-import { colourNamedIn, type Rgb } from './colours';
+import { colourNamedIn, type RgbColour } from './colours';
 import { plainWords } from './words';
 
 /** A request, as far as the built-in preview can act on it. */
 export interface ParsedPrompt {
   readonly items: readonly CatalogItem[];
-  readonly itemColour?: Rgb;
+  readonly itemColour?: RgbColour;
   /** For the marked area. */
-  readonly paint?: Rgb;
+  readonly paint?: RgbColour;
 }
 
 const ABOUT_SURFACES = /\b((re)?paint\w*|walls?|floors?|ceilings?|carpets?|area|background)\b/;
@@ -16,7 +16,7 @@ const ABOUT_OBJECTS = /^(please )?(add|put|place|insert|hang|remove|delete)\b/;
 
 const cannotAct = (reason: string): ImagingError => new ImagingError('cannot_act', reason);
 
-export function wishOf(prompt: string, items: readonly CatalogItem[], isMarked: boolean): ParsedPrompt {
+export function parsePrompt(prompt: string, items: readonly CatalogItem[], isMarked: boolean): ParsedPrompt {
   const words = plainWords(prompt);
   if (prompt.trim() === '' && items.length > 0) return { items };
   const colour = colourNamedIn(prompt);

@@ -1,8 +1,8 @@
 import type { Box } from '@planner/plan/geometry';
 import { areaOf, levelAt, mapImage, type GrayImage } from '../grayImage';
 import type { Pixels } from '../types';
-import { blotsIn, greyOf, visionReady } from '../vision';
-import { mixed, type Rgb } from './colours';
+import { connectedComponents, greyOf, openCvReady } from '../openCv';
+import { mixed, type RgbColour } from './colours';
 import { furnish } from './furnish';
 import { repaint } from './repaint';
 import type { ParsedPrompt } from './parsePrompt';
@@ -13,7 +13,7 @@ export interface PreviewJob extends ParsedPrompt {
 }
 
 /** What white would look like in this room, judged from its brighter parts. */
-function lightIn({ data }: Pixels, grey: GrayImage): Rgb {
+function lightIn({ data }: Pixels, grey: GrayImage): RgbColour {
   const bright = levelAt(grey, 0.8);
   const totals = [0, 0, 0];
   let count = 0;
@@ -31,7 +31,9 @@ function lightIn({ data }: Pixels, grey: GrayImage): Rgb {
 
 /** The separate marked patches from left to right, at most so many of the largest. */
 function patchesOf(mask: GrayImage, most: number): Box[] {
-  const patches = blotsIn(mapImage(mask, (cover) => cover > 0)).blots.sort((a, b) => areaOf(b) - areaOf(a));
+  const patches = connectedComponents(mapImage(mask, (cover) => cover > 0)).components.sort(
+    (a, b) => areaOf(b) - areaOf(a),
+  );
   return patches
     .filter((patch, i) => i < most && areaOf(patch) > areaOf(patches[0]) / 12)
     .sort((a, b) => a.minX - b.minX);
@@ -39,7 +41,7 @@ function patchesOf(mask: GrayImage, most: number): Box[] {
 
 /** The built-in redesign. It draws on the photo that it is given. */
 export async function drawPreview({ photo, mask, items, itemColour, paint }: PreviewJob): Promise<Pixels> {
-  await visionReady;
+  await openCvReady;
   const { width, height } = photo;
   const grey = greyOf(photo);
   const light = lightIn(photo, grey);

@@ -6,7 +6,7 @@ export interface Projected extends Point {
   readonly nearness: number;
 }
 
-interface Size {
+interface RasterSize {
   readonly width: number;
   readonly height: number;
 }
@@ -14,7 +14,7 @@ interface Size {
 /** Visits each pixel of a convex outline, with a value that is blended between those of its corners. */
 export function fillConvex<Corner extends Point>(
   corners: readonly Corner[],
-  { width, height }: Size,
+  { width, height }: RasterSize,
   valueOf: (corner: Corner) => number,
   visit: (index: number, value: number) => void,
 ): void {

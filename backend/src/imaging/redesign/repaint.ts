@@ -1,12 +1,12 @@
 import { type GrayImage, weightedQuantile } from '../grayImage';
 import type { Pixels } from '../types';
-import { luminanceOf, type Rgb } from './colours';
+import { luminanceOf, type RgbColour } from './colours';
 
 /** Added to both sides of the ratio, so that the noise in a dark wall is not blown up when it is painted light. */
 const NOISE_FLOOR = 45;
 
 /** Paints the marked pixels. Each keeps its brightness against the rest of the area, which is its light and texture. */
-export function repaint({ data }: Pixels, mask: GrayImage, grey: GrayImage, paint: Rgb): void {
+export function repaint({ data }: Pixels, mask: GrayImage, grey: GrayImage, paint: RgbColour): void {
   const weights = new Array<number>(256).fill(0);
   mask.data.forEach((cover, i) => (weights[grey.data[i]] += cover));
   const usual = weightedQuantile(

@@ -1,7 +1,7 @@
 import { type CatalogItem, elevationMm, type Part, partsOf, placing, slicesOf } from '@planner/plan/catalogue';
 import { DEFAULT_CEILING_HEIGHT_MM, type Point } from '@planner/plan/model';
 import { bestBy, sum } from '../grayImage';
-import { mixed, type Rgb, rgbOfHex } from './colours';
+import { mixed, type RgbColour, rgbOfHex } from './colours';
 
 /** x runs right, y towards the camera and z up, in millimetres from the middle of the group's floor. */
 export interface Vertex extends Point {
@@ -11,7 +11,7 @@ export interface Vertex extends Point {
 /** A flat, convex piece of an item's surface. */
 export interface Facet {
   readonly corners: readonly Vertex[];
-  readonly colour: Rgb;
+  readonly colour: RgbColour;
   readonly glows: boolean;
   readonly isRug: boolean;
 }
@@ -28,7 +28,7 @@ function takesColour(part: Part, parts: readonly Part[]): boolean {
   return parts.some(isSoft) ? isSoft(part) : part.colour === bestBy(parts, volumeOf)?.colour;
 }
 
-function facetsOf({ id, defaults }: CatalogItem, centre: Point, rotationDeg: number, colour?: Rgb): Facet[] {
+function facetsOf({ id, defaults }: CatalogItem, centre: Point, rotationDeg: number, colour?: RgbColour): Facet[] {
   const item = { id, catalogId: id, ...defaults, ...centre, rotationDeg };
   const place = placing(item);
   const liftMm = elevationMm(item, DEFAULT_CEILING_HEIGHT_MM);
@@ -54,7 +54,7 @@ function facetsOf({ id, defaults }: CatalogItem, centre: Point, rotationDeg: num
 }
 
 /** Items stand in a row, over any rug and under any hanging light, and the whole group is turned. */
-export function staged(items: readonly CatalogItem[], turnDeg: number, colour?: Rgb): Facet[] {
+export function staged(items: readonly CatalogItem[], turnDeg: number, colour?: RgbColour): Facet[] {
   const levelOf = ({ role, defaults }: CatalogItem): number =>
     role === 'hanging' ? 2 : +(defaults.heightMm > RUG_HEIGHT_MM);
   const turned = placing({

@@ -129,7 +129,7 @@ export function groupsOf(bars: readonly Bar[], marginPx: number): Bar[][] {
 
 /** Visits the index of each pixel under a bar; more than once, if the step is under a pixel. */
 export function eachPixel(
-  plane: GrayImage,
+  image: GrayImage,
   bar: Bar,
   marginPx: number,
   stepPx: number,
@@ -139,7 +139,7 @@ export function eachPixel(
   for (let alongPx = stepPx / 2 - marginPx; alongPx < bar.lengthPx + marginPx; alongPx += stepPx) {
     for (let leftPx = stepPx / 2 - halfPx; leftPx < halfPx; leftPx += stepPx) {
       const { x, y } = pointOn(bar, alongPx, leftPx);
-      if (x >= 0 && y >= 0 && x < plane.width && y < plane.height) visit((y | 0) * plane.width + (x | 0));
+      if (x >= 0 && y >= 0 && x < image.width && y < image.height) visit((y | 0) * image.width + (x | 0));
     }
   }
 }

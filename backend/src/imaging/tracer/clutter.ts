@@ -1,10 +1,10 @@
 import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, touch, TOUCH_PX } from './bar';
-import { endsOf, partitionThicknessPx } from './breaks';
-import type { Ink } from './ink';
+import { endsOf, partitionThicknessPx } from './GapFinder';
+import type { Linework } from './linework';
 import { marksBesides, sweepsArc } from './symbols';
 
 /** Door leaves can be nearly as thick as partitions. They stand at a slant, or at the end of an arc. */
-export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Ink): Bar[] {
+export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Linework): Bar[] {
   const partitionPx = partitionThicknessPx(bars, planPx);
   const fine = marksBesides(marks, bars);
   const tips = endsOf(bars).filter(({ isTip, bar }) => isTip && bar.lengthPx > 1.5 * bar.thicknessPx);
@@ -40,14 +40,14 @@ export function withoutStrays(
   return [...kept, ...gaps.filter((gap) => isAdrift(gap) && spans(gap))];
 }
 
-/** Arrowheads, hinges and letters that touch a wall leave nubs on it. One that links two walls is needed. */
-export function withoutNubs(bars: readonly Bar[], doorPx: number): Bar[] {
+/** Arrowheads, hinges and letters that touch a wall leave stubs on it. One that links two walls is needed. */
+export function withoutStubs(bars: readonly Bar[], doorPx: number): Bar[] {
   let kept = [...bars];
-  for (const nub of bars.filter(({ lengthPx }) => lengthPx < 0.3 * doorPx).sort((a, b) => a.lengthPx - b.lengthPx)) {
-    const others = kept.filter((bar) => bar !== nub);
+  for (const stub of bars.filter(({ lengthPx }) => lengthPx < 0.3 * doorPx).sort((a, b) => a.lengthPx - b.lengthPx)) {
+    const others = kept.filter((bar) => bar !== stub);
     if (
       groupsOf(
-        others.filter((bar) => touch(nub, bar, TOUCH_PX)),
+        others.filter((bar) => touch(stub, bar, TOUCH_PX)),
         0,
       ).length < 2
     )

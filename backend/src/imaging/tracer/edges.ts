@@ -1,7 +1,7 @@
 import { advance, directionTo, distance, edgesOf, leftOf, type Segment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { isSetAt, type GrayImage, sum } from '../grayImage';
-import { outlinesOf } from '../vision';
+import { outlinesOf } from '../openCv';
 
 const STEP_PX = 0.5;
 

@@ -4,9 +4,10 @@ import type { Opening, Wall } from '@planner/plan/model';
 import { longestFace } from '@planner/plan/photoDraft';
 import { areaOf, bestBy, countOf, levelAt, sum } from '../grayImage';
 import { ImagingError, type Pixels } from '../types';
-import { visionReady } from '../vision';
-import { type Ink, inkOn, READINGS } from './ink';
-import { type Reading, readPlan } from './reading';
+import { openCvReady } from '../openCv';
+import { type Linework, lineworkOf } from './linework';
+import { WALL_DETECTORS } from './wallMasks';
+import { type WallTrace, traceWalls } from './traceWalls';
 import { straightened } from './straighten';
 import { marksBesides } from './symbols';
 
@@ -30,13 +31,13 @@ const unreadable = (cause: string): ImagingError =>
   new ImagingError('unreadable_plan', `Couldn't read this plan; try a clearer, straight-on photo. ${cause}`);
 
 /** How much of the drawing lies inside rooms. */
-const roomShareOf = ({ layout, mmPerPx }: Reading, ink: Ink, largestMm2 = Infinity): number =>
+const roomShareOf = ({ layout, mmPerPx }: WallTrace, ink: Linework, largestMm2 = Infinity): number =>
   sum(layout.spaces.map(({ outline }) => Math.min(largestMm2, Math.abs(signedAreaMm2(outline))))) /
   mmPerPx ** 2 /
   areaOf(ink.extent);
 
 /** How much of the dark ink the walls account for. */
-function inkShareOf({ bars, marks }: Reading, { tones, black }: Ink): number {
+function inkShareOf({ bars, marks }: WallTrace, { tones, black }: Linework): number {
   const rest = marksBesides(marks, bars);
   let [dark, walled] = [0, 0];
   for (let i = 0; i < marks.data.length; i++) {
@@ -47,38 +48,34 @@ function inkShareOf({ bars, marks }: Reading, { tones, black }: Ink): number {
   return walled / dark;
 }
 
-function bestReading(ink: Ink): Reading | undefined {
-  const tried: Reading[] = [];
-  for (const wallsIn of READINGS) {
+function bestTrace(ink: Linework): WallTrace | undefined {
+  const tried: WallTrace[] = [];
+  for (const wallsIn of WALL_DETECTORS) {
     const wallMask = wallsIn(ink);
     const isLikely = wallMask && countOf(wallMask.mask) < MOST_WALL_SHARE * areaOf(ink.extent);
-    const reading = isLikely && readPlan(ink, wallMask);
-    if (!reading) continue;
-    if (roomShareOf(reading, ink, LARGE_ROOM_MM2) > 0.3) return reading;
-    tried.push(reading);
+    const trace = isLikely && traceWalls(ink, wallMask);
+    if (!trace) continue;
+    if (roomShareOf(trace, ink, LARGE_ROOM_MM2) > 0.3) return trace;
+    tried.push(trace);
   }
-  // A later reading is looser and finds more by chance, so it must do twice as well as the first.
-  return bestBy(tried, (reading) => roomShareOf(reading, ink, LARGE_ROOM_MM2) * (reading === tried[0] ? 2 : 1));
+  // A later trace is looser and finds more by chance, so it must do twice as well as the first.
+  return bestBy(tried, (trace) => roomShareOf(trace, ink, LARGE_ROOM_MM2) * (trace === tried[0] ? 2 : 1));
 }
 
 export async function tracePlan(upload: Pixels): Promise<Traced> {
-  await visionReady;
+  await openCvReady;
   const { photo, tones } = straightened(upload);
   if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
   if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
-  const ink = inkOn(tones);
-  const reading = ink && bestReading(ink);
+  const ink = lineworkOf(tones);
+  const trace = ink && bestTrace(ink);
   // A drawing is mostly bare paper. A picture that is not, such as a plan with textured floors, has more to prove.
   const isPaper = levelAt(tones, 0.3) > 232;
-  if (
-    !reading ||
-    roomShareOf(reading, ink) < (isPaper ? 0.08 : 0.4) ||
-    inkShareOf(reading, ink) < (isPaper ? 0.25 : 0.6)
-  ) {
+  if (!trace || roomShareOf(trace, ink) < (isPaper ? 0.08 : 0.4) || inkShareOf(trace, ink) < (isPaper ? 0.25 : 0.6)) {
     throw unreadable(isPaper ? NO_ROOM : NOT_A_DRAWING);
   }
 
-  const { layout, openings, mmPerPx } = reading;
+  const { layout, openings, mmPerPx } = trace;
   const longest = longestFace(layout);
   if (!longest) throw unreadable(NO_ROOM);
   const detectedWall = { wallId: longest.walls[0].wallId, lengthMm: longest.lengthMm };

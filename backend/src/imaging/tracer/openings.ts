@@ -10,7 +10,7 @@ import {
 } from '@planner/plan/model';
 import { openingRefusal } from '@planner/plan/reshape';
 import { areParallel, type Bar, holds, middleOf, passageThrough, pointOn, pxAlong, spanOn, touch } from './bar';
-import type { Gap } from './breaks';
+import type { Gap } from './GapFinder';
 
 /** A narrower break is a flaw in the print, and is left as wall. */
 const NARROWEST_MM = 300;
@@ -18,7 +18,7 @@ const WIDEST_DOOR_MM = 1_150;
 const THICKEST_PARTITION_MM = 180;
 const ROUNDING_SLACK_MM = 2;
 
-type Span = [fromPx: number, toPx: number];
+type SpanPx = [fromPx: number, toPx: number];
 
 /** A wall, and the bar on the sheet that it came from. */
 export interface TracedWall {
@@ -26,19 +26,19 @@ export interface TracedWall {
   readonly bar: Bar;
 }
 
-const spansWithout = (spans: readonly Span[], [cutFrom, cutTo]: Span): Span[] =>
+const spansWithout = (spans: readonly SpanPx[], [cutFrom, cutTo]: SpanPx): SpanPx[] =>
   spans
-    .flatMap(([from, to]): Span[] => [
+    .flatMap(([from, to]): SpanPx[] => [
       [from, Math.min(to, cutFrom)],
       [Math.max(from, cutTo), to],
     ])
     .filter(([from, to]) => to > from);
 
 /** The stretches of a bar where another joins it. */
-const junctionsOn = (bar: Bar, all: readonly TracedWall[]): Span[] =>
+const junctionsOn = (bar: Bar, all: readonly TracedWall[]): SpanPx[] =>
   all
     .filter(({ bar: other }) => !areParallel(bar, other, PARALLEL_SINE) && touch(bar, other, 2))
-    .map(({ bar: other }): Span => {
+    .map(({ bar: other }): SpanPx => {
       const [fromPx, toPx] = spanOn(bar, other);
       const cornerPx = (other.thicknessPx / 2) * Math.abs(cross(bar.along, other.along));
       const endless = { ...other, from: pointOn(other, -1e4), lengthPx: 2e4 };
@@ -60,7 +60,7 @@ function typeOf(gap: Gap, layout: Layout, mmPerPx: number): OpeningType {
   return isWide ? 'doorway' : 'door';
 }
 
-function hangingOf({ swing }: Gap, bar: Bar, [fromPx, toPx]: Span): Pick<Opening, 'hinge' | 'swing'> | undefined {
+function hangingOf({ swing }: Gap, bar: Bar, [fromPx, toPx]: SpanPx): Pick<Opening, 'hinge' | 'swing'> | undefined {
   if (!swing) return undefined;
   return {
     hinge: pxAlong(bar, swing.hinge) < (fromPx + toPx) / 2 ? 'start' : 'end',

@@ -12,9 +12,9 @@ import {
   times,
 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { bareOf } from './light';
+import { backgroundOf } from './lighting';
 import { bestBy, countOf, isSetAt, type GrayImage, quantile } from '../grayImage';
-import { outlinesOf, splitByOtsu } from '../vision';
+import { outlinesOf, otsuThreshold } from '../openCv';
 
 const SMALLEST_PAGE_SHARE = 0.2;
 const WALL_SHARE = 1 / 20;
@@ -35,8 +35,8 @@ function standsOut(bare: GrayImage, { from, to }: Segment): boolean {
 
 /** The corners of the sheet of paper, clockwise from its top left, if all four of its edges show. */
 export function pageCorners(grey: GrayImage): Ring | undefined {
-  const bare = bareOf(grey, WALL_SHARE);
-  const bright = splitByOtsu(bare);
+  const bare = backgroundOf(grey, WALL_SHARE);
+  const bright = otsuThreshold(bare);
   const areaPx = (ring: Ring): number => Math.abs(signedAreaMm2(ring));
   const largest = bestBy(outlinesOf(bright, bare.width / 50, 'convex'), areaPx);
   if (!largest || areaPx(largest) < SMALLEST_PAGE_SHARE * bare.data.length) return undefined;

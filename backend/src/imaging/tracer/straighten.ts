@@ -15,10 +15,10 @@ import {
 import type { Point } from '@planner/plan/model';
 import type { Pixels } from '../types';
 import { straightEdgesOf } from './edges';
-import { asDarkOnLight, blackOf, deepened, evenlyLit } from './light';
+import { asDarkOnLight, blackOf, contrastStretched, evenlyLit } from './lighting';
 import { pageCorners } from './page';
 import { bestBy, mapImage, type GrayImage, sum } from '../grayImage';
-import { greyOf, homographyOf, unwarped, withLongEdge } from '../vision';
+import { greyOf, homographyOf, unwarped, withLongEdge } from '../openCv';
 
 /** Every picture is traced at this size, so that tolerances in pixels mean the same for all. */
 export const SHEET_PX = 1600;
@@ -41,11 +41,11 @@ interface Line {
 }
 
 /** Where a family of parallel lines heads: at a point p they run along (x, y) - w p, so w = 0 is no perspective. */
-interface Heading extends Point {
+interface VanishingPoint extends Point {
   readonly w: number;
 }
 
-const followers = (lines: readonly Line[], { x, y, w }: Heading): Line[] =>
+const linesTowards = (lines: readonly Line[], { x, y, w }: VanishingPoint): Line[] =>
   lines.filter(({ middle, along }) => {
     const expected = { x: x - w * middle.x, y: y - w * middle.y };
     return Math.abs(cross(along, expected)) < PARALLEL_SINE * magnitude(expected);
@@ -57,7 +57,7 @@ const quarterTurned = ({ x, y }: Point): Point => ({ x: -y, y: x });
 /** The direction, within 45° of the x axis, that most edges follow or are square to. */
 function mainAxis(lines: readonly Line[]): Point {
   const squareTo = (axis: Point): Line[] =>
-    [axis, quarterTurned(axis)].flatMap((way) => followers(lines, { ...way, w: 0 }));
+    [axis, quarterTurned(axis)].flatMap((way) => linesTowards(lines, { ...way, w: 0 }));
   const upright = squareTo(directionAt(0));
   const most = squareTo(bestBy(lines, ({ along }) => totalPx(squareTo(along)))?.along ?? directionAt(0));
   // A plan with a slanted wing stays the way up that it was drawn.
@@ -70,10 +70,10 @@ function mainAxis(lines: readonly Line[]): Point {
 }
 
 /** A vanishing point, if it explains the lines near an axis far better than the axis itself. */
-function headingNear(lines: readonly Line[], axis: Point): Heading {
+function vanishingPointNear(lines: readonly Line[], axis: Point): VanishingPoint {
   const family = lines.filter(({ along }) => Math.abs(dot(along, axis)) > FAMILY_COSINE);
   const longest = family.slice(0, 24);
-  const through = (a: Line, b: Line): Heading => {
+  const through = (a: Line, b: Line): VanishingPoint => {
     const [ca, cb] = [cross(a.along, a.middle), cross(b.along, b.middle)];
     const meeting = { x: ca * b.along.x - cb * a.along.x, y: ca * b.along.y - cb * a.along.y };
     const scale = Math.sign(dot(meeting, axis)) / magnitude(meeting);
@@ -81,21 +81,21 @@ function headingNear(lines: readonly Line[], axis: Point): Heading {
   };
   const candidates = longest
     .flatMap((a, i) => longest.slice(i + 1).map((b) => through(a, b)))
-    .filter((heading) => Math.abs(heading.w) < 0.6 / SHEET_PX && dot(heading, axis) > FAMILY_COSINE);
+    .filter((point) => Math.abs(point.w) < 0.6 / SHEET_PX && dot(point, axis) > FAMILY_COSINE);
   const flat = { ...axis, w: 0 };
-  const best = bestBy(candidates, (heading) => totalPx(followers(family, heading))) ?? flat;
-  const agreeing = followers(family, best);
+  const best = bestBy(candidates, (point) => totalPx(linesTowards(family, point))) ?? flat;
+  const agreeing = linesTowards(family, best);
   // Any two walls meet somewhere, so it takes a third to tell perspective from a room that tapers.
   const offsets = agreeing
     .map(({ middle }) => cross(best, middle) / (1 - best.w * dot(best, middle)))
     .sort((a, b) => a - b);
   const walls = 1 + offsets.filter((offset, i) => offset - offsets[i - 1] > SHEET_PX / 25).length;
   const isConvincing =
-    walls >= 3 && totalPx(agreeing) > Math.max(0.7 * totalPx(family), 1.25 * totalPx(followers(family, flat)));
+    walls >= 3 && totalPx(agreeing) > Math.max(0.7 * totalPx(family), 1.25 * totalPx(linesTowards(family, flat)));
   return isConvincing ? best : flat;
 }
 
-const trueLength = ({ x, y, w }: Heading): number => Math.hypot(x, y, FOCAL_PX * w);
+const trueLength = ({ x, y, w }: VanishingPoint): number => Math.hypot(x, y, FOCAL_PX * w);
 
 /** Undoes the turn and the tilt that the drawing's own lines show. */
 function squared({ photo, tones }: Sheet): Sheet {
@@ -113,9 +113,9 @@ function squared({ photo, tones }: Sheet): Sheet {
     .slice(0, 300);
   const axis = mainAxis(lines);
   const [u, v] = [axis, quarterTurned(axis)].map((way) => {
-    const heading = headingNear(lines, way);
-    const length = trueLength(heading);
-    return { x: heading.x / length, y: heading.y / length, w: heading.w / length };
+    const point = vanishingPointNear(lines, way);
+    const length = trueLength(point);
+    return { x: point.x / length, y: point.y / length, w: point.w / length };
   });
   if (u.w === 0 && v.w === 0 && Math.abs(axis.y) * SHEET_PX < 1) return { photo, tones };
 
@@ -151,5 +151,5 @@ export function straightened(upload: Pixels): Sheet {
   const whole = withLongEdge(upload, SHEET_PX);
   const corners = pageCorners(greyOf(whole));
   const photo = corners ? croppedToPage(whole, corners) : whole;
-  return squared({ photo, tones: deepened(evenlyLit(asDarkOnLight(greyOf(photo)))) });
+  return squared({ photo, tones: contrastStretched(evenlyLit(asDarkOnLight(greyOf(photo)))) });
 }

@@ -1,9 +1,9 @@
 import { distance, edgesOf, type Ring, signedAreaMm2, times } from '@planner/plan/geometry';
 import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf, thicknessAt } from './bar';
-import type { Gap } from './breaks';
+import type { Gap } from './GapFinder';
 import type { Point } from '@planner/plan/model';
 import { blankLike, combine, inverse, isSetAt, mapImage, type GrayImage, sum, without } from '../grayImage';
-import { grown, opened, outlinesOf, partsAtEdge, resized } from '../vision';
+import { dilated, opened, outlinesOf, partsAtEdge, resized } from '../openCv';
 
 const SHRINK = 3;
 const MARGIN_PX = 1.5;
@@ -46,7 +46,7 @@ export function glazingRound(bars: readonly Bar[], marks: GrayImage, doorPx: num
   const leaks = opened(without(pastWalls, pastLines), (0.5 * doorPx) / SHRINK, 'round');
   const tolerancePx = (0.1 * doorPx) / SHRINK;
   const reachPx = tolerancePx + 2;
-  const nearWall = grown(walls, 2 * reachPx);
+  const nearWall = dilated(walls, 2 * reachPx);
 
   const glazingOf = (outline: Ring): Bar[] => {
     const sides = edgesOf(outline);

@@ -16,7 +16,7 @@ import {
   touch,
   TOUCH_PX,
 } from './bar';
-import type { Ink } from './ink';
+import type { Linework } from './linework';
 import type { GrayImage } from '../grayImage';
 import { linesAcross, marksBesides, type Swing, swingIn } from './symbols';
 
@@ -27,22 +27,22 @@ export interface Gap extends Bar {
 }
 
 /** A bar's end that faces open floor. The bar runs towards it. */
-export interface End {
+export interface BarEnd {
   readonly bar: Bar;
   readonly owner: Bar;
   /** It stands clear of other walls, as a jamb does, and is not merely the outside of a corner. */
   readonly isTip: boolean;
-  /** It is the tip of a length of wall, and not of a nub or a step. */
+  /** It is the tip of a length of wall, and not of a stub or a step. */
   readonly isJamb: boolean;
 }
 
 /** The way from an end straight on to the next wall. */
-export interface Leap {
+export interface GapCandidate {
   readonly gap: Gap;
-  readonly end: End;
+  readonly end: BarEnd;
   readonly target: Bar;
   /** The end that it lands on, if that faces it. */
-  readonly landing?: End;
+  readonly landing?: BarEnd;
 }
 
 export const partitionThicknessPx = (bars: readonly Bar[], planPx: number): number =>
@@ -54,7 +54,7 @@ export const partitionThicknessPx = (bars: readonly Bar[], planPx: number): numb
     ),
   );
 
-export function endsOf(bars: readonly Bar[]): End[] {
+export function endsOf(bars: readonly Bar[]): BarEnd[] {
   return bars.flatMap((owner) => {
     const others = bars.filter((bar) => bar !== owner && touch(bar, owner, 4));
     const isTaken = (bar: Bar, alongPx: number, leftPx: number): boolean =>
@@ -79,7 +79,7 @@ export function endsOf(bars: readonly Bar[]): End[] {
 }
 
 /** A door may also be hung from the side of a wall's tip, as at the end of a corridor. */
-function sidesOfTip({ bar, owner, isJamb }: End): End[] {
+function sidesOfTip({ bar, owner, isJamb }: BarEnd): BarEnd[] {
   if (!isJamb || bar.lengthPx < 3 * bar.thicknessPx) return [];
   const across = crosswise(stretchOf(bar, bar.lengthPx - bar.thicknessPx, bar.lengthPx));
   return [across, reversed(across)].map((side) => ({ bar: side, owner, isTip: false, isJamb: false }));
@@ -95,20 +95,20 @@ function isPierOf(wall: Bar, piece: Bar): boolean {
 }
 
 /** The open ends of the walls found so far, and the gaps that have been closed between them. */
-export class Breaks {
+export class GapFinder {
   readonly gaps: Gap[] = [];
   /** The marks that are not walls. */
   readonly fine: GrayImage;
   readonly partitionPx: number;
-  private readonly open: Set<End>;
+  private readonly open: Set<BarEnd>;
   /** Each bar that is not yet known to be wall, with those that it touches. */
   private readonly loose = new Map<Bar, Bar[]>();
   private readonly bars: Bar[] = [];
-  private readonly seen = new Map<End, Leap>();
+  private readonly seen = new Map<BarEnd, GapCandidate>();
 
   constructor(
     bars: readonly Bar[],
-    readonly ink: Ink,
+    readonly ink: Linework,
   ) {
     this.partitionPx = partitionThicknessPx(bars, ink.planPx);
     for (const group of groupsOf(bars, TOUCH_PX)) {
@@ -129,11 +129,11 @@ export class Breaks {
     return this.bars.filter((bar) => !this.loose.has(bar));
   }
 
-  openEnds(): End[] {
+  openEnds(): BarEnd[] {
     return [...this.open].filter(({ owner }) => !this.loose.has(owner));
   }
 
-  isOpen(end: End): boolean {
+  isOpen(end: BarEnd): boolean {
     return this.open.has(end);
   }
 
@@ -143,26 +143,26 @@ export class Breaks {
     return { ...bar, lines: linesAcross(marks, bar), swing: mayBeDoor ? swingIn(this.fine, bar) : undefined };
   }
 
-  close(gaps: readonly Gap[], ends: readonly (End | undefined)[]): void {
+  close(gaps: readonly Gap[], ends: readonly (BarEnd | undefined)[]): void {
     this.gaps.push(...gaps);
     for (const end of ends) if (end) this.open.delete(end);
   }
 
   /** Shortest first. Of two ends that face each other the thinner leads, so that the wall it makes juts into no room. */
-  leaps(): Leap[] {
+  candidates(): GapCandidate[] {
     return this.openEnds()
-      .flatMap((end) => this.leapFrom(end) ?? [])
+      .flatMap((end) => this.candidateFrom(end) ?? [])
       .sort((a, b) => a.gap.lengthPx + a.gap.thicknessPx - b.gap.lengthPx - b.gap.thicknessPx);
   }
 
-  /** Closes every wanted leap, also those that come into being as others are closed. */
-  closeWhere(isWanted: (leap: Leap) => boolean): void {
+  /** Closes every wanted candidate, also those that come into being as others are closed. */
+  closeWhere(isWanted: (candidate: GapCandidate) => boolean): void {
     const before = this.gaps.length;
-    for (const { end } of this.leaps().filter(isWanted)) {
-      const leap = this.open.has(end) ? this.leapFrom(end) : undefined;
-      if (!leap || !isWanted(leap)) continue;
-      this.close([leap.gap], [end, leap.landing]);
-      for (const bar of this.loose.get(leap.target) ?? []) this.loose.delete(bar);
+    for (const { end } of this.candidates().filter(isWanted)) {
+      const candidate = this.open.has(end) ? this.candidateFrom(end) : undefined;
+      if (!candidate || !isWanted(candidate)) continue;
+      this.close([candidate.gap], [end, candidate.landing]);
+      for (const bar of this.loose.get(candidate.target) ?? []) this.loose.delete(bar);
     }
     if (this.gaps.length > before) this.closeWhere(isWanted);
   }
@@ -192,7 +192,7 @@ export class Breaks {
     );
   }
 
-  private leapFrom(end: End): Leap | undefined {
+  private candidateFrom(end: BarEnd): GapCandidate | undefined {
     const { bar } = end;
     let target: Bar | undefined;
     let reachPx = 0.8 * this.ink.planPx;
@@ -215,8 +215,8 @@ export class Breaks {
         other.thicknessPx < 4 * bar.thicknessPx,
     );
     // An arc fits a door across the corridor as well as the one that it was drawn for.
-    const leap = { gap: this.isClaimed(gap) ? { ...gap, swing: undefined } : gap, end, target, landing };
-    this.seen.set(end, leap);
-    return leap;
+    const candidate = { gap: this.isClaimed(gap) ? { ...gap, swing: undefined } : gap, end, target, landing };
+    this.seen.set(end, candidate);
+    return candidate;
   }
 }

@@ -3,7 +3,7 @@ import { advance, distance, leftOf } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, paint } from './bar';
 import { blankLike, type GrayImage } from '../grayImage';
-import { grown } from '../vision';
+import { dilated } from '../openCv';
 import { AXES, cutNear, hitsFrom, indexesOf, pointAt, stepOf, turned } from './strokes';
 
 /** The middle comes first, as it rules out most. */
@@ -21,7 +21,7 @@ interface Quadrant {
 }
 
 function quadrantsIn(lines: GrayImage, planPx: number): Quadrant[] {
-  const near = grown(lines, planPx / 170);
+  const near = dilated(lines, planPx / 170);
   const hinges = indexesOf(lines, 2);
   const found: Quadrant[] = [];
   for (const [leaf, side] of AXES.flatMap((axis) => [[axis, 1] as const, [axis, -1] as const])) {

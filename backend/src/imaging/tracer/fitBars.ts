@@ -1,7 +1,7 @@
 import { leftOf } from '@planner/plan/geometry';
 import { type Bar, barBetween, crosswise, eachPixel, isSquare, paint, pointOn, squaredUp, stretchOf } from './bar';
 import { runPx, straightEdgesOf } from './edges';
-import type { WallMask } from './ink';
+import type { WallMask } from './wallMasks';
 import { blankLike, quantile, shareSetAlong } from '../grayImage';
 
 const THICKEST_SHARE = 0.3;

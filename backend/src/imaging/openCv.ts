@@ -6,11 +6,11 @@ import { blankLike, type GrayImage } from './grayImage';
 
 let cv: typeof openCv;
 
-export const visionReady: Promise<void> = Promise.resolve(openCv).then((loaded) => void (cv = loaded));
+export const openCvReady: Promise<void> = Promise.resolve(openCv).then((loaded) => void (cv = loaded));
 
-type Own = <T extends { delete(): void }>(resource: T) => T;
+type Track = <T extends { delete(): void }>(resource: T) => T;
 
-function owning<T>(work: (own: Own) => T): T {
+function withCleanup<T>(work: (track: Track) => T): T {
   const owned: { delete(): void }[] = [];
   try {
     return work((resource) => {
@@ -28,10 +28,10 @@ function matOf({ data, width, height }: GrayImage): Mat {
   return mat;
 }
 
-function filtered<Image extends GrayImage>(image: Image, filter: (from: Mat, to: Mat, own: Own) => void): Image {
-  return owning((own) => {
-    const to = own(new cv.Mat());
-    filter(own(matOf(image)), to, own);
+function filtered<Image extends GrayImage>(image: Image, filter: (from: Mat, to: Mat, track: Track) => void): Image {
+  return withCleanup((track) => {
+    const to = track(new cv.Mat());
+    filter(track(matOf(image)), to, track);
     return { ...image, data: to.data.slice(), width: to.cols, height: to.rows };
   });
 }
@@ -52,80 +52,83 @@ export function withLongEdge<Image extends GrayImage>(image: Image, longEdgePx: 
   return resized(image, image.width * factor, image.height * factor);
 }
 
-export const blurred = (plane: GrayImage, sigmaPx: number): GrayImage =>
-  filtered(plane, (from, to) => cv.GaussianBlur(from, to, new cv.Size(0, 0), sigmaPx));
+export const blurred = (image: GrayImage, sigmaPx: number): GrayImage =>
+  filtered(image, (from, to) => cv.GaussianBlur(from, to, new cv.Size(0, 0), sigmaPx));
 
-type Shape = 'round' | 'square';
+type KernelShape = 'round' | 'square';
 
 const morphed =
   (operation: 'MORPH_OPEN' | 'MORPH_CLOSE' | 'MORPH_DILATE') =>
-  (plane: GrayImage, acrossPx: number, shape: Shape = 'square'): GrayImage =>
-    filtered(plane, (from, to, own) => {
+  (image: GrayImage, acrossPx: number, shape: KernelShape = 'square'): GrayImage =>
+    filtered(image, (from, to, track) => {
       // An even kernel would shift the picture.
       const odd = 2 * Math.floor(acrossPx / 2) + 1;
       const kernel = cv.getStructuringElement(
         shape === 'round' ? cv.MORPH_ELLIPSE : cv.MORPH_RECT,
         new cv.Size(odd, odd),
       );
-      cv.morphologyEx(from, to, cv[operation], own(kernel));
+      cv.morphologyEx(from, to, cv[operation], track(kernel));
     });
 
 /** Without the bright parts that are narrower than the kernel. */
 export const opened = morphed('MORPH_OPEN');
 /** Without the dark parts that are narrower than the kernel. */
 export const closed = morphed('MORPH_CLOSE');
-export const grown = morphed('MORPH_DILATE');
+export const dilated = morphed('MORPH_DILATE');
 
 /** The parts of a mask that run this far along a row or a column. */
 export const longRunsIn = (mask: GrayImage, lengthPx: number): GrayImage =>
-  filtered(mask, (from, to, own) => {
+  filtered(mask, (from, to, track) => {
     const odd = 2 * Math.floor(lengthPx / 2) + 1;
     const [inRows, inColumns] = [new cv.Size(odd, 1), new cv.Size(1, odd)].map((size) => {
-      const runs = own(new cv.Mat());
-      cv.morphologyEx(from, runs, cv.MORPH_OPEN, own(cv.getStructuringElement(cv.MORPH_RECT, size)));
+      const runs = track(new cv.Mat());
+      cv.morphologyEx(from, runs, cv.MORPH_OPEN, track(cv.getStructuringElement(cv.MORPH_RECT, size)));
       return runs;
     });
     cv.bitwise_or(inRows, inColumns, to);
   });
 
-export const splitByOtsu = (plane: GrayImage): GrayImage =>
-  filtered(plane, (from, to) => cv.threshold(from, to, 0, 1, cv.THRESH_BINARY + cv.THRESH_OTSU));
+export const otsuThreshold = (image: GrayImage): GrayImage =>
+  filtered(image, (from, to) => cv.threshold(from, to, 0, 1, cv.THRESH_BINARY + cv.THRESH_OTSU));
 
 /** For each pixel of a mask, how far it is to the nearest pixel outside. */
-export const depthsIn = (mask: GrayImage): Float32Array =>
-  owning((own) => {
-    const depths = own(new cv.Mat());
-    cv.distanceTransform(own(matOf(mask)), depths, cv.DIST_L2, 5);
+export const distanceTransform = (mask: GrayImage): Float32Array =>
+  withCleanup((track) => {
+    const depths = track(new cv.Mat());
+    cv.distanceTransform(track(matOf(mask)), depths, cv.DIST_L2, 5);
     return depths.data32F.slice();
   });
 
-export interface Blot extends Box {
+export interface Component extends Box {
   readonly label: number;
   readonly areaPx: number;
 }
 
 /** The connected parts of a mask. */
-export interface Blots {
-  readonly blots: Blot[];
-  /** Each pixel's blot; 0 is the background. */
+export interface LabelledComponents {
+  readonly components: Component[];
+  /** Each pixel's component; 0 is the background. */
   readonly labels: Int32Array;
   readonly mask: GrayImage;
 }
 
-export const blotsIn = (mask: GrayImage): Blots =>
-  owning((own) => {
-    const [labels, stats, centres] = [own(new cv.Mat()), own(new cv.Mat()), own(new cv.Mat())];
-    const count = cv.connectedComponentsWithStats(own(matOf(mask)), labels, stats, centres, 8);
+export const connectedComponents = (mask: GrayImage): LabelledComponents =>
+  withCleanup((track) => {
+    const [labels, stats, centres] = [track(new cv.Mat()), track(new cv.Mat()), track(new cv.Mat())];
+    const count = cv.connectedComponentsWithStats(track(matOf(mask)), labels, stats, centres, 8);
     const table = stats.data32S;
-    const blots = Array.from({ length: count - 1 }, (_, index): Blot => {
+    const components = Array.from({ length: count - 1 }, (_, index): Component => {
       const [minX, minY, width, height, areaPx] = table.subarray(5 * index + 5, 5 * index + 10);
       return { label: index + 1, minX, minY, maxX: minX + width, maxY: minY + height, areaPx };
     });
-    return { blots, labels: labels.data32S.slice(), mask };
+    return { components, labels: labels.data32S.slice(), mask };
   });
 
-export function maskOfBlots({ blots, labels, mask }: Blots, isKept: (blot: Blot) => boolean): GrayImage {
-  const table = Uint8Array.from([0, ...blots.map((blot) => +isKept(blot))]);
+export function maskOfComponents(
+  { components, labels, mask }: LabelledComponents,
+  isKept: (component: Component) => boolean,
+): GrayImage {
+  const table = Uint8Array.from([0, ...components.map((component) => +isKept(component))]);
   const kept = blankLike(mask);
   for (let i = 0; i < labels.length; i++) kept.data[i] = table[labels[i]];
   return kept;
@@ -133,20 +136,20 @@ export function maskOfBlots({ blots, labels, mask }: Blots, isKept: (blot: Blot)
 
 /** The parts of a mask that reach the picture's edge. */
 export const partsAtEdge = (mask: GrayImage): GrayImage =>
-  maskOfBlots(
-    blotsIn(mask),
+  maskOfComponents(
+    connectedComponents(mask),
     ({ minX, minY, maxX, maxY }) => minX === 0 || minY === 0 || maxX === mask.width || maxY === mask.height,
   );
 
 /** The mask's outlines through the centres of its edge pixels. The mask lies to the left of every edge. */
 export const outlinesOf = (mask: GrayImage, tolerancePx: number, shape: 'exact' | 'convex' = 'exact'): Ring[] =>
-  owning((own) => {
-    const contours = own(new cv.MatVector());
-    const simple = own(new cv.Mat());
-    const hull = own(new cv.Mat());
-    cv.findContours(own(matOf(mask)), contours, own(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
+  withCleanup((track) => {
+    const contours = track(new cv.MatVector());
+    const simple = track(new cv.Mat());
+    const hull = track(new cv.Mat());
+    cv.findContours(track(matOf(mask)), contours, track(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
     return Array.from({ length: contours.size() }, (_, index) => {
-      const contour = own(contours.get(index));
+      const contour = track(contours.get(index));
       if (shape === 'convex') cv.convexHull(contour, hull);
       cv.approxPolyDP(shape === 'convex' ? hull : contour, simple, tolerancePx, true);
       const xy = simple.data32S;
@@ -164,15 +167,16 @@ const pointsMat = (ring: Ring, type: number): Mat =>
 
 /** The 3 x 3 matrix, by rows, that takes four corners to four others. */
 export const homographyOf = (from: Ring, to: Ring): number[] =>
-  owning((own) => [
-    ...own(cv.getPerspectiveTransform(own(pointsMat(from, cv.CV_32FC2)), own(pointsMat(to, cv.CV_32FC2)))).data64F,
+  withCleanup((track) => [
+    ...track(cv.getPerspectiveTransform(track(pointsMat(from, cv.CV_32FC2)), track(pointsMat(to, cv.CV_32FC2))))
+      .data64F,
   ]);
 
 /** Stretches four corners, clockwise from the top left, over a new picture. Beyond the old one it is white. */
 export function unwarped<Image extends GrayImage>(image: Image, corners: Ring, width: number, height: number): Image {
   const frame = [0, 1, 2, 3].map((i) => ({ x: i === 1 || i === 2 ? width : 0, y: i > 1 ? height : 0 }));
-  return filtered(image, (from, to, own) => {
-    const matrix = own(cv.matFromArray(3, 3, cv.CV_64F, homographyOf(corners, frame)));
+  return filtered(image, (from, to, track) => {
+    const matrix = track(cv.matFromArray(3, 3, cv.CV_64F, homographyOf(corners, frame)));
     const size = new cv.Size(Math.round(width), Math.round(height));
     cv.warpPerspective(from, to, matrix, size, cv.INTER_LINEAR, cv.BORDER_CONSTANT, new cv.Scalar(255, 255, 255));
   });

@@ -1,22 +1,22 @@
 import { clamp, distance, dot, meetingPoint } from '@planner/plan/geometry';
 import { areParallel, type Bar, barBetween, lengthOf, middleOf, pxAlong, TOUCH_PX } from './bar';
-import type { Breaks, End, Gap, Leap } from './breaks';
+import type { GapFinder, BarEnd, Gap, GapCandidate } from './GapFinder';
 
 import { quantile, shareSetAlong } from '../grayImage';
-import { glazingRound, outdoorsTest } from './leaks';
+import { glazingRound, outdoorsTest } from './outdoors';
 
 /** A home has about this many door widths of wall. */
 const DOORS_OF_WALL = 70;
 const WIDEST_BAY_DOORS = 6;
 
 /** From the doors that are drawn; failing that from the plain gaps, kept to what the drawing's size allows. */
-export function usualDoorPx(breaks: Breaks): number {
-  const { planPx } = breaks.ink;
-  const gaps = breaks.leaps().flatMap(({ gap, end }) => (end.isTip ? gap : []));
+export function usualDoorPx(finder: GapFinder): number {
+  const { planPx } = finder.ink;
+  const gaps = finder.candidates().flatMap(({ gap, end }) => (end.isTip ? gap : []));
   const leaves = gaps.flatMap(({ swing, lengthPx }) => (swing && swing.leafPx > 0.9 * lengthPx ? swing.leafPx : []));
   const arcs = gaps.flatMap(({ swing }) => (swing?.hasArc ? swing.leafPx : []));
   const plain = gaps.filter(({ lines }) => lines < 2).map(({ lengthPx }) => lengthPx);
-  const likelyPx = Math.min(lengthOf(breaks.solids()) / DOORS_OF_WALL, planPx / 9);
+  const likelyPx = Math.min(lengthOf(finder.solids()) / DOORS_OF_WALL, planPx / 9);
   const isLikely = (px: number): boolean => px > 0.4 * likelyPx && px < 2.6 * likelyPx;
   const seenPx =
     (arcs.length > 2 ? quantile(arcs, 0.6) : undefined) ??
@@ -31,22 +31,22 @@ const holdsDoor = ({ swing }: Gap, doorPx: number): boolean =>
 
 const isSlim = (bar: Bar, doorPx: number): boolean => bar.thicknessPx < 0.65 * doorPx;
 
-const isBay = (gap: Gap, breaks: Breaks, doorPx: number): boolean =>
-  gap.lines < 2 && gap.lengthPx > 1.5 * doorPx && breaks.hasPostBeside(gap);
+const isBay = (gap: Gap, finder: GapFinder, doorPx: number): boolean =>
+  gap.lines < 2 && gap.lengthPx > 1.5 * doorPx && finder.hasPostBeside(gap);
 
 /** The surest kinds come first, so that a guess never takes the place of a drawn door. */
-function closeStraightGaps(breaks: Breaks, doorPx: number): void {
+function closeStraightGaps(finder: GapFinder, doorPx: number): void {
   const isUnder = (gap: Gap, doors: number): boolean => gap.lengthPx < doors * doorPx && isSlim(gap, doorPx);
-  const thinnestPx = 0.66 * breaks.partitionPx;
+  const thinnestPx = 0.66 * finder.partitionPx;
   const isApart = (gap: Gap): boolean =>
-    (gap.thicknessPx > thinnestPx || isUnder(gap, 1.3)) && breaks.isClear(gap, 0.3 * doorPx);
+    (gap.thicknessPx > thinnestPx || isUnder(gap, 1.3)) && finder.isClear(gap, 0.3 * doorPx);
 
-  const isBare = (gap: Gap): boolean => shareSetAlong(breaks.fine, gap) < 0.15;
-  const rules: ((leap: Leap) => boolean)[] = [
+  const isBare = (gap: Gap): boolean => shareSetAlong(finder.fine, gap) < 0.15;
+  const rules: ((candidate: GapCandidate) => boolean)[] = [
     // Windows and doors that are drawn.
     ({ gap, end, landing }) =>
-      gap.lines >= 2 && end.isTip && landing !== undefined && gap.thicknessPx < doorPx && breaks.isClear(gap, 0),
-    ({ gap, end }) => holdsDoor(gap, doorPx) && end.isTip && isUnder(gap, 3) && breaks.isClear(gap, 0.1 * doorPx),
+      gap.lines >= 2 && end.isTip && landing !== undefined && gap.thicknessPx < doorPx && finder.isClear(gap, 0),
+    ({ gap, end }) => holdsDoor(gap, doorPx) && end.isTip && isUnder(gap, 3) && finder.isClear(gap, 0.1 * doorPx),
     // Two jambs that face each other.
     ({ gap, end, landing }) =>
       end.isTip &&
@@ -66,13 +66,13 @@ function closeStraightGaps(breaks: Breaks, doorPx: number): void {
       isApart(gap),
   ];
   rules.forEach((_, last) =>
-    breaks.closeWhere(
-      (leap) => rules.slice(0, last + 1).some((rule) => rule(leap)) && !isBay(leap.gap, breaks, doorPx),
+    finder.closeWhere(
+      (candidate) => rules.slice(0, last + 1).some((rule) => rule(candidate)) && !isBay(candidate.gap, finder, doorPx),
     ),
   );
 }
 
-interface Routes {
+interface GapRoutes {
   readonly direct: Gap;
   /** Each end carried straight on until the two meet. Empty if they never do. */
   readonly legs: Gap[];
@@ -80,58 +80,60 @@ interface Routes {
 }
 
 /** Offers each pair of tips that no straight way closed, nearest first, and closes the first clear route chosen. */
-function pairTips(breaks: Breaks, doorPx: number, choose: (routes: Routes) => (Gap[] | false)[]): void {
-  const tips = breaks.openEnds().filter(({ bar, isTip }) => isTip && isSlim(bar, doorPx));
-  const isAhead = (end: End, other: End): boolean =>
+function pairTips(finder: GapFinder, doorPx: number, choose: (routes: GapRoutes) => (Gap[] | false)[]): void {
+  const tips = finder.openEnds().filter(({ bar, isTip }) => isTip && isSlim(bar, doorPx));
+  const isAhead = (end: BarEnd, other: BarEnd): boolean =>
     pxAlong(end.bar, other.bar.to) > end.bar.lengthPx - end.bar.thicknessPx / 2 - TOUCH_PX;
   const pairs = tips
     .flatMap((a, i) => tips.slice(i + 1).map((b) => ({ a, b, apartPx: distance(a.bar.to, b.bar.to) })))
     .filter(({ a, b, apartPx }) => a.owner !== b.owner && apartPx < 5 * doorPx && isAhead(a, b) && isAhead(b, a))
     .sort((p, q) => p.apartPx - q.apartPx);
   for (const { a, b } of pairs) {
-    if (!breaks.isOpen(a) || !breaks.isOpen(b)) continue;
-    const direct = breaks.gapAt(barBetween(a.bar.to, b.bar.to, Math.min(a.bar.thicknessPx, b.bar.thicknessPx)));
+    if (!finder.isOpen(a) || !finder.isOpen(b)) continue;
+    const direct = finder.gapAt(barBetween(a.bar.to, b.bar.to, Math.min(a.bar.thicknessPx, b.bar.thicknessPx)));
     const corner = areParallel(a.bar, b.bar, 0.4) ? null : meetingPoint(a.bar.to, a.bar.along, b.bar.to, b.bar.along);
-    const legs = corner ? [a, b].map(({ bar }) => breaks.gapAt(barBetween(bar.to, corner, bar.thicknessPx))) : [];
+    const legs = corner ? [a, b].map(({ bar }) => finder.gapAt(barBetween(bar.to, corner, bar.thicknessPx))) : [];
     const isInLine = dot(direct.along, a.bar.along) > 0.97 && dot(direct.along, b.bar.along) < -0.97;
     const route = choose({ direct, legs, isInLine }).find(
       (gaps) =>
-        gaps && gaps.length > 0 && gaps.every((gap) => gap.lengthPx < gap.thicknessPx || breaks.isClear(gap, 0)),
+        gaps && gaps.length > 0 && gaps.every((gap) => gap.lengthPx < gap.thicknessPx || finder.isClear(gap, 0)),
     );
-    if (route) breaks.close(route, [a, b]);
+    if (route) finder.close(route, [a, b]);
   }
 }
 
 /** A home is closed to the outdoors, so there a wider break is an opening too. */
-function closeToOutdoors(breaks: Breaks, doorPx: number): void {
-  const { marks } = breaks.ink;
-  const walls = (): Bar[] => [...breaks.solids(), ...breaks.gaps];
-  const closeLeaps = (isWanted: (leap: Leap) => boolean): void => {
+function closeToOutdoors(finder: GapFinder, doorPx: number): void {
+  const { marks } = finder.ink;
+  const walls = (): Bar[] => [...finder.solids(), ...finder.gaps];
+  const closeCandidates = (isWanted: (candidate: GapCandidate) => boolean): void => {
     const isOutdoors = outdoorsTest(walls(), marks);
-    breaks.closeWhere((leap) => isWanted(leap) && isSlim(leap.gap, doorPx) && isOutdoors(middleOf(leap.gap)));
+    finder.closeWhere(
+      (candidate) => isWanted(candidate) && isSlim(candidate.gap, doorPx) && isOutdoors(middleOf(candidate.gap)),
+    );
   };
-  closeLeaps(({ gap, end, landing }) => end.isTip && gap.lines >= (landing ? 1 : 2) && breaks.isClear(gap, 0));
-  closeLeaps(({ gap }) => holdsDoor(gap, doorPx) && gap.lengthPx < 1.5 * doorPx && breaks.isClear(gap, 0));
+  closeCandidates(({ gap, end, landing }) => end.isTip && gap.lines >= (landing ? 1 : 2) && finder.isClear(gap, 0));
+  closeCandidates(({ gap }) => holdsDoor(gap, doorPx) && gap.lengthPx < 1.5 * doorPx && finder.isClear(gap, 0));
   // Bays come before the straight way across them, and terraces after the doors that lead onto them.
-  breaks.close(glazingRound(walls(), marks, doorPx, WIDEST_BAY_DOORS * doorPx), []);
-  closeLeaps(
+  finder.close(glazingRound(walls(), marks, doorPx, WIDEST_BAY_DOORS * doorPx), []);
+  closeCandidates(
     ({ gap, end, landing }) =>
       end.isTip &&
       gap.lengthPx < (landing?.isTip || gap.lines > 0 ? 7 : 2) * doorPx &&
-      breaks.isClear(gap, 0.3 * doorPx),
+      finder.isClear(gap, 0.3 * doorPx),
   );
-  breaks.close(glazingRound(walls(), marks, doorPx, Infinity), []);
+  finder.close(glazingRound(walls(), marks, doorPx, Infinity), []);
   const isOutdoors = outdoorsTest(walls(), marks);
-  pairTips(breaks, doorPx, ({ direct }) => [isOutdoors(middleOf(direct)) && [direct]]);
+  pairTips(finder, doorPx, ({ direct }) => [isOutdoors(middleOf(direct)) && [direct]]);
 }
 
 /** Closes the breaks between walls, so that rooms close. */
-export function closeGaps(breaks: Breaks, doorPx: number): void {
+export function closeGaps(finder: GapFinder, doorPx: number): void {
   const isDrawn = (gap: Gap): boolean => gap.lines >= 2 || (holdsDoor(gap, doorPx) && gap.lengthPx < 1.5 * doorPx);
-  closeStraightGaps(breaks, doorPx);
+  closeStraightGaps(finder, doorPx);
   // A window round a corner, a door across one, or a wall that steps aside.
-  pairTips(breaks, doorPx, ({ direct, legs, isInLine }) =>
-    isBay(direct, breaks, doorPx)
+  pairTips(finder, doorPx, ({ direct, legs, isInLine }) =>
+    isBay(direct, finder, doorPx)
       ? []
       : [
           legs.every((leg) => isDrawn(leg) || leg.lengthPx < 0.4 * doorPx) && legs,
@@ -139,5 +141,5 @@ export function closeGaps(breaks: Breaks, doorPx: number): void {
           legs.every((leg) => leg.lengthPx < 1.5 * doorPx) && legs,
         ],
   );
-  closeToOutdoors(breaks, doorPx);
+  closeToOutdoors(finder, doorPx);
 }

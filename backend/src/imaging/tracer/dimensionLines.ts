@@ -4,7 +4,7 @@ import { advance, distance, dot, leftOf, minus } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { type Bar, barBetween, eachPixel, paint, pointOn, stretchOf } from './bar';
 import { blankLike, both, type GrayImage, shareSetAlong, without } from '../grayImage';
-import { grown } from '../vision';
+import { dilated } from '../openCv';
 import { AXES, cutNear, hitsFrom, indexesOf, pointAt, stepOf, turned } from './strokes';
 
 const ARROW_ANGLES_DEG = [17, 21, 26, 32, 38, 45];
@@ -104,13 +104,13 @@ export function dimensionsIn(drawing: Drawing): GrayImage {
   const wipe = (line: Bar, widestPx: number): void => {
     for (const cut of cutsAlong(line, drawing)) if (cut && cut.lengthPx < widestPx) paint(found, cut, 1.5);
   };
-  const indexes = indexesOf(both(lines, grown(short, planPx / 50)), 1);
+  const indexes = indexesOf(both(lines, dilated(short, planPx / 50)), 1);
   const marks = AXES.flatMap((along) => marksAlong(along, indexes, short, drawing));
   const dimensions = marks.flatMap((mark) => lineFrom(mark, marks, drawing) ?? []);
   for (const line of dimensions) wipe(line, 4 * penPx);
   // Indoors, a dimension line ends on the walls themselves.
   if (dimensions.length === 0) return found;
-  const walls = without(long, grown(found, 5));
+  const walls = without(long, dilated(found, 5));
   const isOutdoors = (line: Bar): boolean =>
     [1, -1].some((side) =>
       [0.3, 0.5, 0.7].every((share) => {

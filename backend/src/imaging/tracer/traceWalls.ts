@@ -10,19 +10,20 @@ import {
   WALL_THICKNESS_MM,
 } from '@planner/plan/model';
 import { type Bar, barBetween, pointOn } from './bar';
-import { Breaks } from './breaks';
-import { withoutLeaves, withoutNubs, withoutStrays } from './clutter';
-import { coveringBars } from './cover';
-import { framedIn } from './frames';
-import { closeGaps, usualDoorPx } from './gaps';
-import type { Ink, WallMask } from './ink';
+import { GapFinder } from './GapFinder';
+import { withoutLeaves, withoutStubs, withoutStrays } from './clutter';
+import { coveringBars } from './fitBars';
+import { openingsInOutline } from './outlinedOpenings';
+import { closeGaps, usualDoorPx } from './closeGaps';
+import type { Linework } from './linework';
+import type { WallMask } from './wallMasks';
 import { joined } from './join';
-import { CRACK_PX, outdoorsTest } from './leaks';
+import { CRACK_PX, outdoorsTest } from './outdoors';
 import { openingsOf, type TracedWall } from './openings';
 import type { GrayImage } from '../grayImage';
 
 /** The plan that one wall mask gives, at a scale guessed from its doors. */
-export interface Reading {
+export interface WallTrace {
   readonly bars: readonly Bar[];
   /** The marks that the walls were looked for among. */
   readonly marks: GrayImage;
@@ -43,23 +44,23 @@ function atLeast(bar: Bar, shortestPx: number): Bar {
   return barBetween(pointOn(bar, -extraPx), pointOn(bar, bar.lengthPx + extraPx), bar.thicknessPx);
 }
 
-export function readPlan(whole: Ink, wallMask: WallMask): Reading | undefined {
+export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | undefined {
   const ink = { ...whole, marks: wallMask.marks ?? whole.marks };
   const solids = withoutLeaves(coveringBars(wallMask, ink.planPx), ink);
-  const breaks = new Breaks(solids, ink);
-  if (breaks.solids().length === 0) return undefined;
-  const doorPx = usualDoorPx(breaks);
+  const finder = new GapFinder(solids, ink);
+  if (finder.solids().length === 0) return undefined;
+  const doorPx = usualDoorPx(finder);
   const mmPerPx = DEFAULT_OPENING_SIZES.door.widthMm / doorPx;
-  closeGaps(breaks, doorPx);
+  closeGaps(finder, doorPx);
 
-  const isOutdoors = outdoorsTest([...breaks.solids(), ...breaks.gaps], ink.marks);
+  const isOutdoors = outdoorsTest([...finder.solids(), ...finder.gaps], ink.marks);
   const sidesOutdoors = (bar: Bar): number =>
     [1, -1].filter((side) => isOutdoors(pointOn(bar, bar.lengthPx / 2, side * (bar.thicknessPx / 2 + 0.25 * doorPx))))
       .length;
   const wobblePx = wallMask.style === 'sketched' ? 0.2 * doorPx : 0;
-  const pieces = withoutStrays(breaks.solids(), breaks.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
+  const pieces = withoutStrays(finder.solids(), finder.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
   const slackPx = Math.max(CRACK_PX, 0.12 * doorPx) + wobblePx;
-  const bars = withoutNubs(joined(pieces, { slackPx, wobblePx, thickestPx: WALL_THICKNESS_MM.max / mmPerPx }), doorPx);
+  const bars = withoutStubs(joined(pieces, { slackPx, wobblePx, thickestPx: WALL_THICKNESS_MM.max / mmPerPx }), doorPx);
   const walls = bars
     .map((bar) => toWall(atLeast(bar, (WALL_LENGTH_MM.min + 2) / mmPerPx), mmPerPx))
     .filter(({ wall }) => isWithin(frameOf(wall).lengthMm, WALL_LENGTH_MM));
@@ -69,11 +70,11 @@ export function readPlan(whole: Ink, wallMask: WallMask): Reading | undefined {
   // Between two lines, a break that lines still cross is wall that was taken for stairs or tiles.
   const gaps = lines
     ? [
-        ...breaks.gaps.filter((gap) => gap.swing || gap.lines === 0),
+        ...finder.gaps.filter((gap) => gap.swing || gap.lines === 0),
         ...bars
-          .flatMap((bar) => framedIn(bar, lines, breaks, doorPx))
+          .flatMap((bar) => openingsInOutline(bar, lines, finder, doorPx))
           .filter((gap) => gap.swing || sidesOutdoors(gap) > 0),
       ]
-    : breaks.gaps;
+    : finder.gaps;
   return { bars, marks: ink.marks, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
 }

@@ -1,12 +1,11 @@
-import { type Box, boxAround, clamp } from '@planner/plan/geometry';
-import { swingsIn } from './arcs';
+import { clamp } from '@planner/plan/geometry';
+import { swingsIn } from './doorArcs';
 import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
-import { dimensionsIn } from './dimensions';
+import { dimensionsIn } from './dimensionLines';
 import { straightEdgesOf } from './edges';
-import { blackOf } from './light';
+import { type Linework, toneBetween } from './linework';
 import {
   areaOf,
-  bestBy,
   both,
   combine,
   countOf,
@@ -15,23 +14,19 @@ import {
   longSideOf,
   mapImage,
   type GrayImage,
-  sum,
   weightedQuantile,
   without,
 } from '../grayImage';
-import { type Blot, blotsIn, blurred, closed, depthsIn, grown, longRunsIn, maskOfBlots, opened } from '../vision';
-
-/** The drawing's marks, without the lettering and symbols that stand apart from it. */
-export interface Ink {
-  /** Every mark, however faint: window lines and door swings are among these. */
-  readonly marks: GrayImage;
-  readonly tones: GrayImage;
-  /** The tone of the darkest strokes. */
-  readonly black: number;
-  readonly extent: Box;
-  /** The drawing's long side, which all sizes are judged against. */
-  readonly planPx: number;
-}
+import {
+  type Component,
+  connectedComponents,
+  closed,
+  distanceTransform,
+  dilated,
+  longRunsIn,
+  maskOfComponents,
+  opened,
+} from '../openCv';
 
 /** One way to tell the walls from the rest of the ink. */
 export interface WallMask {
@@ -51,69 +46,9 @@ const WIDEST_OUTLINED_SHARE = 0.035;
 const DARK_TONE = 0.45;
 const PALE_TONE = 0.8;
 
-const toneBetween = ({ black }: Pick<Ink, 'black'>, share: number): number => black + share * (255 - black);
-
-const boxOver = (blots: readonly Blot[]): Box =>
-  boxAround(
-    blots.flatMap(({ minX, minY, maxX, maxY }) => [
-      { x: minX, y: minY },
-      { x: maxX, y: maxY },
-    ]),
-  );
-
-/** Whether a blot leaves the middle of its box empty, as a frame with a title block does. */
-function keepsToEdge({ label, minX, minY, maxX, maxY }: Blot, labels: Int32Array, width: number): boolean {
-  const [insetX, insetY] = [maxX - minX, maxY - minY].map((px) => Math.round(px / 4));
-  for (let y = minY + insetY; y < maxY - insetY; y++) {
-    if (labels.subarray(y * width + minX + insetX, y * width + maxX - insetX).includes(label)) return false;
-  }
-  return true;
-}
-
-export function inkOn(tones: GrayImage): Ink | undefined {
-  const smooth = blurred(tones, 0.8);
-  const black = blackOf(smooth);
-  const ground = closed(smooth, 15);
-  const dark = toneBetween({ black }, 0.6);
-  const relief = combine(ground, smooth, (paper, value) => paper - value);
-  // Most of the sheet is bare, so the middling relief is the grain of the paper and the camera.
-  const contrast = 0.055 * (255 - black) + 2.5 * levelAt(relief, 0.6);
-  const all = combine(smooth, relief, (value, depth) => value < dark || depth > contrast);
-  const found = blotsIn(all);
-  const { blots, labels } = found;
-  const darkPx = new Uint32Array(blots.length + 1);
-  for (let i = 0; i < labels.length; i++) if (smooth.data[i] < dark) darkPx[labels[i]]++;
-
-  const large = blots.filter((blot) => longSideOf(blot) > tones.width / 16 && darkPx[blot.label] > 0);
-  const borders = large.filter((outer) => {
-    if (areaOf(outer) < 0.8 * all.data.length || !keepsToEdge(outer, labels, all.width)) return false;
-    // A border round the sheet holds a drawing. The outer wall of a one-room plan holds little more than its name.
-    const others = large.filter((blot) => blot !== outer);
-    const othersPx = sum(others.map(({ areaPx }) => areaPx));
-    return others.length > 0 && areaOf(boxOver(others)) > 0.25 * areaOf(outer) && othersPx > outer.areaPx / 3;
-  });
-  const drawn = large.filter((blot) => !borders.includes(blot));
-  const main = bestBy(drawn, (blot) => darkPx[blot.label] * longSideOf(blot));
-  if (!main) return undefined;
-
-  const peers = drawn.filter(
-    (blot) => areaOf(blot) > 0.2 * areaOf(main) && darkPx[blot.label] > darkPx[main.label] / 8,
-  );
-  const extent = boxOver(peers);
-  const planPx = longSideOf(extent);
-  const reachesPlan = (blot: Blot): boolean =>
-    Math.max(extent.minX - blot.maxX, blot.minX - extent.maxX, extent.minY - blot.maxY, blot.minY - extent.maxY) < 0 ||
-    longSideOf(blot) > planPx / 3;
-  const marks = maskOfBlots(
-    found,
-    (blot) => longSideOf(blot) > planPx / 16 && !borders.includes(blot) && reachesPlan(blot),
-  );
-  return { marks, tones: smooth, black, extent, planPx };
-}
-
 /** The width of the mask at each point of its strokes' middle lines. */
 function strokeWidths(mask: GrayImage): number[] {
-  const depths = depthsIn(mask);
+  const depths = distanceTransform(mask);
   const widths: number[] = [];
   const row = mask.width;
   for (let i = row; i < depths.length - row; i++) {
@@ -137,7 +72,7 @@ const widthAt = (widths: readonly number[], share: number, weightOf: (width: num
     share,
   );
 
-const darkerThan = (ink: Ink, share: number): GrayImage => {
+const darkerThan = (ink: Linework, share: number): GrayImage => {
   const tone = toneBetween(ink, share);
   return combine(ink.tones, ink.marks, (value, isMarked) => value < tone && isMarked === 1);
 };
@@ -151,7 +86,7 @@ function ruledShareOf(mask: GrayImage, planPx: number): number {
 }
 
 /** Filled walls: what is left when strokes as fine as those of furniture and door swings are wiped away. */
-function solidWalls(ink: Ink, tone: number): WallMask | undefined {
+function solidWalls(ink: Linework, tone: number): WallMask | undefined {
   const dark = darkerThan(ink, tone);
   const widths = strokeWidths(dark);
   const wallPx = widthAt(widths, 0.5, (width) => Math.min(width, ink.planPx / 30));
@@ -175,7 +110,7 @@ function solidWalls(ink: Ink, tone: number): WallMask | undefined {
 }
 
 /** The tone that parts walls from paper. Grey or coloured walls need a paler one, or their partitions break up. */
-function wallEdgeTone(ink: Ink): number {
+function wallEdgeTone(ink: Linework): number {
   const { tones, black, planPx } = ink;
   const toneFor = (walls: GrayImage): number => {
     if (countOf(walls) < planPx ** 2 / 100) return DARK_TONE;
@@ -189,32 +124,32 @@ function wallEdgeTone(ink: Ink): number {
 }
 
 /** A large house at a small size, whose partitions are no thicker than lines but darker than its furniture. */
-function hairlineWalls(ink: Ink): WallMask | undefined {
+function hairlineWalls(ink: Linework): WallMask | undefined {
   const thick = solidWalls(ink, DARK_TONE);
   return thick && { ...thick, mask: opened(darkerThan(ink, 0.5), 3), thinnestPx: 3.5 };
 }
 
 /** Walls drawn as two lines, hatched or not: the narrow cells between lines are filled, and lone lines wiped away. */
-function outlinedWalls(ink: Ink): WallMask | undefined {
+function outlinedWalls(ink: Linework): WallMask | undefined {
   const lines = darkerThan(ink, 0.65);
   const linePx = widthAt(strokeWidths(lines), 0.5, () => 1);
   if (linePx > ink.planPx / 150) return undefined;
   const paper = inverse(lines);
-  const cells = blotsIn(paper);
-  const { blots, labels } = cells;
-  const depths = depthsIn(paper);
-  const deepest = new Float32Array(blots.length + 1);
-  const totalDepth = new Float64Array(blots.length + 1);
+  const cells = connectedComponents(paper);
+  const { components, labels } = cells;
+  const depths = distanceTransform(paper);
+  const deepest = new Float32Array(components.length + 1);
+  const totalDepth = new Float64Array(components.length + 1);
   for (let i = 0; i < labels.length; i++) {
     deepest[labels[i]] = Math.max(deepest[labels[i]], depths[i]);
     totalDepth[labels[i]] += depths[i];
   }
   const widestPx = WIDEST_OUTLINED_SHARE * ink.planPx;
   // A strip's mean depth is a quarter of its width. A long one stays a wall where it widens into a pier.
-  const isNarrow = ({ label, areaPx }: Blot): boolean =>
+  const isNarrow = ({ label, areaPx }: Component): boolean =>
     2 * deepest[label] < widestPx ||
     ((4 * totalDepth[label]) / areaPx < 0.5 * widestPx && deepest[label] < widestPx && areaPx > 3 * widestPx ** 2);
-  const filled = inverse(maskOfBlots(cells, (cell) => !isNarrow(cell)));
+  const filled = inverse(maskOfComponents(cells, (cell) => !isNarrow(cell)));
   if (countOf(filled) < 1.2 * countOf(lines)) return undefined;
   // Stairs and tiles fill in as well, but to patches much wider than a wall.
   const patches = opened(filled, 1.4 * widestPx);
@@ -224,7 +159,7 @@ function outlinedWalls(ink: Ink): WallMask | undefined {
 }
 
 /** Walls drawn as single lines, widened to a wall's usual thickness so that a wobbly stroke still holds a straight one. */
-function sketchedWalls(ink: Ink): WallMask | undefined {
+function sketchedWalls(ink: Linework): WallMask | undefined {
   const { planPx } = ink;
   const isRuledPaper = countOf(ink.marks) > 0.1 * areaOf(ink.extent);
   const penTone = toneBetween(ink, isRuledPaper ? 0.55 : 0.7);
@@ -235,28 +170,28 @@ function sketchedWalls(ink: Ink): WallMask | undefined {
   const long = longRunsIn(strokes, planPx / 40);
   const drawn = without(
     strokes,
-    dimensionsIn({ lines: strokes, long, writing: without(dark, grown(long, 3)), penPx, planPx }),
+    dimensionsIn({ lines: strokes, long, writing: without(dark, dilated(long, 3)), penPx, planPx }),
   );
-  const found = blotsIn(closed(without(drawn, swingsIn(drawn, penPx, planPx)), 3));
-  const longPx = new Uint32Array(found.blots.length + 1);
+  const found = connectedComponents(closed(without(drawn, swingsIn(drawn, penPx, planPx)), 3));
+  const longPx = new Uint32Array(found.components.length + 1);
   for (let i = 0; i < found.labels.length; i++) longPx[found.labels[i]] += long.data[i];
   // Handwriting is small, and is neither one stroke nor mostly long ones.
-  const isWall = (blot: Blot): boolean =>
-    longSideOf(blot) > planPx / 3 ||
-    (longSideOf(blot) > planPx / 25 && longPx[blot.label] > 0.55 * blot.areaPx) ||
-    (longSideOf(blot) > planPx / 14 &&
-      blot.areaPx < 1.3 * penPx * Math.hypot(blot.maxX - blot.minX, blot.maxY - blot.minY));
+  const isWall = (component: Component): boolean =>
+    longSideOf(component) > planPx / 3 ||
+    (longSideOf(component) > planPx / 25 && longPx[component.label] > 0.55 * component.areaPx) ||
+    (longSideOf(component) > planPx / 14 &&
+      component.areaPx < 1.3 * penPx * Math.hypot(component.maxX - component.minX, component.maxY - component.minY));
   const thinnestPx = planPx / 120;
   return {
-    mask: grown(maskOfBlots(found, isWall), thinnestPx, 'round'),
+    mask: dilated(maskOfComponents(found, isWall), thinnestPx, 'round'),
     thinnestPx,
     style: 'sketched',
-    marks: grown(drawn, 3),
+    marks: dilated(drawn, 3),
   };
 }
 
 /** The ways to read the ink, the most trusted first. */
-export const READINGS: readonly ((ink: Ink) => WallMask | undefined)[] = [
+export const WALL_DETECTORS: readonly ((ink: Linework) => WallMask | undefined)[] = [
   (ink) => solidWalls(ink, wallEdgeTone(ink)),
   outlinedWalls,
   (ink) => solidWalls(ink, PALE_TONE),
