@@ -53,7 +53,7 @@ test.each([
   ['POST /ai/redesign', { imageUrl: '/media/x', catalogIds: ['throne'] }, 'not in the catalogue'],
   [PUT, aDesign(), 'the one in the address'],
   [PUT, { ...design, name: 'x'.repeat(61) }, '1 to 60'],
-  [PUT, withRaw({ ...design, formatVersion: 2 }, 'roof', nested(500_000)), 'nested'],
+  [PUT, withRaw({ ...design, formatVersion: 99 }, 'roof', nested(500_000)), 'nested'],
   ['GET /designs?cursor=a&cursor=b', undefined, 'cursor'],
   ['GET /designs/%E0%A4%A', undefined, 'address'],
 ])('case %#, %s, is refused with its cause', async (route, body, cause) => {

@@ -116,7 +116,7 @@ describeApi('Designs', (scene) => {
 
   test('a design of a newer format is kept whole, and an older app cannot save over it', async () => {
     const design = aDesign();
-    const newer = { ...design, formatVersion: 2, roof: { pitch: 30 }, floors: [{ ...design.floors[0], lifts: [1] }] };
+    const newer = { ...design, formatVersion: 99, roof: { pitch: 30 }, floors: [{ ...design.floors[0], lifts: [1] }] };
     const saved = await scene.ann.save(newer);
     expect(await scene.ann.put({ ...design, version: 1 })).toMatchObject(refusal(400, 'newer_format'));
     expect(await fetched(design)).toEqual({ ...newer, ownerId: saved.ownerId, version: 1 });

@@ -51,11 +51,11 @@ describe('parseDesign', () => {
   test('what is optional is filled in, what is untidy is tidied, and what is unknown is dropped', () => {
     const { formatVersion, ceilingHeightMm, source, ...rest } = design;
     const sent = { ...rest, name: ' Flat ', copyOf: null, updatedAt: '2027-01-01T02:00:00+02:00', refused: 'no' };
-    expect(parseDesign(sent)).toEqual({ ...design, updatedAt: '2027-01-01T00:00:00.000Z' });
+    expect(parseDesign(sent)).toEqual({ ...design, formatVersion: 1, updatedAt: '2027-01-01T00:00:00.000Z' });
   });
 
   test('a newer format keeps its unknown fields, and asks for an update if it cannot be read', () => {
-    const newer = { ...withWall({ curveMm: 200 }), formatVersion: 2, roof: {} };
+    const newer = { ...withWall({ curveMm: 200 }), formatVersion: 99, roof: {} };
     expect([parseDesign(newer), isNewerFormat(newer), isNewerFormat(design)]).toEqual([newer, true, false]);
     expect(parseDesign({ ...newer, units: 'cubits' })).toEqual(naming('newer version'));
   });

@@ -52,6 +52,7 @@ export interface DesignRow extends Row {
   readonly deletedAt?: string;
   readonly thumbnail?: { readonly url: string; readonly version: number };
   readonly mediaUrls: readonly string[];
+  /** The most that it has ever held. */
   readonly proUsage: ProUsage;
   readonly recentSaves: readonly RecentSave[];
 }

@@ -1,9 +1,10 @@
 import type { DesignPage } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
 import {
-  copyRefusal,
   isRecord,
+  migrate,
   parseDesign,
+  peakProUsage,
   proRefusal,
   proUsageOf,
   requests,
@@ -62,12 +63,14 @@ export class DesignService {
     return designOf(JSON.parse(row.body), row);
   }
 
+  /** A design is stored and served in the format that it was saved in, so that an older app can go on editing it. */
   async save(caller: Caller, id: string, body: unknown, idempotencyKey?: string): Promise<Design> {
     let before = await this.rowFor(caller, id);
     const content = contentFrom(id, body);
     const json = JSON.stringify(content);
     const digest = idempotencyKey && digestOf(idempotencyKey, json);
     const version = content.version + 1;
+    const usage = proUsageOf(content);
 
     for (; ; before = await this.rowFor(caller, id)) {
       const recentSaves = before?.recentSaves ?? [];
@@ -89,7 +92,7 @@ export class DesignService {
         updatedAt: content.updatedAt,
         thumbnail: before?.thumbnail,
         mediaUrls: mediaUrlsIn(json),
-        proUsage: proUsageOf(content),
+        proUsage: before ? peakProUsage(before.proUsage, usage) : usage,
         recentSaves: digest ? remember(recentSaves, { digest, signInId: caller.signInId }) : recentSaves,
       };
       if (await swap(this.context.store.designs, before, row, json)) return designOf(content, row);
@@ -144,11 +147,7 @@ export class DesignService {
     const { store, now } = this.context;
     if (isPro(caller.user, now())) return;
     const source = !before && after.copyOf ? await store.designs.get(after.copyOf) : undefined;
-    throwIfRefused(
-      'pro_required',
-      source?.ownerId === caller.userId
-        ? copyRefusal(source.proUsage, after)
-        : proRefusal(before && JSON.parse(before.body), after),
-    );
+    const held = (source?.ownerId === caller.userId ? source : before)?.proUsage;
+    throwIfRefused('pro_required', proRefusal(before && migrate(JSON.parse(before.body)), migrate(after), held));
   }
 }

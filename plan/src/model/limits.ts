@@ -3,7 +3,7 @@ export interface Range {
   readonly max: number;
 }
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const WALL_LENGTH_MM: Range = { min: 100, max: 50_000 };
 export const WALL_THICKNESS_MM: Range = { min: 50, max: 500 };

@@ -1,5 +1,7 @@
-export { isNewerFormat, NEWER_FORMAT, parseDesign } from './design';
+export * from './content';
+export { formatRefusal, parseDesign } from './design';
 export { currentPasswordRule, emailRule, nameRule, passwordRule, promptRule } from './forms';
+export * from './migrations';
 export * from './pro';
 export { isRecord, type Reader, readWith } from './readers';
 export * as requests from './requests';

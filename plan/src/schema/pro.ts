@@ -1,5 +1,6 @@
+import { dequal } from 'dequal';
 import { catalogItem } from '../catalogue';
-import { type Design, type Refusal, refuse } from '../model';
+import { type Design, type Floor, type Refusal, refuse } from '../model';
 
 type WithFloors = Pick<Design, 'floors'>;
 
@@ -9,7 +10,7 @@ export interface ProUsage {
   readonly proItems: number;
 }
 
-const MORE_FLOORS = 'More than one floor needs Pro.';
+const FREE_USAGE: ProUsage = { floors: 1, proItems: 0 };
 
 function proItemCounts({ floors }: WithFloors): Map<string, number> {
   const counts = new Map<string, number>();
@@ -19,15 +20,15 @@ function proItemCounts({ floors }: WithFloors): Map<string, number> {
   return counts;
 }
 
-function isSameData(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
-  return Object.keys({ ...a, ...b }).every((key) => isSameData(Reflect.get(a, key), Reflect.get(b, key)));
-}
-
 export const proUsageOf = (design: WithFloors): ProUsage => ({
   floors: design.floors.length,
   proItems: [...proItemCounts(design).values()].reduce((sum, count) => sum + count, 0),
+});
+
+/** The most of each that any of them holds. */
+export const peakProUsage = (...usages: readonly ProUsage[]): ProUsage => ({
+  floors: Math.max(...usages.map(({ floors }) => floors)),
+  proItems: Math.max(...usages.map(({ proItems }) => proItems)),
 });
 
 export const proItemRefusal = (catalogId: string): Refusal | undefined => {
@@ -35,21 +36,25 @@ export const proItemRefusal = (catalogId: string): Refusal | undefined => {
   return item?.pro ? refuse(`${item.name} is a Pro item.`) : undefined;
 };
 
-/** Why a free user may not make this change. What a design already holds stays; `before` is absent for a new one. */
-export function proRefusal(before: WithFloors | undefined, after: WithFloors): Refusal | undefined {
-  const floors = before?.floors ?? [];
-  if (after.floors.length > Math.max(floors.length, 1)) return refuse(MORE_FLOORS);
-  if (!isSameData(floors.slice(1), after.floors.slice(1))) {
-    return refuse('Without Pro, only the first floor can be changed.');
-  }
-  const held = proItemCounts({ floors });
-  const added = [...proItemCounts(after)].find(([catalogId, count]) => count > (held.get(catalogId) ?? 0));
-  return added && proItemRefusal(added[0]);
+/** Removing an extra floor, or bringing one back, does not count as changing it. */
+function changesExtraFloors(before: readonly Floor[], after: readonly Floor[]): boolean {
+  const keptBefore = before.filter(({ id }) => after.some((floor) => floor.id === id));
+  const keptAfter = after.filter(({ id }) => before.some((floor) => floor.id === id));
+  return keptAfter.some(
+    (floor, index) => floor.id !== keptBefore[index].id || (floor !== after[0] && !dequal(floor, keptBefore[index])),
+  );
 }
 
-/** Why a free user may not store this duplicate or conflict copy. */
-export function copyRefusal(source: ProUsage, copy: WithFloors): Refusal | undefined {
-  const { floors, proItems } = proUsageOf(copy);
-  if (floors > source.floors) return refuse(MORE_FLOORS);
-  return proItems > source.proItems ? refuse('Adding Pro items needs Pro.') : undefined;
+/**
+ * Why a free user may not make this change; `before` is absent for a new design. `held` is the most that the design,
+ * or the source of a copy, has ever held. It may always hold that much again, so that undo works after a lapse.
+ */
+export function proRefusal(before: WithFloors | undefined, after: WithFloors, held = FREE_USAGE): Refusal | undefined {
+  const floors = before?.floors ?? [];
+  if (after.floors.length > Math.max(floors.length, held.floors)) return refuse('More than one floor needs Pro.');
+  if (changesExtraFloors(floors, after.floors)) return refuse('Without Pro, only the first floor can be changed.');
+  if (proUsageOf(after).proItems <= held.proItems) return undefined;
+  const counts = proItemCounts({ floors });
+  const added = [...proItemCounts(after)].find(([catalogId, count]) => count > (counts.get(catalogId) ?? 0));
+  return added && proItemRefusal(added[0]);
 }

@@ -3,10 +3,10 @@
 import { ValidationError } from 'yup';
 import { isWithin, type Outcome, type Range, refuse } from '../model';
 
-/** Gives a clean copy of a value from outside, or throws a Misfit. */
+/** Gives a clean copy of a value from outside, or throws a ReadError. */
 export type Reader<T> = (value: unknown) => T;
 
-/** Gathers its path on the way out, so that good input pays nothing for it. */
+/** Each reader that it passes adds to its path, so no path is built for good input. */
 export class ReadError {
   readonly path: (string | number)[] = [];
   constructor(

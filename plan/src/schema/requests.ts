@@ -1,9 +1,9 @@
 // What each call of the API takes.
 import { MAX_REDESIGN_ITEMS, PRODUCT_IDS, type Purchase, type RedesignRequest } from '../api';
 import { catalogItem } from '../catalogue';
-import { isoTime, mediaUrl, units, uuid, versionNumber } from './design';
 import { currentPasswordRule, emailRule, passwordRule, promptRule } from './forms';
 import { anyText, checked, listOf, oneOf, optional, orElse, recordOf, textLike, typedAs } from './readers';
+import { isoTime, mediaUrl, units, uuid, versionNumber } from './values';
 
 const email = typedAs(emailRule);
 const newPassword = typedAs(passwordRule);
