@@ -1,4 +1,5 @@
 export * from './box';
+export * from './doors';
 export * from './nearest';
 export * from './parts';
 export * from './point';

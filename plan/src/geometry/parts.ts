@@ -81,41 +81,6 @@ export function bodyOutline(frame: WallFrame, fromMm = 0, toMm = frame.lengthMm,
 export const openingOutline = (frame: WallFrame, opening: Opening, overhangMm = 0): Ring =>
   bodyOutline(frame, opening.offsetMm, opening.offsetMm + opening.widthMm, overhangMm);
 
-/** Where a door is hung, and the unit directions of its leaf when shut and when open at a right angle. */
-export interface DoorSwing {
-  readonly hinge: Point;
-  readonly shut: Point;
-  readonly open: Point;
-}
-
-export function doorSwing(
-  frame: WallFrame,
-  { offsetMm, widthMm, hinge = 'start', swing = 'right' }: Opening,
-): DoorSwing {
-  const back = { x: -frame.along.x, y: -frame.along.y };
-  return {
-    hinge: pointOnWall(frame, offsetMm + (hinge === 'end' ? widthMm : 0), faceLineMm(frame, swing)),
-    shut: hinge === 'end' ? back : frame.along,
-    open: swing === 'left' ? frame.left : leftOf(back),
-  };
-}
-
-/** From this width up, a door is a pair of leaves. */
-const DOUBLE_DOOR_MM = 1_200;
-
-export interface DoorLeaf extends DoorSwing {
-  readonly widthMm: number;
-}
-
-/** What swings in an opening: one leaf, or one from each jamb in a wide door, and none in a doorway or a window. */
-export function doorLeaves({ frame, opening }: { readonly frame: WallFrame; readonly opening: Opening }): DoorLeaf[] {
-  const { type, widthMm } = opening;
-  if (type !== 'door') return [];
-  if (widthMm < DOUBLE_DOOR_MM) return [{ ...doorSwing(frame, opening), widthMm }];
-  const ends: WallEnd[] = ['start', 'end'];
-  return ends.map((hinge) => ({ ...doorSwing(frame, { ...opening, hinge }), widthMm: widthMm / 2 }));
-}
-
 /** An item's footprint, clockwise from its back left corner. */
 export function itemOutline(item: PlacedItem): Ring {
   const across = directionAt(item.rotationDeg);

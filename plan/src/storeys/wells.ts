@@ -1,0 +1,48 @@
+import { advance, directionTo, distance, edgesOf, midpoint, type Ring, type Segment } from '../geometry';
+import { cutsOf, grow, type Layout, ROUNDING_MM, solidsWithout, spaceAt } from '../layout';
+import { fullHeightOf } from './ceilings';
+import { stretchesClearOf, stripBeside } from './spans';
+import type { Storey, Tread, Well } from './types';
+
+export const STAIR_HEADROOM_MM = 2_000;
+/** A wall this near to the edge of a well guards it. */
+const GUARDED_MM = 100;
+const SHORTEST_RAIL_MM = 60;
+
+function railsAlong({ from, to }: Segment, guards: readonly Ring[]): Segment[] {
+  const axis = { from, along: directionTo(from, to) };
+  const strip = stripBeside(axis, { fromMm: 0, toMm: distance(from, to) }, ROUNDING_MM, GUARDED_MM);
+  return stretchesClearOf(axis, strip, guards, SHORTEST_RAIL_MM).map(({ fromMm, toMm }) => ({
+    from: advance(from, axis.along, fromMm),
+    to: advance(from, axis.along, toMm),
+  }));
+}
+
+/** The wells that the staircases of one storey cut in the floor above it. */
+export function wellsOver(below: Storey, above: Layout): Well[] {
+  if (below.staircases.length === 0) return [];
+  const passages = cutsOf(above).filter(({ opening }) => opening.type !== 'window');
+  const walls = solidsWithout(above, passages);
+  const isTooLow = ({ front, back, heightMm }: Tread): boolean => {
+    const space = spaceAt(below.layout, midpoint(midpoint(front.from, front.to), midpoint(back.from, back.to)));
+    return fullHeightOf(below, space) - heightMm < STAIR_HEADROOM_MM;
+  };
+  return below.staircases.map((staircase) => {
+    const treads = staircase.treads.slice(staircase.treads.findIndex(isTooLow));
+    const outline = joined(treads);
+    const { from, to } = staircase.exit;
+    const way = stripBeside({ from, along: directionTo(from, to) }, { fromMm: 0, toMm: distance(from, to) }, 0, 10);
+    const rails = outline.flatMap(edgesOf).flatMap((edge) => railsAlong(edge, [...walls, way]));
+    return { staircase, treads, outline, rails };
+  });
+}
+
+/** Growing and shrinking closes the hairlines that rounding leaves between slanted treads. */
+const joined = (treads: readonly Tread[]): Ring[] =>
+  grow(
+    grow(
+      treads.map(({ outline }) => outline),
+      1,
+    ),
+    -1,
+  );
