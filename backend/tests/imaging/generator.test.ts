@@ -99,3 +99,21 @@ test('an aborted run hangs up on the generator', async () => {
   await expect(redesign({}, stop.signal)).rejects.toMatchObject({ name: 'AbortError' });
   await expect(hungUp).resolves.toEqual([]);
 });
+
+test('a user and password in the address are sent as Basic authentication, and never logged', async () => {
+  const guarded = startTestImaging(`http://artist:s3cret%40%2F100%@127.0.0.1:${server.address().port}`);
+  const job = { photo: await roomPhoto(), prompt: 'oak', catalogIds: [] };
+  let sent;
+  answer = (request, response) => {
+    sent = request.headers.authorization;
+    return paintAllGreen(request, response);
+  };
+  await guarded.redesign(job, new AbortController().signal);
+  expect(sent).toBe(`Basic ${btoa('artist:s3cret@/100%')}`);
+
+  answer = (_, response) => response.status(401).json({ detail: 'Incorrect username or password' });
+  await expect(guarded.redesign(job, new AbortController().signal)).rejects.toThrow(/couldn't make/);
+  expect(String(logged.mock.lastCall)).toMatch(/401/);
+  expect(String(logged.mock.calls)).not.toMatch(/s3cret/);
+  await guarded.close();
+});

@@ -1,5 +1,4 @@
 import cssColours from 'color-name';
-import { plainWords } from './words';
 
 /** Red, green and blue, from 0 to 255. */
 export type RgbColour = readonly number[];
@@ -67,23 +66,25 @@ const SHADES = new Map<string, (colour: RgbColour) => RgbColour>([
   ...['dark', 'deep'].map((word) => [word, (colour: RgbColour) => mixed(colour, BLACK, 0.45)] as const),
 ]);
 
-/** What follows these, up to the next clause, is the colour to get rid of or to leave alone. */
-const NOT_WANTED =
-  /\b(instead of|rather than|not|no|from|keep|keeping|leave|to (match|go with))\b.*?(?=\b(to|but|and|make|paint)\b|$)/g;
+/** Colour names that are first of all things or materials. Alone, they do not plainly ask for paint. */
+const THINGS =
+  /^(snow|linen|wheat|chocolate|tomato|orchid|seashell|thistle|honeydew|moccasin|peru|sand|rust|gold|silver)$/;
 
-/** The colour that a prompt asks for. Of several it is the last, as in "paint the white wall blue". */
-export function colourNamedIn(prompt: string): RgbColour | undefined {
-  const words = prompt.split(/[,.;!]/).flatMap((clause) => plainWords(clause).replace(NOT_WANTED, '').split(' '));
-  let named: RgbColour | undefined;
-  for (let i = 0; i < words.length; i++) {
-    const shade = SHADES.get(words[i - 1]);
-    const pair = SHADES.has(words[i]) ? undefined : COLOURS.get(`${words[i]}${words[i + 1]}`);
-    const colour = /^#[0-9a-f]{6}$/.test(words[i]) ? rgbOfHex(words[i]) : (pair ?? COLOURS.get(words[i]));
-    if (!colour) continue;
-    named = shade?.(colour) ?? colour;
-    if (pair) i++;
-    // In "sage green" the second word only says what kind of colour the first is.
-    if (Object.hasOwn(FAMILIES, words[i + 1])) i++;
-  }
-  return named;
+export interface ColourPhrase {
+  readonly colour: RgbColour;
+  readonly wordCount: number;
+  readonly mayBeThing: boolean;
+}
+
+/** The colour that these words start with, such as "pale duck egg blue". */
+export function leadingColour(words: readonly string[]): ColourPhrase | undefined {
+  const shade = SHADES.get(words[0]);
+  const [first, second] = shade ? words.slice(1) : words;
+  const pair = COLOURS.get(`${first}${second}`);
+  const colour = /^#[0-9a-f]{6}$/.test(first) ? rgbOfHex(first) : (pair ?? COLOURS.get(first));
+  if (!colour) return undefined;
+  const nameEnd = (shade ? 1 : 0) + (pair ? 2 : 1);
+  // In "sage green" the second word only says what kind of colour the first is.
+  const wordCount = nameEnd + +Object.hasOwn(FAMILIES, words[nameEnd]);
+  return { colour: shade?.(colour) ?? colour, wordCount, mayBeThing: wordCount === 1 && THINGS.test(first) };
 }

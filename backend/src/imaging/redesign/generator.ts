@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { CatalogItem } from '@planner/plan/catalogue';
 import type { Sharp } from 'sharp';
 import { imageOf, inColour, pixelsOf } from '../pixels';
@@ -49,9 +50,15 @@ async function requestFor({ photo, mask, prompt, items }: GeneratorJob): Promise
 }
 
 async function pictureFrom(url: string, job: GeneratorJob, signal: AbortSignal): Promise<Pixels> {
-  const response = await fetch(`${url.replace(/\/+$/, '')}/sdapi/v1/img2img`, {
+  // fetch refuses an address that holds a user and password, and quotes it in its error.
+  const { origin, pathname, username, password } = new URL(url);
+  const credentials = Buffer.from(unescape(`${username}:${password}`)).toString('base64');
+  const response = await fetch(`${origin}${pathname.replace(/\/+$/, '')}/sdapi/v1/img2img`, {
     method: 'POST',
-    headers: { 'content-type': 'application/json' },
+    headers: {
+      'content-type': 'application/json',
+      ...((username || password) && { authorization: `Basic ${credentials}` }),
+    },
     body: JSON.stringify(await requestFor(job)),
     redirect: 'error',
     signal,

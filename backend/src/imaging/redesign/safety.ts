@@ -14,7 +14,8 @@ const UNSAFE = anyOf([
 /** Decorators' terms that only look like the words above. */
 const HARMLESS = anyOf(
   [
-    'nude (tones?|colou?r\\w*|shades?|palette|pink|beige|paint|walls?)',
+    'nudes? ((painted|feature|accent|bedroom) )?(tones?|toned|colou?r\\w*|shades?|palette|pink|beige|paint|walls?|ceilings?|carpets?|curtains)',
+    '(walls?|ceilings?|floors?|carpets?|curtains|colou?r|shades? of) ((in|to|a|painted|light|pale|soft|warm|dark) )*nude',
     'naked (light ?)?(bulbs?|bricks?|wood|walls?|beams?|flames?)',
     '(ox ?blood|blood (red|orange))',
     'chimney breasts',
