@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const reactNative = require('eslint-plugin-react-native');
 const globals = require('globals');
 
 const forbid = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
@@ -37,5 +38,14 @@ module.exports = defineConfig([
     ),
   },
   { files: ['frontend/**'], rules: forbid(['@planner/backend*', '**/backend/**'], 'Share code through plan/.') },
+  {
+    files: ['frontend/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { 'react-native': reactNative },
+    rules: {
+      // Text outside a Text is an error on a phone, and passes unseen in a browser.
+      'react-native/no-raw-text': ['error', { skip: ['Txt', 'Pill', 'Invitation'] }],
+    },
+  },
   { files: ['backend/**'], rules: forbid(['@planner/frontend*', '**/frontend/**'], 'Share code through plan/.') },
 ]);

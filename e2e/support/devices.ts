@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
-import { type Clock, type DeviceStorage, Library, transportOver } from '../../frontend/services/sync';
+import { type Clock, type DeviceStorage, DesignLibrary, transportOver } from '../../frontend/services/sync';
 import { type Design, isRefusal, newId } from '@planner/plan/model';
 
 export type Send = (request: AxiosRequestConfig) => Promise<{ status: number; data: unknown }>;
@@ -55,7 +55,7 @@ export class ManualClock implements Clock {
 /** The app's real sync module and transport, with storage, network and time in a test's hands. */
 export class Device {
   readonly notices: string[] = [];
-  library!: Library;
+  library!: DesignLibrary;
   private kill = () => {};
 
   constructor(
@@ -100,13 +100,13 @@ export class Device {
       (...args: Args) =>
         isAlive ? call(...args) : new Promise<Result>(() => {});
     const { getAllKeys, getItem, setItem, removeItem } = this.storage;
-    this.library = new Library({
+    this.library = new DesignLibrary({
       userId: this.userId,
       storage: { getAllKeys, getItem, setItem: whileAlive(setItem), removeItem: whileAlive(removeItem) },
       transport: transportOver(whileAlive((request) => this.send(request))),
       clock: this.clock,
       newId: this.nextId,
-      tell: (message) => void this.notices.push(message),
+      notify: (message) => void this.notices.push(message),
     });
   }
 }

@@ -1,5 +1,5 @@
 import type { User } from '@planner/plan/api';
-import { EXPIRY_CHECK_MS, watchExpiry } from '@/services/billing/expiry';
+import { EXPIRY_CHECK_MS, watchExpiry } from '@/stores/proExpiry';
 import { localBilling, PURCHASE_DELAY_MS } from '@/services/billing/localBilling';
 import { fetchUser } from '@/services/billing/server';
 import { http } from '@/services/api/http';

@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RedesignView } from '@/components/redesign/RedesignView';
-import { useConnection } from '@/hooks/useIsOnline';
+import { useConnection } from '@/stores/connection';
 import { useAccount } from '@/stores/account';
 
 jest.mock('expo-image-picker', () => ({

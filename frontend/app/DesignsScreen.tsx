@@ -11,16 +11,16 @@ import { StartButtons } from '@/components/designs/StartButtons';
 import { SyncProblems } from '@/components/designs/SyncProblems';
 import { Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
-import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useAccount } from '@/stores/account';
 import { saveDesign, useDesignSummaries } from '@/stores/library';
-import type { Navigation } from './routes';
+import type { Navigation } from '@/config/routes';
 
 export function DesignsScreen(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const user = useAccount((account) => account.user);
   const summaries = useDesignSummaries();
-  const isOnItsSide = useIsOnItsSide();
+  const isLandscape = useIsLandscape();
   const [isStarting, setStarting] = useState(false);
   const [menuId, setMenuId] = useState<string>();
   const open = useCallback((designId: string) => navigation.navigate('Editor', { designId }), [navigation]);
@@ -44,8 +44,8 @@ export function DesignsScreen(): ReactElement | null {
 
   const inMenu = summaries.find(({ id }) => id === menuId);
   const header = (
-    <View style={[styles.header, isOnItsSide && styles.low]}>
-      <View style={isOnItsSide ? styles.beside : styles.above}>
+    <View style={[styles.header, isLandscape && styles.low]}>
+      <View style={isLandscape ? styles.beside : styles.above}>
         <Txt kind="display" role="heading">
           Designs
         </Txt>

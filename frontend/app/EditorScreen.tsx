@@ -29,7 +29,7 @@ import { notify } from '@/services/device/notices';
 import { useIsPro } from '@/stores/account';
 import { createEditor, adoptDesign, saveUnits } from '@/editor/store';
 import { currentDesign, saveDesign, useDesign } from '@/stores/library';
-import type { Navigation, ScreenProps } from './routes';
+import type { Navigation, ScreenProps } from '@/config/routes';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
   const { design, error } = useDesign(route.params.designId);

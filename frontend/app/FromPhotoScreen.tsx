@@ -11,16 +11,16 @@ import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RunProgress } from '@/components/photo/RunProgress';
 import { UnsavedOffer } from '@/components/photo/UnsavedOffer';
 import { Button, Page, Txt } from '@/components/ui';
-import { type RunStage, useAiRun } from '@/hooks/useAiRun';
+import { useAiRun } from '@/hooks/useAiRun';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { tracePlan, type Upload, uploadPhoto } from '@/services/api/ai';
+import { tracePlan, type RunStage, type Upload, uploadPhoto } from '@/services/api/ai';
 import { type Framing, turnedClockwise, WHOLE_PHOTO } from '@/services/photos/framing';
 import { notify } from '@/services/device/notices';
 import type { Photo } from '@/services/photos/pickPhoto';
 import { keepDraft, startByHand } from '@/stores/planImport';
 import { useAccount } from '@/stores/account';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/config/routes';
 
 /** A photo as it is framed, and its upload once there is one. A retry uses that again. */
 interface Choice {

@@ -9,18 +9,18 @@ import { DeleteButton } from '@/components/redesign/DeleteButton';
 import { captionOf, RedesignView } from '@/components/redesign/RedesignView';
 import { Button, Card, Page, PrivateImage, Tappable, Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useServerData } from '@/hooks/useServerData';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDay } from '@/services/device/dates';
 import { galleryPath, sendWaitingDesigns } from '@/stores/gallery';
 import { useDesignSummaries } from '@/stores/library';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/config/routes';
 
 export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>): ReactElement {
   const { designId } = route.params;
   const isOnline = useIsOnline();
   const name = useDesignSummaries().find(({ id }) => id === designId)?.name;
-  const { body, failure, reload } = useAnswer<{ redesigns: Redesign[] }>(galleryPath(designId), sendWaitingDesigns);
+  const { body, failure, reload } = useServerData<{ redesigns: Redesign[] }>(galleryPath(designId), sendWaitingDesigns);
   const [openId, setOpenId] = useState<string>();
   const opened = body?.redesigns.find(({ id }) => id === openId);
   const close = (): void => setOpenId(undefined);

@@ -9,7 +9,7 @@ import { HomeTabs } from './HomeTabs';
 import { NewPasswordScreen } from './NewPasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
 import { RedesignScreen } from './RedesignScreen';
-import type { Routes } from './routes';
+import type { Routes } from '@/config/routes';
 import { SignInScreen } from './SignInScreen';
 import { ViewerScreen } from './ViewerScreen';
 

@@ -6,7 +6,7 @@ import { SubscriptionCard } from '@/components/pro/SubscriptionCard';
 import { Callout, Page } from '@/components/ui';
 import { notify } from '@/services/device/notices';
 import { useAccount } from '@/stores/account';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/config/routes';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement | null {
   const user = useAccount((account) => account.user);

@@ -19,7 +19,7 @@ import type { Stroke } from '@/components/redesign/strokes';
 import { RedesignForm } from '@/components/redesign/RedesignForm';
 import { Button, Callout, Page, Txt } from '@/components/ui';
 import { useAiRun } from '@/hooks/useAiRun';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useServerData } from '@/hooks/useServerData';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { sendWaitingDesigns } from '@/stores/gallery';
@@ -30,7 +30,7 @@ import { pngOf } from '@/services/device/svgPicture';
 import { askedFor, NO_CHOICE } from '@/services/photos/redesignChoice';
 import { useAccount } from '@/stores/account';
 import { useDesignSummaries } from '@/stores/library';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/config/routes';
 
 /** The latest picture stays at hand until there is another. */
 interface Result {
@@ -42,7 +42,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   const user = useAccount((account) => account.user);
   const isOnline = useIsOnline();
   const summaries = useDesignSummaries();
-  const { body: server } = useAnswer<{ redesigner: keyof typeof REDESIGNERS }>('/ai');
+  const { body: server } = useServerData<{ redesigner: keyof typeof REDESIGNERS }>('/ai');
   const unsaved = useUnsaved<Redesign>('redesign');
   const { checkAllowance, ...run } = useAiRun();
   const [session, setSession] = useState<RedesignSession>();

@@ -4,7 +4,7 @@ import { Button, Page, Txt } from '@/components/ui';
 import { Walkthrough } from '@/components/viewer/Walkthrough';
 import { useDesign } from '@/stores/library';
 import type { ScreenSize } from '@/viewer/view';
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/config/routes';
 
 const NO_GRAPHICS = "3D isn't available: this device or browser could not start its graphics. Your plan is unharmed.";
 const NO_FLOOR = 'This floor is no longer in the design.';

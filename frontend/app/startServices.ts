@@ -1,17 +1,17 @@
 import { newId } from '@planner/plan/model';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
-import { useConnection, watchConnection } from '@/hooks/useIsOnline';
+import { useConnection, watchConnection } from '@/stores/connection';
 import { SESSION_KEY, useAccount } from '@/stores/account';
 import { currentLibrary, useLibrary } from '@/stores/library';
 import { offerProOnce } from '@/stores/paywall';
 import { followResetLink } from '@/stores/resetLink';
-import { watchEntitlement } from '@/services/billing';
+import { watchEntitlement } from '@/stores/billing';
 import { bearer, http } from '@/services/api/http';
 import { notify } from '@/services/device/notices';
 import { takeOpeningLink } from '@/services/device/openingLink';
 import { onWriteByOtherTab } from '@/services/device/otherTabs';
-import { type Clock, Library, transportOver } from '@/services/sync';
+import { type Clock, DesignLibrary, transportOver } from '@/services/sync';
 
 const clock: Clock = {
   nowMs: () => Date.now(),
@@ -35,7 +35,7 @@ function openLibrary(userId?: string, token?: string): void {
     http.request({ ...request, headers: { ...request.headers, ...bearer(token) } }),
   );
   const library = userId
-    ? new Library({ userId, storage: AsyncStorage, transport, clock, newId, tell: notify, offerPro: offerProOnce })
+    ? new DesignLibrary({ userId, storage: AsyncStorage, transport, clock, newId, notify, offerPro: offerProOnce })
     : undefined;
   library?.setConnected(useConnection.getState().isOnline);
   useLibrary.setState({ library });

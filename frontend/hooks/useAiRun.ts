@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { Navigation } from '@/app/routes';
-import { ALLOWANCE_SPENT, hasRunsLeft, NoReply } from '@/services/api/ai';
+import type { Navigation } from '@/config/routes';
+import { ALLOWANCE_SPENT, hasRunsLeft, NoReply, type RunStage } from '@/services/api/ai';
 import { messageOf, serverErrorOf } from '@/services/api/http';
 import { useAccount } from '@/stores/account';
 import { type Task, useTask } from './useTask';
-
-/** The share that has been uploaded, or that the server is now at work. */
-export type RunStage = number | 'working';
 
 type Work = (report: (stage: RunStage) => void) => Promise<unknown>;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Navigation } from '@/app/routes';
+import type { Navigation } from '@/config/routes';
 import { usePaywall } from '@/stores/paywall';
 
 /** Opens the Paywall when sync asks for it. It belongs in a screen that stays mounted while someone is signed in. */

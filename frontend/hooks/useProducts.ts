@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { billing, type Product } from '@/services/billing';
+import type { Product } from '@/services/billing';
+import { billing } from '@/stores/billing';
 import { messageOf } from '@/services/api/http';
 import { useIsOnline } from './useIsOnline';
 

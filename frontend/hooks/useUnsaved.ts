@@ -2,13 +2,13 @@ import type { Unsaved } from '@planner/plan/api';
 import { useEffect } from 'react';
 import { sendWaitingDesigns } from '@/stores/gallery';
 import { useAccount } from '@/stores/account';
-import { useAnswer } from './useAnswer';
+import { useServerData } from './useServerData';
 
 const POLL_MS = 2_000;
 
 /** The latest result that was counted but never saved. A run that is still under way is followed to its end. */
 export function useUnsaved<Result>(kind: 'plan-import' | 'redesign'): Partial<Unsaved<Result>> & { reload(): void } {
-  const { body, failure, reload } = useAnswer<Unsaved<Result>>(`/ai/${kind}/unsaved`, sendWaitingDesigns);
+  const { body, failure, reload } = useServerData<Unsaved<Result>>(`/ai/${kind}/unsaved`, sendWaitingDesigns);
   const refreshCount = useAccount((account) => account.refresh);
   useEffect(() => {
     if (!body?.isRunning) return undefined;

@@ -1,7 +1,6 @@
 import type { Redesign, RedesignRequest } from '@planner/plan/api';
 import { newId } from '@planner/plan/model';
-import type { RunStage } from '@/hooks/useAiRun';
-import { redesignPhoto, uploadPhoto } from '@/services/api/ai';
+import { redesignPhoto, type RunStage, uploadPhoto } from '@/services/api/ai';
 import { WHOLE_PHOTO } from '@/services/photos/framing';
 import { uploadPicture } from '@/services/api/media';
 import type { Photo } from '@/services/photos/pickPhoto';

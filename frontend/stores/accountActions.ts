@@ -18,7 +18,7 @@ const onlyStatus = (expected: number): { validateStatus: (status: number) => boo
   validateStatus: (status) => status === expected,
 });
 
-export async function enter(way: 'login' | 'register', credentials: Credentials): Promise<void> {
+export async function signIn(way: 'login' | 'register', credentials: Credentials): Promise<void> {
   const { data } = await http.post<unknown>(`/auth/${way}`, credentials);
   await useAccount.getState().begin(data);
 }

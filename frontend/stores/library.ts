@@ -3,13 +3,13 @@ import { type Design, isRefusal } from '@planner/plan/model';
 import { isNewerFormat } from '@planner/plan/schema';
 import { createContext, useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { DESIGN_GONE, type Library, type SaveState } from '@/services/sync';
+import { DESIGN_GONE, type DesignLibrary, type SaveState } from '@/services/sync';
+import { useConnection } from './connection';
 
 /** The signed-in account's library, set by `startServices`. */
-export const useLibrary = create<{ readonly library?: Library }>(() => ({}));
+export const useLibrary = create<{ readonly library?: DesignLibrary }>(() => ({}));
 
-export const currentLibrary = (): Library | undefined => useLibrary.getState().library;
+export const currentLibrary = (): DesignLibrary | undefined => useLibrary.getState().library;
 export const currentDesign = (id: string): Design | undefined => currentLibrary()?.design(id);
 
 /** Derive `design` from the latest one and leave its `updatedAt` alone: that is how a stale edit is noticed. */
@@ -19,7 +19,7 @@ export const saveDesign = (design: Design): void => void currentLibrary()?.save(
 export const FollowsLibrary = createContext(true);
 
 /** `read` must give the same value until the library changes. */
-export function useFromLibrary<T>(read: (library: Library) => T): T | undefined {
+export function useFromLibrary<T>(read: (library: DesignLibrary) => T): T | undefined {
   const { library } = useLibrary();
   const followed = useContext(FollowsLibrary) ? library : undefined;
   const subscribe = useCallback(
@@ -45,7 +45,7 @@ export interface OpenDesign {
 export function useDesign(id: string): OpenDesign {
   const { library } = useLibrary();
   const design = useFromLibrary((from) => from.design(id));
-  const isOnline = useIsOnline();
+  const { isOnline } = useConnection();
   const [opened, setOpened] = useState<{ id: string; refusal?: string }>();
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { object } from 'yup';
 import { Button, Callout, Segmented } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { enter } from '@/stores/accountActions';
+import { signIn } from '@/stores/accountActions';
 import { EmailField, PasswordField } from './fields';
 
 const WAYS = [
@@ -24,7 +24,7 @@ interface Props {
 
 export function CredentialsForm({ email, onForgot }: Props): ReactElement {
   const [way, setWay] = useState<'login' | 'register'>('login');
-  const form = useForm({ email, password: '' }, RULES[way], (credentials) => enter(way, credentials));
+  const form = useForm({ email, password: '' }, RULES[way], (credentials) => signIn(way, credentials));
   const password = useRef<TextInput>(null);
   const isNew = way === 'register';
   return (

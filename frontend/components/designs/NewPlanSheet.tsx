@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Field, Sheet } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { useForm } from '@/hooks/useForm';
-import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { newPlanRules, readCeilingHeight } from '@/components/designs/newPlanRules';
 import { UnitsChoice } from './UnitsChoice';
 
@@ -31,11 +31,11 @@ export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): Reac
     },
   );
   const { units } = form.values;
-  const isOnItsSide = useIsOnItsSide();
-  const share = isOnItsSide && styles.share;
+  const isLandscape = useIsLandscape();
+  const share = isLandscape && styles.share;
   return (
     <Sheet title="New plan" onClose={onClose}>
-      <View style={[styles.fields, isOnItsSide && styles.beside]}>
+      <View style={[styles.fields, isLandscape && styles.beside]}>
         <View style={share}>
           <Field {...form.field('name')} label="Name" onSubmitEditing={form.submit} />
         </View>
@@ -43,7 +43,6 @@ export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): Reac
           <UnitsChoice label="Units" value={units} onChange={(chosen) => form.set({ units: chosen })} />
         </View>
         <View style={share}>
-          {' '}
           <Field
             {...form.field('ceiling')}
             label="Ceiling height"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
-import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { currentLibrary, useFromLibrary } from '@/stores/library';
 
@@ -21,7 +21,7 @@ const WORDS = {
 
 export function NoDesigns({ onSample }: { onSample: () => void }): ReactElement {
   const palette = usePalette();
-  const isOnItsSide = useIsOnItsSide();
+  const isLandscape = useIsLandscape();
   const state = useFromLibrary((library) => library.listState()) ?? 'loading';
   if (state === 'loading') {
     return <ActivityIndicator aria-label="Loading your designs" color={palette.blue} style={styles.block} />;
@@ -29,7 +29,7 @@ export function NoDesigns({ onSample }: { onSample: () => void }): ReactElement 
   const { icon, title, advice } = WORDS[state];
   return (
     <View style={styles.block}>
-      {!isOnItsSide && (
+      {!isLandscape && (
         <View style={[styles.disc, { backgroundColor: palette.blueTint }]}>
           <Icon name={icon} color="blueInk" sizePt={36} />
         </View>

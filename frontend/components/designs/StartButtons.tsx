@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { NEEDS_CONNECTION } from '@/services/api/http';
 
@@ -41,7 +41,7 @@ interface TileProps {
 
 function Tile({ label, icon, isMain, ...rest }: TileProps): ReactElement {
   const palette = usePalette();
-  const isOnItsSide = useIsOnItsSide();
+  const isLandscape = useIsLandscape();
   const ink = rest.disabled ? 'disabledInk' : isMain ? 'white' : 'ink';
   return (
     <Tappable
@@ -49,7 +49,7 @@ function Tile({ label, icon, isMain, ...rest }: TileProps): ReactElement {
       {...rest}
       style={[
         styles.tile,
-        isOnItsSide ? styles.low : styles.tall,
+        isLandscape ? styles.low : styles.tall,
         { backgroundColor: isMain ? palette.blueFill : palette.card },
       ]}
     >

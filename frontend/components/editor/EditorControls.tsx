@@ -8,7 +8,7 @@ import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { formOf } from '@/editor/forms';
 import { floorIn } from '@/editor/state';
 import { type CoveredEdges, reveal } from '@/editor/viewport';
-import { useIsOnItsSide } from '@/hooks/useIsOnItsSide';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { readOnlyReason, zoomToFit } from '@/editor/store';
 import { useSaveState } from '@/stores/library';
@@ -52,7 +52,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   }));
   const saveProblem = useSaveState(designId).reason;
   const isWide = width > height * WIDE_SHARE;
-  const isOnItsSide = useIsOnItsSide();
+  const isLandscape = useIsLandscape();
 
   const cover = useViewport((state) => state.cover);
   const extent = form && JSON.stringify(form.extent);
@@ -75,9 +75,9 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
     };
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
-  const isAside = form ? isWide : isOnItsSide;
+  const isAside = form ? isWide : isLandscape;
   const isShort = height < SHORT_PT;
-  const notesApart = form !== undefined && isAside && isOnItsSide && isTyping;
+  const notesApart = form !== undefined && isAside && isLandscape && isTyping;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
       <View style={styles.open}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Bar } from 'react-native-progress';
 import { Card, Txt } from '@/components/ui';
-import type { RunStage } from '@/hooks/useAiRun';
+import type { RunStage } from '@/services/api/ai';
 import { usePalette } from '@/hooks/usePalette';
 
 interface Props {

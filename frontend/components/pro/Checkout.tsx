@@ -6,7 +6,7 @@ import { GAP } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useProducts } from '@/hooks/useProducts';
 import { useTask } from '@/hooks/useTask';
-import { billing, restorePro } from '@/services/billing';
+import { billing, restorePro } from '@/stores/billing';
 import { ProductChoice } from './ProductChoice';
 import { TestPurchaseSheet } from './TestPurchaseSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, Callout } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
-import { endTestPurchase } from '@/services/billing';
+import { endTestPurchase } from '@/stores/billing';
 
 export function EndTestPurchase(): ReactElement {
   const { running, failure, run } = useTask<'end'>();

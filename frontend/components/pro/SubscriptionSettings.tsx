@@ -2,7 +2,7 @@ import type { User } from '@planner/plan/api';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import type { Navigation } from '@/app/routes';
+import type { Navigation } from '@/config/routes';
 import { Button } from '@/components/ui';
 import { SubscriptionCard } from './SubscriptionCard';
 

@@ -4,7 +4,7 @@ import { proItemRefusal } from '@planner/plan/schema';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Navigation } from '@/app/routes';
+import type { Navigation } from '@/config/routes';
 import { Icon, ProBadge, Segmented, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';

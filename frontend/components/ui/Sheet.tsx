@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
@@ -74,6 +74,7 @@ export function Sheet({ title, onClose, keepsText, children }: Props): ReactElem
           <Button label="Discard" look="destructive" compact onPress={close} />
         </Callout>
       )}
+      {/* On Android, only the library's own ScrollView scrolls inside its sheet. */}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={{ maxHeight: height * 0.88 - 90 }}

@@ -40,6 +40,9 @@ export const tracePlan = (imageUrl: string): Promise<TracedPlan> =>
 export const redesignPhoto = (request: RedesignRequest, key: string): Promise<Redesign> =>
   run<Redesign>('/ai/redesign', request, key, 'resultUrl');
 
+/** The share that has been uploaded, or that the server is now at work. */
+export type RunStage = number | 'working';
+
 export interface Upload extends Size {
   readonly imageUrl: string;
 }

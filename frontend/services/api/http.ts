@@ -11,6 +11,8 @@ export const http = createAxios({ baseURL: API_URL, timeout: TIME_LIMIT_MS });
 export const bearer = (token?: string): { Authorization?: string } =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
+export const currentAuthorization = (): string => String(http.defaults.headers.common.Authorization ?? '');
+
 let onTokenRefused = (): void => undefined;
 
 export function sendAs(token: string | undefined, onRefused: () => void): void {
@@ -20,7 +22,7 @@ export function sendAs(token: string | undefined, onRefused: () => void): void {
 
 function watchForDeadToken(response: AxiosResponse): AxiosResponse {
   const sent = response.config.headers.Authorization;
-  const isCurrentToken = Boolean(sent) && sent === http.defaults.headers.common.Authorization;
+  const isCurrentToken = Boolean(sent) && sent === currentAuthorization();
   if (isCurrentToken && errorIn(response.data)?.code === 'unauthorized') onTokenRefused();
   return response;
 }

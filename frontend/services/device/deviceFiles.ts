@@ -2,9 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { API_URL } from '@/config/apiUrl';
-import { useAccount } from '@/stores/account';
 import { UNREACHABLE } from '@/services/api/failures';
-import { bearer } from '@/services/api/http';
+import { currentAuthorization } from '@/services/api/http';
 import { withPermission } from './permissions';
 
 export interface LocalFile {
@@ -17,7 +16,7 @@ export const bytesOf = (uri: string): Promise<Uint8Array> => new File(uri).bytes
 
 /** Copies the picture at a `/media` path to this device. Resolves to its address here. */
 export async function downloadPicture(url: string, name: string): Promise<string> {
-  const options = { headers: bearer(useAccount.getState().token) as Record<string, string>, idempotent: true };
+  const options = { headers: { Authorization: currentAuthorization() }, idempotent: true };
   const file = await File.downloadFileAsync(API_URL + url, new File(Paths.cache, name), options).catch(() => {
     throw new Error(UNREACHABLE);
   });

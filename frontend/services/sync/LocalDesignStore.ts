@@ -1,8 +1,8 @@
 import type { Design } from '@planner/plan/model';
 import { conflictCopyOf } from './copies';
 import { hasDesign, unsent } from './entries';
-import { designPrefix, unreadablePrefix } from './keys';
-import { isEntry, parsedOrNothing } from './shape';
+import { designPrefix, unreadablePrefix } from './storageKeys';
+import { isEntry, parsedOrNothing } from './guards';
 import type { StoredEntry, SyncDependencies } from './types';
 
 /** A browser stores 5 MB and Android 6 MB. The rest is left for offline work. */
@@ -26,11 +26,11 @@ export class LocalDesignStore {
   private isClosed = false;
 
   constructor(
-    private readonly surroundings: SyncDependencies,
+    private readonly dependencies: SyncDependencies,
     private readonly canEvict: (entry: StoredEntry) => boolean,
     private readonly onChange: () => void,
   ) {
-    this.prefix = designPrefix(surroundings.userId);
+    this.prefix = designPrefix(dependencies.userId);
   }
 
   /** As last read or changed. */
@@ -56,22 +56,22 @@ export class LocalDesignStore {
 
   /** Reads every record again, and stores what could not be stored before. */
   reload(): Promise<void> {
-    return this.inTurn(async () => {
-      const keys = await this.surroundings.storage.getAllKeys().catch(() => []);
+    return this.enqueue(async () => {
+      const keys = await this.dependencies.storage.getAllKeys().catch(() => []);
       const storedIds = keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
       for (const id of new Set([...storedIds, ...this.entries.keys()])) await this.read(id);
     });
   }
 
   retryWrites(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       for (const id of [...this.unwrittenIds]) await this.write(id);
     });
   }
 
   /** Resolves to the entry as it is afterwards. */
   change(id: string, decide: (stored?: StoredEntry) => Change = () => undefined): Promise<StoredEntry | undefined> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       await this.read(id);
       const change = decide(this.entries.get(id));
       if (change === undefined) return this.entries.get(id);
@@ -85,7 +85,7 @@ export class LocalDesignStore {
 
   /** Removes the oldest designs that the server has, until the rest take no more than this. */
   shrinkTo(budgetChars: number): Promise<void> {
-    return this.inTurn(() => this.evict(budgetChars));
+    return this.enqueue(() => this.evict(budgetChars));
   }
 
   /** After this nothing is written, so a late answer cannot bring back what a deleted account had. */
@@ -95,7 +95,7 @@ export class LocalDesignStore {
     await lastWrites;
   }
 
-  private inTurn<T>(task: () => Promise<T>): Promise<T | undefined> {
+  private enqueue<T>(task: () => Promise<T>): Promise<T | undefined> {
     if (this.isClosed) return Promise.resolve(undefined);
     const result = this.queue.then(task).finally(this.onChange);
     this.queue = result.catch(() => undefined);
@@ -104,7 +104,7 @@ export class LocalDesignStore {
 
   /** Nothing if the record is as it was last seen. A damaged one is set aside, and then counts as absent. */
   private async readIfChanged(id: string): Promise<{ text?: string; entry?: StoredEntry } | undefined> {
-    const { storage, userId, newId, tell } = this.surroundings;
+    const { storage, userId, newId, notify } = this.dependencies;
     const text = (await storage.getItem(this.prefix + id)) ?? undefined;
     if (text === this.storedTexts.get(id)) return undefined;
     if (text === undefined) return {};
@@ -112,7 +112,7 @@ export class LocalDesignStore {
     if (isEntry(entry) && entry.id === id) return { text, entry };
     await storage.setItem(`${unreadablePrefix(userId)}${id}/${newId()}`, text);
     await storage.removeItem(this.prefix + id);
-    tell('A design on this device was damaged and has been set aside. Its last synced version is unharmed.');
+    notify('A design on this device was damaged and has been set aside. Its last synced version is unharmed.');
     return {};
   }
 
@@ -126,7 +126,7 @@ export class LocalDesignStore {
   }
 
   private async write(id: string): Promise<void> {
-    const { storage, tell } = this.surroundings;
+    const { storage, notify } = this.dependencies;
     const entry = this.entries.get(id);
     const text = entry && JSON.stringify(entry);
     const hadFailed = this.unwrittenIds.has(id);
@@ -138,7 +138,7 @@ export class LocalDesignStore {
       setOrDelete(this.storedTexts, id, text);
       this.unwrittenIds.delete(id);
     } catch {
-      if (!hadFailed && entry?.changeId) tell(WRITE_FAILURE);
+      if (!hadFailed && entry?.changeId) notify(WRITE_FAILURE);
       this.unwrittenIds.add(id);
     }
   }
@@ -152,7 +152,7 @@ export class LocalDesignStore {
   private async addIfAbsent(copy: Design): Promise<void> {
     await this.read(copy.id);
     if (this.entries.has(copy.id)) return;
-    this.entries.set(copy.id, unsent(copy, this.surroundings.newId()));
+    this.entries.set(copy.id, unsent(copy, this.dependencies.newId()));
     await this.write(copy.id);
   }
 
@@ -172,7 +172,7 @@ export class LocalDesignStore {
       await this.read(id);
       const entry = this.entries.get(id);
       if (!entry || !this.canEvict(entry) || this.unwrittenIds.has(id)) continue;
-      await this.surroundings.storage.removeItem(this.prefix + id);
+      await this.dependencies.storage.removeItem(this.prefix + id);
       totalChars -= sizeOf(entry);
       this.entries.delete(id);
       this.storedTexts.delete(id);

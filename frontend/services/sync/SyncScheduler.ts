@@ -49,7 +49,7 @@ export class SyncScheduler {
 
   private async round(): Promise<void> {
     if (this.isStopped) return;
-    const { shelf, listing } = this.context;
+    const { store, listing } = this.context;
     const isPulling = this.wantsPull;
     this.wantsPull = false;
     this.cancelTimer?.();
@@ -66,8 +66,8 @@ export class SyncScheduler {
     };
 
     try {
-      await shelf.retryWrites();
-      if (isPulling) await shelf.reload();
+      await store.retryWrites();
+      if (isPulling) await store.reload();
       // A parked design is tried again at each pull, as what refused it (a lapsed subscription) may have changed.
       await forEach(this.waitingIds(isPulling), push);
       if (isPulling && !this.isStopped) {
@@ -86,7 +86,7 @@ export class SyncScheduler {
 
   private finish(failure?: SyncFailure): void {
     this.failure = failure;
-    const needsRetry = failure !== undefined || this.context.shelf.hasUnwritten;
+    const needsRetry = failure !== undefined || this.context.store.hasUnwritten;
     this.failuresInARow = needsRetry ? this.failuresInARow + 1 : 0;
     if (failure?.kind !== 'signedOut' && !this.cancelTimer && (needsRetry || this.waitingIds(false).length > 0)) {
       const doublings = Math.max(this.failuresInARow - 1, 0);
@@ -96,7 +96,7 @@ export class SyncScheduler {
   }
 
   private waitingIds(withParked: boolean): string[] {
-    return this.context.shelf
+    return this.context.store
       .all()
       .filter(({ changeId, refusal }) => changeId && (withParked || !refusal))
       .map(({ id }) => id);

@@ -1,8 +1,8 @@
-import type { Listing } from './listing';
+import type { SummaryCache } from './SummaryCache';
 import type { LocalDesignStore } from './LocalDesignStore';
 import type { SyncDependencies } from './types';
 
 export interface SyncContext extends SyncDependencies {
-  readonly shelf: LocalDesignStore;
-  readonly listing: Listing;
+  readonly store: LocalDesignStore;
+  readonly listing: SummaryCache;
 }

@@ -1,6 +1,6 @@
 export { copyOf } from './copies';
-export { eraseAccount } from './keys';
-export { DESIGN_GONE, Library } from './library';
-export { parsedOrNothing } from './shape';
+export { eraseAccount } from './storageKeys';
+export { DESIGN_GONE, DesignLibrary } from './DesignLibrary';
+export { parsedOrNothing } from './guards';
 export { transportOver } from './transport';
 export type { Clock, DeviceStorage, SaveState, Transport } from './types';

@@ -2,13 +2,13 @@ import type { DesignSummary } from '@planner/plan/api';
 import { isNewerFormat } from '@planner/plan/schema';
 import type { SyncContext } from './context';
 import { hasDesign, synced, unsent } from './entries';
-import { newestFirst } from './listing';
+import { newestFirst } from './SummaryCache';
 
 /** These are fetched before they are asked for, so that they open with no signal, unless they do not fit. */
 const KEPT_AHEAD = 12;
 
 /** Learns what the server has. Resolves to the designs that this device should fetch. */
-export async function pullListing({ transport, listing, shelf }: SyncContext): Promise<string[]> {
+export async function pullListing({ transport, listing, store }: SyncContext): Promise<string[]> {
   const listed = new Map<string, DesignSummary>();
   let after: string | undefined;
   do {
@@ -20,24 +20,24 @@ export async function pullListing({ transport, listing, shelf }: SyncContext): P
   listing.replace(live);
 
   const staleIds: string[] = [];
-  for (const { id, version, design, changeId } of shelf.all()) {
+  for (const { id, version, design, changeId } of store.all()) {
     if (changeId) continue;
     const summary = listed.get(id);
-    if (summary?.deletedAt) await shelf.change(id, (stored) => (stored?.changeId ? undefined : null));
+    if (summary?.deletedAt) await store.change(id, (stored) => (stored?.changeId ? undefined : null));
     else if (summary?.version !== version || summary.updatedAt !== design?.updatedAt) staleIds.push(id);
   }
   const missingIds = live
     .slice(0, KEPT_AHEAD)
-    .flatMap(({ id }) => (shelf.peek(id) || shelf.wasEvicted(id) ? [] : [id]));
+    .flatMap(({ id }) => (store.peek(id) || store.wasEvicted(id) ? [] : [id]));
   return [...staleIds, ...missingIds];
 }
 
 /** Brings one design up to date, unless it has changes of its own. */
-export async function pullDesign({ transport, shelf, listing, newId }: SyncContext, id: string): Promise<void> {
-  const before = await shelf.change(id);
+export async function pullDesign({ transport, store, listing, newId }: SyncContext, id: string): Promise<void> {
+  const before = await store.change(id);
   if (before?.changeId) return;
   const theirs = await transport.fetch(id);
-  await shelf.change(id, (stored) => {
+  await store.change(id, (stored) => {
     if (stored?.changeId || stored?.version !== before?.version) return;
     if (theirs) listing.set(theirs);
     else listing.delete(id);

@@ -2,14 +2,14 @@ import type { Design } from '@planner/plan/model';
 import { isNewerFormat } from '@planner/plan/schema';
 import type { SyncContext } from './context';
 import { conflictCopyOf, haveEqualContent } from './copies';
-import { conflictNotice, keptNotice } from './edits';
+import { conflictNotice, keptNotice } from './EditRecorder';
 import { hasDesign, rebased, synced, unsent } from './entries';
 import type { Change } from './LocalDesignStore';
 import type { DesignEntry, StoredEntry } from './types';
 
 /** Sends one design's waiting change. What comes of a conflict may be left dirty for the next round. */
 export async function push(context: SyncContext, id: string): Promise<void> {
-  const entry = await context.shelf.change(id, (stored) => {
+  const entry = await context.store.change(id, (stored) => {
     if (!hasDesign(stored) || !stored.changeId || stored.unanswered?.includes(stored.design.updatedAt)) return;
     return { ...stored, unanswered: [...(stored.unanswered ?? []), stored.design.updatedAt] };
   });
@@ -34,9 +34,9 @@ async function upload(context: SyncContext, sent: DesignEntry, changeId: string)
 }
 
 /** Changes the entry only if the user has done nothing to it since it was sent. */
-async function ifUnchanged({ shelf }: SyncContext, sent: StoredEntry, change: Change): Promise<boolean> {
+async function ifUnchanged({ store }: SyncContext, sent: StoredEntry, change: Change): Promise<boolean> {
   let isUnchanged = false;
-  await shelf.change(sent.id, (stored) => {
+  await store.change(sent.id, (stored) => {
     isUnchanged = stored?.changeId === sent.changeId;
     return isUnchanged ? change : undefined;
   });
@@ -44,15 +44,15 @@ async function ifUnchanged({ shelf }: SyncContext, sent: StoredEntry, change: Ch
 }
 
 /** Moves whatever waits, be it the change that was sent or a later one, on to another version. */
-async function rebase({ shelf }: SyncContext, sent: StoredEntry, version: number): Promise<void> {
-  await shelf.change(sent.id, (stored) =>
+async function rebase({ store }: SyncContext, sent: StoredEntry, version: number): Promise<void> {
+  await store.change(sent.id, (stored) =>
     stored?.changeId && stored.version === sent.version ? rebased(stored, version) : undefined,
   );
 }
 
-async function accept({ shelf, listing }: SyncContext, sent: DesignEntry, version: number): Promise<void> {
+async function accept({ store, listing }: SyncContext, sent: DesignEntry, version: number): Promise<void> {
   listing.set({ ...sent.design, thumbnailUrl: undefined, version });
-  await shelf.change(sent.id, (stored) => {
+  await store.change(sent.id, (stored) => {
     if (!stored?.changeId || stored.version !== sent.version) return;
     if (stored.changeId === sent.changeId) return { ...synced({ ...sent.design, version }), needsThumbnail: true };
     return stored.unanswered?.includes(sent.design.updatedAt) ? rebased(stored, version) : undefined;
@@ -62,15 +62,15 @@ async function accept({ shelf, listing }: SyncContext, sent: DesignEntry, versio
 async function park(context: SyncContext, sent: StoredEntry, refusal: string): Promise<void> {
   const isParked = await ifUnchanged(context, sent, { ...sent, refusal });
   if (isParked && sent.refusal !== refusal && sent.design)
-    context.tell(`“${sent.design.name}” is not saved. ${refusal}`);
+    context.notify(`“${sent.design.name}” is not saved. ${refusal}`);
 }
 
 /** False if the copy is so far only in memory, in which case the original must stay. */
 async function keep(context: SyncContext, copy: Design, isServerFirst: boolean): Promise<boolean> {
-  const { shelf, newId } = context;
-  await shelf.change(copy.id, (stored) => (stored ? undefined : unsent(copy, newId())));
-  if (isServerFirst || shelf.isUnwritten(copy.id)) await push(context, copy.id);
-  return !shelf.isUnwritten(copy.id) || !shelf.peek(copy.id)?.changeId;
+  const { store, newId } = context;
+  await store.change(copy.id, (stored) => (stored ? undefined : unsent(copy, newId())));
+  if (isServerFirst || store.isUnwritten(copy.id)) await push(context, copy.id);
+  return !store.isUnwritten(copy.id) || !store.peek(copy.id)?.changeId;
 }
 
 async function resolveConflict(context: SyncContext, sent: DesignEntry, theirs: Design): Promise<void> {
@@ -91,7 +91,7 @@ async function resolveConflict(context: SyncContext, sent: DesignEntry, theirs: 
   if (!(await keep(context, copy, isMineNewer))) return;
   if (isMineNewer) await rebase(context, sent, theirs.version);
   else if (!(await ifUnchanged(context, sent, synced(theirs)))) return;
-  context.tell(conflictNotice(copy));
+  context.notify(conflictNotice(copy));
 }
 
 async function outliveDeletion(context: SyncContext, sent: DesignEntry): Promise<void> {
@@ -99,37 +99,37 @@ async function outliveDeletion(context: SyncContext, sent: DesignEntry): Promise
   const copy = conflictCopyOf(sent.design);
   if (!sent.isRestoring && !(await keep(context, copy, false))) return;
   if ((await ifUnchanged(context, sent, null)) && !sent.isRestoring) {
-    context.tell(`“${sent.design.name}” was deleted somewhere else. Your changes are kept as “${copy.name}”.`);
+    context.notify(`“${sent.design.name}” was deleted somewhere else. Your changes are kept as “${copy.name}”.`);
   }
 }
 
 /** After a lapse the server refuses changes to extra floors, but takes a copy that has no more of them. */
 async function keepAsProCopy(context: SyncContext, sent: DesignEntry): Promise<boolean> {
-  const { transport, shelf, listing } = context;
+  const { transport, store, listing } = context;
   const copy = conflictCopyOf(sent.design);
   const answer = await transport.put(copy, copy.id);
   if (answer.kind !== 'saved') return false;
   const saved = { ...copy, version: answer.version };
   listing.set(saved);
-  await shelf.change(copy.id, (stored) => (stored ? undefined : { ...synced(saved), needsThumbnail: true }));
+  await store.change(copy.id, (stored) => (stored ? undefined : { ...synced(saved), needsThumbnail: true }));
   const original = await transport.fetch(sent.id);
   if (await ifUnchanged(context, sent, original ? synced(original) : null)) {
-    context.tell(`Your subscription has ended, so your changes are kept as “${copy.name}”.`);
+    context.notify(`Your subscription has ended, so your changes are kept as “${copy.name}”.`);
   }
   return true;
 }
 
 async function pushDeletion(context: SyncContext, sent: StoredEntry): Promise<void> {
-  const { transport, listing, tell } = context;
+  const { transport, listing, notify } = context;
   const answer = await transport.remove(sent.id, sent.version);
   if (answer.kind === 'conflict') {
     const { current } = answer;
     if (sent.unanswered?.includes(current.updatedAt)) return rebase(context, sent, current.version);
     listing.set(current);
-    if (await ifUnchanged(context, sent, synced(current))) tell(keptNotice(current));
+    if (await ifUnchanged(context, sent, synced(current))) notify(keptNotice(current));
     return;
   }
-  if (answer.kind === 'refused') tell(`A design could not be deleted. ${answer.reason}`);
+  if (answer.kind === 'refused') notify(`A design could not be deleted. ${answer.reason}`);
   else listing.delete(sent.id);
   await ifUnchanged(context, sent, null);
 }

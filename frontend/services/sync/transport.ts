@@ -2,7 +2,7 @@ import type { ErrorBody } from '@planner/plan/api';
 import type { AxiosRequestConfig } from 'axios';
 import { errorIn, UNREACHABLE } from '../api/failures';
 import { uploadTimeLimitMs } from '../api/timeLimit';
-import { isDesign, isPage, isSummary } from './shape';
+import { isDesign, isPage, isSummary } from './guards';
 import { type PutAnswer, SyncFailure, type Transport } from './types';
 
 interface Reply {

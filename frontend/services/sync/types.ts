@@ -65,7 +65,7 @@ export interface SyncDependencies {
   readonly clock: Clock;
   readonly newId: () => string;
   /** Shows the user a sentence. */
-  readonly tell: (message: string) => void;
+  readonly notify: (message: string) => void;
   /** Called once for each change that the server refuses for want of Pro. */
   readonly offerPro?: (designId: string, reason: string) => void;
 }

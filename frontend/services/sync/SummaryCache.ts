@@ -1,6 +1,6 @@
 import type { DesignSummary } from '@planner/plan/api';
-import { listingKey } from './keys';
-import { isSummary, parsedOrNothing } from './shape';
+import { listingKey } from './storageKeys';
+import { isSummary, parsedOrNothing } from './guards';
 import type { SyncDependencies } from './types';
 
 /** About 400 kB. Older designs than these are listed once the server is reached. */
@@ -18,11 +18,11 @@ export const summaryOf = ({ id, name, thumbnailUrl, version, updatedAt }: Design
 });
 
 /** The designs that the server is known to have. It is only a cache: losing it loses nothing. */
-export class Listing {
+export class SummaryCache {
   private summaries = new Map<string, DesignSummary>();
   private needsStoring = false;
 
-  constructor(private readonly surroundings: SyncDependencies) {}
+  constructor(private readonly dependencies: SyncDependencies) {}
 
   get(id: string): DesignSummary | undefined {
     return this.summaries.get(id);
@@ -51,14 +51,14 @@ export class Listing {
   }
 
   async load(): Promise<void> {
-    const { storage, userId } = this.surroundings;
+    const { storage, userId } = this.dependencies;
     const stored = parsedOrNothing((await storage.getItem(listingKey(userId)).catch(() => null)) ?? '');
     if (Array.isArray(stored)) this.summaries = new Map(stored.filter(isSummary).map((one) => [one.id, one]));
   }
 
   async store(): Promise<void> {
     if (!this.needsStoring) return;
-    const { storage, userId } = this.surroundings;
+    const { storage, userId } = this.dependencies;
     this.needsStoring = false;
     const text = JSON.stringify(this.all().sort(newestFirst).slice(0, STORED_SUMMARIES));
     await storage.setItem(listingKey(userId), text).catch(() => (this.needsStoring = true));

@@ -7,7 +7,7 @@ export const conflictNotice = (copy: Design): string =>
   `This design was also changed somewhere else. Both are kept: see “${copy.name}”.`;
 
 /** What the user does to designs, on its way to the device's storage. */
-export class Edits {
+export class EditRecorder {
   /** Shown at once, and stored a moment later. `undefined` is a deletion. */
   readonly waiting = new Map<string, Design | undefined>();
   /**
@@ -20,7 +20,7 @@ export class Edits {
   constructor(private readonly context: SyncContext) {}
 
   async save(edited: Design): Promise<void> {
-    const { shelf, clock, newId, tell } = this.context;
+    const { store, clock, newId, notify } = this.context;
     // The time also names the edit, so it is never one that has just been used.
     this.lastEditMs = Math.max(clock.nowMs(), this.lastEditMs + 1);
     if (this.lastEditMs === Date.parse(edited.updatedAt)) this.lastEditMs++;
@@ -28,7 +28,7 @@ export class Edits {
     this.origins.set(stateKey(design), this.originOf(edited));
     this.waiting.set(design.id, design);
 
-    await shelf.change(design.id, (stored) => {
+    await store.change(design.id, (stored) => {
       const version = hasDesign(stored) ? stored.version : edited.version;
       const { unanswered, needsThumbnail } = stored ?? {};
       const entry = { ...unsent({ ...design, version }, newId()), unanswered, needsThumbnail };
@@ -37,7 +37,7 @@ export class Edits {
       if (!stored.changeId) return unsent({ ...design, version: 0 }, newId());
       if (haveEqualContent(stored.design, design)) return entry;
       const copy = conflictCopyOf(stored.design);
-      tell(conflictNotice(copy));
+      notify(conflictNotice(copy));
       return [entry, copy];
     });
     if (this.waiting.get(design.id) === design) this.waiting.delete(design.id);
@@ -45,12 +45,12 @@ export class Edits {
 
   /** `seen` is the state that the user was looking at. Anything newer is not theirs to delete. */
   async remove(seen: Pick<Design, 'id' | 'name' | 'version' | 'updatedAt'>): Promise<void> {
-    const { shelf, newId, tell } = this.context;
+    const { store, newId, notify } = this.context;
     const { id } = seen;
     this.waiting.set(id, undefined);
-    await shelf.change(id, (stored) => {
+    await store.change(id, (stored) => {
       if (hasDesign(stored) && this.originOf(stored.design) !== this.originOf(seen)) {
-        tell(keptNotice(stored.design));
+        notify(keptNotice(stored.design));
         return undefined;
       }
       return { id, version: (stored ?? seen).version, unanswered: stored?.unanswered, changeId: newId() };

@@ -1,6 +1,6 @@
 import type { User } from '@planner/plan/api';
 import { useAccount } from '@/stores/account';
-import { fetchUser } from './server';
+import { fetchUser } from '@/services/billing/server';
 
 /** Timers stand still while a device sleeps, and overflow before a month is out, so the time is looked at often. */
 export const EXPIRY_CHECK_MS = 60_000;

@@ -2,8 +2,8 @@ import type { DesignSummary } from '@planner/plan/api';
 import { type Design, type Outcome, refuse } from '@planner/plan/model';
 import { NEWER_FORMAT, isNewerFormat } from '@planner/plan/schema';
 import type { SyncContext } from './context';
-import { Edits } from './edits';
-import { Listing, newestFirst, summaryOf } from './listing';
+import { EditRecorder } from './EditRecorder';
+import { SummaryCache, newestFirst, summaryOf } from './SummaryCache';
 import { pullDesign } from './pull';
 import { SyncScheduler, UPLOAD_DELAY_MS } from './SyncScheduler';
 import { LocalDesignStore, WRITE_FAILURE } from './LocalDesignStore';
@@ -16,22 +16,22 @@ export class Library {
   /** Resolves when the device's own designs have been read. */
   readonly ready: Promise<void>;
   private readonly context: SyncContext;
-  private readonly edits: Edits;
-  private readonly rounds: SyncScheduler;
+  private readonly edits: EditRecorder;
+  private readonly scheduler: SyncScheduler;
   private readonly listeners = new Set<() => void>();
   private readonly heldIds: string[] = [];
   private sortedSummaries?: DesignSummary[];
   private isConnected = true;
 
-  constructor(surroundings: SyncDependencies) {
-    const listing = new Listing(surroundings);
+  constructor(dependencies: SyncDependencies) {
+    const listing = new SummaryCache(dependencies);
     const canEvict = ({ id, version, changeId }: StoredEntry): boolean =>
       !changeId && !this.heldIds.includes(id) && version <= (listing.get(id)?.version ?? 0);
-    const shelf = new LocalDesignStore(surroundings, canEvict, this.announce);
-    this.context = { ...surroundings, shelf, listing };
-    this.edits = new Edits(this.context);
-    this.ready = listing.load().then(() => shelf.reload());
-    this.rounds = new SyncScheduler(this.context, this.ready, this.announce);
+    const store = new LocalDesignStore(dependencies, canEvict, this.announce);
+    this.context = { ...dependencies, store, listing };
+    this.edits = new EditRecorder(this.context);
+    this.ready = listing.load().then(() => store.reload());
+    this.scheduler = new SyncScheduler(this.context, this.ready, this.announce);
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -42,30 +42,30 @@ export class Library {
   /** Only if it is on this device. */
   design(id: string): Design | undefined {
     const { waiting } = this.edits;
-    return waiting.has(id) ? waiting.get(id) : this.context.shelf.peek(id)?.design;
+    return waiting.has(id) ? waiting.get(id) : this.context.store.peek(id)?.design;
   }
 
   /** Newest first. The same array until something changes. */
   summaries(): readonly DesignSummary[] {
-    const { listing, shelf } = this.context;
+    const { listing, store } = this.context;
     const ids = (): string[] =>
-      [...listing.all(), ...shelf.all()].map(({ id }) => id).concat(...this.edits.waiting.keys());
+      [...listing.all(), ...store.all()].map(({ id }) => id).concat(...this.edits.waiting.keys());
     this.sortedSummaries ??= [...new Set(ids())].flatMap((id) => this.summary(id) ?? []).sort(newestFirst);
     return this.sortedSummaries;
   }
 
   saveState(id: string): SaveState {
-    const { shelf } = this.context;
-    const entry = shelf.peek(id);
-    if (shelf.isUnwritten(id)) return { status: 'failed', reason: WRITE_FAILURE };
+    const { store } = this.context;
+    const entry = store.peek(id);
+    if (store.isUnwritten(id)) return { status: 'failed', reason: WRITE_FAILURE };
     if (entry?.refusal) return { status: 'failed', reason: entry.refusal };
     if (!entry?.changeId && !this.edits.waiting.has(id)) return { status: 'saved' };
-    return { status: this.isConnected && !this.rounds.failure ? 'saving' : 'offline' };
+    return { status: this.isConnected && !this.scheduler.failure ? 'saving' : 'offline' };
   }
 
   /** The designs that the device or the server has refused to store. */
   problems(): { name: string; reason: string }[] {
-    return this.context.shelf.all().flatMap(({ id, design }) => {
+    return this.context.store.all().flatMap(({ id, design }) => {
       const { reason } = this.saveState(id);
       return design && reason ? [{ name: design.name, reason }] : [];
     });
@@ -73,17 +73,17 @@ export class Library {
 
   /** Whether an empty list means that there are no designs. */
   listState(): 'loading' | 'unreachable' | 'complete' {
-    if (this.rounds.hasPulled) return 'complete';
-    return this.rounds.failure ? 'unreachable' : 'loading';
+    if (this.scheduler.hasPulled) return 'complete';
+    return this.scheduler.failure ? 'unreachable' : 'loading';
   }
 
   unsyncedCount(): number {
-    return this.context.shelf.all().filter(({ changeId }) => changeId).length;
+    return this.context.store.all().filter(({ changeId }) => changeId).length;
   }
 
   hasWorkOnlyInMemory(): boolean {
-    const { shelf } = this.context;
-    return shelf.all().some(({ id, changeId }) => changeId && shelf.isUnwritten(id));
+    const { store } = this.context;
+    return store.all().some(({ id, changeId }) => changeId && store.isUnwritten(id));
   }
 
   /** Keeps a design on the device until the returned function is called. */
@@ -97,7 +97,7 @@ export class Library {
     await this.ready;
     const pulled = pullDesign(this.context, id).then(
       () => {
-        if (this.context.shelf.peek(id)?.isRestoring) void this.rounds.run();
+        if (this.context.store.peek(id)?.isRestoring) void this.scheduler.run();
         return DESIGN_GONE;
       },
       () => 'This design is not on this device yet, and the server cannot be reached. Try again when you are online.',
@@ -109,7 +109,7 @@ export class Library {
   /** Resolves when the device has stored it, or failed to. `version` and `updatedAt` are as the caller got them. */
   save(design: Design): Promise<void> {
     if (!isNewerFormat(design)) return this.afterEdit(this.edits.save(design), UPLOAD_DELAY_MS);
-    this.context.tell(NEWER_FORMAT);
+    this.context.notify(NEWER_FORMAT);
     return Promise.resolve();
   }
 
@@ -120,12 +120,12 @@ export class Library {
 
   /** Sends what waits, without the usual delay. */
   flush(): Promise<void> {
-    return this.rounds.run();
+    return this.scheduler.run();
   }
 
   /** Sends what waits, then fetches what has changed. */
   sync(): Promise<void> {
-    return this.rounds.run(true);
+    return this.scheduler.run(true);
   }
 
   setConnected(isConnected: boolean): void {
@@ -137,51 +137,51 @@ export class Library {
   async reload(): Promise<void> {
     await this.ready;
     await this.context.listing.load();
-    await this.context.shelf.reload();
+    await this.context.store.reload();
     // That tab cannot know what is open in this one, and may have evicted it.
     for (const id of this.heldIds) if (!this.design(id) && this.summary(id)) void this.open(id);
     // That tab may be closed before it uploads.
-    if (this.unsyncedCount() > 0) this.rounds.runAfter(2 * UPLOAD_DELAY_MS);
+    if (this.unsyncedCount() > 0) this.scheduler.runAfter(2 * UPLOAD_DELAY_MS);
   }
 
   /** A design whose picture on the server is missing or out of date. */
   nextWithoutThumbnail(): Design | undefined {
-    const { shelf, listing } = this.context;
+    const { store, listing } = this.context;
     const isDue = ({ id, changeId, needsThumbnail }: StoredEntry): boolean =>
       !changeId && !this.heldIds.includes(id) && (needsThumbnail ?? !listing.get(id)?.thumbnailUrl);
-    return shelf.all().find(isDue)?.design;
+    return store.all().find(isDue)?.design;
   }
 
   /** Without a URL, gives up on this version's picture. */
   async noteThumbnail(design: Design, thumbnailUrl?: string): Promise<void> {
-    const { shelf, listing } = this.context;
+    const { store, listing } = this.context;
     const summary = listing.get(design.id);
     if (summary) listing.set({ ...summary, thumbnailUrl });
-    await shelf.change(design.id, (stored) =>
+    await store.change(design.id, (stored) =>
       stored?.version === design.version ? { ...stored, needsThumbnail: false } : undefined,
     );
   }
 
   /** Frees the space of every design that the server has. */
   dropSynced(): Promise<void> {
-    return this.context.shelf.shrinkTo(0);
+    return this.context.store.shrinkTo(0);
   }
 
   /** Resolves when the last write has ended. Unsynced work stays on the device for this account. */
   async close(): Promise<void> {
-    this.rounds.stop();
-    await this.context.shelf.close();
+    this.scheduler.stop();
+    await this.context.store.close();
   }
 
   private summary(id: string): DesignSummary | undefined {
-    const { listing, shelf } = this.context;
-    if (!this.edits.waiting.has(id) && !shelf.peek(id)) return listing.get(id);
+    const { listing, store } = this.context;
+    if (!this.edits.waiting.has(id) && !store.peek(id)) return listing.get(id);
     const design = this.design(id);
     return design && summaryOf(design);
   }
 
   private async afterEdit(stored: Promise<void>, uploadDelayMs: number): Promise<void> {
-    this.rounds.runAfter(uploadDelayMs);
+    this.scheduler.runAfter(uploadDelayMs);
     this.announce();
     await stored;
     this.announce();

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const LOW_PT = 500;
 
 /** A phone that lies on its side has width to spare and no height. */
-export function useIsOnItsSide(): boolean {
+export function useIsLandscape(): boolean {
   const { width, height } = useWindowDimensions();
   return height < LOW_PT && width > height;
 }

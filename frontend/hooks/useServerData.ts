@@ -5,16 +5,16 @@ import { UNREACHABLE } from '@/services/api/failures';
 import { http } from '@/services/api/http';
 import { useIsOnline } from './useIsOnline';
 
-export interface Answer<Body> {
+export interface ServerData<Body> {
   readonly body?: Body;
   readonly failure?: unknown;
   reload(): void;
 }
 
 /** Asks the server whenever the screen comes into view or the connection returns. The last answer stays meanwhile. */
-export function useAnswer<Body>(path: string, before?: () => Promise<void>): Answer<Body> {
+export function useServerData<Body>(path: string, before?: () => Promise<void>): ServerData<Body> {
   const isOnline = useIsOnline();
-  const [state, setState] = useState<Omit<Answer<Body>, 'reload'>>({});
+  const [state, setState] = useState<Omit<ServerData<Body>, 'reload'>>({});
   const reload = useCallback(() => {
     Promise.resolve(before?.())
       .then(() => http.get<Body>(path))
