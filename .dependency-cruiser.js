@@ -2,7 +2,15 @@ const { basename } = require('node:path');
 
 /** In each workspace, a folder imports only those in later rows. Folders in one row don't import each other. */
 const LAYERS = {
-  frontend: [['app'], ['components'], ['hooks'], ['editor', 'viewer'], ['scene', 'stores'], ['services'], ['config', 'assets']],
+  frontend: [
+    ['app'],
+    ['components'],
+    ['hooks'],
+    ['editor', 'viewer'],
+    ['scene', 'stores'],
+    ['services'],
+    ['config', 'assets'],
+  ],
   plan: [
     ['printing', 'photoDraft', 'checks', 'sample'],
     ['fit'],

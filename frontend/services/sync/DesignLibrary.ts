@@ -12,7 +12,7 @@ import type { StoredEntry, SaveState, SyncDependencies } from './types';
 export const DESIGN_GONE = 'This design has been deleted.';
 
 /** One account's designs: on this device at once, and on the server when it can be reached. See docs/sync.md. */
-export class Library {
+export class DesignLibrary {
   /** Resolves when the device's own designs have been read. */
   readonly ready: Promise<void>;
   private readonly context: SyncContext;
