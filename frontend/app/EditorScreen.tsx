@@ -18,16 +18,16 @@ import { FloorName } from '@/components/floors/FloorName';
 import { FloorsSheet } from '@/components/floors/FloorsSheet';
 import { ProButtons } from '@/components/pro/ProButtons';
 import { Callout, Page } from '@/components/ui';
-import { closePanel, leaveField } from '@/editor/entry';
+import { finishPanel, leaveField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
 import { type KeyPress, pressKey } from '@/editor/keys';
-import { Touches } from '@/editor/touches';
+import { CanvasGestures } from '@/editor/CanvasGestures';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
 import { tick } from '@/services/device/haptics';
 import { notify } from '@/services/device/notices';
 import { useIsPro } from '@/stores/account';
-import { createEditor, adoptDesign, saveUnits } from '@/editor/store';
+import { Editor } from '@/editor/store';
 import { currentDesign, saveDesign, useDesign } from '@/stores/library';
 import type { Navigation, ScreenProps } from '@/config/routes';
 
@@ -54,37 +54,38 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
   const palette = usePalette();
   const isPro = useIsPro();
   const isFocused = useIsFocused();
-  const [editor] = useState(() =>
-    createEditor(design, isPro, {
-      save,
-      notify,
-      tick,
-      offerPro: (reason) => navigation.navigate('Paywall', { reason }),
-    }),
+  const [editor] = useState(
+    () =>
+      new Editor(design, isPro, {
+        save,
+        notify,
+        tick,
+        offerPro: (reason) => navigation.navigate('Paywall', { reason }),
+      }),
   );
-  const [touches] = useState(() => new Touches(editor));
-  const onKey = useCallback((press: KeyPress) => pressKey(editor, touches, press), [editor, touches]);
+  const [gestures] = useState(() => new CanvasGestures(editor));
+  const onKey = useCallback((press: KeyPress) => pressKey(editor, gestures, press), [editor, gestures]);
 
   // The library is asked again, since an edit may have been made after this render.
-  useEffect(() => adoptDesign(editor, currentDesign(design.id) ?? design), [editor, design]);
-  useEffect(() => editor.setState({ isPro }), [editor, isPro]);
+  useEffect(() => editor.adoptDesign(currentDesign(design.id) ?? design), [editor, design]);
+  useEffect(() => editor.setPro(isPro), [editor, isPro]);
   useFocusEffect(
     useCallback(() => {
-      const leaving = AppState.addEventListener('change', () => saveUnits(editor));
+      const leaving = AppState.addEventListener('change', () => editor.saveUnits());
       return () => {
         leaving.remove();
-        saveUnits(editor);
+        editor.saveUnits();
       };
     }, [editor]),
   );
 
   const leaveFor = (go: () => void) => (): void => {
     if (!leaveField(editor)) return;
-    saveUnits(editor);
+    editor.saveUnits();
     go();
   };
   const goBack = leaveFor(() => navigation.goBack());
-  useBackButton(() => (formOf(editor) ? closePanel(editor) : goBack()));
+  useBackButton(() => (formOf(editor) ? finishPanel(editor) : goBack()));
   const view3d = (): void => navigation.navigate('Viewer', { designId: design.id, floorId: editor.getState().floorId });
 
   return (
@@ -97,7 +98,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
           <EditorHeader onBack={goBack} onView3d={leaveFor(view3d)} />
         </SafeAreaView>
         <View style={styles.fill}>
-          <PlanCanvas touches={touches} underlay={UNDERLAY} />
+          <PlanCanvas gestures={gestures} underlay={UNDERLAY} />
           <EditorControls buttons={<ProButtons />} banner={<FloorName />} />
         </View>
         {isFocused && <HardwareKeys onKey={onKey} />}
@@ -111,7 +112,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
 function OpenSheet(): ReactElement | null {
   const editor = useEditor();
   const sheet = useEditorState((state) => state.sheet);
-  const close = (): void => editor.setState({ sheet: null });
+  const close = (): void => editor.closeSheet();
   switch (sheet?.kind) {
     case 'catalogue':
       return <CatalogueSheet onClose={close} />;

@@ -4,9 +4,9 @@ import { clashOf } from '@planner/plan/fit';
 import { distance, distanceToRing } from '@planner/plan/geometry';
 import { labelPoint, type Layout, layoutOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { editFloor, showRefusal } from '@/editor/store';
 import { leaveField } from './entry';
-import { type Editor, floorIn, NO_ENTRY, type ToolName } from './state';
+import { floorIn, NO_ENTRY, type ToolName } from './state';
+import type { Editor } from './store';
 import { middleOfView } from './viewport';
 
 const ROOMS_SEARCHED = 6;
@@ -14,7 +14,7 @@ const SEARCH_STEP_MM = 250;
 const SEARCH_STEPS = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
 
 export function chooseTool(editor: Editor, tool: ToolName): void {
-  if (leaveField(editor)) editor.setState({ tool, selection: null, entry: NO_ENTRY, pen: null, changed: [] });
+  if (leaveField(editor)) editor.setTool(tool);
 }
 
 /** As near as it fits to the middle of a room, lying either way. */
@@ -47,14 +47,13 @@ function inFreeRoom(layout: Layout, entry: CatalogItem, middle: Point): PlacedIt
 }
 
 export function placeItem(editor: Editor, entry: CatalogItem): void {
-  editor.setState({ sheet: null });
+  editor.closeSheet();
   const state = editor.getState();
   if (entry.pro && !state.isPro) return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`);
   const floor = floorIn(state);
   const item = inFreeRoom(layoutOf(floor), entry, middleOfView(editor.viewport.getState()));
   const selection = { kind: 'item', id: item.id } as const;
-  showRefusal(
-    editor,
-    editFloor(editor, putItem(floor, item, state.units), { tool: 'select', selection, entry: NO_ENTRY }),
+  editor.showRefusal(
+    editor.editFloor(putItem(floor, item, state.units), { tool: 'select', selection, entry: NO_ENTRY }),
   );
 }

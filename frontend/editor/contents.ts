@@ -3,20 +3,21 @@ import { directionTo, leftOf, times } from '@planner/plan/geometry';
 import { cutsOf, labelPoint, layoutOf, measuredFaces, roomOf, type Space, spaceAt } from '@planner/plan/layout';
 import { SIDES } from '@planner/plan/model';
 import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
-import { select, faceSelection } from './selection';
-import { wayOf } from './forms/form';
+import { selectFace } from './selection';
+import { screenSideOf } from './forms/form';
 import { spaceBeside, TYPE_NAMES } from './forms/openingForm';
-import { type Editor, floorIn } from './state';
+import { floorIn } from './state';
+import type { Editor } from './store';
 
 /** Something on the plan, in words, for those who cannot see or hit it on the canvas. */
-export interface Listed {
+export interface ContentsRow {
   readonly kind: 'name' | 'wall' | 'opening' | 'item';
   readonly label: string;
   readonly select: () => void;
 }
 
 /** What is in a room, or with null, what is in none. */
-export function contentsOf(editor: Editor, space: Space | null): Listed[] {
+export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
   const state = editor.getState();
   const { units } = state;
   const floor = floorIn(state);
@@ -24,38 +25,38 @@ export function contentsOf(editor: Editor, space: Space | null): Listed[] {
 
   const walls = measuredFaces(layout)
     .filter((face) => face.space === space)
-    .map((face): Listed => {
-      const way = wayOf(times(leftOf(directionTo(face.from, face.to)), -1));
+    .map((face): ContentsRow => {
+      const way = screenSideOf(times(leftOf(directionTo(face.from, face.to)), -1));
       return {
         kind: 'wall',
         label: `Wall${space ? ` at the ${way}` : ''}, ${formatLength(face.lengthMm, units)}`,
-        select: () => faceSelection(editor, face, undefined, null),
+        select: () => selectFace(editor, face, undefined, null),
       };
     });
-  const openings = cutsOf(layout).flatMap(({ frame, opening }): Listed[] => {
+  const openings = cutsOf(layout).flatMap(({ frame, opening }): ContentsRow[] => {
     const beside = SIDES.map((side) => spaceBeside(layout, frame, opening.offsetMm + opening.widthMm / 2, side));
     const side = space ? SIDES[beside.indexOf(space)] : beside.some(Boolean) ? undefined : 'left';
     if (!side) return [];
-    const way = wayOf(times(frame.left, side === 'left' ? -1 : 1));
+    const way = screenSideOf(times(frame.left, side === 'left' ? -1 : 1));
     return [
       {
         kind: 'opening',
         label: `${TYPE_NAMES[opening.type]}${space ? ` at the ${way}` : ''}, ${formatSmallLength(opening.widthMm, units)} wide`,
-        select: () => select(editor, { kind: 'opening', id: opening.id, side }),
+        select: () => editor.select({ kind: 'opening', id: opening.id, side }),
       },
     ];
   });
   const items = floor.items
     .filter((item) => (spaceAt(layout, item) ?? null) === space)
-    .map(({ id, catalogId }): Listed => ({
+    .map(({ id, catalogId }): ContentsRow => ({
       kind: 'item',
       label: catalogItem(catalogId)?.name ?? 'Item',
-      select: () => select(editor, { kind: 'item', id }),
+      select: () => editor.select({ kind: 'item', id }),
     }));
-  const naming = (room: Space): Listed => ({
+  const naming = (room: Space): ContentsRow => ({
     kind: 'name',
     label: 'Name this room',
-    select: () => editor.setState({ sheet: { kind: 'roomName', point: labelPoint(room) } }),
+    select: () => editor.openSheet({ kind: 'roomName', point: labelPoint(room) }),
   });
   return [...(space ? [naming(space)] : []), ...walls, ...openings, ...items];
 }

@@ -1,19 +1,16 @@
 import { isRefusal } from '@planner/plan/model';
 import { formOf } from './forms';
 import { type Field, type Form, readField } from './forms/form';
-import { type Editor, type KeypadEntry, NO_ENTRY } from './state';
+import { type KeypadEntry, NO_ENTRY } from './state';
+import type { Editor } from './store';
 
 const LONGEST_ENTRY_CHARS = 24;
 const EIGHTHS = '⅛¼⅜½⅝¾⅞';
 
-function setEntry(editor: Editor, change: Partial<KeypadEntry>): void {
-  editor.setState(({ entry }) => ({ entry: { ...entry, problem: undefined, ...change } }));
-}
-
 function rewrite(editor: Editor, change: (text: string) => string): void {
   const { fieldKey, texts } = editor.getState().entry;
   if (!fieldKey) return;
-  setEntry(editor, { texts: { ...texts, [fieldKey]: change(texts[fieldKey] ?? '').slice(0, LONGEST_ENTRY_CHARS) } });
+  editor.setEntry({ texts: { ...texts, [fieldKey]: change(texts[fieldKey] ?? '').slice(0, LONGEST_ENTRY_CHARS) } });
 }
 
 /** The first key replaces the value on show, and also a value that has just been refused. */
@@ -52,7 +49,7 @@ function applyField(editor: Editor, field: Field): boolean {
   const value = state.entry.texts[field.key]?.trim() ? readField(field, state) : undefined;
   const isNew = value !== undefined && (value !== field.value || field.appliesUnchanged);
   const refusal = isRefusal(value) ? value : isNew ? field.apply?.(value) : undefined;
-  setEntry(editor, refusal ? { problem: refusal.refused } : { texts: {} });
+  editor.setEntry(refusal ? { problem: refusal.refused } : { texts: {} });
   return !refusal;
 }
 
@@ -60,11 +57,11 @@ function submit(editor: Editor, form: Form): void {
   const values: number[] = [];
   for (const field of form.fields) {
     const value = readField(field, editor.getState());
-    if (isRefusal(value)) return setEntry(editor, { fieldKey: field.key, problem: value.refused });
+    if (isRefusal(value)) return editor.setEntry({ fieldKey: field.key, problem: value.refused });
     values.push(value);
   }
   const refusal = form.submit?.run(values);
-  if (refusal) setEntry(editor, { problem: refusal.refused });
+  if (refusal) editor.setEntry({ problem: refusal.refused });
 }
 
 /** The field that the enter key goes on to, in a form that gathers several values before it acts. */
@@ -79,13 +76,13 @@ export function enter(editor: Editor): void {
   if (!inUse) return;
   const { form, field } = inUse;
   if (!form.submit) {
-    if (applyField(editor, field)) editor.setState({ entry: NO_ENTRY });
+    if (applyField(editor, field)) editor.setEntry(NO_ENTRY);
     return;
   }
   const next = fieldAfter(form, editor.getState().entry);
   if (!next) return submit(editor, form);
   const value = readField(field, editor.getState());
-  setEntry(editor, isRefusal(value) ? { problem: value.refused } : { fieldKey: next.key });
+  editor.setEntry(isRefusal(value) ? { problem: value.refused } : { fieldKey: next.key });
 }
 
 /**
@@ -96,14 +93,14 @@ export function leaveField(editor: Editor): boolean {
   const inUse = fieldInUse(editor);
   if (!inUse || inUse.form.submit) return true;
   if (!editor.getState().entry.problem) return applyField(editor, inUse.field);
-  setEntry(editor, { texts: {} });
+  editor.setEntry({ texts: {} });
   return true;
 }
 
 export function chooseField(editor: Editor, fieldKey: string): void {
-  if (fieldKey !== editor.getState().entry.fieldKey && leaveField(editor)) setEntry(editor, { fieldKey });
+  if (fieldKey !== editor.getState().entry.fieldKey && leaveField(editor)) editor.setEntry({ fieldKey });
 }
 
-export function closePanel(editor: Editor): void {
-  if (leaveField(editor)) editor.setState({ selection: null, entry: NO_ENTRY });
+export function finishPanel(editor: Editor): void {
+  if (leaveField(editor)) editor.closePanel();
 }

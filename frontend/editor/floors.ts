@@ -1,18 +1,17 @@
 import { floorBelow, nextFloor, removeFloor } from '@planner/plan/edits';
 import { isRefusal, type Refusal } from '@planner/plan/model';
-import { editDesign, showFloor, zoomToFit } from '@/editor/store';
-import type { Editor } from './state';
+import type { Editor } from './store';
 
 export function switchFloor(editor: Editor, floorId: string): void {
-  showFloor(editor, floorId);
-  zoomToFit(editor);
+  editor.showFloor(floorId);
+  editor.zoomToFit();
 }
 
 /** Adds an empty floor on top and shows it, ready to draw on. */
 export function addFloor(editor: Editor): Refusal | undefined {
   const { design } = editor.getState();
   const floor = nextFloor(design);
-  const refusal = editDesign(editor, { ...design, floors: [...design.floors, floor] }, { tool: 'wall' });
+  const refusal = editor.editDesign({ ...design, floors: [...design.floors, floor] }, { tool: 'wall' });
   if (!refusal) switchFloor(editor, floor.id);
   return refusal;
 }
@@ -22,7 +21,7 @@ export function deleteFloor(editor: Editor, floorId: string): Refusal | undefine
   const { design, floorId: shownId } = editor.getState();
   const next = removeFloor(design, floorId);
   if (isRefusal(next)) return next;
-  const refusal = editDesign(editor, next);
+  const refusal = editor.editDesign(next);
   if (!refusal && floorId === shownId) switchFloor(editor, (floorBelow(design, floorId) ?? next.floors[0]).id);
   return refusal;
 }

@@ -1,12 +1,12 @@
 import { dot, nearest } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { readOnlyReason, redo, undo } from '@/editor/store';
 import { chooseField, enter, erase, typeText } from './entry';
 import { formOf } from './forms';
 import type { Form } from './forms/form';
 import { DOWN, LEFT, RIGHT, startTyping, UP } from './pen';
-import { type Editor, type EditorState, NO_ENTRY } from './state';
-import type { Touches } from './touches';
+import { type EditorState, readOnlyReason } from './state';
+import type { Editor } from './store';
+import type { CanvasGestures } from './CanvasGestures';
 
 /** A key of a hardware keyboard, named as a browser names it. */
 export interface KeyPress {
@@ -21,11 +21,11 @@ const ARROW_KEYS: Record<string, Point> = { ArrowUp: UP, ArrowDown: DOWN, ArrowL
 const hasTyped = ({ entry }: Pick<EditorState, 'entry'>): boolean => Object.values(entry.texts).some(Boolean);
 
 /** Each press backs out of one thing: a stroke, then typed text, then the panel and the run. */
-function escape(editor: Editor, touches: Touches): void {
+function escape(editor: Editor, gestures: CanvasGestures): void {
   const { entry } = editor.getState();
-  if (touches.cancelStroke()) return;
-  if (hasTyped({ entry })) editor.setState({ entry: { fieldKey: entry.fieldKey, texts: {} } });
-  else editor.setState({ selection: null, entry: NO_ENTRY, pen: null, changed: [], showsLooseEnds: false });
+  if (gestures.cancelStroke()) return;
+  if (hasTyped({ entry })) editor.setEntry({ texts: {} });
+  else editor.cancel();
 }
 
 /** Among slanted arrows a key changes only its own axis. */
@@ -47,18 +47,19 @@ function inField(editor: Editor, form: Form, { key, shift }: KeyPress): boolean 
 }
 
 /** Answers whether the key was the Editor's to use. */
-export function pressKey(editor: Editor, touches: Touches, press: KeyPress): boolean {
+export function pressKey(editor: Editor, gestures: CanvasGestures, press: KeyPress): boolean {
   const state = editor.getState();
   const { key, command, shift } = press;
   if (state.sheet || readOnlyReason(state)) return false;
   if (command) {
     const letter = key.toLowerCase();
     if (letter !== 'z' && letter !== 'y') return false;
-    (letter === 'y' || shift ? redo : undo)(editor);
+    if (letter === 'y' || shift) editor.redo();
+    else editor.undo();
     return true;
   }
   if (key === 'Escape') {
-    escape(editor, touches);
+    escape(editor, gestures);
     return true;
   }
 
@@ -69,7 +70,7 @@ export function pressKey(editor: Editor, touches: Touches, press: KeyPress): boo
     return true;
   }
   const isDigit = /^[\d.,]$/.test(key);
-  if (open && !isTyping && isDigit) chooseField(editor, open.fields[0].key);
+  if (open?.fields[0] && !isTyping && isDigit) chooseField(editor, open.fields[0].key);
   if (!open && state.tool === 'wall' && (isDigit || key in ARROW_KEYS)) startTyping(editor);
   const form = formOf(editor);
   return form && editor.getState().entry.fieldKey ? inField(editor, form, press) : false;

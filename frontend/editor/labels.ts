@@ -11,7 +11,8 @@ import { distanceToRing, nearest } from '@planner/plan/geometry';
 import type { Face } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import type { Form } from './forms/form';
-import { type Editor, floorIn } from './state';
+import { floorIn } from './state';
+import type { Editor } from './store';
 import { OVERSCAN_PX } from './viewport';
 
 export function labelView(editor: Editor): LabelView {
@@ -20,14 +21,14 @@ export function labelView(editor: Editor): LabelView {
 }
 
 /** The labels that are on the canvas while this form is open. */
-export function labelsOnShow(editor: Editor, form: Form | undefined): Labels {
+export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
   const state = editor.getState();
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
   for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
   const hidesPlain = state.selection?.kind === 'item' || state.selection?.kind === 'opening';
   const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,
-    measures: form?.sketch.measures,
+    measures: form?.overlay.measures,
     hidesPlain: form && hidesPlain,
   });
   // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.

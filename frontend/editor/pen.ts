@@ -17,8 +17,8 @@ import {
 import { framesNear, framesThrough, JOIN_MM, type Layout, layoutOf, looseEnds, spaceAt } from '@planner/plan/layout';
 import { isRefusal, type Point, type Refusal, WALL_THICKNESS_MM } from '@planner/plan/model';
 import { faceNear } from '@planner/plan/snapping';
-import { editFloor, zoomToFit } from '@/editor/store';
-import { type Editor, floorIn, NO_ENTRY, type Pen } from './state';
+import { floorIn, NO_PANEL, type Pen } from './state';
+import type { Editor } from './store';
 import { middleOfView } from './viewport';
 
 export const RIGHT = { x: 1, y: 0 };
@@ -101,7 +101,7 @@ export function placePen(editor: Editor, at: Point): void {
   const state = editor.getState();
   const isSame = state.pen && distance(state.pen.at, at) <= JOIN_MM;
   const pen = isSame ? state.pen : { at, legs: [], arrow: firstArrow(layoutOf(floorIn(state)), at), miss: null };
-  editor.setState({ ...TYPING_A_LENGTH, tool: 'wall', pen });
+  editor.showPenPanel(pen, 'length', TYPING_A_LENGTH.entry);
 }
 
 /** For when no point was chosen: where the pen is, or else the newest loose end or corner, or else mid-view. */
@@ -130,8 +130,8 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
   const miss = wasTyped ? closingError(floor, legs) : null;
   const isLoop = distance(leg.to, legs[0].from) <= JOIN_MM;
   if (!miss && (isLoop || layoutOf(next).spaces.length > layoutOf(floor).spaces.length)) {
-    const refusal = editFloor(editor, next, { selection: null, entry: NO_ENTRY });
-    if (!refusal && (wasTyped || state.selection?.kind === 'pen')) zoomToFit(editor);
+    const refusal = editor.editFloor(next, NO_PANEL);
+    if (!refusal && (wasTyped || state.selection?.kind === 'pen')) editor.zoomToFit();
     return refusal;
   }
   const at = endOf(leg.wall, 'end');
@@ -141,9 +141,9 @@ export function addLeg(editor: Editor, before: readonly Leg[], leg: Leg, wasType
     arrow: lacking ? arrowAfterShared(layoutOf(next), leg, lacking.length > 0) : likelyArrow(legs),
     miss,
   };
-  const panel = state.selection?.kind === 'pen' ? TYPING_A_LENGTH : { selection: null, entry: NO_ENTRY };
+  const panel = state.selection?.kind === 'pen' ? TYPING_A_LENGTH : NO_PANEL;
   // A copy, so that a move of the pen alone is a step that can be undone.
-  return editFloor(editor, { ...next }, { ...panel, pen });
+  return editor.editFloor({ ...next }, { ...panel, pen });
 }
 
 export const extentOfRun = (pen: Pen): Box =>

@@ -4,32 +4,28 @@ import type { Opening, Point, Side } from '@planner/plan/model';
 import { faceNear } from '@planner/plan/snapping';
 import { formOf } from './forms';
 import { spaceBeside } from './forms/openingForm';
-import { labelNear, labelsOnShow } from './labels';
+import { labelNear, visibleLabels } from './labels';
 import { likelyEndToMove } from './likelyEnd';
-import { type Editor, floorIn, type Selection, NO_ENTRY, type OpeningSelection } from './state';
+import { floorIn, type OpeningSelection } from './state';
+import type { Editor } from './store';
 
 /** With its 18 px, this makes a length a target of 44. */
 export const LABEL_REACH_PX = 13;
 
-export function select(editor: Editor, selection: Selection | null, fieldKey: string | null = null): void {
-  editor.setState({ selection, entry: { ...NO_ENTRY, fieldKey }, changed: [], showsLooseEnds: false });
-}
-
-export function faceSelection(editor: Editor, face: Face, wallId: string | undefined, fieldKey: string | null): void {
+export function selectFace(editor: Editor, face: Face, wallId: string | undefined, fieldKey: string | null): void {
   const layout = layoutOf(floorIn(editor.getState()));
   const key = keyOfFace(layout, face, wallId);
-  select(
-    editor,
+  editor.select(
     { kind: 'wall', face: key, moving: likelyEndToMove(layout, face), keep: key.side, allOutside: false },
     fieldKey,
   );
 }
 
-export function wallSelection(editor: Editor, wallId: string, point: Point): void {
+export function selectWall(editor: Editor, wallId: string, point: Point): void {
   const face = faceNear(layoutOf(floorIn(editor.getState())), wallId, point);
-  if (face) return faceSelection(editor, face, wallId, null);
+  if (face) return selectFace(editor, face, wallId, null);
   // A wall that is buried in others has no face, but can still be deleted.
-  select(editor, {
+  editor.select({
     kind: 'wall',
     face: { wallId, side: 'left', index: 0 },
     moving: 'to',
@@ -40,9 +36,9 @@ export function wallSelection(editor: Editor, wallId: string, point: Point): voi
 
 /** Brings up the keypad for the length at a point, and answers whether there is one. */
 export function editLengthAt(editor: Editor, point: Point, reachPx: number): boolean {
-  const label = labelNear(editor, labelsOnShow(editor, formOf(editor)).lengths, point, reachPx);
-  if (label?.face) faceSelection(editor, label.face, undefined, 'length');
-  else if (label?.fieldKey) select(editor, editor.getState().selection, label.fieldKey);
+  const label = labelNear(editor, visibleLabels(editor, formOf(editor)).lengths, point, reachPx);
+  if (label?.face) selectFace(editor, label.face, undefined, 'length');
+  else if (label?.fieldKey) editor.select(editor.getState().selection, label.fieldKey);
   return Boolean(label?.face ?? label?.fieldKey);
 }
 

@@ -1,10 +1,9 @@
-import type { StoreApi } from 'zustand';
 import type { ClosingError, Leg, OpeningContext } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey, Space } from '@planner/plan/layout';
 import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
-import type { Sketch } from './sketch';
-import type { Viewport } from './viewport';
+import { isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
+import type { Overlay } from './overlay';
 
 export type ToolName = 'wall' | 'room' | 'door' | 'window' | 'select';
 export type PenMode = 'length' | 'angle' | 'diagonal' | 'bay';
@@ -58,12 +57,19 @@ export interface ScaleSelection {
   readonly report?: { readonly floors: Design['floors']; readonly message: string };
 }
 
-/** What the panel under the plan is about. */
+export interface RoomSelection {
+  readonly kind: 'room';
+  /** Any point in the room. */
+  readonly point: Point;
+}
+
+/** What the panel under the plan is about. Each kind has a panel in `forms/index.ts`. */
 export type Selection =
   | WallSelection
   | OpeningSelection
   | NewRoomSelection
   | ScaleSelection
+  | RoomSelection
   | { readonly kind: 'item'; readonly id: string }
   | { readonly kind: 'pen'; readonly mode: PenMode };
 
@@ -90,13 +96,12 @@ export interface EditorState extends UndoStep {
   readonly units: Units;
   readonly isPro: boolean;
   readonly tool: ToolName;
-  /** The snap switch. */
-  readonly guided: boolean;
+  readonly isSnapping: boolean;
   readonly selection: Selection | null;
   readonly entry: KeypadEntry;
   readonly sheet: OpenSheet | null;
   /** What a drag in progress would do. */
-  readonly preview: Sketch | null;
+  readonly preview: Overlay | null;
   /** Lengths that the last edit altered besides the one typed. */
   readonly changed: readonly Face[];
   readonly showsLooseEnds: boolean;
@@ -111,15 +116,19 @@ export interface Ports {
   offerPro(reason: string): void;
 }
 
-export interface Editor extends StoreApi<EditorState> {
-  readonly viewport: Viewport;
-  readonly ports: Ports;
-}
-
 export const NO_ENTRY: KeypadEntry = { fieldKey: null, texts: {} };
+export const NO_PANEL = { selection: null, entry: NO_ENTRY } as const;
 
 export const floorIn = ({ design, floorId }: Pick<UndoStep, 'design' | 'floorId'>): Floor =>
   design.floors.find(({ id }) => id === floorId) ?? design.floors[0];
+
+const EXTRA_FLOOR = 'Editing more than one floor needs Pro. You can still view this floor and walk through it.';
+
+/** Why the floor on show cannot be edited, if it cannot. */
+export function readOnlyReason(state: EditorState): string | undefined {
+  if (isNewerFormat(state.design)) return NEWER_FORMAT;
+  return state.isPro || floorIn(state) === state.design.floors[0] ? undefined : EXTRA_FLOOR;
+}
 
 export const openingContextOf = ({ design, units }: EditorState): OpeningContext => ({
   ceilingHeightMm: design.ceilingHeightMm,
@@ -130,5 +139,5 @@ export const openingContextOf = ({ design, units }: EditorState): OpeningContext
 export const draftIn = (state: UndoStep): Draft | undefined =>
   floorIn(state) === state.design.floors[0] ? state.design.draft : undefined;
 
-export const photoOnShow = (state: UndoStep): Draft | undefined =>
+export const visiblePhoto = (state: UndoStep): Draft | undefined =>
   state.design.draft?.hidden ? undefined : draftIn(state);

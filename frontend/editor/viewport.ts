@@ -30,7 +30,7 @@ export interface ViewportState {
   /** The zoom that was last asked for. Making room for a panel goes no closer, and comes back to it. */
   readonly chosenPxPerMm: number;
   /** Whether the last move was made by the app, and so is animated. */
-  readonly glides: boolean;
+  readonly animates: boolean;
   /** From a zoom to fit until the next touch, the plan is fitted again whenever the controls change size. */
   readonly isUntouched: boolean;
   readonly widthPx: number;
@@ -48,7 +48,7 @@ export function createViewport(): Viewport {
     camera,
     drawn: camera,
     chosenPxPerMm: START_PX_PER_MM,
-    glides: false,
+    animates: false,
     isUntouched: true,
     widthPx: 0,
     heightPx: 0,
@@ -79,7 +79,7 @@ export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1)
   const camera = cameraPinning(toPlan(state.camera, from), to, pxPerMm);
   viewport.setState({
     camera,
-    glides: false,
+    animates: false,
     isUntouched: false,
     chosenPxPerMm: pxPerMm,
     drawn: hasOutrunPicture(state, camera) ? camera : state.drawn,
@@ -87,14 +87,14 @@ export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1)
 }
 
 /** Draws the picture sharp for where the view has come to rest. */
-export const restView = (viewport: Viewport): void => viewport.setState(({ camera }) => ({ drawn: camera }));
+export const redrawView = (viewport: Viewport): void => viewport.setState(({ camera }) => ({ drawn: camera }));
 
-export function showAll(viewport: Viewport, box: Box | null, glides = true): void {
+export function fitView(viewport: Viewport, box: Box | null, animates = true): void {
   const frame = clearFrame(viewport.getState(), FIT_MARGIN_PX);
   const camera = box
     ? cameraFitting(box, frame, CLOSEST_FIT_PX_PER_MM)
     : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
-  viewport.setState({ camera, drawn: camera, glides, chosenPxPerMm: camera.pxPerMm, isUntouched: true });
+  viewport.setState({ camera, drawn: camera, animates, chosenPxPerMm: camera.pxPerMm, isUntouched: true });
 }
 
 /** Brings a part of the plan clear of the controls, moving as little as it can. */
@@ -114,6 +114,6 @@ export function reveal(viewport: Viewport, box: Box): void {
           yPx: clamp(yPx, frame.minY - box.minY * pxPerMm, frame.maxY - box.maxY * pxPerMm),
         };
   if (camera.pxPerMm !== pxPerMm || Math.hypot(camera.xPx - xPx, camera.yPx - yPx) > 1) {
-    viewport.setState({ camera, drawn: camera, glides: true });
+    viewport.setState({ camera, drawn: camera, animates: true });
   }
 }

@@ -8,19 +8,19 @@ import { HardwareKeys } from '@/components/editor/HardwareKeys';
 import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { EditorContext } from '@/components/editor/useEditor';
 import { pressKey } from '@/editor/keys';
-import { Desk, deskWithRoom } from './desk';
+import { EditorDriver, driverWithRoom } from './driver';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function show(desk: Desk) {
+async function show(driver: EditorDriver) {
   const onRender = jest.fn();
   render(
     <GestureHandlerRootView>
-      <EditorContext value={desk.editor}>
+      <EditorContext value={driver.editor}>
         <Profiler id="editor" onRender={onRender}>
-          <PlanCanvas touches={desk.touches} />
+          <PlanCanvas gestures={driver.gestures} />
           <EditorControls />
-          <HardwareKeys onKey={(press) => pressKey(desk.editor, desk.touches, press)} />
+          <HardwareKeys onKey={(press) => pressKey(driver.editor, driver.gestures, press)} />
         </Profiler>
       </EditorContext>
     </GestureHandlerRootView>,
@@ -34,18 +34,18 @@ function touch(kind: 'Down' | 'Move' | 'Up', changedTouches, allTouches = change
 }
 
 test('a stroke draws a wall, even after a touch whose lifting was never reported', async () => {
-  const desk = new Desk();
-  await show(desk);
+  const driver = new EditorDriver();
+  await show(driver);
   await touch('Down', [{ id: 7, x: 5, y: 5 }]);
   await touch('Down', [{ id: 0, x: 40, y: 40 }]);
   await touch('Move', [{ id: 0, x: 280, y: 40 }]);
   expect(screen.getByText('3.00 m · 0°')).toBeOnTheScreen();
   await touch('Up', [{ id: 0, x: 280, y: 40 }]);
-  expect(desk.lengthsMm).toEqual([3000]);
+  expect(driver.lengthsMm).toEqual([3000]);
 });
 
 test('a pan renders nothing until it ends', async () => {
-  const onRender = await show(deskWithRoom());
+  const onRender = await show(driverWithRoom());
   const fingers = (x: number) => [0, 1].map((id) => ({ id, x: x + 200 * id, y: 300 }));
   await touch('Down', fingers(50));
   onRender.mockClear();
@@ -56,12 +56,12 @@ test('a pan renders nothing until it ends', async () => {
 });
 
 test('a hardware keyboard and the keypad type into the same field', async () => {
-  const desk = new Desk().tap([0, 0]);
-  await show(desk);
+  const driver = new EditorDriver().tap([0, 0]);
+  await show(driver);
   const input = screen.getByTestId('hardware-keys', { includeHiddenElements: true });
   for (const text of ['3', '3,', '3,7', '3,', '3,6']) await act(async () => fireEvent.changeText(input, text));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: '5' })));
   expect(screen.getByRole('button', { name: 'Length: 3,65 m' })).toBeOnTheScreen();
   await act(async () => fireEvent(input, 'submitEditing'));
-  expect(desk.lengthsMm).toEqual([3650]);
+  expect(driver.lengthsMm).toEqual([3650]);
 });

@@ -1,11 +1,10 @@
 import { floorOf, rectangle } from '../../../plan/tests/floors';
 import { facesOf } from '@planner/plan/layout';
 import { contentsOf, placesOf } from '@/editor/contents';
-import { undo } from '@/editor/store';
-import { Desk, deskWithRoom } from './desk';
+import { EditorDriver, driverWithRoom } from './driver';
 
 /** Each room's different inside lengths, such as `3000 4000`. */
-const sizes = ({ layout }: Desk) =>
+const sizes = ({ layout }: EditorDriver) =>
   layout.spaces
     .map((space) => facesOf(layout).flatMap((face) => (face.space === space ? [face.lengthMm] : [])))
     .map((lengths) => [...new Set(lengths)].sort((a, b) => a - b).join(' '))
@@ -13,9 +12,9 @@ const sizes = ({ layout }: Desk) =>
 
 /** A hall, a bedroom at its top left, and a bathroom in the corner between them. */
 function flat() {
-  const desk = new Desk().tap([0, 0]).walls('Right 1.15', 'Down 4.3', 'Left 1.15', 'Up 4.3').use('room');
-  desk.tap([-50, 600]).set('Along', '3.15').type('3.4');
-  return desk.tap([-700, 3200]).set('Along', '2.1').type('1.7').use('select');
+  const driver = new EditorDriver().tap([0, 0]).walls('Right 1.15', 'Down 4.3', 'Left 1.15', 'Up 4.3').use('room');
+  driver.tap([-50, 600]).set('Along', '3.15').type('3.4');
+  return driver.tap([-700, 3200]).set('Along', '2.1').type('1.7').use('select');
 }
 
 describe('a room that is typed all the way round, beside another', () => {
@@ -24,34 +23,34 @@ describe('a room that is typed all the way round, beside another', () => {
     [['Down 4', 'Right 2.5', 'Up 4', 'Left 2.5'], '2500 4000'],
     [['Down 2', 'Right 2.5', 'Up 2', 'Left 2.5'], '2000 2500'],
   ])('has its size, and shares one wall: %s', (walls, size) => {
-    const desk = deskWithRoom()
+    const driver = driverWithRoom()
       .tap([4000, 0])
       .walls(...walls);
-    expect(sizes(desk)).toEqual([size, '3000 4000']);
-    expect(desk.form).toBeUndefined();
-    expect(desk.use('select').tap([4050, 500]).press('Delete').areas.length).toBeLessThan(2);
+    expect(sizes(driver)).toEqual([size, '3000 4000']);
+    expect(driver.form).toBeUndefined();
+    expect(driver.use('select').tap([4050, 500]).press('Delete').areas.length).toBeLessThan(2);
   });
 
   test('shows what was typed, and turns toward the new room, before it is closed', () => {
-    const desk = deskWithRoom().tap([4000, 0]).walls('Down 4').type('2.5');
-    expect(desk.lengthsMm).toContain(2500);
-    expect(desk.state.pen?.at).toEqual({ x: 6600, y: 4000 });
+    const driver = driverWithRoom().tap([4000, 0]).walls('Down 4').type('2.5');
+    expect(driver.lengthsMm).toContain(2500);
+    expect(driver.state.pen?.at).toEqual({ x: 6600, y: 4000 });
   });
 
   test('closes square, on the wall ahead', () => {
-    const desk = deskWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.5').pick('Close 4.00 m');
-    expect(sizes(desk)).toEqual(['2500 4000', '3000 4000']);
+    const driver = driverWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.5').pick('Close 4.00 m');
+    expect(sizes(driver)).toEqual(['2500 4000', '3000 4000']);
   });
 
   test('keeps its lengths when it is out of square', () => {
-    const desk = deskWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.45', 'Up 4');
-    expect(sizes(desk.pick('Keep lengths, adjust corners'))).toEqual(['2450 2500 4000', '3000 4000']);
+    const driver = driverWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.45', 'Up 4');
+    expect(sizes(driver.pick('Keep lengths, adjust corners'))).toEqual(['2450 2500 4000', '3000 4000']);
   });
 });
 
 describe('a length that is typed along a wall is the distance to', () => {
   const fromCorner = (...walls: string[]) =>
-    deskWithRoom()
+    driverWithRoom()
       .tap([0, 0])
       .walls(...walls);
 
@@ -68,14 +67,14 @@ describe('a length that is typed along a wall is the distance to', () => {
   });
 
   test('a place that undo takes back, with the walls left standing', () => {
-    const desk = fromCorner('Right 2.1');
-    undo(desk.editor);
-    expect(sizes(desk.walls('Right 1.2', 'Down 3'))).toEqual(['1200 3000', '2700 3000']);
+    const driver = fromCorner('Right 2.1');
+    driver.editor.undo();
+    expect(sizes(driver.walls('Right 1.2', 'Down 3'))).toEqual(['1200 3000', '2700 3000']);
   });
 });
 
 test('a wall that is dragged over another is refused', () => {
-  expect(deskWithRoom().drag([0, 0], [2000, 0]).notices).toEqual(['There is a wall there already.']);
+  expect(driverWithRoom().drag([0, 0], [2000, 0]).notices).toEqual(['There is a wall there already.']);
 });
 
 test.each([
@@ -99,17 +98,17 @@ describe('correcting a room between two others', () => {
       .type(typed);
 
   test('names the room that paid for it, which can be given its size back', () => {
-    const desk = corrected('1.25');
-    expect(desk.form?.caution?.message).toBe('That resized the 12.0 m² room.');
-    expect(sizes(desk.pick('Keep its size'))).toEqual(['1250 4300', '1700 2100', '2900 4300', '3150 3400']);
-    expect(desk.form?.caution).toBeUndefined();
-    expect(desk.shown('Length')).toBe('1.25 m');
+    const driver = corrected('1.25');
+    expect(driver.form?.caution?.message).toBe('That resized the 12.0 m² room.');
+    expect(sizes(driver.pick('Keep its size'))).toEqual(['1250 4300', '1700 2100', '2900 4300', '3150 3400']);
+    expect(driver.form?.caution).toBeUndefined();
+    expect(driver.shown('Length')).toBe('1.25 m');
   });
 
   test('offers nothing once it is undone', () => {
-    const desk = corrected('1.25');
-    undo(desk.editor);
-    expect(desk.form?.caution).toBeUndefined();
+    const driver = corrected('1.25');
+    driver.editor.undo();
+    expect(driver.form?.caution).toBeUndefined();
   });
 
   test('pushes a neighbour that is too small to pay', () => {
@@ -118,36 +117,36 @@ describe('correcting a room between two others', () => {
 });
 
 test.each(['2.9', '3', '3.05', '3.1', '3.6'])('a room can be made %s m deep beside one of 3 m', (depth) => {
-  const desk = deskWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
-  desk.tapLength('2.00 m').pick('Move bottom end').type(depth);
-  if (desk.form?.caution) desk.pick('Keep its size');
-  expect([desk.problem, ...sizes(desk)]).toEqual([undefined, `2500 ${Number(depth) * 1000}`, '3000 4000']);
+  const driver = driverWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
+  driver.tapLength('2.00 m').pick('Move bottom end').type(depth);
+  if (driver.form?.caution) driver.pick('Keep its size');
+  expect([driver.problem, ...sizes(driver)]).toEqual([undefined, `2500 ${Number(depth) * 1000}`, '3000 4000']);
 });
 
 test('all outside walls include the outside part of a wall that is partly shared', () => {
-  const desk = deskWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
-  desk.tap([1000, -50]).open('Thickness').pick('All outside walls').type('300');
-  expect(sizes(desk)).toEqual(['2000 2500', '3000 4000']);
-  expect(desk.floor.walls.filter(({ thicknessMm }) => thicknessMm !== 300)).toMatchObject([
+  const driver = driverWithRoom().use('room').tap([4050, 600]).set('Along', '2').type('2.5').use('select');
+  driver.tap([1000, -50]).open('Thickness').pick('All outside walls').type('300');
+  expect(sizes(driver)).toEqual(['2000 2500', '3000 4000']);
+  expect(driver.floor.walls.filter(({ thicknessMm }) => thicknessMm !== 300)).toMatchObject([
     { x1: 4000, y1: 0, y2: 2000 },
   ]);
 });
 
 test('a room that fits only from the other corner says so, and is added from there', () => {
-  const desk = flat().use('room').tap([-2250, 4700]).set('Along', '2.5').type('2');
-  expect(desk.problem).toBe('Another wall is in the way of a room that size. It fits from the top corner.');
-  expect(desk.pick('From top corner').problem).toBeUndefined();
-  expect(sizes(desk.press('Enter'))).toContain('2000 2500');
+  const driver = flat().use('room').tap([-2250, 4700]).set('Along', '2.5').type('2');
+  expect(driver.problem).toBe('Another wall is in the way of a room that size. It fits from the top corner.');
+  expect(driver.pick('From top corner').problem).toBeUndefined();
+  expect(sizes(driver.press('Enter'))).toContain('2000 2500');
 });
 
 test('a wall that lies wholly between two rooms can be knocked through too', () => {
-  const desk = deskWithRoom().tap([0, 0]).walls('Right 1.2', 'Down 3').use('select');
-  expect(desk.tap([1210, 700]).pick('Knock through to the 8.1 m² room').areas).toEqual(['12.0 m²']);
+  const driver = driverWithRoom().tap([0, 0]).walls('Right 1.2', 'Down 3').use('select');
+  expect(driver.tap([1210, 700]).pick('Knock through to the 8.1 m² room').areas).toEqual(['12.0 m²']);
 });
 
 test('a run that has gone past its start is offered no closing wall', () => {
-  const desk = new Desk().tap([0, 0]).walls('Right 4.35', 'Down 3.26', 'Left 4.35', 'Up 3.62');
-  expect(desk.form).toMatchObject({
+  const driver = new EditorDriver().tap([0, 0]).walls('Right 4.35', 'Down 3.26', 'Left 4.35', 'Up 3.62');
+  expect(driver.form).toMatchObject({
     caution: { message: 'These walls miss their start by 360 mm.' },
     shortcut: undefined,
   });
@@ -155,38 +154,38 @@ test('a run that has gone past its start is offered no closing wall', () => {
 
 describe('knocking through a wall that runs on past the room behind it', () => {
   test('leaves its outside part standing', () => {
-    const desk = flat().tap([-1500, 3170]).pick('Knock through to the 3.6 m² room');
-    expect(desk.areas).toEqual(['14.5 m²', '4.9 m²']);
+    const driver = flat().tap([-1500, 3170]).pick('Knock through to the 3.6 m² room');
+    expect(driver.areas).toEqual(['14.5 m²', '4.9 m²']);
   });
 
   test('takes the door between those rooms, and leaves the next room and its door', () => {
-    const desk = flat().use('door').tap([-50, 1500]).tap([-50, 3800]).use('select');
-    const [, kept] = desk.floor.openings;
-    desk.tap([-20, 400]).pick('Knock through to the 10.7 m² room');
-    expect(desk.areas).toEqual(['16.0 m²', '3.6 m²']);
-    expect(desk.floor.openings).toMatchObject([{ id: kept.id, offsetMm: kept.offsetMm }]);
-    expect(desk.notices).toEqual(['Deleted the wall and its door. Undo brings them back.']);
+    const driver = flat().use('door').tap([-50, 1500]).tap([-50, 3800]).use('select');
+    const [, kept] = driver.floor.openings;
+    driver.tap([-20, 400]).pick('Knock through to the 10.7 m² room');
+    expect(driver.areas).toEqual(['16.0 m²', '3.6 m²']);
+    expect(driver.floor.openings).toMatchObject([{ id: kept.id, offsetMm: kept.offsetMm }]);
+    expect(driver.notices).toEqual(['Deleted the wall and its door. Undo brings them back.']);
   });
 });
 
 test('each side of a bay takes its mode and Add, and no arrow', () => {
-  const desk = new Desk().tap([0, 0]).walls('Right 4.2', 'Down 3.6', 'Left 1.2');
-  const baySide = () => desk.press('.').press('4').pick('Bay').type('0.3');
+  const driver = new EditorDriver().tap([0, 0]).walls('Right 4.2', 'Down 3.6', 'Left 1.2');
+  const baySide = () => driver.press('.').press('4').pick('Bay').type('0.3');
   baySide().type('1');
   baySide().type('1.2', '3.6');
-  expect(sizes(desk)).toEqual(['500 1000 1200 3600 4200']);
+  expect(sizes(driver)).toEqual(['500 1000 1200 3600 4200']);
 });
 
 test('the list selects a wall or a window of a room without the canvas', () => {
-  const desk = new Desk(floorOf(rectangle(4000, 3000))).use('window').tap([2000, -50]).use('select');
-  const [room, ...others] = placesOf(desk.editor);
+  const driver = new EditorDriver(floorOf(rectangle(4000, 3000))).use('window').tap([2000, -50]).use('select');
+  const [room, ...others] = placesOf(driver.editor);
   const select = (label: string) =>
-    contentsOf(desk.editor, room.space)
+    contentsOf(driver.editor, room.space)
       .find((one) => one.label === label)!
       .select();
   expect([room.label, others]).toEqual(['Room, 12.0 m²', []]);
   select('Window at the top, 1200 mm wide');
-  expect(desk.shown('From left')).toBe('1400 mm');
+  expect(driver.shown('From left')).toBe('1400 mm');
   select('Wall at the left, 3.00 m');
-  expect(desk.set('Length', '3.5').areas).toEqual(['14.0 m²']);
+  expect(driver.set('Length', '3.5').areas).toEqual(['14.0 m²']);
 });

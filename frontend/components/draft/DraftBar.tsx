@@ -5,9 +5,8 @@ import { useAiUsage } from '@/components/photo/AiUsage';
 import { Button, RoundButton, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
-import { draftIn, floorIn } from '@/editor/state';
+import { draftIn, floorIn, readOnlyReason } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
-import { readOnlyReason } from '@/editor/store';
 
 /** On a shorter screen, the keypad and this bar together would leave no room for the plan. */
 const ROOMY_HEIGHT_PT = 700;

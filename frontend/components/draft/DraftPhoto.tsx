@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { toPixels } from '@planner/plan/drawing';
 import { useEditorState, useViewport } from '@/components/editor/useEditor';
 import { PrivateImage } from '@/components/ui';
-import { photoOnShow } from '@/editor/state';
+import { visiblePhoto } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
 /** The picture is laid out once at this width and then stretched, so that zooming never loads it again. */
@@ -12,7 +12,7 @@ const WIDTH_PT = 1024;
 /** The photo under a draft. It is no part of the plan's SVG, which could neither send our token nor keep it for offline. */
 export function DraftPhoto(): ReactElement | null {
   const palette = usePalette();
-  const photo = useEditorState(photoOnShow);
+  const photo = useEditorState(visiblePhoto);
   const drawn = useViewport((state) => state.drawn);
   if (!photo) return null;
   const { x, y } = toPixels(drawn, photo);

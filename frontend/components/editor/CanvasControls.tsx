@@ -5,7 +5,6 @@ import { formatArea } from '@planner/plan/units';
 import { Pill, RoundButton } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { floorIn } from '@/editor/state';
-import { zoomToFit } from '@/editor/store';
 import { useEditor, useEditorState } from './useEditor';
 
 /** In a narrower row the buttons leave room for the area alone, and then for nothing. */
@@ -15,10 +14,10 @@ const CRAMPED_PT = 296;
 /** The row along the top of the canvas: the total area, the snap switch, zoom to fit, and any further buttons. */
 export function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
   const editor = useEditor();
-  const { floor, units, guided } = useEditorState((state) => ({
+  const { floor, units, isSnapping } = useEditorState((state) => ({
     floor: floorIn(state),
     units: state.units,
-    guided: state.guided,
+    isSnapping: state.isSnapping,
   }));
   const [widthPt, setWidthPt] = useState(ROOMY_PT);
   const prefix = widthPt < ROOMY_PT ? '' : 'Total ';
@@ -36,10 +35,10 @@ export function CanvasControls({ children }: { children?: ReactNode }): ReactEle
         label="Snapping"
         icon="magnet-outline"
         look="floating"
-        on={guided}
-        onPress={() => editor.setState({ guided: !guided })}
+        on={isSnapping}
+        onPress={() => editor.toggleSnapping()}
       />
-      <RoundButton label="Zoom to fit" icon="scan-outline" look="floating" onPress={() => zoomToFit(editor)} />
+      <RoundButton label="Zoom to fit" icon="scan-outline" look="floating" onPress={() => editor.zoomToFit()} />
     </View>
   );
 }

@@ -2,10 +2,10 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, MenuRow, Sheet, Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
-import { contentsOf, type Listed, placesOf } from '@/editor/contents';
+import { contentsOf, type ContentsRow, placesOf } from '@/editor/contents';
 import { useEditor } from './useEditor';
 
-const ICONS: Record<Listed['kind'], IconName> = {
+const ICONS: Record<ContentsRow['kind'], IconName> = {
   name: 'text-outline',
   wall: 'remove-outline',
   opening: 'enter-outline',

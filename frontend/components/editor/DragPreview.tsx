@@ -8,7 +8,7 @@ import { ShapeLayer } from '@/components/plan/ShapeLayer';
 import { Pill } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { labelView } from '@/editor/labels';
-import { shapesOfSketch } from '@/editor/sketch';
+import { shapesOfOverlay } from '@/editor/overlay';
 import { useEditor, useEditorState } from './useEditor';
 
 const READOUT_WIDTH_PX = 220;
@@ -27,7 +27,7 @@ export function DragPreview({ widthPx, heightPx }: { widthPx: number; heightPx: 
     <View style={styles.preview}>
       <Svg width={widthPx} height={heightPx}>
         <G transform={svgTransform(view.camera)}>
-          <ShapeLayer shapes={shapesOfSketch(preview, view.camera.pxPerMm)} pxPerMm={view.camera.pxPerMm} />
+          <ShapeLayer shapes={shapesOfOverlay(preview, view.camera.pxPerMm)} pxPerMm={view.camera.pxPerMm} />
         </G>
         <LabelLayer labels={{ lengths, rooms: [] }} />
       </Svg>

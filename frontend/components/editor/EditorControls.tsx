@@ -6,11 +6,10 @@ import { DraftBar } from '@/components/draft/DraftBar';
 import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { formOf } from '@/editor/forms';
-import { floorIn } from '@/editor/state';
+import { floorIn, readOnlyReason } from '@/editor/state';
 import { type CoveredEdges, reveal } from '@/editor/viewport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
-import { readOnlyReason, zoomToFit } from '@/editor/store';
 import { useSaveState } from '@/stores/library';
 import { CanvasControls } from './CanvasControls';
 import { FirstSteps } from './FirstSteps';
@@ -69,9 +68,9 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
     ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
       // A browser reports a screen that is hidden behind another as having no size.
       if (layout.width === 0) return;
-      const { cover: known, isUntouched, glides } = editor.viewport.getState();
+      const { cover: known, isUntouched, animates } = editor.viewport.getState();
       editor.viewport.setState({ cover: { ...known, ...coverOf(layout) } });
-      if (isUntouched) zoomToFit(editor, glides);
+      if (isUntouched) editor.zoomToFit(animates);
     };
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, RoundButton, Segmented, Tappable, Txt } from '@/components/ui';
 import { type ColorName, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
-import { redo, undo } from '@/editor/store';
 import { useSaveState } from '@/stores/library';
 import { useEditor, useEditorState } from './useEditor';
 
@@ -47,7 +46,7 @@ export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
       <RoundButton label="Back" icon="chevron-back" onPress={onBack} />
       <Tappable
         aria-label={`${name}, ${save.label}. Plan settings`}
-        onPress={() => editor.setState({ sheet: { kind: 'settings' } })}
+        onPress={() => editor.openSheet({ kind: 'settings' })}
         style={styles.title}
       >
         <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -66,7 +65,7 @@ export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
       {width < NARROW_PT ? (
         <Tappable
           aria-label={`${shown.spoken}. Switch to ${other.value}`}
-          onPress={() => editor.setState({ units: other.value })}
+          onPress={() => editor.setUnits(other.value)}
           style={[styles.units, { backgroundColor: palette.well }]}
         >
           <Txt kind="label" color="blueInk">
@@ -74,26 +73,21 @@ export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
           </Txt>
         </Tappable>
       ) : (
-        <Segmented
-          label="Units"
-          choices={UNIT_CHOICES}
-          value={units}
-          onChange={(next) => editor.setState({ units: next })}
-        />
+        <Segmented label="Units" choices={UNIT_CHOICES} value={units} onChange={(next) => editor.setUnits(next)} />
       )}
       <RoundButton
         label="Undo"
         icon="arrow-undo-outline"
         look="bare"
         disabled={!canUndo}
-        onPress={() => undo(editor)}
+        onPress={() => editor.undo()}
       />
       <RoundButton
         label="Redo"
         icon="arrow-redo-outline"
         look="bare"
         disabled={!canRedo}
-        onPress={() => redo(editor)}
+        onPress={() => editor.redo()}
       />
       <Button label="3D" icon={width < ROOMY_PT ? undefined : 'cube-outline'} compact onPress={onView3d} />
     </View>

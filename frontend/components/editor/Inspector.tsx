@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button, Callout, RoundButton, Segmented, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
-import { closePanel, fieldAfter } from '@/editor/entry';
-import type { Field, Form, Options } from '@/editor/forms/form';
+import { finishPanel, fieldAfter } from '@/editor/entry';
+import type { Field, Form, OptionGroup } from '@/editor/forms/form';
 import { usePalette } from '@/hooks/usePalette';
 import { Keypad } from './Keypad';
 import { useEditor, useEditorState } from './useEditor';
 import { ValueField } from './ValueField';
 
-function OptionsRow({ label, options, style }: Options & { style?: StyleProp<ViewStyle> }): ReactElement {
+function OptionsRow({ label, options, style }: OptionGroup & { style?: StyleProp<ViewStyle> }): ReactElement {
   return (
     <Segmented
       label={label}
@@ -74,7 +74,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
       label="Done"
       icon={form.submit ? 'chevron-down' : 'checkmark'}
       color="blueInk"
-      onPress={() => closePanel(editor)}
+      onPress={() => finishPanel(editor)}
     />
   );
 

@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { DraftPhoto } from '@/components/draft/DraftPhoto';
 import { PALETTES } from '@/config/theme';
-import { photoOnShow } from '@/editor/state';
-import type { Touches } from '@/editor/touches';
+import { visiblePhoto } from '@/editor/state';
+import type { CanvasGestures } from '@/editor/CanvasGestures';
 import { START_PX_PER_MM } from '@/editor/viewport';
 import { FixedPalette } from '@/hooks/usePalette';
-import { zoomToFit } from '@/editor/store';
 import { DragPreview, DragReadout } from './DragPreview';
 import { PlanDrawing } from './PlanDrawing';
 import { useBrowserInput } from './useBrowserInput';
@@ -17,7 +16,7 @@ import { useEditor, useEditorState, useViewport } from './useEditor';
 const GLIDE = { duration: 220 };
 
 interface Props {
-  touches: Touches;
+  gestures: CanvasGestures;
   /** SVG in the plan's millimetres, drawn over the grid and under the floor. */
   underlay?: ReactNode;
 }
@@ -27,20 +26,20 @@ interface Props {
  * drawn for, and changes in the same commit as the picture. At rest the two cancel, so the picture is sharp, and
  * drawing it again never makes it jump.
  */
-export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props): ReactElement {
+export const PlanCanvas = memo(function PlanCanvas({ gestures, underlay }: Props): ReactElement {
   const editor = useEditor();
   const { viewport } = editor;
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
   // A photo of a plan is dark ink on white, and cannot be read when dimmed to suit the dark theme.
-  const overPhoto = useEditorState((state) => photoOnShow(state) !== undefined) ? PALETTES.light : undefined;
+  const overPhoto = useEditorState((state) => visiblePhoto(state) !== undefined) ? PALETTES.light : undefined;
   const surface = useRef<View>(null);
   useBrowserInput(surface, viewport);
 
   const live = useSharedValue({ ...viewport.getState().camera });
   useEffect(
     () =>
-      viewport.subscribe(({ camera, glides }, before) => {
-        if (camera !== before.camera) live.set(glides ? withTiming({ ...camera }, GLIDE) : { ...camera });
+      viewport.subscribe(({ camera, animates }, before) => {
+        if (camera !== before.camera) live.set(animates ? withTiming({ ...camera }, GLIDE) : { ...camera });
       }),
     [viewport, live],
   );
@@ -60,13 +59,13 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
         .runOnJS(true)
         .onTouchesDown(({ changedTouches, allTouches }) => {
           // A finger whose lifting was never reported must not make every later touch a second finger.
-          if (allTouches.length === changedTouches.length) touches.lose();
-          changedTouches.forEach(({ id, x, y }) => touches.down(id, { x, y }));
+          if (allTouches.length === changedTouches.length) gestures.lose();
+          changedTouches.forEach(({ id, x, y }) => gestures.down(id, { x, y }));
         })
-        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.move(id, { x, y })))
-        .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => touches.up(id)))
-        .onTouchesCancelled(() => touches.lose()),
-    [touches],
+        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => gestures.move(id, { x, y })))
+        .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => gestures.up(id)))
+        .onTouchesCancelled(() => gestures.lose()),
+    [gestures],
   );
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -74,7 +73,7 @@ export const PlanCanvas = memo(function PlanCanvas({ touches, underlay }: Props)
     if (layout.width === 0) return;
     const hasTurned = layout.width !== viewport.getState().widthPx;
     viewport.setState({ widthPx: layout.width, heightPx: layout.height });
-    if (hasTurned) zoomToFit(editor, false);
+    if (hasTurned) editor.zoomToFit(false);
   }
 
   return (

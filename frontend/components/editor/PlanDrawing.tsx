@@ -4,9 +4,9 @@ import Svg, { G } from 'react-native-svg';
 import { boxSeen, frameOfSize, gridShapes, pictureOf, svgTransform, untintedPictureOf } from '@planner/plan/drawing';
 import { LabelLayer } from '@/components/plan/LabelLayer';
 import { ShapeLayer } from '@/components/plan/ShapeLayer';
-import { labelsOnShow } from '@/editor/labels';
-import { shapesOfSketch, warningsOf } from '@/editor/sketch';
-import { floorIn, photoOnShow } from '@/editor/state';
+import { visibleLabels } from '@/editor/labels';
+import { shapesOfOverlay, warningsOf } from '@/editor/overlay';
+import { floorIn, visiblePhoto } from '@/editor/state';
 import { OVERSCAN_PX } from '@/editor/viewport';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
 
@@ -21,7 +21,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
     pen: state.pen,
     showsLooseEnds: state.showsLooseEnds,
     changed: state.changed,
-    isOverPhoto: photoOnShow(state) !== undefined,
+    isOverPhoto: visiblePhoto(state) !== undefined,
     isDragging: state.preview !== null,
     isRemeasuring: state.preview?.measures !== undefined,
   }));
@@ -31,9 +31,9 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
     () => gridShapes(boxSeen(drawn, frameOfSize(widthPx, heightPx, -OVERSCAN_PX)), drawn.pxPerMm, units),
     [drawn, widthPx, heightPx, units],
   );
-  const selection = isDragging ? {} : (form?.sketch ?? { anchors: pen ? [pen.at] : [] });
-  const marks = [warningsOf(floor, showsLooseEnds), selection].flatMap((sketch) => shapesOfSketch(sketch, pxPerMm));
-  const labels = labelsOnShow(editor, form);
+  const selection = isDragging ? {} : (form?.overlay ?? { anchors: pen ? [pen.at] : [] });
+  const marks = [warningsOf(floor, showsLooseEnds), selection].flatMap((overlay) => shapesOfOverlay(overlay, pxPerMm));
+  const labels = visibleLabels(editor, form);
 
   return (
     <Svg width={widthPx + 2 * OVERSCAN_PX} height={heightPx + 2 * OVERSCAN_PX} style={styles.overscan}>

@@ -7,7 +7,6 @@ import { formatLength } from '@planner/plan/units';
 import { Button, Callout, Field, Sheet } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { readCeilingHeight } from '@/components/designs/newPlanRules';
-import { editDesign } from '@/editor/store';
 import { useEditor, useEditorState } from './useEditor';
 
 interface Props {
@@ -34,8 +33,7 @@ export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
 
   const form = useForm({ name: design.name, ceiling: shownCeiling }, object({ name: nameRule, ceiling }), (values) => {
     const next = withCeiling(values.ceiling);
-    const refusal = editDesign(
-      editor,
+    const refusal = editor.editDesign(
       isRefusal(next) || values.name === design.name ? next : { ...next, name: values.name },
     );
     if (refusal) throw new Error(refusal.refused);

@@ -6,7 +6,6 @@ import { formatArea } from '@planner/plan/units';
 import { Button, Field, Sheet } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { floorIn } from '@/editor/state';
-import { editFloor, showRefusal } from '@/editor/store';
 import { useEditor, useEditorState } from './useEditor';
 
 const USUAL_NAMES = ['Living room', 'Bedroom', 'Kitchen', 'Bathroom', 'Hall', 'Study'];
@@ -20,13 +19,13 @@ export function RoomNameSheet({ point, onClose }: { point: Point; onClose: () =>
   const [problem, setProblem] = useState<string>();
 
   function save(chosen: string): void {
-    const refusal = editFloor(editor, nameRoom(floor, point, chosen));
+    const refusal = editor.editFloor(nameRoom(floor, point, chosen));
     if (refusal) setProblem(refusal.refused);
     else onClose();
   }
   /** Swiping the sheet away keeps what was typed. */
   function dismiss(): void {
-    if (name.trim() !== '') showRefusal(editor, editFloor(editor, nameRoom(floorIn(editor.getState()), point, name)));
+    if (name.trim() !== '') editor.showRefusal(editor.editFloor(nameRoom(floorIn(editor.getState()), point, name)));
     onClose();
   }
 

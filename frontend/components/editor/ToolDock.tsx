@@ -53,7 +53,7 @@ export function ToolDock({ shape }: Props): ReactElement {
             icon="list"
             look="plain"
             compact
-            onPress={() => editor.setState({ sheet: { kind: 'contents' } })}
+            onPress={() => editor.openSheet({ kind: 'contents' })}
           />
         )}
         {tool === 'room' && (
@@ -70,7 +70,7 @@ export function ToolDock({ shape }: Props): ReactElement {
               aria-label={label}
               aria-checked={name === 'furniture' ? undefined : isChosen}
               onPress={() =>
-                name === 'furniture' ? editor.setState({ sheet: { kind: 'catalogue' } }) : chooseTool(editor, name)
+                name === 'furniture' ? editor.openSheet({ kind: 'catalogue' }) : chooseTool(editor, name)
               }
               style={[styles.tool, parts.tool, isChosen && { backgroundColor: palette.blueTint }]}
             >

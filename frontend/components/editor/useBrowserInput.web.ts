@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { moveView, restView } from '@/editor/viewport';
+import { moveView, redrawView } from '@/editor/viewport';
 import type { UseBrowserInput } from './useBrowserInput';
 
 const ZOOM_PER_PX = 0.002;
@@ -26,7 +26,7 @@ export const useBrowserInput: UseBrowserInput = (surface, viewport) => {
       const turnedPx = event.deltaY * (event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : PX_PER_LINE);
       moveView(viewport, pointer, pointer, Math.exp(-turnedPx * (event.ctrlKey ? PINCH_ZOOM_PER_PX : ZOOM_PER_PX)));
       clearTimeout(resting);
-      resting = setTimeout(() => restView(viewport), REST_AFTER_MS);
+      resting = setTimeout(() => redrawView(viewport), REST_AFTER_MS);
     }
     element.addEventListener('wheel', zoom, { passive: false });
     element.addEventListener('touchstart', keepFromBrowser, { passive: false });

@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { formOf } from '@/editor/forms';
 import type { Form } from '@/editor/forms/form';
-import type { Editor, EditorState } from '@/editor/state';
+import type { EditorState } from '@/editor/state';
+import type { Editor } from '@/editor/store';
 import type { ViewportState } from '@/editor/viewport';
 
 export const EditorContext = createContext<Editor | null>(null);

@@ -8,7 +8,6 @@ import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { Button, Callout, Field, MenuRow, ProBadge, Sheet, Txt } from '@/components/ui';
 import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
 import { useForm } from '@/hooks/useForm';
-import { editDesign } from '@/editor/store';
 import { FloorRow } from './FloorRow';
 
 const NAME_RULES = object({ name: nameRule });
@@ -93,7 +92,7 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
 function RenameForm({ floor, onDone }: { floor: Floor; onDone: (refusal?: Refusal) => void }): ReactElement {
   const editor = useEditor();
   const form = useForm({ name: floor.name }, NAME_RULES, ({ name }) =>
-    onDone(editDesign(editor, renameFloor(editor.getState().design, floor.id, name))),
+    onDone(editor.editDesign(renameFloor(editor.getState().design, floor.id, name))),
   );
   return (
     <>

@@ -7,7 +7,7 @@ import { leaveField } from '@/editor/entry';
 export function ProButtons(): ReactElement {
   const editor = useEditor();
   function open(kind: 'floors' | 'export'): void {
-    if (leaveField(editor)) editor.setState({ sheet: { kind } });
+    if (leaveField(editor)) editor.openSheet({ kind });
   }
   return (
     <>

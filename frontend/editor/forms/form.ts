@@ -1,9 +1,10 @@
 import type { Box } from '@planner/plan/geometry';
-import type { Face } from '@planner/plan/layout';
+import type { Face, Space } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Point, type Refusal, refuse, type Units } from '@planner/plan/model';
 import { formatLength, formatSmallLength, largeUnit, parseLength, smallUnit } from '@planner/plan/units';
-import type { Sketch } from '../sketch';
+import type { Overlay } from '../overlay';
 import type { EditorState } from '../state';
+import type { Editor } from '../store';
 
 /** A bare `length` is in metres or feet, and a bare `size` in millimetres or inches. */
 export type Quantity = 'length' | 'size' | 'angle';
@@ -19,7 +20,7 @@ export interface Field {
   readonly apply?: (value: number) => Refusal | undefined;
 }
 
-export interface Options {
+export interface OptionGroup {
   readonly label: string;
   readonly options: readonly { readonly label: string; readonly chosen: boolean; readonly choose: () => void }[];
 }
@@ -41,12 +42,12 @@ export interface Arrow {
 export interface Form {
   readonly title: string;
   /** Shown in place of the title. */
-  readonly modes?: Options;
+  readonly modes?: OptionGroup;
   readonly fields: readonly Field[];
   /** A button in the row of fields. */
   readonly shortcut?: Action;
   readonly caution?: { readonly message: string; readonly remedy?: Action };
-  readonly choices?: readonly Options[];
+  readonly choices?: readonly OptionGroup[];
   readonly actions?: readonly Action[];
   /** For actions whose labels are too long to share a row. */
   readonly actionsInColumn?: boolean;
@@ -54,18 +55,21 @@ export interface Form {
   /** For a form that makes something from all its fields at once. */
   readonly submit?: { readonly label: string; readonly run: (values: readonly number[]) => Refusal | undefined };
   readonly remove?: () => void;
-  readonly sketch: Sketch;
+  readonly overlay: Overlay;
   readonly face?: Face;
   /** What must stay in view above the panel. */
   readonly extent: Box;
 }
+
+/** One subject's part of a room's panel. */
+export type RoomSection = (editor: Editor, space: Space) => Partial<Pick<Form, 'fields' | 'choices' | 'actions'>>;
 
 export function optionsOf<T>(
   label: string,
   labelled: readonly (readonly [T, string])[],
   chosen: T | undefined,
   choose: (value: T) => void,
-): Options {
+): OptionGroup {
   return {
     label,
     options: labelled.map(([value, text]) => ({ label: text, chosen: value === chosen, choose: () => choose(value) })),
@@ -100,16 +104,16 @@ export function valuesSoFar(fields: readonly Field[], state: EditorState): numbe
 }
 
 /** Which way a direction points on screen. */
-export function wayOf({ x, y }: Point): 'left' | 'right' | 'top' | 'bottom' {
+export function screenSideOf({ x, y }: Point): 'left' | 'right' | 'top' | 'bottom' {
   if (Math.abs(x) >= Math.abs(y)) return x < 0 ? 'left' : 'right';
   return y < 0 ? 'top' : 'bottom';
 }
 
 /** Two opposite things, each with the way that it lies, in reading order. `second` lies along `towardSecond`. */
-export function inReadingOrder<T>(first: T, second: T, towardSecond: Point): [T, ReturnType<typeof wayOf>][] {
-  const way = wayOf(towardSecond);
+export function inReadingOrder<T>(first: T, second: T, towardSecond: Point): [T, ReturnType<typeof screenSideOf>][] {
+  const way = screenSideOf(towardSecond);
   const pair: [T, typeof way][] = [
-    [first, wayOf({ x: -towardSecond.x, y: -towardSecond.y })],
+    [first, screenSideOf({ x: -towardSecond.x, y: -towardSecond.y })],
     [second, way],
   ];
   return way === 'right' || way === 'bottom' ? pair : pair.reverse();

@@ -1,29 +1,32 @@
-import type { Editor } from '../state';
+import type { Selection } from '../state';
+import type { Editor } from '../store';
 import type { Form } from './form';
 import { itemForm } from './itemForm';
 import { newRoomForm } from './newRoomForm';
 import { openingForm } from './openingForm';
 import { penForm } from './penForm';
+import { roomForm } from './roomForm';
 import { scaleForm } from './scaleForm';
 import { wallForm } from './wallForm';
 
-/** Undefined when nothing is in selection, or what was in selection has gone. */
+type FormBuilder<Selected> = (editor: Editor, selection: Selected) => Form | undefined;
+
+/** The panel for each kind of selection. */
+const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder<Selected> } = {
+  item: (editor, { id }) => itemForm(editor, id),
+  newRoom: newRoomForm,
+  opening: openingForm,
+  pen: (editor, { mode }) => {
+    const { pen } = editor.getState();
+    return pen ? penForm(editor, pen, mode) : undefined;
+  },
+  room: roomForm,
+  scale: scaleForm,
+  wall: wallForm,
+};
+
+/** Undefined when nothing is selected, or what was selected has gone. */
 export function formOf(editor: Editor): Form | undefined {
-  const { selection, pen } = editor.getState();
-  switch (selection?.kind) {
-    case 'wall':
-      return wallForm(editor, selection);
-    case 'opening':
-      return openingForm(editor, selection);
-    case 'item':
-      return itemForm(editor, selection.id);
-    case 'newRoom':
-      return newRoomForm(editor, selection);
-    case 'scale':
-      return scaleForm(editor, selection);
-    case 'pen':
-      return pen ? penForm(editor, pen, selection.mode) : undefined;
-    default:
-      return undefined;
-  }
+  const { selection } = editor.getState();
+  return selection ? (FORMS[selection.kind] as FormBuilder<Selection>)(editor, selection) : undefined;
 }

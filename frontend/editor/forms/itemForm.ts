@@ -14,9 +14,9 @@ import {
 } from '@planner/plan/geometry';
 import { type Layout, layoutOf } from '@planner/plan/layout';
 import type { PlacedItem, Point, Refusal } from '@planner/plan/model';
-import { editFloor, showRefusal } from '@/editor/store';
-import { highlightShape, type Sketch } from '../sketch';
-import { type Editor, floorIn, NO_ENTRY } from '../state';
+import { highlightShape, type Overlay } from '../overlay';
+import { floorIn, NO_PANEL } from '../state';
+import type { Editor } from '../store';
 import type { Field, Form } from './form';
 
 const TURN_HANDLE_PX = 18;
@@ -39,7 +39,7 @@ export const turnHandle = (item: PlacedItem, pxPerMm: number): Point =>
   advance(itemOutline(item)[2], directionAt(item.rotationDeg + 45), TURN_HANDLE_PX / pxPerMm);
 
 /** The handle, on a short stretch of the circle that it goes round. */
-function withTurnHandle(sketch: Sketch, item: PlacedItem, pxPerMm: number): Sketch {
+function withTurnHandle(overlay: Overlay, item: PlacedItem, pxPerMm: number): Overlay {
   const handle = turnHandle(item, pxPerMm);
   const radiusMm = distance(item, handle);
   const halfDeg = toDegrees(TURN_ARC_PX / pxPerMm / radiusMm);
@@ -47,10 +47,10 @@ function withTurnHandle(sketch: Sketch, item: PlacedItem, pxPerMm: number): Sket
     pathPoint(advance(item, directionAt(headingDeg(minus(handle, item)) + deg), radiusMm)),
   );
   const arc: Shape = { path: `M${from}A${radiusMm} ${radiusMm} 0 0 1 ${to}`, stroke: 'blue', strokePx: 2.5 };
-  return { ...sketch, shapes: [...(sketch.shapes ?? []), arc], handles: [handle] };
+  return { ...overlay, shapes: [...(overlay.shapes ?? []), arc], handles: [handle] };
 }
 
-export function itemSketch(layout: Layout, item: PlacedItem): Sketch {
+export function itemOverlay(layout: Layout, item: PlacedItem): Overlay {
   const ink = clashOf(layout, item) ? 'caution' : 'blue';
   return {
     shapes: [{ path: ringsPath(itemSymbol(item)), stroke: ink }, highlightShape([itemOutline(item)], ink)],
@@ -65,7 +65,7 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
   if (!item) return undefined;
   const layout = layoutOf(floor);
   const put = (next: PlacedItem): Refusal | undefined =>
-    editFloor(editor, putItem(floor, next, state.units), { selection: { kind: 'item', id: next.id } });
+    editor.editFloor(putItem(floor, next, state.units), { selection: { kind: 'item', id: next.id } });
   const clash = clashOf(layout, item);
   const sizes = SIZES.map(([key, label]): Field => ({
     key,
@@ -92,12 +92,12 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
       {
         label: 'Turn 90°',
         icon: 'refresh',
-        run: () => showRefusal(editor, put(turnedInPlace(layout, item, item.rotationDeg + 90))),
+        run: () => editor.showRefusal(put(turnedInPlace(layout, item, item.rotationDeg + 90))),
       },
-      { label: 'Duplicate', icon: 'copy-outline', run: () => showRefusal(editor, put(copyBeside(item))) },
+      { label: 'Duplicate', icon: 'copy-outline', run: () => editor.showRefusal(put(copyBeside(item))) },
     ],
-    remove: () => showRefusal(editor, editFloor(editor, removeItem(floor, id), { selection: null, entry: NO_ENTRY })),
-    sketch: withTurnHandle(itemSketch(layout, item), item, editor.viewport.getState().drawn.pxPerMm),
+    remove: () => editor.showRefusal(editor.editFloor(removeItem(floor, id), NO_PANEL)),
+    overlay: withTurnHandle(itemOverlay(layout, item), item, editor.viewport.getState().drawn.pxPerMm),
     extent: boxAround(itemOutline(item)),
   };
 }

@@ -2,23 +2,18 @@ import { addRoom, freePlacement, outlineAt, placementAgainst } from '@planner/pl
 import { boxAround, distance, edgesOf, minus } from '@planner/plan/geometry';
 import type { FaceEnd } from '@planner/plan/layout';
 import { isRefusal, isWithin, type Refusal, refuse, WALL_LENGTH_MM } from '@planner/plan/model';
-import { editFloor, zoomToFit } from '@/editor/store';
-import { highlightShape } from '../sketch';
-import { type Editor, floorIn, type NewRoomSelection, NO_ENTRY } from '../state';
+import { highlightShape } from '../overlay';
+import { floorIn, type NewRoomSelection, NO_PANEL } from '../state';
+import type { Editor } from '../store';
 import { type Field, type Form, inReadingOrder, optionsOf, readField } from './form';
 
 /** Stands for a side that has not been typed yet. */
 const SKETCHED_SIDE_MM = 2000;
 
-/** What has been typed is kept, but not the reason why it did not fit at the last place. */
-export function movePlacement(editor: Editor, selection: NewRoomSelection): void {
-  editor.setState(({ entry }) => ({ selection, entry: { ...entry, problem: undefined } }));
-}
-
 export function newRoomForm(editor: Editor, selection: NewRoomSelection): Form {
   const state = editor.getState();
   const { frontage, flushWith } = selection;
-  const site = frontage ? placementAgainst(frontage, flushWith) : freePlacement(selection.corner);
+  const placement = frontage ? placementAgainst(frontage, flushWith) : freePlacement(selection.corner);
   const fields: Field[] = [
     {
       key: 'width',
@@ -31,12 +26,12 @@ export function newRoomForm(editor: Editor, selection: NewRoomSelection): Form {
   const [widthMm, depthMm] = fields
     .map((field) => readField(field, state))
     .map((mm) => (typeof mm === 'number' && isWithin(mm, WALL_LENGTH_MM) ? mm : undefined));
-  const outline = outlineAt(site, widthMm ?? SKETCHED_SIDE_MM, depthMm ?? SKETCHED_SIDE_MM);
+  const outline = outlineAt(placement, widthMm ?? SKETCHED_SIDE_MM, depthMm ?? SKETCHED_SIDE_MM);
   const ends = frontage ? inReadingOrder<FaceEnd>('from', 'to', minus(frontage.to, frontage.from)) : [];
   const flushOptions = ends.map(([end, way]) => [end, `From ${way} corner`] as const);
 
   function add([width, depth]: readonly number[]): Refusal | undefined {
-    const room = addRoom(floorIn(state), site, width, depth, state.units);
+    const room = addRoom(floorIn(state), placement, width, depth, state.units);
     const [otherEnd, otherWay] = ends.find(([end]) => end !== flushWith) ?? [];
     if (isRefusal(room) && frontage && otherEnd) {
       const fitsThere = !isRefusal(
@@ -44,8 +39,8 @@ export function newRoomForm(editor: Editor, selection: NewRoomSelection): Form {
       );
       if (fitsThere) return refuse(`${room.refused} It fits from the ${otherWay} corner.`);
     }
-    const refusal = editFloor(editor, room, { selection: null, entry: NO_ENTRY });
-    if (!refusal) zoomToFit(editor);
+    const refusal = editor.editFloor(room, NO_PANEL);
+    if (!refusal) editor.zoomToFit();
     return refusal;
   }
 
@@ -53,12 +48,12 @@ export function newRoomForm(editor: Editor, selection: NewRoomSelection): Form {
     title: 'New room',
     fields,
     choices: frontage && [
-      optionsOf('Lined up', flushOptions, flushWith, (end) => movePlacement(editor, { ...selection, flushWith: end })),
+      optionsOf('Lined up', flushOptions, flushWith, (end) => editor.updateSelection({ ...selection, flushWith: end })),
     ],
     submit: { label: 'Add', run: add },
-    sketch: {
+    overlay: {
       shapes: [highlightShape([outline])],
-      anchors: [site.corner],
+      anchors: [placement.corner],
       measures:
         widthMm && depthMm
           ? edgesOf(outline)

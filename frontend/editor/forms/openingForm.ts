@@ -11,10 +11,10 @@ import {
 } from '@planner/plan/geometry';
 import { type Layout, layoutOf, otherSide, roomOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan/model';
-import { editFloor, showRefusal } from '@/editor/store';
-import { highlightShape, type Sketch } from '../sketch';
-import { type Editor, floorIn, NO_ENTRY, type OpeningSelection, openingContextOf } from '../state';
-import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
+import { highlightShape, type Overlay } from '../overlay';
+import { floorIn, NO_PANEL, type OpeningSelection, openingContextOf } from '../state';
+import type { Editor } from '../store';
+import { type Action, type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
 
 export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
 /** Far enough off a face to be clear of it. */
@@ -24,7 +24,7 @@ export const spaceBeside = (layout: Layout, frame: WallFrame, alongMm: number, s
   spaceAt(layout, pointOnWall(frame, alongMm, faceLineMm(frame, side, OFF_FACE_MM)));
 
 /** The opening, marked, with its distance to the corner on either hand. */
-export function openingSketch(layout: Layout, frame: WallFrame, opening: Opening, side: Side): Sketch {
+export function openingOverlay(layout: Layout, frame: WallFrame, opening: Opening, side: Side): Overlay {
   const [startMm, endMm] = cornersBeside(layout, opening, side);
   const measure = (fieldKey: WallEnd, fromMm: number, toMm: number): Dimension => {
     const [first, last] = [fromMm, toMm].map((mm) => pointOnWall(frame, mm, faceLineMm(frame, side)));
@@ -57,7 +57,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
   const { offsetMm, widthMm, heightMm, sillMm, hinge = 'start', swing = 'right' } = opening;
   const setting = openingContextOf(state);
   const change = (changed: Partial<Opening>): Refusal | undefined =>
-    editFloor(editor, putOpening(floor, { ...opening, ...changed }, setting));
+    editor.editFloor(putOpening(floor, { ...opening, ...changed }, setting));
   const size = (key: string, label: string, value: number, apply: Field['apply']): Field => ({
     key,
     label,
@@ -78,23 +78,23 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
     return space ? [[side, `From ${roomOf(layout, space)?.name ?? `${way} room`}`] as const] : [];
   });
   const cornersDiffer = cornersBeside(layout, opening, otherSide(selection.side)).join() !== [startMm, endMm].join();
-  const measuredIn: Options[] =
+  const measuredIn: OptionGroup[] =
     rooms.length === 2 && cornersDiffer
       ? [
           optionsOf('Room measured from', rooms, selection.side, (side) =>
-            editor.setState({ selection: { ...selection, side } }),
+            editor.updateSelection({ ...selection, side }),
           ),
         ]
       : [];
   const flipHinge: Action = {
     label: 'Flip hinge',
     icon: 'swap-horizontal',
-    run: () => showRefusal(editor, change({ hinge: hinge === 'start' ? 'end' : 'start' })),
+    run: () => editor.showRefusal(change({ hinge: hinge === 'start' ? 'end' : 'start' })),
   };
   const flipSwing: Action = {
     label: 'Flip swing',
     icon: 'swap-vertical',
-    run: () => showRefusal(editor, change({ swing: otherSide(swing) })),
+    run: () => editor.showRefusal(change({ swing: otherSide(swing) })),
   };
   const flips = doorLeaves({ frame, opening }).length === 1 ? [flipHinge, flipSwing] : [flipSwing];
 
@@ -102,11 +102,11 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
   return {
     title: TYPE_NAMES[opening.type],
     modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, (type) => {
-      if (type !== opening.type) showRefusal(editor, editFloor(editor, setOpeningType(floor, opening, type, setting)));
+      if (type !== opening.type) editor.showRefusal(editor.editFloor(setOpeningType(floor, opening, type, setting)));
     }),
     fields: [
       size('width', 'Width', widthMm, (mm) =>
-        editFloor(editor, setOpeningWidth(floor, opening, mm, selection.side, setting)),
+        editor.editFloor(setOpeningWidth(floor, opening, mm, selection.side, setting)),
       ),
       size('height', 'Height', heightMm, (mm) => change({ heightMm: mm })),
       size('sill', 'Sill', sillMm, (mm) => change({ sillMm: mm })),
@@ -114,9 +114,8 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
     ],
     choices: !fieldKey || fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [],
     actions: opening.type === 'door' ? flips : [],
-    remove: () =>
-      showRefusal(editor, editFloor(editor, removeOpening(floor, opening.id), { selection: null, entry: NO_ENTRY })),
-    sketch: openingSketch(layout, frame, opening, selection.side),
+    remove: () => editor.showRefusal(editor.editFloor(removeOpening(floor, opening.id), NO_PANEL)),
+    overlay: openingOverlay(layout, frame, opening, selection.side),
     extent: boxAround(openingOutline(frame, opening, opening.type === 'door' ? widthMm : 0), 200),
   };
 }

@@ -16,10 +16,10 @@ import { layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Point, refuse, type Units } from '@planner/plan/model';
 import { lengthRefusal } from '@planner/plan/reshape';
 import { formatLength, formatSmallLength } from '@planner/plan/units';
-import { editFloor, showRefusal } from '@/editor/store';
 import { addLeg, DOWN, extentOfRun, lastStretch, LEFT, likelySlant, RIGHT, UP } from '../pen';
-import { type Sketch, wallsShape } from '../sketch';
-import { type Editor, type EditorState, floorIn, NO_ENTRY, type Pen, type PenMode } from '../state';
+import { type Overlay, wallsShape } from '../overlay';
+import { type EditorState, floorIn, NO_PANEL, type Pen, type PenMode } from '../state';
+import type { Editor } from '../store';
 import { type Action, type Field, type Form, optionsOf, valuesSoFar } from './form';
 
 const LENGTH: Field = { key: 'length', label: 'Length', quantity: 'length' };
@@ -101,11 +101,11 @@ function closingWall(editor: Editor, pen: Pen): Action | undefined {
   if (!leg || lengthRefusal(lengthMm, state.units) || liesOnAnother(floorIn(state), leg.wall)) return undefined;
   return {
     label: `Close ${formatLength(lengthMm, state.units)}`,
-    run: () => showRefusal(editor, addLeg(editor, pen.legs, leg, false)),
+    run: () => editor.showRefusal(addLeg(editor, pen.legs, leg, false)),
   };
 }
 
-function penSketch(state: EditorState, pen: Pen, mode: PenMode): Sketch {
+function penOverlay(state: EditorState, pen: Pen, mode: PenMode): Overlay {
   const values = valuesSoFar(MODES[mode].fields, state);
   const leg = values && legFrom(state, pen, mode, values);
   const marks = { handles: [pen.at], cautions: pen.miss ? [pen.miss.target] : [] };
@@ -130,7 +130,7 @@ function setMode(editor: Editor, pen: Pen, mode: PenMode): void {
   );
   const { fields } = MODES[mode];
   const fieldKey = (fields.find(({ key }) => !texts[key]) ?? fields[0]).key;
-  editor.setState({ selection: { kind: 'pen', mode }, pen: { ...pen, arrow }, entry: { fieldKey, texts } });
+  editor.showPenPanel({ ...pen, arrow }, mode, { fieldKey, texts });
 }
 
 export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
@@ -139,11 +139,7 @@ export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
   const canSwing = pen.miss?.kind === 'start' && pen.legs.slice(-2).every((leg) => !leg.isShared);
   const adjustCorner: Action = {
     label: 'Keep lengths, adjust corners',
-    run: () =>
-      showRefusal(
-        editor,
-        editFloor(editor, closeKeepingLengths(floorIn(state), pen.legs), { selection: null, entry: NO_ENTRY }),
-      ),
+    run: () => editor.showRefusal(editor.editFloor(closeKeepingLengths(floorIn(state), pen.legs), NO_PANEL)),
   };
   return {
     title: 'Next wall',
@@ -157,7 +153,7 @@ export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
       label,
       direction,
       chosen: distance(direction, pen.arrow) === 0,
-      choose: () => editor.setState({ pen: { ...pen, arrow: direction } }),
+      choose: () => editor.setPen({ ...pen, arrow: direction }),
     })),
     submit: {
       label: 'Add',
@@ -166,7 +162,7 @@ export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
         return isRefusal(leg) ? leg : addLeg(editor, pen.legs, leg, true);
       },
     },
-    sketch: penSketch(state, pen, mode),
+    overlay: penOverlay(state, pen, mode),
     extent: extentOfRun(pen),
   };
 }

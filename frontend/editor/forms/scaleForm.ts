@@ -3,8 +3,8 @@ import { boxAround } from '@planner/plan/geometry';
 import { type Face, faceWithKey, keyOfFace, layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Refusal } from '@planner/plan/model';
 import { longestFace, scaleDraft } from '@planner/plan/photoDraft';
-import { editDesign, zoomToFit } from '@/editor/store';
-import { type Editor, floorIn, NO_ENTRY, type ScaleSelection } from '../state';
+import { floorIn, NO_ENTRY, type ScaleSelection } from '../state';
+import type { Editor } from '../store';
 import type { Form } from './form';
 
 const PROMPT = 'Enter the real length of a highlighted wall.';
@@ -18,13 +18,12 @@ function setScale(editor: Editor, face: Face, lengthMm: number): Refusal | undef
   // What was adjusted stays on show until the user has read it.
   const report = { floors, message: ['The scale is set.', ...scaled.adjustments].join(' ') };
   const selection = { kind: 'scale', face: keyOfFace(layoutOf(floors[0]), scaled.face), report } as const;
-  const refusal = editDesign(editor, scaled.design, {
+  const refusal = editor.editDesign(scaled.design, {
     entry: NO_ENTRY,
     selection: scaled.adjustments.length > 0 ? selection : null,
   });
   if (refusal) return refusal;
-  editor.viewport.setState({ isUntouched: true });
-  zoomToFit(editor, false);
+  editor.zoomToFit(false);
   return undefined;
 }
 
@@ -49,10 +48,10 @@ export function scaleForm(editor: Editor, { face: key, report }: ScaleSelection)
     shortcut:
       state.entry.fieldKey || isReporting
         ? undefined
-        : { label: 'Enter length', run: () => editor.setState({ entry: { ...NO_ENTRY, fieldKey: 'scale' } }) },
+        : { label: 'Enter length', run: () => editor.setEntry({ fieldKey: 'scale' }) },
     submit: { label: 'Set', run: ([lengthMm]) => setScale(editor, face, lengthMm) },
     face,
-    sketch: {
+    overlay: {
       shapes: [{ path: linesPath([face]), stroke: 'blue', strokePx: HIGHLIGHT_PX }],
       anchors: [face.from, face.to],
     },

@@ -4,18 +4,18 @@ import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geo
 import { cutsOf, type Face, type FaceEnd, facesOfWall, faceWithKey, layoutOf } from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Side, type WallBody } from '@planner/plan/model';
 import { isOutsideWall, setOutsideThickness, setThickness, setWallBody } from '@planner/plan/reshape';
-import { editFloor, reshapeFloor, showRefusal } from '@/editor/store';
-import { wallsShape } from '../sketch';
-import { type Editor, floorIn, NO_ENTRY, type WallSelection } from '../state';
-import { type Action, type Field, type Form, inReadingOrder, type Options, optionsOf } from './form';
+import { wallsShape } from '../overlay';
+import { floorIn, NO_PANEL, type WallSelection } from '../state';
+import type { Editor } from '../store';
+import { type Action, type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
 import { knockOnCaution, resize, roomCalled, setLength } from './wallSizes';
 
 const BODY_WORDS = { left: 'Left of line', right: 'Right of line', top: 'Above line', bottom: 'Below line' };
 
 function takeOut(editor: Editor, next: Outcome<Floor>): void {
   const { openings } = floorIn(editor.getState());
-  const refusal = editFloor(editor, next, { selection: null, entry: NO_ENTRY });
-  if (refusal || isRefusal(next)) return showRefusal(editor, refusal);
+  const refusal = editor.editFloor(next, NO_PANEL);
+  if (refusal || isRefusal(next)) return editor.showRefusal(refusal);
   const lost = openings.filter((opening) => next.openings.every(({ id }) => id !== opening.id));
   if (lost.length === 0) return;
   const named = lost.length === 1 ? lost[0].type : `${lost.length} openings`;
@@ -33,14 +33,14 @@ function knockThroughs(editor: Editor, frame: WallFrame, face: Face): Action[] {
   });
 }
 
-function bodyOptions(editor: Editor, { wall, left }: WallFrame): Options {
+function bodyOptions(editor: Editor, { wall, left }: WallFrame): OptionGroup {
   const { units } = editor.getState();
   const [first, last] = inReadingOrder<WallBody>('right', 'left', left).map(
     ([body, way]) => [body, BODY_WORDS[way]] as const,
   );
   return optionsOf<WallBody>('Side of the line', [first, ['centre', 'Centred'], last], wall.body, (body) => {
     if (body !== wall.body)
-      showRefusal(editor, reshapeFloor(editor, setWallBody(floorIn(editor.getState()), wall.id, body, units)));
+      editor.showRefusal(editor.reshapeFloor(setWallBody(floorIn(editor.getState()), wall.id, body, units)));
   });
 }
 
@@ -53,7 +53,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
   const frame = layout.frames.get(wallId);
   if (!frame) return undefined;
   const face = faceWithKey(layout, selection.face) ?? facesOfWall(layout, wallId).at(0);
-  const refocus = (change: Partial<WallSelection>): void => editor.setState({ selection: { ...selection, ...change } });
+  const refocus = (change: Partial<WallSelection>): void => editor.updateSelection({ ...selection, ...change });
   const isOutside = isOutsideWall(layout, frame);
   const setsAll = isOutside && selection.allOutside;
 
@@ -78,7 +78,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
       ),
   };
 
-  function choices(): Options[] {
+  function choices(): OptionGroup[] {
     if (!frame) return [];
     if (face && state.entry.fieldKey === 'length') {
       const ends = inReadingOrder<FaceEnd>('from', 'to', minus(face.to, face.from));
@@ -111,7 +111,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
     actionsInColumn: true,
     remove: () => takeOut(editor, removeWall(floor, wallId)),
     face,
-    sketch: {
+    overlay: {
       shapes: [
         wallsShape([frame]),
         { path: linesPath([frame]), stroke: 'card', strokePx: 1.5, dashed: true },

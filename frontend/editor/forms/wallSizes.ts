@@ -12,8 +12,8 @@ import {
 import { type Floor, isRefusal, type Outcome, type Refusal, type Units } from '@planner/plan/model';
 import { resizeFace, resizeRoomAlone, roomsResized } from '@planner/plan/reshape';
 import { formatArea } from '@planner/plan/units';
-import { editFloor, reshapeFloor, showRefusal } from '@/editor/store';
-import { type Editor, floorIn, type WallSelection } from '../state';
+import { floorIn, type WallSelection } from '../state';
+import type { Editor } from '../store';
 import type { Form } from './form';
 
 export const roomCalled = (layout: Layout, space: Space, units: Units): string =>
@@ -34,12 +34,12 @@ export function resize(
   intent: Intent = {},
 ): Refusal | undefined {
   const before = floorIn(editor.getState());
-  const refusal = reshapeFloor(editor, next);
+  const refusal = editor.reshapeFloor(next);
   if (refusal || isRefusal(next)) return refusal;
   const rooms = roomsResized(layoutOf(before), layoutOf(next)).filter((room) => room !== intent.room);
   const { floors } = editor.getState().design;
   const knockOn = rooms.length > 0 ? { floors, rooms, before, alone: intent.alone?.() } : undefined;
-  editor.setState({ selection: { ...selection, knockOn } });
+  editor.updateSelection({ ...selection, knockOn });
   return undefined;
 }
 
@@ -73,7 +73,7 @@ export function knockOnCaution(editor: Editor, { knockOn }: WallSelection): Form
     remedy: alone && {
       label: rooms.length === 1 ? 'Keep its size' : 'Keep their sizes',
       run: () =>
-        showRefusal(editor, editFloor(editor, alone, { changed: changedFaces(layoutOf(before), layoutOf(alone)) })),
+        editor.showRefusal(editor.editFloor(alone, { changed: changedFaces(layoutOf(before), layoutOf(alone)) })),
     },
   };
 }

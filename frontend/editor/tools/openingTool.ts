@@ -3,10 +3,10 @@ import { mmAlong } from '@planner/plan/geometry';
 import { layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Point } from '@planner/plan/model';
 import { openingNear, sideOf, toStep, wallNear } from '@planner/plan/snapping';
-import { editFloor, showRefusal } from '@/editor/store';
-import { editLengthAt, select, indoorSide, openingSelection } from '../selection';
-import { type Editor, floorIn, NO_ENTRY, openingContextOf } from '../state';
-import { dragOpening } from './drags';
+import { editLengthAt, indoorSide, openingSelection } from '../selection';
+import { floorIn, NO_ENTRY, openingContextOf } from '../state';
+import type { Editor } from '../store';
+import { dragOpening } from './openingDrag';
 import { mmIn, REACH_PX, snapRules, type Tool } from './tool';
 
 function tap(editor: Editor, type: 'door' | 'window', point: Point): void {
@@ -19,18 +19,17 @@ function tap(editor: Editor, type: 'door' | 'window', point: Point): void {
   if (isOnGap) return;
   if (!frame) {
     if (!state.selection) editor.ports.notify(`Tap the wall where the ${type} goes.`);
-    return select(editor, null);
+    return editor.select(null);
   }
-  if (touched) return select(editor, openingSelection(layout, frame, touched, sideOf(frame, point)));
+  if (touched) return editor.select(openingSelection(layout, frame, touched, sideOf(frame, point)));
 
   const middleMm = toStep(mmAlong(frame, point), snapRules(editor).stepMm);
   const swing = indoorSide(layout, frame, middleMm, sideOf(frame, point));
   const opening = newOpening(floor, type, { wallId: frame.wall.id, middleMm, swing }, openingContextOf(state));
-  if (isRefusal(opening)) return showRefusal(editor, opening);
+  if (isRefusal(opening)) return editor.showRefusal(opening);
   const selection = openingSelection(layout, frame, opening, swing);
-  showRefusal(
-    editor,
-    editFloor(editor, putOpening(floor, opening, openingContextOf(state)), { selection, entry: NO_ENTRY }),
+  editor.showRefusal(
+    editor.editFloor(putOpening(floor, opening, openingContextOf(state)), { selection, entry: NO_ENTRY }),
   );
 }
 

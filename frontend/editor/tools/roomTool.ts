@@ -3,9 +3,8 @@ import { distance, distanceToSegment, nearest, rounded } from '@planner/plan/geo
 import { boundsOf, facesOfWall, layoutOf, NOT_CLOSED, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { snapPoint, wallNear } from '@planner/plan/snapping';
-import { select } from '../selection';
-import { movePlacement } from '../forms/newRoomForm';
-import { type Editor, floorIn, type NewRoomSelection } from '../state';
+import { floorIn, type NewRoomSelection } from '../state';
+import type { Editor } from '../store';
 import { middleOfView } from '../viewport';
 import { mmIn, REACH_PX, SNAP_PX, snapRules, type Tool } from './tool';
 
@@ -17,8 +16,8 @@ export function startRoomBySize(editor: Editor): void {
   const corner = rounded(
     bounds ? { x: bounds.maxX + APART_MM, y: bounds.minY } : middleOfView(editor.viewport.getState()),
   );
-  editor.setState({ tool: 'room' });
-  select(editor, { kind: 'newRoom', corner, flushWith: 'from' }, 'width');
+  editor.setTool('room');
+  editor.select({ kind: 'newRoom', corner, flushWith: 'from' }, 'width');
 }
 
 /** A room against the wall at a point, on its outer side if it has one, and lined up with its nearer end. */
@@ -40,17 +39,15 @@ function tap(editor: Editor, point: Point): void {
   const state = editor.getState();
   if (state.selection?.kind === 'newRoom') {
     const corner = snapPoint(snapRules(editor), point).point;
-    return movePlacement(
-      editor,
+    return editor.updateSelection(
       roomAgainst(editor, point, REACH_PX) ?? { kind: 'newRoom', corner, flushWith: 'from' },
     );
   }
-  if (spaceAt(layoutOf(floorIn(state)), point)) return editor.setState({ sheet: { kind: 'roomName', point } });
+  if (spaceAt(layoutOf(floorIn(state)), point)) return editor.openSheet({ kind: 'roomName', point });
 
   const against = roomAgainst(editor, point, SNAP_PX);
-  if (against) return select(editor, against, 'depth');
-  select(editor, null);
-  editor.setState({ showsLooseEnds: true });
+  if (against) return editor.select(against, 'depth');
+  editor.showLooseEnds();
   editor.ports.notify(NOT_CLOSED, 'error');
 }
 

@@ -1,15 +1,21 @@
-import { distance } from '@planner/plan/geometry';
-import { labelPoint, layoutOf } from '@planner/plan/layout';
+import { labelPoint, layoutOf, spaceAt } from '@planner/plan/layout';
 import type { Opening, Point } from '@planner/plan/model';
-import { cornerNear, doorSweeping, itemNear, openingNear, sideOf, wallNear } from '@planner/plan/snapping';
-import { editLengthAt, select, wallSelection, LABEL_REACH_PX, openingSelection } from '../selection';
+import { cornerNear, doorSweeping, openingNear, sideOf, wallNear } from '@planner/plan/snapping';
+import { editLengthAt, selectWall, LABEL_REACH_PX, openingSelection } from '../selection';
 import { formOf } from '../forms';
-import { turnHandle } from '../forms/itemForm';
-import { labelNear, labelsOnShow } from '../labels';
-import { type Editor, floorIn } from '../state';
-import { dragItem, dragOpening, turnItem } from './drags';
-import { type Drag, mmIn, REACH_PX, SNAP_PX, type Tool } from './tool';
+import { labelNear, visibleLabels } from '../labels';
+import { floorIn } from '../state';
+import type { Editor } from '../store';
+import { dragOpening } from './openingDrag';
+import { selectableItems } from './itemDrags';
+import { type Drag, mmIn, REACH_PX, type Selectable, SNAP_PX, type Tool } from './tool';
 import { dragCorner, dragWall } from './wallDrags';
+
+/** Topmost first. Walls and their openings are tried apart from these. */
+const SELECTABLES: readonly Selectable[] = [selectableItems];
+
+const firstOf = <T>(find: (part: Selectable) => T | undefined): T | undefined =>
+  SELECTABLES.reduce<T | undefined>((found, part) => found ?? find(part), undefined);
 
 /** Whatever is right under the finger comes first, and then whatever is within a thumb's reach. */
 function tap(editor: Editor, point: Point): void {
@@ -18,50 +24,44 @@ function tap(editor: Editor, point: Point): void {
 
   function pickOpening(opening: Opening | undefined): boolean {
     const frame = opening && layout.frames.get(opening.wallId);
-    if (frame) select(editor, openingSelection(layout, frame, opening, sideOf(frame, point)));
+    if (frame) editor.select(openingSelection(layout, frame, opening, sideOf(frame, point)));
     return Boolean(frame);
   }
   function pickWall(reachPx: number): boolean {
     if (pickOpening(openingNear(layout, floor.openings, point, mmIn(editor, reachPx)))) return true;
     const frame = wallNear(layout, point, mmIn(editor, reachPx));
-    if (frame) wallSelection(editor, frame.wall.id, point);
+    if (frame) selectWall(editor, frame.wall.id, point);
     return Boolean(frame);
   }
-  function pickItem(reachPx: number): boolean {
-    const item = itemNear(floor.items, point, mmIn(editor, reachPx));
-    if (item) select(editor, { kind: 'item', id: item.id });
-    return Boolean(item);
+  function pickPart(reachPx: number): boolean {
+    const picked = firstOf((part) => part.pick(editor, point, mmIn(editor, reachPx)));
+    if (picked) editor.select(picked);
+    return Boolean(picked);
   }
   function pickRoomName(): boolean {
-    const label = labelNear(editor, labelsOnShow(editor, formOf(editor)).rooms, point, LABEL_REACH_PX);
-    if (label) editor.setState({ sheet: { kind: 'roomName', point: labelPoint(label.space) } });
+    const label = labelNear(editor, visibleLabels(editor, formOf(editor)).rooms, point, LABEL_REACH_PX);
+    if (label) editor.openSheet({ kind: 'roomName', point: labelPoint(label.space) });
     return Boolean(label);
   }
 
   const isPicked =
     editLengthAt(editor, point, 0) ||
     pickWall(SNAP_PX / 2) ||
-    pickItem(0) ||
+    pickPart(0) ||
     editLengthAt(editor, point, LABEL_REACH_PX) ||
     pickOpening(doorSweeping(layout, floor.openings, point)) ||
     pickWall(REACH_PX) ||
     pickRoomName() ||
-    pickItem(SNAP_PX);
-  if (!isPicked) select(editor, null);
+    pickPart(SNAP_PX);
+  if (isPicked) return;
+  // With a panel open, a tap on bare floor only closes it.
+  editor.select(!formOf(editor) && spaceAt(layout, point) ? { kind: 'room', point } : null);
 }
 
 function drag(editor: Editor, start: Point): Drag | undefined {
-  const state = editor.getState();
-  const floor = floorIn(state);
-  const layout = layoutOf(floor);
-  const chosen = floor.items.find(({ id }) => state.selection?.kind === 'item' && state.selection.id === id);
-  const handle = chosen && turnHandle(chosen, editor.viewport.getState().drawn.pxPerMm);
-  if (handle && distance(start, handle) <= mmIn(editor, REACH_PX) && !itemNear([chosen], start, 0)) {
-    return turnItem(editor, chosen, start);
-  }
-
-  const item = itemNear(chosen ? [chosen] : [], start, mmIn(editor, SNAP_PX)) ?? itemNear(floor.items, start, 0);
-  if (item) return dragItem(editor, item, start);
+  const layout = layoutOf(floorIn(editor.getState()));
+  const part = firstOf((one) => one.drag?.(editor, start));
+  if (part) return part;
   const reachMm = mmIn(editor, SNAP_PX);
   const slide = dragOpening(editor, start, reachMm);
   if (slide) return slide;

@@ -1,13 +1,14 @@
 import { layoutOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { dragStepMm, type Snap, type SnapRules } from '@planner/plan/snapping';
-import type { Sketch } from '../sketch';
-import { type Editor, floorIn } from '../state';
+import type { Overlay } from '../overlay';
+import { floorIn, type Selection } from '../state';
+import type { Editor } from '../store';
 import { START_PX_PER_MM } from '../viewport';
 
 /** A stroke in progress. It changes nothing until `drop`, so cancelling it is simply forgetting it. */
 export interface Drag {
-  preview(point: Point): Sketch;
+  preview(point: Point): Overlay;
   drop(point: Point): void;
 }
 
@@ -15,6 +16,12 @@ export interface Drag {
 export interface Tool {
   tap(editor: Editor, point: Point): void;
   /** Where a tool has nothing to drag, the finger pans. */
+  drag?(editor: Editor, start: Point): Drag | undefined;
+}
+
+/** Something that lies on the floor, which Select can tap and drag. */
+export interface Selectable {
+  pick(editor: Editor, point: Point, reachMm: number): Selection | undefined;
   drag?(editor: Editor, start: Point): Drag | undefined;
 }
 
@@ -31,12 +38,12 @@ export function snapRules(editor: Editor, radiusPx = SNAP_PX): SnapRules {
     frames: [...layoutOf(floorIn(state)).frames.values()],
     radiusMm: mmIn(editor, radiusPx),
     stepMm: dragStepMm(editor.viewport.getState().camera.pxPerMm, state.units),
-    guided: state.guided,
+    guided: state.isSnapping,
   };
 }
 
 /** The guides of a snap, and its name for the tick. Sliding along one wall or one line is a single snap. */
-export function snapMarks({ kind, point, guides }: Snap): Sketch {
+export function snapMarks({ kind, point, guides }: Snap): Overlay {
   const targets = kind === 'corner' ? [point] : guides.map(({ from }) => from);
   return {
     guides,

@@ -23,9 +23,9 @@ import { type Floor, isRefusal, type Outcome, type Point } from '@planner/plan/m
 import { keepingRooms, moveCorner, moveWall, wallSpan } from '@planner/plan/reshape';
 import { type SnappedMove, type Snap, snapPoint, snapMove } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
-import { reshapeFloor, showRefusal } from '@/editor/store';
-import { type Sketch, wallsShape } from '../sketch';
-import { type Editor, floorIn } from '../state';
+import { type Overlay, wallsShape } from '../overlay';
+import { floorIn } from '../state';
+import type { Editor } from '../store';
 import { type Drag, snapMarks, snapRules } from './tool';
 
 /** Only the walls that a drag has touched are drawn again. The rest keep their identity, and their place in the list. */
@@ -33,7 +33,7 @@ const touchedWalls = (before: Floor, after: Floor): WallFrame[] =>
   after.walls.filter((wall, index) => wall !== before.walls[index]).map(frameOf);
 
 function drop(editor: Editor, floor: Floor, moved: Outcome<Floor>): void {
-  showRefusal(editor, reshapeFloor(editor, keepingRooms(floor, moved)));
+  editor.showRefusal(editor.reshapeFloor(keepingRooms(floor, moved)));
 }
 
 /** The faces that end on a wall, and so lengthen or shorten as it is dragged. */
@@ -71,7 +71,7 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
     });
 
   return {
-    preview(point): Sketch {
+    preview(point): Overlay {
       const { leftMm, guides } = shiftTo(point);
       const moved = moveWall(floor, frame.wall.id, leftMm, state.units);
       if (isRefusal(moved)) {
@@ -113,7 +113,7 @@ export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
   }
 
   return {
-    preview(point): Sketch {
+    preview(point): Overlay {
       const snap = snapTo(point);
       const moved = moveCorner(floor, corner, snap.point, state.units);
       if (isRefusal(moved)) return { ...snapMarks(snap), readout: moved.refused };

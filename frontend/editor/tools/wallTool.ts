@@ -5,11 +5,11 @@ import type { Point } from '@planner/plan/model';
 import { wallRefusal } from '@planner/plan/reshape';
 import { cornerNear, snapPoint, snapWallEnd, wallNear } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
-import { showRefusal } from '@/editor/store';
 import { editLengthAt, LABEL_REACH_PX } from '../selection';
 import { addLeg, lastStretch, placePen } from '../pen';
-import { wallsShape } from '../sketch';
-import { type Editor, floorIn } from '../state';
+import { wallsShape } from '../overlay';
+import { floorIn } from '../state';
+import type { Editor } from '../store';
 import { type Drag, mmIn, REACH_PX, SNAP_PX, snapMarks, snapRules, type Tool } from './tool';
 
 /** A finger that comes down cannot be steered as one that drags can, so a corner draws it in from a thumb's width. */
@@ -54,7 +54,7 @@ function drag(editor: Editor, touched: Point): Drag {
       };
     },
     drop(point) {
-      showRefusal(editor, addLeg(editor, legs, legTo(snapWallEnd(rules, start, point).point), false));
+      editor.showRefusal(addLeg(editor, legs, legTo(snapWallEnd(rules, start, point).point), false));
     },
   };
 }

@@ -14,7 +14,7 @@ import { layoutOf, looseEnds } from '@planner/plan/layout';
 import type { Floor, Point } from '@planner/plan/model';
 
 /** What is drawn over the plan: a selection, or what a drag or a typed value would do. */
-export interface Sketch {
+export interface Overlay {
   readonly shapes?: readonly Shape[];
   readonly guides?: readonly Segment[];
   readonly measures?: readonly Dimension[];
@@ -52,7 +52,7 @@ export const highlightShape = (rings: readonly Ring[], ink: 'blue' | 'caution' =
 });
 
 /** Items that do not fit, and on request the ends that keep an outline from closing. */
-export function warningsOf(floor: Floor, showsLooseEnds: boolean): Sketch {
+export function warningsOf(floor: Floor, showsLooseEnds: boolean): Overlay {
   const layout = layoutOf(floor);
   return {
     shapes: [highlightShape(clashingItems(layout).map(itemOutline), 'caution')],
@@ -60,7 +60,7 @@ export function warningsOf(floor: Floor, showsLooseEnds: boolean): Sketch {
   };
 }
 
-function arrowLines({ from, direction }: NonNullable<Sketch['arrow']>, pxPerMm: number): Segment[] {
+function arrowLines({ from, direction }: NonNullable<Overlay['arrow']>, pxPerMm: number): Segment[] {
   const tip = advance(from, direction, ARROW_PX / pxPerMm);
   const barb = (side: number): Segment => ({
     from: advance(
@@ -73,8 +73,8 @@ function arrowLines({ from, direction }: NonNullable<Sketch['arrow']>, pxPerMm: 
   return [{ from, to: tip }, barb(1), barb(-1)];
 }
 
-export function shapesOfSketch(sketch: Sketch, pxPerMm: number): Shape[] {
-  const { shapes = [], guides = [], handles = [], anchors = [], cautions = [], arrow } = sketch;
+export function shapesOfOverlay(overlay: Overlay, pxPerMm: number): Shape[] {
+  const { shapes = [], guides = [], handles = [], anchors = [], cautions = [], arrow } = overlay;
   const all: Shape[] = [
     { path: linesPath(guides), stroke: 'caution', strokePx: 1.25, dashed: true },
     ...shapes,

@@ -7,10 +7,10 @@ import { chooseField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
 import { shownValue } from '@/editor/forms/form';
 import { type KeyPress, pressKey } from '@/editor/keys';
-import { labelsOnShow } from '@/editor/labels';
-import { type Editor, floorIn, type ToolName } from '@/editor/state';
-import { Touches } from '@/editor/touches';
-import { createEditor } from '@/editor/store';
+import { visibleLabels } from '@/editor/labels';
+import { floorIn, type ToolName } from '@/editor/state';
+import { CanvasGestures } from '@/editor/CanvasGestures';
+import { Editor } from '@/editor/store';
 
 export type Pair = readonly [x: number, y: number];
 
@@ -21,17 +21,17 @@ interface Start {
 }
 
 /** The Editor with no screen: fingers and keys go in, and what it would save, say and show comes out. */
-export class Desk {
+export class EditorDriver {
   readonly saves: Design[] = [];
   readonly notices: string[] = [];
   readonly offers: string[] = [];
   ticks = 0;
   readonly editor: Editor;
-  readonly touches: Touches;
+  readonly gestures: CanvasGestures;
 
   constructor(floor: Floor = emptyFloor(), { units = 'metric', isPro = false, design }: Start = {}) {
     const start = { ...newDesign({ ownerId: 'owner', name: 'Flat', units, floors: [settled(floor)] }), ...design };
-    this.editor = createEditor(start, isPro, {
+    this.editor = new Editor(start, isPro, {
       save: (saved) => (this.saves.push(saved), saved),
       notify: (message) => this.notices.push(message),
       offerPro: (reason) => this.offers.push(reason),
@@ -39,7 +39,7 @@ export class Desk {
     });
     // Large enough that every label is on the canvas at the starting zoom.
     this.editor.viewport.setState({ widthPx: 2000, heightPx: 2000 });
-    this.touches = new Touches(this.editor);
+    this.gestures = new CanvasGestures(this.editor);
   }
 
   get state() {
@@ -79,34 +79,34 @@ export class Desk {
   }
 
   tap(at: Pair): this {
-    this.touches.down(0, this.pixel(at));
-    this.touches.up(0);
+    this.gestures.down(0, this.pixel(at));
+    this.gestures.up(0);
     return this;
   }
 
   tapLength(text: string): this {
-    const label = labelsOnShow(this.editor, this.form).lengths.find((one) => one.text === text);
+    const label = visibleLabels(this.editor, this.form).lengths.find((one) => one.text === text);
     if (!label) throw new Error(`No length reads ${text}.`);
-    this.touches.down(0, label.centre);
-    this.touches.up(0);
+    this.gestures.down(0, label.centre);
+    this.gestures.up(0);
     return this;
   }
 
   /** Leaves the finger down. */
   hold(from: Pair, ...through: Pair[]): this {
     const [start, ...rest] = [from, ...through].map((pair) => this.pixel(pair));
-    this.touches.down(0, start);
-    for (const pixel of rest) this.touches.move(0, pixel);
+    this.gestures.down(0, start);
+    for (const pixel of rest) this.gestures.move(0, pixel);
     return this;
   }
 
   drag(from: Pair, ...through: Pair[]): this {
-    this.hold(from, ...through).touches.up(0);
+    this.hold(from, ...through).gestures.up(0);
     return this;
   }
 
   press(key: string, modifiers: Omit<KeyPress, 'key'> = {}): this {
-    pressKey(this.editor, this.touches, { key, ...modifiers });
+    pressKey(this.editor, this.gestures, { key, ...modifiers });
     return this;
   }
 
@@ -156,5 +156,5 @@ export class Desk {
 }
 
 /** A typed room with its top left inside corner at the origin. */
-export const deskWithRoom = (start?: Start): Desk =>
-  new Desk(undefined, start).tap([0, 0]).walls('Right 4 m', 'Down 3 m', 'Left 4 m', 'Up 3 m');
+export const driverWithRoom = (start?: Start): EditorDriver =>
+  new EditorDriver(undefined, start).tap([0, 0]).walls('Right 4 m', 'Down 3 m', 'Left 4 m', 'Up 3 m');

@@ -1,13 +1,13 @@
 import { toPlan } from '@planner/plan/drawing';
 import { distance, midpoint } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { readOnlyReason } from '@/editor/store';
 import { pickWallToScaleBy } from './draft';
 import { leaveField } from './entry';
 import { formOf } from './forms';
-import type { Editor } from './state';
 import { type Drag, TOOLS } from './tools';
-import { moveView, restView } from './viewport';
+import { moveView, redrawView } from './viewport';
+import { readOnlyReason } from './state';
+import type { Editor } from './store';
 
 /** A finger that has moved less than this is still tapping. */
 const TAP_SLOP_PX = 8;
@@ -20,7 +20,7 @@ type Phase =
   | { readonly name: 'cancelled' };
 
 /** Turns fingers on the canvas, in pixels, into taps and drags of the current tool, or into pan and zoom. */
-export class Touches {
+export class CanvasGestures {
   private readonly fingers = new Map<number, Point>();
   private phase: Phase = { name: 'idle' };
 
@@ -73,8 +73,8 @@ export class Touches {
   }
 
   private enter(phase: Phase): void {
-    if (this.phase.name === 'dragging') this.editor.setState({ preview: null });
-    if (this.phase.name === 'viewing' && phase.name !== 'viewing') restView(this.editor.viewport);
+    if (this.phase.name === 'dragging') this.editor.setPreview(null);
+    if (this.phase.name === 'viewing' && phase.name !== 'viewing') redrawView(this.editor.viewport);
     this.phase = phase;
   }
 
@@ -103,7 +103,7 @@ export class Touches {
   private showPreview(drag: Drag, finger: Point): void {
     const preview = { ...drag.preview(this.onPlan(finger)), finger };
     if (preview.snappedTo && preview.snappedTo !== this.editor.getState().preview?.snappedTo) this.editor.ports.tick();
-    this.editor.setState({ preview });
+    this.editor.setPreview(preview);
   }
 
   private followFingers(id: number, from: Point, to: Point): void {
