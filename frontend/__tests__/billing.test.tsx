@@ -1,11 +1,10 @@
 import type { User } from '@planner/plan/api';
 import { EXPIRY_CHECK_MS, watchExpiry } from '@/stores/proExpiry';
 import { localBilling, PURCHASE_DELAY_MS } from '@/services/billing/localBilling';
-import { fetchUser } from '@/services/billing/server';
-import { http } from '@/services/api/http';
+import { api } from '@/services/api/client';
 import { useAccount } from '@/stores/account';
 
-jest.mock('@/services/billing/server');
+jest.mock('@/services/api/client');
 
 const DAY_MS = 86_400_000;
 
@@ -72,17 +71,16 @@ test('a slow answer about the account does not take back a purchase that was mad
   const pro = proFor(DAY_MS);
   const free = { ...pro, entitlement: 'free', subscription: undefined } as User;
   useAccount.setState({ token: 'token', user: free });
-  const get = jest.spyOn(http, 'get').mockResolvedValueOnce({ data: free }).mockResolvedValueOnce({ data: pro });
+  jest.mocked(api.user).mockResolvedValueOnce(free).mockResolvedValueOnce(pro);
   const refreshed = useAccount.getState().refresh();
   useAccount.getState().setUser(pro);
   await refreshed;
   expect(useAccount.getState().user).toEqual(pro);
-  get.mockRestore();
 });
 
 describe('at its expiry', () => {
   const entitlement = () => useAccount.getState().user?.entitlement;
-  const server = jest.mocked(fetchUser);
+  const server = jest.mocked(api.user);
   let stop: () => void;
 
   function signIn(user: User) {

@@ -1,6 +1,5 @@
-import type { Redesign } from '@planner/plan/api';
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ConnectionNote } from '@/components/photo/ConnectionNote';
 import { Failure } from '@/components/photo/Failure';
@@ -12,7 +11,7 @@ import { GAP } from '@/config/theme';
 import { useServerData } from '@/hooks/useServerData';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDay } from '@/services/device/dates';
-import { galleryPath, sendWaitingDesigns } from '@/stores/gallery';
+import { loadGallery } from '@/stores/gallery';
 import { useDesignSummaries } from '@/stores/library';
 import type { ScreenProps } from '@/config/routes';
 
@@ -20,7 +19,7 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>): Re
   const { designId } = route.params;
   const isOnline = useIsOnline();
   const name = useDesignSummaries().find(({ id }) => id === designId)?.name;
-  const { body, failure, reload } = useServerData<{ redesigns: Redesign[] }>(galleryPath(designId), sendWaitingDesigns);
+  const { body, failure, reload } = useServerData(useCallback(() => loadGallery(designId), [designId]));
   const [openId, setOpenId] = useState<string>();
   const opened = body?.redesigns.find(({ id }) => id === openId);
   const close = (): void => setOpenId(undefined);

@@ -5,7 +5,7 @@ import { PasswordField } from '@/components/account/fields';
 import { Button, Callout, Card, Page, Txt } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useForm } from '@/hooks/useForm';
-import { confirmReset } from '@/stores/accountActions';
+import { api } from '@/services/api/client';
 import { notify } from '@/services/device/notices';
 import { useAccount } from '@/stores/account';
 import { followResetLink, useResetLink } from '@/stores/resetLink';
@@ -17,7 +17,7 @@ export function NewPasswordScreen(): ReactElement {
   const { secret = '' } = useResetLink();
   useBackButton(giveUp);
   const form = useForm({ password: '' }, RULES, async ({ password }) => {
-    await confirmReset(secret, password);
+    await api.confirmReset(secret, password);
     // If this device was signed in to that account, it now finds out that it no longer is.
     if (useAccount.getState().token) await useAccount.getState().refresh();
     followResetLink(undefined);

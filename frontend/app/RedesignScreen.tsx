@@ -20,6 +20,7 @@ import { RedesignForm } from '@/components/redesign/RedesignForm';
 import { Button, Callout, Page, Txt } from '@/components/ui';
 import { useAiRun } from '@/hooks/useAiRun';
 import { useServerData } from '@/hooks/useServerData';
+import { api } from '@/services/api/client';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { sendWaitingDesigns } from '@/stores/gallery';
@@ -42,7 +43,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   const user = useAccount((account) => account.user);
   const isOnline = useIsOnline();
   const summaries = useDesignSummaries();
-  const { body: server } = useServerData<{ redesigner: keyof typeof REDESIGNERS }>('/ai');
+  const { body: server } = useServerData(api.ai);
   const unsaved = useUnsaved<Redesign>('redesign');
   const { checkAllowance, ...run } = useAiRun();
   const [session, setSession] = useState<RedesignSession>();

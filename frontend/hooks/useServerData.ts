@@ -1,8 +1,5 @@
-import { isRecord } from '@planner/plan/schema';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { UNREACHABLE } from '@/services/api/failures';
-import { http } from '@/services/api/http';
 import { useIsOnline } from './useIsOnline';
 
 export interface ServerData<Body> {
@@ -11,16 +8,19 @@ export interface ServerData<Body> {
   reload(): void;
 }
 
-/** Asks the server whenever the screen comes into view or the connection returns. The last answer stays meanwhile. */
-export function useServerData<Body>(path: string, before?: () => Promise<void>): ServerData<Body> {
+/**
+ * Asks the server whenever the screen comes into view or the connection returns. The last answer stays meanwhile.
+ * `load` must be the same function from one render to the next.
+ */
+export function useServerData<Body>(load: () => Promise<Body>): ServerData<Body> {
   const isOnline = useIsOnline();
   const [state, setState] = useState<Omit<ServerData<Body>, 'reload'>>({});
   const reload = useCallback(() => {
-    Promise.resolve(before?.())
-      .then(() => http.get<Body>(path))
-      .then(({ data }) => (isRecord(data) ? setState({ body: data }) : Promise.reject(new Error(UNREACHABLE))))
-      .catch((failure: unknown) => setState(({ body }) => ({ body, failure })));
-  }, [path, before]);
+    load().then(
+      (body) => setState({ body }),
+      (failure: unknown) => setState(({ body }) => ({ body, failure })),
+    );
+  }, [load]);
   useFocusEffect(useCallback(() => (isOnline ? reload() : undefined), [isOnline, reload]));
   return { ...state, reload };
 }

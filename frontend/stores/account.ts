@@ -1,8 +1,9 @@
 import type { SignedIn, User } from '@planner/plan/api';
 import { isRecord } from '@planner/plan/schema';
+import { dequal } from 'dequal';
 import { create } from 'zustand';
-import { UNREACHABLE } from '@/services/api/failures';
-import { http, sendAs } from '@/services/api/http';
+import { api } from '@/services/api/client';
+import { sendAs } from '@/services/api/http';
 import { keystore } from '@/services/device/keystore';
 import { notify } from '@/services/device/notices';
 import { parsedOrNothing } from '@/services/sync';
@@ -16,18 +17,15 @@ interface AccountState extends Partial<SignedIn> {
   /** Whose sign-in the server ended. Their unsynced work waits for them on the device. */
   readonly expiredEmail?: string;
   load(): Promise<void>;
-  begin(answer: unknown): Promise<void>;
+  begin(session: SignedIn): Promise<void>;
   end(expiredEmail?: string): Promise<void>;
   setUser(user: User): void;
   /** Asks the server for the user again. With no connection, the last known one stands. */
   refresh(): Promise<void>;
 }
 
-const isUser = (value: unknown): value is User =>
-  isRecord(value) && typeof value.id === 'string' && typeof value.email === 'string';
-
 const isSignedIn = (value: unknown): value is SignedIn =>
-  isRecord(value) && typeof value.token === 'string' && isUser(value.user);
+  isRecord(value) && typeof value.token === 'string' && isRecord(value.user) && typeof value.user.id === 'string';
 
 export const useAccount = create<AccountState>((set, get) => {
   function adopt(session?: SignedIn, expiredEmail?: string): void {
@@ -44,12 +42,11 @@ export const useAccount = create<AccountState>((set, get) => {
       adopt(isSignedIn(stored) ? stored : undefined);
     },
 
-    async begin(answer) {
-      if (!isSignedIn(answer)) throw new Error(UNREACHABLE);
-      await store(answer).catch(() =>
+    async begin(session) {
+      await store(session).catch(() =>
         notify('This device could not store your sign-in, so it will ask again next time.'),
       );
-      adopt(answer);
+      adopt(session);
     },
 
     async end(expiredEmail) {
@@ -59,7 +56,7 @@ export const useAccount = create<AccountState>((set, get) => {
 
     setUser(user) {
       const { token, user: known } = get();
-      if (!token || !isUser(user) || user.id !== known?.id || JSON.stringify(user) === JSON.stringify(known)) return;
+      if (!token || user.id !== known?.id || dequal(user, known)) return;
       set({ user });
       // The stored user is only what shows until the server answers, so failing to update it costs nothing.
       store({ token, user }).catch(() => undefined);
@@ -67,11 +64,11 @@ export const useAccount = create<AccountState>((set, get) => {
 
     async refresh() {
       const before = get().user;
-      const answer = await http.get<User>('/me').catch(() => undefined);
+      const answer = await api.user().catch(() => undefined);
       const { user } = get();
       if (!answer || !user) return;
       // A slow answer may be older than a purchase or a setting that has come in since.
-      if (user === before) get().setUser(answer.data);
+      if (user === before) get().setUser(answer);
       else await get().refresh();
     },
   };

@@ -1,40 +1,18 @@
-import type { User } from '@planner/plan/api';
 import type { Units } from '@planner/plan/model';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { useAccount } from '@/stores/account';
 import { currentLibrary } from '@/stores/library';
-import { UNREACHABLE } from '@/services/api/failures';
-import { bearer, http } from '@/services/api/http';
+import { api, type Credentials } from '@/services/api/client';
+import { bearer } from '@/services/api/http';
 import { eraseAccount } from '@/services/sync';
 
-export interface Credentials {
-  readonly email: string;
-  readonly password: string;
-}
-
-/** A Wi-Fi login page answers 200 to anything, and must not pass for success. */
-const onlyStatus = (expected: number): { validateStatus: (status: number) => boolean } => ({
-  validateStatus: (status) => status === expected,
-});
-
 export async function signIn(way: 'login' | 'register', credentials: Credentials): Promise<void> {
-  const { data } = await http.post<unknown>(`/auth/${way}`, credentials);
-  await useAccount.getState().begin(data);
-}
-
-export async function requestReset(email: string): Promise<void> {
-  await http.post('/auth/reset', { email }, onlyStatus(202));
-}
-
-export async function confirmReset(secret: string, password: string): Promise<void> {
-  await http.post('/auth/reset/confirm', { token: secret, password }, onlyStatus(204));
+  await useAccount.getState().begin(await api[way](credentials));
 }
 
 export async function setDefaultUnits(defaultUnits: Units): Promise<void> {
-  const { data } = await http.patch<User>('/me', { defaultUnits });
-  if (data?.defaultUnits !== defaultUnits) throw new Error(UNREACHABLE);
-  useAccount.getState().setUser(data);
+  useAccount.getState().setUser(await api.updateUser({ defaultUnits }));
 }
 
 async function forgetPictures(): Promise<void> {
@@ -46,14 +24,14 @@ export async function signOut(): Promise<void> {
   const { token, end } = useAccount.getState();
   await currentLibrary()?.dropSynced();
   await end();
-  http.post('/auth/logout', undefined, { headers: bearer(token) }).catch(() => undefined);
+  api.logout({ headers: bearer(token) }).catch(() => undefined);
   await forgetPictures();
 }
 
 export async function deleteAccount(password: string): Promise<void> {
   const { user, end } = useAccount.getState();
   const library = currentLibrary();
-  await http.delete('/account', { data: { password }, ...onlyStatus(204) });
+  await api.deleteAccount(password);
   await library?.close();
   if (user) await eraseAccount(AsyncStorage, user.id);
   await end();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { type Billing, billingServer, fetchUser, localBilling } from '@/services/billing';
+import { api } from '@/services/api/client';
+import { type Billing, billingServer, localBilling } from '@/services/billing';
 import { useAccount } from './account';
 import { askForTestPurchase } from './paywall';
 import { watchExpiry } from './proExpiry';
@@ -14,7 +15,7 @@ const isPro = (): boolean => useAccount.getState().user?.entitlement === 'pro';
 /** Throws the reason unless the account is Pro afterwards. */
 export async function restorePro(): Promise<void> {
   // A purchase made on another device is the account's already, whatever this device's receipt says.
-  useAccount.getState().setUser(await fetchUser());
+  useAccount.getState().setUser(await api.user());
   if (!isPro()) await billing.restore();
   if (!isPro()) throw new Error('There is no active subscription to restore.');
 }

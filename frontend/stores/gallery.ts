@@ -1,20 +1,23 @@
 import type { Redesign } from '@planner/plan/api';
 import { currentLibrary } from '@/stores/library';
 import { downloadPicture, type LocalFile } from '@/services/device/deviceFiles';
-import { http } from '@/services/api/http';
-
-export const galleryPath = (designId: string): string => `/designs/${designId}/redesigns`;
+import { api } from '@/services/api/client';
 
 /** A design that was made a moment ago has yet to reach the server, which keeps its gallery. */
 export const sendWaitingDesigns = async (): Promise<void> => currentLibrary()?.flush();
 
+export async function loadGallery(designId: string): Promise<{ redesigns: Redesign[] }> {
+  await sendWaitingDesigns();
+  return api.gallery(designId);
+}
+
 export async function addToGallery({ id }: Redesign, designId: string): Promise<Redesign> {
   await sendWaitingDesigns();
-  return (await http.patch<Redesign>(`/redesigns/${id}`, { designId })).data;
+  return api.fileRedesign(id, designId);
 }
 
 export async function deleteRedesign({ id }: Redesign): Promise<void> {
-  await http.delete(`/redesigns/${id}`);
+  await api.deleteRedesign(id);
 }
 
 export async function resultAsFile({ id, resultUrl = '' }: Redesign): Promise<LocalFile> {

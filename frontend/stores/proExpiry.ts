@@ -1,6 +1,6 @@
 import type { User } from '@planner/plan/api';
 import { useAccount } from '@/stores/account';
-import { fetchUser } from '@/services/billing/server';
+import { api } from '@/services/api/client';
 
 /** Timers stand still while a device sleeps, and overflow before a month is out, so the time is looked at often. */
 export const EXPIRY_CHECK_MS = 60_000;
@@ -11,7 +11,7 @@ const msLeftOf = (user?: User): number | undefined =>
 
 /** The server has the last word: the subscription may have renewed, or this device's clock may be ahead. */
 async function lapse(user: User): Promise<void> {
-  const latest = await fetchUser({ timeout: ANSWER_TIME_LIMIT_MS }).catch(() => undefined);
+  const latest = await api.user({ timeout: ANSWER_TIME_LIMIT_MS }).catch(() => undefined);
   const account = useAccount.getState();
   if (account.user === user) account.setUser(latest ?? { ...user, entitlement: 'free' });
 }

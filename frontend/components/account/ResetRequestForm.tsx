@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 import { Button, Callout, Field, Txt } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useForm } from '@/hooks/useForm';
-import { requestReset } from '@/stores/accountActions';
+import { api } from '@/services/api/client';
 import { followResetLink, secretIn } from '@/stores/resetLink';
 import { EmailField } from './fields';
 
@@ -21,7 +21,7 @@ interface Props {
 export function ResetRequestForm({ email, onBack }: Props): ReactElement {
   const [sentTo, setSentTo] = useState<string>();
   const request = useForm({ email }, REQUEST_RULES, async (values) => {
-    await requestReset(values.email);
+    await api.requestReset(values.email);
     setSentTo(values.email);
   });
   const paste = useForm({ link: '' }, LINK_RULES, ({ link }) => followResetLink(link));

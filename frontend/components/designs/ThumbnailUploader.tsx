@@ -18,17 +18,17 @@ const HEIGHT_PT = 256;
 export function ThumbnailUploader(): ReactElement | null {
   const design = useFromLibrary((library) => library.nextWithoutThumbnail());
   const isOnline = useIsOnline();
-  return design && isOnline ? <Sitting key={`${design.id} ${design.version}`} design={design} /> : null;
+  return design && isOnline ? <ThumbnailCapture key={`${design.id} ${design.version}`} design={design} /> : null;
 }
 
-function Sitting({ design }: { design: Design }): ReactElement {
+function ThumbnailCapture({ design }: { design: Design }): ReactElement {
   const { library } = useLibrary();
   const token = useAccount((account) => account.token);
   const picture = useRef<Svg>(null);
 
   function upload(pngBase64?: string): void {
     if (!pngBase64) return;
-    uploadThumbnail(design.id, design.version, pngBase64, token).then(
+    uploadThumbnail(design, pngBase64, token).then(
       (url) => library?.noteThumbnail(design, url),
       // With no answer, it is tried again when this is next mounted. A refusal must not hold up the others.
       (error: unknown) => serverErrorOf(error) && library?.noteThumbnail(design),

@@ -1,4 +1,4 @@
 export { localBilling } from './localBilling';
-export { billingServer, fetchUser } from './server';
+export { billingServer } from './server';
 export type { Billing, Product } from './types';
 export * from './wording';
