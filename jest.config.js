@@ -1,5 +1,15 @@
 const babel = ['babel-jest', { presets: ['babel-preset-expo'] }];
-const ES_MODULE_PACKAGES = ['clipper2-ts', 'flatbush', 'flatqueue', 'polylabel', 'tinyqueue', 'color-name', 'three'];
+const ES_MODULE_PACKAGES = [
+  'clipper2-ts',
+  'flatbush',
+  'flatqueue',
+  'polylabel',
+  'tinyqueue',
+  'color-name',
+  'three',
+  'delaunator',
+  'robust-predicates',
+];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
