@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Design } from '@planner/plan/model';
+import { formatRefusal } from '@planner/plan/schema';
 import { CatalogueSheet } from '@/components/editor/CatalogueSheet';
 import { ContentsSheet } from '@/components/editor/ContentsSheet';
 import { EditorControls } from '@/components/editor/EditorControls';
@@ -16,7 +17,7 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { FloorBelow } from '@/components/floors/FloorBelow';
 import { FloorName } from '@/components/floors/FloorName';
 import { FloorsSheet } from '@/components/floors/FloorsSheet';
-import { ProButtons } from '@/components/pro/ProButtons';
+import { PlanButtons } from '@/components/editor/PlanButtons';
 import { Callout, Page } from '@/components/ui';
 import { finishPanel, leaveField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
@@ -33,10 +34,11 @@ import type { Navigation, ScreenProps } from '@/config/routes';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
   const { design, error } = useDesign(route.params.designId);
-  if (design) return <OpenEditor key={design.id} design={design} />;
+  const problem = design ? formatRefusal(design)?.refused : error;
+  if (design && !problem) return <OpenEditor key={design.id} design={design} />;
   return (
     <Page title="Plan" onBack={() => navigation.goBack()}>
-      {error ? <Callout mood="error" message={error} /> : <ActivityIndicator aria-label="Opening the plan" />}
+      {problem ? <Callout mood="error" message={problem} /> : <ActivityIndicator aria-label="Opening the plan" />}
     </Page>
   );
 }
@@ -99,7 +101,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
         </SafeAreaView>
         <View style={styles.fill}>
           <PlanCanvas gestures={gestures} underlay={UNDERLAY} />
-          <EditorControls buttons={<ProButtons />} banner={<FloorName />} />
+          <EditorControls buttons={<PlanButtons />} banner={<FloorName />} />
         </View>
         {isFocused && <HardwareKeys onKey={onKey} />}
         {/* A sheet would cover the Paywall. It is there again on the way back. */}

@@ -1,4 +1,4 @@
-import type { ClosingError, Leg, OpeningContext } from '@planner/plan/edits';
+import type { ClosingError, Leg, OpeningContext, OpeningHeights } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey, Space } from '@planner/plan/layout';
 import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
@@ -40,6 +40,8 @@ export interface OpeningSelection {
   readonly id: string;
   /** The side of the wall whose corners it is measured from. */
   readonly side: Side;
+  /** Its heights before it last became a window, or stopped being one. */
+  readonly former?: OpeningHeights & { readonly isWindow: boolean };
 }
 
 export interface NewRoomSelection {

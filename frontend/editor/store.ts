@@ -12,6 +12,7 @@ import {
 } from '@planner/plan/model';
 import { boxOfDraft } from '@planner/plan/photoDraft';
 import { isNewerFormat, NEWER_FORMAT, parseDesign, proRefusal, sizeRefusal } from '@planner/plan/schema';
+import { nextStep, stepOf } from './history';
 import type { Overlay } from './overlay';
 import {
   type EditorState,
@@ -40,8 +41,7 @@ const IDLE = { ...TRANSIENT, ...NO_PANEL, pen: null } as const;
 /** What is shown once an edit has been accepted. A refused edit changes none of it. */
 export type AfterEdit = Partial<Pick<EditorState, 'selection' | 'entry' | 'pen' | 'tool' | 'changed'>>;
 
-/** A step keeps the floor that its edit was made on, so that undoing and redoing it are both seen. */
-const stepOf = ({ design, pen }: EditorState, floorId: string): UndoStep => ({ design, floorId, pen });
+const EXTRA_FLOORS_STAY = 'Without Pro, changes to the other floors stay as they are.';
 
 /** The Editor's store. Anything may read it, and only these actions write to it. */
 export class Editor {
@@ -147,6 +147,11 @@ export class Editor {
     if (isRefusal(next)) return next;
     const state = this.getState();
     if (next === state.design) return undefined;
+    const needsPro = state.isPro || isNewerFormat(state.design) ? undefined : proRefusal(state.design, next);
+    if (needsPro) {
+      this.ports.offerPro(needsPro.refused);
+      return needsPro;
+    }
     const past = [...state.past, stepOf(state, state.floorId)].slice(-UNDO_STEPS);
     return this.save(next, { past, future: [], pen: null, ...after });
   }
@@ -175,15 +180,13 @@ export class Editor {
   }
 
   undo(): void {
-    const state = this.getState();
-    const step = state.past.at(-1);
-    if (step) this.restore(step, state.past.slice(0, -1), [stepOf(state, step.floorId), ...state.future]);
+    const { past, future } = this.getState();
+    this.restore([...past].reverse(), (rest, now) => ({ past: rest.reverse(), future: [now, ...future] }));
   }
 
   redo(): void {
-    const state = this.getState();
-    const [step, ...future] = state.future;
-    if (step) this.restore(step, [...state.past, stepOf(state, step.floorId)], future);
+    const { past, future } = this.getState();
+    this.restore(future, (rest, now) => ({ past: [...past, now], future: rest }));
   }
 
   saveUnits(): void {
@@ -220,27 +223,28 @@ export class Editor {
 
   /** Nothing is saved that the server would turn away. */
   private save(next: Design, change: Partial<EditorState>): Refusal | undefined {
-    const { design, units, isPro } = this.getState();
+    const { design, units } = this.getState();
     if (isNewerFormat(design)) return refuse(NEWER_FORMAT);
-    const needsPro = isPro ? undefined : proRefusal(design, next);
-    if (needsPro) {
-      this.ports.offerPro(needsPro.refused);
-      return needsPro;
-    }
     const checked = sizeRefusal(next) ?? parseDesign(next);
     if (isRefusal(checked)) return checked;
     this.set({ ...TRANSIENT, design: this.ports.save({ ...next, units }), ...change });
     return undefined;
   }
 
-  private restore(step: UndoStep, past: readonly UndoStep[], future: readonly UndoStep[]): void {
-    const { design, floorId, tool, entry } = this.getState();
-    // The version and the time stay the library's, so that it sees a new edit and not a stale copy.
-    const { name, ceilingHeightMm, floors } = step.design;
-    const draft = step.design.draft && { ...step.design.draft, hidden: design.draft?.hidden };
-    const view = { floorId: floorIn(step).id, pen: tool === 'wall' ? step.pen : null };
-    const change = { past, future, ...view, entry: { fieldKey: entry.fieldKey, texts: {} } };
-    this.showRefusal(this.save({ ...design, name, ceilingHeightMm, floors, draft }, change));
-    if (this.getState().floorId !== floorId) this.zoomToFit();
+  /** It never asks for Pro, since a design may always hold again what it has held. */
+  private restore(
+    steps: readonly UndoStep[],
+    historyAfter: (rest: UndoStep[], now: UndoStep) => Pick<EditorState, 'past' | 'future'>,
+  ): void {
+    const state = this.getState();
+    const found = nextStep(state, steps);
+    if (steps.length > 0 && found?.skipped !== 0) this.ports.notify(EXTRA_FLOORS_STAY);
+    if (!found) return;
+    const { step, skipped } = found;
+    const view = { floorId: floorIn(step).id, pen: state.tool === 'wall' ? step.pen : null };
+    const history = historyAfter(steps.slice(skipped + 1), stepOf(state, step.floorId));
+    const entry = { fieldKey: state.entry.fieldKey, texts: {} };
+    this.showRefusal(this.save(step.design, { ...history, ...view, entry }));
+    if (this.getState().floorId !== state.floorId) this.zoomToFit();
   }
 }

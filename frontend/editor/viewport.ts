@@ -29,6 +29,8 @@ export interface ViewportState {
   readonly drawn: Camera;
   /** The zoom that was last asked for. Making room for a panel goes no closer, and comes back to it. */
   readonly chosenPxPerMm: number;
+  /** Where the view was before a panel made it move. The user's next pan or zoom forgets it. */
+  readonly beforePanel?: Camera;
   /** Whether the last move was made by the app, and so is animated. */
   readonly animates: boolean;
   /** From a zoom to fit until the next touch, the plan is fitted again whenever the controls change size. */
@@ -82,6 +84,7 @@ export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1)
     animates: false,
     isUntouched: false,
     chosenPxPerMm: pxPerMm,
+    beforePanel: undefined,
     drawn: hasOutrunPicture(state, camera) ? camera : state.drawn,
   });
 }
@@ -94,7 +97,14 @@ export function fitView(viewport: Viewport, box: Box | null, animates = true): v
   const camera = box
     ? cameraFitting(box, frame, CLOSEST_FIT_PX_PER_MM)
     : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
-  viewport.setState({ camera, drawn: camera, animates, chosenPxPerMm: camera.pxPerMm, isUntouched: true });
+  viewport.setState({
+    camera,
+    drawn: camera,
+    animates,
+    chosenPxPerMm: camera.pxPerMm,
+    isUntouched: true,
+    beforePanel: undefined,
+  });
 }
 
 /** Brings a part of the plan clear of the controls, moving as little as it can. */
@@ -114,6 +124,15 @@ export function reveal(viewport: Viewport, box: Box): void {
           yPx: clamp(yPx, frame.minY - box.minY * pxPerMm, frame.maxY - box.maxY * pxPerMm),
         };
   if (camera.pxPerMm !== pxPerMm || Math.hypot(camera.xPx - xPx, camera.yPx - yPx) > 1) {
-    viewport.setState({ camera, drawn: camera, animates: true });
+    viewport.setState({ camera, drawn: camera, animates: true, beforePanel: state.beforePanel ?? state.camera });
   }
+}
+
+/** Puts the view back where it was before a panel opened, as far as that keeps the panel's subject in sight. */
+export function undoReveal(viewport: Viewport, subject: Box): void {
+  const { beforePanel: camera } = viewport.getState();
+  if (!camera) return;
+  viewport.setState({ camera, drawn: camera, animates: true });
+  reveal(viewport, subject);
+  viewport.setState({ beforePanel: undefined });
 }

@@ -2,7 +2,7 @@ import { toPlan } from '@planner/plan/drawing';
 import { frameOf, headingDeg } from '@planner/plan/geometry';
 import { NOT_CLOSED } from '@planner/plan/layout';
 import { warningsOf } from '@/editor/overlay';
-import { clearFrame, moveView, redrawView, reveal } from '@/editor/viewport';
+import { clearFrame, moveView, redrawView, reveal, undoReveal } from '@/editor/viewport';
 import { floorOf, wallBetween } from '../../../plan/tests/floors';
 import { EditorDriver, driverWithRoom } from './driver';
 
@@ -59,6 +59,22 @@ describe('fingers', () => {
     gestures.up(1);
     expect(view().drawn).toBe(view().camera);
     expect(editor.getState()).toBe(state);
+  });
+
+  test('the plan goes back to where it was once the panel that pushed it has closed', () => {
+    const driver = driverWithRoom().use('select').tap([1000, 3050]);
+    const { viewport } = driver.editor;
+    const docked = { topPx: 52, rightPx: 0, bottomPx: 100 };
+    viewport.setState({ widthPx: 390, heightPx: 780, cover: docked });
+    driver.editor.zoomToFit();
+    const { camera } = viewport.getState();
+    const extent = { minX: 1000, minY: 2900, maxX: 2000, maxY: 3000 };
+    viewport.setState({ cover: { ...docked, bottomPx: 500 } });
+    reveal(viewport, extent);
+    expect(driver.pixel([0, 0]).y).toBeLessThan(docked.topPx);
+    viewport.setState({ cover: docked });
+    undoReveal(viewport, extent);
+    expect(viewport.getState().camera).toEqual(camera);
   });
 
   test('a selection that the panel would hide is brought above it, and the zoom comes back when there is room', () => {

@@ -1,6 +1,6 @@
 import { setCeilingHeight } from '@planner/plan/edits';
-import { floorOf, openingIn, rectangle, wallBetween } from '../../../plan/tests/floors';
-import { EditorDriver, driverWithRoom } from './driver';
+import { floorOf, loop, openingIn, rectangle, wallBetween } from '../../../plan/tests/floors';
+import { EditorDriver, driverWithRoom, type Pair } from './driver';
 
 const withDoor = () => driverWithRoom().use('door').tap([1000, -50]);
 
@@ -25,7 +25,7 @@ test('hinge and swing flip, and a door becomes a doorway or a window', () => {
   const driver = withDoor().pick('Flip hinge').pick('Flip swing');
   expect(driver.floor.openings).toMatchObject([{ hinge: 'end', swing: 'left', offsetMm: 600 }]);
   expect(driver.pick('Doorway').floor.openings).toMatchObject([{ type: 'doorway', heightMm: 2040 }]);
-  expect(driver.pick('Window').floor.openings).toMatchObject([{ type: 'window', heightMm: 1200, sillMm: 900 }]);
+  expect(driver.pick('Window').floor.openings).toMatchObject([{ type: 'window', heightMm: 1140, sillMm: 900 }]);
 });
 
 test.each([
@@ -87,4 +87,62 @@ test('the ceiling cannot be lowered through an opening', () => {
 test('a pair of doors has a swing to flip, but no hinge', () => {
   const driver = driverWithRoom().use('door').tap([2000, -50]).set('Width', '1400');
   expect(driver.form?.actions?.map(({ label }) => label)).toEqual(['Flip swing']);
+});
+
+describe('a new opening is the widest that fits, wherever its stretch is tapped', () => {
+  const widthsAt = (driver: EditorDriver, taps: Pair[]) =>
+    taps.map((at) => {
+      const [opening] = driver.tap(at).floor.openings;
+      driver.editor.undo();
+      return opening?.widthMm;
+    });
+
+  test('between two partitions, one on each side of the wall', () => {
+    const partitions = [
+      wallBetween([0, 1500], [4000, 1500], { body: 'centre' }),
+      wallBetween([1000, 0], [1000, 1500], { body: 'centre' }),
+      wallBetween([1800, 1500], [1800, 3000], { body: 'centre' }),
+    ];
+    const driver = new EditorDriver(floorOf([...rectangle(4000, 3000), ...partitions])).use('door');
+    expect(
+      widthsAt(driver, [
+        [1100, 1480],
+        [1400, 1480],
+        [1700, 1520],
+      ]),
+    ).toEqual([700, 700, 700]);
+  });
+
+  test.each([
+    [100, 623],
+    [300, 463],
+  ])('in the 750 mm side of a bay with %i mm walls', (thicknessMm, widthMm) => {
+    const corners: Pair[] = [
+      [0, 0],
+      [4000, 0],
+      [4000, 3000],
+      [3200, 3000],
+      [2750, 3600],
+      [1250, 3600],
+      [800, 3000],
+      [0, 3000],
+    ];
+    const driver = new EditorDriver(floorOf(loop(corners, { thicknessMm }))).use('window');
+    const widths = widthsAt(driver, [
+      [3140, 3100],
+      [2990, 3310],
+      [2830, 3520],
+    ]);
+    expect(widths).toEqual([widthMm, widthMm, widthMm]);
+    expect(driver.tap([2990, 3310]).set('Width', String(widthMm + 5)).problem).toBeDefined();
+  });
+});
+
+test('a door that is made a window and back keeps its height, and so does a window', () => {
+  const door = withDoor().set('Height', '1981').pick('Window').use('select').tap([1000, -50]).pick('Door');
+  expect(door.floor.openings).toMatchObject([{ heightMm: 1981, sillMm: 0 }]);
+  const window = driverWithRoom().use('window').tap([2000, -50]).set('Height', '600').set('Sill', '1450');
+  expect(window.pick('Door').pick('Doorway').pick('Window').floor.openings).toMatchObject([
+    { heightMm: 600, sillMm: 1450 },
+  ]);
 });

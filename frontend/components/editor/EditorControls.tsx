@@ -7,7 +7,7 @@ import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { formOf } from '@/editor/forms';
 import { floorIn, readOnlyReason } from '@/editor/state';
-import { type CoveredEdges, reveal } from '@/editor/viewport';
+import { type CoveredEdges, reveal, undoReveal } from '@/editor/viewport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { useSaveState } from '@/stores/library';
@@ -55,12 +55,17 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
 
   const cover = useViewport((state) => state.cover);
   const extent = form && JSON.stringify(form.extent);
-  const lastExtent = useRef<Box>(undefined);
+  const last = useRef<{ extent?: Box; cover: CoveredEdges }>({ cover });
   useEffect(() => {
-    const { camera, chosenPxPerMm } = editor.viewport.getState();
-    // If the panel made the view zoom out, closing it zooms back in.
-    lastExtent.current = formOf(editor)?.extent ?? (camera.pxPerMm < chosenPxPerMm ? lastExtent.current : undefined);
-    if (lastExtent.current) reveal(editor.viewport, lastExtent.current);
+    const open = formOf(editor)?.extent;
+    if (open) {
+      last.current = { extent: open, cover };
+      reveal(editor.viewport, open);
+    } else if (last.current.extent && last.current.cover !== cover) {
+      // The dock has now taken the panel's place, and has been measured.
+      undoReveal(editor.viewport, last.current.extent);
+      last.current = { cover };
+    }
   }, [editor, extent, cover]);
 
   const measure =

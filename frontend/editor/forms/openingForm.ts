@@ -98,12 +98,19 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
   };
   const flips = doorLeaves({ frame, opening }).length === 1 ? [flipHinge, flipSwing] : [flipSwing];
 
+  const isWindow = opening.type === 'window';
+  const setType = (type: OpeningType): void => {
+    if (type === opening.type) return;
+    const { isWindow: wasWindow, ...heights } = selection.former ?? { isWindow, heightMm, sillMm };
+    const next = setOpeningType(floor, opening, type, setting, wasWindow === isWindow ? undefined : heights);
+    const former = (type === 'window') === isWindow ? selection.former : { isWindow, heightMm, sillMm };
+    editor.showRefusal(editor.editFloor(next, { selection: { ...selection, former } }));
+  };
+
   const { fieldKey } = state.entry;
   return {
     title: TYPE_NAMES[opening.type],
-    modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, (type) => {
-      if (type !== opening.type) editor.showRefusal(editor.editFloor(setOpeningType(floor, opening, type, setting)));
-    }),
+    modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, setType),
     fields: [
       size('width', 'Width', widthMm, (mm) =>
         editor.editFloor(setOpeningWidth(floor, opening, mm, selection.side, setting)),

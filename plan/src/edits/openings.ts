@@ -8,6 +8,7 @@ import {
   newId,
   type Opening,
   OPENING_CLEARANCE_MM,
+  OPENING_SIZE_MM,
   type OpeningType,
   type Outcome,
   type Refusal,
@@ -24,6 +25,8 @@ export type OpeningContext = Pick<Design, 'ceilingHeightMm' | 'units'>;
 
 /** A new opening shrinks to suit a short wall, but not below this. */
 const NARROWEST_NEW_MM = 400;
+/** An opening whose head is lower than this is a hatch, and would make no door. */
+const LOWEST_DOOR_MM = 1_500;
 const NO_WALL = refuse('That wall is no longer there.');
 
 const headMm = (opening: Opening): number => opening.sillMm + opening.heightMm;
@@ -97,7 +100,9 @@ export function slidToFit(floor: Floor, opening: Opening, units: Units, reachMm 
   return fitting ?? openingRefusal(floor, { ...opening, offsetMm: wantedMm }, units) ?? opening;
 }
 
-function usualHeights(type: OpeningType, ceilingHeightMm: number): Pick<Opening, 'heightMm' | 'sillMm'> {
+export type OpeningHeights = Pick<Opening, 'heightMm' | 'sillMm'>;
+
+function usualHeights(type: OpeningType, ceilingHeightMm: number): OpeningHeights {
   const { heightMm, sillMm } = DEFAULT_OPENING_SIZES[type];
   return { sillMm, heightMm: Math.min(heightMm, ceilingHeightMm - sillMm) };
 }
@@ -108,7 +113,30 @@ export interface OpeningPlace {
   readonly swing: Side;
 }
 
-/** An opening of the usual size about a point on a wall. A door is hung on the side of the nearer corner. */
+/** Out from its middle, each edge goes to the next corner or opening, or by bisection as near to it as is allowed. */
+function widened(floor: Floor, frame: WallFrame, opening: Opening, mostMm: number, units: Units): Opening {
+  const middleMm = Math.round(opening.offsetMm + opening.widthMm / 2);
+  const stopsMm = obstaclesMm(floor, frame, opening).map(Math.round);
+  const seed = { ...opening, offsetMm: middleMm - OPENING_SIZE_MM.min / 2, widthMm: OPENING_SIZE_MM.min };
+  return [-1, 1].reduce((start, way) => {
+    const edgeMm = start.offsetMm + (way > 0 ? start.widthMm : 0);
+    const grown = (byMm: number): Opening => ({
+      ...start,
+      offsetMm: start.offsetMm - (way > 0 ? 0 : byMm),
+      widthMm: start.widthMm + byMm,
+    });
+    const freeMm = stopsMm.map((mm) => (mm - edgeMm) * way).filter((mm) => mm >= 0);
+    let [fitsMm, failsMm] = [0, Math.min(mostMm - start.widthMm, ...freeMm) + 1];
+    while (failsMm - fitsMm > 1) {
+      const byMm = (fitsMm + failsMm) >> 1;
+      if (openingRefusal(floor, grown(byMm), units)) failsMm = byMm;
+      else fitsMm = byMm;
+    }
+    return grown(fitsMm);
+  }, seed);
+}
+
+/** An opening about a point on a wall, of the usual size or else the widest that fits. A door is hung on the side of the nearer corner. */
 export function newOpening(
   floor: Floor,
   type: OpeningType,
@@ -117,6 +145,8 @@ export function newOpening(
 ): Outcome<Opening> {
   const { wallId, middleMm, swing } = place;
   const layout = layoutOf(floor);
+  const frame = layout.frames.get(wallId);
+  if (!frame) return NO_WALL;
   const spot = {
     id: newId(),
     wallId,
@@ -126,11 +156,18 @@ export function newOpening(
     ...usualHeights(type, setting.ceilingHeightMm),
   };
   const [startMm, endMm] = cornersBeside(layout, spot, swing);
-  const roomMm = Math.min(endMm - startMm, Math.floor(layout.frames.get(wallId)?.lengthMm ?? 0));
-  const widthMm = clamp(roomMm - 2 * OPENING_CLEARANCE_MM, NARROWEST_NEW_MM, DEFAULT_OPENING_SIZES[type].widthMm);
   const hinge = middleMm - startMm <= endMm - middleMm ? 'start' : 'end';
-  const opening = { ...spot, widthMm, offsetMm: middleMm - widthMm / 2, hinge, swing } as const;
-  return slidToFit(floor, opening, setting.units, widthMm / 2);
+  const sized = (widthMm: number, atMm = middleMm): Outcome<Opening> =>
+    slidToFit(floor, { ...spot, widthMm, offsetMm: atMm - widthMm / 2, hinge, swing }, setting.units, widthMm / 2);
+  const usualMm = DEFAULT_OPENING_SIZES[type].widthMm;
+  const usual = sized(usualMm);
+  if (!isRefusal(usual)) return usual;
+  const atTap = sized(NARROWEST_NEW_MM);
+  // The wall round a slanted corner reaches further than its face does, so a tap near one moves toward the middle.
+  const narrowest = isRefusal(atTap)
+    ? sized(NARROWEST_NEW_MM, clamp((startMm + endMm) / 2, middleMm - usualMm / 2, middleMm + usualMm / 2))
+    : atTap;
+  return isRefusal(narrowest) ? narrowest : widened(floor, frame, narrowest, usualMm, setting.units);
 }
 
 /** Keeps the distance to the nearer corner where it can, and otherwise shifts by no more than it has grown. */
@@ -149,16 +186,18 @@ export function setOpeningWidth(
   return isRefusal(fitted) ? fitted : putOpening(floor, fitted, setting);
 }
 
-/** A door and a doorway share their heights. To or from a window, the usual ones are taken. */
+/** To or from a window the head stays and the sill moves, unless `former` gives the heights that it last had as one. */
 export function setOpeningType(
   floor: Floor,
   opening: Opening,
   type: OpeningType,
   setting: OpeningContext,
+  former?: OpeningHeights,
 ): Outcome<Floor> {
-  const heights =
-    (type === 'window') === (opening.type === 'window') ? {} : usualHeights(type, setting.ceilingHeightMm);
-  return putOpening(floor, { ...opening, type, ...heights }, setting);
+  if ((type === 'window') === (opening.type === 'window')) return putOpening(floor, { ...opening, type }, setting);
+  const usual = usualHeights(type, setting.ceilingHeightMm);
+  const heights = headMm(opening) < LOWEST_DOOR_MM ? usual : { ...usual, heightMm: headMm(opening) - usual.sillMm };
+  return putOpening(floor, { ...opening, type, ...(former ?? heights) }, setting);
 }
 
 /** Refuses a ceiling that would cut through an opening. One that was too tall already does not stand in the way. */

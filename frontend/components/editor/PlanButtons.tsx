@@ -4,7 +4,7 @@ import { RoundButton } from '@/components/ui';
 import { leaveField } from '@/editor/entry';
 
 /** Floors and Export, over the plan. */
-export function ProButtons(): ReactElement {
+export function PlanButtons(): ReactElement {
   const editor = useEditor();
   function open(kind: 'floors' | 'export'): void {
     if (leaveField(editor)) editor.openSheet({ kind });
