@@ -1,4 +1,4 @@
-// Runs plan/ on the phone's JavaScript engine, and fails unless it answers as Node does.
+// Runs the logic that has no React in it on the phone's JavaScript engine, and fails unless it answers as Node does.
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -19,7 +19,13 @@ if (!folder) {
   process.exit(0);
 }
 
-await bundle({ answers: 'tools/hermes/answers.ts' }, 'dist/hermes', { platform: 'browser', target: 'es2020' });
+await bundle({ answers: 'tools/hermes/answers.ts' }, 'dist/hermes', {
+  platform: 'browser',
+  target: 'es2020',
+  tsconfig: 'tools/tsconfig.json',
+  supported: { 'async-await': false },
+  define: { 'process.env.NODE_ENV': '"production"' },
+});
 const forNode = join(ROOT, 'dist/hermes/answers.js');
 const forHermes = join(ROOT, 'dist/hermes/answers.hermes.js');
 const plugins = ['@babel/plugin-transform-classes', '@babel/plugin-transform-block-scoping'];

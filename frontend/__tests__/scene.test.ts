@@ -3,7 +3,7 @@ import { directionAt, doorSwing, frameOf, pointOnWall, ringContains, signedAreaM
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
 import { sampleFloor } from '@planner/plan/sample';
 import { indexEdges, obstaclesOf, pointAlongRay, stepWalker } from '@planner/plan/walking';
-import { buildHomeScene, SHELL } from '@/scene/home';
+import { buildHomeScene, SHELL } from '@/scene/homeScene';
 import { bandsOf } from '@/scene/triangulate';
 import { floorOf, gridOfRooms, loop, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';

@@ -4,7 +4,7 @@ import { CATALOGUE, hangsFromCeiling } from '@planner/plan/catalogue';
 import { advance, directionAt, doorLeaves, leftOf, pointOnWall, times } from '@planner/plan/geometry';
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
 import { tapeTargetsOf, spanMm, pointAlongRay, tapeAfterTap } from '@planner/plan/walking';
-import { buildHomeScene, SHELL, toWorld } from '@/scene/home';
+import { buildHomeScene, SHELL, toWorld } from '@/scene/homeScene';
 import { floorOf, loop, openingIn, rectangle, turnedBy, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';
 

@@ -2,29 +2,34 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { newDesign } from '@planner/plan/model';
 import { ViewerScreen } from '@/app/ViewerScreen';
 import { useDesign } from '@/stores/library';
-import { painterOn } from '@/viewer/painter';
+import { createRenderer } from '@/viewer/renderer';
 import { floorOf, rectangle } from '../../plan/tests/floors';
 
 jest.mock('@/stores/library');
-jest.mock('@/viewer/painter', () => ({ painterOn: jest.fn() }));
+jest.mock('@/viewer/renderer', () => ({ createRenderer: jest.fn() }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-gl', () => ({
   GLView: (props) => jest.requireActual('react').createElement('GLView', { testID: 'gl', ...props }),
 }));
 
 const Stack = createNativeStackNavigator();
-const painter = { paint: jest.fn(), dispose: jest.fn() };
+const renderer = { render: jest.fn(), dispose: jest.fn() };
 const navigation = { goBack: jest.fn() };
 
 const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const layOut = (width, height) =>
   fireEvent(screen.getByTestId('viewer'), 'layout', { nativeEvent: { layout: { width, height } } });
 const createContext = () => fireEvent(screen.getByTestId('gl'), 'contextCreate', {});
+const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    AppState.addEventListener.mock.calls.forEach(([type, listener]) => type === 'change' && listener(state));
+  });
 
 async function openWalk() {
   const floor = floorOf(rectangle(4000, 3000));
@@ -45,7 +50,7 @@ async function openWalk() {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  painterOn.mockReturnValue(painter);
+  createRenderer.mockReturnValue(renderer);
 });
 
 test('the left thumb walks into a wall, which ticks once', async () => {
@@ -57,7 +62,7 @@ test('the left thumb walks into a wall, which ticks once', async () => {
   onTouchesMove({ changedTouches: [{ id: 0, x: 100, y: 500 }] });
   await wait(5);
   expect(selectionAsync).toHaveBeenCalledTimes(1);
-  expect(painter.paint.mock.lastCall[1].position.y).toBeCloseTo(1.6);
+  expect(renderer.render.mock.lastCall[1].position.y).toBeCloseTo(1.6);
 });
 
 test('a screen reader hears where a step has led', async () => {
@@ -75,12 +80,22 @@ test('a second context, or a turn of the phone, lets go of the first', async () 
   await openWalk();
   createContext();
   createContext();
-  expect(painter.dispose).toHaveBeenCalledTimes(1);
+  expect(renderer.dispose).toHaveBeenCalledTimes(1);
   layOut(844, 390);
-  expect(painter.dispose).toHaveBeenCalledTimes(2);
+  expect(renderer.dispose).toHaveBeenCalledTimes(2);
   createContext();
   await wait(1);
-  expect(painter.paint.mock.lastCall[1].fov).toBe(65);
+  expect(renderer.render.mock.lastCall[1].fov).toBe(65);
+});
+
+test('the surface is kept when an iPad lays the app out at other sizes in the background', async () => {
+  await openWalk();
+  createContext();
+  await setAppState('background');
+  layOut(844, 390);
+  layOut(390, 844);
+  await setAppState('active');
+  expect(renderer.dispose).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -88,7 +103,7 @@ test.each([
   [
     'cannot be drawn on',
     () => {
-      painterOn.mockImplementation(() => {
+      createRenderer.mockImplementation(() => {
         throw new Error('WebGL 1 is not supported');
       });
       createContext();

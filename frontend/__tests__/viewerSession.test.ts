@@ -3,10 +3,10 @@ import { distance } from '@planner/plan/geometry';
 import { layoutOf } from '@planner/plan/layout';
 import { newId } from '@planner/plan/model';
 import { spanMm } from '@planner/plan/walking';
-import { toPoint3, toWorld } from '@/scene/home';
+import { toPoint3, toWorld } from '@/scene/homeScene';
 import { STICK_REACH_PT, TouchInput } from '@/viewer/TouchInput';
 import { ViewerSession } from '@/viewer/ViewerSession';
-import { lineOnScreen } from '@/viewer/view';
+import { lineOnScreen } from '@/viewer/camera';
 import { floorOf, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 
 const PORTRAIT = { widthPt: 390, heightPt: 844 };
@@ -31,9 +31,9 @@ afterEach(() => jest.clearAllTimers());
 const wait = (seconds) => jest.advanceTimersByTime(seconds * 1000);
 
 function visit(floor, start = {}) {
-  const [paint, onBump, showStick] = [jest.fn(), jest.fn(), jest.fn()];
+  const [render, onBump, showStick] = [jest.fn(), jest.fn(), jest.fn()];
   const layout = layoutOf(floor);
-  const tour = new ViewerSession({
+  const session = new ViewerSession({
     key: newId(),
     layout,
     ceilingHeightMm: 2500,
@@ -43,27 +43,27 @@ function visit(floor, start = {}) {
     onBump,
     ...start,
   });
-  tour.setPainter(() => ({ paint, dispose() {} }));
-  tour.setShown(true);
+  session.setRenderer(() => ({ render, dispose() {} }));
+  session.setShown(true);
   wait(1);
-  const thumbs = new TouchInput(tour, showStick);
+  const input = new TouchInput(session, showStick);
   const onScreen = (x, y, heightMm) => {
-    const seen = toWorld({ x, y, heightMm }).project(tour.camera);
-    return { x: ((1 + seen.x) * tour.viewport.widthPt) / 2, y: ((1 - seen.y) * tour.viewport.heightPt) / 2 };
+    const seen = toWorld({ x, y, heightMm }).project(session.camera);
+    return { x: ((1 + seen.x) * session.viewport.widthPt) / 2, y: ((1 - seen.y) * session.viewport.heightPt) / 2 };
   };
   return {
-    ...{ tour, thumbs, paint, onBump, showStick, onScreen },
+    ...{ session, input, render, onBump, showStick, onScreen },
     standAt(x, y, headingDeg = 0) {
-      tour.steer((stroller) => stroller.landAt({ x, y, headingDeg }));
+      session.steer((walker) => walker.landAt({ x, y, headingDeg }));
       wait(1);
     },
     push(rightShare, forwardsShare) {
-      thumbs.down(0, LEFT);
-      thumbs.move(0, { x: LEFT.x + rightShare * STICK_REACH_PT, y: LEFT.y - forwardsShare * STICK_REACH_PT });
+      input.down(0, LEFT);
+      input.move(0, { x: LEFT.x + rightShare * STICK_REACH_PT, y: LEFT.y - forwardsShare * STICK_REACH_PT });
     },
     tap(at, offPt = 0) {
-      thumbs.down(2, { x: at.x + offPt, y: at.y });
-      thumbs.up(2);
+      input.down(2, { x: at.x + offPt, y: at.y });
+      input.up(2);
     },
   };
 }
@@ -79,41 +79,41 @@ describe('the thumbs', () => {
   ])(
     'facing east, a stick %d right and %d forwards goes %d east and %d south in a second',
     (right, forwards, east, south) => {
-      const { tour, standAt, push, thumbs } = visit(HALL);
+      const { session, standAt, push, input } = visit(HALL);
       standAt(9000, 9000);
       push(right, forwards);
       wait(1);
-      thumbs.up(0);
+      input.up(0);
       wait(1);
-      expect(tour.pose).toMatchObject({ x: expect.closeTo(9000 + east), y: expect.closeTo(9000 + south) });
+      expect(session.pose).toMatchObject({ x: expect.closeTo(9000 + east), y: expect.closeTo(9000 + south) });
     },
   );
 
   test('walk and look at once, with the joystick under the left one', () => {
-    const { tour, standAt, push, thumbs, showStick } = visit(HALL);
+    const { session, standAt, push, input, showStick } = visit(HALL);
     standAt(9000, 9000);
     push(0, 1);
-    thumbs.down(1, RIGHT);
-    thumbs.move(1, { x: RIGHT.x + 80, y: RIGHT.y });
+    input.down(1, RIGHT);
+    input.move(1, { x: RIGHT.x + 80, y: RIGHT.y });
     wait(1);
     expect(showStick).toHaveBeenLastCalledWith({ base: LEFT, knob: { x: 0, y: -STICK_REACH_PT } });
-    expect(tour.pose.headingDeg).toBeCloseTo(22.4);
-    expect(tour.pose.y).toBeGreaterThan(9400);
+    expect(session.pose.headingDeg).toBeCloseTo(22.4);
+    expect(session.pose.y).toBeGreaterThan(9400);
   });
 
   test('cannot tip the head over, roll it, or move the eye from 1.6 m', () => {
-    const { tour, thumbs, push } = visit(HALL);
+    const { session, input, push } = visit(HALL);
     push(1, 1);
-    thumbs.down(1, RIGHT);
-    thumbs.move(1, { x: 0, y: -5000 });
+    input.down(1, RIGHT);
+    input.move(1, { x: 0, y: -5000 });
     wait(1);
-    expect(tour.camera.getWorldDirection(new Vector3()).y).toBeCloseTo(Math.sin((75 * Math.PI) / 180));
-    expect(tour.camera.matrixWorld.elements[1]).toBeCloseTo(0);
-    expect(tour.camera.position.y).toBeCloseTo(1.6);
+    expect(session.camera.getWorldDirection(new Vector3()).y).toBeCloseTo(Math.sin((75 * Math.PI) / 180));
+    expect(session.camera.matrixWorld.elements[1]).toBeCloseTo(0);
+    expect(session.camera.position.y).toBeCloseTo(1.6);
   });
 
   test('feel one tick on meeting a wall, and another only after leaving it', () => {
-    const { standAt, push, thumbs, onBump } = visit(TWO_ROOMS);
+    const { standAt, push, input, onBump } = visit(TWO_ROOMS);
     standAt(3000, 500);
     for (const [forwards, ticks] of [
       [1, 1],
@@ -123,73 +123,86 @@ describe('the thumbs', () => {
     ]) {
       push(0, forwards);
       wait(2);
-      thumbs.up(0);
+      input.up(0);
       expect(onBump).toHaveBeenCalledTimes(ticks);
     }
   });
 });
 
 test('the lens is 65° high in landscape and 55° across in portrait', () => {
-  expect(visit(HALL, { viewport: LANDSCAPE }).tour.camera.fov).toBe(65);
-  const { fov, aspect } = visit(HALL).tour.camera;
+  expect(visit(HALL, { viewport: LANDSCAPE }).session.camera.fov).toBe(65);
+  const { fov, aspect } = visit(HALL).session.camera;
   expect((Math.atan(Math.tan((fov * Math.PI) / 360) * aspect) * 360) / Math.PI).toBeCloseTo(55);
 });
 
 describe('drawing', () => {
   test('stops while nothing moves', () => {
-    const { paint, push, thumbs } = visit(HALL);
+    const { render, push, input } = visit(HALL);
     push(0, 1);
     wait(1);
-    thumbs.up(0);
+    input.up(0);
     wait(1);
-    paint.mockClear();
+    render.mockClear();
     wait(5);
-    expect(paint).not.toHaveBeenCalled();
+    expect(render).not.toHaveBeenCalled();
   });
 
   test('leaves the readings alone on most frames', () => {
-    const { tour, paint, push } = visit(HALL);
+    const { session, render, push } = visit(HALL);
     const onReadings = jest.fn();
-    tour.readings.subscribe(onReadings);
-    paint.mockClear();
+    session.readings.subscribe(onReadings);
+    render.mockClear();
     push(0, 1);
     wait(2);
-    expect(paint).toHaveBeenCalledTimes(100);
+    expect(render).toHaveBeenCalledTimes(100);
     expect(onReadings.mock.calls.length).toBeLessThanOrEqual(10);
   });
 
   test('stops while the app is away, and comes back on the same spot with the stick released', () => {
-    const { tour, paint, push } = visit(HALL);
+    const { session, render, push } = visit(HALL);
     push(0, 1);
     wait(1);
-    tour.setShown(false);
-    const left = tour.pose;
-    paint.mockClear();
+    session.setShown(false);
+    const left = session.pose;
+    render.mockClear();
     wait(30);
-    expect(paint).not.toHaveBeenCalled();
-    tour.setShown(true);
+    expect(render).not.toHaveBeenCalled();
+    session.setShown(true);
     wait(2);
-    expect(paint).toHaveBeenCalledTimes(1);
-    expect(tour.pose).toEqual(left);
+    expect(render).toHaveBeenCalledTimes(1);
+    expect(session.pose).toEqual(left);
+  });
+
+  test('starts again after a frame that threw', () => {
+    const { session, render } = visit(HALL);
+    render.mockImplementationOnce(() => {
+      throw new Error('GL');
+    });
+    session.drag({ x: 10, y: 0 });
+    expect(() => wait(1)).toThrow('GL');
+    render.mockClear();
+    session.drag({ x: 10, y: 0 });
+    wait(1);
+    expect(render).toHaveBeenCalled();
   });
 
   test('moves to a new context when the old one is thrown away', () => {
-    const { tour, paint } = visit(HALL);
-    const next = { paint: jest.fn(), dispose: jest.fn() };
-    paint.mockClear();
-    tour.setPainter(() => next);
+    const { session, render } = visit(HALL);
+    const next = { render: jest.fn(), dispose: jest.fn() };
+    render.mockClear();
+    session.setRenderer(() => next);
     wait(1);
-    expect([paint.mock.calls.length > 0, next.paint.mock.calls.length > 0]).toEqual([false, true]);
+    expect([render.mock.calls.length > 0, next.render.mock.calls.length > 0]).toEqual([false, true]);
   });
 });
 
 describe('your place', () => {
   test('is kept for the next visit, and moved clear of what was put there meanwhile', () => {
     const first = visit(TWO_ROOMS, { key: 'kept' });
-    first.tour.goTo({ x: 5500, y: 1500 });
-    first.tour.setShown(false);
-    const again = visit(TWO_ROOMS, { key: 'kept', mode: undefined }).tour;
-    expect([again.mode, again.pose]).toEqual(['walk', first.tour.pose]);
+    first.session.goTo({ x: 5500, y: 1500 });
+    first.session.setShown(false);
+    const again = visit(TWO_ROOMS, { key: 'kept', mode: undefined }).session;
+    expect([again.mode, again.pose]).toEqual(['walk', first.session.pose]);
 
     const block = {
       id: 'a',
@@ -202,20 +215,20 @@ describe('your place', () => {
       heightMm: 600,
     };
     expect(
-      distance(visit({ ...TWO_ROOMS, items: [block] }, { key: 'kept' }).tour.pose, { x: 5100, y: 1500 }),
+      distance(visit({ ...TWO_ROOMS, items: [block] }, { key: 'kept' }).session.pose, { x: 5100, y: 1500 }),
     ).toBeLessThan(30);
   });
 
   test('is given up when it was taken among loose walls and now lies outside the rooms', () => {
     const first = visit(floorOf([]), { key: 'loose' });
-    first.tour.goTo({ x: -3000, y: -3000 });
-    first.tour.setShown(false);
-    expect(visit(TWO_ROOMS, { key: 'loose' }).tour.readings.getState().space).toBeDefined();
+    first.session.goTo({ x: -3000, y: -3000 });
+    first.session.setShown(false);
+    expect(visit(TWO_ROOMS, { key: 'loose' }).session.readings.getState().space).toBeDefined();
   });
 
   test('keeps the name of the last room while in a doorway', () => {
-    const { tour, standAt } = visit(TWO_ROOMS);
-    const areasMm2 = [3000, 4000, 5000].map((x) => (standAt(x, 1500), tour.readings.getState().space.areaMm2));
+    const { session, standAt } = visit(TWO_ROOMS);
+    const areasMm2 = [3000, 4000, 5000].map((x) => (standAt(x, 1500), session.readings.getState().space.areaMm2));
     expect(areasMm2).toEqual([11_700_000, 11_700_000, 8_700_000]);
   });
 });
@@ -238,26 +251,26 @@ describe('Orbit', () => {
   });
 
   test('comes twice as near when two fingers spread to twice the distance', () => {
-    const { tour, thumbs } = visit(HALL, { mode: 'orbit' });
-    const riseM = () => tour.camera.position.y - 1.25;
+    const { session, input } = visit(HALL, { mode: 'orbit' });
+    const riseM = () => session.camera.position.y - 1.25;
     const beforeM = riseM();
-    thumbs.down(0, { x: 150, y: 400 });
-    thumbs.down(1, { x: 250, y: 400 });
-    thumbs.move(1, { x: 350, y: 400 });
+    input.down(0, { x: 150, y: 400 });
+    input.down(1, { x: 250, y: 400 });
+    input.move(1, { x: 350, y: 400 });
     wait(1);
     expect(beforeM / riseM()).toBeCloseTo(2);
   });
 
   test('walks from a floor that is tapped twice', () => {
-    const { tour, tap, onScreen } = visit(TWO_ROOMS, { mode: 'orbit' });
+    const { session, tap, onScreen } = visit(TWO_ROOMS, { mode: 'orbit' });
     const floorSpot = onScreen(5500, 800, 0);
     tap(floorSpot);
     wait(1);
     tap(floorSpot);
-    expect(tour.mode).toBe('orbit');
+    expect(session.mode).toBe('orbit');
     tap(floorSpot);
     wait(1);
-    expect(toPoint3(tour.camera.position)).toEqual({
+    expect(toPoint3(session.camera.position)).toEqual({
       x: expect.closeTo(5500, 0),
       y: expect.closeTo(800, 0),
       heightMm: expect.closeTo(1600),
@@ -267,8 +280,8 @@ describe('Orbit', () => {
 
 describe('the tape', () => {
   function measure(floor, [x, y], from, to, offPt = 0) {
-    const { tour, standAt, tap, onScreen } = visit(floor);
-    tour.setTaping(true);
+    const { session, standAt, tap, onScreen } = visit(floor);
+    session.setTaping(true);
     for (const [end, off] of [
       [from, offPt],
       [to, -offPt],
@@ -276,7 +289,7 @@ describe('the tape', () => {
       standAt(x, y, (Math.atan2(end[1] - y, end[0] - x) * 180) / Math.PI);
       tap(onScreen(...end), off);
     }
-    return Math.round(spanMm(...tour.readings.getState().tape));
+    return Math.round(spanMm(...session.readings.getState().tape));
   }
   const table = {
     id: 'a',
@@ -313,22 +326,22 @@ describe('the tape', () => {
   });
 
   test('does not hook on a corner that is behind a wall', () => {
-    const { tour, standAt, tap, onScreen } = visit(TWO_ROOMS);
+    const { session, standAt, tap, onScreen } = visit(TWO_ROOMS);
     standAt(1000, 500);
-    tour.setTaping(true);
+    session.setTaping(true);
     tap(onScreen(7000, 0, 1400));
-    expect(tour.readings.getState().tape[0].x).toBeCloseTo(3900, 0);
+    expect(session.readings.getState().tape[0].x).toBeCloseTo(3900, 0);
   });
 
   test('ignores the sky, and shows only the part of itself that is in front', () => {
-    const { tour, standAt, tap } = visit(floorOf([]));
+    const { session, standAt, tap } = visit(floorOf([]));
     standAt(0, 0);
-    tour.setTaping(true);
+    session.setTaping(true);
     tap({ x: 200, y: 50 });
-    expect(tour.readings.getState().tape).toEqual([]);
+    expect(session.readings.getState().tape).toEqual([]);
     const [behind, ahead] = [-1000, 3000].map((x) => ({ x, y: 0, heightMm: 0 }));
-    expect(lineOnScreen(tour.camera, PORTRAIT, behind, behind)).toBeNull();
-    expect(lineOnScreen(tour.camera, PORTRAIT, behind, ahead)).toMatchObject({
+    expect(lineOnScreen(session.camera, PORTRAIT, behind, behind)).toBeNull();
+    expect(lineOnScreen(session.camera, PORTRAIT, behind, ahead)).toMatchObject({
       from: { y: expect.closeTo(844) },
       showsFrom: false,
       showsTo: true,

@@ -3,7 +3,7 @@ import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'rea
 import { Button, Page, Txt } from '@/components/ui';
 import { Walkthrough } from '@/components/viewer/Walkthrough';
 import { useDesign } from '@/stores/library';
-import type { ScreenSize } from '@/viewer/view';
+import type { ScreenSize } from '@/viewer/camera';
 import type { ScreenProps } from '@/config/routes';
 
 const NO_GRAPHICS = "3D isn't available: this device or browser could not start its graphics. Your plan is unharmed.";

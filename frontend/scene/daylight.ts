@@ -13,7 +13,7 @@ export interface Daylight {
 }
 
 /** A window from the outdoors into a room. */
-export interface Source {
+export interface WindowLight {
   /** The middle of its inner face. */
   readonly at: Point;
   readonly inwards: Point;
@@ -28,7 +28,7 @@ const REACH_MM = 7_000;
 /** A window is no point: within about this distance its light hardly grows. */
 const SOFTNESS_MM = 1_500;
 
-export function sourcesOf({ layout, voids }: SceneContext): Source[] {
+export function windowLightsOf({ layout, voids }: SceneContext): WindowLight[] {
   return voids.flatMap(({ frame, opening }) => {
     if (opening.type !== 'window') return [];
     const middleMm = opening.offsetMm + opening.widthMm / 2;
@@ -42,8 +42,8 @@ export function sourcesOf({ layout, voids }: SceneContext): Source[] {
 }
 
 /** Bakes the windows' light, which walls stop. It is there to give rooms depth, and claims no compass bearing. */
-export function daylightOf(site: SceneContext, sources: readonly Source[]): Daylight {
-  const { extent, origin } = site;
+export function daylightOf(context: SceneContext, sources: readonly WindowLight[]): Daylight {
+  const { extent, origin } = context;
   const longSideMm = Math.max(extent.maxX - extent.minX, extent.maxY - extent.minY);
   const texelMm = sources.length > 0 ? Math.max(FINEST_TEXEL_MM, longSideMm / MOST_TEXELS_ACROSS) : longSideMm;
   const corner = { x: extent.minX - 2 * texelMm, y: extent.minY - 2 * texelMm };
@@ -57,7 +57,7 @@ export function daylightOf(site: SceneContext, sources: readonly Source[]): Dayl
       const angle = Math.atan2(inwards.y, inwards.x) + (ray / RAYS - 0.5) * Math.PI;
       return { x: Math.cos(angle), y: Math.sin(angle) };
     });
-    const reachesMm = rays.map((ray) => Math.min(REACH_MM, site.masonry().reachMm(at, ray)));
+    const reachesMm = rays.map((ray) => Math.min(REACH_MM, context.masonry().reachMm(at, ray)));
     const lit = boxAround([at, ...rays.map((ray, i) => advance(at, ray, reachesMm[i]))]);
     const texelOf = (mm: number, count: number): number => clamp(Math.floor(mm / texelMm), 0, count - 1);
     const lastRow = texelOf(lit.maxY - corner.y, rows);

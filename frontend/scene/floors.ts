@@ -28,15 +28,15 @@ function addFloorPatch({ layout, meshes, origin }: SceneContext, patch: Patch, f
 }
 
 /** The floor that runs through an opening. */
-export const addThreshold = (site: SceneContext, patch: Patch): void => addFloorPatch(site, patch, 'boards');
+export const addThreshold = (context: SceneContext, patch: Patch): void => addFloorPatch(context, patch, 'boards');
 
 /** Each room's floor and ceiling, and a terrace round them all. Until a room is closed, the terrace is its floor. */
-export function addFloorsAndCeilings(site: SceneContext): void {
-  const { layout, meshes, extent, ceilingHeightMm } = site;
+export function addFloorsAndCeilings(context: SceneContext): void {
+  const { layout, meshes, extent, ceilingHeightMm } = context;
   meshes.ceilings.paint(CEILING);
   for (const space of layout.spaces) {
     const patch = patchOf(space.outline, space.islands);
-    addFloorPatch(site, patch, site.finishOf(space).flooring);
+    addFloorPatch(context, patch, context.finishOf(space).flooring);
     addLevel(meshes.ceilings, patch, ceilingHeightMm, -1);
   }
   const terrace = [
@@ -47,5 +47,5 @@ export function addFloorsAndCeilings(site: SceneContext): void {
   ];
   const { outsides } = layout;
   const patch = outsides.length > MOST_SEAMLESS_HOLES ? bandsOf([terrace, ...outsides]) : patchOf(terrace, outsides);
-  addFloorPatch(site, patch, layout.spaces.length > 0 ? 'paving' : 'boards');
+  addFloorPatch(context, patch, layout.spaces.length > 0 ? 'paving' : 'boards');
 }

@@ -3,7 +3,7 @@ import { elevationMm, type Part, placing, type Slice, slicesOf } from '@planner/
 import { boxAround, directionTo, itemOutline, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import { type MeshBuilder, METRES_PER_MM, rgb } from './MeshBuilder';
-import type { Run } from './rays';
+import type { TriangleRun } from './raycast';
 import { modelKey, type SceneContext } from './sceneContext';
 
 /** With more items than this, cushions lose their round edges, so that a full floor still fits a phone's memory. */
@@ -80,12 +80,12 @@ function addPart(mesh: MeshBuilder, part: Part, place: (point: Point) => Point, 
 }
 
 /** Items that are alike and turned alike are drawn once, and so are the legs and knobs that unlike ones share. */
-function addItem(site: SceneContext, mesh: MeshBuilder, item: PlacedItem): void {
+function addItem(context: SceneContext, mesh: MeshBuilder, item: PlacedItem): void {
   mesh.stamp(`${item.rotationDeg} ${modelKey(item)}`, item, () => {
-    const coarse = site.layout.floor.items.length > MOST_FINE_ITEMS;
-    const liftMm = elevationMm(item, site.ceilingHeightMm);
+    const coarse = context.layout.floor.items.length > MOST_FINE_ITEMS;
+    const liftMm = elevationMm(item, context.ceilingHeightMm);
     const place = placing(item);
-    for (const part of site.partsOf(item)) {
+    for (const part of context.partsOf(item)) {
       const { shape, colour, taper, glows, minX, maxX, minY, maxY, bottomMm, topMm } = part;
       const draw = (): void => addPart(mesh, part, place, liftMm, coarse);
       if (shape !== 'round' && shape !== 'ball') {
@@ -111,16 +111,16 @@ function boundsOf({ origin, ceilingHeightMm }: SceneContext, item: PlacedItem): 
 }
 
 /** Gives where each item lies in the furniture's mesh. Rugs are in a mesh of their own. */
-export function addFurniture(site: SceneContext): Run[] {
-  const { rugs, furniture } = site.meshes;
-  const { items } = site.layout.floor;
-  const isFlat = (item: PlacedItem): boolean => elevationMm(item, site.ceilingHeightMm) + item.heightMm <= FLAT_MM;
-  for (const item of items.filter(isFlat).sort((a, b) => a.heightMm - b.heightMm)) addItem(site, rugs, item);
+export function addFurniture(context: SceneContext): TriangleRun[] {
+  const { rugs, furniture } = context.meshes;
+  const { items } = context.layout.floor;
+  const isFlat = (item: PlacedItem): boolean => elevationMm(item, context.ceilingHeightMm) + item.heightMm <= FLAT_MM;
+  for (const item of items.filter(isFlat).sort((a, b) => a.heightMm - b.heightMm)) addItem(context, rugs, item);
   return items
     .filter((item) => !isFlat(item))
     .map((item) => {
       const firstIndex = furniture.nextIndex;
-      addItem(site, furniture, item);
-      return { firstIndex, endIndex: furniture.nextIndex, bounds: boundsOf(site, item), item };
+      addItem(context, furniture, item);
+      return { firstIndex, endIndex: furniture.nextIndex, bounds: boundsOf(context, item), item };
     });
 }

@@ -13,7 +13,7 @@ import {
 } from '@planner/plan/geometry';
 import { ROUNDING_MM, subtract } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { type Facade, FLAT } from './facades';
+import { type WallFace, FLAT } from './wallFaces';
 import { CEILING, type Finish, JOINERY } from './finishes';
 import { addThreshold } from './floors';
 import { addLevel, bandsOf, type Patch, patchOfQuad } from './triangulate';
@@ -25,10 +25,10 @@ const BEHIND_MM = ROUNDING_MM + 0.5;
 const REVEAL: Finish = { flooring: 'boards', wall: JOINERY };
 
 /** The stretches of a line that lie in masonry. */
-function buriedStretches(site: SceneContext, { from, to }: Segment): Stretch[] {
+function buriedStretches(context: SceneContext, { from, to }: Segment): Stretch[] {
   const along = directionTo(from, to);
   const lengthMm = distance(from, to);
-  const crossingsMm = site
+  const crossingsMm = context
     .masonry()
     .edgesIn(boxAround([from, to]))
     .map((edge) => rayDistanceMm(from, along, edge))
@@ -36,11 +36,11 @@ function buriedStretches(site: SceneContext, { from, to }: Segment): Stretch[] {
     .sort((a, b) => a - b);
   return [...crossingsMm, lengthMm]
     .map((toMm, i) => ({ fromMm: i ? crossingsMm[i - 1] : 0, toMm }))
-    .filter(({ fromMm, toMm }) => site.masonry().covers(advance(from, along, (fromMm + toMm) / 2)));
+    .filter(({ fromMm, toMm }) => context.masonry().covers(advance(from, along, (fromMm + toMm) / 2)));
 }
 
 function addReveal(
-  site: SceneContext,
+  context: SceneContext,
   cut: Void,
   from: Point,
   to: Point,
@@ -51,28 +51,32 @@ function addReveal(
   const lengthMm = distance(from, to);
   const reveal = { from, to, along, lit: along, lengthMm, start: FLAT, end: FLAT, holes, finish: REVEAL };
   const { fromMm, toMm } = stretch ?? { fromMm: 0, toMm: lengthMm };
-  addPanels(site.meshes.walls, reveal, panelsAround({ fromMm, toMm, bottomMm: cut.bottomMm, topMm: cut.topMm }, holes));
+  addPanels(
+    context.meshes.walls,
+    reveal,
+    panelsAround({ fromMm, toMm, bottomMm: cut.bottomMm, topMm: cut.topMm }, holes),
+  );
 }
 
 /** The masonry that an opening lays bare at its sides: its jambs, and any wall that runs on behind it. */
-function addReveals(site: SceneContext, cut: Void): void {
+function addReveals(context: SceneContext, cut: Void): void {
   for (const { from: to, to: from } of edgesOf(cut.outline)) {
     const inwards = leftOf(directionTo(from, to));
     const behind = { from: advance(from, inwards, -BEHIND_MM), to: advance(to, inwards, -BEHIND_MM) };
-    const stretches = buriedStretches(site, behind);
+    const stretches = buriedStretches(context, behind);
     if (stretches.length === 0) continue;
     // Where two openings share a jamb, the earlier one draws it.
     const holes = [
-      ...holesIn(site, behind).filter((hole) => hole.cut !== cut),
-      ...holesIn(site, { from, to }).filter((hole) => hole.cut.order < cut.order),
+      ...holesIn(context, behind).filter((hole) => hole.cut !== cut),
+      ...holesIn(context, { from, to }).filter((hole) => hole.cut.order < cut.order),
     ];
-    for (const stretch of stretches) addReveal(site, cut, from, to, holes, stretch);
+    for (const stretch of stretches) addReveal(context, cut, from, to, holes, stretch);
   }
 }
 
 /** An opening's head and sill, less what its neighbours have taken of them or have drawn already. */
-function addHeadAndSill(site: SceneContext, cut: Void, neighbours: readonly Void[]): void {
-  const { meshes, ceilingHeightMm } = site;
+function addHeadAndSill(context: SceneContext, cut: Void, neighbours: readonly Void[]): void {
+  const { meshes, ceilingHeightMm } = context;
   const outlineOf = ({ frame, opening }: Void): Ring => openingOutline(frame, opening, ROUNDING_MM);
   const whole = outlineOf(cut);
   const less = (takes: (other: Void) => boolean): Patch => {
@@ -92,13 +96,13 @@ function addHeadAndSill(site: SceneContext, cut: Void, neighbours: readonly Void
   addLevel(meshes.ceilings, head, Math.min(cut.topMm, ceilingHeightMm), -1);
   meshes.wallTops.paint(JOINERY);
   if (cut.bottomMm > 0) addLevel(meshes.wallTops, sill, cut.bottomMm, 1);
-  else addThreshold(site, sill);
+  else addThreshold(context, sill);
 }
 
-/** For each opening, how many facades it shows on at its whole width, with wall to spare on both sides. */
-function countClearFaces({ voids }: SceneContext, facades: readonly Facade[]): Uint8Array {
+/** For each opening, how many faces it shows on at its whole width, with wall to spare on both sides. */
+function countClearFaces({ voids }: SceneContext, faces: readonly WallFace[]): Uint8Array {
   const counts = new Uint8Array(voids.length);
-  for (const { holes, lengthMm } of facades) {
+  for (const { holes, lengthMm } of faces) {
     for (const { fromMm, toMm, cut } of holes) {
       const isWhole = Math.abs(toMm - fromMm - cut.opening.widthMm) < ROUNDING_MM;
       if (isWhole && fromMm > BEHIND_MM && toMm < lengthMm - BEHIND_MM) counts[cut.order]++;
@@ -108,17 +112,17 @@ function countClearFaces({ voids }: SceneContext, facades: readonly Facade[]): U
 }
 
 /** The inside of every opening. Most go straight from air to air and touch no other, which leaves nothing to look up. */
-export function addLinings(site: SceneContext, facades: readonly Facade[]): void {
-  const clearFaces = countClearFaces(site, facades);
-  for (const cut of site.voids) {
+export function addLinings(context: SceneContext, faces: readonly WallFace[]): void {
+  const clearFaces = countClearFaces(context, faces);
+  for (const cut of context.voids) {
     const { outline } = cut;
-    const neighbours = site.voidsNear(boxAround(outline)).filter((other) => other !== cut);
+    const neighbours = context.voidsNear(boxAround(outline)).filter((other) => other !== cut);
     if (neighbours.length === 0 && clearFaces[cut.order] === 2) {
-      addReveal(site, cut, outline[2], outline[1], []);
-      addReveal(site, cut, outline[0], outline[3], []);
+      addReveal(context, cut, outline[2], outline[1], []);
+      addReveal(context, cut, outline[0], outline[3], []);
     } else {
-      addReveals(site, cut);
+      addReveals(context, cut);
     }
-    addHeadAndSill(site, cut, neighbours);
+    addHeadAndSill(context, cut, neighbours);
   }
 }

@@ -31,9 +31,9 @@ export function noiseTexture(): DataTexture {
 }
 
 /** A 16-bit depth buffer cannot tell skirting from its wall at a distance, so walls are drawn one step further off. */
-const GIVES_WAY = { polygonOffset: true, polygonOffsetFactor: 0, polygonOffsetUnits: 1 };
+const PUSHED_BACK = { polygonOffset: true, polygonOffsetFactor: 0, polygonOffsetUnits: 1 };
 /** A leaf that is hinged hard against a side wall lies in that wall's face. */
-const WINS_A_TIE = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -1 };
+const PULLED_FORWARD = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -1 };
 /** Nothing is ever seen through the floor, so what lies flat on it is painted in order with no test of depth. */
 const PAINTED_OVER = { depthFunc: AlwaysDepth };
 
@@ -62,13 +62,13 @@ export function materialsFor(
     rugs: material(shaders.SOLID_FRAGMENT, PAINTED_OVER, 1),
     // Custom blending keeps it in its turn, where `transparent` would put it last.
     shade: material(shaders.SHADE_FRAGMENT, { depthTest: false, blending: CustomBlending, blendSrcAlpha: OneFactor }),
-    walls: material(shaders.WALL_FRAGMENT, GIVES_WAY),
+    walls: material(shaders.WALL_FRAGMENT, PUSHED_BACK),
     wallTops: material(shaders.SOLID_FRAGMENT),
     trim: material(shaders.SOLID_FRAGMENT, {}, 0.3),
     furniture: material(shaders.SOLID_FRAGMENT, {}, 1),
     wallShade: material(shaders.SHADE_FRAGMENT, { transparent: true, depthWrite: false }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),
-    leaves: material(shaders.LEAF_FRAGMENT, { transparent: true, ...WINS_A_TIE }, 0.3),
+    leaves: material(shaders.LEAF_FRAGMENT, { transparent: true, ...PULLED_FORWARD }, 0.3),
     sky: material(shaders.SKY_FRAGMENT, { vertexShader: shaders.SKY_VERTEX, depthWrite: false }),
   };
 }

@@ -2,8 +2,8 @@ import type { Part } from '@planner/plan/catalogue';
 import { advance, boxAround, type BoxSearch, dot, itemOutline, leftOf, minus } from '@planner/plan/geometry';
 import { intersect, reversed, ringsOf } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import type { Source } from './daylight';
-import { type Facade, mitredOff, offFacade } from './facades';
+import type { WindowLight } from './daylight';
+import { type WallFace, mitredOff, offWallFace } from './wallFaces';
 import { OUTDOORS } from './finishes';
 import { addPatch, bandsOf } from './triangulate';
 import { type Panel, panelsAround } from './panels';
@@ -20,14 +20,14 @@ const BEHIND_ITEM = { withinMm: 220, offWallMm: 3, blurMm: 300, spreadMm: 170, s
 const WINDOW_LIGHT = { throw: 0.95, slant: 0.3, blurMm: 130, strength: [0.24, 1, 0] } as const;
 const DOORWAY_FADE_MM = 200;
 
-/** The dusk that gathers where a wall meets the floor and the ceiling. */
+/** The occlusion that gathers where a wall meets the floor and the ceiling. */
 export function addWallShade(
   { meshes: { shade }, ceilingHeightMm }: SceneContext,
-  facade: Facade,
+  face: WallFace,
   footings: readonly Panel[],
 ): void {
-  const { from, to, lengthMm } = facade;
-  const isOutdoors = facade.finish === OUTDOORS;
+  const { from, to, lengthMm } = face;
+  const isOutdoors = face.finish === OUTDOORS;
   const { widthMm, strength } = isOutdoors ? GROUND_STRIP : FLOOR_STRIP;
   shade.paint(strength);
   for (const { fromMm, toMm } of footings) {
@@ -35,10 +35,10 @@ export function addWallShade(
     const run = 0.5 + (toMm - fromMm) / DOORWAY_FADE_MM;
     const fadeIn = fromMm > 0 ? 0 : 1;
     const fadeOut = toMm < lengthMm ? 0 : 1;
-    const nearStart = offFacade(facade, fromMm, 0);
-    const nearEnd = offFacade(facade, toMm, 0);
-    const farStart = mitredOff(facade, fromMm, widthMm);
-    const farEnd = mitredOff(facade, toMm, widthMm);
+    const nearStart = offWallFace(face, fromMm, 0);
+    const nearEnd = offWallFace(face, toMm, 0);
+    const farStart = mitredOff(face, fromMm, widthMm);
+    const farEnd = mitredOff(face, toMm, widthMm);
     shade.quad(
       shade.patternedVertex(nearStart.x, nearStart.y, 0, 1, 1, fadeIn, fadeOut + run),
       shade.patternedVertex(nearEnd.x, nearEnd.y, 0, 1, 1, fadeIn + run, fadeOut),
@@ -47,8 +47,8 @@ export function addWallShade(
     );
   }
   if (isOutdoors) return;
-  const farStart = mitredOff(facade, 0, CEILING_STRIP.widthMm);
-  const farEnd = mitredOff(facade, lengthMm, CEILING_STRIP.widthMm);
+  const farStart = mitredOff(face, 0, CEILING_STRIP.widthMm);
+  const farEnd = mitredOff(face, lengthMm, CEILING_STRIP.widthMm);
   shade.paint(CEILING_STRIP.strength);
   shade.quad(
     shade.patternedVertex(to.x, to.y, ceilingHeightMm, 1, 1, 1, 1),
@@ -75,22 +75,20 @@ export function addItemShade({ meshes: { shade } }: SceneContext, item: PlacedIt
 }
 
 /** The shadow round an item on a wall that it stands against. */
-export function addShadeBehind(site: SceneContext, item: PlacedItem, facadesNear: BoxSearch<Facade>): void {
-  const { wallShade } = site.meshes;
+export function addShadeBehind(context: SceneContext, item: PlacedItem, facesNear: BoxSearch<WallFace>): void {
+  const { wallShade } = context.meshes;
   const { withinMm, offWallMm, blurMm, spreadMm, strength } = BEHIND_ITEM;
   const outline = itemOutline(item);
-  for (const facade of facadesNear(boxAround(outline, withinMm))) {
-    const offMm = (point: Point): number => dot(minus(point, facade.from), leftOf(facade.along));
+  for (const face of facesNear(boxAround(outline, withinMm))) {
+    const offMm = (point: Point): number => dot(minus(point, face.from), leftOf(face.along));
     const touching = outline.filter((corner) => offMm(corner) < withinMm);
     if (touching.length !== 2 || offMm(item) < 0) continue;
-    const [startMm, endMm] = touching
-      .map((corner) => dot(minus(corner, facade.from), facade.along))
-      .sort((a, b) => a - b);
+    const [startMm, endMm] = touching.map((corner) => dot(minus(corner, face.from), face.along)).sort((a, b) => a - b);
     const isSideOn = touching.includes(outline[0]) !== touching.includes(outline[1]);
-    const topMm = Math.min(solidHeightMm(site.partsOf(item), item, isSideOn), site.ceilingHeightMm - spreadMm);
+    const topMm = Math.min(solidHeightMm(context.partsOf(item), item, isSideOn), context.ceilingHeightMm - spreadMm);
     if (topMm === 0) continue;
     const vertexAt = (alongMm: number, heightMm: number): number => {
-      const { x, y } = offFacade(facade, alongMm, offWallMm);
+      const { x, y } = offWallFace(face, alongMm, offWallMm);
       const fade = (insideMm: number): number => (insideMm + spreadMm) / blurMm;
       return wallShade.patternedVertex(
         x,
@@ -104,12 +102,12 @@ export function addShadeBehind(site: SceneContext, item: PlacedItem, facadesNear
     };
     const whole = {
       fromMm: Math.max(0, startMm - spreadMm),
-      toMm: Math.min(facade.lengthMm, endMm + spreadMm),
+      toMm: Math.min(face.lengthMm, endMm + spreadMm),
       bottomMm: 0,
       topMm: topMm + spreadMm,
     };
     wallShade.paint(strength);
-    for (const { fromMm, toMm, bottomMm, topMm: highMm } of panelsAround(whole, facade.holes)) {
+    for (const { fromMm, toMm, bottomMm, topMm: highMm } of panelsAround(whole, face.holes)) {
       wallShade.quad(
         vertexAt(toMm, bottomMm),
         vertexAt(fromMm, bottomMm),
@@ -133,7 +131,7 @@ function solidHeightMm(parts: readonly Part[], item: PlacedItem, isSideOn: boole
 /** The soft pool of light that a window lays on the floor of its room. */
 export function addWindowLight(
   { meshes: { shade }, ceilingHeightMm }: SceneContext,
-  { at, inwards, opening, space }: Source,
+  { at, inwards, opening, space }: WindowLight,
 ): void {
   const { slant, blurMm, strength } = WINDOW_LIGHT;
   const sideways = leftOf(inwards);

@@ -56,14 +56,14 @@ float joint(float at, float width) {
 }
 `;
 
-/** `surface` is the distance to the facade's two corners, and whether it is tiled. */
+/** `surface` is the distance to the face's two corners, and whether it is tiled. */
 export const WALL_FRAGMENT = /* glsl */ `
 ${LIT}
 ${NOISE}
-float dusk(float gap) { return 0.065 * exp(-abs(gap) * 9.0) + 0.09 * exp(-abs(gap) * 1.5); }
+float occlusion(float gap) { return 0.065 * exp(-abs(gap) * 9.0) + 0.09 * exp(-abs(gap) * 1.5); }
 void main() {
-  float shade = (1.0 - dusk(vSurface.x)) * (1.0 - dusk(vSurface.y));
-  shade *= (1.0 - 0.8 * dusk(ceilingHeight - vPlace.y)) * (1.0 - 0.7 * dusk(vPlace.y));
+  float shade = (1.0 - occlusion(vSurface.x)) * (1.0 - occlusion(vSurface.y));
+  shade *= (1.0 - 0.8 * occlusion(ceilingHeight - vPlace.y)) * (1.0 - 0.7 * occlusion(vPlace.y));
   // Close to, a wall fills the screen, and only the plaster's grain shows that you are moving.
   float plaster = speckle(vec2(vSurface.x, vPlace.y) * 190.0) + speckle(vec2(vPlace.y, vSurface.x) * 47.0) * 0.4 - 0.7;
   shade *= 1.0 + 0.022 * plaster * (1.0 - smoothstep(0.3, 1.6, length(vToEye)));

@@ -69,7 +69,8 @@ export function bandsOf(rings: readonly Ring[]): Patch {
   };
 
   const sides = sidesOf(rings);
-  const stops = Float64Array.from(new Set(sides.flatMap(({ top, bottomY }) => [top.y, bottomY]))).sort();
+  // Spread first: on Hermes, a typed array made from a Set is empty.
+  const stops = new Float64Array([...new Set(sides.flatMap(({ top, bottomY }) => [top.y, bottomY]))]).sort();
   const crossed: PatchEdge[] = [];
   let next = 0;
   stops.forEach((y, stop) => {

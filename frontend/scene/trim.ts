@@ -1,9 +1,9 @@
 import { advance, boxAround, cross, dot, indexByBox, leftOf, minus, pointOnWall } from '@planner/plan/geometry';
 import { PARALLEL_SINE } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { type Facade, mitredOff, offFacade } from './facades';
+import { type WallFace, mitredOff, offWallFace } from './wallFaces';
 import { JOINERY, OUTDOORS } from './finishes';
-import type { Leaf } from './leaves';
+import type { Leaf } from './doors';
 import type { MeshBuilder } from './MeshBuilder';
 import { type Hole, holesIn, type Panel, panelsAround } from './panels';
 import type { SceneContext, Void } from './sceneContext';
@@ -13,19 +13,19 @@ const SKIRTING = { heightMm: 90, proudMm: 12 };
 const CASING = { widthMm: 70, setBackMm: 5, proudMm: 20 };
 const SILL = { thicknessMm: 32, proudMm: 48, hornMm: 90 };
 
-/** The stretches of a facade that come down to the floor, round these gaps. */
-export const footingsOf = ({ lengthMm }: Facade, gaps: readonly Panel[]): Panel[] =>
+/** The stretches of a face that come down to the floor, round these gaps. */
+export const footingsOf = ({ lengthMm }: WallFace, gaps: readonly Panel[]): Panel[] =>
   panelsAround({ fromMm: 0, toMm: lengthMm, bottomMm: 0, topMm: SKIRTING.heightMm }, gaps).filter(
     ({ bottomMm }) => bottomMm === 0,
   );
 
-/** The part of a facade that a door leaf covers, and how far off it the leaf's face is. */
+/** The part of a face that a door leaf covers, and how far off it the leaf's face is. */
 export interface CoveredStretch extends Panel {
   readonly offMm: number;
 }
 
-/** Finds where door leaves lie so close to a facade that its trim could come through them. */
-export function coversOn(leaves: readonly Leaf[]): (facade: Facade) => CoveredStretch[] {
+/** Finds where door leaves lie so close to a face that its trim could come through them. */
+export function coversOn(leaves: readonly Leaf[]): (face: WallFace) => CoveredStretch[] {
   const close = leaves.filter(({ spareMm }) => spareMm <= SILL.proudMm);
   if (close.length === 0) return () => [];
   const near = indexByBox(close, ({ from, to }) => boxAround([from, to], SILL.proudMm));
@@ -40,42 +40,42 @@ export function coversOn(leaves: readonly Leaf[]): (facade: Facade) => CoveredSt
     });
 }
 
-const isParallel = ({ along }: Facade, { frame }: Void): boolean =>
+const isParallel = ({ along }: WallFace, { frame }: Void): boolean =>
   Math.abs(cross(along, frame.along)) <= PARALLEL_SINE;
 
-/** Where a facade slants into another wall, trim that stands so far proud of it may reach an opening in that wall. */
-function gapsAtFront(site: SceneContext, facade: Facade, proudMm: number): Panel[] {
-  const { start, end, holes, lengthMm } = facade;
-  if (!start.isAcute && !end.isAcute && holes.every(({ cut }) => isParallel(facade, cut))) return [];
+/** Where a face slants into another wall, trim that stands so far proud of it may reach an opening in that wall. */
+function gapsAtFront(context: SceneContext, face: WallFace, proudMm: number): Panel[] {
+  const { start, end, holes, lengthMm } = face;
+  if (!start.isAcute && !end.isAcute && holes.every(({ cut }) => isParallel(face, cut))) return [];
   return [0.25, 0.5, 0.75, 1].flatMap((share) => {
-    const [from, to] = [0, lengthMm].map((mm) => offFacade(facade, mm, proudMm * share));
-    return holesIn(site, { from, to });
+    const [from, to] = [0, lengthMm].map((mm) => offWallFace(face, mm, proudMm * share));
+    return holesIn(context, { from, to });
   });
 }
 
 export function addSkirting(
-  site: SceneContext,
-  facade: Facade,
+  context: SceneContext,
+  face: WallFace,
   footings: readonly Panel[],
   covers: readonly CoveredStretch[],
 ): void {
-  if (facade.finish === OUTDOORS || facade.finish.tiledWalls) return;
-  const { trim } = site.meshes;
+  if (face.finish === OUTDOORS || face.finish.tiledWalls) return;
+  const { trim } = context.meshes;
   const gaps = [
     ...covers.filter(({ offMm }) => offMm < SKIRTING.proudMm + 1),
-    ...gapsAtFront(site, facade, SKIRTING.proudMm),
+    ...gapsAtFront(context, face, SKIRTING.proudMm),
   ];
-  const boards = gaps.length > 0 ? footingsOf(facade, [...facade.holes, ...gaps]) : footings;
+  const boards = gaps.length > 0 ? footingsOf(face, [...face.holes, ...gaps]) : footings;
   trim.paint(JOINERY);
   for (const { fromMm, toMm, topMm } of boards) {
-    const start = mitredOff(facade, fromMm, SKIRTING.proudMm);
-    const end = mitredOff(facade, toMm, SKIRTING.proudMm);
-    const startOnWall = offFacade(facade, fromMm, 0);
-    const endOnWall = offFacade(facade, toMm, 0);
+    const start = mitredOff(face, fromMm, SKIRTING.proudMm);
+    const end = mitredOff(face, toMm, SKIRTING.proudMm);
+    const startOnWall = offWallFace(face, fromMm, 0);
+    const endOnWall = offWallFace(face, toMm, 0);
     trim.upright(start, end, 0, topMm);
     trim.level([start, end, endOnWall, startOnWall], topMm, 1);
     if (fromMm > 0) trim.upright(startOnWall, start, 0, topMm);
-    if (toMm < facade.lengthMm) trim.upright(end, endOnWall, 0, topMm);
+    if (toMm < face.lengthMm) trim.upright(end, endOnWall, 0, topMm);
   }
 }
 
@@ -87,14 +87,14 @@ const bareEnds = (board: Panel, atMm: number, boards: readonly Panel[]): Panel[]
       .map(({ bottomMm, topMm }) => ({ ...board, bottomMm, topMm })),
   );
 
-function addBoards(trim: MeshBuilder, facade: Facade, boards: readonly Panel[], proudMm: number): void {
+function addBoards(trim: MeshBuilder, face: WallFace, boards: readonly Panel[], proudMm: number): void {
   for (const board of boards) {
     const { fromMm, toMm, bottomMm, topMm } = board;
     const outline = [
-      offFacade(facade, fromMm, proudMm),
-      offFacade(facade, toMm, proudMm),
-      offFacade(facade, toMm, 0),
-      offFacade(facade, fromMm, 0),
+      offWallFace(face, fromMm, proudMm),
+      offWallFace(face, toMm, proudMm),
+      offWallFace(face, toMm, 0),
+      offWallFace(face, fromMm, 0),
     ];
     trim.upright(outline[0], outline[1], bottomMm, topMm);
     trim.level(outline, topMm, 1);
@@ -106,19 +106,19 @@ function addBoards(trim: MeshBuilder, facade: Facade, boards: readonly Panel[], 
 }
 
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
-export function addCasing(site: SceneContext, facade: Facade, hole: Hole, covers: readonly CoveredStretch[]): void {
-  const { ceilingHeightMm } = site;
-  const { trim } = site.meshes;
+export function addCasing(context: SceneContext, face: WallFace, hole: Hole, covers: readonly CoveredStretch[]): void {
+  const { ceilingHeightMm } = context;
+  const { trim } = context.meshes;
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;
-  const { along, lengthMm } = facade;
+  const { along, lengthMm } = face;
   const isBareGap = cut.opening.type === 'doorway' && topMm > ceilingHeightMm;
-  if (isBareGap || !isParallel(facade, cut)) return;
+  if (isBareGap || !isParallel(face, cut)) return;
   const reachMm = SILL.hornMm + CASING.setBackMm;
   const proudMm = bottomMm > 0 ? SILL.proudMm : CASING.proudMm;
   const gaps = [
-    ...facade.holes,
+    ...face.holes,
     ...covers.filter(({ offMm }) => offMm < proudMm + 1),
-    ...gapsAtFront(site, facade, proudMm),
+    ...gapsAtFront(context, face, proudMm),
   ];
   const inReach = gaps.filter((each) => each.fromMm < toMm + reachMm && each.toMm > fromMm - reachMm);
 
@@ -140,8 +140,8 @@ export function addCasing(site: SceneContext, facade: Facade, hole: Hole, covers
         margins,
       );
     trim.paint(JOINERY);
-    addBoards(trim, facade, boardsOf(CASING.widthMm, bottomMm, topMm + CASING.widthMm), CASING.proudMm);
-    addBoards(trim, facade, boardsOf(SILL.hornMm, bottomMm - SILL.thicknessMm, bottomMm), SILL.proudMm);
+    addBoards(trim, face, boardsOf(CASING.widthMm, bottomMm, topMm + CASING.widthMm), CASING.proudMm);
+    addBoards(trim, face, boardsOf(SILL.hornMm, bottomMm - SILL.thicknessMm, bottomMm), SILL.proudMm);
   };
 
   const isWhole = inReach.length === 1 && fromMm >= SILL.hornMm && toMm <= lengthMm - SILL.hornMm;
@@ -149,17 +149,17 @@ export function addCasing(site: SceneContext, facade: Facade, hole: Hole, covers
   // Frames whose far ends agree to a sixteenth of a millimetre are the same frame.
   const steps = (toMm - fromMm) * 16;
   const key = `${Math.round(along.x * steps)} ${Math.round(along.y * steps)} ${bottomMm} ${topMm}`;
-  trim.stamp(key, offFacade(facade, fromMm, 0), draw);
+  trim.stamp(key, offWallFace(face, fromMm, 0), draw);
 }
 
 /** One clear pane halfway through the wall. A door that overlaps the window takes its share away. */
-export function addGlass(site: SceneContext, { frame, opening, topMm }: Void): void {
-  const { glass } = site.meshes;
+export function addGlass(context: SceneContext, { frame, opening, topMm }: Void): void {
+  const { glass } = context.meshes;
   const { widthMm, sillMm } = opening;
   const from = pointOnWall(frame, opening.offsetMm, (frame.leftMm - frame.rightMm) / 2);
   const at = (mm: number): Point => advance(from, frame.along, mm);
-  const doors = holesIn(site, { from, to: at(widthMm) }).filter(({ cut }) => cut.opening.type !== 'window');
-  const whole = { fromMm: 0, toMm: widthMm, bottomMm: sillMm, topMm: Math.min(topMm, site.ceilingHeightMm) };
+  const doors = holesIn(context, { from, to: at(widthMm) }).filter(({ cut }) => cut.opening.type !== 'window');
+  const whole = { fromMm: 0, toMm: widthMm, bottomMm: sillMm, topMm: Math.min(topMm, context.ceilingHeightMm) };
   for (const pane of panelsAround(whole, doors)) {
     glass.upright(at(pane.fromMm), at(pane.toMm), pane.bottomMm, pane.topMm);
     glass.upright(at(pane.toMm), at(pane.fromMm), pane.bottomMm, pane.topMm);

@@ -1,5 +1,5 @@
 import { solidsWithout } from '@planner/plan/layout';
-import type { Facade } from './facades';
+import type { WallFace } from './wallFaces';
 import { WALL_TOP } from './finishes';
 import { addLevel, bandsOf } from './triangulate';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
@@ -22,11 +22,11 @@ function stopsUpSide(panels: readonly Panel[], { bottomMm, topMm }: Panel, along
 }
 
 /**
- * Panels side by side on one facade. Each side of a panel has a vertex wherever a neighbour's edge meets it, or the
+ * Panels side by side on one face. Each side of a panel has a vertex wherever a neighbour's edge meets it, or the
  * seam between them would sparkle.
  */
-export function addPanels(mesh: MeshBuilder, facade: Facade, panels: readonly Panel[]): void {
-  const { from, along, lit, lengthMm, start, end, finish } = facade;
+export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Panel[]): void {
+  const { from, along, lit, lengthMm, start, end, finish } = face;
   const startM = UNSHADED_M * (1 - start.depth) ** 3;
   const endM = UNSHADED_M * (1 - end.depth) ** 3;
   const vertexAt = (alongMm: number, heightMm: number): number =>
@@ -53,9 +53,9 @@ export function addPanels(mesh: MeshBuilder, facade: Facade, panels: readonly Pa
   }
 }
 
-export function addFacade({ meshes, ceilingHeightMm }: SceneContext, facade: Facade): void {
-  const whole = { fromMm: 0, toMm: facade.lengthMm, bottomMm: -OVERRUN_MM, topMm: ceilingHeightMm + OVERRUN_MM };
-  addPanels(meshes.walls, facade, panelsAround(whole, facade.holes));
+export function addWallFace({ meshes, ceilingHeightMm }: SceneContext, face: WallFace): void {
+  const whole = { fromMm: 0, toMm: face.lengthMm, bottomMm: -OVERRUN_MM, topMm: ceilingHeightMm + OVERRUN_MM };
+  addPanels(meshes.walls, face, panelsAround(whole, face.holes));
 }
 
 export function addWallTops({ layout, voids, ceilingHeightMm, meshes }: SceneContext): void {

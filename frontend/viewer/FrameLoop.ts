@@ -11,14 +11,14 @@ export interface Animated {
 export class FrameLoop {
   private request?: number;
   private clockMs = 0;
-  private framesOwed = 0;
+  private pendingFrames = 0;
   private isShown = false;
 
   constructor(private readonly animated: Animated) {}
 
   /** Brings the motion up to now, so that an input counts from the moment it came, and asks for frames. */
   wake(frames = 1): void {
-    this.framesOwed = Math.max(this.framesOwed, frames);
+    this.pendingFrames = Math.max(this.pendingFrames, frames);
     if (!this.isShown) return;
     if (this.request === undefined) {
       this.clockMs = performance.now();
@@ -43,8 +43,13 @@ export class FrameLoop {
 
   private readonly frame = (): void => {
     this.catchUp();
-    this.framesOwed--;
-    const isMoving = this.animated.draw();
-    this.request = this.isShown && (isMoving || this.framesOwed > 0) ? requestAnimationFrame(this.frame) : undefined;
+    this.pendingFrames--;
+    let needsAnother = false;
+    try {
+      needsAnother = this.animated.draw() || this.pendingFrames > 0;
+    } finally {
+      // A stale request would make every later wake think that a frame is on its way.
+      this.request = this.isShown && needsAnother ? requestAnimationFrame(this.frame) : undefined;
+    }
   };
 }

@@ -29,13 +29,13 @@ export class TouchInput {
   private lastTap?: { readonly at: Point; readonly timeMs: number };
 
   constructor(
-    private readonly tour: ViewerSession,
+    private readonly session: ViewerSession,
     private readonly showStick: (stick: HeldStick | null) => void,
   ) {}
 
   /** `mayWalk` is false for a pointer that should only look, wherever it lands. */
   down(id: number, at: Point, mayWalk = true): void {
-    const { mode, viewport } = this.tour;
+    const { mode, viewport } = this.session;
     const others = [...this.fingers.values()];
     const isStick = mayWalk && mode === 'walk' && at.x < viewport.widthPt / 2 && !others.some((other) => other.isStick);
     const isPinch = mode === 'orbit' && others.length > 0;
@@ -50,14 +50,14 @@ export class TouchInput {
     const before = finger.at;
     finger.at = at;
     finger.isTap = false;
-    const partner = this.tour.mode === 'orbit' && [...this.fingers.values()].find((other) => other !== finger);
+    const partner = this.session.mode === 'orbit' && [...this.fingers.values()].find((other) => other !== finger);
     if (finger.isStick) {
       this.push(finger);
     } else if (partner) {
       const factor = Math.max(1, distance(at, partner.at)) / Math.max(1, distance(before, partner.at));
-      this.tour.pinch(factor, minus(midpoint(at, partner.at), midpoint(before, partner.at)));
+      this.session.pinch(factor, minus(midpoint(at, partner.at), midpoint(before, partner.at)));
     } else {
-      this.tour.drag(minus(at, before));
+      this.session.drag(minus(at, before));
     }
   }
 
@@ -69,7 +69,7 @@ export class TouchInput {
 
   cancel(id: number): void {
     if (this.fingers.get(id)?.isStick) {
-      this.tour.steer((stroller) => (stroller.stick = STILL));
+      this.session.steer((walker) => (walker.stick = STILL));
       this.showStick(null);
     }
     this.fingers.delete(id);
@@ -80,22 +80,22 @@ export class TouchInput {
   }
 
   private get isTaping(): boolean {
-    return this.tour.readings.getState().tape !== null;
+    return this.session.readings.getState().tape !== null;
   }
 
   private push({ start, at }: Finger): void {
     const offset = minus(at, start);
     const stick = times(offset, 1 / Math.max(STICK_REACH_PT, magnitude(offset)));
-    this.tour.steer((stroller) => (stroller.stick = magnitude(stick) < DEAD_ZONE ? STILL : stick));
+    this.session.steer((walker) => (walker.stick = magnitude(stick) < DEAD_ZONE ? STILL : stick));
     this.showStick({ base: start, knob: times(stick, STICK_REACH_PT) });
   }
 
   private tap(at: Point): void {
-    if (this.isTaping) return this.tour.tapeTo(at);
+    if (this.isTaping) return this.session.tapeTo(at);
     const last = this.lastTap;
     const timeMs = performance.now();
     const isDouble = last && timeMs - last.timeMs < DOUBLE_TAP.withinMs && distance(at, last.at) < DOUBLE_TAP.withinPt;
     this.lastTap = isDouble ? undefined : { at, timeMs };
-    if (isDouble && this.tour.mode === 'orbit') this.tour.walkFrom(at);
+    if (isDouble && this.session.mode === 'orbit') this.session.walkFrom(at);
   }
 }

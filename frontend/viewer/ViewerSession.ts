@@ -3,12 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { type Layout, type Space, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import * as walking from '@planner/plan/walking';
-import { SHELL } from '@/scene/home';
+import { SHELL } from '@/scene/homeScene';
 import { FrameLoop } from './FrameLoop';
 import { openingOrbit, type Orbit, orbitView, pinchedOrbit, turnedOrbit } from './orbit';
-import { lastPlace, leavePlace, type Mode } from './places';
+import { lastPlace, leavePlace, type Mode } from './lastVisit';
 import { WalkController } from './WalkController';
-import { aimCamera, sightThrough, type View, viewBetween, type ScreenSize, walkFovDeg } from './view';
+import { aimCamera, sightThrough, type CameraView, viewBetween, type ScreenSize, walkFovDeg } from './camera';
 import { type World, worldOf } from './world';
 
 /** What the controls show as text. It changes a few times a second at most, and never once a frame. */
@@ -20,8 +20,8 @@ export interface Readings extends walking.Clearance {
   readonly tape: readonly walking.TapeEnd[] | null;
 }
 
-export interface Painter {
-  paint(scene: Scene, camera: PerspectiveCamera): void;
+export interface SceneRenderer {
+  render(scene: Scene, camera: PerspectiveCamera): void;
   dispose(): void;
 }
 
@@ -38,7 +38,7 @@ export interface SessionStart {
 
 /** Stands in until Walk first places the walker. */
 const NOWHERE: walking.Pose = { x: 0, y: 0, headingDeg: 0 };
-const FLIGHT_S = 0.6;
+const TRANSITION_S = 0.6;
 const READINGS_EVERY_S = 0.2;
 const LIVE_PRECISION_MM = 10;
 const FINGERTIP_PT = 18;
@@ -58,22 +58,22 @@ export class ViewerSession {
   }));
   private readonly loop = new FrameLoop({ advance: (seconds) => this.advance(seconds), draw: () => this.draw() });
   private readonly frameListeners = new Set<() => void>();
-  private readonly stroller: WalkController;
+  private readonly walker: WalkController;
   private world: World;
   private orbit: Orbit;
-  private flight?: { readonly from: View; share: number };
-  private painter?: Painter;
-  private hasStrolled: boolean;
+  private transition?: { readonly from: CameraView; share: number };
+  private renderer?: SceneRenderer;
+  private hasWalked: boolean;
   private sinceReadingsS = 0;
 
   constructor(private readonly start: SessionStart) {
     const last = lastPlace(start.key, start.layout);
     this.world = worldOf(start.layout, start.ceilingHeightMm, start.viewport);
     this.orbit = openingOrbit(this.world.extent);
-    this.stroller = new WalkController(last.pose ?? NOWHERE, start.onBump);
-    this.hasStrolled = last.pose !== undefined;
+    this.walker = new WalkController(last.pose ?? NOWHERE, start.onBump);
+    this.hasWalked = last.pose !== undefined;
     this.readings.setState({ mode: start.mode ?? last.mode ?? 'orbit' });
-    if (this.mode === 'walk') this.findFooting();
+    if (this.mode === 'walk') this.placeWalker();
     this.aim();
     this.publishReadings();
   }
@@ -83,7 +83,7 @@ export class ViewerSession {
   }
 
   get pose(): walking.Pose {
-    return this.stroller.pose;
+    return this.walker.pose;
   }
 
   get viewport(): ScreenSize {
@@ -95,7 +95,7 @@ export class ViewerSession {
     if (layout === this.world.layout && ceilingHeightMm === this.world.ceilingHeightMm) return;
     this.world.home.dispose();
     this.world = worldOf(layout, ceilingHeightMm, this.viewport);
-    if (this.mode === 'walk') this.findFooting();
+    if (this.mode === 'walk') this.placeWalker();
     this.setTaping(this.readings.getState().tape !== null);
   }
 
@@ -105,19 +105,19 @@ export class ViewerSession {
   }
 
   /** Lets go of the surface that it was drawing on, and takes the next if there is one. */
-  setPainter(createPainter?: () => Painter): void {
+  setRenderer(createRenderer?: () => SceneRenderer): void {
     this.world.home.dispose();
-    this.painter?.dispose();
-    this.painter = undefined;
-    this.painter = createPainter?.();
+    this.renderer?.dispose();
+    this.renderer = undefined;
+    this.renderer = createRenderer?.();
     this.loop.wake(FRAMES_FOR_NEW_SURFACE);
   }
 
   /** While hidden it draws nothing, and whatever was held is let go. */
   setShown(isShown: boolean): void {
-    this.stroller.halt();
+    this.walker.halt();
     this.loop.setShown(isShown);
-    leavePlace(this.start.key, this.world.layout, this.mode, this.hasStrolled ? this.pose : undefined);
+    leavePlace(this.start.key, this.world.layout, this.mode, this.hasWalked ? this.pose : undefined);
   }
 
   onFrame(listener: () => void): () => void {
@@ -128,26 +128,26 @@ export class ViewerSession {
 
   setMode(mode: Mode): void {
     if (mode === this.mode) return;
-    if (mode === 'walk') this.findFooting();
+    if (mode === 'walk') this.placeWalker();
     this.loop.wake();
-    this.flight = this.start.reducesMotion ? undefined : { from: this.view(), share: 0 };
-    this.stroller.halt();
+    this.transition = this.start.reducesMotion ? undefined : { from: this.view(), share: 0 };
+    this.walker.halt();
     if (mode === 'orbit') this.orbit = openingOrbit(this.world.extent);
     this.readings.setState({ mode });
-    this.publishReadings(this.flight !== undefined);
+    this.publishReadings(this.transition !== undefined);
   }
 
   /** Gives the walker an order, from now on. */
-  steer(order: (stroller: WalkController) => void): void {
+  steer(order: (walker: WalkController) => void): void {
     if (this.mode !== 'walk') return;
     this.loop.wake();
-    order(this.stroller);
-    this.hasStrolled ||= this.stroller.isMoving;
+    order(this.walker);
+    this.hasWalked ||= this.walker.isMoving;
   }
 
   /** One finger, or the mouse, dragged: it turns the head or the model. */
   drag(byPt: Point): void {
-    this.steer((stroller) => stroller.look(byPt.x * LOOK_DEG_PER_PT, -byPt.y * LOOK_DEG_PER_PT));
+    this.steer((walker) => walker.look(byPt.x * LOOK_DEG_PER_PT, -byPt.y * LOOK_DEG_PER_PT));
     if (this.mode === 'orbit') this.setOrbit(turnedOrbit(this.orbit, byPt));
   }
 
@@ -158,9 +158,9 @@ export class ViewerSession {
   goTo({ x, y }: Point): void {
     const { headingDeg } = this.view();
     this.setMode('walk');
-    this.stroller.landAt(walking.landingPose(this.world.obstacles(), { x, y, headingDeg }));
-    this.hasStrolled = true;
-    this.publishReadings(this.flight !== undefined);
+    this.walker.landAt(walking.landingPose(this.world.obstacles(), { x, y, headingDeg }));
+    this.hasWalked = true;
+    this.publishReadings(this.transition !== undefined);
     this.loop.wake();
   }
 
@@ -186,8 +186,8 @@ export class ViewerSession {
   }
 
   /** Puts the walker on free floor: where it was, or at the best start if it has been nowhere yet. */
-  private findFooting(): void {
-    this.stroller.pose = walking.resumePose(this.world.obstacles(), this.pose === NOWHERE ? undefined : this.pose);
+  private placeWalker(): void {
+    this.walker.pose = walking.resumePose(this.world.obstacles(), this.pose === NOWHERE ? undefined : this.pose);
   }
 
   private aimAt(screenPt: Point): walking.Aim {
@@ -207,34 +207,34 @@ export class ViewerSession {
     this.loop.wake();
   }
 
-  private view(): View {
-    const { pose, pitchDeg } = this.stroller;
+  private view(): CameraView {
+    const { pose, pitchDeg } = this.walker;
     const view =
       this.mode === 'orbit'
         ? orbitView(this.orbit, this.world)
         : { ...pose, heightMm: walking.EYE_HEIGHT_MM, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
-    if (!this.flight) return view;
-    const { from, share } = this.flight;
+    if (!this.transition) return view;
+    const { from, share } = this.transition;
     return viewBetween(from, view, share * share * (3 - 2 * share));
   }
 
-  private aim(): View {
+  private aim(): CameraView {
     const view = this.view();
     aimCamera(this.camera, view, this.viewport, this.world.extent, this.world.ceilingHeightMm);
     return view;
   }
 
   private advance(seconds: number): void {
-    if (this.mode === 'walk') this.stroller.advance(this.world.obstacles(), seconds);
+    if (this.mode === 'walk') this.walker.advance(this.world.obstacles(), seconds);
     this.sinceReadingsS += seconds;
-    if (this.flight) this.flight.share += seconds / FLIGHT_S;
-    if (this.flight && this.flight.share >= 1) this.flight = undefined;
+    if (this.transition) this.transition.share += seconds / TRANSITION_S;
+    if (this.transition && this.transition.share >= 1) this.transition = undefined;
   }
 
   private draw(): boolean {
-    const isMoving = this.stroller.isMoving || this.flight !== undefined;
+    const isMoving = this.walker.isMoving || this.transition !== undefined;
     this.aim();
-    this.painter?.paint(this.world.home.scene, this.camera);
+    this.renderer?.render(this.world.home.scene, this.camera);
     this.frameListeners.forEach((listener) => listener());
     if (!isMoving || this.sinceReadingsS >= READINGS_EVERY_S) this.publishReadings(isMoving);
     return isMoving;

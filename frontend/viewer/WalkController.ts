@@ -23,9 +23,9 @@ export class WalkController {
   /** As on the screen: x is to the right and y is backwards. */
   stick: Point = STILL;
   keys = STILL;
-  private owedTurnDeg = 0;
-  private owedPitchDeg = 0;
-  private owedStepMm = 0;
+  private pendingTurnDeg = 0;
+  private pendingPitchDeg = 0;
+  private pendingStepMm = 0;
   private isTouching = false;
 
   constructor(
@@ -34,45 +34,45 @@ export class WalkController {
   ) {}
 
   get isMoving(): boolean {
-    const owed = this.owedTurnDeg || this.owedPitchDeg || this.owedStepMm;
+    const owed = this.pendingTurnDeg || this.pendingPitchDeg || this.pendingStepMm;
     return Boolean(owed || this.keys.turn || magnitude(this.stick) || magnitude(this.keys));
   }
 
   look(rightDeg: number, upDeg: number): void {
-    this.owedTurnDeg += rightDeg;
-    const wantedDeg = clamp(this.pitchDeg + this.owedPitchDeg + upDeg, -PITCH_LIMIT_DEG, PITCH_LIMIT_DEG);
-    this.owedPitchDeg = wantedDeg - this.pitchDeg;
+    this.pendingTurnDeg += rightDeg;
+    const wantedDeg = clamp(this.pitchDeg + this.pendingPitchDeg + upDeg, -PITCH_LIMIT_DEG, PITCH_LIMIT_DEG);
+    this.pendingPitchDeg = wantedDeg - this.pitchDeg;
   }
 
   /** Walks so far by itself; backwards if negative. */
   step(forwardsMm: number): void {
-    this.owedStepMm += forwardsMm;
+    this.pendingStepMm += forwardsMm;
   }
 
   halt(): void {
     this.stick = this.keys = STILL;
-    this.owedStepMm = this.owedTurnDeg = this.owedPitchDeg = 0;
+    this.pendingStepMm = this.pendingTurnDeg = this.pendingPitchDeg = 0;
   }
 
   landAt(pose: Pose): void {
     this.pose = pose;
     this.pitchDeg = RESTING_PITCH_DEG;
-    this.owedStepMm = this.owedTurnDeg = this.owedPitchDeg = 0;
+    this.pendingStepMm = this.pendingTurnDeg = this.pendingPitchDeg = 0;
   }
 
   advance(obstacles: Obstacles, seconds: number): void {
     if (seconds <= 0) return;
-    const paid = (owedDeg: number): number =>
-      Math.abs(owedDeg) < SETTLED_DEG ? owedDeg : owedDeg * (1 - Math.exp(-seconds / LOOK_LAG_S));
-    const [lookedDeg, pitchedDeg] = [paid(this.owedTurnDeg), paid(this.owedPitchDeg)];
+    const paid = (pendingDeg: number): number =>
+      Math.abs(pendingDeg) < SETTLED_DEG ? pendingDeg : pendingDeg * (1 - Math.exp(-seconds / LOOK_LAG_S));
+    const [lookedDeg, pitchedDeg] = [paid(this.pendingTurnDeg), paid(this.pendingPitchDeg)];
     const turnedDeg = lookedDeg + this.keys.turn * KEY_TURN_DEG_PER_S * seconds;
-    this.owedTurnDeg -= lookedDeg;
-    this.owedPitchDeg -= pitchedDeg;
+    this.pendingTurnDeg -= lookedDeg;
+    this.pendingPitchDeg -= pitchedDeg;
     this.pitchDeg += pitchedDeg;
 
     const fullStrideMm = WALK_SPEED_MM_PER_S * seconds;
-    const steppedMm = clamp(this.owedStepMm, -fullStrideMm, fullStrideMm);
-    this.owedStepMm -= steppedMm;
+    const steppedMm = clamp(this.pendingStepMm, -fullStrideMm, fullStrideMm);
+    this.pendingStepMm -= steppedMm;
     const held = plus(this.stick, this.keys);
     const forwards = directionAt(this.pose.headingDeg + turnedDeg / 2);
     const stick = advance(times(forwards, steppedMm / fullStrideMm - held.y), leftOf(forwards), -held.x);

@@ -1,4 +1,4 @@
 import type { ViewerSession } from './ViewerSession';
 
 /** A phone has no keys or wheel to listen to. Returns the function that stops listening. */
-export const listenToBrowser: (tour: ViewerSession) => () => void = () => () => undefined;
+export const listenToBrowser: (session: ViewerSession) => () => void = () => () => undefined;

@@ -15,12 +15,12 @@ const KEYS: Record<string, Partial<Keys> | undefined> = {
   ArrowRight: { turn: 1 },
 };
 
-export const listenToBrowser: typeof OnPhone.listenToBrowser = (tour) => {
+export const listenToBrowser: typeof OnPhone.listenToBrowser = (session) => {
   const held = new Set<string>();
   const total = (axis: keyof Keys): number =>
     Math.sign([...held].reduce((sum, code) => sum + (KEYS[code]?.[axis] ?? 0), 0));
   const steer = (): void =>
-    tour.steer((stroller) => (stroller.keys = { x: total('x'), y: total('y'), turn: total('turn') }));
+    session.steer((walker) => (walker.keys = { x: total('x'), y: total('y'), turn: total('turn') }));
   const listening = new AbortController();
   const listen = <Type extends keyof WindowEventMap>(
     type: Type,
@@ -39,7 +39,7 @@ export const listenToBrowser: typeof OnPhone.listenToBrowser = (tour) => {
     held.clear();
     steer();
   });
-  listen('wheel', ({ deltaY }) => tour.pinch(Math.exp(-deltaY * ZOOM_PER_WHEEL_PX), STILL));
+  listen('wheel', ({ deltaY }) => session.pinch(Math.exp(-deltaY * ZOOM_PER_WHEEL_PX), STILL));
   // Chrome takes a quick drag for a fling even where nothing scrolls, and then swallows the next tap to stop it.
   listen('touchmove', (event) => {
     if (event.cancelable && event.target instanceof Element && event.target.getAttribute('role') === 'img')

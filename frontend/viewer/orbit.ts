@@ -10,7 +10,7 @@ import {
   toRadians,
 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { verticalFovFor, type View, type ScreenSize } from './view';
+import { verticalFovFor, type CameraView, type ScreenSize } from './camera';
 
 /** A camera that circles a point of the plan. */
 export interface Orbit extends Point {
@@ -62,7 +62,7 @@ function fittingMm({ extent, ceilingHeightMm, viewport }: OrbitTarget): number {
   return Math.max(NEAREST_MM, ...distancesMm);
 }
 
-export function orbitView(orbit: Orbit, subject: OrbitTarget): View {
+export function orbitView(orbit: Orbit, subject: OrbitTarget): CameraView {
   const distanceMm = fittingMm(subject) * orbit.zoom;
   const tilt = directionAt(orbit.tiltDeg);
   return {

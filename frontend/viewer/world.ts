@@ -1,11 +1,11 @@
 import type { Box } from '@planner/plan/geometry';
 import type { Layout } from '@planner/plan/layout';
 import { extentOf, type TapeTargets, tapeTargetsOf, type Obstacles, obstaclesOf } from '@planner/plan/walking';
-import { buildHomeScene, type HomeScene } from '@/scene/home';
+import { buildHomeScene, type HomeScene } from '@/scene/homeScene';
 import type { OrbitTarget } from './orbit';
-import type { ScreenSize } from './view';
+import type { ScreenSize } from './camera';
 
-/** All that a tour derives from one state of its floor. */
+/** All that a session derives from one state of its floor. */
 export interface World extends OrbitTarget {
   readonly layout: Layout;
   readonly extent: Box;

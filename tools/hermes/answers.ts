@@ -1,68 +1,7 @@
-// Prints what plan/ makes of some plans. scripts/hermes.mjs runs this on Node and on Hermes and compares the two.
+// Prints what the logic with no React in it makes of some inputs. scripts/hermes.mjs compares Node's lines with Hermes's.
 import './engine';
-import { cameraFitting, frameOfSize, labelsOf, letteringOf, pictureOf } from '@planner/plan/drawing';
-import { facesOf, layoutOf, settled } from '@planner/plan/layout';
-import { type Floor, isRefusal, newDesign, type Outcome } from '@planner/plan/model';
-import { moveWall, resizeWall, setThickness } from '@planner/plan/reshape';
-import { sampleFloor } from '@planner/plan/sample';
-import { parseDesign } from '@planner/plan/schema';
-import { formatArea, formatLength, parseLength } from '@planner/plan/units';
-import { extentOf, obstaclesOf, startPose, stepWalker } from '@planner/plan/walking';
-import { floorOf, gridOfRooms, LIVING_ROOM, loop, turnedBy, wallBetween } from '../../plan/tests/floors';
-
-// The engines' sines may differ in the last bit.
-const toHundredths = (_: string, value: unknown): unknown =>
-  typeof value === 'number' ? value.toFixed(2).replace(/^-(0\.00)$/, '$1') : value;
-const say = (what: string, answer: unknown): void => console.log(`${what}: ${JSON.stringify(answer, toHundredths)}`);
-const areas = (floor: Outcome<Floor>): unknown =>
-  isRefusal(floor) ? floor : layoutOf(floor).spaces.map(({ areaMm2 }) => formatArea(areaMm2, 'metric'));
-
-for (const text of ['3,65', '3 650 mm', '12’ 6½”', '12 ft 6 1/2 in', '３ｍ', '1e9', '-3']) {
-  const mm = parseLength(text, 'm');
-  say('length', isRefusal(mm) ? mm : [mm, formatLength(mm, 'metric'), formatLength(mm, 'imperial')]);
-}
-
-const FLOORS: Record<string, Floor> = {
-  sample: sampleFloor(),
-  grid: gridOfRooms(6, 6),
-  slanted: floorOf(loop(LIVING_ROOM.map(turnedBy(17)))),
-  // Far enough apart that Clipper needs BigInt.
-  spread: floorOf([
-    ...loop(LIVING_ROOM.map(([x, y]) => turnedBy(33)([x + 9e6, y]))),
-    wallBetween([-9e6, -9e6], [-9e6 + 900, -9e6 + 700]),
-  ]),
-};
-
-for (const [name, drawn] of Object.entries(FLOORS)) {
-  const floor = settled(drawn);
-  const layout = layoutOf(floor);
-  const { id } = floor.walls[0];
-  say(`${name} rooms`, layout.spaces);
-  say(
-    `${name} lengths`,
-    facesOf(layout).map(({ lengthMm }) => lengthMm),
-  );
-  say(
-    `${name} edits`,
-    [resizeWall(floor, id, 5103, 'end'), setThickness(floor, id, 300, 'right'), moveWall(floor, id, 150)].map(areas),
-  );
-  say(`${name} is valid`, !isRefusal(parseDesign(newDesign({ ownerId: id, name, units: 'metric', floors: [floor] }))));
-
-  const frame = frameOfSize(390, 700, 30);
-  const { words } = letteringOf(
-    labelsOf(floor, { camera: cameraFitting(extentOf(layout), frame), frame, units: 'imperial' }),
-  );
-  say(`${name} drawing`, [pictureOf(floor).length, words]);
-
-  const obstacles = obstaclesOf(layout);
-  let { x, y } = startPose(obstacles);
-  for (const stick of [
-    { x: 1, y: 0.3 },
-    { x: -0.4, y: 1 },
-    { x: -1, y: -0.6 },
-  ]) {
-    for (let frameCount = 0; frameCount < 180; frameCount++)
-      ({ x, y } = stepWalker(obstacles, { x, y }, stick, 1 / 60));
-    say(`${name} walk`, [x, y]);
-  }
-}
+import './plan';
+import './scene';
+import './viewer';
+import './editor';
+import './sync';

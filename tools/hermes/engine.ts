@@ -1,7 +1,7 @@
 // The stand-alone Hermes is 0.12, with none of the globals that React Native and the app's entry provide.
 declare const print: (line: string) => void;
 
-if (typeof print === 'function') globalThis.console = { log: print } as Console;
+if (typeof print === 'function') globalThis.console = { log: print, warn: print, error: print } as Console;
 
 // The same ids on both engines.
 let drawn = 0;
@@ -17,4 +17,19 @@ Array.prototype.at ??= function at(this: unknown[], index: number) {
   return this[index < 0 ? index + this.length : index];
 };
 
-export {};
+// The same time on both engines, which passes only in `runFrames`.
+let nowMs = 0;
+let nextFrame: FrameRequestCallback | undefined;
+Date.now = () => Date.UTC(2030, 0, 1) + nowMs;
+Object.defineProperty(globalThis, 'performance', { value: { now: () => nowMs } });
+globalThis.requestAnimationFrame = (frame) => ((nextFrame = frame), 1);
+globalThis.cancelAnimationFrame = () => (nextFrame = undefined);
+
+export function runFrames(count: number): void {
+  for (let done = 0; done < count; done++) {
+    const frame = nextFrame;
+    nextFrame = undefined;
+    nowMs += 16;
+    frame?.(nowMs);
+  }
+}

@@ -1,7 +1,7 @@
 import { deriveLayout } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
 import type { Point3 } from '@planner/plan/walking';
-import { buildHomeScene, type HomeScene, SHELL } from '@/scene/home';
+import { buildHomeScene, type HomeScene, SHELL } from '@/scene/homeScene';
 
 type Triple = [x: number, y: number, heightMm: number];
 

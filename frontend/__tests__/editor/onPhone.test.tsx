@@ -59,6 +59,7 @@ test('a hardware keyboard and the keypad type into the same field', async () => 
   const driver = new EditorDriver().tap([0, 0]);
   await show(driver);
   const input = screen.getByTestId('hardware-keys', { includeHiddenElements: true });
+  expect(input.props.disableKeyboardShortcuts).toBe(true);
   for (const text of ['3', '3,', '3,7', '3,', '3,6']) await act(async () => fireEvent.changeText(input, text));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: '5' })));
   expect(screen.getByRole('button', { name: 'Length: 3,65 m' })).toBeOnTheScreen();

@@ -25,6 +25,7 @@ export function HardwareKeys({ onKey }: HardwareKeysProps): ReactElement | null 
       aria-hidden
       autoFocus
       showSoftInputOnFocus={false}
+      disableKeyboardShortcuts
       autoCorrect={false}
       autoCapitalize="none"
       caretHidden

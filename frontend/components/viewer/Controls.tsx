@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Pill, RoundButton, Segmented } from '@/components/ui';
 import { GAP, SHADOW } from '@/config/theme';
-import type { ScreenSize } from '@/viewer/view';
+import type { ScreenSize } from '@/viewer/camera';
 import { FirstHint } from './FirstHint';
 import { Minimap } from './Minimap';
 import { Distances, PlaceName, type ReadoutProps, TapePrompt } from './Readouts';
@@ -24,10 +24,10 @@ interface Props extends ReadoutProps {
 
 /** Everything that floats over the picture. Touches between the controls fall through to it. */
 export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout }: Props): ReactElement {
-  const { tour, layout, units } = readout;
+  const { session, layout, units } = readout;
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const mode = useStore(tour.readings, (readings) => readings.mode);
-  const isTaping = useStore(tour.readings, ({ tape }) => tape !== null);
+  const mode = useStore(session.readings, (readings) => readings.mode);
+  const isTaping = useStore(session.readings, ({ tape }) => tape !== null);
   return (
     <View style={[styles.frame, { top, right, bottom, left }]}>
       <View style={styles.row}>
@@ -36,7 +36,7 @@ export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout
           label="View"
           choices={MODES}
           value={mode}
-          onChange={(next) => tour.setMode(next)}
+          onChange={(next) => session.setMode(next)}
           style={styles.modes}
         />
         <RoundButton
@@ -44,18 +44,20 @@ export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout
           icon="resize"
           look="floating"
           on={isTaping}
-          onPress={() => tour.setTaping(!isTaping)}
+          onPress={() => session.setTaping(!isTaping)}
         />
       </View>
       <View style={[styles.row, styles.middle]}>
         <View style={styles.names}>
           <PlaceName {...readout} />
-          <TapePrompt tour={tour} />
+          <TapePrompt session={session} />
         </View>
-        {mode === 'walk' && <Minimap tour={tour} layout={layout} viewport={viewport} />}
+        {mode === 'walk' && <Minimap session={session} layout={layout} viewport={viewport} />}
       </View>
       {mode === 'orbit' && !isTaping && <Pill style={styles.tip}>Double-tap a floor to walk from there</Pill>}
-      {mode === 'walk' && !showsSteps && <FirstHint tour={tour} isLandscape={viewport.widthPt > viewport.heightPt} />}
+      {mode === 'walk' && !showsSteps && (
+        <FirstHint session={session} isLandscape={viewport.widthPt > viewport.heightPt} />
+      )}
       {mode === 'walk' && (
         <View style={[styles.row, styles.foot]}>
           {showsSteps ? <StepPad {...readout} /> : <View />}
@@ -67,7 +69,7 @@ export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout
               on={showsSteps}
               onPress={() => onShowSteps(!showsSteps)}
             />
-            <Distances tour={tour} units={units} />
+            <Distances session={session} units={units} />
           </View>
         </View>
       )}

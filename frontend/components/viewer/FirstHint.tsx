@@ -11,7 +11,13 @@ const SEEN_KEY = 'planner.walkHintSeen';
 const LEARNT_AFTER_MM = 500;
 
 /** Says what each thumb does, until the first steps have been taken on this device. */
-export function FirstHint({ tour, isLandscape }: { tour: ViewerSession; isLandscape: boolean }): ReactElement | null {
+export function FirstHint({
+  session,
+  isLandscape,
+}: {
+  session: ViewerSession;
+  isLandscape: boolean;
+}): ReactElement | null {
   const [isDue, setDue] = useState(false);
   // If storage fails, the worst outcome is a hint too many or too few.
   useEffect(
@@ -24,13 +30,13 @@ export function FirstHint({ tour, isLandscape }: { tour: ViewerSession; isLandsc
   );
   useEffect(() => {
     if (!isDue) return undefined;
-    const start = tour.pose;
-    return tour.readings.subscribe(() => {
-      if (distance(start, tour.pose) < LEARNT_AFTER_MM) return;
+    const start = session.pose;
+    return session.readings.subscribe(() => {
+      if (distance(start, session.pose) < LEARNT_AFTER_MM) return;
       setDue(false);
       AsyncStorage.setItem(SEEN_KEY, 'yes').catch(() => undefined);
     });
-  }, [tour, isDue]);
+  }, [session, isDue]);
 
   if (!isDue) return null;
   return (

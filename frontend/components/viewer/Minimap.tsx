@@ -11,7 +11,7 @@ import { pictureCamera, PlanPicture } from '@/components/plan/PlanPicture';
 import { RADIUS, SHADOW } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import type { ViewerSession } from '@/viewer/ViewerSession';
-import { type ScreenSize, walkFovDeg } from '@/viewer/view';
+import { type ScreenSize, walkFovDeg } from '@/viewer/camera';
 
 const CONE_PT = 40;
 const DOT_PT = 5;
@@ -21,7 +21,7 @@ const LONGEST_PT = 220;
 const MOST_OBLONG = 1.7;
 
 interface Props {
-  tour: ViewerSession;
+  session: ViewerSession;
   layout: Layout;
   viewport: ScreenSize;
 }
@@ -33,7 +33,7 @@ function conePath(viewport: ScreenSize): string {
 }
 
 /** The plan, with where you stand and what you see. A tap goes there. */
-export function Minimap({ tour, layout, viewport }: Props): ReactElement {
+export function Minimap({ session, layout, viewport }: Props): ReactElement {
   const palette = usePalette();
   const { widthPt, heightPt, camera } = useMemo(() => {
     const { minX, minY, maxX, maxY } = extentOf(layout);
@@ -49,12 +49,12 @@ export function Minimap({ tour, layout, viewport }: Props): ReactElement {
   const marker = useSharedValue({ x: 0, y: 0, headingDeg: 0 });
   useEffect(
     () =>
-      tour.onFrame(() => {
-        const { x, y } = toPixels(camera, tour.pose);
-        const { headingDeg } = tour.pose;
+      session.onFrame(() => {
+        const { x, y } = toPixels(camera, session.pose);
+        const { headingDeg } = session.pose;
         marker.set({ x: clamp(x, DOT_PT, widthPt - DOT_PT), y: clamp(y, DOT_PT, heightPt - DOT_PT), headingDeg });
       }),
-    [tour, camera, marker, widthPt, heightPt],
+    [session, camera, marker, widthPt, heightPt],
   );
   const markerStyle = useAnimatedStyle(() => {
     const { x, y, headingDeg } = marker.get();
@@ -65,8 +65,8 @@ export function Minimap({ tour, layout, viewport }: Props): ReactElement {
       Gesture.Tap()
         .runOnJS(true)
         .maxDuration(5_000)
-        .onStart((at) => tour.goTo(toPlan(camera, at))),
-    [tour, camera],
+        .onStart((at) => session.goTo(toPlan(camera, at))),
+    [session, camera],
   );
 
   return (

@@ -8,17 +8,17 @@ import { Pill, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import type { ViewerSession } from '@/viewer/ViewerSession';
-import { placeText, reachText, summaryText } from '@/viewer/words';
+import { placeText, reachText, summaryText } from '@/viewer/readoutText';
 
 export interface ReadoutProps {
-  tour: ViewerSession;
+  session: ViewerSession;
   layout: Layout;
   units: Units;
 }
 
 /** The room that you are in; in Orbit, the whole floor. */
-export function PlaceName({ tour, layout, units }: ReadoutProps): ReactElement {
-  const text = useStore(tour.readings, ({ mode, space }) =>
+export function PlaceName({ session, layout, units }: ReadoutProps): ReactElement {
+  const text = useStore(session.readings, ({ mode, space }) =>
     mode === 'walk' ? placeText(layout, space, units) : summaryText(layout, units),
   );
   return <Pill aria-live="polite">{text}</Pill>;
@@ -26,8 +26,8 @@ export function PlaceName({ tour, layout, units }: ReadoutProps): ReactElement {
 
 const TAPE_PROMPTS = ['Tap where the tape starts', 'Tap the other end', 'Tap to measure again'];
 
-export function TapePrompt({ tour }: { tour: ViewerSession }): ReactElement | null {
-  const ends = useStore(tour.readings, ({ tape }) => tape?.length);
+export function TapePrompt({ session }: { session: ViewerSession }): ReactElement | null {
+  const ends = useStore(session.readings, ({ tape }) => tape?.length);
   return ends === undefined ? null : <Pill>{TAPE_PROMPTS[ends]}</Pill>;
 }
 
@@ -44,9 +44,9 @@ function Distance({ name, text }: { name: string; text: string }): ReactElement 
   );
 }
 
-export function Distances({ tour, units }: Omit<ReadoutProps, 'layout'>): ReactElement {
-  const ahead = useStore(tour.readings, ({ aheadMm }) => reachText(aheadMm, units));
-  const across = useStore(tour.readings, ({ acrossMm }) => reachText(acrossMm, units));
+export function Distances({ session, units }: Omit<ReadoutProps, 'layout'>): ReactElement {
+  const ahead = useStore(session.readings, ({ aheadMm }) => reachText(aheadMm, units));
+  const across = useStore(session.readings, ({ acrossMm }) => reachText(acrossMm, units));
   return (
     <View style={[styles.card, { backgroundColor: usePalette().smoke }]}>
       <Distance name="Ahead" text={ahead} />

@@ -3,22 +3,22 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { RoundButton } from '@/components/ui';
 import { GAP } from '@/config/theme';
-import { placeText, reachText } from '@/viewer/words';
+import { placeText, reachText } from '@/viewer/readoutText';
 import type { ReadoutProps } from './Readouts';
 
 const STEP_MM = 500;
 const TURN_DEG = 30;
 
 /** Walking without a drag. A screen reader hears where each step or turn has led. */
-export function StepPad({ tour, layout, units }: ReadoutProps): ReactElement {
-  const arrival = useStore(tour.readings, ({ isMoving, space, aheadMm }) =>
+export function StepPad({ session, layout, units }: ReadoutProps): ReactElement {
+  const arrival = useStore(session.readings, ({ isMoving, space, aheadMm }) =>
     isMoving ? null : `${placeText(layout, space, units)}. Ahead: ${reachText(aheadMm, units)}.`,
   );
   useEffect(() => {
     if (arrival) AccessibilityInfo.announceForAccessibility(arrival);
   }, [arrival]);
-  const step = (mm: number) => () => tour.steer((stroller) => stroller.step(mm));
-  const turn = (degrees: number) => () => tour.steer((stroller) => stroller.look(degrees, 0));
+  const step = (mm: number) => () => session.steer((walker) => walker.step(mm));
+  const turn = (degrees: number) => () => session.steer((walker) => walker.look(degrees, 0));
 
   return (
     <View style={styles.pad}>

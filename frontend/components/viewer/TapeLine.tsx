@@ -8,7 +8,7 @@ import { spanMm } from '@planner/plan/walking';
 import { Txt } from '@/components/ui';
 import { GAP, PALETTES, RADIUS, SHADOW } from '@/config/theme';
 import type { ViewerSession } from '@/viewer/ViewerSession';
-import { type LineOnScreen, lineOnScreen } from '@/viewer/view';
+import { type LineOnScreen, lineOnScreen } from '@/viewer/camera';
 
 const { caution, white } = PALETTES.light;
 /** The line is a bar of this length that is stretched, since a transform needs no layout. */
@@ -29,22 +29,22 @@ function End({ line, end }: { line: SharedLine; end: 'from' | 'to' }): ReactElem
 
 /** The tape and its length, pinned to the scene as the camera moves. */
 export function TapeLine({
-  tour,
+  session,
   units,
   widthPt,
 }: {
-  tour: ViewerSession;
+  session: ViewerSession;
   units: Units;
   widthPt: number;
 }): ReactElement {
-  const tape = useStore(tour.readings, (readings) => readings.tape);
+  const tape = useStore(session.readings, (readings) => readings.tape);
   const line = useSharedValue<LineOnScreen | null>(null);
   useEffect(
     () =>
-      tour.onFrame(() =>
-        line.set(tape?.length ? lineOnScreen(tour.camera, tour.viewport, tape[0], tape[tape.length - 1]) : null),
+      session.onFrame(() =>
+        line.set(tape?.length ? lineOnScreen(session.camera, session.viewport, tape[0], tape[tape.length - 1]) : null),
       ),
-    [tour, tape, line],
+    [session, tape, line],
   );
 
   const barStyle = useAnimatedStyle(() => {

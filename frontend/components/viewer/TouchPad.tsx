@@ -11,23 +11,23 @@ import type { ViewerSession } from '@/viewer/ViewerSession';
 import { Joystick, JOYSTICK_PT } from './Joystick';
 
 interface Props {
-  tour: ViewerSession;
+  session: ViewerSession;
   heightPt: number;
   isShown: boolean;
   showsJoystick: boolean;
 }
 
 /** Takes every touch on the picture. */
-export function TouchPad({ tour, heightPt, isShown, showsJoystick }: Props): ReactElement {
+export function TouchPad({ session, heightPt, isShown, showsJoystick }: Props): ReactElement {
   const { left, bottom } = useSafeAreaInsets();
-  const mode = useStore(tour.readings, (readings) => readings.mode);
+  const mode = useStore(session.readings, (readings) => readings.mode);
   const held = useSharedValue<HeldStick | null>(null);
-  const thumbs = useMemo(() => new TouchInput(tour, (stick) => held.set(stick)), [tour, held]);
+  const input = useMemo(() => new TouchInput(session, (stick) => held.set(stick)), [session, held]);
   const rest = useMemo(
     () => ({ x: left + GAP.xl + JOYSTICK_PT / 2, y: heightPt - bottom - GAP.xl - JOYSTICK_PT / 2 }),
     [left, bottom, heightPt],
   );
-  useEffect(() => () => thumbs.cancelAll(), [thumbs, isShown, mode, rest]);
+  useEffect(() => () => input.cancelAll(), [input, isShown, mode, rest]);
 
   // The pan is there to claim the touches. Its own figures blend all the fingers, so each is read by itself.
   // It has no `minDistance`: with one, iOS would want 20 fingers once the second thumb lands.
@@ -39,13 +39,13 @@ export function TouchPad({ tour, heightPt, isShown, showsJoystick }: Props): Rea
         .onTouchesDown(({ changedTouches, pointerType }) => {
           for (const { id, x, y } of changedTouches) {
             const mayWalk = pointerType !== PointerType.MOUSE || distance({ x, y }, rest) < JOYSTICK_PT / 2;
-            thumbs.down(id, { x, y }, mayWalk);
+            input.down(id, { x, y }, mayWalk);
           }
         })
-        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => thumbs.move(id, { x, y })))
-        .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => thumbs.up(id)))
-        .onTouchesCancelled(() => thumbs.cancelAll()),
-    [thumbs, rest],
+        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => input.move(id, { x, y })))
+        .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => input.up(id)))
+        .onTouchesCancelled(() => input.cancelAll()),
+    [input, rest],
   );
 
   return (

@@ -8,11 +8,11 @@ import { useIsShown } from '@/hooks/useIsShown';
 import { FixedPalette } from '@/hooks/usePalette';
 import { tick } from '@/services/device/haptics';
 import { listenToBrowser } from '@/viewer/browserInput';
-import type { Mode } from '@/viewer/places';
+import type { Mode } from '@/viewer/lastVisit';
 import { ViewerSession } from '@/viewer/ViewerSession';
-import type { ScreenSize } from '@/viewer/view';
+import type { ScreenSize } from '@/viewer/camera';
 import { Controls } from './Controls';
-import { Picture } from './Picture';
+import { GlSurface } from './GlSurface';
 import { TapeLine } from './TapeLine';
 import { TouchPad } from './TouchPad';
 
@@ -25,39 +25,42 @@ interface Props {
   onNoGraphics: () => void;
 }
 
-export function Walkthrough({ design, floor, viewport, mode, onBack, onNoGraphics }: Props): ReactElement {
+export function Walkthrough({ design, floor, viewport: size, mode, onBack, onNoGraphics }: Props): ReactElement {
   const { ceilingHeightMm, units } = design;
   const layout = layoutOf(floor);
   const isShown = useIsShown();
   const reducesMotion = useReducedMotion();
   const [showsSteps, setShowsSteps] = useState(false);
   const key = `${design.id}/${floor.id}`;
-  const [tour] = useState(
-    () => new ViewerSession({ key, layout, ceilingHeightMm, viewport, mode, reducesMotion, onBump: tick }),
+  const [session] = useState(
+    () => new ViewerSession({ key, layout, ceilingHeightMm, viewport: size, mode, reducesMotion, onBump: tick }),
   );
 
-  useEffect(() => tour.show(layout, ceilingHeightMm), [tour, layout, ceilingHeightMm]);
-  useEffect(() => tour.resize(viewport), [tour, viewport]);
+  // An iPad lays the app out at other sizes for its snapshots as it goes to the background.
+  const [viewport, setViewport] = useState(size);
+  if (isShown && size !== viewport) setViewport(size);
+  useEffect(() => session.show(layout, ceilingHeightMm), [session, layout, ceilingHeightMm]);
+  useEffect(() => session.resize(viewport), [session, viewport]);
   // Before the other effects, so that letting go of the stick does not count the time away as walking.
   useLayoutEffect(() => {
     if (!isShown) return undefined;
-    const stopListening = listenToBrowser(tour);
-    tour.setShown(true);
+    const stopListening = listenToBrowser(session);
+    session.setShown(true);
     return () => {
       stopListening();
-      tour.setShown(false);
+      session.setShown(false);
     };
-  }, [tour, isShown]);
+  }, [session, isShown]);
 
   return (
     // The scene is in daylight whatever the theme, and so are the controls over it.
     <FixedPalette value={PALETTES.light}>
       <StatusBar style="dark" />
       {/* A phone's drawing buffer keeps its first size, so each size gets a surface of its own. */}
-      <Picture key={`${viewport.widthPt}x${viewport.heightPt}`} tour={tour} onFailure={onNoGraphics} />
-      <TouchPad tour={tour} heightPt={viewport.heightPt} isShown={isShown} showsJoystick={!showsSteps} />
-      <TapeLine tour={tour} units={units} widthPt={viewport.widthPt} />
-      <Controls {...{ tour, layout, units, viewport, showsSteps, onBack }} onShowSteps={setShowsSteps} />
+      <GlSurface key={`${viewport.widthPt}x${viewport.heightPt}`} session={session} onFailure={onNoGraphics} />
+      <TouchPad session={session} heightPt={viewport.heightPt} isShown={isShown} showsJoystick={!showsSteps} />
+      <TapeLine session={session} units={units} widthPt={viewport.widthPt} />
+      <Controls {...{ session, layout, units, viewport, showsSteps, onBack }} onShowSteps={setShowsSteps} />
     </FixedPalette>
   );
 }

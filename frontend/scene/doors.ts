@@ -40,11 +40,11 @@ export interface Leaf extends Segment {
  * Open at a right angle as on the plan, and wholly behind its jamb. Beside a wall it is as thin as it must be to fit
  * there, and it stops short of a wall that it would swing into.
  */
-function leafOf(site: SceneContext, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
+function leafOf(context: SceneContext, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
   const { hinge: jamb, shut, open } = hung;
   const halfMm = hung.widthMm / 2;
   const middle = advance(jamb, shut, halfMm);
-  const edges = site.masonry().edgesIn(boxAround([advance(jamb, open, hung.widthMm), middle], NEAR_MM));
+  const edges = context.masonry().edgesIn(boxAround([advance(jamb, open, hung.widthMm), middle], NEAR_MM));
   // A line that starts in a pier beside the jamb is not stopped by the face that it comes out of.
   const reachMm = (from: Point, direction: Point): number =>
     edges
@@ -74,9 +74,9 @@ function leafOf(site: SceneContext, { opening, topMm }: Void, hung: DoorLeaf): L
   };
 }
 
-export const leavesOf = (site: SceneContext): Leaf[] =>
-  site.voids
-    .flatMap((cut) => doorLeaves(cut).map((hung) => leafOf(site, cut, hung)))
+export const leavesOf = (context: SceneContext): Leaf[] =>
+  context.voids
+    .flatMap((cut) => doorLeaves(cut).map((hung) => leafOf(context, cut, hung)))
     .filter(({ widthMm, bottomMm, topMm }) => Math.min(widthMm, topMm - bottomMm) >= SMALLEST_MM);
 
 /** The shader draws the panels and the handle, so that nothing of them stands out into the opening. */

@@ -13,7 +13,7 @@ export interface RayHit {
 export type RaySearch = (ray: Ray, withinM: number) => RayHit | null;
 
 /** Triangles that follow one another in a mesh, and lie close together. */
-export interface Run {
+export interface TriangleRun {
   readonly firstIndex: number;
   readonly endIndex: number;
   readonly bounds: Box3;
@@ -29,7 +29,12 @@ const SHORTEST_STRETCH_M = 3;
 const MOST_STRETCHES = 64;
 
 // This passes over every triangle of a mesh, so it keeps to plain numbers.
-function runFrom(positions: ArrayLike<number>, indices: ArrayLike<number>, firstIndex: number, endIndex: number): Run {
+function runFrom(
+  positions: ArrayLike<number>,
+  indices: ArrayLike<number>,
+  firstIndex: number,
+  endIndex: number,
+): TriangleRun {
   const lastIndex = Math.min(endIndex, firstIndex + MOST_INDICES_IN_RUN);
   let minX = Infinity;
   let minY = Infinity;
@@ -67,11 +72,11 @@ const fromAbove = (a: Vector3, b: Vector3): Box =>
  * the triangles well, and one pass does what a general tree would have to sort them all for. Where the items that make
  * up the mesh are given, even that pass is made only for those that a ray comes through.
  */
-export function indexTriangles(geometry: BufferGeometry, items?: readonly Run[]): RaySearch {
+export function indexTriangles(geometry: BufferGeometry, items?: readonly TriangleRun[]): RaySearch {
   const positions = geometry.getAttribute('position').array;
   const indices = geometry.getIndex()?.array ?? [];
-  const split = memoize(({ firstIndex, endIndex }: Pick<Run, 'firstIndex' | 'endIndex'>): Run[] => {
-    const parts: Run[] = [];
+  const split = memoize(({ firstIndex, endIndex }: Pick<TriangleRun, 'firstIndex' | 'endIndex'>): TriangleRun[] => {
+    const parts: TriangleRun[] = [];
     for (let next = firstIndex; next < endIndex; next = parts[parts.length - 1].endIndex) {
       parts.push(runFrom(positions, indices, next, endIndex));
     }
@@ -85,7 +90,7 @@ export function indexTriangles(geometry: BufferGeometry, items?: readonly Run[])
   const stretchM = Math.max(SHORTEST_STRETCH_M, (2 * radius) / MOST_STRETCHES);
   const [triangle, point] = [new Triangle(), new Vector3()];
 
-  function hitIn(run: Run, ray: Ray, withinM: number): RayHit | null {
+  function hitIn(run: TriangleRun, ray: Ray, withinM: number): RayHit | null {
     const { firstIndex, endIndex, bounds, item } = run;
     if (!ray.intersectsBox(bounds)) return null;
     let hit = null as RayHit | null;
@@ -107,7 +112,7 @@ export function indexTriangles(geometry: BufferGeometry, items?: readonly Run[])
 
   return (ray, withinM) => {
     const middleM = center.clone().sub(ray.origin).dot(ray.direction);
-    const tried = new Set<Run>();
+    const tried = new Set<TriangleRun>();
     let hit = null as RayHit | null;
     let endM = Math.min(withinM, middleM + radius);
     for (let doneM = Math.max(0, middleM - radius); doneM < endM; doneM += stretchM) {

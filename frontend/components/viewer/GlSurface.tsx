@@ -1,28 +1,28 @@
 import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 import { Component, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { painterOn } from '@/viewer/painter';
+import { createRenderer } from '@/viewer/renderer';
 import type { ViewerSession } from '@/viewer/ViewerSession';
 
 /** A phone whose graphics cannot start says nothing: the context just never comes. */
-const CONTEXT_PATIENCE_MS = 15_000;
+const CONTEXT_TIMEOUT_MS = 15_000;
 
 interface Props {
-  tour: ViewerSession;
+  session: ViewerSession;
   onFailure: () => void;
 }
 
-/** The surface that the tour is drawn on. A class, since only a class can catch the error of a browser with no GL. */
-export class Picture extends Component<Props, { hasFailed: boolean }> {
+/** The surface that the session is drawn on. A class, since only a class can catch the error of a browser with no GL. */
+export class GlSurface extends Component<Props, { hasFailed: boolean }> {
   override state = { hasFailed: false };
-  private patience?: ReturnType<typeof setTimeout>;
+  private contextTimer?: ReturnType<typeof setTimeout>;
 
-  static getDerivedStateFromError(): Picture['state'] {
+  static getDerivedStateFromError(): GlSurface['state'] {
     return { hasFailed: true };
   }
 
   override componentDidMount(): void {
-    this.patience = setTimeout(this.props.onFailure, CONTEXT_PATIENCE_MS);
+    this.contextTimer = setTimeout(this.props.onFailure, CONTEXT_TIMEOUT_MS);
   }
 
   override componentDidCatch(): void {
@@ -30,24 +30,24 @@ export class Picture extends Component<Props, { hasFailed: boolean }> {
   }
 
   override componentWillUnmount(): void {
-    clearTimeout(this.patience);
+    clearTimeout(this.contextTimer);
     this.stop();
   }
 
   /** Android calls this again with a new context whenever it has thrown the old one away. */
   private readonly start = (gl: ExpoWebGLRenderingContext): void => {
-    const { tour, onFailure } = this.props;
-    clearTimeout(this.patience);
+    const { session, onFailure } = this.props;
+    clearTimeout(this.contextTimer);
     try {
-      tour.setPainter(() => painterOn(gl, onFailure));
+      session.setRenderer(() => createRenderer(gl, onFailure));
     } catch {
       onFailure();
     }
   };
 
-  private readonly stop = (): void => this.props.tour.setPainter();
+  private readonly stop = (): void => this.props.session.setRenderer();
 
-  private readonly redraw = (): void => this.props.tour.resize(this.props.tour.viewport);
+  private readonly redraw = (): void => this.props.session.resize(this.props.session.viewport);
 
   override render(): ReactElement | null {
     if (this.state.hasFailed) return null;

@@ -3,7 +3,7 @@ import { type Box, centreOfBox, distance, toDegrees, toRadians, turnDeg } from '
 import type { Point } from '@planner/plan/model';
 import type { Point3 } from '@planner/plan/walking';
 import { TERRACE_MM } from '@/scene/floors';
-import { toPoint3, toWorld } from '@/scene/home';
+import { toPoint3, toWorld } from '@/scene/homeScene';
 import { METRES_PER_MM } from '@/scene/MeshBuilder';
 
 export interface ScreenSize {
@@ -12,7 +12,7 @@ export interface ScreenSize {
 }
 
 /** Where the camera is and how it is turned. It has no roll. */
-export interface View extends Point3 {
+export interface CameraView extends Point3 {
   readonly headingDeg: number;
   readonly pitchDeg: number;
   readonly verticalFovDeg: number;
@@ -30,8 +30,8 @@ export const verticalFovFor = (acrossDeg: number, { widthPt, heightPt }: ScreenS
 export const walkFovDeg = (viewport: ScreenSize): number =>
   Math.max(LANDSCAPE_VERTICAL_FOV_DEG, verticalFovFor(PORTRAIT_ACROSS_FOV_DEG, viewport));
 
-export function viewBetween(from: View, to: View, share: number): View {
-  const mixed = (key: keyof View): number => from[key] + (to[key] - from[key]) * share;
+export function viewBetween(from: CameraView, to: CameraView, share: number): CameraView {
+  const mixed = (key: keyof CameraView): number => from[key] + (to[key] - from[key]) * share;
   return {
     x: mixed('x'),
     y: mixed('y'),
@@ -45,7 +45,7 @@ export function viewBetween(from: View, to: View, share: number): View {
 /** Points a camera, with its near and far planes as tight round the plan as they can be: Android has 16 bits of depth. */
 export function aimCamera(
   camera: PerspectiveCamera,
-  view: View,
+  view: CameraView,
   viewport: ScreenSize,
   extent: Box,
   topMm: number,

@@ -19,7 +19,7 @@ export function leavePlace(key: string, layout: Layout, mode: Mode, pose: Pose |
 
 export function lastPlace(key: string, layout: Layout): Partial<Place> {
   const place = places.get(key);
-  // Someone who strolled round their first loose walls should not find themselves shut out of the finished room.
+  // Someone who walked round their first loose walls should not find themselves shut out of the finished room.
   const isShutOut = place?.pose && !place.hadRooms && layout.spaces.length > 0 && !spaceAt(layout, place.pose);
   return isShutOut ? { mode: place.mode } : { ...place };
 }

@@ -1,7 +1,7 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import Renderer from 'expo-three/build/Renderer';
 import { Platform } from 'react-native';
-import type { Painter } from './ViewerSession';
+import type { SceneRenderer } from './ViewerSession';
 
 /** Older Expo Go builds derive their WebGL 2 context from WebGL 1's class, and three refuses it on sight of that. */
 function rendererOn(gl: ExpoWebGLRenderingContext): Renderer {
@@ -14,16 +14,20 @@ function rendererOn(gl: ExpoWebGLRenderingContext): Renderer {
   }
 }
 
-export function painterOn(gl: ExpoWebGLRenderingContext, onFailure: () => void): Painter {
+export function createRenderer(gl: ExpoWebGLRenderingContext, onFailure: () => void): SceneRenderer {
   const renderer = rendererOn(gl);
   renderer.debug.onShaderError = onFailure;
   return {
-    paint(scene, camera) {
+    render(scene, camera) {
       // expo-gl queues frames without limit, so a slow phone would fall ever further behind the thumbs. This waits for
       // the last one. On iOS it would also wait for as long as the app is not in front.
-      if (Platform.OS === 'android') gl.flushEXP();
-      renderer.render(scene, camera);
-      gl.endFrameEXP();
+      try {
+        if (Platform.OS === 'android') gl.flushEXP();
+        renderer.render(scene, camera);
+        gl.endFrameEXP();
+      } catch {
+        onFailure();
+      }
     },
     dispose: () => renderer.dispose(),
   };

@@ -2,19 +2,19 @@ import { BufferGeometry, Float32BufferAttribute, Mesh, Ray, Scene, Sphere, Vecto
 import { boxAround, indexByBox } from '@planner/plan/geometry';
 import { type Layout, memoize } from '@planner/plan/layout';
 import { blocksTheWay, type Hit, type Point3 } from '@planner/plan/walking';
-import { daylightOf, type Source, sourcesOf } from './daylight';
-import { facadesOf } from './facades';
+import { daylightOf, type WindowLight, windowLightsOf } from './daylight';
+import { wallFacesOf } from './wallFaces';
 import { addFloorsAndCeilings } from './floors';
 import { addFurniture } from './furniture';
-import { addLeaf, leavesOf } from './leaves';
+import { addLeaf, leavesOf } from './doors';
 import { addLinings } from './linings';
 import { materialsFor, noiseTexture } from './materials';
 import { METRES_PER_MM } from './MeshBuilder';
-import { indexTriangles, type RayHit, type Run } from './rays';
+import { indexTriangles, type RayHit, type TriangleRun } from './raycast';
 import { addItemShade, addShadeBehind, addWallShade, addWindowLight } from './shade';
 import { type Layer, LAYERS, type SceneContext, sceneContextOf } from './sceneContext';
 import { addCasing, addGlass, addSkirting, coversOn, footingsOf } from './trim';
-import { addFacade, addWallTops } from './walls';
+import { addWallFace, addWallTops } from './walls';
 
 /** The walls, floors and ceilings themselves, with nothing that is fixed to them or stands on them. */
 export const SHELL: readonly Layer[] = ['walls', 'wallTops', 'floors', 'ceilings'];
@@ -36,36 +36,36 @@ export const toPoint3 = ({ x, y, z }: Vector3, scale = 1 / METRES_PER_MM): Point
   heightMm: y * scale,
 });
 
-function addBuilding(site: SceneContext, windows: readonly Source[]): void {
-  addFloorsAndCeilings(site);
-  addWallTops(site);
-  for (const source of windows) addWindowLight(site, source);
-  const facades = facadesOf(site);
-  const leaves = leavesOf(site);
+function addBuilding(context: SceneContext, windows: readonly WindowLight[]): void {
+  addFloorsAndCeilings(context);
+  addWallTops(context);
+  for (const source of windows) addWindowLight(context, source);
+  const faces = wallFacesOf(context);
+  const leaves = leavesOf(context);
   const coversOf = coversOn(leaves);
-  for (const facade of facades) {
-    const footings = footingsOf(facade, facade.holes);
-    const covers = coversOf(facade);
-    addFacade(site, facade);
-    addSkirting(site, facade, footings, covers);
-    addWallShade(site, facade, footings);
-    for (const hole of facade.holes) addCasing(site, facade, hole, covers);
+  for (const face of faces) {
+    const footings = footingsOf(face, face.holes);
+    const covers = coversOf(face);
+    addWallFace(context, face);
+    addSkirting(context, face, footings, covers);
+    addWallShade(context, face, footings);
+    for (const hole of face.holes) addCasing(context, face, hole, covers);
   }
-  addLinings(site, facades);
-  for (const leaf of leaves) addLeaf(site, leaf);
-  for (const cut of site.voids) if (cut.opening.type === 'window') addGlass(site, cut);
-  const standing = site.layout.floor.items.filter(blocksTheWay);
-  const facadesNear = indexByBox(standing.length > 0 ? facades : [], ({ from, to }) => boxAround([from, to]));
+  addLinings(context, faces);
+  for (const leaf of leaves) addLeaf(context, leaf);
+  for (const cut of context.voids) if (cut.opening.type === 'window') addGlass(context, cut);
+  const standing = context.layout.floor.items.filter(blocksTheWay);
+  const facesNear = indexByBox(standing.length > 0 ? faces : [], ({ from, to }) => boxAround([from, to]));
   for (const item of standing) {
-    addItemShade(site, item);
-    addShadeBehind(site, item, facadesNear);
+    addItemShade(context, item);
+    addShadeBehind(context, item, facesNear);
   }
 }
 
 const skyGeometry = (): BufferGeometry =>
   new BufferGeometry().setAttribute('position', new Float32BufferAttribute([-1, -1, 0, 3, -1, 0, -1, 3, 0], 3));
 
-function lookIn(meshes: readonly Mesh[], items: readonly Run[]): HomeScene['look'] {
+function lookIn(meshes: readonly Mesh[], items: readonly TriangleRun[]): HomeScene['look'] {
   // A mesh is indexed when a line of sight first needs it, since most visits measure nothing.
   const searchOf = memoize(({ name, geometry }: Mesh) =>
     indexTriangles(geometry, name === 'furniture' ? items : undefined),
@@ -83,27 +83,27 @@ function lookIn(meshes: readonly Mesh[], items: readonly Run[]): HomeScene['look
 const disposing = (parts: readonly { dispose(): void }[]) => (): void => parts.forEach((part) => part.dispose());
 
 export function buildHomeScene(layout: Layout, ceilingHeightMm: number): HomeScene {
-  const site = sceneContextOf(layout, ceilingHeightMm);
-  const windows = sourcesOf(site);
-  addBuilding(site, windows);
-  const items = addFurniture(site);
-  const daylight = daylightOf(site, windows);
+  const context = sceneContextOf(layout, ceilingHeightMm);
+  const windows = windowLightsOf(context);
+  addBuilding(context, windows);
+  const items = addFurniture(context);
+  const daylight = daylightOf(context, windows);
   const noise = noiseTexture();
-  const materials = materialsFor(daylight, noise, site);
+  const materials = materialsFor(daylight, noise, context);
 
   const meshes = [...LAYERS, 'sky' as const].map((name, renderOrder) => {
-    const geometry = name === 'sky' ? skyGeometry() : site.meshes[name].geometry();
+    const geometry = name === 'sky' ? skyGeometry() : context.meshes[name].geometry();
     // Each mesh spans the whole plan, so there is nothing to cull, and no need for three to measure it.
     geometry.boundingSphere = new Sphere(new Vector3(), Infinity);
     const mesh = Object.assign(new Mesh(geometry, materials[name]), { name, renderOrder });
     mesh.visible = geometry.getAttribute('position').count > 0;
-    mesh.position.copy(toWorld({ ...site.origin, heightMm: 0 }));
+    mesh.position.copy(toWorld({ ...context.origin, heightMm: 0 }));
     return mesh;
   });
   const scene = new Scene().add(...meshes);
   scene.updateMatrixWorld();
 
-  // Made outside this function, so that they do not keep the site, and its copy of every vertex, alive.
+  // Made outside this function, so that they do not keep the context, and its copy of every vertex, alive.
   const held = meshes.flatMap(({ geometry, material }) => [geometry, material]);
   return { scene, look: lookIn(meshes, items), dispose: disposing([...held, daylight.texture, noise]) };
 }

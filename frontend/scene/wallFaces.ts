@@ -5,7 +5,7 @@ import { type Finish, OUTDOORS } from './finishes';
 import { type Hole, holesIn } from './panels';
 import type { SceneContext } from './sceneContext';
 
-export interface FacadeCorner {
+export interface WallFaceCorner {
   /** 1 in an inside corner of a right angle or sharper, down to 0 where the wall is straight or bends away. */
   readonly depth: number;
   /** Where lines that run 1 mm off the two faces meet, from the corner. */
@@ -15,13 +15,13 @@ export interface FacadeCorner {
 }
 
 /** One flat side of the masonry, with air to its left. */
-export interface Facade extends Segment {
+export interface WallFace extends Segment {
   readonly along: Point;
   /** The direction that it is lit as: its own, but for a hairline step between two walls, which takes theirs. */
   readonly lit: Point;
   readonly lengthMm: number;
-  readonly start: FacadeCorner;
-  readonly end: FacadeCorner;
+  readonly start: WallFaceCorner;
+  readonly end: WallFaceCorner;
   readonly holes: readonly Hole[];
   readonly finish: Finish;
 }
@@ -33,9 +33,9 @@ const LEAST_MITRE_SPREAD = 0.4;
 const FULL_SHADE_MM = 250;
 const HAIRLINE_MM = 12;
 
-export const FLAT: FacadeCorner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
+export const FLAT: WallFaceCorner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
 
-function cornerBetween(before: Point, after: Point, shorterMm: number): FacadeCorner {
+function cornerBetween(before: Point, after: Point, shorterMm: number): WallFaceCorner {
   const straightness = dot(before, after);
   const spread = Math.max(LEAST_MITRE_SPREAD, 1 + straightness);
   const isInside = cross(before, after) < 0;
@@ -46,7 +46,7 @@ function cornerBetween(before: Point, after: Point, shorterMm: number): FacadeCo
   };
 }
 
-function facadesOfRing(site: SceneContext, ring: Ring, finish: Finish): Facade[] {
+function wallFacesOfRing(context: SceneContext, ring: Ring, finish: Finish): WallFace[] {
   const count = ring.length;
   const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
   const lengthsMm = ring.map((from, i) => distance(from, ring[(i + 1) % count]));
@@ -64,32 +64,32 @@ function facadesOfRing(site: SceneContext, ring: Ring, finish: Finish): Facade[]
       lengthMm: lengthsMm[i],
       start: corners[i],
       end: corners[(i + 1) % count],
-      holes: holesIn(site, { from, to }),
+      holes: holesIn(context, { from, to }),
       finish,
     };
   });
 }
 
-export function facadesOf(site: SceneContext): Facade[] {
-  const { outsides, spaces } = site.layout;
+export function wallFacesOf(context: SceneContext): WallFace[] {
+  const { outsides, spaces } = context.layout;
   return [
-    ...outsides.flatMap((ring) => facadesOfRing(site, ring, OUTDOORS)),
+    ...outsides.flatMap((ring) => wallFacesOfRing(context, ring, OUTDOORS)),
     ...spaces.flatMap((space) => {
-      const finish = site.finishOf(space);
-      return ringsOf(space).flatMap((ring) => facadesOfRing(site, ring, finish));
+      const finish = context.finishOf(space);
+      return ringsOf(space).flatMap((ring) => wallFacesOfRing(context, ring, finish));
     }),
   ];
 }
 
-/** The point so far along a facade and so far off it. */
-export const offFacade = ({ from, along }: Facade, alongMm: number, offMm: number): Point => ({
+/** The point so far along a face and so far off it. */
+export const offWallFace = ({ from, along }: WallFace, alongMm: number, offMm: number): Point => ({
   x: from.x + along.x * alongMm + along.y * offMm,
   y: from.y + along.y * alongMm - along.x * offMm,
 });
 
-/** The same, but at either end on the mitre, so that strips along neighbouring facades meet. */
-export function mitredOff(facade: Facade, alongMm: number, offMm: number): Point {
-  if (alongMm <= 0) return advance(facade.from, facade.start.mitre, offMm);
-  if (alongMm >= facade.lengthMm) return advance(facade.to, facade.end.mitre, offMm);
-  return offFacade(facade, alongMm, offMm);
+/** The same, but at either end on the mitre, so that strips along neighbouring faces meet. */
+export function mitredOff(face: WallFace, alongMm: number, offMm: number): Point {
+  if (alongMm <= 0) return advance(face.from, face.start.mitre, offMm);
+  if (alongMm >= face.lengthMm) return advance(face.to, face.end.mitre, offMm);
+  return offWallFace(face, alongMm, offMm);
 }
