@@ -207,7 +207,7 @@ describe('random edits', () => {
           const steps = driver.state.past.length;
           edits += steps;
           for (let i = 0; i < steps; i++) driver.editor.undo();
-          expect(JSON.stringify(driver.state.design)).toBe(pristine);
+          expect(driver.state.design).toEqual(JSON.parse(pristine));
           for (let i = 0; i < steps; i++) driver.editor.redo();
           expect(driver.state.design.floors).toBe(end.floors);
         },
