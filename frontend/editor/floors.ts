@@ -10,7 +10,7 @@ export function switchFloor(editor: Editor, floorId: string): void {
 /** Adds an empty floor on top and shows it, ready to draw on. */
 export function addFloor(editor: Editor): Refusal | undefined {
   const { design } = editor.getState();
-  const floor = nextFloor(design);
+  const floor = nextFloor(design, 'top', 'none');
   const refusal = editor.editDesign({ ...design, floors: [...design.floors, floor] }, { tool: 'wall' });
   if (!refusal) switchFloor(editor, floor.id);
   return refusal;

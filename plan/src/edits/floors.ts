@@ -1,16 +1,36 @@
+import { settled } from '../layout';
 import { type Design, emptyFloor, type Floor, type Outcome, refuse } from '../model';
+import { floorsByLevel } from '../storeys';
+import { outsideWallsOf } from './outsideWalls';
 
 type Floors = Pick<Design, 'floors'>;
 
-/** Floors are kept from the lowest up. */
-export const floorBelow = ({ floors }: Floors, floorId: string): Floor | undefined =>
-  floors[floors.findIndex(({ id }) => id === floorId) - 1];
+export function floorBelow(design: Floors, floorId: string): Floor | undefined {
+  const stack = floorsByLevel(design);
+  return stack[stack.findIndex(({ id }) => id === floorId) - 1];
+}
 
-/** An empty floor to go on top, under a name that is not taken. */
-export function nextFloor({ floors }: Floors): Floor {
-  let number = floors.length + 1;
-  while (floors.some(({ name }) => name === `Floor ${number}`)) number++;
-  return emptyFloor(`Floor ${number}`, Math.max(...floors.map(({ level }) => level)) + 1);
+export type FloorPlace = 'top' | 'basement';
+export type WallsToCopy = 'outside' | 'all' | 'none';
+
+/** The floor that a new one would stand on, or lie under. */
+export const floorNextTo = (design: Floors, place: FloorPlace): Floor =>
+  floorsByLevel(design)[place === 'top' ? design.floors.length - 1 : 0];
+
+function freeName({ floors }: Floors, place: FloorPlace): string {
+  const nameWith = (number: number): string =>
+    place === 'top' ? `Floor ${number}` : number === 1 ? 'Basement' : `Basement ${number}`;
+  let number = place === 'top' ? floors.filter(({ level }) => level >= floors[0].level).length + 1 : 1;
+  while (floors.some(({ name }) => name === nameWith(number))) number++;
+  return nameWith(number);
+}
+
+/** A floor to add to the end of the design's. Copied walls keep their ids, by which their measurements know them. */
+export function nextFloor(design: Floors, place: FloorPlace, copied: WallsToCopy): Floor {
+  const source = floorNextTo(design, place);
+  const floor = emptyFloor(freeName(design, place), source.level + (place === 'top' ? 1 : -1));
+  if (copied === 'none') return floor;
+  return settled({ ...floor, walls: copied === 'all' ? source.walls : outsideWallsOf(source) });
 }
 
 export function renameFloor(design: Design, floorId: string, name: string): Design {
@@ -18,6 +38,7 @@ export function renameFloor(design: Design, floorId: string, name: string): Desi
   return { ...design, floors: design.floors.map((floor) => (floor.id === floorId ? { ...floor, name } : floor)) };
 }
 
+/** Its stairs go with it. One that led up to it stays, and leads to whatever is now above. */
 export function removeFloor(design: Design, floorId: string): Outcome<Design> {
   const floors = design.floors.filter(({ id }) => id !== floorId);
   if (floors.length === 0) return refuse('A design needs at least one floor.');

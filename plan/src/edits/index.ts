@@ -1,3 +1,4 @@
+export * from './ceilings';
 export * from './closing';
 export * from './floors';
 export * from './headings';
@@ -7,5 +8,6 @@ export * from './openings';
 export * from './parts';
 export * from './retracing';
 export * from './roomBySize';
+export * from './stairs';
 export * from './typedWalls';
 export * from './walls';

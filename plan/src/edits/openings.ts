@@ -3,6 +3,7 @@ import { facesOfWall, facesOnSide, type Layout, layoutOf } from '../layout';
 import {
   DEFAULT_OPENING_SIZES,
   type Design,
+  type DoorKind,
   type Floor,
   isRefusal,
   newId,
@@ -17,6 +18,7 @@ import {
   type Units,
 } from '../model';
 import { openingRefusal } from '../reshape';
+import { ceilingOverOpening, storeyAlone } from '../storeys';
 import { formatLength } from '../units';
 import { withoutPart, withPart } from './parts';
 
@@ -31,10 +33,27 @@ const NO_WALL = refuse('That wall is no longer there.');
 
 const headMm = (opening: Opening): number => opening.sillMm + opening.heightMm;
 
-function ceilingRefusal(opening: Opening, { ceilingHeightMm, units }: OpeningContext): Refusal | undefined {
-  if (headMm(opening) <= ceilingHeightMm) return undefined;
-  const [top, ceiling] = [headMm(opening), ceilingHeightMm].map((mm) => formatLength(mm, units));
-  return refuse(`The top of this ${opening.type} would be at ${top}, above the ceiling at ${ceiling}.`);
+function ceilingOver(floor: Floor, opening: Opening, { ceilingHeightMm }: OpeningContext): number {
+  const storey = storeyAlone(floor, ceilingHeightMm);
+  const frame = storey.layout.frames.get(opening.wallId);
+  return frame ? ceilingOverOpening(storey, { frame, opening }) : storey.ceilingMm;
+}
+
+/** An opening that reached above the ceiling already is refused only if it would reach further. */
+function ceilingRefusal(
+  floor: Floor,
+  opening: Opening,
+  was: Opening | undefined,
+  setting: OpeningContext,
+): Refusal | undefined {
+  const ceilingMm = ceilingOver(floor, opening, setting);
+  const allowedMm = was ? Math.max(0, headMm(was) - ceilingOver(floor, was, setting)) : 0;
+  if (headMm(opening) - ceilingMm <= allowedMm) return undefined;
+  const [top, ceiling] = [headMm(opening), ceilingMm].map((mm) => formatLength(mm, setting.units));
+  const isSloped = ceilingMm < ceilingOver({ ...floor, slopes: [] }, opening, setting);
+  return refuse(
+    `The top of this ${opening.type} would be at ${top}, above the ${isSloped ? 'sloped ' : ''}ceiling at ${ceiling}.`,
+  );
 }
 
 /**
@@ -47,9 +66,7 @@ export function putOpening(floor: Floor, opening: Opening, setting: OpeningConte
   const fault = openingRefusal(floor, opening, setting.units);
   const isOldFault =
     isInPlace && fault?.refused === openingRefusal(floor, { ...was, type: opening.type }, setting.units)?.refused;
-  const refusal =
-    (isOldFault ? undefined : fault) ??
-    (!was || headMm(opening) > headMm(was) ? ceilingRefusal(opening, setting) : undefined);
+  const refusal = (isOldFault ? undefined : fault) ?? ceilingRefusal(floor, opening, was, setting);
   return refusal ?? { ...floor, openings: withPart(floor.openings, opening) };
 }
 
@@ -102,9 +119,11 @@ export function slidToFit(floor: Floor, opening: Opening, units: Units, reachMm 
 
 export type OpeningHeights = Pick<Opening, 'heightMm' | 'sillMm'>;
 
-function usualHeights(type: OpeningType, ceilingHeightMm: number): OpeningHeights {
+/** A low ceiling cuts them short, unless too little would be left. */
+function usualHeights(type: OpeningType, ceilingMm: number): OpeningHeights {
   const { heightMm, sillMm } = DEFAULT_OPENING_SIZES[type];
-  return { sillMm, heightMm: Math.min(heightMm, ceilingHeightMm - sillMm) };
+  const leastMm = type === 'window' ? NARROWEST_NEW_MM : LOWEST_DOOR_MM;
+  return { sillMm, heightMm: ceilingMm - sillMm < leastMm ? heightMm : Math.min(heightMm, ceilingMm - sillMm) };
 }
 
 export interface OpeningPlace {
@@ -147,19 +166,13 @@ export function newOpening(
   const layout = layoutOf(floor);
   const frame = layout.frames.get(wallId);
   if (!frame) return NO_WALL;
-  const spot = {
-    id: newId(),
-    wallId,
-    type,
-    offsetMm: middleMm,
-    widthMm: 0,
-    ...usualHeights(type, setting.ceilingHeightMm),
-  };
+  const { widthMm: usualMm } = DEFAULT_OPENING_SIZES[type];
+  const centred = { id: newId(), wallId, type, offsetMm: middleMm - usualMm / 2, ...DEFAULT_OPENING_SIZES[type] };
+  const spot = { ...centred, ...usualHeights(type, ceilingOver(floor, centred, setting)) };
   const [startMm, endMm] = cornersBeside(layout, spot, swing);
   const hinge = middleMm - startMm <= endMm - middleMm ? 'start' : 'end';
   const sized = (widthMm: number, atMm = middleMm): Outcome<Opening> =>
     slidToFit(floor, { ...spot, widthMm, offsetMm: atMm - widthMm / 2, hinge, swing }, setting.units, widthMm / 2);
-  const usualMm = DEFAULT_OPENING_SIZES[type].widthMm;
   const usual = sized(usualMm);
   if (!isRefusal(usual)) return usual;
   const atTap = sized(NARROWEST_NEW_MM);
@@ -195,19 +208,17 @@ export function setOpeningType(
   former?: OpeningHeights,
 ): Outcome<Floor> {
   if ((type === 'window') === (opening.type === 'window')) return putOpening(floor, { ...opening, type }, setting);
-  const usual = usualHeights(type, setting.ceilingHeightMm);
+  const usual = usualHeights(type, ceilingOver(floor, opening, setting));
   const heights = headMm(opening) < LOWEST_DOOR_MM ? usual : { ...usual, heightMm: headMm(opening) - usual.sillMm };
   return putOpening(floor, { ...opening, type, ...(former ?? heights) }, setting);
 }
 
-/** Refuses a ceiling that would cut through an opening. One that was too tall already does not stand in the way. */
-export function setCeilingHeight(design: Design, ceilingHeightMm: number, units: Units): Outcome<Design> {
-  const tall = design.floors
-    .flatMap((floor) => floor.openings)
-    .find((opening) => headMm(opening) > ceilingHeightMm && headMm(opening) <= design.ceilingHeightMm);
-  return tall
-    ? refuse(
-        `A ${tall.type} reaches ${formatLength(headMm(tall), units)}, above that ceiling. Lower the ${tall.type} first.`,
-      )
-    : { ...design, ceilingHeightMm };
+const USUAL_DOOR_WIDTHS_MM: Partial<Record<DoorKind, number>> = { double: 1_400, garage: 2_400 };
+
+/** A door that still has the width that it was put in with takes the usual one of its kind, if that fits. */
+export function setDoorKind(floor: Floor, door: Opening, doorKind: DoorKind, setting: OpeningContext): Outcome<Floor> {
+  const changed = { ...door, doorKind };
+  const widthMm = door.widthMm === DEFAULT_OPENING_SIZES.door.widthMm && USUAL_DOOR_WIDTHS_MM[doorKind];
+  const wider = widthMm && setOpeningWidth(floor, changed, widthMm, door.swing ?? 'right', setting);
+  return wider && !isRefusal(wider) ? wider : putOpening(floor, changed, setting);
 }

@@ -1,3 +1,5 @@
 export * from './clashes';
 export * from './flush';
 export * from './gaps';
+export * from './stairFaults';
+export * from './stairPlacing';

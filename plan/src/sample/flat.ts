@@ -1,60 +1,6 @@
-import { CATALOGUE } from '../catalogue';
 import { settled } from '../layout';
-import {
-  DEFAULT_OPENING_SIZES,
-  emptyFloor,
-  type Floor,
-  newId,
-  type Opening,
-  type OpeningType,
-  type PlacedItem,
-  type Room,
-  type Wall,
-} from '../model';
-
-/** The way that an item's front faces on the plan, as its rotation. */
-const FACING = { down: 0, left: 90, up: 180, right: 270 } as const;
-
-const USUAL_SIZES = Object.fromEntries(CATALOGUE.map(({ id, defaults }) => [id, defaults]));
-
-const outer = (x1: number, y1: number, x2: number, y2: number): Wall => ({
-  ...{ id: newId(), x1, y1, x2, y2 },
-  thicknessMm: 250,
-  body: 'left',
-});
-
-const inner = (x1: number, y1: number, x2: number, y2: number): Wall => ({
-  ...outer(x1, y1, x2, y2),
-  thicknessMm: 100,
-  body: 'centre',
-});
-
-const opening = (type: OpeningType, wall: Wall, offsetMm: number, rest?: Partial<Opening>): Opening => ({
-  id: newId(),
-  wallId: wall.id,
-  type,
-  offsetMm,
-  ...DEFAULT_OPENING_SIZES[type],
-  ...rest,
-});
-
-const room = (name: string, x: number, y: number): Room => ({
-  id: newId(),
-  name,
-  wallIds: [],
-  areaMm2: 0,
-  anchor: { x, y },
-});
-
-const item = (catalogId: string, x: number, y: number, rotationDeg = 0, rest?: Partial<PlacedItem>): PlacedItem => ({
-  id: newId(),
-  catalogId,
-  x,
-  y,
-  rotationDeg,
-  ...USUAL_SIZES[catalogId],
-  ...rest,
-});
+import { emptyFloor, type Floor, type PlacedItem } from '../model';
+import { FACING, inner, item, opening, outer, room } from './parts';
 
 function furniture(): PlacedItem[] {
   const livingRoom = [

@@ -1,1 +1,2 @@
 export * from './flat';
+export * from './house';

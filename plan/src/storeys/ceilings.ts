@@ -1,5 +1,6 @@
 import { advance, dot, edgesOf, faceLineMm, minus, pointOnWall, type Ring, type Stretch, times } from '../geometry';
 import {
+  type Cut,
   facesOnSide,
   intersect,
   JOIN_MM,
@@ -11,7 +12,7 @@ import {
   spaceAt,
   subtract,
 } from '../layout';
-import type { Point, Slope } from '../model';
+import { type Point, SIDES, type Slope } from '../model';
 import { type Axis, extentAlong, stretchesClearOf, stripBeside } from './spans';
 import type { CeilingPatch, CeilingPlane, Storey } from './types';
 
@@ -47,11 +48,16 @@ function slopeIn(storey: Storey, space: Space, { wallId, side, lowMm, reachMm }:
   return [{ plane, axis, stretches, strips: stretches.map((each) => stripBeside(axis, each, -JOIN_MM, reachMm)) }];
 }
 
+/** The rooms on a slope's side of its wall. */
+export const spacesUnder = ({ layout }: Storey, { wallId, side }: Pick<Slope, 'wallId' | 'side'>): Space[] => [
+  ...new Set(facesOnSide(layout, wallId, side).flatMap(({ space }) => space ?? [])),
+];
+
 const slopesBySpace = memoize((storey: Storey): ReadonlyMap<Space, readonly RoomSlope[]> => {
   const bySpace = new Map<Space, RoomSlope[]>();
   for (const slope of storey.floor.slopes ?? []) {
-    for (const space of new Set(facesOnSide(storey.layout, slope.wallId, slope.side).map((face) => face.space))) {
-      if (space) bySpace.set(space, [...(bySpace.get(space) ?? []), ...slopeIn(storey, space, slope)]);
+    for (const space of spacesUnder(storey, slope)) {
+      bySpace.set(space, [...(bySpace.get(space) ?? []), ...slopeIn(storey, space, slope)]);
     }
   }
   return bySpace;
@@ -73,6 +79,17 @@ export function ceilingHeightAt(storey: Storey, point: Point, space = spaceAt(st
     if (covers(slope, point)) heightMm = Math.min(heightMm, planeHeightAt(slope.plane, point));
   }
   return heightMm;
+}
+
+/** The lowest ceiling at an opening's jambs, on either side of its wall. */
+export function ceilingOverOpening(storey: Storey, { frame, opening }: Pick<Cut, 'frame' | 'opening'>): number {
+  const { offsetMm, widthMm } = opening;
+  const heightsMm = SIDES.flatMap((side) => {
+    const space = spaceAt(storey.layout, pointOnWall(frame, offsetMm + widthMm / 2, faceLineMm(frame, side, JOIN_MM)));
+    const jambs = [offsetMm, offsetMm + widthMm].map((mm) => pointOnWall(frame, mm, faceLineMm(frame, side)));
+    return space ? jambs.map((jamb) => ceilingHeightAt(storey, jamb, space)) : [];
+  });
+  return Math.round(Math.min(storey.ceilingMm, ...heightsMm));
 }
 
 /** The part of a convex ring where a linear function is negative. */

@@ -1,5 +1,7 @@
 export * from './ceilings';
 export * from './finishes';
+export * from './headroom';
 export * from './stack';
 export * from './staircase';
 export * from './types';
+export { STAIR_HEADROOM_MM, wallsInTheWayOf } from './wells';

@@ -1,5 +1,5 @@
 import { type Layout, layoutOf } from '../layout';
-import { DEFAULT_SLAB_MM, type Floor, MAX_FLOORS } from '../model';
+import { DEFAULT_CEILING_HEIGHT_MM, DEFAULT_SLAB_MM, type Floor, MAX_FLOORS } from '../model';
 import { staircaseOf } from './staircase';
 import type { Building, Storey, Well } from './types';
 import { wellsOver } from './wells';
@@ -64,9 +64,17 @@ export function storeysOf(building: Building): Storey[] {
   return storeys;
 }
 
-/** One floor's storey. The floor may be a newer version of one in the building, as during a drag. */
-export function storeyOf(building: Building, floor: Floor): Storey {
+/** A floor's storey and the one above it. The floor may be a newer version of one in the building, as during a drag. */
+export function storeysFrom(building: Building, floor: Floor): [storey: Storey, above: Storey | undefined] {
   const floors = building.floors.map((each) => (each.id === floor.id ? floor : each));
   if (!floors.includes(floor)) floors.push(floor);
-  return storeysOf({ floors, ceilingHeightMm: building.ceilingHeightMm }).find((each) => each.floor === floor)!;
+  const storeys = storeysOf({ floors, ceilingHeightMm: building.ceilingHeightMm });
+  const place = storeys.findIndex((each) => each.floor === floor);
+  return [storeys[place], storeys.at(place + 1)];
 }
+
+export const storeyOf = (building: Building, floor: Floor): Storey => storeysFrom(building, floor)[0];
+
+/** A floor as if it had none above or below it, which is enough for its ceilings. */
+export const storeyAlone = (floor: Floor, ceilingHeightMm = DEFAULT_CEILING_HEIGHT_MM): Storey =>
+  storeysOf({ floors: [floor], ceilingHeightMm })[0];

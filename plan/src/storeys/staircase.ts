@@ -121,6 +121,12 @@ export function staircaseOf(stair: Stair, climbMm: number): Staircase {
   return staircase;
 }
 
+/** The clockwise rectangles that a stair covers, which don't depend on how high it climbs. */
+export const footprintOf = (stair: Stair): readonly Ring[] => staircaseOf(stair, 0).pieceOutlines;
+
+export const middleOfTread = ({ front, back }: Tread): Point =>
+  midpoint(midpoint(front.from, front.to), midpoint(back.from, back.to));
+
 export const treadAt = ({ treads }: Pick<Staircase, 'treads'>, point: Point): Tread | undefined =>
   treads.find(({ outline }) => ringContains(outline, point));
 

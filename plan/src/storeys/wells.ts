@@ -1,13 +1,22 @@
-import { advance, directionTo, distance, edgesOf, midpoint, type Ring, type Segment } from '../geometry';
-import { cutsOf, grow, type Layout, ROUNDING_MM, solidsWithout, spaceAt } from '../layout';
+import { advance, directionTo, distance, edgesOf, type Ring, type Segment } from '../geometry';
+import { cutsOf, grow, type Layout, memoize, ROUNDING_MM, solidsWithout, spaceAt } from '../layout';
 import { fullHeightOf } from './ceilings';
 import { stretchesClearOf, stripBeside } from './spans';
+import { middleOfTread } from './staircase';
 import type { Storey, Tread, Well } from './types';
 
 export const STAIR_HEADROOM_MM = 2_000;
 /** A wall this near to the edge of a well guards it. */
 const GUARDED_MM = 100;
 const SHORTEST_RAIL_MM = 60;
+
+/** The masonry less its doors and doorways. */
+export const wallsInTheWayOf = memoize((layout: Layout) =>
+  solidsWithout(
+    layout,
+    cutsOf(layout).filter(({ opening }) => opening.type !== 'window'),
+  ),
+);
 
 function railsAlong({ from, to }: Segment, guards: readonly Ring[]): Segment[] {
   const axis = { from, along: directionTo(from, to) };
@@ -21,12 +30,9 @@ function railsAlong({ from, to }: Segment, guards: readonly Ring[]): Segment[] {
 /** The wells that the staircases of one storey cut in the floor above it. */
 export function wellsOver(below: Storey, above: Layout): Well[] {
   if (below.staircases.length === 0) return [];
-  const passages = cutsOf(above).filter(({ opening }) => opening.type !== 'window');
-  const walls = solidsWithout(above, passages);
-  const isTooLow = ({ front, back, heightMm }: Tread): boolean => {
-    const space = spaceAt(below.layout, midpoint(midpoint(front.from, front.to), midpoint(back.from, back.to)));
-    return fullHeightOf(below, space) - heightMm < STAIR_HEADROOM_MM;
-  };
+  const walls = wallsInTheWayOf(above);
+  const isTooLow = (tread: Tread): boolean =>
+    fullHeightOf(below, spaceAt(below.layout, middleOfTread(tread))) - tread.heightMm < STAIR_HEADROOM_MM;
   return below.staircases.map((staircase) => {
     const treads = staircase.treads.slice(staircase.treads.findIndex(isTooLow));
     const outline = joined(treads);
