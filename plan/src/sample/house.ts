@@ -71,9 +71,9 @@ function groundFloor(): Floor {
       ...[bayRight, bayLeft].map((wall) => opening('window', wall, 130, { ...TALL_WINDOW, widthMm: 600 })),
       opening('window', bay, 100, { ...TALL_WINDOW, widthMm: 1000 }),
       opening('window', back, 1000, HIGH_WINDOW),
-      opening('door', back, 3200, { widthMm: 1800, heightMm: 2200, doorKind: 'sliding', swing: 'right' }),
+      opening('door', back, 3200, { widthMm: 1800, heightMm: 2200, swing: 'left' }),
       opening('window', right, 1400),
-      opening('doorway', hallEnd, 1000, { widthMm: 850 }),
+      opening('door', hallEnd, 1050, { doorKind: 'sliding', hinge: 'start', swing: 'right' }),
       opening('door', spine, 4650, { hinge: 'end', swing: 'left' }),
       opening('door', middle, 900, { widthMm: 1400, swing: 'left' }),
     ],
@@ -82,7 +82,7 @@ function groundFloor(): Floor {
       { ...room('Living room', 3900, 5000), wallColour: 'sage' },
       { ...room('Hall', 1400, 7600), floorFinish: 'tiles' },
     ],
-    items: [...kitchen, ...livingRoom, item('drawers', 480, 3175)],
+    items: [...kitchen, ...livingRoom, item('drawers', 480, 3240)],
     stairs: [stair({ kind: 'flight', runMm: 3250, steps: 14 })],
   });
 }

@@ -93,7 +93,7 @@ export function ceilingOverOpening(storey: Storey, { frame, opening }: Pick<Cut,
 }
 
 /** The part of a convex ring where a linear function is negative. */
-function partWhereNegative(ring: Ring, valueAt: (point: Point) => number): Ring {
+export function partWhereNegative(ring: Ring, valueAt: (point: Point) => number): Ring {
   return edgesOf(ring).flatMap(({ from, to }) => {
     const [a, b] = [valueAt(from), valueAt(to)];
     return [...(a < 0 ? [from] : []), ...(a < 0 !== b < 0 ? [advance(from, minus(to, from), a / (a - b))] : [])];
