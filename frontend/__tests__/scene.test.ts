@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { directionAt, doorSwing, frameOf, pointOnWall, ringContains, signedAreaMm2 } from '@planner/plan/geometry';
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
 import { sampleFloor } from '@planner/plan/sample';
-import { indexEdges, obstaclesOf, pointAlongRay, stepWalker } from '@planner/plan/walking';
+import { indexEdges, pointAlongRay } from '@planner/plan/walking';
+import { homeOf, walk } from '../../plan/tests/walks';
 import { buildHomeScene, SHELL } from '@/scene/homeScene';
 import { bandsOf } from '@/scene/triangulate';
 import { floorOf, gridOfRooms, loop, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
@@ -146,8 +147,8 @@ test('a door and a window in a diagonal wall are cut clean through at true size,
     expect([-1, 1, widthMm - 1, widthMm + 1].map((mm) => isOpen(mm, 500))).toEqual([false, true, true, false]);
     expect([1, heightMm - 1, heightMm + 1].map((mm) => isOpen(400, mm))).toEqual([true, true, false]);
   }
-  const obstacles = obstaclesOf(deriveLayout(floor));
-  const isStopped = (alongMm) => stepWalker(obstacles, pointOnWall(frame, alongMm, -500), frame.left, 1).touching;
+  const obstacles = homeOf(floor);
+  const isStopped = (alongMm) => walk(obstacles, pointOnWall(frame, alongMm, -500), frame.left, 1).touching;
   expect([isStopped(1950), isStopped(3600)]).toEqual([false, true]);
 });
 
@@ -181,7 +182,7 @@ test('a wide doorway has no leaf, keeps two rooms, and can be walked through', (
   ]);
   const layout = deriveLayout(floor);
   expect(layout.spaces.map(({ areaMm2 }) => areaMm2)).toEqual([11_850_000, 11_850_000]);
-  expect(stepWalker(obstaclesOf(layout), { x: 3000, y: 600 }, { x: 1, y: 0 }, 2).x).toBeCloseTo(5800);
+  expect(walk(homeOf(layout.floor), { x: 3000, y: 600 }, { x: 1, y: 0 }, 2).x).toBeCloseTo(5800);
 });
 
 test.each(['door', 'doorway', 'window'])('trim does not narrow a %s', (type) => {

@@ -37,7 +37,7 @@ export interface SessionStart {
 }
 
 /** Stands in until Walk first places the walker. */
-const NOWHERE: walking.Pose = { x: 0, y: 0, headingDeg: 0 };
+const NOWHERE: walking.Pose = { x: 0, y: 0, floorId: '', footMm: 0, headingDeg: 0 };
 const TRANSITION_S = 0.6;
 const READINGS_EVERY_S = 0.2;
 const LIVE_PRECISION_MM = 10;
@@ -158,7 +158,7 @@ export class ViewerSession {
   goTo({ x, y }: Point): void {
     const { headingDeg } = this.view();
     this.setMode('walk');
-    this.walker.landAt(walking.landingPose(this.world.obstacles(), { x, y, headingDeg }));
+    this.walker.landAt(walking.landingPose(this.world.obstacles().onFloor(this.pose.floorId), { x, y }, headingDeg));
     this.hasWalked = true;
     this.publishReadings(this.transition !== undefined);
     this.loop.wake();
@@ -170,7 +170,7 @@ export class ViewerSession {
     const hit = look(towards);
     if (!hit) return;
     const { x, y } = walking.pointAlongRay(eye, towards, hit.distanceMm);
-    this.goTo(walking.pointAlongRay({ x, y, heightMm: 0 }, hit.normal, walking.WALKER_RADIUS_MM));
+    this.goTo(walking.pointAlongRay({ x, y, heightMm: 0 }, hit.normal, walking.ON_FOOT.widthMm / 2));
   }
 
   setTaping(isOn: boolean): void {
@@ -187,7 +187,11 @@ export class ViewerSession {
 
   /** Puts the walker on free floor: where it was, or at the best start if it has been nowhere yet. */
   private placeWalker(): void {
-    this.walker.pose = walking.resumePose(this.world.obstacles(), this.pose === NOWHERE ? undefined : this.pose);
+    const home = this.world.obstacles();
+    this.walker.pose =
+      this.pose === NOWHERE
+        ? walking.startPose(home.onFloor(this.world.layout.floor.id))
+        : walking.resumePose(home, walking.rememberedPose(home, this.pose));
   }
 
   private aimAt(screenPt: Point): walking.Aim {
@@ -212,7 +216,7 @@ export class ViewerSession {
     const view =
       this.mode === 'orbit'
         ? orbitView(this.orbit, this.world)
-        : { ...pose, heightMm: walking.EYE_HEIGHT_MM, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
+        : { ...pose, heightMm: walking.ON_FOOT.eyeMm, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
     if (!this.transition) return view;
     const { from, share } = this.transition;
     return viewBetween(from, view, share * share * (3 - 2 * share));

@@ -1,6 +1,6 @@
 import { advance, clamp, directionAt, leftOf, magnitude, plus, times } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { type Obstacles, type Pose, stepWalker, WALK_SPEED_MM_PER_S } from '@planner/plan/walking';
+import { type HomeObstacles, type Pose, stepWalker, WALK_SPEED_MM_PER_S } from '@planner/plan/walking';
 
 /** What the keyboard holds down, each from -1 to 1. */
 export interface Keys extends Point {
@@ -60,7 +60,7 @@ export class WalkController {
     this.pendingStepMm = this.pendingTurnDeg = this.pendingPitchDeg = 0;
   }
 
-  advance(obstacles: Obstacles, seconds: number): void {
+  advance(obstacles: HomeObstacles, seconds: number): void {
     if (seconds <= 0) return;
     const paid = (pendingDeg: number): number =>
       Math.abs(pendingDeg) < SETTLED_DEG ? pendingDeg : pendingDeg * (1 - Math.exp(-seconds / LOOK_LAG_S));
@@ -77,8 +77,8 @@ export class WalkController {
     const forwards = directionAt(this.pose.headingDeg + turnedDeg / 2);
     const stick = advance(times(forwards, steppedMm / fullStrideMm - held.y), leftOf(forwards), -held.x);
 
-    const { x, y, touching } = stepWalker(obstacles, this.pose, stick, seconds);
-    this.pose = { x, y, headingDeg: this.pose.headingDeg + turnedDeg };
+    const { touching, ...position } = stepWalker(obstacles, this.pose, stick, seconds);
+    this.pose = { ...position, headingDeg: this.pose.headingDeg + turnedDeg };
     if (touching && !this.isTouching) this.onBump();
     if (magnitude(stick) > 0) this.isTouching = touching;
   }

@@ -1,6 +1,7 @@
 import type { Box } from '@planner/plan/geometry';
 import type { Layout } from '@planner/plan/layout';
-import { extentOf, type TapeTargets, tapeTargetsOf, type Obstacles, obstaclesOf } from '@planner/plan/walking';
+import { storeysOf } from '@planner/plan/storeys';
+import { extentOf, type TapeTargets, tapeTargetsOf, type HomeObstacles, homeObstaclesOf } from '@planner/plan/walking';
 import { buildHomeScene, type HomeScene } from '@/scene/homeScene';
 import type { OrbitTarget } from './orbit';
 import type { ScreenSize } from './camera';
@@ -11,12 +12,12 @@ export interface World extends OrbitTarget {
   readonly extent: Box;
   readonly home: HomeScene;
   /** Orbit needs neither of these, so each is worked out when it is first asked for. */
-  readonly obstacles: () => Obstacles;
+  readonly obstacles: () => HomeObstacles;
   readonly marks: () => TapeTargets;
 }
 
 export function worldOf(layout: Layout, ceilingHeightMm: number, viewport: ScreenSize): World {
-  let obstacles: Obstacles | undefined;
+  let obstacles: HomeObstacles | undefined;
   let marks: TapeTargets | undefined;
   return {
     layout,
@@ -24,7 +25,7 @@ export function worldOf(layout: Layout, ceilingHeightMm: number, viewport: Scree
     viewport,
     extent: extentOf(layout),
     home: buildHomeScene(layout, ceilingHeightMm),
-    obstacles: () => (obstacles ??= obstaclesOf(layout)),
+    obstacles: () => (obstacles ??= homeObstaclesOf(storeysOf({ floors: [layout.floor], ceilingHeightMm }))),
     marks: () => (marks ??= tapeTargetsOf(layout, ceilingHeightMm)),
   };
 }

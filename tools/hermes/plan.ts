@@ -5,7 +5,8 @@ import { moveWall, resizeWall, setThickness } from '@planner/plan/reshape';
 import { sampleFloor } from '@planner/plan/sample';
 import { parseDesign } from '@planner/plan/schema';
 import { formatArea, formatLength, parseLength } from '@planner/plan/units';
-import { extentOf, obstaclesOf, startPose, stepWalker } from '@planner/plan/walking';
+import { extentOf, type Position, startPose } from '@planner/plan/walking';
+import { homeOf, lowestFloorOf, walk } from '../../plan/tests/walks';
 import { floorOf, gridOfRooms, LIVING_ROOM, loop, turnedBy, wallBetween } from '../../plan/tests/floors';
 import { say } from './say';
 
@@ -49,15 +50,14 @@ for (const [name, drawn] of Object.entries(FLOORS)) {
   );
   say(`${name} drawing`, [pictureOf(floor).length, words]);
 
-  const obstacles = obstaclesOf(layout);
-  let { x, y } = startPose(obstacles);
+  const home = homeOf(floor);
+  let at: Position = startPose(lowestFloorOf(home));
   for (const stick of [
     { x: 1, y: 0.3 },
     { x: -0.4, y: 1 },
     { x: -1, y: -0.6 },
   ]) {
-    for (let frameCount = 0; frameCount < 180; frameCount++)
-      ({ x, y } = stepWalker(obstacles, { x, y }, stick, 1 / 60));
-    say(`${name} walk`, [x, y]);
+    at = walk(home, at, stick, 3);
+    say(`${name} walk`, [at.x, at.y]);
   }
 }

@@ -1,25 +1,30 @@
-import { deriveLayout } from '@planner/plan/layout';
-import type { Floor } from '@planner/plan/model';
-import { nearestFreePoint, obstaclesOf, stepWalker } from '@planner/plan/walking';
+import {
+  homeObstaclesOf,
+  nearestFreePoint,
+  type Position,
+  positionOn,
+  stepWalker,
+  WALKERS,
+} from '@planner/plan/walking';
+import { type HomeQuestion, type Pair, pointOf, storeysIn } from './question';
 
-interface Question {
-  floor: Floor;
-  from: [x: number, y: number];
-  moves: { stick: [dx: number, dy: number]; seconds: number; fps: number }[];
+interface WalkQuestion extends HomeQuestion {
+  level?: number;
+  walker?: keyof typeof WALKERS;
+  from: Pair;
+  moves: { stick: Pair; seconds: number; fps: number }[];
 }
 
-export function walk({ floor, from, moves }: Question): object {
-  const obstacles = obstaclesOf(deriveLayout(floor));
-  let position = nearestFreePoint(obstacles, { x: from[0], y: from[1] });
-  for (const { stick, seconds, fps } of moves) {
+export function walk(question: WalkQuestion): object {
+  const storeys = storeysIn(question);
+  const home = homeObstaclesOf(storeys, WALKERS[question.walker ?? 'foot']);
+  const start = storeys.find(({ floor }) => floor.level === question.level) ?? storeys[0];
+  let at: Position = positionOn(start, nearestFreePoint(home.onFloor(start.floor.id), pointOf(question.from)));
+  for (const { stick, seconds, fps } of question.moves) {
     for (let frame = 0; frame < seconds * fps; frame++) {
-      position = stepWalker(
-        obstacles,
-        position,
-        { x: stick[0], y: stick[1] },
-        Math.min(1 / fps, seconds - frame / fps),
-      );
+      at = stepWalker(home, at, pointOf(stick), Math.min(1 / fps, seconds - frame / fps));
     }
   }
-  return { x: position.x, y: position.y };
+  const { level } = home.onFloor(at.floorId).storey.floor;
+  return { x: at.x, y: at.y, level, eyeMm: at.footMm + home.walker.eyeMm };
 }

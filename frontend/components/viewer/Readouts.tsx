@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Layout } from '@planner/plan/layout';
 import type { Units } from '@planner/plan/model';
-import { EYE_HEIGHT_MM } from '@planner/plan/walking';
+import { ON_FOOT } from '@planner/plan/walking';
 import { Pill, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -51,7 +51,7 @@ export function Distances({ session, units }: Omit<ReadoutProps, 'layout'>): Rea
     <View style={[styles.card, { backgroundColor: usePalette().smoke }]}>
       <Distance name="Ahead" text={ahead} />
       <Distance name="Across" text={across} />
-      <Distance name="Eye" text={reachText(EYE_HEIGHT_MM, units)} />
+      <Distance name="Eye" text={reachText(ON_FOOT.eyeMm, units)} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { STORAGE } from './models/storage';
 import { TABLES } from './models/tables';
 import { type Part, slicesOf } from './solids';
 
-export type SizedItem = Pick<PlacedItem, 'catalogId' | 'widthMm' | 'depthMm' | 'heightMm'>;
+export type SizedItem = Pick<PlacedItem, 'catalogId' | 'widthMm' | 'depthMm' | 'heightMm' | 'elevationMm'>;
 
 const MODELS = new Map(Object.entries({ ...SEATING, ...BEDS, ...TABLES, ...STORAGE, ...DECOR, ...FITTINGS }));
 
@@ -37,7 +37,7 @@ export const hangsFromCeiling = (item: SizedItem): boolean => catalogItem(item.c
 
 /** How far an item's underside is above the floor. */
 export const elevationMm = (item: SizedItem, ceilingHeightMm: number): number =>
-  hangsFromCeiling(item) ? Math.max(0, ceilingHeightMm - item.heightMm) : 0;
+  hangsFromCeiling(item) ? Math.max(0, ceilingHeightMm - item.heightMm) : (item.elevationMm ?? 0);
 
 /** Takes points from an item's own millimetres to the plan. */
 export function placing(item: PlacedItem): (point: Point) => Point {
@@ -89,4 +89,4 @@ export function itemSymbol(item: PlacedItem): Ring[] {
 const HIGHEST_UNDERFOOT_MM = 100;
 
 export const liesUnderfoot = (item: PlacedItem): boolean =>
-  item.heightMm <= HIGHEST_UNDERFOOT_MM && !hangsFromCeiling(item);
+  (item.elevationMm ?? 0) + item.heightMm <= HIGHEST_UNDERFOOT_MM && !hangsFromCeiling(item);

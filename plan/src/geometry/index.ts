@@ -1,5 +1,6 @@
 export * from './box';
 export * from './doors';
+export * from './gap';
 export * from './nearest';
 export * from './parts';
 export * from './point';

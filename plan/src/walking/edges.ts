@@ -53,3 +53,11 @@ export function indexEdges(rings: readonly Ring[]): EdgeIndex {
 
   return { edgesIn, covers, gapMm, reachMm };
 }
+
+/** The solids of both, without building either's tree again. */
+export const bothOf = (a: EdgeIndex, b: EdgeIndex): EdgeIndex => ({
+  edgesIn: (box) => [...a.edgesIn(box), ...b.edgesIn(box)],
+  covers: (point) => a.covers(point) || b.covers(point),
+  gapMm: (point, atMostMm) => b.gapMm(point, a.gapMm(point, atMostMm)),
+  reachMm: (origin, direction) => Math.min(a.reachMm(origin, direction), b.reachMm(origin, direction)),
+});

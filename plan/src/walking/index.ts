@@ -1,7 +1,14 @@
 export * from './clearance';
 export * from './edges';
-export * from './tapeTargets';
+export { isFreePoint, nearestFreePoint } from './freePoints';
+export * from './homeObstacles';
+export * from './limits';
 export * from './obstacles';
 export * from './poses';
+export * from './position';
+export * from './solids';
+export { stepWalker, WALK_SPEED_MM_PER_S, type WalkStep } from './step';
+export * from './stoppedBy';
 export * from './tape';
-export * from './walker';
+export * from './tapeTargets';
+export * from './walkers';

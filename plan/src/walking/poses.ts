@@ -7,62 +7,27 @@ import {
   directionTo,
   distance,
   headingDeg,
-  nearestOnSegment,
+  ringContains,
 } from '../geometry';
-import { boundsOf, type Layout, type Space, spaceAt, spaceContains } from '../layout';
+import { boundsOf, type Layout, roomOf, type Space, spaceAt, spaceContains } from '../layout';
 import type { Point } from '../model';
-import { type Obstacles, WALKER_RADIUS_MM } from './obstacles';
-import type { Pose } from './walker';
+import {
+  isFreePoint,
+  nearestFreePoint,
+  nearestFreePointIn,
+  nearestFreePointIndoors,
+  searchOutwards,
+} from './freePoints';
+import type { HomeObstacles } from './homeObstacles';
+import { isInDoorway, type Obstacles } from './obstacles';
+import { type Pose, positionOn } from './position';
+import { footingOf, positionAt } from './step';
 
-/** A walker that leans on a wall is still free, although rounding may have left it a hair too near. */
-const LEANING_MM = 0.01;
 const ELBOW_ROOM_MM = 650;
 const STANDING_BACK_MM = 1_500;
 /** From this far, a lone wall fills the view without hiding its ends. */
 const VIEWING_DISTANCE_MM = 3_500;
 const SAMPLES_PER_SIDE = 16;
-
-export const isFreePoint = ({ wallsAndItems }: Obstacles, point: Point, radiusMm = WALKER_RADIUS_MM): boolean =>
-  wallsAndItems.gapMm(point, radiusMm) >= radiusMm - LEANING_MM && !wallsAndItems.covers(point);
-
-/** The first fitting point on circles that widen from a centre. */
-function searchOutwards(centre: Point, atMostMm: number, fits: (point: Point) => boolean): Point | undefined {
-  for (let radiusMm = 10; radiusMm <= atMostMm; radiusMm += Math.max(15, radiusMm * 0.06)) {
-    for (let degrees = 90; degrees < 450; degrees += 7.5) {
-      const point = advance(centre, directionAt(degrees), radiusMm);
-      if (fits(point)) return point;
-    }
-  }
-  return undefined;
-}
-
-/** The point itself if the walker fits there, or else the nearest where it does, in the same room if there is one. */
-export function nearestFreePoint(obstacles: Obstacles, point: Point): Point {
-  const isFree = (spot: Point): boolean => isFreePoint(obstacles, spot);
-  if (isFree(point)) return point;
-
-  const straightOff = obstacles
-    .edgesNear(point)
-    .map((edge) => nearestOnSegment(point, edge))
-    .flatMap((nearest) => [1, -1].map((side) => advance(nearest, directionTo(nearest, point), side * WALKER_RADIUS_MM)))
-    .sort((a, b) => distance(a, point) - distance(b, point));
-  const nearestThat = (fits: (spot: Point) => boolean, atMostMm: number): Point | undefined => {
-    const exact = straightOff.find(fits);
-    return searchOutwards(point, exact ? distance(exact, point) - 1 : atMostMm, fits) ?? exact;
-  };
-
-  const space = spaceAt(obstacles.layout, point);
-  if (space) {
-    const { minX, minY, maxX, maxY } = boxAround(space.outline);
-    const inRoom = nearestThat(
-      (spot) => spaceContains(space, spot) && isFree(spot),
-      Math.hypot(maxX - minX, maxY - minY),
-    );
-    if (inRoom) return inRoom;
-  }
-  // Every plan ends somewhere, so this search does too.
-  return nearestThat(isFree, Infinity) ?? point;
-}
 
 /** The box round a floor's walls and furniture; a room's worth of ground for an empty one. */
 export const extentOf = (layout: Layout): Box => boundsOf(layout) ?? boxAround([{ x: 0, y: 0 }], 2_000);
@@ -80,14 +45,19 @@ function longestViewDeg({ wallsAndLeaves }: Obstacles, eye: Point): number {
   return viewsMm.indexOf(Math.max(...viewsMm)) * stepDeg;
 }
 
-/** The spot in a room that is furthest from walls and furniture, if the walker fits anywhere in it. */
-function roomiestSpot(obstacles: Obstacles, space: Space): Point | undefined {
+const poseAt = (obstacles: Obstacles, point: Point, headingDeg = longestViewDeg(obstacles, point)): Pose => ({
+  ...positionOn(obstacles.storey, point),
+  headingDeg,
+});
+
+/** The point in a room that is furthest from walls and furniture, if the walker fits anywhere in it. */
+function roomiestPoint(obstacles: Obstacles, space: Space): Point | undefined {
   const { minX, minY, maxX, maxY } = boxAround(space.outline);
   let best: Point | undefined;
   let bestGapMm = 0;
   const weigh = (point: Point): void => {
     if (!spaceContains(space, point) || !isFreePoint(obstacles, point)) return;
-    const gapMm = obstacles.wallsAndItems.gapMm(point, VIEWING_DISTANCE_MM);
+    const gapMm = obstacles.solids.gapMm(point, VIEWING_DISTANCE_MM);
     if (gapMm > bestGapMm) [best, bestGapMm] = [point, gapMm];
   };
   // The finer pass finds a corridor or a gap between wardrobes that the first one steps over.
@@ -105,37 +75,64 @@ function roomiestSpot(obstacles: Obstacles, space: Space): Point | undefined {
 /** Faces the longest view and backs away from it a little, since a phone held upright shows a narrow slice. */
 function takingInTheView(obstacles: Obstacles, space: Space, middle: Point): Pose {
   const back = directionAt(longestViewDeg(obstacles, middle) + 180);
-  let spot = middle;
-  while (distance(spot, middle) < STANDING_BACK_MM) {
-    const further = advance(spot, back, 100);
+  let point = middle;
+  while (distance(point, middle) < STANDING_BACK_MM) {
+    const further = advance(point, back, 100);
     if (!spaceContains(space, further) || !isFreePoint(obstacles, further, ELBOW_ROOM_MM)) break;
-    spot = further;
+    point = further;
   }
-  return { ...spot, headingDeg: longestViewDeg(obstacles, spot) };
+  return poseAt(obstacles, point);
 }
 
 /** In the largest room that has space to stand. With no such room, far enough from what is drawn to see it. */
 export function startPose(obstacles: Obstacles): Pose {
   const { layout } = obstacles;
   for (const space of [...layout.spaces].sort((a, b) => b.areaMm2 - a.areaMm2)) {
-    const middle = roomiestSpot(obstacles, space);
+    const middle = roomiestPoint(obstacles, space);
     if (middle) return takingInTheView(obstacles, space, middle);
   }
   const centre = centreOfBox(extentOf(layout));
-  if (isFreePoint(obstacles, centre, ELBOW_ROOM_MM))
-    return { ...centre, headingDeg: longestViewDeg(obstacles, centre) };
-  const spot =
-    searchOutwards(centre, Infinity, (point) => isFreePoint(obstacles, point, VIEWING_DISTANCE_MM)) ?? centre;
-  return { ...spot, headingDeg: headingDeg(directionTo(spot, centre)) };
+  if (isFreePoint(obstacles, centre, ELBOW_ROOM_MM)) return poseAt(obstacles, centre);
+  const point =
+    searchOutwards(centre, 10 * VIEWING_DISTANCE_MM, (each) => isFreePoint(obstacles, each, VIEWING_DISTANCE_MM)) ??
+    nearestFreePoint(obstacles, centre);
+  return poseAt(obstacles, point, headingDeg(directionTo(point, centre)));
 }
 
-/** Where a walk begins: where the last one ended, moved out of whatever stands there now. */
-export const resumePose = (obstacles: Obstacles, last: Pose | undefined): Pose =>
-  last ? { ...last, ...nearestFreePoint(obstacles, last) } : startPose(obstacles);
+/** A pose with what is needed to take it up again after the plan has changed. */
+export interface RememberedPose extends Pose {
+  readonly roomId?: string;
+  readonly isOutdoors: boolean;
+}
 
-/** Where a jump to a point lands: on free floor, and turned away from a wall that would fill the view. */
-export function landingPose(obstacles: Obstacles, wanted: Pose): Pose {
-  const { x, y } = nearestFreePoint(obstacles, wanted);
-  const isFacingWall = obstacles.wallsAndLeaves.reachMm({ x, y }, directionAt(wanted.headingDeg)) < STANDING_BACK_MM;
-  return { x, y, headingDeg: isFacingWall ? longestViewDeg(obstacles, { x, y }) : wanted.headingDeg };
+export function rememberedPose(home: HomeObstacles, pose: Pose): RememberedPose {
+  const { layout } = home.onFloor(pose.floorId);
+  const space = spaceAt(layout, pose);
+  const isOutdoors = !space && !pose.tread && !isInDoorway(layout, pose);
+  return { ...pose, roomId: space && roomOf(layout, space)?.id, isOutdoors };
+}
+
+/** Where a walk goes on: in the room that it was left in, clear of whatever stands there now. */
+export function resumePose(home: HomeObstacles, last: RememberedPose): Pose {
+  const footing = footingOf(home, last);
+  if ('stairway' in footing && ringContains(footing.stairway.staircase.treads[footing.index].outline, last)) {
+    return { ...positionAt(footing, last), headingDeg: last.headingDeg };
+  }
+  const obstacles = home.onFloor(last.floorId);
+  const space =
+    last.roomId === undefined
+      ? undefined
+      : obstacles.layout.spaces.find((each) => roomOf(obstacles.layout, each)?.id === last.roomId);
+  const staysPut = last.isOutdoors || (!space && isInDoorway(obstacles.layout, last) && isFreePoint(obstacles, last));
+  const indoors = staysPut
+    ? undefined
+    : ((space && nearestFreePointIn(obstacles, space, last)) ?? nearestFreePointIndoors(obstacles, last));
+  return poseAt(obstacles, indoors ?? nearestFreePoint(obstacles, last), last.headingDeg);
+}
+
+/** Where a jump to a point lands: indoors, on free floor, and turned away from a wall that would fill the view. */
+export function landingPose(obstacles: Obstacles, wanted: Point, wantedDeg: number): Pose {
+  const point = nearestFreePointIndoors(obstacles, wanted) ?? nearestFreePoint(obstacles, wanted);
+  const isFacingWall = obstacles.wallsAndLeaves.reachMm(point, directionAt(wantedDeg)) < STANDING_BACK_MM;
+  return poseAt(obstacles, point, isFacingWall ? undefined : wantedDeg);
 }
