@@ -30,6 +30,7 @@ export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
     tones,
     measures: form?.overlay.measures,
     hidesPlain: form && hidesPlain,
+    showsOverall: state.design.draft?.scaleSet !== false,
   });
   // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.
   return state.selection?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;

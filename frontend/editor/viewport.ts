@@ -12,7 +12,9 @@ const LEAST_PX_PER_MM = 0.002;
 const MOST_PX_PER_MM = 1;
 const CLOSEST_FIT_PX_PER_MM = 0.1;
 /** Room for the lengths that lie outside the walls. */
-const FIT_MARGIN_PX = 34;
+const FIT_MARGIN_PX = 30;
+/** More room above and to the left, for the overall sizes. */
+const OVERALL_MARGIN_PX = 19;
 /** A picture that is stretched by more than this looks soft. */
 const MOST_STRETCH = 1.7;
 
@@ -95,7 +97,11 @@ export const redrawView = (viewport: Viewport): void => viewport.setState(({ cam
 export function fitView(viewport: Viewport, box: Box | null, animates = true): void {
   const frame = clearFrame(viewport.getState(), FIT_MARGIN_PX);
   const camera = box
-    ? cameraFitting(box, frame, CLOSEST_FIT_PX_PER_MM)
+    ? cameraFitting(
+        box,
+        { ...frame, minX: frame.minX + OVERALL_MARGIN_PX, minY: frame.minY + OVERALL_MARGIN_PX },
+        CLOSEST_FIT_PX_PER_MM,
+      )
     : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
   viewport.setState({
     camera,

@@ -5,14 +5,15 @@ import {
   labelsOf,
   letteringOf,
   outlineOfLabel,
+  toPixels,
   pictureOf,
   swingPath,
 } from '../src/drawing';
-import { frameOf } from '../src/geometry';
-import { boundsOf, intersect, layoutOf, nameRoom } from '../src/layout';
+import { advance, doorLeaves, frameOf } from '../src/geometry';
+import { boundsOf, cutsOf, intersect, layoutOf, nameRoom } from '../src/layout';
 import type { Floor } from '../src/model';
 import { sampleFloor } from '../src/sample';
-import { floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
+import { chain, floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
 
 const PHONE = frameOfSize(390, 780);
 const fitted = (floor: Floor) => ({
@@ -92,4 +93,46 @@ test('a door of 1,200 mm or more has a leaf on each jamb', () => {
   const pathAt = (widthMm: number) => swingPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { widthMm }) });
   expect(pathAt(1199)).toBe('M1000 50L1000 1249A1199 1199 0 0 0 2199 50');
   expect(pathAt(1200)).toBe('M1000 50L1000 650A600 600 0 0 0 1600 50M2200 50L2200 650A600 600 0 0 1 1600 50');
+});
+
+test.each([0.04, 0.06, 0.1, 0.2])('at %f px to a millimetre, no length lies on a door', (pxPerMm) => {
+  const walls = [...rectangle(6000, 3000), wallBetween([3000, 0], [3000, 3000])];
+  const floor = floorOf(walls, { openings: [openingIn(walls[4], 1100), openingIn(walls[0], 1000, { swing: 'left' })] });
+  const camera = cameraPinning({ x: 0, y: 0 }, { x: 200, y: 200 }, pxPerMm);
+  const { lengths } = labelsOf(floor, { camera, frame: frameOfSize(2000, 2000), units: 'metric' });
+  const swings = cutsOf(layoutOf(floor))
+    .flatMap(doorLeaves)
+    .map(({ hinge, shut, open, widthMm }) =>
+      [hinge, advance(hinge, shut, widthMm), advance(hinge, open, widthMm)].map((at) => toPixels(camera, at)),
+    );
+  expect(lengths.length).toBeGreaterThanOrEqual(pxPerMm < 0.05 ? 7 : 8);
+  for (const swing of swings)
+    for (const label of lengths) expect(intersect([outlineOfLabel(label)], [swing])).toEqual([]);
+});
+
+test('small rooms keep their names when a whole house is fitted to a phone', () => {
+  const walls = [
+    ...rectangle(12_000, 8000),
+    ...chain([
+      [1700, 0],
+      [1700, 2000],
+      [0, 2000],
+    ]),
+    ...chain([
+      [11_100, 0],
+      [11_100, 1400],
+      [12_000, 1400],
+    ]),
+  ];
+  const named = nameRoom(floorOf(walls), { x: 800, y: 900 }, 'Bathroom') as Floor;
+  const floor = nameRoom(named, { x: 11_600, y: 600 }, 'WC') as Floor;
+  expect(labelsOf(floor, fitted(floor)).rooms.map(({ name }) => name)).toEqual(
+    expect.arrayContaining(['Bathroom', 'WC']),
+  );
+});
+
+test('the overall width and depth are taken over the outside faces', () => {
+  const floor = floorOf(rectangle(4000, 3000, { thicknessMm: 250 }));
+  const { lengths } = labelsOf(floor, { ...fitted(floor), frame: frameOfSize(390, 780, -100) }, { showsOverall: true });
+  expect(lengths.map(({ text }) => text)).toEqual(expect.arrayContaining(['4.50 m overall', '3.50 m overall']));
 });

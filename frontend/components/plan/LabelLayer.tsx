@@ -22,7 +22,7 @@ export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Prop
           key={index}
           transform={`translate(${at.x} ${at.y}) rotate(${angleDeg})`}
           textAnchor="middle"
-          fontFamily={bold ? FONT.bold : FONT.semibold}
+          fontFamily={bold ? FONT.bold : FONT.medium}
           fontSize={sizePx}
           fill={palette[ink]}
         >

@@ -1,6 +1,6 @@
 import { advance, directionAt, leftOf } from '../geometry';
 import type { Point } from '../model';
-import { type Labels, LENGTH_FONT_PX, type LengthLabel, NAME_FONT_PX, type RoomLabel, type Tone } from './labels';
+import { type Labels, LENGTH_FONT_PX, type LengthLabel, NAME_FONT_PX, type RoomLabel, type Tone } from './labelTypes';
 import { type Ink, linesPath, pathPoint, type Shape } from './shapes';
 
 /** One line of text, centred on its baseline at `at` and turned about that point. */
@@ -19,11 +19,27 @@ export interface Lettering {
   readonly words: readonly Words[];
 }
 
-const TONES: Record<Tone, { line: Ink; fill: Ink; edge: Ink; text: Ink }> = {
-  plain: { line: 'strongLine', fill: 'card', edge: 'strongLine', text: 'ink' },
-  changed: { line: 'caution', fill: 'cautionTint', edge: 'caution', text: 'cautionInk' },
-  selected: { line: 'blue', fill: 'blueFill', edge: 'blueFill', text: 'white' },
-};
+interface Inks {
+  readonly line: Ink;
+  readonly fill: Ink;
+  readonly edge?: Ink;
+  readonly text: Ink;
+}
+
+/** A typed length is bold and outlined, on a solid line. Any other has no outline, and its line is dashed. */
+function inksOf(tone: Tone, isMeasured: boolean): Inks {
+  if (tone === 'selected') return { line: 'blue', fill: 'blueFill', text: 'white' };
+  if (tone === 'changed') {
+    return { line: 'caution', fill: 'cautionTint', edge: isMeasured ? 'caution' : undefined, text: 'cautionInk' };
+  }
+  return isMeasured
+    ? { line: 'softInk', fill: 'card', edge: 'ink', text: 'ink' }
+    : { line: 'disabledInk', fill: 'card', text: 'softInk' };
+}
+
+const LOOKS = (['plain', 'changed', 'selected'] as const).flatMap((tone) =>
+  [false, true].map((isMeasured) => ({ tone, isMeasured, inks: inksOf(tone, isMeasured) })),
+);
 
 /** Half the height of a digit, in ems. */
 const BASELINE_DROP = 0.36;
@@ -37,15 +53,24 @@ function pillPath({ centre, angleDeg, widthPx, heightPx }: LengthLabel | RoomLab
   return `M${corner(-1, 1)}L${corner(1, 1)}${cap} ${corner(1, -1)}L${corner(-1, -1)}${cap} ${corner(-1, 1)}Z`;
 }
 
-function lengthWords({ text, centre, angleDeg, tone }: LengthLabel): Words {
+function lengthWords({ text, centre, angleDeg, tone, isMeasured }: LengthLabel): Words {
   const at = advance(centre, directionAt(angleDeg + 90), LENGTH_FONT_PX * BASELINE_DROP);
-  return { text, at, angleDeg, sizePx: LENGTH_FONT_PX, ink: TONES[tone].text, bold: false };
+  return { text, at, angleDeg, sizePx: LENGTH_FONT_PX, ink: inksOf(tone, isMeasured).text, bold: isMeasured };
 }
 
-function roomWords({ name, text, centre, angleDeg }: RoomLabel): Words[] {
+function roomWords({ name, namePx = NAME_FONT_PX, text, centre, angleDeg }: RoomLabel): Words[] {
   const at = (downPx: number): Point => advance(centre, directionAt(angleDeg + 90), downPx);
   const area: Words = { text, at: at(name ? 13 : 4), angleDeg, sizePx: LENGTH_FONT_PX, ink: 'softInk', bold: false };
-  return name ? [{ text: name, at: at(-2), angleDeg, sizePx: NAME_FONT_PX, ink: 'ink', bold: true }, area] : [area];
+  if (!name) return [area];
+  const title: Words = {
+    text: name,
+    at: at(text ? -2 : namePx * BASELINE_DROP),
+    angleDeg,
+    sizePx: namePx,
+    ink: 'ink',
+    bold: true,
+  };
+  return text ? [title, area] : [title];
 }
 
 /** Over a photo, which has words of its own, a room's label needs a ground. */
@@ -58,13 +83,16 @@ export function letteringOf({ lengths, rooms }: Labels, isOverPhoto = false): Le
         },
       ]
     : [];
-  const byTone = Object.entries(TONES)
-    .map(([tone, inks]) => ({ inks, labels: lengths.filter((label) => label.tone === tone) }))
-    .filter(({ labels }) => labels.length > 0);
+  const byTone = LOOKS.map(({ tone, isMeasured, inks }) => ({
+    inks,
+    dashed: !isMeasured && tone !== 'selected',
+    labels: lengths.filter((label) => label.tone === tone && label.isMeasured === isMeasured),
+  })).filter(({ labels }) => labels.length > 0);
   return {
     shapes: [
       ...grounds,
-      ...byTone.map(({ inks, labels }) => ({
+      ...byTone.map(({ inks, labels, dashed }) => ({
+        dashed,
         path: linesPath(labels.flatMap(({ lines }) => lines)),
         stroke: inks.line,
       })),

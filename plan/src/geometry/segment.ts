@@ -37,6 +37,8 @@ export interface Dimension extends Segment {
   readonly lengthMm: number;
   /** It runs along a face, with air to its left, and is drawn a little way out from it. */
   readonly alongWall?: boolean;
+  /** It was typed, and is not merely what the plan comes to. */
+  readonly isMeasured?: boolean;
   /** The field in which it can be changed. */
   readonly fieldKey?: string;
 }

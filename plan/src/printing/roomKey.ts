@@ -18,7 +18,7 @@ export function keyRooms(
   const rooms = layout.spaces.map((space): RoomLabel => {
     const label = labelOfSpace.get(space);
     const name = roomOf(layout, space)?.name;
-    if (label && label.name === name) return label;
+    if (label?.text && label.name === name) return label;
 
     const number = `(${keyLines.length + 1})`;
     keyLines.push(`${number} ${name ? `${name}, ` : ''}${formatArea(space.areaMm2, units)}`);

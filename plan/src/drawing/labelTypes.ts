@@ -1,0 +1,63 @@
+import { advance, type Box, directionAt, leftOf, type Ring, type Segment } from '../geometry';
+import type { Face, Space } from '../layout';
+import type { Point, Units } from '../model';
+import type { Camera } from './camera';
+
+export type Tone = 'plain' | 'selected' | 'changed';
+
+/** Labels are in pixels, since text keeps its size at any zoom. */
+export interface LabelBox {
+  readonly centre: Point;
+  readonly angleDeg: number;
+  readonly widthPx: number;
+  readonly heightPx: number;
+  readonly text: string;
+}
+
+export interface LengthLabel extends LabelBox {
+  readonly tone: Tone;
+  /** The figure was typed. Any other only follows from the walls, and is drawn lighter. */
+  readonly isMeasured: boolean;
+  /** The dimension line and its end marks. */
+  readonly lines: readonly Segment[];
+  readonly face?: Face;
+  readonly fieldKey?: string;
+  /** Of a typed distance or diagonal. */
+  readonly measurementId?: string;
+}
+
+/** Its text is the area, or is empty where only the name fits. */
+export interface RoomLabel extends LabelBox {
+  readonly name?: string;
+  readonly namePx?: number;
+  readonly space: Space;
+}
+
+export interface Labels {
+  readonly lengths: readonly LengthLabel[];
+  readonly rooms: readonly RoomLabel[];
+}
+
+export interface LabelView {
+  readonly camera: Camera;
+  /** The pixels to fill. Labels outside are left out. */
+  readonly frame: Box;
+  readonly units: Units;
+  /** For paper, which holds more than a screen. */
+  readonly mostLabels?: number;
+}
+
+export const LENGTH_FONT_PX = 11;
+export const NAME_FONT_PX = 13;
+/** A little over the average advance of a bold sans-serif, so that the text needs no measuring. */
+const EMS_PER_CHARACTER = 0.57;
+
+export const textWidthPx = (text: string, fontPx: number): number => text.length * fontPx * EMS_PER_CHARACTER;
+
+export function outlineOfLabel({ centre, angleDeg, widthPx, heightPx }: LabelBox, marginPx = 0): Ring {
+  const along = directionAt(angleDeg);
+  const left = leftOf(along);
+  const corner = (x: number, y: number): Point =>
+    advance(advance(centre, along, x * (widthPx / 2 + marginPx)), left, y * (heightPx / 2 + marginPx));
+  return [corner(-1, 1), corner(1, 1), corner(1, -1), corner(-1, -1)];
+}

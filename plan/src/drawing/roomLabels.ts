@@ -1,0 +1,110 @@
+import { liesUnderfoot } from '../catalogue';
+import {
+  advance,
+  boxAround,
+  centreOfBox,
+  doorLeaves,
+  edgesOf,
+  indexByBox,
+  itemOutline,
+  magnitude,
+  plus,
+  ringContains,
+} from '../geometry';
+import { cutsOf, labelPoint, type Layout, memoize, roomOf, type Space } from '../layout';
+import type { Point } from '../model';
+import { formatArea } from '../units';
+import { toPixels, toPlan } from './camera';
+import {
+  type LabelView,
+  LENGTH_FONT_PX,
+  NAME_FONT_PX,
+  outlineOfLabel,
+  type RoomLabel,
+  textWidthPx,
+} from './labelTypes';
+
+const MARGIN_PX = 2;
+/** A name that stands alone may be set this small. */
+const SMALL_NAME_PX = 9;
+/** A room is deep from this many times its width. */
+const DEEP_PROPORTION = 1.3;
+const SMALLEST_UNNAMED_ROOM_PX = 36;
+const SMALLEST_NAMED_ROOM_PX = 16;
+
+/** What a room's label would hide: furniture, the swing of each door, and walls that stand out into it. */
+const obstaclesNear = memoize((layout: Layout) => {
+  const items = layout.floor.items.filter((item) => !liesUnderfoot(item)).map(itemOutline);
+  const swings = cutsOf(layout)
+    .flatMap(doorLeaves)
+    .map(({ hinge, shut, open, widthMm }) => [advance(hinge, shut, widthMm), advance(hinge, open, widthMm)]);
+  const faces = layout.solids.flatMap(edgesOf).map(({ from, to }) => [from, to]);
+  return indexByBox([...items, ...swings, ...faces], (points) => boxAround(points));
+});
+
+/** Where a room's label may step to be clear, nearest first. */
+const ASIDE_STEPS_PX = [0, 7, 14, 21, 28, 35, 42, 49, 56]
+  .flatMap((y) => (y === 0 ? [y] : [-y, y]))
+  .flatMap((y) => [0, -20, 20, -40, 40].map((x) => ({ x, y })))
+  .sort((a, b) => magnitude(a) - magnitude(b));
+
+type Wording = Pick<RoomLabel, 'name' | 'namePx' | 'text' | 'widthPx' | 'heightPx'>;
+
+/** Fullest first. The area goes before the name does. */
+function wordingsOf(name: string | undefined, area: string): Wording[] {
+  const areaOnly = { text: area, widthPx: textWidthPx(area, LENGTH_FONT_PX), heightPx: 14 };
+  if (!name) return [areaOnly];
+  const letters = [...name];
+  const shortened = (counts: number[]): string[] =>
+    counts.filter((count) => count < letters.length - 1).map((count) => `${letters.slice(0, count).join('').trim()}…`);
+  const withArea = (shown: string): Wording => ({
+    text: area,
+    name: shown,
+    widthPx: Math.max(areaOnly.widthPx, textWidthPx(shown, NAME_FONT_PX)),
+    heightPx: 30,
+  });
+  const alone = (shown: string, namePx = SMALL_NAME_PX): Wording => ({
+    text: '',
+    name: shown,
+    namePx,
+    widthPx: textWidthPx(shown, namePx),
+    heightPx: namePx + 2,
+  });
+  return [
+    withArea(name),
+    alone(name, LENGTH_FONT_PX),
+    alone(name),
+    ...shortened([18, 12]).map(withArea),
+    ...shortened([12, 7, 4, 2]).map((shown) => alone(shown)),
+    areaOnly,
+  ];
+}
+
+/** The name and the area, or as much of them as the room can hold. In a deep room they may run along it. */
+export function* placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView): Generator<RoomLabel> {
+  const name = roomOf(layout, space)?.name;
+  if (Math.sqrt(space.areaMm2) * camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX)) return;
+  const box = boxAround(space.outline);
+  const poses = [{ centre: toPixels(camera, labelPoint(space)), angleDeg: 0 }];
+  if (box.maxY - box.minY > DEEP_PROPORTION * (box.maxX - box.minX))
+    poses.push({ centre: toPixels(camera, centreOfBox(box)), angleDeg: -90 });
+
+  const onPlan = (label: RoomLabel, marginPx = 0): Point[] =>
+    outlineOfLabel(label, marginPx).map((pixel) => toPlan(camera, pixel));
+  const isInside = (label: RoomLabel): boolean =>
+    onPlan(label, label.text ? MARGIN_PX : 0).every((point) => ringContains(space.outline, point));
+  let isBest = true;
+  for (const wording of wordingsOf(name, formatArea(space.areaMm2, units))) {
+    for (const pose of poses) {
+      const label = { ...wording, ...pose, space };
+      if (!isInside(label)) continue;
+      const stepped = (step: Point): RoomLabel => ({ ...label, centre: plus(label.centre, step) });
+      const isClear = (step: Point): boolean =>
+        isInside(stepped(step)) && obstaclesNear(layout)(boxAround(onPlan(stepped(step)))).length === 0;
+      const clearStep = isBest && ASIDE_STEPS_PX.find(isClear);
+      isBest = false;
+      if (clearStep) yield stepped(clearStep);
+      yield label;
+    }
+  }
+}
