@@ -27,7 +27,7 @@ export function selectWall(editor: Editor, wallId: string, point: Point): void {
   // A wall that is buried in others has no face, but can still be deleted.
   editor.select({
     kind: 'wall',
-    face: { wallId, side: 'left', index: 0 },
+    face: { wallId, side: 'left' },
     moving: 'to',
     keep: 'left',
     allOutside: false,

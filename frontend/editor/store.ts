@@ -164,7 +164,7 @@ export class Editor {
     if (isRefusal(next)) return next;
     const before = floorIn(state);
     if (next === before) return undefined;
-    const floors = state.design.floors.map((floor) => (floor === before ? settled(next) : floor));
+    const floors = state.design.floors.map((floor) => (floor === before ? settled(next, before) : floor));
     return this.editDesign({ ...state.design, floors }, after);
   }
 

@@ -1,6 +1,6 @@
 import { itemSymbol } from '../catalogue';
 import { advance, cross, type DoorLeaf, doorLeaves, openingOutline, pointOnWall, type Segment } from '../geometry';
-import { type Cut, cutsOf, type Layout, layoutOf, memoize, ringsOf, solidsWithout } from '../layout';
+import { type Cut, cutsOf, type Layout, layoutOf, memoize, ringsOf, solidsWithout, tintOf } from '../layout';
 import type { Floor, PlacedItem } from '../model';
 import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 
@@ -11,7 +11,7 @@ const MOST_STACKED_ITEMS = 150;
 
 export const roomShapes = (layout: Layout): Shape[] =>
   ROOM_TINTS.map((fill, tint) => ({
-    path: ringsPath(layout.spaces.filter((_, index) => index % ROOM_TINTS.length === tint).flatMap(ringsOf)),
+    path: ringsPath(layout.spaces.filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint).flatMap(ringsOf)),
     fill,
   }));
 

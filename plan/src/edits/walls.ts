@@ -47,7 +47,7 @@ export function addWalls(floor: Floor, walls: readonly Wall[], units: Units): Ou
     if (refusal) return refusal;
     if (liesOnAnother(floor, wall)) return WALL_IS_THERE;
   }
-  const after = settled({ ...floor, walls: [...floor.walls, ...walls] });
+  const after = settled({ ...floor, walls: [...floor.walls, ...walls] }, floor);
   return blockedOpening(floor, after, walls, units) ?? after;
 }
 

@@ -33,12 +33,18 @@ function straightened(ring: Ring): Ring {
 }
 
 function facesRound(layout: Layout, ring: Ring, space: Space | null): Face[] {
-  return edgesOf(straightened(ring)).flatMap((edge) => {
-    const walls = exposuresOn(edge, framesNear(layout))
+  const edges = edgesOf(straightened(ring));
+  const search = framesNear(layout);
+  const wallsOnEdges = edges.map((edge) =>
+    exposuresOn(edge, search)
       .filter(({ frame }) => frame.wall.body)
       .sort((a, b) => b.toMm - b.fromMm - (a.toMm - a.fromMm))
-      .map(({ frame, side }) => ({ wallId: frame.wall.id, side }));
-    return walls.length === 0 ? [] : [{ ...edge, lengthMm: Math.round(distance(edge.from, edge.to)), walls, space }];
+      .map(({ frame, side }) => ({ wallId: frame.wall.id, side })),
+  );
+  return edges.flatMap(({ from, to }, i) => {
+    const walls = wallsOnEdges[i];
+    const meets = { from: wallsOnEdges[(i + edges.length - 1) % edges.length], to: wallsOnEdges[(i + 1) % edges.length] };
+    return walls.length === 0 ? [] : [{ from, to, lengthMm: Math.round(distance(from, to)), walls, meets, space }];
   });
 }
 
@@ -52,6 +58,7 @@ function lineAsFace(layout: Layout, frame: WallFrame): Face {
     ...ends,
     lengthMm: Math.round(distance(ends.from, ends.to)),
     walls: [{ wallId: frame.wall.id, side: 'left' }],
+    meets: { from: [], to: [] },
     space: spaceAt(layout, pointOnWall(frame, frame.lengthMm / 2, frame.leftMm + ROUNDING_MM)) ?? null,
   };
 }

@@ -1,10 +1,11 @@
 export { ringsOf, spaceContains } from './enclosedSpaces';
+export type { FaceKey } from '../model';
 export * from './corners';
 export * from './derive';
 export * from './faceKeys';
 export * from './faces';
 export * from './frameSearch';
-export * from './names';
+export * from './rooms';
 export * from './polygons';
 export * from './queries';
 export * from './memoize';
@@ -12,3 +13,4 @@ export { otherSide } from './settle';
 export * from './stretches';
 export * from './tolerances';
 export * from './types';
+export * from './wallOutlines';

@@ -1,5 +1,5 @@
 import type { Ring, Segment, WallFrame } from '../geometry';
-import type { Floor, Opening, Side } from '../model';
+import type { Floor, Opening, WallSide } from '../model';
 
 /** A closed room: a hole in the walls that is wide enough to stand in. */
 export interface Space {
@@ -39,7 +39,9 @@ export type FaceEnd = 'from' | 'to';
 export interface Face extends Segment {
   readonly lengthMm: number;
   /** The walls that show on it, the longest share first, and which side of each. */
-  readonly walls: readonly { readonly wallId: string; readonly side: Side }[];
+  readonly walls: readonly WallSide[];
+  /** The walls of the faces that it meets at its two corners. There are none at a wall's free end. */
+  readonly meets: Readonly<Record<FaceEnd, readonly WallSide[]>>;
   /** The room that it looks into, or null for the outdoors. */
   readonly space: Space | null;
 }

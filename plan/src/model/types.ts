@@ -35,6 +35,21 @@ export interface Wall {
   readonly heightMm?: number;
 }
 
+/** One of the two long sides of a wall. */
+export interface WallSide {
+  readonly wallId: string;
+  readonly side: Side;
+}
+
+/**
+ * Names a face by the wall side that shows on it and the wall sides that it meets at its two corners, so that the name
+ * holds however the walls move. A corner is absent at a free end.
+ */
+export interface FaceKey extends WallSide {
+  readonly from?: WallSide;
+  readonly to?: WallSide;
+}
+
 export interface Opening {
   readonly id: string;
   readonly wallId: string;
@@ -50,12 +65,15 @@ export interface Opening {
   readonly doorKind?: DoorKind;
 }
 
+/** Each closed room has one of these, which follows it through every edit. */
 export interface Room {
   readonly id: string;
-  readonly name: string;
+  readonly name?: string;
+  /** Which of the plan's room colours it has, counted from 0. */
+  readonly tint?: number;
   readonly wallIds: readonly string[];
   readonly areaMm2: number;
-  /** A point inside the room, by which it keeps its name. */
+  /** A point inside the room, by which it is known when its walls change. */
   readonly anchor?: Point;
   /** In place of its floor's, and no higher. */
   readonly ceilingHeightMm?: number;

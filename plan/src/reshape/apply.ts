@@ -1,5 +1,5 @@
-import { advance, boxAround, type BoxSearch, dot, frameOf, nearest, plus, rounded, type WallFrame } from '../geometry';
-import { framesNear, indexFrames, type Layout, layoutOf, type Space } from '../layout';
+import { advance, boxAround, type BoxSearch, dot, frameOf, plus, rounded, type WallFrame } from '../geometry';
+import { framesNear, indexFrames, type Layout, layoutOf, type Space, spaceAfter } from '../layout';
 import { type Floor, isRefusal, type Opening, type Outcome, type Point, refuse, type Units, type Wall } from '../model';
 import { type Shifts, STILL } from './carry';
 import { fitRefusal, junctionRefusal, wallRefusal } from './rules';
@@ -97,11 +97,10 @@ export function keepingRooms(before: Floor, after: Outcome<Floor>): Outcome<Floo
   return losesRoom ? refuse('That would open a room, or leave it too narrow to stand in.') : after;
 }
 
-/** The rooms afterwards whose area no room had before, beyond what rounding the ends of slanted walls can do. */
+/** The rooms afterwards whose area changed by more than rounding the ends of slanted walls can do. */
 export function roomsResized(before: Layout, after: Layout): Space[] {
-  const unmatched = new Set(before.spaces);
-  return after.spaces.filter(({ areaMm2 }) => {
-    const same = nearest(unmatched, (was) => Math.abs(was.areaMm2 - areaMm2), 2 * Math.sqrt(areaMm2));
-    return !same || !unmatched.delete(same);
+  return before.spaces.flatMap((was) => {
+    const space = spaceAfter(before, after, was);
+    return space && Math.abs(was.areaMm2 - space.areaMm2) > 2 * Math.sqrt(space.areaMm2) ? space : [];
   });
 }

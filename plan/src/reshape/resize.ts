@@ -143,6 +143,7 @@ export function wallSpan(layout: Layout, wallId: string): (Face & { readonly sid
       side,
       lengthMm: Math.round(distance(from, to)),
       walls: parts.flatMap(({ walls }) => walls),
+      meets: { from: [], to: [] },
     };
     return [{ span, rank: (space ? 2 : 0) + (isDrawnFace ? 1 : 0) }];
   });

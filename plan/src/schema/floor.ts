@@ -20,7 +20,8 @@ import { PLANE_MM, SPAN_MM, aboveFloor, coordinate, name, partId, partsOf, rotat
 
 const room = recordOf<Room>({
   id: partId,
-  name,
+  name: optional(name),
+  tint: optional(wholeIn({ min: 0, max: 99 })),
   wallIds: listOf(partId),
   areaMm2: numberIn({ min: 0, max: SPAN_MM.max ** 2 }),
   anchor: optional(recordOf<Point>({ x: numberIn(PLANE_MM), y: numberIn(PLANE_MM) })),

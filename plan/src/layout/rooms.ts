@@ -1,0 +1,146 @@
+import { boxAround, centreOfBox, rounded } from '../geometry';
+import {
+  type Floor,
+  MAX_NAME_CHARS,
+  MAX_PARTS_PER_FLOOR,
+  type Outcome,
+  type Point,
+  refuse,
+  type Room,
+  WALL_THICKNESS_MM,
+} from '../model';
+import { layoutOf } from './derive';
+import { spaceContains } from './enclosedSpaces';
+import { memoize } from './memoize';
+import { labelPoint, spaceAt, spacesNear } from './queries';
+import { isIndoors, matchRooms, wallIdsOf } from './roomMatching';
+import type { Layout, Space } from './types';
+
+export const NOT_CLOSED = 'Room outline is not closed.';
+
+const TINT_COUNT = 4;
+
+/** What the user chose for a room, as against what is derived. */
+export type RoomSettings = Partial<Omit<Room, 'id' | 'tint' | 'wallIds' | 'areaMm2' | 'anchor'>>;
+
+const hasSettings = ({ name, ceilingHeightMm, floorFinish, wallColour }: Room): boolean =>
+  Boolean(name ?? ceilingHeightMm ?? floorFinish ?? wallColour);
+
+function anchorIn(space: Space, old?: Point): Point {
+  if (old && spaceContains(space, old)) return old;
+  const middle = rounded(centreOfBox(boxAround(space.outline)));
+  return spaceContains(space, middle) ? middle : rounded(labelPoint(space));
+}
+
+/** The colour that fewest of the rooms beside it have. Rooms that stand apart take the colours in turn. */
+function freeTint(layout: Layout, space: Space, rooms: ReadonlyMap<Space, Room>, turn: number): number {
+  const uses = new Array<number>(TINT_COUNT).fill(0);
+  for (const other of spacesNear(layout)(boxAround(space.outline, WALL_THICKNESS_MM.max))) {
+    const tint = rooms.get(other)?.tint;
+    if (tint !== undefined) uses[tint % TINT_COUNT]++;
+  }
+  const fewest = Math.min(...uses);
+  return [...uses, ...uses].indexOf(fewest, turn % TINT_COUNT) % TINT_COUNT;
+}
+
+/** A version 8 UUID made of the anchor, so that a floor that stores no records gives the same ids at every reading. */
+function idAt({ x, y }: Point, taken: ReadonlySet<string>, attempt = 0): string {
+  const hex = (value: number, digits: number): string => (value >>> 0).toString(16).padStart(digits, '0');
+  const id = `${hex(x, 8)}-${hex(attempt, 4)}-8000-8000-${hex(y, 12)}`;
+  return taken.has(id) ? idAt({ x, y }, taken, attempt + 1) : id;
+}
+
+/** A record for every space: its stored one brought up to date, or a new one. */
+function roomsFor(layout: Layout, stored: readonly Room[]): ReadonlyMap<Space, Room> {
+  const rooms = matchRooms(layout, stored);
+  const ids = new Set(stored.map(({ id }) => id));
+  layout.spaces.forEach((space, i) => {
+    const old = rooms.get(space);
+    const anchor = anchorIn(space, old?.anchor);
+    const wallIds = wallIdsOf(layout, space);
+    const areaMm2 = Math.round(space.areaMm2);
+    const tint = old?.tint ?? freeTint(layout, space, rooms, i);
+    const isCurrent = old?.anchor === anchor && old.tint === tint && old.areaMm2 === areaMm2;
+    if (isCurrent && old.wallIds.join() === wallIds.join()) return;
+    const id = old?.id ?? idAt(anchor, ids);
+    rooms.set(space, { ...old, id, tint, wallIds, areaMm2, anchor });
+  });
+  return rooms;
+}
+
+// Keyed by the spaces and the records, so that an edit to furniture or a door matches nothing again.
+const known = new WeakMap<Layout['spaces'], (stored: readonly Room[]) => ReadonlyMap<Space, Room>>();
+
+function roomsOf(layout: Layout, stored = layout.floor.rooms): ReadonlyMap<Space, Room> {
+  const forRecords = known.get(layout.spaces) ?? memoize((records: readonly Room[]) => roomsFor(layout, records));
+  known.set(layout.spaces, forRecords);
+  return forRecords(stored);
+}
+
+/** Every space of the layout has one. Its `id` is the room's identity. */
+export const roomOf = (layout: Layout, space: Space): Room | undefined => roomsOf(layout).get(space);
+
+export const tintOf = (layout: Layout, space: Space): number => roomOf(layout, space)?.tint ?? 0;
+
+const spacesById = memoize(
+  (rooms: ReadonlyMap<Space, Room>) => new Map([...rooms].map(([space, { id }]) => [id, space])),
+);
+
+export const spaceOfRoom = (layout: Layout, roomId: string): Space | undefined =>
+  spacesById(roomsOf(layout)).get(roomId);
+
+/** The edited floor's records, with those that the floor before it had derived and not yet stored. */
+const recordsAfter = memoize((before: Layout) =>
+  memoize((stored: readonly Room[]): readonly Room[] => {
+    const storedBefore = new Set(before.floor.rooms.map(({ id, tint }) => tint !== undefined && id));
+    const derived = new Map([...roomsOf(before).values()].map((room) => [room.id, room]));
+    if ([...derived.keys()].every((id) => storedBefore.has(id))) return stored;
+    const records = new Map([...derived].filter(([id]) => !storedBefore.has(id)));
+    for (const room of stored) records.set(room.id, { tint: derived.get(room.id)?.tint, ...room });
+    return [...records.values()];
+  }),
+);
+
+/** The same room after an edit, if it is still there. */
+export function spaceAfter(before: Layout, after: Layout, space: Space): Space | undefined {
+  const room = roomOf(before, space);
+  return room && spacesById(roomsOf(after, recordsAfter(before)(after.floor.rooms))).get(room.id);
+}
+
+/**
+ * The floor as it is stored after an edit: its walls' sides settled, and a record for each room. A room that stands open
+ * keeps its record until it is closed again. One that has merged into another loses it.
+ */
+export function settled(floor: Floor, before?: Floor): Floor {
+  const stored = before ? recordsAfter(layoutOf(before))(floor.rooms) : floor.rooms;
+  const layout = layoutOf(floor);
+  const current = new Map([...roomsOf(layout, stored).values()].map((room) => [room.id, room]));
+  const kept = stored.flatMap((old) => {
+    const room = current.get(old.id);
+    current.delete(old.id);
+    return room ?? (hasSettings(old) && !(old.anchor && isIndoors(layout, old.anchor)) ? old : []);
+  });
+  const rooms = [...kept, ...[...current.values()].slice(0, Math.max(0, MAX_PARTS_PER_FLOOR - kept.length))];
+  const isSame = rooms.length === floor.rooms.length && rooms.every((room, i) => room === floor.rooms[i]);
+  return isSame ? layout.floor : { ...layout.floor, rooms };
+}
+
+/** Changes the settings of the room round a point. One that is given as undefined is taken away. */
+export function updateRoom(floor: Floor, point: Point, settings: RoomSettings): Outcome<Floor> {
+  const layout = layoutOf(floor);
+  const space = spaceAt(layout, point);
+  const old = space && roomOf(layout, space);
+  if (!old) return refuse(NOT_CLOSED);
+  const changes = Object.entries(settings) as [keyof RoomSettings, unknown][];
+  if (changes.every(([key, value]) => old[key] === value)) return floor;
+  const room = { ...old, ...settings, anchor: hasSettings(old) ? old.anchor : anchorIn(space, rounded(point)) };
+  for (const [key, value] of changes) if (value === undefined) delete room[key];
+  return { ...floor, rooms: [...floor.rooms.filter(({ id }) => id !== room.id), room] };
+}
+
+/** Names the room round a point. A blank takes its name away. */
+export function nameRoom(floor: Floor, point: Point, typedName: string): Outcome<Floor> {
+  const name = typedName.trim();
+  if ([...name].length > MAX_NAME_CHARS) return refuse(`A name can have up to ${MAX_NAME_CHARS} characters.`);
+  return updateRoom(floor, point, { name: name || undefined });
+}
