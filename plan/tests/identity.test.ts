@@ -43,13 +43,22 @@ describe('rooms', () => {
     const [was, now] = [layoutOf(before), layoutOf({ ...before, walls: movedTo(before, partition, 4000) })];
     const left = spaceAt(was, { x: 500, y: 500 });
     expect(spaceAfter(was, now, left)).toBe(spaceAt(now, { x: 500, y: 500 }));
-    expect(changedFaces(was, now).map(({ lengthMm }) => lengthMm).sort()).toEqual([1950, 1950, 3950, 3950]);
+    expect(
+      changedFaces(was, now)
+        .map(({ lengthMm }) => lengthMm)
+        .sort(),
+    ).toEqual([1950, 1950, 3950, 3950]);
   });
 
   test('do not take the name of one that was knocked through', () => {
     const [pantry, dining] = [partitionAt(1400), partitionAt(3000)];
     let floor = settled(floorOf([...rectangle(7000, 3000), pantry, dining]));
-    for (const [x, name] of [[600, 'Pantry'], [1500, 'Dining'], [5000, 'Kitchen']]) floor = nameRoom(floor, { x, y: 500 }, name);
+    for (const [x, name] of [
+      [600, 'Pantry'],
+      [1500, 'Dining'],
+      [5000, 'Kitchen'],
+    ])
+      floor = nameRoom(floor, { x, y: 500 }, name);
     const merged = removeWall(floor, dining.id);
     // The first is as version 1 stored it, with the lost name still in the list.
     for (const start of [merged, settled(merged)]) {
@@ -85,7 +94,10 @@ describe('faces', () => {
   });
 
   test('follow a wall that is split, and are gone with a corner that is knocked through', () => {
-    const pieces = [{ ...top, x2: 4000 }, { ...top, id: 'second', x1: 4000 }];
+    const pieces = [
+      { ...top, x2: 4000 },
+      { ...top, id: 'second', x1: 4000 },
+    ];
     const split = layoutOf({ ...floor, walls: [...pieces, ...floor.walls.slice(1)] });
     expect(rekeyed(layout, split, key)).toEqual({ ...key, wallId: 'second' });
     expect(faceWithKey(split, key).lengthMm).toBe(1950);

@@ -11,7 +11,9 @@ const MOST_STACKED_ITEMS = 150;
 
 export const roomShapes = (layout: Layout): Shape[] =>
   ROOM_TINTS.map((fill, tint) => ({
-    path: ringsPath(layout.spaces.filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint).flatMap(ringsOf)),
+    path: ringsPath(
+      layout.spaces.filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint).flatMap(ringsOf),
+    ),
     fill,
   }));
 

@@ -43,7 +43,10 @@ function facesRound(layout: Layout, ring: Ring, space: Space | null): Face[] {
   );
   return edges.flatMap(({ from, to }, i) => {
     const walls = wallsOnEdges[i];
-    const meets = { from: wallsOnEdges[(i + edges.length - 1) % edges.length], to: wallsOnEdges[(i + 1) % edges.length] };
+    const meets = {
+      from: wallsOnEdges[(i + edges.length - 1) % edges.length],
+      to: wallsOnEdges[(i + 1) % edges.length],
+    };
     return walls.length === 0 ? [] : [{ from, to, lengthMm: Math.round(distance(from, to)), walls, meets, space }];
   });
 }

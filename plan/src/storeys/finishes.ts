@@ -47,7 +47,7 @@ const spacesWithBathroomItems = memoize(
 /** What was chosen for a room. The rest is guessed from its name, or else from what stands in it. */
 export function roomFinishesOf(layout: Layout, space: Space): RoomFinishes {
   const room = roomOf(layout, space);
-  const named = room && BY_NAME.find(([words]) => words.test(room.name));
+  const named = room && BY_NAME.find(([words]) => words.test(room.name ?? ''));
   const guess = named?.[1] ?? (spacesWithBathroomItems(layout).has(space) ? BATHROOM : LIVING_ROOM);
   return {
     floorFinish: room?.floorFinish ?? guess.floorFinish,
