@@ -7,10 +7,10 @@ export class ApiError extends Error {
   readonly status: number;
   readonly body: ErrorBody;
 
-  constructor(code: ErrorCode, message: string, current?: ErrorBody['current']) {
+  constructor(code: ErrorCode, message: string, details?: Omit<ErrorBody, 'error'>) {
     super(message);
     this.status = ERROR_STATUS[code];
-    this.body = { error: { code, message }, current };
+    this.body = { error: { code, message }, ...details };
   }
 }
 
@@ -18,6 +18,9 @@ export class ApiError extends Error {
 export const notFound = (thing: string): ApiError => new ApiError('not_found', `There is no such ${thing}.`);
 
 export const signedOut = (): ApiError => new ApiError('unauthorized', 'Please sign in again.');
+
+export const accountDeleted = (): ApiError =>
+  new ApiError('unauthorized', 'This account has been deleted.', { accountDeleted: true });
 
 export function throwIfRefused(code: ErrorCode, refusal: Refusal | undefined): void {
   if (refusal) throw new ApiError(code, refusal.refused);

@@ -104,6 +104,14 @@ describeApi('Accounts', (scene) => {
     expect(answers.map(({ status }) => status).sort()).toEqual([204, 400]);
   });
 
+  test('a reset link can be checked without using it up, and a dead one says so', async () => {
+    const check = (token: string) => scene.guest.call('POST /auth/reset/check', { token });
+    const [older, secret] = [await resetSecret(), await resetSecret()];
+    await check(secret).expect(200, { email: scene.ann.email });
+    await confirm(secret).expect(204);
+    for (const dead of [secret, older, 'made-up']) expect(await check(dead)).toMatchObject(refusal(400, 'bad_reset'));
+  });
+
   test('a reset link lasts 30 minutes', async () => {
     const [late, inTime] = [await resetSecret(), await resetSecret()];
     scene.server.clock.aheadMs = 30 * 60_000;
@@ -140,6 +148,18 @@ describeApi('Accounts', (scene) => {
     for (const url of [imageUrl, body.resultUrl]) expect(await server.store.readFile(url.slice(7))).toBeUndefined();
     await bob.call(`GET /designs/${bobsDesign.id}`).expect(200);
     await bob.call(`GET ${bobsPicture}`).expect(200);
+  });
+
+  test("a deleted account's devices are told so, even months later, and one that was only signed out is not", async () => {
+    const [tablet, signedOut] = [await scene.ann.signIn(), await scene.ann.signIn()];
+    await signedOut.call('POST /auth/logout').expect(204);
+    await scene.ann.call('DELETE /account', { password: PASSWORD }).expect(204);
+    const gone = { ...refusal(401, 'unauthorized').body, accountDeleted: true };
+    expect((await scene.ann.call('DELETE /account', { password: PASSWORD }).expect(401)).body).toEqual(gone);
+    scene.server.clock.aheadMs = 200 * DAY_MS;
+    await scene.server.services.purge.sweep();
+    expect((await tablet.call('GET /designs').expect(401)).body).toEqual(gone);
+    expect((await signedOut.call('GET /designs').expect(401)).body.accountDeleted).toBeUndefined();
   });
 
   test('a deleted account can start again, and its old token does not open the new one', async () => {

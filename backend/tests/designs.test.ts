@@ -81,6 +81,16 @@ describeApi('Designs', (scene) => {
     );
   });
 
+  test('a summary names what a design is a copy of, shows its deletion, and is not logged', async () => {
+    const links = { conflictOf: newId(), variantOf: newId() };
+    const saved = await scene.ann.save(aDesign(links));
+    const summary = async () => (await scene.ann.call(`GET /designs/${saved.id}/summary`).expect(200)).body;
+    expect(await summary()).toEqual({ id: saved.id, name: 'Flat', version: 1, updatedAt: saved.updatedAt, ...links });
+    await remove(saved).expect(204);
+    expect(await summary()).toMatchObject({ version: 2, deletedAt: expect.any(String) });
+    expect(scene.server.logs.join()).not.toContain('summary');
+  });
+
   test('a deleted design is gone at once, and marked in the list', async () => {
     const saved = await scene.ann.save();
     await remove(saved).expect(204);

@@ -19,6 +19,7 @@ const ATTEMPTS: Record<string, (theirs: Belongings, own: Belongings) => Attempt[
   'DELETE /account': () => [],
   'GET /designs': () => [],
   'GET /designs/:id': ({ design }) => [[design.id]],
+  'GET /designs/:id/summary': ({ design }) => [[design.id]],
   'PUT /designs/:id': ({ design }) => [
     [design.id, design],
     [design.id, { ...design, version: 0 }],
@@ -57,6 +58,7 @@ test('the table covers every route but those for getting in', () => {
     'POST /auth/register',
     'POST /auth/login',
     'POST /auth/reset',
+    'POST /auth/reset/check',
     'POST /auth/reset/confirm',
   ]);
 });

@@ -2,8 +2,9 @@ import type { DesignSummary } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
 import type { DesignRow } from './rows';
 
-export function summaryOf({ id, name, thumbnail, version, updatedAt, deletedAt }: DesignRow): DesignSummary {
-  return { id, name, thumbnailUrl: thumbnail?.url, version, updatedAt, deletedAt };
+export function summaryOf(row: DesignRow): DesignSummary {
+  const { id, name, thumbnail, version, updatedAt, deletedAt, conflictOf, variantOf } = row;
+  return { id, name, thumbnailUrl: thumbnail?.url, version, updatedAt, deletedAt, conflictOf, variantOf };
 }
 
 /** Fills in the fields that the server owns. */

@@ -50,6 +50,8 @@ export interface DesignRow extends Row {
   readonly createdAt: string;
   readonly updatedAt: string;
   readonly deletedAt?: string;
+  readonly conflictOf?: string;
+  readonly variantOf?: string;
   readonly thumbnail?: { readonly url: string; readonly version: number };
   readonly mediaUrls: readonly string[];
   /** The most that it has ever held. */
@@ -73,6 +75,8 @@ export interface RunRow extends Row {
 export interface Rows {
   readonly users: UserRow;
   readonly signIns: GrantRow;
+  /** The sign-ins of deleted accounts, so that their devices can be told. Only the random id is kept. */
+  readonly orphanedSignIns: Row;
   readonly resets: GrantRow;
   readonly designs: DesignRow;
   readonly media: MediaRow;
@@ -87,6 +91,7 @@ export interface Rows {
 export const TABLE_NAMES = [
   'users',
   'signIns',
+  'orphanedSignIns',
   'resets',
   'designs',
   'media',

@@ -20,6 +20,7 @@ export function openRoutes({ accounts, resets }: Services, publicUrl?: string): 
       limits.reset(),
       answer(202, ({ body, request }) => resets.request(body, appUrl(request))),
     ],
+    'POST /auth/reset/check': [json, limits.confirmation(), answer(200, ({ body }) => resets.check(body))],
     'POST /auth/reset/confirm': [json, limits.confirmation(), answer(204, ({ body }) => resets.confirm(body))],
   };
 }
@@ -33,6 +34,7 @@ export function signedInRoutes({ accounts, purge, designs, media, billing, ai, g
 
     'GET /designs': [answer(200, (c) => designs.page(c.caller, c.query))],
     'GET /designs/:id': [answer(200, (c) => designs.get(c.caller, c.id))],
+    'GET /designs/:id/summary': [answer(200, (c) => designs.summary(c.caller, c.id))],
     'PUT /designs/:id': [designJson, answer(200, (c) => designs.save(c.caller, c.id, c.body, c.idempotencyKey))],
     'DELETE /designs/:id': [answer(204, (c) => designs.remove(c.caller, c.id, c.query))],
     'PUT /designs/:id/thumbnail': [json, answer(204, (c) => designs.setThumbnail(c.caller, c.id, c.body))],

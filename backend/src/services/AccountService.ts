@@ -3,7 +3,7 @@ import type { SignedIn, User } from '@planner/plan/api';
 import { requests } from '@planner/plan/schema';
 import { millisecondsInDay } from 'date-fns/constants';
 import jwt from 'jsonwebtoken';
-import { ApiError, input, signedOut } from '@/ApiError';
+import { accountDeleted, ApiError, input, signedOut } from '@/ApiError';
 import { amend } from '@/db/rowWork';
 import type { GrantRow, UserRow } from '@/models/rows';
 import { publicUser } from '@/models/users';
@@ -76,9 +76,12 @@ export class AccountService {
 
   async identify(token: string): Promise<Caller> {
     const { store, now } = this.context;
-    const signIn = await store.signIns.get(this.signInIdOf(token));
+    const signInId = this.signInIdOf(token);
+    const signIn = await store.signIns.get(signInId);
     const user = signIn && signIn.dueAt > now() ? await store.users.get(signIn.email) : undefined;
-    if (!signIn || user?.passwordStamp !== signIn.passwordStamp) throw signedOut();
+    if (!signIn || user?.passwordStamp !== signIn.passwordStamp) {
+      throw (await store.orphanedSignIns.get(signInId)) ? accountDeleted() : signedOut();
+    }
     return { userId: user.ownerId, signInId: signIn.id, user };
   }
 
@@ -106,7 +109,8 @@ export class AccountService {
 
   private signInIdOf(token: string): string {
     try {
-      const options = { algorithms: ['HS256' as const], clockTimestamp: this.context.now() / 1000 };
+      // The stored sign-in has the expiry. A token that is past it may still learn that its account is gone.
+      const options = { algorithms: ['HS256' as const], ignoreExpiration: true };
       return String((jwt.verify(token, this.key, options) as jwt.JwtPayload).sid);
     } catch {
       throw signedOut();

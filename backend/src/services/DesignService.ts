@@ -1,4 +1,4 @@
-import type { DesignPage } from '@planner/plan/api';
+import type { DesignPage, DesignSummary } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
 import {
   isRecord,
@@ -34,8 +34,10 @@ function contentFrom(id: string, body: unknown): Design {
 
 function conflictWith(row: WithBody<DesignRow>): ApiError {
   return row.deletedAt
-    ? new ApiError('deleted', 'This design was deleted on another device.', summaryOf(row))
-    : new ApiError('conflict', 'This design was changed on another device.', designOf(JSON.parse(row.body), row));
+    ? new ApiError('deleted', 'This design was deleted on another device.', { current: summaryOf(row) })
+    : new ApiError('conflict', 'This design was changed on another device.', {
+        current: designOf(JSON.parse(row.body), row),
+      });
 }
 
 // One busy device must not push out the save whose reply another device lost before it went offline.
@@ -61,6 +63,13 @@ export class DesignService {
   async get(caller: Caller, id: string): Promise<Design> {
     const row = await this.liveRow(caller, id);
     return designOf(JSON.parse(row.body), row);
+  }
+
+  /** Cheap enough for an open Editor to poll. A deleted design answers too. */
+  async summary(caller: Caller, id: string): Promise<DesignSummary> {
+    const row = await this.context.store.designs.get(id);
+    if (row?.ownerId !== caller.userId) throw notFound('design');
+    return summaryOf(row);
   }
 
   /** A design is stored and served in the format that it was saved in, so that an older app can go on editing it. */
@@ -90,6 +99,8 @@ export class DesignService {
         formatVersion: content.formatVersion,
         createdAt: before?.createdAt ?? content.createdAt,
         updatedAt: content.updatedAt,
+        conflictOf: content.conflictOf,
+        variantOf: content.variantOf,
         thumbnail: before?.thumbnail,
         mediaUrls: mediaUrlsIn(json),
         proUsage: before ? peakProUsage(before.proUsage, usage) : usage,

@@ -1,5 +1,5 @@
 import { requests } from '@planner/plan/schema';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { ApiError, input } from '@/ApiError';
 import { allOwnedBy, amend } from '@/db/rowWork';
 import type { Table } from '@/db/store';
@@ -12,6 +12,7 @@ import type { PendingWork } from './PendingWork';
 import { passwordMatches } from './secrets';
 
 const BATCH_ROWS = 200;
+const ORPHANED_SIGN_IN_MS = 365 * millisecondsInDay;
 /** Longer than any request that was under way when its account was deleted. */
 const SECOND_ERASURE_MS = 10 * millisecondsInMinute;
 
@@ -40,16 +41,20 @@ export class PurgeService {
       await this.erase(id);
       await store.erasures.remove(id);
     });
-    await this.eachDue(store.signIns, ({ id }) => store.signIns.remove(id));
-    await this.eachDue(store.resets, ({ id }) => store.resets.remove(id));
+    for (const table of [store.signIns, store.orphanedSignIns, store.resets]) {
+      await this.eachDue<Row>(table, ({ id }) => table.remove(id));
+    }
     await this.eachDue(store.designs, (design) => this.purgeDesign(design));
     await this.eachDue(store.runs, (run) => this.purgeRun(run));
     await this.purgeMedia();
   }
 
   private async erase(userId: string): Promise<void> {
-    const { store } = this.context;
-    // The user goes first, which shuts out new requests.
+    const { store, now } = this.context;
+    const orphaned = { ownerId: NOBODY, dueAt: now() + ORPHANED_SIGN_IN_MS };
+    const signIns = await allOwnedBy(store.signIns, userId);
+    await Promise.all(signIns.map(({ id }) => store.orphanedSignIns.insert({ id, ...orphaned })));
+    // The user goes before their data, which shuts out new requests.
     for (const { id } of await allOwnedBy(store.users, userId)) await store.users.remove(id);
     for (const { id } of await allOwnedBy(store.media, userId)) await this.media.destroy(id);
     await store.erase(userId);

@@ -4,6 +4,7 @@ import { requests } from '@planner/plan/schema';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { ApiError, input } from '@/ApiError';
 import { amend } from '@/db/rowWork';
+import type { GrantRow } from '@/models/rows';
 import { grantFor } from './AccountService';
 import type { Context } from './context';
 import type { Mailer } from './mailers';
@@ -30,17 +31,29 @@ export class ResetService {
     this.pending.add(sending).catch((error) => log.failure('Sending a reset mail', error));
   }
 
+  /** Whose link this is, if it still works. The link is not used up. */
+  async check(body: unknown): Promise<{ email: string }> {
+    return { email: (await this.liveReset(input(requests.resetCheck, body).token)).email };
+  }
+
   async confirm(body: unknown): Promise<void> {
-    const { store, now, passwordCost } = this.context;
+    const { store, passwordCost } = this.context;
     const { token, password } = input(requests.resetConfirmation, body);
-    const reset = await store.resets.get(digestOf(token.trim()));
-    if (!reset || reset.dueAt <= now()) throw badReset();
+    const reset = await this.liveReset(token);
     const fresh = { passwordHash: await hashPassword(password, passwordCost), passwordStamp: randomUUID() };
     const user = await amend(store.users, reset.email, (row) =>
       row.passwordStamp === reset.passwordStamp ? { ...row, ...fresh } : undefined,
     );
     await store.resets.remove(reset.id);
     if (user?.passwordStamp !== fresh.passwordStamp) throw badReset();
+  }
+
+  private async liveReset(token: string): Promise<GrantRow> {
+    const { store, now } = this.context;
+    const reset = await store.resets.get(digestOf(token.trim()));
+    const user = reset && reset.dueAt > now() ? await store.users.get(reset.email) : undefined;
+    if (!reset || user?.passwordStamp !== reset.passwordStamp) throw badReset();
+    return reset;
   }
 
   private async mailLink(mailer: Mailer, email: string, appUrl: string): Promise<void> {

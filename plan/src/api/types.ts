@@ -43,6 +43,7 @@ export const ERROR_STATUS = {
   deleted: 409,
   receipt_taken: 409,
   too_large: 413,
+  storage_full: 413,
   bad_image: 422,
   bad_receipt: 422,
   unreadable_plan: 422,
@@ -53,7 +54,9 @@ export const ERROR_STATUS = {
   generator_failed: 502,
   busy: 503,
   mail_off: 503,
+  store_down: 503,
   timeout: 504,
+  disk_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
@@ -62,9 +65,14 @@ export interface ErrorBody {
   readonly error: { readonly code: ErrorCode; readonly message: string };
   /** With `conflict`, the server's design. With `deleted`, only its summary. */
   readonly current?: Design | DesignSummary;
+  /** With `unauthorized`, when the token's account has been deleted. */
+  readonly accountDeleted?: true;
 }
 
-export type DesignSummary = Pick<Design, 'id' | 'name' | 'thumbnailUrl' | 'version' | 'updatedAt' | 'deletedAt'>;
+export type DesignSummary = Pick<
+  Design,
+  'id' | 'name' | 'thumbnailUrl' | 'version' | 'updatedAt' | 'deletedAt' | 'conflictOf' | 'variantOf'
+>;
 
 export interface DesignPage {
   readonly designs: readonly DesignSummary[];

@@ -176,6 +176,10 @@ export interface Design {
   readonly draft?: Draft;
   /** The design that this one is a duplicate or conflict copy of. */
   readonly copyOf?: string;
+  /** On a conflict copy, the design that it conflicted with, until the user dismisses the conflict. */
+  readonly conflictOf?: string;
+  /** The design that this one tries a change to. */
+  readonly variantOf?: string;
   readonly version: number;
   readonly createdAt: string;
   readonly updatedAt: string;

@@ -10,6 +10,8 @@ const BOOKKEEPING = [
   'thumbnailUrl',
   'source',
   'copyOf',
+  'conflictOf',
+  'variantOf',
   'version',
   'createdAt',
   'updatedAt',

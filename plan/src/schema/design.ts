@@ -50,6 +50,8 @@ const design = recordOf<Design>({
   source: orElse(oneOf(['manual', 'photo']), 'manual'),
   draft: optional(draft),
   copyOf: optional(uuid),
+  conflictOf: optional(uuid),
+  variantOf: optional(uuid),
   version: versionNumber,
   createdAt: isoTime,
   updatedAt: isoTime,

@@ -17,6 +17,7 @@ const digits = textLike(/^\d{1,13}$/, 'a whole number');
 export const registration = recordOf({ email, password: newPassword });
 export const signIn = recordOf({ email, password: currentPassword });
 export const reset = recordOf({ email });
+export const resetCheck = recordOf({ token: anyText });
 export const resetConfirmation = recordOf({ token: anyText, password: newPassword });
 export const preferences = recordOf({ defaultUnits: units });
 export const accountDeletion = recordOf({ password: currentPassword });
