@@ -20,7 +20,7 @@ import { ROUNDING_MM } from './tolerances';
 import type { Face, Layout, Space } from './types';
 
 /** Drops the points that only rounding keeps off a straight line. */
-function straightened(ring: Ring): Ring {
+export function straightened(ring: Ring): Ring {
   const bendMm = (i: number, from = ring[(i + ring.length - 1) % ring.length]): number =>
     distanceToSegment(ring[i], { from, to: ring[(i + 1) % ring.length] });
   const sharpest = ring.reduce((best, _, i) => (bendMm(i) > bendMm(best) ? i : best), 0);

@@ -1,4 +1,5 @@
 export * from './create';
 export * from './limits';
+export * from './measurements';
 export * from './outcome';
 export * from './types';

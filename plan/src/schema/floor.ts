@@ -13,6 +13,7 @@ import {
   SLOPE_REACH_MM,
   WALL_COLOURS,
 } from '../model';
+import { measurement } from './measurements';
 import { stair } from './stairs';
 import { opening, openingsProblem, wall } from './walls';
 import { checked, flag, listOf, numberIn, oneOf, optional, recordOf, wholeIn } from './readers';
@@ -65,6 +66,7 @@ const floorFields = recordOf<Floor>({
   stairs: optional(partsOf(stair)),
   dividers: optional(partsOf(divider)),
   slopes: optional(partsOf(slope)),
+  measurements: optional(partsOf(measurement)),
   ceilingHeightMm: optional(wholeIn(CEILING_HEIGHT_MM)),
   slabMm: optional(wholeIn(SLAB_MM)),
 });

@@ -1,4 +1,12 @@
-import { type Design, MAX_DESIGN_BYTES, MAX_FLOORS, MAX_PARTS_PER_FLOOR, type Refusal, refuse } from '../model';
+import {
+  type Design,
+  MAX_DESIGN_BYTES,
+  MAX_FLOORS,
+  MAX_MEASUREMENTS_PER_FLOOR,
+  MAX_PARTS_PER_FLOOR,
+  type Refusal,
+  refuse,
+} from '../model';
 
 const PART_NAMES = {
   walls: 'walls',
@@ -8,6 +16,7 @@ const PART_NAMES = {
   stairs: 'stairs',
   dividers: 'dividers',
   slopes: 'slopes',
+  measurements: 'measurements',
 } as const;
 
 export const DESIGN_TOO_LARGE = `A design can take at most ${MAX_DESIGN_BYTES / 1_000_000} MB.`;
@@ -21,8 +30,9 @@ function utf8Bytes(text: string): number {
 export function sizeRefusal(design: Design): Refusal | undefined {
   if (design.floors.length > MAX_FLOORS) return refuse(`A design can have at most ${MAX_FLOORS} floors.`);
   for (const part of Object.keys(PART_NAMES) as (keyof typeof PART_NAMES)[]) {
-    if (design.floors.some((floor) => (floor[part]?.length ?? 0) > MAX_PARTS_PER_FLOOR)) {
-      return refuse(`A floor can have at most ${MAX_PARTS_PER_FLOOR.toLocaleString('en-GB')} ${PART_NAMES[part]}.`);
+    const most = part === 'measurements' ? MAX_MEASUREMENTS_PER_FLOOR : MAX_PARTS_PER_FLOOR;
+    if (design.floors.some((floor) => (floor[part]?.length ?? 0) > most)) {
+      return refuse(`A floor can have at most ${most.toLocaleString('en-GB')} ${PART_NAMES[part]}.`);
     }
   }
   // What the server adds does not count, so that a design it has taken is never over the limit.

@@ -1,0 +1,110 @@
+// Which walls touch which. Each answer is worked out when it is first needed, so an edit pays only for what it reaches.
+import { boxAround, cross, distance, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
+import { framesNear, JOIN_MM, type Layout, memoize } from '../layout';
+import type { Point } from '../model';
+
+/** Walls within 10° of each other run on from one another. Their lines meet too far away to make a corner. */
+export const ACROSS_SINE = 0.17;
+
+export const sineBetween = (a: WallFrame, b: WallFrame): number => Math.abs(cross(a.along, b.along));
+export const isAcross = (a: WallFrame, b: WallFrame): boolean => sineBetween(a, b) > ACROSS_SINE;
+
+export const endsAt = (frame: WallFrame, point: Point): boolean =>
+  distance(frame.from, point) <= JOIN_MM || distance(frame.to, point) <= JOIN_MM;
+
+/** Keeps an answer for each part of a whole, such as each wall of a layout. */
+export function memoizeIn<Whole extends object, Part extends object, Answer>(
+  work: (whole: Whole, part: Part) => Answer,
+): (whole: Whole, part: Part) => Answer {
+  const answersIn = memoize((_: Whole) => new Map<Part, Answer>());
+  return (whole, part) => {
+    const answers = answersIn(whole);
+    let answer = answers.get(part);
+    if (answer === undefined) answers.set(part, (answer = work(whole, part)));
+    return answer;
+  };
+}
+
+/** Whether a wall's end at this point joins the other wall, on its line or anywhere in its body. */
+export function joins(end: Point, owner: WallFrame, other: WallFrame): boolean {
+  const leftMm = mmLeftOf(other, end);
+  if (leftMm > other.leftMm + JOIN_MM || leftMm < -other.rightMm - JOIN_MM) return false;
+  const alongMm = mmAlong(other, end);
+  // At a butt joint the end's line passes the other wall's end by up to its own thickness.
+  const overrunMm = JOIN_MM + (isAcross(owner, other) ? Math.max(owner.leftMm, owner.rightMm) : 0);
+  return alongMm >= -overrunMm && alongMm <= other.lengthMm + overrunMm;
+}
+
+/** The walls that end on this one, or that it ends on. Walls that only cross are not joined. */
+export const contactsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
+  framesNear(layout)(boxAround([frame.from, frame.to], frame.wall.thicknessMm)).filter(
+    (other) =>
+      other !== frame &&
+      (joins(frame.from, frame, other) ||
+        joins(frame.to, frame, other) ||
+        joins(other.from, other, frame) ||
+        joins(other.to, other, frame)),
+  ),
+);
+
+/** The walls that continue these in a straight line. */
+export function runThrough(layout: Layout, seeds: readonly WallFrame[]): Set<WallFrame> {
+  const run = new Set(seeds);
+  for (const frame of run) {
+    for (const other of contactsOf(layout, frame)) if (!isAcross(other, seeds[0])) run.add(other);
+  }
+  return run;
+}
+
+/** A hole narrower than this is drawn solid. */
+export const SOLID_GAP_MM = 380;
+
+/** The walls that come within a solid gap of this one. Moving it can affect no others. */
+export const neighboursOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
+  framesNear(layout)(boxAround([frame.from, frame.to], frame.wall.thicknessMm + SOLID_GAP_MM)).filter(
+    (other) => other !== frame,
+  ),
+);
+
+/** How another wall, which runs the same way, lies beside this one. */
+export interface Alongside {
+  /** The middle of the stretch that they share, or of the gap between their ends. */
+  readonly alongMm: number;
+  /** Negative for a gap between their ends. */
+  readonly sharedMm: number;
+  /** Between their bodies. Negative where they overlap. */
+  readonly gapMm: number;
+  /** How far the other's faces lie to the left of this one's. */
+  readonly leftStepMm: number;
+  readonly rightStepMm: number;
+}
+
+export function alongside(frame: WallFrame, other: WallFrame): Alongside {
+  const startMm = mmAlong(frame, other.from);
+  const endMm = mmAlong(frame, other.to);
+  const fromMm = Math.max(0, Math.min(startMm, endMm));
+  const toMm = Math.min(frame.lengthMm, Math.max(startMm, endMm));
+  const alongMm = (fromMm + toMm) / 2;
+  const startLeftMm = mmLeftOf(frame, other.from);
+  const lineMm = startLeftMm + ((mmLeftOf(frame, other.to) - startLeftMm) * (alongMm - startMm)) / (endMm - startMm);
+  const leftMm = lineMm + (endMm > startMm ? other.leftMm : other.rightMm);
+  const rightMm = leftMm - other.wall.thicknessMm;
+  return {
+    alongMm,
+    sharedMm: toMm - fromMm,
+    gapMm: Math.max(rightMm - frame.leftMm, -frame.rightMm - leftMm),
+    leftStepMm: leftMm - frame.leftMm,
+    rightStepMm: rightMm + frame.rightMm,
+  };
+}
+
+/** The walls whose bodies touch this one's and run on from it, or lie against it. */
+export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
+  neighboursOf(layout, frame).filter((other) => {
+    if (isAcross(frame, other)) return false;
+    // Always asked the same way round, so that both walls get the same answer.
+    const { sharedMm, gapMm } = frame.wall.id < other.wall.id ? alongside(frame, other) : alongside(other, frame);
+    // A mitre, or a wall across the joint, fills a gap between their ends.
+    return sharedMm >= -JOIN_MM - Math.min(frame.wall.thicknessMm, other.wall.thicknessMm) && gapMm <= JOIN_MM;
+  }),
+);

@@ -1,0 +1,119 @@
+// The corners that measurements name, and how to find them by name or by place.
+import { boxAround, cross, directionTo, distance, distanceToSegment, dot, minus, type WallFrame } from '../geometry';
+import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout } from '../layout';
+import type { CornerKey, Point, Side } from '../model';
+import { continuationsOf, isAcross, memoizeIn } from './contacts';
+import { type Tip, tipsOf } from './pieces';
+
+export interface WallFace {
+  readonly frame: WallFrame;
+  readonly side: Side;
+}
+
+/** One end of a face, with the wall that shows there. */
+export interface FaceCorner extends WallFace {
+  readonly face: Face;
+  readonly end: FaceEnd;
+  readonly at: Point;
+  /** The unit direction from the corner along its face. */
+  readonly inward: Point;
+  /** The wall of the next face round the corner. */
+  readonly met?: WallFace;
+  /** Where no wall stands across the face, the end of a wall makes the corner. */
+  readonly tip?: Tip;
+  readonly key: CornerKey;
+}
+
+function wallNearest(layout: Layout, sides: Face['walls'], at: Point): WallFace | undefined {
+  let best: WallFace | undefined;
+  for (const { wallId, side } of sides) {
+    const frame = layout.frames.get(wallId);
+    if (frame && (!best || distanceToSegment(at, frame) < distanceToSegment(at, best.frame))) best = { frame, side };
+  }
+  return best;
+}
+
+function tipNearest(layout: Layout, frame: WallFrame, at: Point): Tip {
+  // The wall's own end wins unless another's is clearly nearer.
+  const awayMm = (tip: Tip): number =>
+    Math.abs(dot(minus(tip.at, at), frame.along)) + (tip.frame === frame ? 0 : JOIN_MM);
+  return [frame, ...continuationsOf(layout, frame)]
+    .flatMap((each) => Object.values(tipsOf(layout, each)))
+    .reduce((best, tip) => (awayMm(tip) < awayMm(best) ? tip : best));
+}
+
+export const cornersOfFace = memoizeIn((layout: Layout, face: Face): Readonly<Record<FaceEnd, FaceCorner>> => {
+  const corner = (end: FaceEnd, far: Point): FaceCorner => {
+    const at = face[end];
+    const { frame, side } = wallNearest(layout, face.walls, at) as WallFace;
+    const met = wallNearest(layout, face.meets[end], at);
+    const tip = met && isAcross(frame, met.frame) ? undefined : tipNearest(layout, frame, at);
+    const stopper = met?.frame ?? tip?.frame;
+    const key: CornerKey = {
+      wallId: frame.wall.id,
+      side,
+      // A left face runs with its wall, and a right face against it.
+      end: (end === 'to') === (side === 'left') ? 'end' : 'start',
+      ...(stopper && stopper !== frame && { meetsId: stopper.wall.id }),
+    };
+    return { face, end, at, inward: directionTo(at, far), frame, side, met, tip, key };
+  };
+  return { from: corner('from', face.to), to: corner('to', face.from) };
+});
+
+export const isSameKey = (a: CornerKey, b: CornerKey): boolean =>
+  a.wallId === b.wallId && a.side === b.side && a.end === b.end && a.meetsId === b.meetsId;
+
+export function cornerWithKey(layout: Layout, key: CornerKey): FaceCorner | undefined {
+  const end = (key.end === 'end') === (key.side === 'left') ? 'to' : 'from';
+  for (const face of facesOfWall(layout, key.wallId)) {
+    if (!face.walls.some(({ wallId, side }) => wallId === key.wallId && side === key.side)) continue;
+    const corner = cornersOfFace(layout, face)[end];
+    if (isSameKey(corner.key, key)) return corner;
+  }
+  return undefined;
+}
+
+/** Faces this near to parallel may be the same one, turned. */
+const SAME_WAY_COSINE = 0.9;
+
+/** The nearest corner within reach. Given a direction, only one whose face leads off that way. */
+export function cornerNear(layout: Layout, at: Point, reachMm = JOIN_MM, inward?: Point): FaceCorner | undefined {
+  let best: FaceCorner | undefined;
+  let bestMm = Infinity;
+  // A sharp mitre reaches far past its walls' ends.
+  for (const { wall } of framesNear(layout)(boxAround([at], reachMm + 500))) {
+    for (const face of facesOfWall(layout, wall.id)) {
+      for (const end of ['from', 'to'] as const) {
+        if (distance(face[end], at) > reachMm) continue;
+        const corner = cornersOfFace(layout, face)[end];
+        if (inward && dot(corner.inward, inward) < SAME_WAY_COSINE) continue;
+        // Ties go to a room's face, and then to the same side of a wall at both ends of a length.
+        const way = directionTo(face.from, face.to);
+        const awayMm = distance(corner.at, at) + (face.space ? 0 : 0.5) + cross(way, { x: 0.07, y: 0.03 }) + 0.1;
+        if (awayMm < bestMm) [best, bestMm] = [corner, awayMm];
+      }
+    }
+  }
+  return best;
+}
+
+/** The same corner, as the end of the other face that meets there. */
+export function cornerOpposite(layout: Layout, { at, face, frame }: FaceCorner): FaceCorner | undefined {
+  const others = framesNear(layout)(boxAround([at], frame.wall.thicknessMm))
+    .flatMap(({ wall }) => facesOfWall(layout, wall.id))
+    .filter((other) => other !== face);
+  for (const other of others) {
+    const end = (['from', 'to'] as const).find((each) => distance(other[each], at) <= 1);
+    if (end) return cornersOfFace(layout, other)[end];
+  }
+  return undefined;
+}
+
+/** Whether masonry juts into the air here, as at a chimney breast or a wall's free end. */
+export function isJutting({ met, inward }: FaceCorner): boolean {
+  if (!met) return true;
+  // The next face's air is on this face's side of the corner only in an inside corner.
+  const air = met.side === 'left' ? 1 : -1;
+  return air * dot(met.frame.left, inward) < 0;
+}

@@ -1,0 +1,119 @@
+// How far each line may tilt and thicken, and how readily.
+import { cross, dot, toRadians, type WallFrame } from '../geometry';
+import { type Layout, memoize, sidesIndoors, type Space } from '../layout';
+import { type Range, WALL_THICKNESS_MM } from '../model';
+import { contactsOf } from './contacts';
+import { cornersOfFace } from './corners';
+import { facesOfSpace } from './limits';
+import type { Line } from './lines';
+import { measurementsOfWall } from './located';
+import { tiltOf } from './pieces';
+import type { System } from './System';
+
+/** One unknown of a line. It costs `weight × (value − bestAt)²`. */
+export interface Leeway extends Range {
+  readonly bestAt: number;
+  readonly weight: number;
+}
+
+const MOST_TILT = toRadians(1);
+/** In a room with a typed diagonal or angle, and for a wall that was drawn at no particular angle. */
+const MOST_FREE_TILT = toRadians(40);
+const MOST_GROWTH_MM = 30;
+const SQUARE_SINE = Math.sin(toRadians(2));
+
+// Weights are for a squared millimetre. A tilt counts as its arc at 3 m, and for more in a wall under 2 m long.
+const TILT_WEIGHT = 3_000 ** 2;
+const SHORT_WALL_MM = 2_000;
+const GROWTH_WEIGHT = 8;
+
+const isSquareTo = (a: WallFrame, b: WallFrame): boolean =>
+  Math.min(Math.abs(dot(a.along, b.along)), Math.abs(cross(a.along, b.along))) <= SQUARE_SINE;
+
+const longestWall = memoize((frames: Layout['frames']) =>
+  [...frames.values()].reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)),
+);
+
+/** A wall across a corner, or the side of a bay. Nobody sketches its angle truly: its lengths decide that. */
+export function isOblique(layout: Layout, frame: WallFrame): boolean {
+  const isOnAxis = Math.min(Math.abs(frame.along.x), Math.abs(frame.along.y)) <= SQUARE_SINE;
+  if (frame.wall.drawnDeg !== undefined || isOnAxis || isSquareTo(frame, longestWall(layout.frames))) return false;
+  return !contactsOf(layout, frame).some((other) => Math.abs(dot(frame.along, other.along)) <= SQUARE_SINE);
+}
+
+/** The walls that may turn freely, and the one in each such room that is left as it is for the others to turn from. */
+export function freedWalls(
+  { problem: { layout }, measured }: System,
+  rooms: readonly Space[],
+): Map<WallFrame, 'free' | 'base'> {
+  const freed = new Map<WallFrame, 'free' | 'base'>();
+  const spaces = new Set(rooms);
+  for (const { located } of measured) {
+    if (located.measurement.kind !== 'angle' && located.measurement.kind !== 'diagonal') continue;
+    for (const { face, frame, met } of located.corners) {
+      if (face.space) spaces.add(face.space);
+      else for (const each of [frame, met?.frame ?? frame]) freed.set(each, 'free');
+    }
+  }
+  for (const space of spaces) {
+    const faces = facesOfSpace(layout, space);
+    for (const { wallId } of faces.flatMap(({ walls }) => walls)) {
+      const frame = layout.frames.get(wallId);
+      if (frame && !freed.has(frame)) freed.set(frame, 'free');
+    }
+    const rankOf = (frame: WallFrame): number =>
+      frame.lengthMm *
+      (sidesIndoors(layout, frame).length + Math.abs(frame.along.x) / 100) *
+      (1 - 20 * Math.abs(tiltOf(frame)));
+    const frames = faces.map((face) => cornersOfFace(layout, face).from.frame);
+    freed.set(
+      frames.reduce((best, frame) => (rankOf(frame) > rankOf(best) ? frame : best)),
+      'base',
+    );
+  }
+  return freed;
+}
+
+export function tiltLeeway(
+  { problem: { layout } }: System,
+  line: Line,
+  freed: ReadonlyMap<WallFrame, 'free' | 'base'>,
+): Leeway | undefined {
+  if (line.pieces.length === 0) return undefined;
+  const frames = line.pieces.map(({ frame }) => frame);
+  const weight = TILT_WEIGHT * Math.max(1, SHORT_WALL_MM / line.lengthMm) ** 2;
+  if (frames.every((frame) => isOblique(layout, frame))) {
+    return { bestAt: 0, weight: weight / 100, min: -MOST_FREE_TILT, max: MOST_FREE_TILT };
+  }
+  const bestAt = -tiltOf(frames.reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)));
+  const most = frames.some((frame) => freed.has(frame)) ? MOST_FREE_TILT : MOST_TILT;
+  const isBase = frames.some((frame) => freed.get(frame) === 'base');
+  // A wall that is further out already, because both of two lengths were kept, may stay so.
+  return {
+    bestAt,
+    weight: weight * (isBase ? 300 : 1),
+    min: Math.min(0, bestAt - most),
+    max: Math.max(0, bestAt + most),
+  };
+}
+
+export function growthLeeway({ problem, lines }: System, line: Line, isStretch: boolean): Leeway | undefined {
+  const { layout, measurements } = problem;
+  const frames = line.pieces.map(({ frame }) => frame);
+  const isFixed = (frame: WallFrame): boolean =>
+    !frame.wall.body ||
+    lines.presets.has(frame) ||
+    measurementsOfWall(measurements, frame.wall.id).some(({ kind }) => kind === 'thickness');
+  // The thickness of a whole outside wall is in no room's length.
+  const matters = (frame: WallFrame): boolean =>
+    isStretch || frame.wall.drawnThicknessMm !== undefined || sidesIndoors(layout, frame).length === 2;
+  if (frames.some(isFixed) || !frames.some(matters)) return undefined;
+  const backs = frames.map(({ wall }) => (wall.drawnThicknessMm ?? wall.thicknessMm) - wall.thicknessMm);
+  const thicknesses = frames.map(({ wall }) => wall.thicknessMm);
+  return {
+    bestAt: backs.reduce((sum, mm) => sum + mm, 0) / backs.length,
+    weight: GROWTH_WEIGHT,
+    min: Math.min(0, Math.max(Math.max(...backs) - MOST_GROWTH_MM, WALL_THICKNESS_MM.min - Math.min(...thicknesses))),
+    max: Math.max(0, Math.min(Math.min(...backs) + MOST_GROWTH_MM, WALL_THICKNESS_MM.max - Math.max(...thicknesses))),
+  };
+}

@@ -1,0 +1,153 @@
+// What must stay apart for the floor to stay valid.
+import {
+  directionTo,
+  distance,
+  dot,
+  leftOf,
+  midpoint,
+  minus,
+  pointOnWall,
+  ringContains,
+  type WallFrame,
+} from '../geometry';
+import { type Face, facesOf, JOIN_MM, type Layout, memoize, type Space, spaceAt } from '../layout';
+import type { Opening } from '../model';
+import { alongside, isAcross, neighboursOf, SOLID_GAP_MM } from './contacts';
+import { cornersOfFace, type FaceCorner, isJutting } from './corners';
+import type { Lines } from './lines';
+import { pieceAt, tipBeyond, tipsOf } from './pieces';
+import {
+  clearanceTo,
+  gapTo,
+  pointOf,
+  type Quantity,
+  spanAlong,
+  type Vertex,
+  vertexOf,
+  vertexOfTip,
+} from './quantities';
+import { SHORTEST_MM } from './split';
+
+export interface Limit {
+  readonly quantity: Quantity;
+  /** Below this it is kept as it was, if whatever lies beyond it can be pushed along instead. */
+  readonly crampedMm: number;
+  /** Below this the floor is not valid. */
+  readonly leastMm: number;
+  /** What a refusal names. */
+  readonly obstacle: Face | Opening | WallFrame;
+  /** Two faces can only meet while one is in front of the other. */
+  readonly applies?: () => boolean;
+}
+
+/** An unmeasured length gives up to this share of itself before it starts to push. */
+const GIVING_SHARE = 0.6;
+const NARROWEST_ROOM_MM = SOLID_GAP_MM + 2;
+const SHORTEST_FACE_MM = 5;
+/** Faces further apart than this are taken not to meet in one edit. The solved floor is checked in any case. */
+const WITHIN_REACH_MM = 4_000;
+
+/** A stored plan may break a limit already. It may then stay as it is. */
+function limitOn(quantity: Quantity, leastMm: number, obstacle: Limit['obstacle'], applies?: () => boolean): Limit {
+  const { restMm } = quantity;
+  const crampedMm = Math.min(restMm, Math.max(leastMm + 100, restMm * (1 - GIVING_SHARE)));
+  return { quantity, crampedMm, leastMm: Math.min(restMm, leastMm), obstacle, applies };
+}
+
+export function lengthOfFace(lines: Lines, face: Face): Quantity {
+  const { from, to } = cornersOfFace(lines.layout, face);
+  return spanAlong(vertexOf(lines, from), vertexOf(lines, to), from.inward);
+}
+
+export const faceLimit = (quantity: Quantity, face: Face): Limit =>
+  limitOn(quantity, face.space?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM, face);
+
+export const isOutline = ({ space, from }: Face): boolean => Boolean(space?.outline.includes(from));
+
+/** A wall that another carries on from needs no limit: if it shrinks away, that one takes its place. */
+export function wallLimits(lines: Lines, frame: WallFrame): Limit[] {
+  const { start, end } = tipsOf(lines.layout, frame);
+  if (tipBeyond(lines.layout, start) ?? tipBeyond(lines.layout, end)) return [];
+  const quantity = spanAlong(vertexOfTip(lines, start), vertexOfTip(lines, end), frame.along);
+  const crampedMm = Math.min(quantity.restMm, SHORTEST_MM);
+  return [{ quantity, crampedMm, leastMm: frame.wall.body ? 0 : crampedMm - 1, obstacle: frame }];
+}
+
+const facesBySpace = memoize((faces: readonly Face[]) => {
+  const bySpace = new Map<Space | null, Face[]>();
+  for (const face of faces) if (!bySpace.get(face.space)?.push(face)) bySpace.set(face.space, [face]);
+  return bySpace;
+});
+
+/** With null, those that look outdoors. */
+export const facesOfSpace = (layout: Layout, space: Space | null): readonly Face[] =>
+  facesBySpace(facesOf(layout)).get(space) ?? [];
+
+function isInFrontOf(corner: Vertex, from: Vertex, to: Vertex): boolean {
+  const [at, start, end] = [pointOf(corner), pointOf(from), pointOf(to)];
+  const alongMm = dot(minus(at, start), directionTo(start, end));
+  return alongMm > SHORTEST_FACE_MM && alongMm < distance(start, end) - SHORTEST_FACE_MM;
+}
+
+/** Keeps whatever juts into a room, or outdoors, clear of the faces opposite. */
+export function clearanceLimits(lines: Lines, space: Space | null): Limit[] {
+  const { layout } = lines;
+  const faces = facesOfSpace(layout, space).filter(({ walls }) => layout.frames.get(walls[0].wallId)?.wall.body);
+  if (faces.length <= 4) return [];
+  const jutting = faces.flatMap((face): FaceCorner[] => {
+    const { from, to } = cornersOfFace(layout, face);
+    return [...(isJutting(from) ? [from] : []), ...(to.met ? [] : [to])];
+  });
+  return faces.flatMap((face) => {
+    const way = directionTo(face.from, face.to);
+    const air = leftOf(way);
+    return jutting.flatMap((corner) => {
+      const fromStart = minus(corner.at, face.from);
+      const [outMm, alongMm] = [dot(fromStart, air), dot(fromStart, way)];
+      const besideMm = Math.max(-alongMm, alongMm - face.lengthMm);
+      if (outMm <= JOIN_MM || outMm > WITHIN_REACH_MM || besideMm > WITHIN_REACH_MM / 4) return [];
+      // A corner that looks the same way as the face stands on a step in it, and the step has its own limit.
+      const looks = [corner, corner.met ?? corner].map(
+        ({ frame, side }) => dot(frame.left, air) * (side === 'left' ? 1 : -1),
+      );
+      if (Math.max(...looks) > 0.5) return [];
+      const ends = cornersOfFace(layout, face);
+      const [at, from, to] = [corner, ends.from, ends.to].map((each) => vertexOf(lines, each));
+      return limitOn(clearanceTo(from.along, at), JOIN_MM + 5, face, () => isInFrontOf(at, from, to));
+    });
+  });
+}
+
+/** A void between two walls that is drawn solid, such as a duct. It must neither close nor open into a room. */
+export interface Void {
+  readonly width: Quantity;
+  readonly limits: readonly Limit[];
+}
+
+export function voidsBeside(lines: Lines, frame: WallFrame): Void[] {
+  const { layout } = lines;
+  return neighboursOf(layout, frame).flatMap((other) => {
+    if (other.wall.id < frame.wall.id || isAcross(frame, other)) return [];
+    const { alongMm, sharedMm, gapMm, leftStepMm } = alongside(frame, other);
+    if (sharedMm < SOLID_GAP_MM || gapMm <= JOIN_MM || gapMm >= SOLID_GAP_MM) return [];
+    const [faceMm, hand] = leftStepMm > 0 ? [frame.leftMm, 1] : [-frame.rightMm, -1];
+    const [near, far] = [faceMm, faceMm + hand * gapMm].map((mm) => pointOnWall(frame, alongMm, mm));
+    const middle = midpoint(near, far);
+    if (spaceAt(layout, middle) || !layout.outsides.some((ring) => ringContains(ring, middle))) return [];
+    const surface = lines.surfaceOn(pieceAt(layout, frame, near), near);
+    const along = lines.surfaceOn(pieceAt(layout, other, far), far);
+    const vertex = {
+      along,
+      across: { member: {}, through: far, normal: frame.along, presetMm: 0, perGrowth: 0 },
+      rest: far,
+    };
+    const width = gapTo(surface, vertex, hand);
+    const widest = {
+      quantity: gapTo(surface, vertex, -hand),
+      crampedMm: -gapMm,
+      leastMm: -Math.max(gapMm, SOLID_GAP_MM - 5),
+      obstacle: frame,
+    };
+    return { width, limits: [limitOn(width, -frame.wall.thicknessMm, frame), widest] };
+  });
+}

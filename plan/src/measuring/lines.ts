@@ -1,0 +1,137 @@
+// The unknowns. Pieces that run on from one another make one line, which can shift, tilt and thicken.
+import { clamp, distance, dot, leftOf, midpoint, mmLeftOf, pointOnWall, type WallFrame } from '../geometry';
+import type { Layout } from '../layout';
+import type { Point } from '../model';
+import { type Joint, jointsOf, type Piece, pieceAt, type Tip, tipBeyond } from './pieces';
+
+export class Line {
+  /** To its left. */
+  offsetMm = 0;
+  /** Added to the thickness, half on each side. */
+  growthMm = 0;
+  /** Clockwise about the origin, in radians. */
+  tilt = 0;
+  cos = 1;
+  sin = 0;
+
+  /** A line with no pieces stands across a wall's free end, and says where that end is. */
+  constructor(
+    readonly origin: Point,
+    readonly left: Point,
+    readonly lengthMm: number,
+    readonly pieces: readonly Piece[],
+    readonly tip?: Tip,
+  ) {}
+
+  turnTo(tilt: number): void {
+    this.tilt = tilt;
+    this.cos = Math.cos(tilt);
+    this.sin = Math.sin(tilt);
+  }
+
+  get hasMoved(): boolean {
+    return Math.abs(this.offsetMm) + Math.abs(this.growthMm) + 10_000 * Math.abs(this.tilt) > 0.02;
+  }
+}
+
+/** What a typed thickness does to a wall before anything is solved: its middle shifts left, and it grows about that. */
+export interface Preset {
+  readonly shiftMm: number;
+  readonly growthMm: number;
+}
+
+/** A piece's place in a line. It has no line until the solve needs to move it, which most pieces never do. */
+export interface Member {
+  readonly piece?: Piece;
+  line?: Line;
+}
+
+/** A straight edge that moves with a piece, such as a face or a wall's own line. */
+export interface Surface {
+  readonly member: Member;
+  /** Where it is before the solve: a point on it, and its normal. */
+  readonly through: Point;
+  readonly normal: Point;
+  /** How far it goes along its normal for the preset, and for a millimetre of growth. */
+  readonly presetMm: number;
+  readonly perGrowth: number;
+}
+
+const NO_PRESETS: ReadonlyMap<WallFrame, Preset> = new Map();
+
+/** One way of grouping the pieces into lines, with the lines' present values. */
+export class Lines {
+  readonly all: Line[] = [];
+  private readonly members = new Map<Piece | Tip, Member>();
+
+  constructor(
+    readonly layout: Layout,
+    readonly isParted: (joint: Joint) => boolean = () => false,
+    readonly presets = NO_PRESETS,
+  ) {}
+
+  isRigid(joint: Joint): boolean {
+    return joint.isStraight && !this.isParted(joint);
+  }
+
+  /** Puts every line back where it was. */
+  reset(): void {
+    for (const line of this.all) {
+      line.offsetMm = line.growthMm = 0;
+      line.turnTo(0);
+    }
+  }
+
+  memberOf(piece: Piece): Member {
+    let member = this.members.get(piece);
+    if (!member) this.members.set(piece, (member = { piece }));
+    return member;
+  }
+
+  lineOf({ piece, line }: Member): Line {
+    if (line || !piece) return line as Line;
+    const run = new Set([piece]);
+    for (const each of run) {
+      for (const joint of jointsOf(this.layout, each)) if (this.isRigid(joint)) run.add(joint.a).add(joint.b);
+    }
+    const { along, left } = piece.frame;
+    let [first, last] = [pointOnWall(piece.frame, piece.fromMm), pointOnWall(piece.frame, piece.toMm)];
+    for (const { frame, fromMm, toMm } of run) {
+      for (const end of [pointOnWall(frame, fromMm), pointOnWall(frame, toMm)]) {
+        if (dot(end, along) < dot(first, along)) first = end;
+        if (dot(end, along) > dot(last, along)) last = end;
+      }
+    }
+    const made = new Line(midpoint(first, last), left, distance(first, last), [...run]);
+    for (const each of run) this.memberOf(each).line = made;
+    this.all.push(made);
+    return made;
+  }
+
+  /** The edge through a point that runs with a piece. `along` may correct the wall's direction for rounding. */
+  surfaceOn(piece: Piece, through: Point, along = piece.frame.along): Surface {
+    const { frame } = piece;
+    const normal = leftOf(along);
+    const hand = dot(normal, frame.left) < 0 ? -1 : 1;
+    const depthMm = clamp(mmLeftOf(frame, through), -frame.rightMm, frame.leftMm) + frame.rightMm;
+    const share = depthMm / frame.wall.thicknessMm - 0.5;
+    const preset = this.presets.get(frame);
+    const presetMm = preset ? hand * (preset.shiftMm + preset.growthMm * share) : 0;
+    return { member: this.memberOf(piece), through, normal, presetMm, perGrowth: hand * share };
+  }
+
+  /** The edge through a point that moves as a wall's end does: with the wall across it, or else by itself. */
+  surfaceAcross(tip: Tip, through: Point): Surface {
+    const beyond = tip.across.length === 0 ? tipBeyond(this.layout, tip) : undefined;
+    const leader = beyond && (beyond.across.length > 0 || beyond.frame.wall.id < tip.frame.wall.id) ? beyond : tip;
+    const [guide] = leader.across;
+    if (guide) return this.surfaceOn(pieceAt(this.layout, guide, leader.at), through);
+    let member = this.members.get(leader);
+    if (!member) {
+      const line = new Line(leader.at, leader.outward, 0, [], leader);
+      this.members.set(leader, (member = { line }));
+      this.all.push(line);
+    }
+    return { member, through, normal: leader.outward, presetMm: 0, perGrowth: 0 };
+  }
+}

@@ -1,0 +1,160 @@
+// Where the openings of a wall can stand once its corners have moved.
+import { clamp, dot, minus, mmAlong, pointOnWall, type Stretch, stretchOf, type WallFrame } from '../geometry';
+import { facesOfWall } from '../layout';
+import { type Measurement, type Opening, OPENING_CLEARANCE_MM } from '../model';
+import { cornersOfFace } from './corners';
+import type { Limit } from './limits';
+import type { Lines } from './lines';
+import { locate } from './located';
+import { openingsIn } from './pieces';
+import { pointOf, spanAlong, type Vertex, vertexOf } from './quantities';
+
+/** Something that an opening's edge must keep so far from. */
+interface Stop {
+  readonly vertex: Vertex;
+  readonly clearMm: number;
+  readonly kind: 'corner' | 'end' | 'typed';
+}
+
+/** An opening, with what stops it toward each end of its wall. */
+export interface Hemmed {
+  readonly opening: Opening;
+  readonly before: readonly Stop[];
+  readonly after: readonly Stop[];
+  /** The two corners of each face that it is in. */
+  readonly faces: readonly { readonly ends: readonly Vertex[]; readonly isIndoors: boolean }[];
+}
+
+/** A stretch of a wall that moves as one, and so stays one wall. */
+export interface Run extends Stretch {
+  readonly frame: WallFrame;
+  readonly start: Vertex;
+  readonly end: Vertex;
+}
+
+export function openingsOfRun(
+  lines: Lines,
+  run: Run,
+  typedOn: (opening: Opening) => Measurement | undefined,
+): Hemmed[] {
+  const { layout } = lines;
+  const { frame } = run;
+  return openingsIn(layout, frame).flatMap((opening): Hemmed[] => {
+    const { offsetMm, widthMm } = opening;
+    const middleMm = offsetMm + widthMm / 2;
+    if (middleMm < run.fromMm || middleMm >= run.toMm) return [];
+    const before: Stop[] = [{ vertex: run.start, clearMm: OPENING_CLEARANCE_MM, kind: 'end' }];
+    const after: Stop[] = [{ vertex: run.end, clearMm: OPENING_CLEARANCE_MM, kind: 'end' }];
+    const faces = facesOfWall(layout, frame.wall.id).flatMap((face) => {
+      const { fromMm, toMm } = stretchOf(frame, face);
+      if (middleMm < fromMm || middleMm > toMm) return [];
+      const ends = Object.values(cornersOfFace(layout, face))
+        .map((corner) => vertexOf(lines, corner))
+        .sort((a, b) => mmAlong(frame, a.rest) - mmAlong(frame, b.rest));
+      // A stored opening may overrun a corner already.
+      before.push({ vertex: ends[0], clearMm: Math.min(0, offsetMm - mmAlong(frame, ends[0].rest)), kind: 'corner' });
+      after.push({
+        vertex: ends[1],
+        clearMm: Math.min(0, mmAlong(frame, ends[1].rest) - offsetMm - widthMm),
+        kind: 'corner',
+      });
+      return { ends, isIndoors: Boolean(face.space) };
+    });
+
+    const typed = typedOn(opening);
+    const [corner] = (typed && locate(layout, typed)?.corners) ?? [];
+    if (corner && typed?.kind === 'opening') {
+      const vertex = vertexOf(lines, corner);
+      const [near, far] = dot(corner.inward, frame.along) > 0 ? [before, after] : [after, before];
+      near.push({ vertex, clearMm: typed.mm, kind: 'typed' });
+      far.push({ vertex, clearMm: -typed.mm - widthMm, kind: 'typed' });
+    }
+    return [{ opening, before, after, faces }];
+  });
+}
+
+/** How far on from one opening the next must start. Two that are stacked, or overlap already, may stay so. */
+const pitchMm = (first: Opening, next: Opening): number => Math.min(first.widthMm, next.offsetMm - first.offsetMm);
+
+/** Sooner than refuse a length, an opening's frame is taken to run this far behind a corner, as real ones do. */
+export const MOST_OVERRUN_MM = 60;
+
+/** More openings than this are never all pressed together. */
+const MOST_IN_A_ROW = 4;
+
+/** A typed distance pushes walls along where it can, but never makes a length impossible: it gives way instead. */
+export function openingLimits({ frame }: Run, row: readonly Hemmed[]): Limit[] {
+  const limits: Limit[] = [];
+  row.forEach(({ before }, i) => {
+    let leadMm = 0;
+    for (let j = i; j < Math.min(row.length, i + MOST_IN_A_ROW); j++) {
+      const { opening, after } = row[j];
+      if (j > i) leadMm += pitchMm(row[j - 1].opening, opening);
+      for (const from of before) {
+        for (const to of after) {
+          if (from.vertex === to.vertex) continue;
+          const quantity = spanAlong(from.vertex, to.vertex, frame.along);
+          const crampedMm = Math.min(quantity.restMm, from.clearMm + leadMm + opening.widthMm + to.clearMm);
+          const isTyped = from.kind === 'typed' || to.kind === 'typed';
+          const overrunMm = [from, to].filter(({ kind }) => kind === 'corner').length * MOST_OVERRUN_MM;
+          limits.push({ quantity, crampedMm, leastMm: isTyped ? -Infinity : crampedMm - overrunMm, obstacle: opening });
+        }
+      }
+    }
+  });
+  return limits;
+}
+
+/** Of several moves along one axis, the part that all share. */
+export const sharedMoveMm = (moves: readonly number[]): number => clamp(0, Math.min(...moves), Math.max(...moves));
+
+/** Each opening's offset in the wall as it now is. It goes with a room that has moved whole, and slides only if it must. */
+export function offsetsIn(was: WallFrame, now: WallFrame, row: readonly Hemmed[]): number[] {
+  const atMm = (vertex: Vertex): number => mmAlong(now, pointOf(vertex));
+  const offsets = row.map(({ opening, faces, before }) => {
+    const typed = before.find(({ kind }) => kind === 'typed');
+    if (typed) return atMm(typed.vertex) + typed.clearMm;
+    const indoors = faces.filter(({ isIndoors }) => isIndoors);
+    const movesMm = (indoors.length > 0 ? indoors : faces).map(({ ends }) =>
+      sharedMoveMm(ends.map((end) => dot(minus(pointOf(end), end.rest), now.along))),
+    );
+    const moveMm = movesMm.reduce((most, each) => (Math.abs(each) > Math.abs(most) ? each : most), 0);
+    return mmAlong(now, pointOnWall(was, opening.offsetMm)) + moveMm;
+  });
+
+  // Typed distances are met first and the wall's own ends last, since the last to be applied wins.
+  for (const kinds of [['typed', 'corner'], ['corner']]) {
+    const stops = (all: readonly Stop[]): Stop[] => all.filter(({ kind }) => kinds.includes(kind));
+    row.forEach(({ opening, before }, i) => {
+      const pushedMm = i > 0 ? offsets[i - 1] + pitchMm(row[i - 1].opening, opening) : OPENING_CLEARANCE_MM;
+      offsets[i] = Math.round(
+        Math.max(offsets[i], pushedMm, ...stops(before).map((stop) => atMm(stop.vertex) + stop.clearMm)),
+      );
+    });
+    for (let i = row.length - 1; i >= 0; i--) {
+      const { opening, after } = row[i];
+      const pushedMm = i < row.length - 1 ? offsets[i + 1] - pitchMm(opening, row[i + 1].opening) : Infinity;
+      const edgeMm = Math.min(
+        Math.floor(now.lengthMm) - OPENING_CLEARANCE_MM,
+        ...stops(after).map((stop) => atMm(stop.vertex) - stop.clearMm),
+      );
+      offsets[i] = Math.round(Math.min(offsets[i], pushedMm, edgeMm - opening.widthMm));
+    }
+  }
+  // What still does not fit overruns its two corners equally.
+  const overrunMm = (i: number): number =>
+    Math.max(
+      0,
+      ...row[i].before.map(({ vertex, clearMm, kind }) =>
+        kind === 'corner' ? atMm(vertex) + clearMm - offsets[i] : 0,
+      ),
+    );
+  let leastMm = OPENING_CLEARANCE_MM;
+  return offsets.map((mm, i) => {
+    const { opening } = row[i];
+    const lastMm = Math.floor(now.lengthMm) - OPENING_CLEARANCE_MM - opening.widthMm;
+    const offsetMm = Math.max(leastMm, Math.min(lastMm, mm + Math.floor(overrunMm(i) / 2)));
+    leastMm = offsetMm + pitchMm(opening, row[i + 1]?.opening ?? opening);
+    return offsetMm;
+  });
+}

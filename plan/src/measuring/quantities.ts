@@ -1,0 +1,172 @@
+// Lengths and angles as functions of the lines, each with its derivatives.
+import { advance, cross, directionTo, distance, dot, minus } from '../geometry';
+import type { Point } from '../model';
+import { memoizeIn } from './contacts';
+import { type FaceCorner, isJutting } from './corners';
+import type { Line, Lines, Surface } from './lines';
+import { pieceAt, type Tip } from './pieces';
+
+/**
+ * Is told that a quantity grows by `weight` for each millimetre that a surface advances at a point. With no point, the
+ * weight is for each radian that the surface turns.
+ */
+export type Gradient = (surface: Surface, weight: number, at?: Point) => void;
+
+export interface Quantity {
+  /** Its value before anything moved. */
+  readonly restMm: number;
+  valueMm(gradient?: Gradient): number;
+}
+
+/** Where two surfaces meet. */
+export interface Vertex {
+  readonly along: Surface;
+  readonly across: Surface;
+  readonly rest: Point;
+}
+
+/**
+ * Derivatives below this are left out. They come from walls that are all but square, and using them would have a wall
+ * slide a metre to gain a few millimetres.
+ */
+const LEAST_DERIVATIVE = 0.03;
+
+export function normalOf({ normal, member: { line } }: Surface): Point {
+  if (!line || line.sin === 0) return normal;
+  return { x: line.cos * normal.x - line.sin * normal.y, y: line.sin * normal.x + line.cos * normal.y };
+}
+
+/** How far a surface advances for a millimetre of its line's offset. */
+export const perOffset = ({ normal }: Surface, line: Line): number => (dot(normal, line.left) < 0 ? -1 : 1);
+
+/** How far a surface advances at a point for a radian of its line's tilt. */
+export const perTilt = (surface: Surface, line: Line, at: Point): number =>
+  cross(minus(at, line.origin), normalOf(surface));
+
+export function directionOf(surface: Surface): Point {
+  const { x, y } = normalOf(surface);
+  return { x: -y, y: x };
+}
+
+/** How far a point lies beyond a surface, along its normal. */
+function beyondMm(surface: Surface, normal: Point, x: number, y: number): number {
+  const {
+    through,
+    member: { line },
+  } = surface;
+  if (!line) return normal.x * (x - through.x) + normal.y * (y - through.y) - surface.presetMm;
+  const { origin } = line;
+  const restMm = surface.normal.x * (through.x - origin.x) + surface.normal.y * (through.y - origin.y);
+  const movedMm = surface.presetMm + line.offsetMm * perOffset(surface, line) + line.growthMm * surface.perGrowth;
+  return normal.x * (x - origin.x) + normal.y * (y - origin.y) - restMm - movedMm;
+}
+
+export function pointOf({ along, across, rest }: Vertex): Point {
+  const a = normalOf(along);
+  const b = normalOf(across);
+  const aMm = beyondMm(along, a, rest.x, rest.y);
+  const bMm = beyondMm(across, b, rest.x, rest.y);
+  if (aMm === 0 && bMm === 0) return rest;
+  const turn = a.x * b.y - a.y * b.x;
+  return { x: rest.x - (aMm * b.y - bMm * a.y) / turn, y: rest.y - (bMm * a.x - aMm * b.x) / turn };
+}
+
+function pushSurface(gradient: Gradient, surface: Surface, at: Point, weight: number): void {
+  if (Math.abs(weight) >= LEAST_DERIVATIVE) gradient(surface, weight, at);
+}
+
+/** The derivatives of a vertex's position in one direction. */
+function pushVertex(gradient: Gradient, { along, across }: Vertex, at: Point, way: Point, sign: number): void {
+  const a = normalOf(along);
+  const b = normalOf(across);
+  const scale = sign / cross(a, b);
+  pushSurface(gradient, along, at, scale * cross(way, b));
+  pushSurface(gradient, across, at, scale * cross(a, way));
+}
+
+/** Far enough into a face to be clear of the junction at its corner. */
+const INTO_FACE_MM = 25;
+
+export const vertexOf = memoizeIn((lines: Lines, corner: FaceCorner): Vertex => {
+  const { layout } = lines;
+  const { frame, side, face, at, inward, met, tip } = corner;
+  // A long face gives its direction more exactly than a short wall on it does.
+  const way = face.lengthMm > frame.lengthMm ? inward : frame.along;
+  const along = lines.surfaceOn(pieceAt(layout, frame, advance(at, inward, INTO_FACE_MM)), at, way);
+  if (tip) return { along, across: lines.surfaceAcross(tip, at), rest: at };
+  const onNextFace = advance(at, frame.left, (side === 'left') === isJutting(corner) ? -INTO_FACE_MM : INTO_FACE_MM);
+  return { along, across: lines.surfaceOn(pieceAt(layout, (met ?? corner).frame, onNextFace), at), rest: at };
+});
+
+/** How far one vertex lies from another along the first one's wall. It goes negative if they pass each other. */
+export function spanAlong(from: Vertex, to: Vertex, restWay: Point): Quantity {
+  const { normal } = from.along;
+  const sign = cross(normal, restWay) < 0 ? -1 : 1;
+  return {
+    restMm: sign * cross(normal, minus(to.rest, from.rest)),
+    valueMm(gradient) {
+      const p = pointOf(from);
+      const q = pointOf(to);
+      const way = directionOf(from.along);
+      if (gradient) {
+        pushVertex(gradient, from, p, way, -sign);
+        pushVertex(gradient, to, q, way, sign);
+      }
+      return sign * ((q.x - p.x) * way.x + (q.y - p.y) * way.y);
+    },
+  };
+}
+
+export const spanBetween = (from: Vertex, to: Vertex): Quantity => ({
+  restMm: distance(from.rest, to.rest),
+  valueMm(gradient) {
+    const p = pointOf(from);
+    const q = pointOf(to);
+    if (gradient) {
+      const way = directionTo(p, q);
+      pushVertex(gradient, from, p, way, -1);
+      pushVertex(gradient, to, q, way, 1);
+    }
+    return distance(p, q);
+  },
+});
+
+/** How far a vertex lies beyond a surface, times a factor. */
+export const gapTo = (surface: Surface, vertex: Vertex, factor = 1): Quantity => ({
+  restMm: factor * dot(surface.normal, minus(vertex.rest, surface.through)),
+  valueMm(gradient) {
+    const p = pointOf(vertex);
+    const normal = normalOf(surface);
+    if (gradient) {
+      pushVertex(gradient, vertex, p, normal, factor);
+      pushSurface(gradient, surface, p, -factor);
+    }
+    return factor * beyondMm(surface, normal, p.x, p.y);
+  },
+});
+
+/** As `gapTo`, signed so that it starts out positive. */
+export const clearanceTo = (surface: Surface, vertex: Vertex, factor = 1): Quantity =>
+  gapTo(surface, vertex, dot(surface.normal, minus(vertex.rest, surface.through)) < 0 ? -factor : factor);
+
+export const sumOf = (a: Quantity, b: Quantity): Quantity => ({
+  restMm: a.restMm + b.restMm,
+  valueMm: (gradient) => a.valueMm(gradient) + b.valueMm(gradient),
+});
+
+/** The clockwise angle from one surface to another, as the arc that it spans at this radius. */
+export const arcBetween = (a: Surface, b: Surface, restMm: number, radiusMm: number): Quantity => ({
+  restMm,
+  valueMm(gradient) {
+    gradient?.(a, -radiusMm);
+    gradient?.(b, radiusMm);
+    return restMm + ((b.member.line?.tilt ?? 0) - (a.member.line?.tilt ?? 0)) * radiusMm;
+  },
+});
+
+/** A wall's end. */
+export const vertexOfTip = (lines: Lines, tip: Tip): Vertex => ({
+  along: lines.surfaceOn(pieceAt(lines.layout, tip.frame, tip.at), tip.at),
+  across: lines.surfaceAcross(tip, tip.at),
+  rest: tip.at,
+});

@@ -1,0 +1,238 @@
+// Puts each wall's ends back on the lines that they joined, and its openings back in it.
+import {
+  advance,
+  directionTo,
+  distance,
+  dot,
+  faceLineMm,
+  frameOf,
+  headingDeg,
+  leftOf,
+  meetingPoint,
+  minus,
+  mmAlong,
+  pointOnWall,
+  rounded,
+  toRadians,
+  turnDeg,
+  type WallFrame,
+} from '../geometry';
+import { facesOfWall, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
+import { type Floor, newId, type Opening, OPENING_CLEARANCE_MM, type Point, type Wall, WALL_LENGTH_MM } from '../model';
+import { contactsOf, isAcross, joins } from './contacts';
+import { isOblique } from './leeway';
+import type { Line, Lines, Surface } from './lines';
+import { type Hemmed, offsetsIn, type Run } from './openingPlaces';
+import { piecesOf, pieceAt, STEP_MM, type Tip, tipBeyond, tipsOf } from './pieces';
+import { directionOf, pointOf, type Vertex } from './quantities';
+import { SHORTEST_MM } from './split';
+import type { System } from './System';
+
+/** A wall while its ends are being settled. */
+interface Draft {
+  readonly run: Run;
+  readonly openings: readonly Hemmed[];
+  readonly line?: Line;
+  readonly along: Point;
+  readonly isPlaced: boolean;
+  from: Point;
+  to: Point;
+}
+
+export interface Rebuilt {
+  readonly floor: Floor;
+  /** What has become of each wall that changed. It may be several walls now, or none. */
+  readonly changed: ReadonlyMap<WallFrame, readonly Wall[]>;
+}
+
+/** Rounding would kink a face of several walls a little more at every solve, so their ends are put back on that face. */
+function straightened(lines: Lines, { frame }: Run, vertex: Vertex): Vertex {
+  const { piece, line } = vertex.along.member;
+  if (!piece || !line?.hasMoved) return vertex;
+  const atMm = mmAlong(frame, vertex.rest);
+  for (const { from, to, walls } of facesOfWall(lines.layout, frame.wall.id)) {
+    const [fromMm, toMm] = [mmAlong(frame, from) - atMm, mmAlong(frame, to) - atMm];
+    if (walls.length < 2 || fromMm * toMm > 0) continue;
+    const way = directionTo(from, to);
+    const onFace = pointOnWall(frame, atMm, faceLineMm(frame, toMm > fromMm ? 'left' : 'right'));
+    const offMm = dot(minus(from, onFace), leftOf(way));
+    if (Math.abs(offMm) > ROUNDING_MM) continue;
+    return { ...vertex, along: lines.surfaceOn(piece, advance(vertex.rest, leftOf(way), offMm), way) };
+  }
+  return vertex;
+}
+
+const lineAt = (lines: Lines, { frame, at }: Tip): Line | undefined =>
+  lines.memberOf(pieceAt(lines.layout, frame, at)).line;
+
+/** The end that carries straight on from this one and has moved with it. */
+function twinOf(lines: Lines, tip: Tip): Tip | undefined {
+  const beyond = tipBeyond(lines.layout, tip);
+  return beyond && lineAt(lines, beyond) === lineAt(lines, tip) ? beyond : undefined;
+}
+
+/** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */
+function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
+  const { layout } = lines;
+  const { frame, at, outward, across } = tip;
+  const nearMm = frame.wall.thicknessMm + JOIN_MM;
+  const guides = across
+    .filter((other) => !isAcross(other, across[0]))
+    .sort((a, b) => (a.wall.id < b.wall.id ? -1 : 1))
+    .flatMap((other) =>
+      piecesOf(layout, other).filter(
+        ({ fromMm, toMm }) => fromMm - nearMm <= mmAlong(other, at) && mmAlong(other, at) <= toMm + nearMm,
+      ),
+    )
+    .map((piece): Surface => lines.surfaceOn(piece, at));
+  if (guides.length === 0) guides.push(vertex.across);
+  // Two ends that meet must go to the same place.
+  if (twinOf(lines, tip)) return pointOf({ ...vertex, across: guides[0] });
+
+  for (const other of tipBeyond(layout, tip) ? [] : contactsOf(layout, frame)) {
+    const lands =
+      isAcross(frame, other) &&
+      !across.includes(other) &&
+      [other.from, other.to].some((end) => joins(end, other, frame));
+    const point = lands && meetingPoint(frame.from, frame.along, other.from, other.along);
+    if (point && dot(minus(point, at), outward) < 0) guides.push(lines.surfaceOn(pieceAt(layout, other, point), point));
+  }
+  return guides
+    .map((guide) => pointOf({ ...vertex, across: guide }))
+    .reduce((best, point) => (dot(minus(point, best), outward) > 0.01 ? point : best));
+}
+
+function draftOf(lines: Lines, run: Run, openings: readonly Hemmed[], placed: ReadonlyMap<Tip, Point>): Draft {
+  const tips = tipsOf(lines.layout, run.frame);
+  const [start, end] = [straightened(lines, run, run.start), straightened(lines, run, run.end)];
+  return {
+    run,
+    openings,
+    line: start.along.member.line,
+    along: directionOf(run.start.along),
+    isPlaced: placed.has(tips.start),
+    from: placed.get(tips.start) ?? (run.fromMm === 0 ? endOf(lines, tips.start, start) : pointOf(start)),
+    to: placed.get(tips.end) ?? (run.toMm === run.frame.lengthMm ? endOf(lines, tips.end, end) : pointOf(end)),
+  };
+}
+
+const lengthOf = ({ from, to, along }: Draft): number => dot(minus(to, from), along);
+
+/** A wall that has shrunk too far gives its place to the one that carries on from it, or else reaches into its junctions. */
+function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>): void {
+  const { frame } = draft.run;
+  const lengthMm = lengthOf(draft);
+  const { start, end } = tipsOf(lines.layout, frame);
+  const [before, after] = [twinOf(lines, start), twinOf(lines, end)];
+  const twin = before ?? after;
+  const heirs = twin && drafts.get(twin.frame);
+  const isLeading = twin && twin.at === twin.frame.from;
+  const heir = isLeading ? heirs?.[0] : heirs?.at(-1);
+  if (
+    heir &&
+    draft.openings.length === 0 &&
+    (lengthMm < STEP_MM || heir.run.frame.wall.thicknessMm === frame.wall.thicknessMm)
+  ) {
+    const key = isLeading ? 'from' : 'to';
+    heir[key] = advance(heir[key], heir.along, dot(minus(before ? draft.to : draft.from, heir[key]), heir.along));
+    drafts.set(
+      frame,
+      (drafts.get(frame) ?? []).filter((each) => each !== draft),
+    );
+    return;
+  }
+  const lackMm = SHORTEST_MM - lengthMm;
+  const startShare = before ? 1 : after ? 0 : 0.5;
+  draft.from = advance(draft.from, draft.along, -lackMm * startShare);
+  draft.to = advance(draft.to, draft.along, lackMm * (1 - startShare));
+}
+
+/** The heading that a wall was drawn with, if it now has another. */
+function drawnDegOf(layout: Layout, { run: { frame }, line }: Draft, now: WallFrame): number | undefined {
+  if (!line?.tilt || isOblique(layout, frame)) return frame.wall.drawnDeg;
+  const drawnDeg = frame.wall.drawnDeg ?? Math.round(headingDeg(frame.along) * 1e4) / 1e4 + 0;
+  return Math.abs(toRadians(turnDeg(drawnDeg, headingDeg(now.along)))) * now.lengthMm < 0.5 ? undefined : drawnDeg;
+}
+
+function wallOf(lines: Lines, draft: Draft, id: string): Wall {
+  const { frame } = draft.run;
+  const [from, to] = [rounded(draft.from), rounded(draft.to)];
+  const typedMm = lines.presets.get(frame)?.growthMm ?? 0;
+  const thicknessMm = frame.wall.thicknessMm + typedMm + Math.round(draft.line?.growthMm ?? 0);
+  const isSame = distance(from, frame.from) + distance(to, frame.to) === 0 && thicknessMm === frame.wall.thicknessMm;
+  if (isSame) return frame.wall;
+  const { drawnDeg: _, drawnThicknessMm = frame.wall.thicknessMm, ...rest } = frame.wall;
+  const wall = { ...rest, id, x1: from.x, y1: from.y, x2: to.x, y2: to.y, thicknessMm };
+  // A wall that was dragged by its corner has been drawn afresh.
+  const drawnDeg = draft.isPlaced ? undefined : drawnDegOf(lines.layout, draft, frameOf(wall));
+  return {
+    ...wall,
+    ...(drawnDeg !== undefined && { drawnDeg }),
+    ...(typedMm === 0 && drawnThicknessMm !== thicknessMm && { drawnThicknessMm }),
+  };
+}
+
+/** Rounding can leave a wall a millimetre short of its openings' clearance. Its end is in a junction, so it can grow. */
+function withRoomFor(wall: Wall, edgeMm: number): Wall {
+  const frame = frameOf(wall);
+  const lackMm = edgeMm + OPENING_CLEARANCE_MM - frame.lengthMm;
+  if (lackMm <= 0 || lackMm > 2 * ROUNDING_MM) return wall;
+  const { x, y } = rounded(pointOnWall(frame, frame.lengthMm + lackMm + 1));
+  return { ...wall, x2: x, y2: y };
+}
+
+/** The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived. */
+export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Tip, Point> = new Map()): Rebuilt {
+  const { floor } = problem.layout;
+  const drafts = new Map<WallFrame, Draft[]>();
+  for (const [frame, parts] of runs)
+    drafts.set(
+      frame,
+      parts.map(({ run, openings }) => draftOf(lines, run, openings, placed)),
+    );
+  for (const draft of [...drafts.values()].flat()) {
+    const lengthMm = lengthOf(draft);
+    const hasShrunk = lengthMm < draft.run.toMm - draft.run.fromMm - 0.01 || draft.line?.hasMoved;
+    const isOnAxis = draft.along.x * draft.along.y === 0;
+    if (hasShrunk && !draft.isPlaced && lengthMm < WALL_LENGTH_MM.min + (isOnAxis ? 0 : 1))
+      mendShort(lines, draft, drafts);
+  }
+
+  const changed = new Map<WallFrame, Wall[]>();
+  const openings = new Map<Opening, Opening>();
+  for (const [frame, parts] of drafts) {
+    const walls = parts.map((draft, i) => {
+      const wall = wallOf(lines, draft, i === 0 ? frame.wall.id : newId());
+      let edgeMm = 0;
+      offsetsIn(frame, frameOf(wall), draft.openings).forEach((offsetMm, j) => {
+        const { opening } = draft.openings[j];
+        edgeMm = Math.max(edgeMm, offsetMm + opening.widthMm);
+        if (offsetMm !== opening.offsetMm || i > 0) openings.set(opening, { ...opening, wallId: wall.id, offsetMm });
+      });
+      return withRoomFor(wall, edgeMm);
+    });
+    if (walls.length !== 1 || walls[0] !== frame.wall) changed.set(frame, walls);
+  }
+
+  const wallsById = new Map([...changed].map(([{ wall }, walls]) => [wall.id, walls]));
+  const walls: Wall[] = [];
+  for (const wall of floor.walls) {
+    const now = wallsById.get(wall.id);
+    if (now) walls.push(...now);
+    else walls.push(wall);
+  }
+  const slopes = floor.slopes?.flatMap(
+    (slope) =>
+      wallsById.get(slope.wallId)?.map(({ id }, i) => (i === 0 ? slope : { ...slope, id: newId(), wallId: id })) ??
+      slope,
+  );
+  return {
+    changed,
+    floor: {
+      ...floor,
+      walls: changed.size > 0 ? walls : floor.walls,
+      openings: openings.size > 0 ? floor.openings.map((opening) => openings.get(opening) ?? opening) : floor.openings,
+      ...(slopes && { slopes }),
+    },
+  };
+}

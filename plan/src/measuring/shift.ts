@@ -1,0 +1,194 @@
+// The first rule: every wall keeps its direction, and as few as possible move.
+import { distance, dot, midpoint, minus } from '../geometry';
+import { memoize } from '../layout';
+import type { Measurement, Wall } from '../model';
+import { Elimination } from './elimination';
+import type { Limit } from './limits';
+import type { Line, Surface } from './lines';
+import { HOLDS_WITHIN_MM } from './located';
+import { perOffset, vertexOf } from './quantities';
+import { type Equation, type JointEquation, type MeasuredEquation, missMm, type System } from './System';
+
+/** An equation is not met by moving a line more than ten times as far as it misses; a mere wish, twice as far. */
+const LEAST_PIVOT = { need: 0.1, wish: 0.45 };
+const EXACT_MM = 0.05;
+const NEWTON_STEPS = 8;
+const MOST_ROUNDS = 80;
+/** After this many rounds a change is spreading far, and it is quicker to take every equation than to wait for each. */
+const PATIENT_ROUNDS = 4;
+
+export interface ShiftOptions {
+  /** The wall under a finger. It comes before all else, and neither measurements nor limits are asked. */
+  readonly lead?: Equation;
+  /** Which of two old measurements that disagree is met: the newer, or else the one further from the change. */
+  readonly prefersNewer?: boolean;
+}
+
+/** The equations that no shifting could meet. */
+export interface Unmet {
+  readonly measured: readonly { readonly equation: MeasuredEquation; readonly mm: number }[];
+  readonly parted: readonly JointEquation[];
+  /** The largest miss of any kind. */
+  readonly worstMm: number;
+  /** The limit that the newest measurement breaks all by itself, if any. */
+  readonly broken?: Limit;
+}
+
+const placesOf = memoize((list: readonly (Wall | Measurement)[]) => new Map(list.map(({ id }, i) => [id, i])));
+
+/** Lines are asked to stay in this order: the oldest first, and the one that was chosen to move last. */
+function inStayingOrder({ lines, problem }: System): Line[] {
+  const ages = placesOf(problem.layout.floor.walls);
+  const moving = problem.moving && vertexOf(lines, problem.moving).across.member.line;
+  const rankOf = (line: Line): number => {
+    if (line === moving) return Infinity;
+    return line.tip ? ages.size : Math.min(...line.pieces.map(({ frame }) => ages.get(frame.wall.id) ?? 0));
+  };
+  return lines.all
+    .map((line) => ({ line, rank: rankOf(line) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ line }) => line);
+}
+
+/** One pass of Newton's method over equations that are already in order. Answers whether those that it took now hold. */
+function newtonStep(
+  system: System,
+  needs: readonly Equation[],
+  anchors: readonly Surface[],
+  wishes: readonly Equation[],
+): boolean {
+  const { lines } = system;
+  const elimination = new Elimination<Line>();
+  const add = ({ quantity, targetMm }: Equation, leastPivot: number): boolean => {
+    const terms = new Map<Line, number>();
+    const valueMm = quantity.valueMm((surface, weight, at) => {
+      if (!at || !(surface.member.piece ?? surface.member.line)) return;
+      const line = lines.lineOf(surface.member);
+      terms.set(line, (terms.get(line) ?? 0) + weight * perOffset(surface, line));
+    });
+    return elimination.add(terms, valueMm - targetMm, leastPivot);
+  };
+  const stay = (line: Line | undefined): void => {
+    if (line) elimination.add(new Map([[line, 1]]), line.offsetMm, LEAST_PIVOT.wish);
+  };
+
+  const taken = needs.filter((equation) => add(equation, LEAST_PIVOT.need));
+  for (const { member } of anchors) stay(lines.lineOf(member));
+  taken.push(...wishes.filter((equation) => add(equation, LEAST_PIVOT.wish)));
+  inStayingOrder(system).forEach(stay);
+  for (const line of lines.all) line.offsetMm += elimination.valueOf(line);
+  return taken.every((equation) => missMm(equation) < EXACT_MM);
+}
+
+/** The surfaces that hold still: those at the still corner, or the walls whose thickness was typed. */
+function anchorsOf({ lines, problem, runs }: System): Surface[] {
+  const still = problem.still && vertexOf(lines, problem.still);
+  const thickened = [...(problem.presets ?? [])].flatMap(([frame, { growthMm }]) =>
+    growthMm ? (runs.get(frame) ?? []) : [],
+  );
+  return [...(still ? [still.across] : []), ...thickened.map(({ run }) => run.start.along)];
+}
+
+/**
+ * Shifts lines until the equations hold, taking them in order of priority. Only an equation that has been broken at
+ * some point is taken at all, since the others hold without being asked.
+ */
+export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions = {}): Unmet {
+  const { lines, problem } = system;
+  const ages = placesOf(problem.measurements);
+  const focus = problem.moving?.at ?? problem.fresh.at(-1)?.corners[0]?.at ?? { x: 0, y: 0 };
+  const fresh = new Set(problem.fresh);
+  const newest = problem.fresh.at(-1);
+
+  // A disagreement that was shared out before stays shared.
+  const asMet = memoize((equation: MeasuredEquation): MeasuredEquation => {
+    const { restMm } = equation.quantity;
+    const isMet = !fresh.has(equation.located) && Math.abs(restMm - equation.targetMm) <= HOLDS_WITHIN_MM + 1;
+    return isMet ? { ...equation, targetMm: restMm } : equation;
+  });
+  const measuredRank = ({ located }: MeasuredEquation): number => {
+    const [from, to] = located.corners;
+    const age = ages.get(located.measurement.id) ?? 0;
+    return fresh.has(located) ? 1e12 + age : prefersNewer ? age : distance(midpoint(from.at, to.at), focus);
+  };
+  // The step goes in the wall that was chosen to move, as near to the change as it can.
+  const jointRank = ({ joint: { at } }: JointEquation): number =>
+    distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0);
+
+  const active = new Set<Equation>();
+  const [cramped, pressed] = [new Map<Limit, Equation>(), new Map<Limit, Equation>()];
+  const isActive = (equation: Equation): boolean => active.has(equation);
+  const equations = (): Equation[] => [
+    ...(lead ? [] : system.measured.map(asMet)),
+    ...system.joins,
+    ...system.parted,
+    ...system.keptSizes,
+    ...system.features,
+    ...system.flanks,
+  ];
+
+  function solve(): void {
+    const measured = system.measured
+      .map(asMet)
+      .filter(isActive)
+      .sort((a, b) => measuredRank(b) - measuredRank(a));
+    const needs = [
+      ...(lead ? [lead] : []),
+      ...system.joins.filter(isActive),
+      ...measured.filter(({ located }) => located === newest),
+      ...[...pressed.values()].reverse(),
+      ...measured.filter(({ located }) => located !== newest),
+      ...system.keptSizes.filter(isActive),
+      ...system.parted.filter(isActive).sort((a, b) => jointRank(b) - jointRank(a)),
+    ];
+    const wishes = [
+      ...[...cramped.values()].reverse(),
+      ...system.features.filter(isActive),
+      ...system.flanks.filter(isActive),
+    ];
+    lines.reset();
+    const anchors = anchorsOf(system);
+    for (let step = 0; step < NEWTON_STEPS; step++) if (newtonStep(system, needs, anchors, wishes)) break;
+  }
+
+  function takeBrokenEquations(takesAll: boolean): boolean {
+    for (const line of lines.all) if (line.hasMoved) system.reach(line);
+    const idle = equations().filter((equation) => !active.has(equation));
+    const broken = idle.filter((equation) => missMm(equation) > EXACT_MM);
+    if (broken.length > 0) for (const equation of takesAll ? idle : broken) active.add(equation);
+    return broken.length > 0;
+  }
+
+  function takeBrokenLimits(): boolean {
+    const short = system.limits
+      .map((limit) => ({ limit, mm: pressed.has(limit) ? Infinity : limit.quantity.valueMm() }))
+      .filter(
+        ({ limit, mm }) =>
+          mm < (cramped.has(limit) ? limit.leastMm : limit.crampedMm) - 0.5 && (limit.applies?.() ?? true),
+      )
+      .sort((a, b) => b.mm - b.limit.leastMm - (a.mm - a.limit.leastMm));
+    // Pushing comes first, since it may well relieve the rest.
+    const fresh = short.filter(({ limit }) => !cramped.has(limit));
+    for (const { limit } of fresh) cramped.set(limit, { quantity: limit.quantity, targetMm: limit.quantity.restMm });
+    const worst = fresh.length === 0 ? short.at(-1)?.limit : undefined;
+    if (worst) pressed.set(worst, { quantity: worst.quantity, targetMm: worst.leastMm });
+    return short.length > 0;
+  }
+
+  if (lead) solve();
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    if (!takeBrokenEquations(round >= PATIENT_ROUNDS) && (lead || !takeBrokenLimits())) break;
+    solve();
+  }
+
+  const measured = system.measured
+    .map((equation) => ({ equation, mm: missMm(asMet(equation)) }))
+    .filter(({ mm }) => mm > 0.5);
+  const others = [...system.joins, ...system.parted, ...system.keptSizes];
+  return {
+    measured,
+    parted: system.parted.filter((equation) => missMm(equation) > 0.5),
+    worstMm: Math.max(0, ...measured.map(({ mm }) => mm), ...others.filter(isActive).map(missMm)),
+    broken: [...pressed.keys()].find(({ quantity, leastMm }) => quantity.valueMm() < leastMm - HOLDS_WITHIN_MM),
+  };
+}

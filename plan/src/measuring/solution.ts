@@ -1,0 +1,160 @@
+// Turns solved lines into a floor, and checks that floor as the app will draw it.
+import { distance, dot, midpoint, times } from '../geometry';
+import { type Face, type Layout, layoutOf, settled, type Space, spaceAfter } from '../layout';
+import { type Floor, type Measurement, newId, type Outcome, type Refusal, type Units } from '../model';
+import { withContentsMoved } from './contents';
+import { cornerNear, cornersOfFace, type FaceCorner } from './corners';
+import { actualOf, type CornerPlace, holds, type Located, relocate, typedOf } from './located';
+import { MOST_OVERRUN_MM } from './openingPlaces';
+import { openingsIn, STEP_MM } from './pieces';
+import { directionOf, pointOf, vertexOf } from './quantities';
+import { rebuild, type Rebuilt } from './rebuild';
+import { openingRefusal, wallRefusal } from './rules';
+import { outOfSquareMm } from './squareness';
+import type { System } from './System';
+import { cannotHold, gaveWayMessage, lostRoomRefusal, noRoomFor, outOfSquareMessage } from './wording';
+
+/** A measurement that could not hold, and is one no longer. */
+export interface GaveWay {
+  readonly measurement: Measurement;
+  readonly was: number;
+  /** Undefined if its corners are gone. */
+  readonly now?: number;
+  readonly message: string;
+}
+
+export interface OutOfSquare {
+  readonly space: Space;
+  readonly mm: number;
+  readonly message: string;
+}
+
+export interface Solution {
+  readonly floor: Floor;
+  readonly gaveWay: readonly GaveWay[];
+  /** The rooms that the change has left so far out of square that a tape may have been misread. */
+  readonly outOfSquare: readonly OutOfSquare[];
+  /** The same change with nothing giving way, where a room that is further out of square would hold it all. */
+  readonly keepBoth?: () => Outcome<Solution>;
+  /** Where a face of the floor before the change now is. */
+  readonly faceAfter: (face: Face) => Face | undefined;
+}
+
+function placeAfter({ lines }: System, corner: FaceCorner): CornerPlace {
+  const vertex = vertexOf(lines, corner);
+  const way = directionOf(vertex.along);
+  return { at: pointOf(vertex), inward: dot(way, corner.inward) < 0 ? times(way, -1) : way };
+}
+
+/** Thick walls can put a corner this far from where the lines say. */
+const CORNER_REACH_MM = 60;
+
+function faceAfter(system: System, after: Layout, face: Face): Face | undefined {
+  if (after.solids === system.problem.layout.solids) return face;
+  const places = Object.values(cornersOfFace(system.problem.layout, face)).map((corner) => placeAfter(system, corner));
+  const middle = midpoint(places[0].at, places[1].at);
+  const awayMm = ({ from, to }: Face): number => distance(midpoint(from, to), middle);
+  return places
+    .flatMap(({ at, inward }) => cornerNear(after, at, CORNER_REACH_MM, inward)?.face ?? [])
+    .sort((a, b) => awayMm(a) - awayMm(b))[0];
+}
+
+export function wallsRefusal({ changed }: Rebuilt, units: Units): Refusal | undefined {
+  for (const wall of [...changed.values()].flat()) {
+    const refusal = wallRefusal(wall, units);
+    if (refusal) return refusal;
+  }
+  return undefined;
+}
+
+function roomsRefusal({ problem: { layout }, spaces, runs }: System, after: Layout, units: Units): Refusal | undefined {
+  // A wall that bounded nothing may well be lengthened until it closes a room.
+  const mayClose = [...runs.keys()].some(({ wall }) => !wall.body);
+  const gained = after.spaces.length - layout.spaces.length;
+  if (gained === 0 || (gained > 0 && mayClose)) return undefined;
+  return lostRoomRefusal(
+    layout,
+    [...spaces].find((space) => space && !spaceAfter(layout, after, space)) ?? undefined,
+    units,
+  );
+}
+
+/** A stored plan may hold a faulty opening already. Only a new fault stops the edit. */
+function openingsRefusal({ problem: { layout }, runs }: System, after: Floor, units: Units): Refusal | undefined {
+  const near = new Map([...runs.keys()].flatMap((frame) => openingsIn(layout, frame).map((old) => [old.id, old])));
+  for (const opening of after.openings) {
+    const old = near.get(opening.id);
+    if (
+      old &&
+      openingRefusal(after, opening, units, 2 * MOST_OVERRUN_MM) &&
+      !openingRefusal(layout.floor, old, units)
+    ) {
+      return noRoomFor(layout, old, units);
+    }
+  }
+  return undefined;
+}
+
+/** A thickness goes to every piece of its wall. */
+function thicknessesAfter({ problem }: System, { changed }: Rebuilt, measurement: Measurement): Measurement[] {
+  const frame = 'wallId' in measurement && problem.layout.frames.get(measurement.wallId);
+  const walls = frame && changed.get(frame);
+  if (!walls || measurement.kind !== 'thickness') return [measurement];
+  return walls.map(({ id }, i) => (i === 0 ? measurement : { ...measurement, id: newId(), wallId: id }));
+}
+
+/** Whatever does not hold on the floor itself has given way, whether or not the solve meant it to. */
+export function solutionOf(system: System, units: Units, rebuilt = rebuild(system)): Outcome<Solution> {
+  const { layout: before, measurements, fresh } = system.problem;
+  const unfit = wallsRefusal(rebuilt, units);
+  if (unfit) return unfit;
+  const moved = withContentsMoved(system, rebuilt.floor);
+  const shell = layoutOf(moved);
+  const refusal =
+    rebuilt.changed.size > 0 && (roomsRefusal(system, shell, units) ?? openingsRefusal(system, shell.floor, units));
+  if (refusal) return refusal;
+
+  const renamed = new Map<Measurement, Measurement[]>();
+  const lost: { old: Located; now?: Located }[] = [];
+  for (const old of system.located) {
+    if (old.measurement.kind === 'thickness') {
+      renamed.set(old.measurement, thicknessesAfter(system, rebuilt, old.measurement));
+      continue;
+    }
+    const now = relocate(before, shell, old, (corner) => placeAfter(system, corner));
+    const isHeld = now && holds(shell, now);
+    if (!isHeld && old === fresh.at(-1)) return cannotHold(before, old, units);
+    renamed.set(old.measurement, isHeld ? [now.measurement] : []);
+    if (!isHeld) lost.push({ old, now });
+  }
+
+  const kept: Measurement[] = [];
+  for (const measurement of measurements) kept.push(...(renamed.get(measurement) ?? [measurement]));
+  const floor = settled(
+    { ...shell.floor, ...((kept.length > 0 || moved.measurements) && { measurements: kept }) },
+    before.floor,
+  );
+  const after = layoutOf(floor);
+  const gaveWay = lost.map(({ old, now }): GaveWay => {
+    const actual = now && actualOf(shell, now);
+    const value = actual === undefined || old.measurement.kind === 'angle' ? actual : Math.round(actual);
+    const message = gaveWayMessage(now ? after : before, now ?? old, value, units);
+    return { measurement: old.measurement, was: typedOf(old.measurement), now: value, message };
+  });
+  return {
+    floor,
+    gaveWay,
+    outOfSquare: newlyOutOfSquare(system, after, units),
+    faceAfter: (face) => faceAfter(system, after, face),
+  };
+}
+
+function newlyOutOfSquare({ problem: { layout }, spaces, lines }: System, after: Layout, units: Units): OutOfSquare[] {
+  if (lines.all.every(({ tilt }) => tilt === 0)) return [];
+  return [...spaces].flatMap((old) => {
+    const space = old && spaceAfter(layout, after, old);
+    const mm = space ? outOfSquareMm(after, space) : 0;
+    if (!old || !space || mm < STEP_MM || mm <= outOfSquareMm(layout, old) + 5) return [];
+    return { space, mm, message: outOfSquareMessage(after, space, mm, units) };
+  });
+}

@@ -1,0 +1,235 @@
+// The second and third rules: walls tilt and thicken a little, and whatever disagreement is left is shared.
+import { clamp } from '../geometry';
+import type { Space } from '../layout';
+import { leastSquares, type Residual } from './leastSquares';
+import { freedWalls, growthLeeway, type Leeway, tiltLeeway } from './leeway';
+import type { Limit } from './limits';
+import type { Line, Member } from './lines';
+import { HOLDS_WITHIN_MM } from './located';
+import { arcBetween, perOffset, perTilt, type Quantity } from './quantities';
+import { type Equation, missMm, type System } from './System';
+
+const WEIGHTS = { joint: 100_000, measurement: 2_000, loose: 2, movement: 0.05 };
+/** A disagreement is spread over no more than this many pieces of wall, the nearest first. */
+const MOST_PIECES = 260;
+const MOST_STEPS = 24;
+/** A wall is not made thicker or thinner by less than this. */
+const LEAST_GROWTH_MM = 1.5;
+const KINK_RADIUS_MM = 3_000;
+
+interface WeightedEquation extends Equation {
+  weight: number;
+  readonly isMeasured?: boolean;
+}
+
+interface Unknown extends Leeway {
+  readonly line: Line;
+  readonly kind: 'offset' | 'tilt' | 'growth';
+  /** It has come to the end of its range. */
+  isHeld: boolean;
+}
+
+const valueOf = ({ line, kind }: Unknown): number =>
+  kind === 'tilt' ? line.tilt : kind === 'offset' ? line.offsetMm : line.growthMm;
+
+function assign({ line, kind }: Unknown, value: number): void {
+  if (kind === 'tilt') line.turnTo(value);
+  else if (kind === 'offset') line.offsetMm = value;
+  else line.growthMm = value;
+}
+
+function membersOf(quantity: Quantity): Member[] {
+  const members: Member[] = [];
+  quantity.valueMm(({ member }) => void ((member.piece ?? member.line) && members.push(member)));
+  return members;
+}
+
+/** The lines that the missed equations depend on, those that these are tied to, and so on; and all their equations. */
+function tiedTo(
+  system: System,
+  isMissed: (equation: Equation) => boolean,
+): { free: Set<Line>; equations: WeightedEquation[] } {
+  const { lines } = system;
+  const free = new Set<Line>();
+  const equations: WeightedEquation[] = [];
+  const waiting = new Map<Equation, { members: Member[]; weighted: WeightedEquation[] }>();
+  const seen = new Set<Equation>();
+  const note = (equation: Equation, weighted: () => WeightedEquation[]): void => {
+    if (!seen.has(equation)) waiting.set(equation, { members: membersOf(equation.quantity), weighted: weighted() });
+    seen.add(equation);
+  };
+
+  let pieces = 0;
+  for (let isFirst = true, hasGrown = true; hasGrown; isFirst = false) {
+    for (const each of system.measured) note(each, () => [{ ...each, weight: WEIGHTS.measurement, isMeasured: true }]);
+    for (const each of system.joins) note(each, () => [{ ...each, weight: WEIGHTS.joint }]);
+    for (const each of system.keptSizes) note(each, () => [{ ...each, weight: WEIGHTS.loose }]);
+    for (const each of system.parted) {
+      note(each, () => {
+        const { a, b, at, through } = each.joint;
+        const kink = arcBetween(lines.surfaceOn(a, at), lines.surfaceOn(b, at), 0, KINK_RADIUS_MM);
+        // A room's face stays flat. An outdoor one may bend, but stays flush.
+        return [
+          { ...each, weight: through ? WEIGHTS.joint : WEIGHTS.loose },
+          { quantity: kink, targetMm: 0, weight: through?.face.space ? WEIGHTS.joint : WEIGHTS.loose },
+        ];
+      });
+    }
+    const reached = [...waiting].filter(([equation, { members }]) =>
+      isFirst ? isMissed(equation) : members.some(({ line }) => line && free.has(line)),
+    );
+    hasGrown = false;
+    for (const [equation, { members, weighted }] of reached) {
+      waiting.delete(equation);
+      equations.push(...weighted);
+      for (const member of members) {
+        if (pieces >= MOST_PIECES && !isFirst) break;
+        const line = lines.lineOf(member);
+        if (free.has(line)) continue;
+        free.add(line);
+        system.reach(line);
+        pieces += line.pieces.length;
+        hasGrown = true;
+      }
+    }
+  }
+  return { free, equations };
+}
+
+/** One step of Gauss–Newton. Answers with the furthest that anything moved, in millimetres. */
+function gaussNewtonStep(unknowns: readonly Unknown[], equations: readonly WeightedEquation[]): number {
+  const open = unknowns.filter(({ isHeld }) => !isHeld);
+  const columnsOf = new Map<Line, Partial<Record<Unknown['kind'], number>>>();
+  open.forEach(({ line, kind }, column) => columnsOf.set(line, { ...columnsOf.get(line), [kind]: column }));
+  const residuals = equations.map(({ quantity, targetMm, weight }): Residual => {
+    const columns: number[] = [];
+    const factors: number[] = [];
+    const add = (column: number | undefined, factor: number): void => {
+      if (column === undefined) return;
+      columns.push(column);
+      factors.push(factor);
+    };
+    const valueMm = quantity.valueMm((surface, share, at) => {
+      const { line } = surface.member;
+      const own = line && columnsOf.get(line);
+      if (!own) return;
+      add(own.tilt, at ? share * perTilt(surface, line, at) : share);
+      if (!at) return;
+      add(own.offset, share * perOffset(surface, line));
+      add(own.growth, share * surface.perGrowth);
+    });
+    return { columns, factors, constant: valueMm - targetMm, weight };
+  });
+  open.forEach((unknown, column) =>
+    residuals.push({
+      columns: [column],
+      factors: [1],
+      constant: valueOf(unknown) - unknown.bestAt,
+      weight: unknown.weight,
+    }),
+  );
+  const changes = leastSquares(open.length, residuals);
+  return open.reduce((mostMm, unknown, column) => {
+    const isTilt = unknown.kind === 'tilt';
+    assign(unknown, valueOf(unknown) + (isTilt ? clamp(changes[column], -0.3, 0.3) : changes[column]));
+    return Math.max(mostMm, Math.abs(changes[column]) * (isTilt ? unknown.line.lengthMm : 1));
+  }, 0);
+}
+
+/** Holds the unknowns that are furthest out of range at their limits. The others may come back by themselves. */
+function holdOverruns(unknowns: readonly Unknown[], all: boolean): boolean {
+  const overrunOf = (unknown: Unknown): number =>
+    Math.abs(valueOf(unknown) - clamp(valueOf(unknown), unknown.min, unknown.max)) / (unknown.max - unknown.min || 1);
+  const worst = unknowns.reduce((most, unknown) => Math.max(most, overrunOf(unknown) || 0), 0);
+  if (worst < 1e-3) return false;
+  for (const unknown of unknowns.filter((each) => overrunOf(each) > (all ? 0 : worst / 2))) {
+    assign(unknown, clamp(valueOf(unknown), unknown.min, unknown.max));
+    unknown.isHeld = true;
+  }
+  return true;
+}
+
+/** Thicknesses are whole millimetres. Those that have hardly changed go back first, and the rest make up for them. */
+function roundGrowths(unknowns: readonly Unknown[]): boolean {
+  const open = unknowns.filter(({ kind, isHeld }) => kind === 'growth' && !isHeld);
+  const slight = open.filter((each) => Math.abs(valueOf(each) - each.bestAt) < LEAST_GROWTH_MM);
+  let changeMm = 0;
+  for (const unknown of slight.length > 0 ? slight : open) {
+    const mm = clamp(Math.round(slight.length > 0 ? unknown.bestAt : valueOf(unknown)), unknown.min, unknown.max);
+    changeMm = Math.max(changeMm, Math.abs(mm - valueOf(unknown)));
+    assign(unknown, mm);
+    unknown.isHeld = true;
+  }
+  return changeMm > 0.1 || (slight.length > 0 && slight.length < open.length);
+}
+
+/**
+ * Brings the shifted lines as near to the measurements as their leeway allows. Walls of the `freedRooms` may turn as
+ * far as they need to. Answers with the largest miss that this solve has made, which is 0 if none is worse than before.
+ */
+export function tiltLines(system: System, freedRooms: readonly Space[] = []): number {
+  const isFresh = new Set<Equation>(system.measured.filter(({ located }) => system.problem.fresh.includes(located)));
+  const isMissed = (equation: Equation): boolean =>
+    missMm(equation) > 0.5 &&
+    (isFresh.has(equation) || Math.abs(equation.quantity.valueMm() - equation.quantity.restMm) > 0.2);
+  const { free, equations } = tiedTo(system, isMissed);
+  if (free.size === 0) return 0;
+
+  const freed = freedWalls(system, freedRooms);
+  const stretches = new Set(system.parted.flatMap(({ joint: { a, b } }) => [a, b]));
+  const unknowns = [...free].flatMap((line): Unknown[] => {
+    const leeways = {
+      offset: { bestAt: line.offsetMm, weight: WEIGHTS.movement, min: -Infinity, max: Infinity },
+      tilt: tiltLeeway(system, line, freed),
+      growth: growthLeeway(
+        system,
+        line,
+        line.pieces.some((piece) => stretches.has(piece)),
+      ),
+    };
+    return (['offset', 'tilt', 'growth'] as const).flatMap((kind) => {
+      const leeway = leeways[kind];
+      return leeway ? { ...leeway, line, kind, isHeld: false } : [];
+    });
+  });
+
+  const pressed = new Set<Limit>();
+  function pressLimit(): boolean {
+    const shortMm = (limit: Limit): number => (pressed.has(limit) ? 0 : limit.leastMm - limit.quantity.valueMm());
+    const [worst] = system.limits
+      .filter((limit) => shortMm(limit) > 0.5 && (limit.applies?.() ?? true))
+      .sort((a, b) => shortMm(b) - shortMm(a));
+    if (!worst) return false;
+    pressed.add(worst);
+    equations.push({ quantity: worst.quantity, targetMm: worst.leastMm + 0.5, weight: WEIGHTS.joint });
+    return true;
+  }
+
+  const measured = equations.filter(({ isMeasured }) => isMeasured);
+  const worstMm = (): number => measured.reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
+  /** Least squares lets one measurement take more than its share. Weighing that one more evens them out. */
+  function evenOut(): boolean {
+    const mostMm = worstMm();
+    if (mostMm <= HOLDS_WITHIN_MM - 1 || mostMm > 2 * HOLDS_WITHIN_MM) return false;
+    for (const equation of equations)
+      equation.weight *= equation.isMeasured ? Math.max(1, missMm(equation) / (HOLDS_WITHIN_MM - 3)) : 1.5;
+    return true;
+  }
+
+  for (let step = 0, evenings = 0; step < MOST_STEPS; step++) {
+    const movedMm = gaussNewtonStep(unknowns, equations);
+    if (holdOverruns(unknowns, step > MOST_STEPS / 2)) continue;
+    // Holding more can only make it worse.
+    if (step > 2 && movedMm < 50 && worstMm() > 4 * HOLDS_WITHIN_MM) break;
+    if (movedMm > 30 || pressLimit() || (evenings++ < 5 && evenOut()) || roundGrowths(unknowns)) continue;
+    if (movedMm < 3) break;
+  }
+
+  const madeMm = (equation: Equation): number => {
+    const mm = missMm(equation);
+    const wasMm = isFresh.has(equation) ? 0 : Math.abs(equation.quantity.restMm - equation.targetMm);
+    return mm <= Math.min(wasMm + 1, HOLDS_WITHIN_MM) ? 0 : mm;
+  };
+  const firm = [...system.measured, ...system.joins, ...system.parted.filter(({ joint }) => joint.through)];
+  return firm.reduce((mostMm, equation) => Math.max(mostMm, madeMm(equation)), 0);
+}
