@@ -2,31 +2,34 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Notices } from '@/components/ui';
 import { FONT_FILES } from '@/config/fonts';
-import { usePalette } from '@/hooks/usePalette';
+import { PALETTES } from '@/config/theme';
+import { PaletteContext } from '@/hooks/usePalette';
 import { startServices } from '@/app/startServices';
 import { Navigator } from './Navigator';
 
 export function App(): ReactElement {
-  const palette = usePalette();
+  const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   useEffect(() => startServices(), []);
   const colors = { ...DefaultTheme.colors, background: palette.page, card: palette.card, border: palette.line };
   return (
     <GestureHandlerRootView style={[styles.app, { backgroundColor: palette.page }]}>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        {(fontsLoaded || fontError) && (
-          <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
-            <Navigator />
-          </NavigationContainer>
-        )}
-        <Notices />
-      </SafeAreaProvider>
+      <PaletteContext value={palette}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          {(fontsLoaded || fontError) && (
+            <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+              <Navigator />
+            </NavigationContainer>
+          )}
+          <Notices />
+        </SafeAreaProvider>
+      </PaletteContext>
     </GestureHandlerRootView>
   );
 }

@@ -1,11 +1,7 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 import { type Palette, PALETTES } from '@/config/theme';
 
-/** Holds part of a screen to one palette, whatever the system's theme. */
-export const FixedPalette = createContext<Palette | undefined>(undefined);
+/** The app provides the system's palette once, and a part of a screen may hold to another. */
+export const PaletteContext = createContext<Palette>(PALETTES.light);
 
-export function usePalette(): Palette {
-  const system = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  return useContext(FixedPalette) ?? system;
-}
+export const usePalette = (): Palette => useContext(PaletteContext);

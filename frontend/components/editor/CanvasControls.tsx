@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layoutOf } from '@planner/plan/layout';
+import { layoutOf, memoize, type Space } from '@planner/plan/layout';
 import { formatArea } from '@planner/plan/units';
 import { Pill, RoundButton } from '@/components/ui';
 import { GAP } from '@/config/theme';
@@ -11,24 +11,28 @@ import { useEditor, useEditorState } from './useEditor';
 const ROOMY_PT = 344;
 const CRAMPED_PT = 296;
 
+const totalAreaMm2 = memoize((spaces: readonly Space[]) => spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0));
+
+function TotalArea({ prefix }: { prefix: string }): ReactElement | null {
+  const area = useEditorState((state) => {
+    const { spaces } = layoutOf(floorIn(state));
+    return spaces.length > 0 && formatArea(totalAreaMm2(spaces), state.units);
+  });
+  return area ? <Pill testID="total-area">{prefix + area}</Pill> : null;
+}
+
 /** The row along the top of the canvas: the total area, the snap switch, zoom to fit, and any further buttons. */
-export function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
+export const CanvasControls = memo(function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
   const editor = useEditor();
-  const { floor, units, isSnapping } = useEditorState((state) => ({
-    floor: floorIn(state),
-    units: state.units,
-    isSnapping: state.isSnapping,
-  }));
+  const isSnapping = useEditorState((state) => state.isSnapping);
   const [widthPt, setWidthPt] = useState(ROOMY_PT);
-  const prefix = widthPt < ROOMY_PT ? '' : 'Total ';
-  const { spaces } = layoutOf(floor);
-  const totalMm2 = spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0);
   return (
-    <View onLayout={({ nativeEvent }) => setWidthPt(nativeEvent.layout.width || widthPt)} style={styles.row}>
+    <View
+      onLayout={({ nativeEvent }) => setWidthPt(Math.min(ROOMY_PT, nativeEvent.layout.width || widthPt))}
+      style={styles.row}
+    >
       <View style={styles.total}>
-        {spaces.length > 0 && widthPt >= CRAMPED_PT && (
-          <Pill testID="total-area">{`${prefix}${formatArea(totalMm2, units)}`}</Pill>
-        )}
+        {widthPt >= CRAMPED_PT && <TotalArea prefix={widthPt < ROOMY_PT ? '' : 'Total '} />}
       </View>
       {children}
       <RoundButton
@@ -41,7 +45,7 @@ export function CanvasControls({ children }: { children?: ReactNode }): ReactEle
       <RoundButton label="Zoom to fit" icon="scan-outline" look="floating" onPress={() => editor.zoomToFit()} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.s, pointerEvents: 'box-none' },

@@ -32,6 +32,11 @@ interface Props {
   banner?: ReactNode;
 }
 
+function SaveProblem(): ReactElement | null {
+  const { reason } = useSaveState(useEditorState(({ design }) => design.id));
+  return reason ? <Callout mood="error" message={reason} /> : null;
+}
+
 /** Everything that lies over the canvas. It tells the viewport how much it covers, and keeps the selection in view. */
 export function EditorControls({ buttons, banner }: Props): ReactElement {
   const editor = useEditor();
@@ -39,8 +44,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const form = useOpenForm();
-  const { designId, lock, isBlank, isTyping } = useEditorState((state) => ({
-    designId: state.design.id,
+  const { lock, isBlank, isTyping } = useEditorState((state) => ({
     lock: readOnlyReason(state),
     isTyping: state.entry.fieldKey !== null,
     isBlank:
@@ -49,7 +53,6 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
       state.design.floors.length === 1 &&
       floorIn(state).walls.length + floorIn(state).items.length === 0,
   }));
-  const saveProblem = useSaveState(designId).reason;
   const isWide = width > height * WIDE_SHARE;
   const isLandscape = useIsLandscape();
 
@@ -87,7 +90,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
       <View style={styles.open}>
         <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
           <CanvasControls>{buttons}</CanvasControls>
-          {saveProblem ? <Callout mood="error" message={saveProblem} /> : null}
+          <SaveProblem />
           {lock ? <Callout mood="caution" message={lock} /> : null}
           {banner}
           <DraftBar />

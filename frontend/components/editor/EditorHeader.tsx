@@ -27,68 +27,77 @@ interface Props {
   onView3d: () => void;
 }
 
-export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
+function PlanTitle(): ReactElement {
+  const editor = useEditor();
+  const { id, name } = useEditorState(({ design }) => ({ id: design.id, name: design.name }));
+  const save = useSaveState(id);
+  return (
+    <Tappable
+      aria-label={`${name}, ${save.label}. Plan settings`}
+      onPress={() => editor.openSheet({ kind: 'settings' })}
+      style={styles.title}
+    >
+      <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Txt>
+      <Txt
+        kind="caption"
+        color={SAVE_INKS[save.status]}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        testID="save-state"
+      >
+        {save.label}
+      </Txt>
+    </Tappable>
+  );
+}
+
+function UnitSwitch({ isFolded }: { isFolded: boolean }): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
-  const { width } = useWindowDimensions();
-  const { id, name, units, canUndo, canRedo } = useEditorState((state) => ({
-    id: state.design.id,
-    name: state.design.name,
-    units: state.units,
-    canUndo: state.past.length > 0,
-    canRedo: state.future.length > 0,
-  }));
-  const save = useSaveState(id);
+  const units = useEditorState((state) => state.units);
+  if (!isFolded) {
+    return <Segmented label="Units" choices={UNIT_CHOICES} value={units} onChange={(next) => editor.setUnits(next)} />;
+  }
   const [shown, other] = units === 'metric' ? UNIT_CHOICES : [...UNIT_CHOICES].reverse();
+  return (
+    <Tappable
+      aria-label={`${shown.spoken}. Switch to ${other.value}`}
+      onPress={() => editor.setUnits(other.value)}
+      style={[styles.units, { backgroundColor: palette.well }]}
+    >
+      <Txt kind="label" color="blueInk">
+        {shown.label}
+      </Txt>
+    </Tappable>
+  );
+}
 
+function HistoryButton({ action }: { action: 'undo' | 'redo' }): ReactElement {
+  const editor = useEditor();
+  const isEmpty = useEditorState(({ past, future }) => (action === 'undo' ? past : future).length === 0);
+  return (
+    <RoundButton
+      label={action === 'undo' ? 'Undo' : 'Redo'}
+      icon={`arrow-${action}-outline`}
+      look="bare"
+      disabled={isEmpty}
+      onPress={() => editor[action]()}
+    />
+  );
+}
+
+/** Each part follows the store for itself, so that an edit renders only what it changes. */
+export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <RoundButton label="Back" icon="chevron-back" onPress={onBack} />
-      <Tappable
-        aria-label={`${name}, ${save.label}. Plan settings`}
-        onPress={() => editor.openSheet({ kind: 'settings' })}
-        style={styles.title}
-      >
-        <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {name}
-        </Txt>
-        <Txt
-          kind="caption"
-          color={SAVE_INKS[save.status]}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          testID="save-state"
-        >
-          {save.label}
-        </Txt>
-      </Tappable>
-      {width < NARROW_PT ? (
-        <Tappable
-          aria-label={`${shown.spoken}. Switch to ${other.value}`}
-          onPress={() => editor.setUnits(other.value)}
-          style={[styles.units, { backgroundColor: palette.well }]}
-        >
-          <Txt kind="label" color="blueInk">
-            {shown.label}
-          </Txt>
-        </Tappable>
-      ) : (
-        <Segmented label="Units" choices={UNIT_CHOICES} value={units} onChange={(next) => editor.setUnits(next)} />
-      )}
-      <RoundButton
-        label="Undo"
-        icon="arrow-undo-outline"
-        look="bare"
-        disabled={!canUndo}
-        onPress={() => editor.undo()}
-      />
-      <RoundButton
-        label="Redo"
-        icon="arrow-redo-outline"
-        look="bare"
-        disabled={!canRedo}
-        onPress={() => editor.redo()}
-      />
+      <PlanTitle />
+      <UnitSwitch isFolded={width < NARROW_PT} />
+      <HistoryButton action="undo" />
+      <HistoryButton action="redo" />
       <Button label="3D" icon={width < ROOMY_PT ? undefined : 'cube-outline'} compact onPress={onView3d} />
     </View>
   );

@@ -7,7 +7,7 @@ import { PALETTES } from '@/config/theme';
 import { visiblePhoto } from '@/editor/state';
 import type { CanvasGestures } from '@/editor/CanvasGestures';
 import { START_PX_PER_MM } from '@/editor/viewport';
-import { FixedPalette } from '@/hooks/usePalette';
+import { PaletteContext, usePalette } from '@/hooks/usePalette';
 import { DragPreview, DragReadout } from './DragPreview';
 import { PlanDrawing } from './PlanDrawing';
 import { useBrowserInput } from './useBrowserInput';
@@ -29,9 +29,16 @@ interface Props {
 export const PlanCanvas = memo(function PlanCanvas({ gestures, underlay }: Props): ReactElement {
   const editor = useEditor();
   const { viewport } = editor;
-  const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
+  const { drawn, widthPx, heightPx, isLaidOut } = useViewport(({ drawn, widthPx, heightPx, cover }) => ({
+    drawn,
+    widthPx,
+    heightPx,
+    // The plan is fitted again as each control is measured, so drawing it any sooner is wasted.
+    isLaidOut: widthPx > 0 && cover.topPx > 0 && cover.bottomPx > 0,
+  }));
   // A photo of a plan is dark ink on white, and cannot be read when dimmed to suit the dark theme.
   const overPhoto = useEditorState((state) => visiblePhoto(state) !== undefined) ? PALETTES.light : undefined;
+  const palette = usePalette();
   const surface = useRef<View>(null);
   useBrowserInput(surface, viewport);
 
@@ -77,7 +84,7 @@ export const PlanCanvas = memo(function PlanCanvas({ gestures, underlay }: Props
   }
 
   return (
-    <FixedPalette value={overPhoto}>
+    <PaletteContext value={overPhoto ?? palette}>
       <GestureDetector gesture={gesture}>
         <View
           ref={surface}
@@ -86,7 +93,7 @@ export const PlanCanvas = memo(function PlanCanvas({ gestures, underlay }: Props
           onLayout={measure}
           style={[styles.surface, { backgroundColor: overPhoto?.paper }]}
         >
-          {widthPx > 0 && (
+          {isLaidOut && (
             <Animated.View style={[styles.layer, moved]}>
               <View style={[styles.layer, unmoved]}>
                 <DraftPhoto />
@@ -98,7 +105,7 @@ export const PlanCanvas = memo(function PlanCanvas({ gestures, underlay }: Props
           <DragReadout widthPx={widthPx} />
         </View>
       </GestureDetector>
-    </FixedPalette>
+    </PaletteContext>
   );
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button, Icon, type IconName, Tappable, Txt } from '@/components/ui';
 import { floatingCard, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
@@ -33,7 +33,7 @@ interface Props {
 }
 
 /** The six tools, with a line that says what the current one does. */
-export function ToolDock({ shape }: Props): ReactElement {
+export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
   const tool = useEditorState((state) => state.tool);
@@ -84,7 +84,7 @@ export function ToolDock({ shape }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dock: { padding: 6, borderRadius: RADIUS.l },

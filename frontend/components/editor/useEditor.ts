@@ -23,15 +23,9 @@ export const useViewport = <T>(select: (state: ViewportState) => T): T =>
 
 export function useOpenForm(): Form | undefined {
   const editor = useEditor();
-  const inputs = useEditorState(({ design, floorId, units, selection, entry, pen }) => [
-    design.floors,
-    design.ceilingHeightMm,
-    floorId,
-    units,
-    selection,
-    entry,
-    pen,
-  ]);
+  const inputs = useEditorState(({ design, floorId, units, selection, entry, pen }) =>
+    selection ? [design.floors, design.ceilingHeightMm, floorId, units, selection, entry, pen] : [],
+  );
   const pxPerMm = useViewport(({ drawn }) => drawn.pxPerMm);
   // The form reads the stores itself. These are the parts that it depends on.
   // eslint-disable-next-line react-hooks/exhaustive-deps

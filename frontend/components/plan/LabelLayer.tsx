@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native-svg';
-import { type Labels, letteringOf } from '@planner/plan/drawing';
+import { G, Text } from 'react-native-svg';
+import { type Labels, letteringOf, type Words } from '@planner/plan/drawing';
 import { FONT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { ShapeLayer } from './ShapeLayer';
@@ -10,6 +10,18 @@ interface Props {
   isOverPhoto?: boolean;
 }
 
+const Line = memo(Text);
+
+/** Lines that are set alike share a group, so that each carries only its place and its words. */
+function byStyle(words: readonly Words[]): [string, Words[]][] {
+  const groups = new Map<string, Words[]>();
+  for (const line of words) {
+    const key = `${line.bold} ${line.sizePx} ${line.ink}`;
+    if (!groups.get(key)?.push(line)) groups.set(key, [line]);
+  }
+  return [...groups];
+}
+
 /** Lengths and room names. It belongs outside the scaled group, as labels are laid out in pixels. */
 export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Props): ReactElement {
   const palette = usePalette();
@@ -17,18 +29,28 @@ export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Prop
   return (
     <>
       <ShapeLayer shapes={shapes} pxPerMm={1} />
-      {words.map(({ text, at, angleDeg, sizePx, ink, bold }, index) => (
-        <Text
-          key={index}
-          transform={`translate(${at.x} ${at.y}) rotate(${angleDeg})`}
-          textAnchor="middle"
-          fontFamily={bold ? FONT.bold : FONT.medium}
-          fontSize={sizePx}
-          fill={palette[ink]}
-        >
-          {text}
-        </Text>
-      ))}
+      {byStyle(words).map(([style, lines]) => {
+        const [{ bold, sizePx, ink }] = lines;
+        return (
+          <G
+            key={style}
+            textAnchor="middle"
+            fontFamily={bold ? FONT.bold : FONT.medium}
+            fontSize={sizePx}
+            fill={palette[ink]}
+          >
+            {lines.map(({ text, at, angleDeg }) => {
+              const transform = `translate(${at.x.toFixed(1)} ${at.y.toFixed(1)}) rotate(${angleDeg.toFixed(1)})`;
+              // Keyed by its place, a label that an edit has left alone is not rendered again.
+              return (
+                <Line key={transform} transform={transform}>
+                  {text}
+                </Line>
+              );
+            })}
+          </G>
+        );
+      })}
     </>
   );
 });

@@ -12,12 +12,15 @@ interface Props {
   inks?: Palette;
 }
 
+/** A path whose attributes are as before is not rendered again. */
+const ShapePath = memo(Path);
+
 export const ShapeLayer = memo(function ShapeLayer({ shapes, pxPerMm, inks }: Props): ReactElement {
   const palette = usePalette();
   return (
     <>
       {shapes.map((shape, index) => (
-        <Path key={index} {...pathAttributes(shape, inks ?? palette, pxPerMm)} />
+        <ShapePath key={index} {...pathAttributes(shape, inks ?? palette, pxPerMm)} />
       ))}
     </>
   );

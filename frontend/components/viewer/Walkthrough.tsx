@@ -5,7 +5,7 @@ import { layoutOf } from '@planner/plan/layout';
 import type { Design, Floor } from '@planner/plan/model';
 import { PALETTES } from '@/config/theme';
 import { useIsShown } from '@/hooks/useIsShown';
-import { FixedPalette } from '@/hooks/usePalette';
+import { PaletteContext } from '@/hooks/usePalette';
 import { tick } from '@/services/device/haptics';
 import { listenToBrowser } from '@/viewer/browserInput';
 import type { Mode } from '@/viewer/lastVisit';
@@ -54,13 +54,13 @@ export function Walkthrough({ design, floor, viewport: size, mode, onBack, onNoG
 
   return (
     // The scene is in daylight whatever the theme, and so are the controls over it.
-    <FixedPalette value={PALETTES.light}>
+    <PaletteContext value={PALETTES.light}>
       <StatusBar style="dark" />
       {/* A phone's drawing buffer keeps its first size, so each size gets a surface of its own. */}
       <GlSurface key={`${viewport.widthPt}x${viewport.heightPt}`} session={session} onFailure={onNoGraphics} />
       <TouchPad session={session} heightPt={viewport.heightPt} isShown={isShown} showsJoystick={!showsSteps} />
       <TapeLine session={session} units={units} widthPt={viewport.widthPt} />
       <Controls {...{ session, layout, units, viewport, showsSteps, onBack }} onShowSteps={setShowsSteps} />
-    </FixedPalette>
+    </PaletteContext>
   );
 }
