@@ -1,4 +1,4 @@
-import type { Design, Opening, Units, Wall } from '../model';
+import type { Design, Opening, PrintedScale, Room, Units, Wall } from '../model';
 
 export interface User {
   readonly id: string;
@@ -84,7 +84,12 @@ export interface TracedPlan {
   readonly designId: string;
   readonly walls: readonly Wall[];
   readonly openings: readonly Opening[];
-  /** The longest wall, at the guessed scale. */
+  /** The rooms that a printed label names. */
+  readonly rooms?: readonly Room[];
+  readonly title?: string;
+  /** If it is absent or a disagreement, the scale is a guess. */
+  readonly printedScale?: PrintedScale;
+  /** The longest wall. */
   readonly detectedWall: { readonly wallId: string; readonly lengthMm: number };
   /** The straightened photo that the walls lie on. Its top left corner is the plan's origin. */
   readonly underlay: { readonly imageUrl: string; readonly widthMm: number; readonly heightMm: number };

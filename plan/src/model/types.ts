@@ -151,6 +151,14 @@ export interface Floor {
   readonly slabMm?: number;
 }
 
+/** What the figures printed on an imported plan said of its scale. */
+export interface PrintedScale {
+  readonly from: 'sizes' | 'area' | 'disagreement';
+  /** For sizes: how many agree, and how closely. */
+  readonly count?: number;
+  readonly withinPercent?: number;
+}
+
 /** The photo that lies under the first floor of an imported plan. */
 export interface Draft {
   readonly imageUrl: string;
@@ -159,7 +167,9 @@ export interface Draft {
   readonly y: number;
   readonly widthMm: number;
   readonly heightMm: number;
+  /** The user has set the scale, or confirmed the one that was read. */
   readonly scaleSet: boolean;
+  readonly printedScale?: PrintedScale;
   readonly hidden?: boolean;
 }
 

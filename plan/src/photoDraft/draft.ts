@@ -3,17 +3,25 @@ import type { Box } from '../geometry';
 import { settled } from '../layout';
 import { type DesignStart, type Draft, emptyFloor } from '../model';
 
-type DraftStart = Pick<DesignStart, 'source' | 'floors' | 'draft'>;
+type DraftStart = Pick<DesignStart, 'source' | 'floors' | 'draft'> & { readonly name?: string };
 
 /** A first guess at how much of the ground a photo of a home's plan covers. */
 const GUESSED_LONG_EDGE_MM = 12_000;
 
 const UNSCALED = { x: 0, y: 0, scaleSet: false } as const;
 
-export const tracedStart = ({ walls, openings, underlay }: TracedPlan): DraftStart => ({
+export const tracedStart = ({
+  walls,
+  openings,
+  rooms = [],
+  title,
+  printedScale,
+  underlay,
+}: TracedPlan): DraftStart => ({
   source: 'photo',
-  floors: [settled({ ...emptyFloor(), walls, openings })],
-  draft: { ...underlay, ...UNSCALED },
+  floors: [settled({ ...emptyFloor(), walls, openings, rooms })],
+  draft: { ...underlay, ...UNSCALED, ...(printedScale && { printedScale }) },
+  ...(title && { name: title }),
 });
 
 /** An empty plan over a photo, for the user to trace. */
@@ -31,3 +39,7 @@ export const boxOfDraft = ({ x, y, widthMm, heightMm }: Draft): Box => ({
   maxX: x + widthMm,
   maxY: y + heightMm,
 });
+
+/** Whether the draft arrived at a scale that was read from its print. */
+export const isScaleRead = (draft?: Draft): boolean =>
+  draft?.printedScale !== undefined && draft.printedScale.from !== 'disagreement';

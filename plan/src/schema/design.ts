@@ -5,6 +5,7 @@ import {
   type Draft,
   isRefusal,
   type Outcome,
+  type PrintedScale,
   refuse,
   type Refusal,
 } from '../model';
@@ -35,6 +36,13 @@ const draft = recordOf<Draft>({
   widthMm: numberIn(SPAN_MM),
   heightMm: numberIn(SPAN_MM),
   scaleSet: flag,
+  printedScale: optional(
+    recordOf<PrintedScale>({
+      from: oneOf(['sizes', 'area', 'disagreement']),
+      count: optional(wholeIn({ min: 0, max: 1_000 })),
+      withinPercent: optional(wholeIn({ min: 0, max: 100 })),
+    }),
+  ),
   hidden: optional(flag),
 });
 
