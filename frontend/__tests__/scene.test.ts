@@ -4,7 +4,8 @@ import { cutsOf, deriveLayout } from '@planner/plan/layout';
 import { sampleFloor } from '@planner/plan/sample';
 import { indexEdges, pointAlongRay } from '@planner/plan/walking';
 import { homeOf, walk } from '../../plan/tests/walks';
-import { buildHomeScene, SHELL } from '@/scene/homeScene';
+import { SHELL } from '@/scene/layers';
+import { sceneOfFloors } from './scenes';
 import { bandsOf } from '@/scene/triangulate';
 import { floorOf, gridOfRooms, loop, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';
@@ -20,7 +21,7 @@ const spot = ([x, y, heightMm]) => ({ x, y, heightMm });
 
 /** Gives distances, to a tenth of a millimetre, to what shows in the floor's scene. */
 function viewOf(floor, layers = SHELL) {
-  const { look } = buildHomeScene(deriveLayout(floor), CEILING_MM);
+  const { look } = sceneOfFloors(floor);
   return (from, towards) => {
     const hit = look(layers, spot(from), spot(towards));
     return hit && Math.round(hit.distanceMm * 10) / 10;
@@ -75,7 +76,7 @@ test('in any tangle of walls and openings, a line of sight ends on masonry and p
   });
   const agreesWithThePlan = (floor, rays) => {
     const layout = deriveLayout(floor);
-    const { look } = buildHomeScene(layout, CEILING_MM);
+    const { look } = sceneOfFloors(floor);
     const masonry = indexEdges(layout.solids);
     const cuts = cutsOf(layout);
     const isSolid = (at) =>
@@ -217,7 +218,7 @@ test.each([
   ['the sample flat', sampleFloor()],
   ['1,012 walls', gridOfRooms(22, 22)],
 ])('%s has a floor, only finite numbers and at most 30 draw calls', (_, floor) => {
-  const { scene, look } = buildHomeScene(deriveLayout(floor), CEILING_MM);
+  const { scene, look } = sceneOfFloors(floor);
   expect(look(SHELL, spot([1000, 1000, 1600]), spot(DOWN)).distanceMm).toBeCloseTo(1600);
   expect(scene.children.every(({ geometry }) => geometry.getAttribute('position').array.every(Number.isFinite))).toBe(
     true,

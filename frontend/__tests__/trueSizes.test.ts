@@ -4,7 +4,9 @@ import { CATALOGUE, hangsFromCeiling } from '@planner/plan/catalogue';
 import { advance, directionAt, doorLeaves, leftOf, pointOnWall, times } from '@planner/plan/geometry';
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
 import { tapeTargetsOf, spanMm, pointAlongRay, tapeAfterTap } from '@planner/plan/walking';
-import { buildHomeScene, SHELL, toWorld } from '@/scene/homeScene';
+import { toWorld } from '@/scene/coordinates';
+import { SHELL } from '@/scene/layers';
+import { sceneOfFloors } from './scenes';
 import { floorOf, loop, openingIn, rectangle, turnedBy, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';
 
@@ -24,7 +26,7 @@ const many = (arbitrary, count) => fc.array(arbitrary, { minLength: count, maxLe
 const level = (point, heightMm = 0) => ({ x: point.x, y: point.y, heightMm });
 const sceneOf = (floor) => {
   const layout = deriveLayout(floor);
-  return { layout, ...buildHomeScene(layout, CEILING_MM) };
+  return { layout, ...sceneOfFloors(floor) };
 };
 
 /** A spot in an opening's rectangle, at least half a millimetre inside it. */

@@ -1,13 +1,13 @@
 import { Vector3 } from 'three';
 import { distance } from '@planner/plan/geometry';
-import { layoutOf } from '@planner/plan/layout';
 import { newId } from '@planner/plan/model';
 import { spanMm } from '@planner/plan/walking';
-import { toPoint3, toWorld } from '@/scene/homeScene';
+import { toPoint3, toWorld } from '@/scene/coordinates';
 import { STICK_REACH_PT, TouchInput } from '@/viewer/TouchInput';
 import { ViewerSession } from '@/viewer/ViewerSession';
 import { lineOnScreen } from '@/viewer/camera';
 import { floorOf, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
+import { storeysFor } from './scenes';
 
 const PORTRAIT = { widthPt: 390, heightPt: 844 };
 const LANDSCAPE = { widthPt: 844, heightPt: 390 };
@@ -32,11 +32,12 @@ const wait = (seconds) => jest.advanceTimersByTime(seconds * 1000);
 
 function visit(floor, start = {}) {
   const [render, onBump, showStick] = [jest.fn(), jest.fn(), jest.fn()];
-  const layout = layoutOf(floor);
+  const storeys = storeysFor(...[floor].flat());
   const session = new ViewerSession({
     key: newId(),
-    layout,
-    ceilingHeightMm: 2500,
+    storeys,
+    floorId: storeys[0].floor.id,
+    units: 'metric',
     viewport: PORTRAIT,
     mode: 'walk',
     reducesMotion: false,
@@ -54,7 +55,7 @@ function visit(floor, start = {}) {
   return {
     ...{ session, input, render, onBump, showStick, onScreen },
     standAt(x, y, headingDeg = 0) {
-      session.steer((walker) => walker.landAt({ x, y, headingDeg }));
+      session.steer((walker) => walker.landAt({ ...session.pose, x, y, headingDeg }));
       wait(1);
     },
     push(rightShare, forwardsShare) {

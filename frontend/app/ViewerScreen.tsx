@@ -1,13 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Button, Page, Txt } from '@/components/ui';
 import { Walkthrough } from '@/components/viewer/Walkthrough';
+import { openEditors, turnToFloor } from '@/editor/openEditors';
 import { useDesign } from '@/stores/library';
 import type { ScreenSize } from '@/viewer/camera';
 import type { ScreenProps } from '@/config/routes';
 
 const NO_GRAPHICS = "3D isn't available: this device or browser could not start its graphics. Your plan is unharmed.";
-const NO_FLOOR = 'This floor is no longer in the design.';
 const SKY = '#E3F0F7';
 
 export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): ReactElement {
@@ -15,11 +15,17 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
   const { design, error } = useDesign(designId);
   const [viewport, setViewport] = useState<ScreenSize>();
   const [hasGraphics, setHasGraphics] = useState(true);
-  const floor = design?.floors.find(({ id }) => id === floorId);
+  const onLeave = useCallback(
+    (lastFloorId: string) => {
+      const editor = openEditors.get(designId);
+      if (editor) turnToFloor(editor, lastFloorId);
+    },
+    [designId],
+  );
   const goBack = (): void => navigation.goBack();
 
-  if (!design || !floor || !hasGraphics) {
-    const problem = error ?? (design && (floor ? NO_GRAPHICS : NO_FLOOR));
+  if (!design || !hasGraphics) {
+    const problem = error ?? (design && NO_GRAPHICS);
     return (
       <Page title="3D view" onBack={goBack}>
         {problem ? <Txt role="alert">{problem}</Txt> : <ActivityIndicator aria-label="Opening the design" />}
@@ -37,7 +43,7 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
       {viewport && (
         <Walkthrough
           key={`${designId}/${floorId}`}
-          {...{ design, floor, viewport, mode }}
+          {...{ design, floorId, viewport, mode, onLeave }}
           onBack={goBack}
           onNoGraphics={() => setHasGraphics(false)}
         />

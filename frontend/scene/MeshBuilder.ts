@@ -1,5 +1,6 @@
-import { BufferAttribute, BufferGeometry } from 'three';
-import type { Point } from '@planner/plan/model';
+import { type Box3, Triangle, Vector3 } from 'three';
+import type { PlacedItem, Point } from '@planner/plan/model';
+import type { Point3 } from '@planner/plan/walking';
 
 export type Rgb = readonly [red: number, green: number, blue: number];
 
@@ -18,6 +19,34 @@ function enlarged<T extends Float32Array | Uint32Array>(values: T, larger: T): T
   return larger;
 }
 
+/** Where a storey's triangles go in the scene. */
+export interface Placement {
+  /** Positions are stored from here, since a 32-bit float cannot hold a millimetre kilometres from zero. */
+  readonly origin: Point;
+  readonly elevationMm: number;
+  readonly storeyIndex: number;
+}
+
+/** Triangles that follow one another in a mesh, and lie close together. */
+export interface TriangleRun {
+  readonly firstIndex: number;
+  readonly endIndex: number;
+  readonly bounds: Box3;
+  /** What they draw, if they are the whole of an item. */
+  readonly item?: PlacedItem;
+}
+
+/** One storey's share of a draw call. A normal and a colour are four bytes each, written as one number. */
+export interface MeshData {
+  readonly positions: Float32Array;
+  readonly normals: Uint32Array;
+  readonly paints: Uint32Array;
+  readonly surfaces: Float32Array;
+  readonly indices: Uint32Array;
+  /** Where each item lies, in a mesh of furniture. */
+  readonly items: readonly TriangleRun[];
+}
+
 /** Some vertices and triangles that were drawn once, at a point of the plan. */
 interface Original {
   readonly at: Point;
@@ -27,11 +56,7 @@ interface Original {
   readonly endIndex: number;
 }
 
-/**
- * Collects the triangles of one draw call straight into typed arrays. Positions are stored from `origin`, since a
- * 32-bit float cannot hold a millimetre of a plan that lies kilometres from zero. A normal and a colour are four bytes
- * each, written as one number.
- */
+/** Collects triangles straight into typed arrays. Heights are given above the storey's own floor. */
 export class MeshBuilder {
   private capacity = 0;
   private positions = new Float32Array(0);
@@ -43,17 +68,20 @@ export class MeshBuilder {
   private indexCount = 0;
   private normal = 0;
   private colour = 0;
+  private readonly items: TriangleRun[] = [];
   private readonly originals = new Map<string, Original>();
 
   /** A patterned mesh keeps four more numbers for each vertex, whose meaning is up to its shader. */
   constructor(
-    private readonly origin: Point,
+    private readonly placement: Placement,
     private readonly isPatterned: boolean,
   ) {}
 
-  /** Where the next triangle will be in the geometry's index. */
-  get nextIndex(): number {
-    return this.indexCount;
+  /** Notes that what `draw` adds is one item, so that a line of sight can tell what it has met. */
+  item(item: PlacedItem, bounds: Box3, draw: () => void): void {
+    const firstIndex = this.indexCount;
+    draw();
+    this.items.push({ firstIndex, endIndex: this.indexCount, bounds, item });
   }
 
   /** Sets the normal of the vertices that follow. */
@@ -61,21 +89,22 @@ export class MeshBuilder {
     this.normal = ((x * 127) & 255) | (((up * 127) & 255) << 8) | (((y * 127) & 255) << 16);
   }
 
-  /** Sets the colour of the vertices that follow. What glows takes no shadow. */
+  /** Sets the colour of the vertices that follow. The fourth byte tells the shader the storey, and whether it glows. */
   paint(colour: Rgb, brightness = 1, glows = false): void {
     const scale = 255 * brightness;
     const shown = (colour[0] * scale + 0.5) | ((colour[1] * scale + 0.5) << 8) | ((colour[2] * scale + 0.5) << 16);
-    this.colour = glows ? shown | (255 << 24) : shown;
+    this.colour = shown | ((this.placement.storeyIndex * 2 + (glows ? 1 : 0)) << 24);
   }
 
   /** Adds a vertex at a plan point and gives its index. */
   vertex(x: number, y: number, heightMm: number): number {
     const index = this.vertexCount++;
     if (index === this.capacity) this.makeRoomForVertices();
-    const { positions, origin } = this;
+    const { positions } = this;
+    const { origin, elevationMm } = this.placement;
     const at = index * 3;
     positions[at] = (x - origin.x) * METRES_PER_MM;
-    positions[at + 1] = heightMm * METRES_PER_MM;
+    positions[at + 1] = (elevationMm + heightMm) * METRES_PER_MM;
     positions[at + 2] = (y - origin.y) * METRES_PER_MM;
     this.normals[index] = this.normal;
     this.paints[index] = this.colour;
@@ -133,6 +162,20 @@ export class MeshBuilder {
     this.quad(first, first + 2 + up, first + 2, first + 2 - up);
   }
 
+  /** A flat convex face at any slant, whose corners run anticlockwise as seen from the front. */
+  polygon(corners: readonly Point3[]): void {
+    const [a, b, c, d = c] = corners.map(({ x, y, heightMm }) => new Vector3(x, heightMm, y));
+    // Taken from the diagonals, so that two corners may coincide.
+    const normal = Triangle.getNormal(new Vector3(), c.clone().sub(a), d.clone().sub(b), new Vector3());
+    this.facing(normal.x, normal.z, normal.y);
+    this.fan(corners.map(({ x, y, heightMm }) => this.vertex(x, y, heightMm)));
+  }
+
+  /** Fills a convex ring of vertices. */
+  fan(vertices: readonly number[]): void {
+    for (let i = 2; i < vertices.length; i++) this.triangle(vertices[0], vertices[i - 1], vertices[i]);
+  }
+
   /** A block on four corners that run clockwise on the plan. */
   block(corners: readonly Point[], bottomMm: number, topMm: number): void {
     for (let i = 0; i < 4; i++) this.upright(corners[i], corners[(i + 1) % 4], bottomMm, topMm);
@@ -149,15 +192,16 @@ export class MeshBuilder {
     this.originals.set(key, { at, firstVertex, firstIndex, endVertex: this.vertexCount, endIndex: this.indexCount });
   }
 
-  geometry(): BufferGeometry {
+  data(): MeshData {
     const count = this.vertexCount;
-    const geometry = new BufferGeometry()
-      .setAttribute('position', new BufferAttribute(this.positions.slice(0, count * 3), 3))
-      .setAttribute('normal', new BufferAttribute(new Int8Array(this.normals.slice(0, count).buffer), 4, true))
-      .setAttribute('paint', new BufferAttribute(new Uint8Array(this.paints.slice(0, count).buffer), 4, true))
-      .setIndex(new BufferAttribute(this.indices.slice(0, this.indexCount), 1));
-    if (this.isPatterned) geometry.setAttribute('surface', new BufferAttribute(this.surfaces.slice(0, count * 4), 4));
-    return geometry;
+    return {
+      positions: this.positions.slice(0, count * 3),
+      normals: this.normals.slice(0, count),
+      paints: this.paints.slice(0, count),
+      surfaces: this.surfaces.slice(0, count * 4),
+      indices: this.indices.slice(0, this.indexCount),
+      items: this.items,
+    };
   }
 
   private copy({ at: from, firstVertex, endVertex, firstIndex, endIndex }: Original, to: Point): void {

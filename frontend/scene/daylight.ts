@@ -3,12 +3,12 @@ import { advance, boxAround, clamp, pointOnWall, times } from '@planner/plan/geo
 import { type Space, spaceAt } from '@planner/plan/layout';
 import type { Opening, Point } from '@planner/plan/model';
 import { METRES_PER_MM } from './MeshBuilder';
-import type { SceneContext } from './sceneContext';
+import type { SceneContext, Stack } from './sceneContext';
 
-/** Light from the windows across the plan: red is how much, and green and blue the way that it comes from. */
+/** Light from the windows, in one tile for each storey: red is how much, and green and blue the way it comes from. */
 export interface Daylight {
   readonly texture: DataTexture;
-  /** Takes a mesh's x and z to the texture: times xy, plus zw. */
+  /** Takes a mesh's x and z to a tile: times xy, plus zw. */
   readonly placement: Vector4;
 }
 
@@ -41,14 +41,28 @@ export function windowLightsOf({ layout, voids }: SceneContext): WindowLight[] {
   });
 }
 
-/** Bakes the windows' light, which walls stop. It is there to give rooms depth, and claims no compass bearing. */
-export function daylightOf(context: SceneContext, sources: readonly WindowLight[]): Daylight {
-  const { extent, origin } = context;
+interface TexelGrid {
+  readonly corner: Point;
+  readonly texelMm: number;
+  readonly columns: number;
+  readonly rows: number;
+}
+
+function gridOver({ extent, storeys }: Stack): TexelGrid {
   const longSideMm = Math.max(extent.maxX - extent.minX, extent.maxY - extent.minY);
-  const texelMm = sources.length > 0 ? Math.max(FINEST_TEXEL_MM, longSideMm / MOST_TEXELS_ACROSS) : longSideMm;
-  const corner = { x: extent.minX - 2 * texelMm, y: extent.minY - 2 * texelMm };
-  const columns = Math.ceil((extent.maxX - extent.minX) / texelMm) + 4;
-  const rows = Math.ceil((extent.maxY - extent.minY) / texelMm) + 4;
+  const hasWindows = storeys.some(({ floor }) => floor.openings.some(({ type }) => type === 'window'));
+  const texelMm = hasWindows ? Math.max(FINEST_TEXEL_MM, longSideMm / MOST_TEXELS_ACROSS) : longSideMm;
+  return {
+    corner: { x: extent.minX - 2 * texelMm, y: extent.minY - 2 * texelMm },
+    texelMm,
+    columns: Math.ceil((extent.maxX - extent.minX) / texelMm) + 4,
+    rows: Math.ceil((extent.maxY - extent.minY) / texelMm) + 4,
+  };
+}
+
+/** Bakes one storey's tile. Walls stop the light, which is there to give rooms depth and has no compass bearing. */
+export function bakeDaylight(context: SceneContext, sources: readonly WindowLight[]): Uint8Array {
+  const { corner, texelMm, columns, rows } = gridOver(context.stack);
   const sums = new Float32Array(columns * rows * 4);
 
   for (const { at, inwards, opening } of sources) {
@@ -88,7 +102,15 @@ export function daylightOf(context: SceneContext, sources: readonly WindowLight[
     bytes[texel + 1] = 128 + 127 * sums[texel + 1] * gain;
     bytes[texel + 2] = 128 + 127 * sums[texel + 2] * gain;
   }
-  const texture = new DataTexture(bytes, columns, rows);
+  return bytes;
+}
+
+export function daylightOf(stack: Stack, tiles: readonly Uint8Array[]): Daylight {
+  const { origin } = stack;
+  const { corner, texelMm, columns, rows } = gridOver(stack);
+  const bytes = new Uint8Array(tiles.length * tiles[0].length);
+  tiles.forEach((tile, i) => bytes.set(tile, i * tile.length));
+  const texture = new DataTexture(bytes, columns, rows * tiles.length);
   texture.magFilter = texture.minFilter = LinearFilter;
   texture.needsUpdate = true;
   const [widthMm, depthMm] = [columns * texelMm, rows * texelMm];

@@ -3,15 +3,22 @@ import {
   boxAround,
   clamp,
   cross,
+  directionTo,
+  distance,
+  doorKindOf,
   type DoorLeaf,
   doorLeaves,
+  type DoorSwing,
+  doorSwing,
+  leftOf,
   minus,
   rayDistanceMm,
   type Segment,
   times,
 } from '@planner/plan/geometry';
+import { otherSide, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { JOINERY } from './finishes';
+import { JOINERY, STEEL } from './finishes';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
 import type { SceneContext, Void } from './sceneContext';
 
@@ -22,6 +29,11 @@ const GAP_MM = 6;
 const SMALLEST_MM = 50;
 /** How far from the door's wall, and from its jamb, a line must run to be clear of them whatever the rounding. */
 const CLEAR_MM = 5;
+/** How far apart the two panels of a folded pair stand at the wall. */
+const FOLD_MM = 170;
+/** A sliding leaf hangs clear of the frame round the opening. */
+const SLIDING = { offWallMm: 24, trackMm: 45 };
+const GARAGE = { sectionMm: 500, jointMm: 14, trackMm: 50, aboveHeadMm: 90 };
 
 /** A door leaf that stands open. The line is its face towards the opening, from the hinge. */
 export interface Leaf extends Segment {
@@ -40,7 +52,7 @@ export interface Leaf extends Segment {
  * Open at a right angle as on the plan, and wholly behind its jamb. Beside a wall it is as thin as it must be to fit
  * there, and it stops short of a wall that it would swing into.
  */
-function leafOf(context: SceneContext, { opening, topMm }: Void, hung: DoorLeaf): Leaf {
+function leafOf(context: SceneContext, { opening, topMm, wallMm }: Void, hung: DoorLeaf): Leaf {
   const { hinge: jamb, shut, open } = hung;
   const halfMm = hung.widthMm / 2;
   const middle = advance(jamb, shut, halfMm);
@@ -68,16 +80,99 @@ function leafOf(context: SceneContext, { opening, topMm }: Void, hung: DoorLeaf)
     thicknessMm,
     spareMm,
     bottomMm: opening.sillMm + GAP_MM,
-    topMm: topMm - GAP_MM,
+    topMm: Math.min(topMm, wallMm) - GAP_MM,
     open,
     shut,
   };
 }
 
+/** The second panel of a folded pair, from the tip of the first back to the wall. */
+function foldedBack(leaf: Leaf): Leaf[] {
+  if (leaf.spareMm < FOLD_MM + THICKNESS_MM) return [];
+  const from = advance(leaf.from, leaf.shut, -FOLD_MM);
+  const to = advance(leaf.to, leaf.shut, -THICKNESS_MM);
+  const open = directionTo(from, to);
+  const shut = times(leftOf(open), -Math.sign(cross(leaf.open, leaf.shut)));
+  return [{ ...leaf, from, to, open, shut, widthMm: distance(from, to) }];
+}
+
+/** Slid back along the wall, as far as there is wall to hang on. With none, it is taken to be in a pocket. */
+function slidingLeaf(context: SceneContext, { frame, opening, topMm, wallMm }: Void): Leaf {
+  const { hinge: jamb, shut, open: outwards } = doorSwing(frame, opening);
+  const back = times(shut, -1);
+  const reachAt = (offMm: number): number => context.masonry().reachMm(advance(jamb, outwards, offMm), back);
+  const offMm = SLIDING.offWallMm + THICKNESS_MM;
+  const widthMm = Math.min(opening.widthMm, reachAt(-CLEAR_MM), reachAt(offMm)) - GAP_MM;
+  const to = advance(jamb, outwards, offMm);
+  return {
+    from: advance(to, back, widthMm),
+    to,
+    widthMm,
+    thicknessMm: THICKNESS_MM,
+    spareMm: Infinity,
+    bottomMm: opening.sillMm + GAP_MM,
+    topMm: Math.min(topMm, wallMm) - GAP_MM,
+    open: shut,
+    shut: outwards,
+  };
+}
+
+function leavesIn(context: SceneContext, cut: Void): Leaf[] {
+  const kind = doorKindOf(cut.opening);
+  if (kind === 'sliding') return [slidingLeaf(context, cut)];
+  const leaves = doorLeaves(cut).map((hung) => leafOf(context, cut, hung));
+  return kind === 'folding' ? [...leaves, ...leaves.flatMap(foldedBack)] : leaves;
+}
+
 export const leavesOf = (context: SceneContext): Leaf[] =>
   context.voids
-    .flatMap((cut) => doorLeaves(cut).map((hung) => leafOf(context, cut, hung)))
+    .flatMap((cut) => leavesIn(context, cut))
     .filter(({ widthMm, bottomMm, topMm }) => Math.min(widthMm, topMm - bottomMm) >= SMALLEST_MM);
+
+/** A sliding door's track, or a garage door, which lies open on its tracks under the ceiling. */
+export function addDoorGear(context: SceneContext, cut: Void): void {
+  const { trim } = context.meshes;
+  const { frame, opening, topMm, wallMm } = cut;
+  const kind = doorKindOf(opening);
+  if ((kind !== 'sliding' && kind !== 'garage') || topMm > wallMm) return;
+  const { swing = 'right', widthMm } = opening;
+  const middleOf = ({ hinge, shut, open }: DoorSwing): Point =>
+    advance(advance(hinge, shut, widthMm / 2), open, NEAR_MM);
+  const isIndoors = kind === 'sliding' || spaceAt(context.layout, middleOf(doorSwing(frame, opening)));
+  const hung = doorSwing(frame, { ...opening, swing: isIndoors ? swing : otherSide(swing) });
+  /** Between two distances across the opening from the hinge, and two out from the wall. */
+  const addBlock = ([fromMm, toMm]: number[], [nearMm, farMm]: number[], bottomMm: number, heightMm: number): void => {
+    const at = (acrossMm: number, outMm: number): Point =>
+      advance(advance(hung.hinge, hung.shut, acrossMm), hung.open, outMm);
+    const corners = [at(fromMm, nearMm), at(toMm, nearMm), at(toMm, farMm), at(fromMm, farMm)];
+    trim.block(
+      cross(hung.shut, hung.open) > 0 ? corners : corners.reverse(),
+      bottomMm,
+      Math.min(wallMm - 1, bottomMm + heightMm),
+    );
+  };
+
+  trim.paint(STEEL);
+  if (kind === 'sliding') {
+    const behindMm = Math.max(0, slidingLeaf(context, cut).widthMm);
+    return addBlock([-behindMm, widthMm], [0, SLIDING.offWallMm + THICKNESS_MM + GAP_MM], topMm, SLIDING.trackMm);
+  }
+  const depthMm = Math.min(opening.heightMm, context.masonry().reachMm(middleOf(hung), hung.open));
+  const bottomMm = Math.max(topMm, Math.min(topMm + GARAGE.aboveHeadMm, wallMm - 2 * GARAGE.trackMm));
+  for (const acrossMm of [-GARAGE.trackMm, widthMm]) {
+    addBlock([acrossMm, acrossMm + GARAGE.trackMm], [0, depthMm], bottomMm, GARAGE.trackMm);
+    addBlock([acrossMm, acrossMm + GARAGE.trackMm], [0, GARAGE.trackMm], opening.sillMm, bottomMm - opening.sillMm);
+  }
+  trim.paint(JOINERY, 0.92);
+  for (let outMm = 0; outMm < depthMm - GARAGE.jointMm; outMm += GARAGE.sectionMm) {
+    addBlock(
+      [0, widthMm],
+      [outMm + GARAGE.jointMm, Math.min(depthMm, outMm + GARAGE.sectionMm)],
+      bottomMm + GAP_MM,
+      THICKNESS_MM,
+    );
+  }
+}
 
 /** The shader draws the panels and the handle, so that nothing of them stands out into the opening. */
 function addFace(mesh: MeshBuilder, leaf: Leaf, hinge: Point, tip: Point, normal: Point): void {

@@ -1,15 +1,18 @@
 import { Box3, Vector3 } from 'three';
-import { elevationMm, type Part, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
-import { boxAround, directionTo, itemOutline, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
+import { elevationMm, type Part, partsOf, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
+import { boxAround, type BoxSearch, directionTo, itemOutline, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { type MeshBuilder, METRES_PER_MM, rgb } from './MeshBuilder';
-import type { TriangleRun } from './raycast';
-import { modelKey, type SceneContext } from './sceneContext';
+import { ceilingHeightAt, type Storey } from '@planner/plan/storeys';
+import { addShadeBehind, addShadeUnder, type Backdrop } from './itemShade';
+import type { Layer } from './layers';
+import { type MeshBuilder, METRES_PER_MM, type Placement, rgb } from './MeshBuilder';
 
 /** With more items than this, cushions lose their round edges, so that a full floor still fits a phone's memory. */
 const MOST_FINE_ITEMS = 120;
 /** Anything this flat is painted on the floor in order, as a depth buffer cannot tell it from the floor. */
 const FLAT_MM = 30;
+/** An item raised higher than this casts no shadow on the floor. */
+const HIGHEST_SHADOW_MM = 250;
 /** How much darker a part is at its foot than at its top, which sets cushions and drawers off from each other. */
 const FOOT_SHADE = 0.12;
 /** Bands that meet at a sharper angle than this cosine keep their edge. */
@@ -79,13 +82,17 @@ function addPart(mesh: MeshBuilder, part: Part, place: (point: Point) => Point, 
   }
 }
 
+/** The same for all items that have the same parts. */
+const modelKey = ({ catalogId, widthMm, depthMm, heightMm, mirrored }: PlacedItem): string =>
+  `${widthMm} ${depthMm} ${heightMm} ${catalogId} ${mirrored}`;
+
+export const liftOf = (storey: Storey, item: PlacedItem): number => elevationMm(item, ceilingHeightAt(storey, item));
+
 /** Items that are alike and turned alike are drawn once, and so are the legs and knobs that unlike ones share. */
-function addItem(context: SceneContext, mesh: MeshBuilder, item: PlacedItem): void {
-  mesh.stamp(`${item.rotationDeg} ${modelKey(item)}`, item, () => {
-    const coarse = context.layout.floor.items.length > MOST_FINE_ITEMS;
-    const liftMm = elevationMm(item, context.ceilingHeightMm);
+function addItem(mesh: MeshBuilder, item: PlacedItem, parts: readonly Part[], liftMm: number, coarse: boolean): void {
+  mesh.stamp(`${item.rotationDeg} ${liftMm} ${modelKey(item)}`, item, () => {
     const place = placing(item);
-    for (const part of context.partsOf(item)) {
+    for (const part of parts) {
       const { shape, colour, taper, glows, minX, maxX, minY, maxY, bottomMm, topMm } = part;
       const draw = (): void => addPart(mesh, part, place, liftMm, coarse);
       if (shape !== 'round' && shape !== 'ball') {
@@ -102,25 +109,36 @@ function addItem(context: SceneContext, mesh: MeshBuilder, item: PlacedItem): vo
   });
 }
 
-function boundsOf({ origin, ceilingHeightMm }: SceneContext, item: PlacedItem): Box3 {
-  const { minX, minY, maxX, maxY } = boxAround(itemOutline(item));
-  const liftMm = elevationMm(item, ceilingHeightMm);
+function boundsOf({ origin, elevationMm: floorMm }: Placement, item: PlacedItem, liftMm: number): Box3 {
+  const { minX, minY, maxX, maxY } = boxAround(itemOutline(item), 1);
   const cornerAt = (x: number, y: number, heightMm: number): Vector3 =>
-    new Vector3(x - origin.x, heightMm, y - origin.y).multiplyScalar(METRES_PER_MM);
-  return new Box3(cornerAt(minX - 1, minY - 1, liftMm - 1), cornerAt(maxX + 1, maxY + 1, liftMm + item.heightMm + 1));
+    new Vector3(x - origin.x, floorMm + liftMm + heightMm, y - origin.y).multiplyScalar(METRES_PER_MM);
+  return new Box3(cornerAt(minX, minY, -1), cornerAt(maxX, maxY, item.heightMm + 1));
 }
 
-/** Gives where each item lies in the furniture's mesh. Rugs are in a mesh of their own. */
-export function addFurniture(context: SceneContext): TriangleRun[] {
-  const { rugs, furniture } = context.meshes;
-  const { items } = context.layout.floor;
-  const isFlat = (item: PlacedItem): boolean => elevationMm(item, context.ceilingHeightMm) + item.heightMm <= FLAT_MM;
-  for (const item of items.filter(isFlat).sort((a, b) => a.heightMm - b.heightMm)) addItem(context, rugs, item);
-  return items
-    .filter((item) => !isFlat(item))
-    .map((item) => {
-      const firstIndex = furniture.nextIndex;
-      addItem(context, furniture, item);
-      return { firstIndex, endIndex: furniture.nextIndex, bounds: boundsOf(context, item), item };
-    });
+/** Where furniture is put. */
+export interface FurnitureContext {
+  readonly storey: Storey;
+  readonly placement: Placement;
+  readonly backdropsNear: BoxSearch<Backdrop>;
+  readonly meshes: Readonly<Record<Layer, MeshBuilder>>;
+}
+
+/** Adds items with their shadows. Rugs are in a mesh of their own, the thinnest first. */
+export function addFurniture(context: FurnitureContext, items: readonly PlacedItem[]): void {
+  const { storey, placement, backdropsNear } = context;
+  const { rugs, furniture, itemShade } = context.meshes;
+  const coarse = storey.floor.items.length > MOST_FINE_ITEMS;
+  const models = new Map<string, Part[]>();
+  for (const item of [...items].sort((a, b) => Math.min(a.heightMm, FLAT_MM) - Math.min(b.heightMm, FLAT_MM))) {
+    const key = modelKey(item);
+    const parts = models.get(key) ?? partsOf(item);
+    models.set(key, parts);
+    const liftMm = liftOf(storey, item);
+    const mesh = liftMm + item.heightMm <= FLAT_MM ? rugs : furniture;
+    mesh.item(item, boundsOf(placement, item, liftMm), () => addItem(mesh, item, parts, liftMm, coarse));
+    if (mesh === rugs) continue;
+    if (liftMm <= HIGHEST_SHADOW_MM) addShadeUnder(itemShade, item);
+    addShadeBehind(itemShade, item, parts, liftMm, backdropsNear);
+  }
 }

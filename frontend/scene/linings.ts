@@ -1,82 +1,48 @@
 import {
-  advance,
   boxAround,
-  directionTo,
-  distance,
   edgesOf,
-  leftOf,
+  midpoint,
   openingOutline,
-  rayDistanceMm,
   type Ring,
   type Segment,
   type Stretch,
 } from '@planner/plan/geometry';
 import { ROUNDING_MM, subtract } from '@planner/plan/layout';
-import type { Point } from '@planner/plan/model';
-import { type WallFace, FLAT } from './wallFaces';
+import { besideLine, PROBE_MM, stretchesWithin } from './facets';
 import { CEILING, type Finish, JOINERY } from './finishes';
-import { addThreshold } from './floors';
-import { addLevel, bandsOf, type Patch, patchOfQuad } from './triangulate';
-import { type Hole, holesIn, panelsAround } from './panels';
+import { addFloorPatch, flooringBetween } from './floors';
+import { type Hole, holesIn } from './panels';
 import type { SceneContext, Void } from './sceneContext';
-import { addPanels } from './walls';
+import { addLevel, bandsOf, type Patch, patchOfQuad } from './triangulate';
+import { loneWallFace, type WallFace } from './wallFaces';
+import { addWallFace } from './walls';
 
-const BEHIND_MM = ROUNDING_MM + 0.5;
 const REVEAL: Finish = { flooring: 'boards', wall: JOINERY };
 
-/** The stretches of a line that lie in masonry. */
-function buriedStretches(context: SceneContext, { from, to }: Segment): Stretch[] {
-  const along = directionTo(from, to);
-  const lengthMm = distance(from, to);
-  const crossingsMm = context
-    .masonry()
-    .edgesIn(boxAround([from, to]))
-    .map((edge) => rayDistanceMm(from, along, edge))
-    .filter((mm) => mm > BEHIND_MM && mm < lengthMm - BEHIND_MM)
-    .sort((a, b) => a - b);
-  return [...crossingsMm, lengthMm]
-    .map((toMm, i) => ({ fromMm: i ? crossingsMm[i - 1] : 0, toMm }))
-    .filter(({ fromMm, toMm }) => context.masonry().covers(advance(from, along, (fromMm + toMm) / 2)));
-}
-
-function addReveal(
-  context: SceneContext,
-  cut: Void,
-  from: Point,
-  to: Point,
-  holes: readonly Hole[],
-  stretch?: Stretch,
-): void {
-  const along = directionTo(from, to);
-  const lengthMm = distance(from, to);
-  const reveal = { from, to, along, lit: along, lengthMm, start: FLAT, end: FLAT, holes, finish: REVEAL };
-  const { fromMm, toMm } = stretch ?? { fromMm: 0, toMm: lengthMm };
-  addPanels(
-    context.meshes.walls,
-    reveal,
-    panelsAround({ fromMm, toMm, bottomMm: cut.bottomMm, topMm: cut.topMm }, holes),
-  );
+function addReveal(context: SceneContext, cut: Void, line: Segment, holes: readonly Hole[], stretch?: Stretch): void {
+  const face = loneWallFace(line, { finish: REVEAL, floorMm: 0, ceilingMm: context.storey.ceilingMm }, holes);
+  const { fromMm, toMm } = stretch ?? { fromMm: 0, toMm: face.lengthMm };
+  addWallFace(context, face, { fromMm, toMm, bottomMm: cut.bottomMm, topMm: cut.topMm });
 }
 
 /** The masonry that an opening lays bare at its sides: its jambs, and any wall that runs on behind it. */
 function addReveals(context: SceneContext, cut: Void): void {
   for (const { from: to, to: from } of edgesOf(cut.outline)) {
-    const inwards = leftOf(directionTo(from, to));
-    const behind = { from: advance(from, inwards, -BEHIND_MM), to: advance(to, inwards, -BEHIND_MM) };
-    const stretches = buriedStretches(context, behind);
+    const behind = besideLine({ from, to }, -PROBE_MM);
+    const stretches = stretchesWithin(context.masonry(), behind);
     if (stretches.length === 0) continue;
     // Where two openings share a jamb, the earlier one draws it.
     const holes = [
       ...holesIn(context, behind).filter((hole) => hole.cut !== cut),
       ...holesIn(context, { from, to }).filter((hole) => hole.cut.order < cut.order),
     ];
-    for (const stretch of stretches) addReveal(context, cut, from, to, holes, stretch);
+    for (const stretch of stretches) addReveal(context, cut, { from, to }, holes, stretch);
   }
 }
 
 /** An opening's head and sill, less what its neighbours have taken of them or have drawn already. */
 function addHeadAndSill(context: SceneContext, cut: Void, neighbours: readonly Void[]): void {
-  const { meshes, ceilingHeightMm } = context;
+  const { meshes, storey } = context;
   const outlineOf = ({ frame, opening }: Void): Ring => openingOutline(frame, opening, ROUNDING_MM);
   const whole = outlineOf(cut);
   const less = (takes: (other: Void) => boolean): Patch => {
@@ -93,10 +59,13 @@ function addHeadAndSill(context: SceneContext, cut: Void, neighbours: readonly V
   );
 
   meshes.ceilings.paint(CEILING);
-  addLevel(meshes.ceilings, head, Math.min(cut.topMm, ceilingHeightMm), -1);
+  // A gap in a low wall is under the rooms' own ceiling, or under the sky.
+  if (cut.topMm < cut.wallMm || cut.wallMm === storey.ceilingMm)
+    addLevel(meshes.ceilings, head, Math.min(cut.topMm, cut.wallMm), -1);
   meshes.wallTops.paint(JOINERY);
-  if (cut.bottomMm > 0) addLevel(meshes.wallTops, sill, cut.bottomMm, 1);
-  else addThreshold(context, sill);
+  if (cut.bottomMm > 0) return addLevel(meshes.wallTops, sill, cut.bottomMm, 1);
+  const [a, b, c, d] = openingOutline(cut.frame, cut.opening, 10 * PROBE_MM);
+  addFloorPatch(context, sill, flooringBetween(context, [midpoint(a, b), midpoint(c, d)]));
 }
 
 /** For each opening, how many faces it shows on at its whole width, with wall to spare on both sides. */
@@ -105,7 +74,7 @@ function countClearFaces({ voids }: SceneContext, faces: readonly WallFace[]): U
   for (const { holes, lengthMm } of faces) {
     for (const { fromMm, toMm, cut } of holes) {
       const isWhole = Math.abs(toMm - fromMm - cut.opening.widthMm) < ROUNDING_MM;
-      if (isWhole && fromMm > BEHIND_MM && toMm < lengthMm - BEHIND_MM) counts[cut.order]++;
+      if (isWhole && fromMm > PROBE_MM && toMm < lengthMm - PROBE_MM) counts[cut.order]++;
     }
   }
   return counts;
@@ -118,8 +87,8 @@ export function addLinings(context: SceneContext, faces: readonly WallFace[]): v
     const { outline } = cut;
     const neighbours = context.voidsNear(boxAround(outline)).filter((other) => other !== cut);
     if (neighbours.length === 0 && clearFaces[cut.order] === 2) {
-      addReveal(context, cut, outline[2], outline[1], []);
-      addReveal(context, cut, outline[0], outline[3], []);
+      addReveal(context, cut, { from: outline[2], to: outline[1] }, []);
+      addReveal(context, cut, { from: outline[0], to: outline[3] }, []);
     } else {
       addReveals(context, cut);
     }

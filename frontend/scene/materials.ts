@@ -1,5 +1,4 @@
 import {
-  AlwaysDepth,
   CustomBlending,
   DataTexture,
   LinearFilter,
@@ -7,11 +6,14 @@ import {
   RepeatWrapping,
   ShaderMaterial,
   type ShaderMaterialParameters,
+  type Vector2,
 } from 'three';
+import { MAX_FLOORS } from '@planner/plan/model';
 import type { Daylight } from './daylight';
 import { METRES_PER_MM } from './MeshBuilder';
 import * as shaders from './shaders';
-import type { Layer, SceneContext } from './sceneContext';
+import type { Layer } from './layers';
+import type { Stack } from './sceneContext';
 
 const NOISE_SIZE = 64;
 
@@ -32,16 +34,22 @@ export function noiseTexture(): DataTexture {
 
 /** A 16-bit depth buffer cannot tell skirting from its wall at a distance, so walls are drawn one step further off. */
 const PUSHED_BACK = { polygonOffset: true, polygonOffsetFactor: 0, polygonOffsetUnits: 1 };
+/** The edge of a wall's top must not show through the wall of the storey above. */
+const UNDER_WALLS = { polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 2 };
 /** A leaf that is hinged hard against a side wall lies in that wall's face. */
 const PULLED_FORWARD = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -1 };
-/** Nothing is ever seen through the floor, so what lies flat on it is painted in order with no test of depth. */
-const PAINTED_OVER = { depthFunc: AlwaysDepth };
+/** What lies flat on a floor or a ceiling is tested against it from a little nearer, and painted in order. */
+const DECAL = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -3, depthWrite: false };
 
+/** `levels` is the height of the ground and of the viewer's feet, which the caller keeps up to date. */
 export function materialsFor(
+  { extent, storeys }: Stack,
   daylight: Daylight,
   noise: DataTexture,
-  { ceilingHeightMm, extent }: SceneContext,
+  levels: Vector2,
 ): Record<Layer | 'sky', ShaderMaterial> {
+  const elevations = new Float32Array(MAX_FLOORS);
+  elevations.set(storeys.map(({ elevationMm }) => elevationMm * METRES_PER_MM));
   const material = (fragmentShader: string, rest?: ShaderMaterialParameters, contrast = 0): ShaderMaterial =>
     new ShaderMaterial({
       vertexShader: shaders.SURFACE_VERTEX,
@@ -50,23 +58,27 @@ export function materialsFor(
         noise: { value: noise },
         daylight: { value: daylight.texture },
         daylightPlacement: { value: daylight.placement },
-        ceilingHeight: { value: ceilingHeightMm * METRES_PER_MM },
+        elevations: { value: elevations },
+        storeyCount: { value: storeys.length },
+        levels: { value: levels },
         plotRadius: { value: (Math.hypot(extent.maxX - extent.minX, extent.maxY - extent.minY) / 2) * METRES_PER_MM },
         contrast: { value: contrast },
       },
       ...rest,
     });
   return {
-    floors: material(shaders.FLOOR_FRAGMENT, PAINTED_OVER),
+    floors: material(shaders.FLOOR_FRAGMENT),
     ceilings: material(shaders.CEILING_FRAGMENT),
-    rugs: material(shaders.SOLID_FRAGMENT, PAINTED_OVER, 1),
+    rugs: material(shaders.SOLID_FRAGMENT, DECAL, 1),
     // Custom blending keeps it in its turn, where `transparent` would put it last.
-    shade: material(shaders.SHADE_FRAGMENT, { depthTest: false, blending: CustomBlending, blendSrcAlpha: OneFactor }),
+    shade: material(shaders.SHADE_FRAGMENT, { ...DECAL, blending: CustomBlending, blendSrcAlpha: OneFactor }),
     walls: material(shaders.WALL_FRAGMENT, PUSHED_BACK),
-    wallTops: material(shaders.SOLID_FRAGMENT),
+    wallTops: material(shaders.SOLID_FRAGMENT, UNDER_WALLS),
+    stairs: material(shaders.SOLID_FRAGMENT, {}, 0.5),
+    roofs: material(shaders.SOLID_FRAGMENT),
     trim: material(shaders.SOLID_FRAGMENT, {}, 0.3),
     furniture: material(shaders.SOLID_FRAGMENT, {}, 1),
-    wallShade: material(shaders.SHADE_FRAGMENT, { transparent: true, depthWrite: false }),
+    itemShade: material(shaders.SHADE_FRAGMENT, { ...DECAL, transparent: true }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),
     leaves: material(shaders.LEAF_FRAGMENT, { transparent: true, ...PULLED_FORWARD }, 0.3),
     sky: material(shaders.SKY_FRAGMENT, { vertexShader: shaders.SKY_VERTEX, depthWrite: false }),

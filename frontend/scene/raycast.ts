@@ -1,7 +1,8 @@
-import { Box3, type BufferGeometry, type Ray, Sphere, Triangle, Vector3 } from 'three';
+import { Box3, type Ray, Sphere, Triangle, Vector3 } from 'three';
 import { type Box, boxAround, indexByBox } from '@planner/plan/geometry';
 import { memoize } from '@planner/plan/layout';
 import type { PlacedItem } from '@planner/plan/model';
+import type { MeshData, TriangleRun } from './MeshBuilder';
 
 export interface RayHit {
   readonly distanceM: number;
@@ -11,15 +12,6 @@ export interface RayHit {
 
 /** The first front face that a ray meets within a distance. The ray is in the geometry's own coordinates. */
 export type RaySearch = (ray: Ray, withinM: number) => RayHit | null;
-
-/** Triangles that follow one another in a mesh, and lie close together. */
-export interface TriangleRun {
-  readonly firstIndex: number;
-  readonly endIndex: number;
-  readonly bounds: Box3;
-  /** What they draw, if they are the whole of an item. */
-  readonly item?: PlacedItem;
-}
 
 const MOST_INDICES_IN_RUN = 3 * 96;
 /** A triangle this far from the run so far starts the next one. */
@@ -72,9 +64,7 @@ const fromAbove = (a: Vector3, b: Vector3): Box =>
  * the triangles well, and one pass does what a general tree would have to sort them all for. Where the items that make
  * up the mesh are given, even that pass is made only for those that a ray comes through.
  */
-export function indexTriangles(geometry: BufferGeometry, items?: readonly TriangleRun[]): RaySearch {
-  const positions = geometry.getAttribute('position').array;
-  const indices = geometry.getIndex()?.array ?? [];
+export function indexTriangles({ positions, indices, items }: MeshData): RaySearch {
   const split = memoize(({ firstIndex, endIndex }: Pick<TriangleRun, 'firstIndex' | 'endIndex'>): TriangleRun[] => {
     const parts: TriangleRun[] = [];
     for (let next = firstIndex; next < endIndex; next = parts[parts.length - 1].endIndex) {
@@ -82,7 +72,7 @@ export function indexTriangles(geometry: BufferGeometry, items?: readonly Triang
     }
     return parts;
   });
-  const runs = items ?? split({ firstIndex: 0, endIndex: indices.length });
+  const runs = items.length > 0 ? items : split({ firstIndex: 0, endIndex: indices.length });
   const runsIn = indexByBox(runs, ({ bounds }) => fromAbove(bounds.min, bounds.max));
   const { center, radius } = runs
     .reduce((all, run) => all.union(run.bounds), new Box3())

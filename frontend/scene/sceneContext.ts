@@ -1,92 +1,81 @@
-import { type Part, partsOf, type SizedItem } from '@planner/plan/catalogue';
-import { type Box, boxAround, type BoxSearch, centreOfBox, indexByBox, rounded } from '@planner/plan/geometry';
-import { type Cut, cutsOf, type Layout, ROUNDING_MM, type Space } from '@planner/plan/layout';
+import { type Box, boxAround, type BoxSearch, indexByBox, type Ring } from '@planner/plan/geometry';
+import { type Cut, cutsOf, type Layout, ROUNDING_MM } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { type EdgeIndex, extentOf, indexEdges } from '@planner/plan/walking';
-import { type Finish, finishesOf } from './finishes';
-import { MeshBuilder } from './MeshBuilder';
-
-/** One draw call each, in the order of drawing. Shade is laid on floors and ceilings before anything can stand in front. */
-export const LAYERS = [
-  'floors',
-  'ceilings',
-  'rugs',
-  'shade',
-  'walls',
-  'wallTops',
-  'trim',
-  'furniture',
-  'wallShade',
-  'glass',
-  'leaves',
-] as const;
-export type Layer = (typeof LAYERS)[number];
-
-const PATTERNED: readonly Layer[] = ['floors', 'shade', 'walls', 'wallShade', 'leaves'];
-
-/** Walls run this far past the floor and the ceiling, so that no sky shows through the seam. */
-export const OVERRUN_MM = 1;
+import type { Storey } from '@planner/plan/storeys';
+import { type EdgeIndex, indexEdges } from '@planner/plan/walking';
+import { type Heights, heightsOf, holesBetween, OVERRUN_MM } from './heights';
+import { type Layer, meshBuildersAt } from './layers';
+import type { MeshBuilder, Placement } from './MeshBuilder';
 
 /** An opening as the space that it empties. */
 export interface Void extends Cut {
   readonly order: number;
   readonly bottomMm: number;
   readonly topMm: number;
+  /** The height of its wall. */
+  readonly wallMm: number;
 }
 
-/** What every part of the scene is built from, and into. */
-export interface SceneContext {
-  readonly layout: Layout;
-  readonly ceilingHeightMm: number;
+/** The storeys, and what they all share. */
+export interface Stack {
+  /** From the lowest up. */
+  readonly storeys: readonly Storey[];
+  readonly groundIndex: number;
+  /** The box round every floor. */
   readonly extent: Box;
   readonly origin: Point;
+}
+
+/** What one storey's part of the scene is built from, and into. */
+export interface SceneContext extends Heights {
+  readonly stack: Stack;
+  readonly storey: Storey;
+  readonly layout: Layout;
+  readonly placement: Placement;
+  readonly holesInFloor: readonly Ring[];
+  readonly holesInCeiling: readonly Ring[];
   readonly voids: readonly Void[];
   readonly voidsNear: BoxSearch<Void>;
   readonly masonry: () => EdgeIndex;
-  /** Worked out once for each kind and size. */
-  readonly partsOf: (item: SizedItem) => readonly Part[];
-  readonly finishOf: (space: Space) => Finish;
   readonly meshes: Readonly<Record<Layer, MeshBuilder>>;
 }
 
-/** The same for all items that have the same parts. */
-export const modelKey = ({ catalogId, widthMm, depthMm, heightMm }: SizedItem): string =>
-  `${widthMm} ${depthMm} ${heightMm} ${catalogId}`;
-
-export function sceneContextOf(layout: Layout, ceilingHeightMm: number): SceneContext {
-  const extent = extentOf(layout);
-  const origin = rounded(centreOfBox(extent));
-  const voids = cutsOf(layout)
-    .filter(({ opening }) => opening.sillMm < ceilingHeightMm)
-    .map(({ opening, frame, outline }, order) => {
+function voidsOf({ layout, ceilingMm }: Storey): Void[] {
+  const wallMmOf = ({ frame }: Cut): number => Math.min(ceilingMm, frame.wall.heightMm ?? Infinity);
+  return cutsOf(layout)
+    .filter((cut) => cut.opening.sillMm < wallMmOf(cut))
+    .map((cut, order) => {
+      const { opening, frame, outline } = cut;
       const { sillMm, heightMm } = opening;
-      return {
-        opening,
-        frame,
-        outline,
-        order,
-        bottomMm: sillMm > 0 ? sillMm : -OVERRUN_MM,
-        topMm: sillMm + heightMm < ceilingHeightMm ? sillMm + heightMm : ceilingHeightMm + OVERRUN_MM,
-      };
+      const wallMm = wallMmOf(cut);
+      const topMm = sillMm + heightMm < wallMm ? sillMm + heightMm : ceilingMm + OVERRUN_MM;
+      return { opening, frame, outline, order, wallMm, bottomMm: sillMm > 0 ? sillMm : -OVERRUN_MM, topMm };
     });
-  const models = new Map<string, Part[]>();
+}
+
+export const placementOf = ({ storeys, origin }: Stack, storeyIndex: number): Placement => ({
+  origin,
+  elevationMm: storeys[storeyIndex].elevationMm,
+  storeyIndex,
+});
+
+export function sceneContextOf(stack: Stack, index: number): SceneContext {
+  const { storeys } = stack;
+  const storey = storeys[index];
+  const placement = placementOf(stack, index);
+  const voids = voidsOf(storey);
   let masonry: EdgeIndex | undefined;
   return {
-    layout,
-    ceilingHeightMm,
-    extent,
-    origin,
+    ...heightsOf(storey),
+    stack,
+    storey,
+    layout: storey.layout,
+    placement,
+    holesInFloor: holesBetween(storeys[index - 1], storey),
+    holesInCeiling: holesBetween(storey, storeys[index + 1]),
     voids,
     voidsNear: indexByBox(voids, ({ outline }) => boxAround(outline, 2 * ROUNDING_MM)),
-    masonry: () => (masonry ??= indexEdges(layout.solids)),
-    partsOf(item) {
-      const key = modelKey(item);
-      if (!models.has(key)) models.set(key, partsOf(item));
-      return models.get(key)!;
-    },
-    finishOf: finishesOf(layout),
-    meshes: Object.fromEntries(
-      LAYERS.map((layer) => [layer, new MeshBuilder(origin, PATTERNED.includes(layer))]),
-    ) as SceneContext['meshes'],
+    masonry: () => (masonry ??= indexEdges(storey.layout.solids)),
+    meshes: meshBuildersAt(placement),
   };
 }

@@ -1,16 +1,21 @@
+import { MAX_FLOORS } from '@planner/plan/model';
+
 // Lengths are in metres. Colours stay as they are displayed, with no conversion to linear light and back.
 
+/** `paint.a` holds twice the storey's number, plus a flag. `vPlace` is above that storey's own floor. */
 export const SURFACE_VERTEX = /* glsl */ `
 attribute vec4 paint, surface;
+uniform float elevations[${MAX_FLOORS}];
 varying vec3 vPlace, vNormal, vPaint, vToEye;
 varying vec4 vSurface;
-varying float vGlow;
+varying vec2 vStoreyAndFlag;
 void main() {
+  float code = floor(paint.a * 255.0 + 0.5), storey = floor(code / 2.0);
   vec4 seen = modelViewMatrix * vec4(position, 1.0);
-  vPlace = position;
+  vPlace = position - vec3(0.0, elevations[int(storey)], 0.0);
   vNormal = normal;
   vPaint = paint.rgb;
-  vGlow = paint.a;
+  vStoreyAndFlag = vec2(storey, code - 2.0 * storey);
   vSurface = surface;
   vToEye = -seen.xyz * mat3(viewMatrix);
   gl_Position = projectionMatrix * seen;
@@ -24,12 +29,14 @@ float speckle(vec2 at) { return texture2D(noise, at / 64.0).r; }
 const LIT = /* glsl */ `
 uniform sampler2D daylight;
 uniform vec4 daylightPlacement;
-uniform float ceilingHeight;
+uniform float storeyCount;
+varying vec2 vStoreyAndFlag;
 varying vec3 vPlace, vNormal, vPaint, vToEye;
 varying vec4 vSurface;
 
 vec3 daylightAt(vec2 place) {
-  vec3 texel = texture2D(daylight, place * daylightPlacement.xy + daylightPlacement.zw).rgb;
+  vec2 inTile = clamp(place * daylightPlacement.xy + daylightPlacement.zw, 0.01, 0.99);
+  vec3 texel = texture2D(daylight, vec2(inTile.x, (inTile.y + vStoreyAndFlag.x) / storeyCount)).rgb;
   return vec3(texel.r, texel.gb * 2.0 - 1.004);
 }
 
@@ -56,20 +63,20 @@ float joint(float at, float width) {
 }
 `;
 
-/** `surface` is the distance to the face's two corners, and whether it is tiled. */
+/** `surface` is the distance to the face's two corners, and the heights of its floor and ceiling. The flag is tiles. */
 export const WALL_FRAGMENT = /* glsl */ `
 ${LIT}
 ${NOISE}
 float occlusion(float gap) { return 0.065 * exp(-abs(gap) * 9.0) + 0.09 * exp(-abs(gap) * 1.5); }
 void main() {
   float shade = (1.0 - occlusion(vSurface.x)) * (1.0 - occlusion(vSurface.y));
-  shade *= (1.0 - 0.8 * occlusion(ceilingHeight - vPlace.y)) * (1.0 - 0.7 * occlusion(vPlace.y));
+  shade *= (1.0 - 0.8 * occlusion(vSurface.w - vPlace.y)) * (1.0 - 0.7 * occlusion(vPlace.y - vSurface.z));
   // Close to, a wall fills the screen, and only the plaster's grain shows that you are moving.
   float plaster = speckle(vec2(vSurface.x, vPlace.y) * 190.0) + speckle(vec2(vPlace.y, vSurface.x) * 47.0) * 0.4 - 0.7;
   shade *= 1.0 + 0.022 * plaster * (1.0 - smoothstep(0.3, 1.6, length(vToEye)));
   float grout = max(joint(vSurface.x / 0.2, 0.02), joint(vPlace.y / 0.2, 0.02));
   vec3 tiles = mix(vec3(0.72, 0.82, 0.83), vec3(0.95), grout);
-  vec3 colour = mix(vPaint, tiles, vSurface.z * step(vPlace.y, 1.202));
+  vec3 colour = mix(vPaint, tiles, vStoreyAndFlag.y * step(vPlace.y, 1.202));
   gl_FragColor = exposed(colour * lightOn(vNormal) * shade * 1.11);
 }`;
 
@@ -79,34 +86,37 @@ ${LIT}
 ${NOISE}
 const vec2 BOARD = vec2(1.2, 0.15);
 void main() {
-  float isBoards = step(vSurface.z, 0.5);
+  float isPlank = step(3.5, vSurface.z), isCarpet = step(2.5, vSurface.z) - isPlank;
+  float isBoards = step(vSurface.z, 0.5) + isPlank, hasJoints = 1.0 - isPlank - isCarpet;
   vec2 size = mix(vec2(vSurface.z < 1.5 ? 0.3 : 0.6), BOARD, isBoards);
   vec2 at = vSurface.xy / size;
   float pixel = max(fwidth(at.x), fwidth(at.y));
   float alongPixel = fwidth(at.x);
   at.x += isBoards * fract(floor(at.y) * 0.382);
-  float piece = speckle(floor(at) + 0.5) - 0.5;
+  float piece = (speckle(floor(at) + 0.5) - 0.5) * hasJoints;
   float ends = (1.0 - smoothstep(0.0, alongPixel + 0.001, abs(fract(at.x + 0.5) - 0.5))) * 0.002 / (alongPixel + 0.001);
   float joints = max(joint(at.y, 0.016), mix(joint(vSurface.x / size.x, 0.016), min(ends, 1.0), isBoards));
 
-  vec2 grainAt = vSurface.xy * mix(vec2(9.0), vec2(2.2, 46.0), isBoards) + piece * 57.0;
-  float grain = (speckle(grainAt) - 0.5) * (1.0 - smoothstep(0.05, 0.3, pixel));
-  grain += 0.6 * (speckle(grainAt * vec2(2.3, 4.1)) - 0.5) * (1.0 - smoothstep(0.015, 0.08, pixel));
+  vec2 grainAt = vSurface.xy * mix(vec2(9.0 + 110.0 * isCarpet), vec2(2.2, 46.0), isBoards) + piece * 57.0;
+  float grain = (speckle(grainAt) - 0.5) * (1.0 - smoothstep(0.05, 0.3, pixel * (1.0 + 9.0 * isCarpet)));
+  grain += 0.6 * (speckle(grainAt * vec2(2.3, 4.1)) - 0.5) * (1.0 - smoothstep(0.015, 0.08, pixel * (1.0 + 9.0 * isCarpet)));
   float tone = piece * (1.0 - smoothstep(0.4, 1.2, pixel)) * 1.25 + grain * 0.7;
-  vec3 colour = vPaint * (1.0 + tone * mix(vec3(0.035), vec3(0.085, 0.11, 0.145), isBoards));
-  colour *= 1.0 - joints * mix(0.2, 0.42, isBoards);
+  vec3 colour = vPaint * (1.0 + tone * mix(vec3(0.035 + 0.15 * isCarpet), vec3(0.085, 0.11, 0.145), isBoards));
+  colour *= 1.0 - hasJoints * joints * mix(0.2, 0.42, isBoards);
 
   // A satin floor mirrors a window for whoever looks towards it.
   vec3 day = daylightAt(vPlace.xz);
   vec3 toEye = normalize(vToEye);
-  float sheen = max(0.0, -dot(toEye.xz, day.yz));
+  float sheen = max(0.0, -dot(toEye.xz, day.yz)) * (1.0 - isCarpet);
   gl_FragColor = vec4(mix(colour * (0.9 + 0.2 * day.x), vec3(1.0, 0.99, 0.97), 0.75 * sheen * sheen), 1.0);
 }`;
 
 export const CEILING_FRAGMENT = /* glsl */ `
 ${LIT}
 void main() {
-  gl_FragColor = vec4(vPaint * (0.925 + 0.085 * daylightAt(vPlace.xz).x), 1.0);
+  // A slope is a little darker than the level part, and no two slopes are alike.
+  float slant = -0.06 * length(vNormal.xz) + dot(vNormal.xz, vec2(0.035, 0.025));
+  gl_FragColor = vec4(vPaint * (0.925 + slant + 0.085 * daylightAt(vPlace.xz).x), 1.0);
 }`;
 
 const SOLID = /* glsl */ `
@@ -114,18 +124,17 @@ ${LIT}
 uniform float contrast;
 vec3 lightOnSolid(vec3 normal) {
   float sideways = 1.0 - abs(normal.y);
-  float modelling = 0.1 * normal.y + dot(normal.xz, vec2(0.05, -0.035)) - 0.2 * sideways * exp(-vPlace.y * 3.5);
+  float modelling = 0.1 * normal.y + dot(normal.xz, vec2(0.05, -0.035)) - 0.2 * sideways * exp(-abs(vPlace.y) * 3.5);
   float facingEye = 0.06 * dot(normal, normalize(vToEye)) - 0.03;
   return lightOn(normal) * (1.06 + contrast * modelling + facingEye) - 0.07 * contrast * max(normal.y, 0.0);
 }
 `;
 
-/** Trim and furniture. */
+/** Trim, stairs and furniture. The flag is a glow, which takes no shadow. */
 export const SOLID_FRAGMENT = /* glsl */ `
 ${SOLID}
-varying float vGlow;
 void main() {
-  gl_FragColor = exposed(vPaint * mix(lightOnSolid(normalize(vNormal)), vec3(1.2), vGlow));
+  gl_FragColor = exposed(vPaint * mix(lightOnSolid(normalize(vNormal)), vec3(1.2), vStoreyAndFlag.y));
 }`;
 
 /** `surface` is the distance from the hinge and from the foot, and the leaf's width and height. It is 0 on an edge. */
@@ -197,6 +206,7 @@ void main() {
 export const SKY_FRAGMENT = /* glsl */ `
 ${NOISE}
 uniform float plotRadius;
+uniform vec2 levels;
 varying vec3 vRay, vEye;
 const vec3 HAZE = vec3(0.89, 0.94, 0.97);
 float billows(vec2 at) { return 0.57 * speckle(at) + 0.28 * speckle(at * 2.0 + 17.0) + 0.15 * speckle(at * 4.0 + 5.0); }
@@ -204,10 +214,10 @@ void main() {
   vec3 ray = normalize(vRay);
   float steepness = max(abs(ray.y), 0.002);
   // From the air the land fades away, and leaves the home like a model on a table.
-  float aloft = smoothstep(1.7, 4.0, vEye.y);
+  float aloft = smoothstep(1.7, 4.0, vEye.y - levels.y);
   vec3 colour;
   if (ray.y < 0.0) {
-    float range = vEye.y / steepness;
+    float range = max(vEye.y - levels.x, 0.1) / steepness;
     float patches = (billows((vEye.xz + ray.xz * range) * 0.9) - 0.5) * smoothstep(0.02, 0.2, steepness) / (1.0 + range * 0.08);
     colour = mix(vec3(0.67, 0.77, 0.58) * (1.0 + 0.16 * patches), vec3(0.72, 0.81, 0.7), exp(-steepness * 14.0));
     float beyond = smoothstep(0.9, 2.1, length(vEye.xz + ray.xz * range) / (plotRadius + 1.0));

@@ -1,6 +1,7 @@
 import { ShapeUtils, Vector2 } from 'three';
-import type { Ring } from '@planner/plan/geometry';
+import { type Ring, signedAreaMm2 } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
+import { type CeilingPlane, planeHeightAt } from '@planner/plan/storeys';
 import type { MeshBuilder } from './MeshBuilder';
 
 /** Corners, and the indices of triangles that run clockwise on the plan. */
@@ -20,11 +21,23 @@ const QUAD = [
 export const patchOfQuad = (corners: Ring): Patch => ({ corners, triangles: QUAD });
 
 /** A floor's triangles. They meet corner to corner, so that no seam shows even right under the eye. */
-export function patchOf(outline: Ring, holes: readonly Ring[]): Patch {
+function patchOf(outline: Ring, holes: readonly Ring[]): Patch {
   return {
     corners: holes.length > 0 ? [outline, ...holes].flat() : outline,
     triangles: ShapeUtils.triangulateShape(toVectors(outline), holes.map(toVectors)),
   };
+}
+
+/** With more holes than this, a region is filled the quick way. */
+const MOST_SEAMLESS_HOLES = 100;
+
+/** The triangles of a region whose clockwise rings are filled and whose others are holes. */
+export function patchesOf(rings: readonly Ring[]): Patch[] {
+  if (rings.length === 1) return [patchOf(rings[0], [])];
+  const outlines = rings.filter((ring) => signedAreaMm2(ring) > 0);
+  const holes = rings.filter((ring) => !outlines.includes(ring));
+  if (holes.length === 0) return outlines.map((outline) => patchOf(outline, []));
+  return [outlines.length === 1 && holes.length <= MOST_SEAMLESS_HOLES ? patchOf(outlines[0], holes) : bandsOf(rings)];
 }
 
 interface PatchEdge {
@@ -102,9 +115,8 @@ export function bandsOf(rings: readonly Ring[]): Patch {
   return { corners, triangles };
 }
 
-/** Lays a patch level, facing up or down. `vertexAt` adds the vertex for a corner. */
+/** Adds a patch that faces up or down. `vertexAt` adds the vertex for a corner. */
 export function addPatch(mesh: MeshBuilder, patch: Patch, up: 1 | -1, vertexAt: (corner: Point) => number): void {
-  mesh.facing(0, 0, up);
   const indices = patch.corners.map(vertexAt);
   for (const triangle of patch.triangles) {
     mesh.triangle(indices[triangle[1 + up]], indices[triangle[1]], indices[triangle[1 - up]]);
@@ -112,5 +124,14 @@ export function addPatch(mesh: MeshBuilder, patch: Patch, up: 1 | -1, vertexAt: 
 }
 
 export function addLevel(mesh: MeshBuilder, patch: Patch, heightMm: number, up: 1 | -1): void {
+  mesh.facing(0, 0, up);
   addPatch(mesh, patch, up, ({ x, y }) => mesh.vertex(x, y, heightMm));
+}
+
+export function addOnPlane(mesh: MeshBuilder, patch: Patch, plane: CeilingPlane, up: 1 | -1): void {
+  const { x, y } = plane.gradient;
+  if (x === 0 && y === 0) return addLevel(mesh, patch, plane.heightMm, up);
+  const upwards = up / Math.hypot(x, y, 1);
+  mesh.facing(-x * upwards, -y * upwards, upwards);
+  addPatch(mesh, patch, up, (corner) => mesh.vertex(corner.x, corner.y, planeHeightAt(plane, corner)));
 }

@@ -1,7 +1,7 @@
 import { advance, boxAround, cross, dot, indexByBox, leftOf, minus, pointOnWall } from '@planner/plan/geometry';
 import { PARALLEL_SINE } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { type WallFace, mitredOff, offWallFace } from './wallFaces';
+import { gapsBeside, type WallFace, mitredOff, offWallFace } from './wallFaces';
 import { JOINERY, OUTDOORS } from './finishes';
 import type { Leaf } from './doors';
 import type { MeshBuilder } from './MeshBuilder';
@@ -64,6 +64,7 @@ export function addSkirting(
   const gaps = [
     ...covers.filter(({ offMm }) => offMm < SKIRTING.proudMm + 1),
     ...gapsAtFront(context, face, SKIRTING.proudMm),
+    ...gapsBeside(face, context.holesInFloor, SKIRTING.proudMm),
   ];
   const boards = gaps.length > 0 ? footingsOf(face, [...face.holes, ...gaps]) : footings;
   trim.paint(JOINERY);
@@ -107,11 +108,11 @@ function addBoards(trim: MeshBuilder, face: WallFace, boards: readonly Panel[], 
 
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
 export function addCasing(context: SceneContext, face: WallFace, hole: Hole, covers: readonly CoveredStretch[]): void {
-  const { ceilingHeightMm } = context;
+  const { ceilingMm } = context.storey;
   const { trim } = context.meshes;
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;
   const { along, lengthMm } = face;
-  const isBareGap = cut.opening.type === 'doorway' && topMm > ceilingHeightMm;
+  const isBareGap = topMm > ceilingMm && (cut.opening.type === 'doorway' || cut.wallMm < ceilingMm);
   if (isBareGap || !isParallel(face, cut)) return;
   const reachMm = SILL.hornMm + CASING.setBackMm;
   const proudMm = bottomMm > 0 ? SILL.proudMm : CASING.proudMm;
@@ -135,7 +136,7 @@ export function addCasing(context: SceneContext, face: WallFace, hole: Hole, cov
           fromMm: Math.max(0, fromMm - sidewaysMm),
           toMm: Math.min(lengthMm, toMm + sidewaysMm),
           bottomMm: Math.max(0, lowMm),
-          topMm: Math.min(ceilingHeightMm - 1, highMm),
+          topMm: Math.min(cut.wallMm - 1, highMm),
         },
         margins,
       );
@@ -148,18 +149,18 @@ export function addCasing(context: SceneContext, face: WallFace, hole: Hole, cov
   if (!isWhole) return draw();
   // Frames whose far ends agree to a sixteenth of a millimetre are the same frame.
   const steps = (toMm - fromMm) * 16;
-  const key = `${Math.round(along.x * steps)} ${Math.round(along.y * steps)} ${bottomMm} ${topMm}`;
+  const key = `${Math.round(along.x * steps)} ${Math.round(along.y * steps)} ${bottomMm} ${topMm} ${cut.wallMm}`;
   trim.stamp(key, offWallFace(face, fromMm, 0), draw);
 }
 
 /** One clear pane halfway through the wall. A door that overlaps the window takes its share away. */
-export function addGlass(context: SceneContext, { frame, opening, topMm }: Void): void {
+export function addGlass(context: SceneContext, { frame, opening, topMm, wallMm }: Void): void {
   const { glass } = context.meshes;
   const { widthMm, sillMm } = opening;
   const from = pointOnWall(frame, opening.offsetMm, (frame.leftMm - frame.rightMm) / 2);
   const at = (mm: number): Point => advance(from, frame.along, mm);
   const doors = holesIn(context, { from, to: at(widthMm) }).filter(({ cut }) => cut.opening.type !== 'window');
-  const whole = { fromMm: 0, toMm: widthMm, bottomMm: sillMm, topMm: Math.min(topMm, context.ceilingHeightMm) };
+  const whole = { fromMm: 0, toMm: widthMm, bottomMm: sillMm, topMm: Math.min(topMm, wallMm) };
   for (const pane of panelsAround(whole, doors)) {
     glass.upright(at(pane.fromMm), at(pane.toMm), pane.bottomMm, pane.topMm);
     glass.upright(at(pane.toMm), at(pane.fromMm), pane.bottomMm, pane.topMm);

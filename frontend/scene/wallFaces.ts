@@ -1,8 +1,22 @@
-import { advance, cross, directionTo, distance, dot, type Ring, type Segment } from '@planner/plan/geometry';
-import { PARALLEL_SINE, ringsOf } from '@planner/plan/layout';
+import {
+  advance,
+  boxAround,
+  boxesTouch,
+  cross,
+  directionTo,
+  distance,
+  dot,
+  leftOf,
+  midpoint,
+  type Ring,
+  type Segment,
+} from '@planner/plan/geometry';
+import { intersect, PARALLEL_SINE, ringsOf, type Space } from '@planner/plan/layout';
+import { extentAlong, fullHeightOf, stripBeside } from '@planner/plan/storeys';
 import type { Point } from '@planner/plan/model';
-import { type Finish, OUTDOORS } from './finishes';
-import { type Hole, holesIn } from './panels';
+import { besideLine, facetsAlong, type FacetStretch, PROBE_MM } from './facets';
+import { type Finish, finishOf, OUTDOORS } from './finishes';
+import { type Hole, holesIn, type Panel } from './panels';
 import type { SceneContext } from './sceneContext';
 
 export interface WallFaceCorner {
@@ -14,8 +28,16 @@ export interface WallFaceCorner {
   readonly isAcute: boolean;
 }
 
+/** How the walls look from one room, or from outdoors. */
+export interface WallStyle {
+  readonly finish: Finish;
+  /** The heights at which they meet a floor and a ceiling, and are shaded. */
+  readonly floorMm: number;
+  readonly ceilingMm: number;
+}
+
 /** One flat side of the masonry, with air to its left. */
-export interface WallFace extends Segment {
+export interface WallFace extends Segment, WallStyle {
   readonly along: Point;
   /** The direction that it is lit as: its own, but for a hairline step between two walls, which takes theirs. */
   readonly lit: Point;
@@ -23,8 +45,10 @@ export interface WallFace extends Segment {
   readonly start: WallFaceCorner;
   readonly end: WallFaceCorner;
   readonly holes: readonly Hole[];
-  readonly finish: Finish;
 }
+
+/** A floor or a ceiling this far off casts no shade. */
+export const FAR_MM = 10_000;
 
 /** Keeps the mitre of a needle-sharp corner from shooting off. */
 const LEAST_MITRE_SPREAD = 0.4;
@@ -33,7 +57,7 @@ const LEAST_MITRE_SPREAD = 0.4;
 const FULL_SHADE_MM = 250;
 const HAIRLINE_MM = 12;
 
-export const FLAT: WallFaceCorner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
+const FLAT: WallFaceCorner = { depth: 0, mitre: { x: 0, y: 0 }, isAcute: false };
 
 function cornerBetween(before: Point, after: Point, shorterMm: number): WallFaceCorner {
   const straightness = dot(before, after);
@@ -46,39 +70,86 @@ function cornerBetween(before: Point, after: Point, shorterMm: number): WallFace
   };
 }
 
-function wallFacesOfRing(context: SceneContext, ring: Ring, finish: Finish): WallFace[] {
+/** `holesOn` gives null for an edge that has no wall behind it, such as a divider. */
+export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Segment) => Hole[] | null): WallFace[] {
   const count = ring.length;
+  const before = (i: number): number => (i + count - 1) % count;
   const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
   const lengthsMm = ring.map((from, i) => distance(from, ring[(i + 1) % count]));
-  const before = (i: number): number => (i + count - 1) % count;
-  const corners = directions.map((after, i) =>
-    cornerBetween(directions[before(i)], after, Math.min(lengthsMm[before(i)], lengthsMm[i])),
-  );
-  return ring.map((from, i) => {
-    const to = ring[(i + 1) % count];
-    return {
-      from,
-      to,
+  const holes = ring.map((from, i) => holesOn({ from, to: ring[(i + 1) % count] }));
+  const corners = directions.map((after, i) => {
+    if (holes[i] && holes[before(i)]) {
+      return cornerBetween(directions[before(i)], after, Math.min(lengthsMm[before(i)], lengthsMm[i]));
+    }
+    return { ...FLAT, mitre: leftOf(holes[i] ? after : directions[before(i)]) };
+  });
+  const { finish, floorMm, ceilingMm } = style;
+  const faces: WallFace[] = [];
+  holes.forEach((own, i) => {
+    if (!own) return;
+    faces.push({
+      from: ring[i],
+      to: ring[(i + 1) % count],
       along: directions[i],
       lit: directions[lengthsMm[i] < HAIRLINE_MM ? before(i) : i],
       lengthMm: lengthsMm[i],
       start: corners[i],
       end: corners[(i + 1) % count],
-      holes: holesIn(context, { from, to }),
+      holes: own,
       finish,
-    };
+      floorMm,
+      ceilingMm,
+    });
   });
+  return faces;
 }
 
+/** A face that meets no other, such as the side of an opening. */
+export function loneWallFace({ from, to }: Segment, style: WallStyle, holes: readonly Hole[] = []): WallFace {
+  const along = directionTo(from, to);
+  return { ...style, from, to, along, lit: along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes };
+}
+
+/** From outside, the storeys make one wall, which is shaded only at the ground. */
+export const outdoorStyle = ({ stack, storey }: SceneContext): WallStyle => ({
+  finish: OUTDOORS,
+  floorMm: stack.storeys[stack.groundIndex].elevationMm - storey.elevationMm,
+  ceilingMm: FAR_MM,
+});
+
+export const roomStyle = ({ layout, storey }: SceneContext, space: Space): WallStyle => ({
+  finish: finishOf(layout, space),
+  floorMm: 0,
+  ceilingMm: fullHeightOf(storey, space),
+});
+
 export function wallFacesOf(context: SceneContext): WallFace[] {
-  const { outsides, spaces } = context.layout;
+  const { layout } = context;
+  const isOpen = (edge: Segment): boolean => {
+    const { from, to } = besideLine(edge, -PROBE_MM);
+    return !context.masonry().covers(midpoint(from, to));
+  };
+  const holesOn = (edge: Segment): Hole[] | null =>
+    layout.floor.dividers?.length && isOpen(edge) ? null : holesIn(context, edge);
   return [
-    ...outsides.flatMap((ring) => wallFacesOfRing(context, ring, OUTDOORS)),
-    ...spaces.flatMap((space) => {
-      const finish = context.finishOf(space);
-      return ringsOf(space).flatMap((ring) => wallFacesOfRing(context, ring, finish));
+    ...layout.outsides.flatMap((ring) => wallFacesOfRing(ring, outdoorStyle(context), holesOn)),
+    ...layout.spaces.flatMap((space) => {
+      const style = roomStyle(context, space);
+      return ringsOf(space).flatMap((ring) => wallFacesOfRing(ring, style, holesOn));
     }),
   ];
+}
+
+/** The top of the masonry behind a face. Undefined on a plain floor, where every wall reaches the ceiling. */
+export const topsBehind = ({ wallTops, layout }: SceneContext, face: Segment): FacetStretch[] | undefined =>
+  wallTops[0].rings === layout.solids ? undefined : facetsAlong(wallTops, besideLine(face, -PROBE_MM));
+
+/** The stretches of a face that have some of a region within reach in front of them, as gaps of its whole height. */
+export function gapsBeside(face: WallFace, rings: readonly Ring[], reachMm: number): Panel[] {
+  if (rings.length === 0) return [];
+  const strip = stripBeside(face, { fromMm: 0, toMm: face.lengthMm }, PROBE_MM, reachMm);
+  if (!rings.some((ring) => boxesTouch(boxAround(ring), boxAround(strip)))) return [];
+  return intersect([strip], rings).map((ring) => ({ ...extentAlong(face, ring), bottomMm: -FAR_MM, topMm: FAR_MM }));
 }
 
 /** The point so far along a face and so far off it. */

@@ -1,10 +1,30 @@
-import { solidsWithout } from '@planner/plan/layout';
-import type { WallFace } from './wallFaces';
-import { WALL_TOP } from './finishes';
-import { addLevel, bandsOf } from './triangulate';
+import {
+  advance,
+  directionTo,
+  leftOf,
+  midpoint,
+  openingOutline,
+  type Ring,
+  type Segment,
+} from '@planner/plan/geometry';
+import { ROUNDING_MM, spaceAt, subtract } from '@planner/plan/layout';
+import { partWhereNegative, planeHeightAt } from '@planner/plan/storeys';
+import { type Facet, isLevel, stepsUpFrom } from './facets';
+import { JOINERY, WALL_TOP } from './finishes';
+import { OVERRUN_MM } from './heights';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
 import { insertInOrder, type Panel, panelsAround } from './panels';
-import { OVERRUN_MM, type SceneContext } from './sceneContext';
+import type { SceneContext } from './sceneContext';
+import { addOnPlane, bandsOf } from './triangulate';
+import {
+  loneWallFace,
+  offWallFace,
+  outdoorStyle,
+  roomStyle,
+  topsBehind,
+  type WallFace,
+  type WallStyle,
+} from './wallFaces';
 
 /** How far from a corner its shade is taken to start where the corner is not an inside one, so that none shows. */
 const UNSHADED_M = 3;
@@ -21,26 +41,31 @@ function stopsUpSide(panels: readonly Panel[], { bottomMm, topMm }: Panel, along
   return stopsMm;
 }
 
-/**
- * Panels side by side on one face. Each side of a panel has a vertex wherever a neighbour's edge meets it, or the
- * seam between them would sparkle.
- */
-export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Panel[]): void {
+type AddVertex = (alongMm: number, heightMm: number, ceilingMm?: number) => number;
+
+/** Sets a mesh up for a face, and gives the function that adds a vertex on it. */
+function beginFace(mesh: MeshBuilder, face: WallFace): AddVertex {
   const { from, along, lit, lengthMm, start, end, finish } = face;
   const startM = UNSHADED_M * (1 - start.depth) ** 3;
   const endM = UNSHADED_M * (1 - end.depth) ** 3;
-  const vertexAt = (alongMm: number, heightMm: number): number =>
+  const floorM = face.floorMm * METRES_PER_MM;
+  mesh.facing(lit.y, -lit.x, 0);
+  mesh.paint(finish.wall, 1, finish.tiledWalls);
+  return (alongMm, heightMm, ceilingMm = face.ceilingMm) =>
     mesh.patternedVertex(
       from.x + along.x * alongMm,
       from.y + along.y * alongMm,
       heightMm,
       startM + alongMm * METRES_PER_MM,
       endM + (lengthMm - alongMm) * METRES_PER_MM,
-      finish.tiledWalls ? 1 : 0,
+      floorM,
+      ceilingMm * METRES_PER_MM,
     );
+}
 
-  mesh.facing(lit.y, -lit.x, 0);
-  mesh.paint(finish.wall);
+/** Each side of a panel has a vertex wherever a neighbour's edge meets it, or the seam between them would sparkle. */
+export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Panel[]): void {
+  const vertexAt = beginFace(mesh, face);
   for (const panel of panels) {
     let atStart = vertexAt(panel.fromMm, panel.bottomMm);
     let atEnd = vertexAt(panel.toMm, panel.bottomMm);
@@ -53,13 +78,84 @@ export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Pa
   }
 }
 
-export function addWallFace({ meshes, ceilingHeightMm }: SceneContext, face: WallFace): void {
-  const whole = { fromMm: 0, toMm: face.lengthMm, bottomMm: -OVERRUN_MM, topMm: ceilingHeightMm + OVERRUN_MM };
-  addPanels(meshes.walls, face, panelsAround(whole, face.holes));
+/** A convex part of a face, in the form that `faceBetween` gives. */
+export function addWallPolygon(mesh: MeshBuilder, face: WallFace, corners: Ring): void {
+  const vertexAt = beginFace(mesh, face);
+  mesh.fan(corners.map(({ x, y }) => vertexAt(x, y)));
 }
 
-export function addWallTops({ layout, voids, ceilingHeightMm, meshes }: SceneContext): void {
-  const fullHeight = voids.filter(({ topMm }) => topMm > ceilingHeightMm);
-  meshes.wallTops.paint(WALL_TOP);
-  addLevel(meshes.wallTops, bandsOf(solidsWithout(layout, fullHeight)), ceilingHeightMm + OVERRUN_MM, 1);
+/** A part of a face, less its holes and all that is above the top of its wall. */
+export function addWallFace(context: SceneContext, face: WallFace, part?: Panel): void {
+  const { walls } = context.meshes;
+  const topMm = context.storey.ceilingMm + OVERRUN_MM;
+  const whole = part ?? { fromMm: 0, toMm: face.lengthMm, bottomMm: -OVERRUN_MM, topMm };
+  const tops = topsBehind(context, face);
+  if (!tops) return addPanels(walls, face, panelsAround(whole, face.holes));
+  for (const { plane, ...stretch } of tops) {
+    const under = {
+      ...whole,
+      fromMm: Math.max(whole.fromMm, stretch.fromMm),
+      toMm: Math.min(whole.toMm, stretch.toMm),
+    };
+    if (isLevel(plane)) {
+      addPanels(walls, face, panelsAround({ ...under, topMm: Math.min(whole.topMm, plane.heightMm) }, face.holes));
+      continue;
+    }
+    const vertexAt = beginFace(walls, face);
+    const slopeAt = (mm: number): number => planeHeightAt(plane, offWallFace(face, mm, 0)) + OVERRUN_MM;
+    const ceilingAt = (mm: number): number => (face.ceilingMm > topMm ? face.ceilingMm : slopeAt(mm));
+    for (const { fromMm, toMm, bottomMm, topMm: highMm } of panelsAround(under, face.holes)) {
+      const corners = [
+        { x: toMm, y: bottomMm },
+        { x: fromMm, y: bottomMm },
+        { x: fromMm, y: highMm },
+        { x: toMm, y: highMm },
+      ];
+      walls.fan(
+        partWhereNegative(corners, ({ x, y }) => y - slopeAt(x)).map(({ x, y }) => vertexAt(x, y, ceilingAt(x))),
+      );
+    }
+  }
+}
+
+/** How far past the end of a line to look for the room that it belongs to. */
+const ROOM_SEARCH_MM = 30;
+
+/** The look of the room in front of a line, or else of one just past either end. */
+export function styleBefore(context: SceneContext, { from, to }: Segment): WallStyle {
+  const along = directionTo(from, to);
+  const space = [midpoint(from, to), advance(from, along, -ROOM_SEARCH_MM), advance(to, along, ROOM_SEARCH_MM)]
+    .map((point) => spaceAt(context.layout, advance(point, leftOf(along), ROOM_SEARCH_MM)))
+    .find(Boolean);
+  return space ? roomStyle(context, space) : outdoorStyle(context);
+}
+
+/** The side of a wall that shows above a lower one. */
+function addSteps(context: SceneContext, top: Facet, tops: readonly Facet[]): void {
+  for (const { edge, face: corners } of stepsUpFrom(top, tops)) {
+    const facingBack = { from: edge.to, to: edge.from };
+    const face = loneWallFace(facingBack, styleBefore(context, facingBack));
+    addWallPolygon(context.meshes.walls, face, corners.map(({ x, y }) => ({ x: face.lengthMm - x, y })).reverse());
+  }
+}
+
+/** Walls that reach the ceiling are dark on top, as on the plan. A low wall has a painted cap. */
+export function addWallTops(context: SceneContext): void {
+  const { voids, storey, meshes, wallTops, layout } = context;
+  const gaps = voids
+    .filter(({ topMm }) => topMm > storey.ceilingMm)
+    .map(({ frame, opening }) => openingOutline(frame, opening, ROUNDING_MM));
+  const tops =
+    gaps.length > 0 ? wallTops.map(({ rings, plane }) => ({ rings: subtract(rings, gaps), plane })) : wallTops;
+  const lowHeightsMm = new Set(layout.floor.walls.map(({ heightMm }) => heightMm));
+  for (const top of tops) {
+    meshes.wallTops.paint(isLevel(top.plane) && lowHeightsMm.has(top.plane.heightMm) ? JOINERY : WALL_TOP);
+    addOnPlane(meshes.wallTops, bandsOf(top.rings), top.plane, 1);
+    if (!isLevel(top.plane) || top.plane.heightMm <= storey.ceilingMm)
+      addSteps(
+        context,
+        top,
+        tops.filter(({ rings }) => rings.length > 0),
+      );
+  }
 }

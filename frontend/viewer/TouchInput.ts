@@ -1,5 +1,6 @@
 import { distance, magnitude, midpoint, minus, times } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
+import type { Readings } from './readings';
 import { STILL } from './WalkController';
 import type { ViewerSession } from './ViewerSession';
 
@@ -8,7 +9,8 @@ export const STICK_REACH_PT = 52;
 /** Below this share of the reach, a resting thumb does not creep. Above it, speed is in proportion to the reach. */
 const DEAD_ZONE = 0.12;
 const TAP_SLOP_PT = 8;
-const DOUBLE_TAP = { withinMs: 450, withinPt: 40 };
+/** With the tape out, two taps must be nearer to count as one double tap, since a narrow gap is measured with two. */
+const DOUBLE_TAP = { withinMs: 450, withinPt: 40, tapingWithinPt: 14 };
 
 /** Where the joystick is held, and how far its knob is pushed from there. */
 export interface HeldStick {
@@ -26,7 +28,7 @@ interface Finger {
 /** Gives each finger its job as it lands, so that one thumb walks while the other looks. */
 export class TouchInput {
   private readonly fingers = new Map<number, Finger>();
-  private lastTap?: { readonly at: Point; readonly timeMs: number };
+  private lastTap?: { readonly at: Point; readonly timeMs: number; readonly tapeBefore: Readings['tape'] };
 
   constructor(
     private readonly session: ViewerSession,
@@ -50,6 +52,7 @@ export class TouchInput {
     const before = finger.at;
     finger.at = at;
     finger.isTap = false;
+    this.lastTap = undefined;
     const partner = this.session.mode === 'orbit' && [...this.fingers.values()].find((other) => other !== finger);
     if (finger.isStick) {
       this.push(finger);
@@ -91,11 +94,16 @@ export class TouchInput {
   }
 
   private tap(at: Point): void {
-    if (this.isTaping) return this.session.tapeTo(at);
-    const last = this.lastTap;
+    const { session, lastTap: last } = this;
     const timeMs = performance.now();
-    const isDouble = last && timeMs - last.timeMs < DOUBLE_TAP.withinMs && distance(at, last.at) < DOUBLE_TAP.withinPt;
-    this.lastTap = isDouble ? undefined : { at, timeMs };
-    if (isDouble && this.session.mode === 'orbit') this.session.walkFrom(at);
+    const withinPt = this.isTaping ? DOUBLE_TAP.tapingWithinPt : DOUBLE_TAP.withinPt;
+    if (last && timeMs - last.timeMs < DOUBLE_TAP.withinMs && distance(at, last.at) < withinPt) {
+      this.lastTap = undefined;
+      if (session.mode !== 'orbit') return;
+      session.setTape(last.tapeBefore);
+      return session.walkFrom(at);
+    }
+    this.lastTap = { at, timeMs, tapeBefore: session.readings.getState().tape };
+    if (this.isTaping) session.tapeTo(at);
   }
 }

@@ -1,24 +1,19 @@
-import { PerspectiveCamera, type Scene } from 'three';
-import { createStore } from 'zustand/vanilla';
-import { type Layout, type Space, spaceAt } from '@planner/plan/layout';
-import type { Point } from '@planner/plan/model';
+import { dequal } from 'dequal';
+import type { PerspectiveCamera, Scene } from 'three';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { advance } from '@planner/plan/geometry';
+import type { Point, Units } from '@planner/plan/model';
+import type { Storey } from '@planner/plan/storeys';
 import * as walking from '@planner/plan/walking';
-import { SHELL } from '@/scene/homeScene';
+import { type CameraView, type ScreenSize, walkFovDeg } from './camera';
+import { CameraRig } from './CameraRig';
 import { FrameLoop } from './FrameLoop';
-import { openingOrbit, type Orbit, orbitView, pinchedOrbit, turnedOrbit } from './orbit';
-import { lastPlace, leavePlace, type Mode } from './lastVisit';
+import { lastVisits, type ViewMode } from './lastVisit';
+import { openingOrbit } from './orbit';
+import { pick, tapeAfterTapAt, type Viewpoint } from './picking';
+import { type Readings, walkReadings } from './readings';
 import { WalkController } from './WalkController';
-import { aimCamera, sightThrough, type CameraView, viewBetween, type ScreenSize, walkFovDeg } from './camera';
-import { type World, worldOf } from './world';
-
-/** What the controls show as text. It changes a few times a second at most, and never once a frame. */
-export interface Readings extends walking.Clearance {
-  readonly mode: Mode;
-  readonly space?: Space;
-  readonly isMoving: boolean;
-  /** The ends placed so far, or null while the tape is put away. */
-  readonly tape: readonly walking.TapeEnd[] | null;
-}
+import { storeyIn, type World, worldOf } from './world';
 
 export interface SceneRenderer {
   render(scene: Scene, camera: PerspectiveCamera): void;
@@ -26,82 +21,105 @@ export interface SceneRenderer {
 }
 
 export interface SessionStart {
-  /** Names the floor, for remembering the place on it. */
+  /** Names the design, for remembering the place in it. */
   readonly key: string;
-  readonly layout: Layout;
-  readonly ceilingHeightMm: number;
+  readonly storeys: readonly Storey[];
+  readonly floorId: string;
+  readonly units: Units;
   readonly viewport: ScreenSize;
-  readonly mode?: Mode;
+  readonly mode?: ViewMode;
   readonly reducesMotion: boolean;
   readonly onBump: () => void;
 }
 
 /** Stands in until Walk first places the walker. */
 const NOWHERE: walking.Pose = { x: 0, y: 0, floorId: '', footMm: 0, headingDeg: 0 };
-const TRANSITION_S = 0.6;
 const READINGS_EVERY_S = 0.2;
-const LIVE_PRECISION_MM = 10;
-const FINGERTIP_PT = 18;
 const LOOK_DEG_PER_PT = 0.28;
 /** A browser clears a new canvas again as it lays it out. */
 const FRAMES_FOR_NEW_SURFACE = 3;
 
-/** One visit to a floor in 3D: the scene, the camera in both modes, and the tape. It knows nothing of React. */
+/** One visit to a home in 3D: the scene, the camera in both modes, and the tape. It knows nothing of React. */
 export class ViewerSession {
-  readonly camera = new PerspectiveCamera();
-  readonly readings = createStore<Readings>(() => ({
-    mode: 'orbit',
-    aheadMm: 0,
-    acrossMm: 0,
-    isMoving: false,
-    tape: null,
-  }));
+  readonly readings: StoreApi<Readings>;
   private readonly loop = new FrameLoop({ advance: (seconds) => this.advance(seconds), draw: () => this.draw() });
   private readonly frameListeners = new Set<() => void>();
-  private readonly walker: WalkController;
+  private readonly controller: WalkController;
+  private readonly rig: CameraRig;
   private world: World;
-  private orbit: Orbit;
-  private transition?: { readonly from: CameraView; share: number };
   private renderer?: SceneRenderer;
-  private hasWalked: boolean;
+  /** Where the walker was when Walk was last left. Absent until the user has moved it. */
+  private parked?: walking.RememberedPose;
+  private hasWalked = false;
   private sinceReadingsS = 0;
 
   constructor(private readonly start: SessionStart) {
-    const last = lastPlace(start.key, start.layout);
-    this.world = worldOf(start.layout, start.ceilingHeightMm, start.viewport);
-    this.orbit = openingOrbit(this.world.extent);
-    this.walker = new WalkController(last.pose ?? NOWHERE, start.onBump);
-    this.hasWalked = last.pose !== undefined;
-    this.readings.setState({ mode: start.mode ?? last.mode ?? 'orbit' });
-    if (this.mode === 'walk') this.placeWalker();
+    const last = lastVisits.get(start.key);
+    this.world = worldOf(start.storeys);
+    this.rig = new CameraRig(
+      { ...openingOrbit(this.world.home.extent), ...last?.orbit },
+      start.viewport,
+      start.reducesMotion,
+    );
+    this.controller = new WalkController(NOWHERE, start.onBump);
+    this.controller.pitchDeg = last?.pitchDeg ?? this.controller.pitchDeg;
+    this.parked = last?.pose;
+    this.readings = createStore<Readings>(() => ({
+      mode: start.mode ?? last?.mode ?? 'orbit',
+      floorId: storeyIn(this.world, start.floorId).floor.id,
+      walker: walking.ON_FOOT,
+      aheadMm: 0,
+      acrossMm: 0,
+      isOnStair: false,
+      isMoving: false,
+      tape: null,
+    }));
+    this.placeWalker();
     this.aim();
-    this.publishReadings();
   }
 
-  get mode(): Mode {
+  get mode(): ViewMode {
     return this.readings.getState().mode;
   }
 
   get pose(): walking.Pose {
-    return this.walker.pose;
+    return this.controller.pose;
+  }
+
+  get camera(): PerspectiveCamera {
+    return this.rig.camera;
   }
 
   get viewport(): ScreenSize {
-    return this.world.viewport;
+    return this.rig.viewport;
   }
 
-  /** Follows a change to the plan, such as one that another device made. */
-  show(layout: Layout, ceilingHeightMm: number): void {
-    if (layout === this.world.layout && ceilingHeightMm === this.world.ceilingHeightMm) return;
-    this.world.home.dispose();
-    this.world = worldOf(layout, ceilingHeightMm, this.viewport);
-    if (this.mode === 'walk') this.placeWalker();
-    this.setTaping(this.readings.getState().tape !== null);
+  /** The one that the walker is on, or in Orbit the highest on show. */
+  get storey(): Storey {
+    return storeyIn(this.world, this.readings.getState().floorId);
+  }
+
+  get viewpoint(): Viewpoint {
+    return { world: this.world, camera: this.camera, viewport: this.viewport, eye: this.aim() };
+  }
+
+  /** Follows a change to the design, made here or on another device. */
+  show(storeys: readonly Storey[]): void {
+    const contentOf = (all: readonly Storey[]): unknown => all.map(({ floor, ceilingMm }) => [floor, ceilingMm]);
+    if (dequal(contentOf(storeys), contentOf(this.world.storeys))) return;
+    this.park();
+    this.world = worldOf(storeys, this.world);
+    this.readings.setState(({ tape }) => ({ floorId: this.storey.floor.id, tape: tape && [] }));
+    this.placeWalker();
   }
 
   resize(viewport: ScreenSize): void {
-    this.world = { ...this.world, viewport };
+    this.rig.viewport = viewport;
     this.loop.wake(FRAMES_FOR_NEW_SURFACE);
+  }
+
+  redraw(): void {
+    this.loop.wake();
   }
 
   /** Lets go of the surface that it was drawing on, and takes the next if there is one. */
@@ -115,9 +133,12 @@ export class ViewerSession {
 
   /** While hidden it draws nothing, and whatever was held is let go. */
   setShown(isShown: boolean): void {
-    this.walker.halt();
+    this.controller.halt();
     this.loop.setShown(isShown);
-    leavePlace(this.start.key, this.world.layout, this.mode, this.hasWalked ? this.pose : undefined);
+    this.park();
+    const { headingDeg, tiltDeg } = this.rig.orbit;
+    const { pitchDeg } = this.controller;
+    lastVisits.set(this.start.key, { mode: this.mode, pose: this.parked, pitchDeg, orbit: { headingDeg, tiltDeg } });
   }
 
   onFrame(listener: () => void): () => void {
@@ -126,134 +147,153 @@ export class ViewerSession {
     return () => void this.frameListeners.delete(listener);
   }
 
-  setMode(mode: Mode): void {
+  setMode(mode: ViewMode): void {
     if (mode === this.mode) return;
-    if (mode === 'walk') this.placeWalker();
-    this.loop.wake();
-    this.transition = this.start.reducesMotion ? undefined : { from: this.view(), share: 0 };
-    this.walker.halt();
-    if (mode === 'orbit') this.orbit = openingOrbit(this.world.extent);
-    this.readings.setState({ mode });
-    this.publishReadings(this.transition !== undefined);
+    this.startGlide();
+    this.controller.halt();
+    this.park();
+    this.readings.setState({ mode, isMoving: this.rig.isGliding });
+    this.placeWalker();
+  }
+
+  setWalker(walker: walking.Walker): void {
+    this.park();
+    this.readings.setState({ walker });
+    this.placeWalker();
+  }
+
+  /** In Orbit, lifts off what is above a floor. In Walk, jumps to the nearest free place on it. */
+  showFloor(floorId: string): void {
+    if (this.mode === 'walk') return this.goTo(this.pose, floorId);
+    this.startGlide();
+    this.readings.setState({ floorId });
   }
 
   /** Gives the walker an order, from now on. */
-  steer(order: (walker: WalkController) => void): void {
+  steer(order: (controller: WalkController) => void): void {
     if (this.mode !== 'walk') return;
     this.loop.wake();
-    order(this.walker);
-    this.hasWalked ||= this.walker.isMoving;
+    order(this.controller);
+    this.hasWalked ||= this.controller.isMoving;
   }
 
   /** One finger, or the mouse, dragged: it turns the head or the model. */
   drag(byPt: Point): void {
-    this.steer((walker) => walker.look(byPt.x * LOOK_DEG_PER_PT, -byPt.y * LOOK_DEG_PER_PT));
-    if (this.mode === 'orbit') this.setOrbit(turnedOrbit(this.orbit, byPt));
+    this.steer((controller) => controller.look(byPt.x * LOOK_DEG_PER_PT, -byPt.y * LOOK_DEG_PER_PT));
+    if (this.mode === 'orbit') this.rig.turn(byPt);
+    this.loop.wake();
   }
 
   pinch(factor: number, slidePt: Point): void {
-    if (this.mode === 'orbit') this.setOrbit(pinchedOrbit(this.orbit, this.world, factor, slidePt));
+    if (this.mode === 'orbit') this.rig.pinch(this.world, this.storey, factor, slidePt);
+    this.loop.wake();
   }
 
-  goTo({ x, y }: Point): void {
-    const { headingDeg } = this.view();
-    this.setMode('walk');
-    this.walker.landAt(walking.landingPose(this.world.obstacles().onFloor(this.pose.floorId), { x, y }, headingDeg));
+  /** Walks on from the nearest free place indoors. With no heading, it turns away from a wall that would fill the view. */
+  goTo(point: Point, floorId = this.storey.floor.id, headingDeg?: number): void {
+    const landed = walking.landingPose(this.obstacles.onFloor(floorId), point, this.aim().headingDeg);
+    if (this.mode === 'orbit') this.startGlide();
+    this.readings.setState({ mode: 'walk' });
+    this.controller.landAt({ ...landed, headingDeg: headingDeg ?? landed.headingDeg });
     this.hasWalked = true;
-    this.publishReadings(this.transition !== undefined);
+    this.publishReadings();
     this.loop.wake();
   }
 
   /** Walks from what shows at a point of the screen: the floor there, or the floor before the wall there. */
   walkFrom(screenPt: Point): void {
-    const { eye, towards, look } = this.aimAt(screenPt);
-    const hit = look(towards);
-    if (!hit) return;
-    const { x, y } = walking.pointAlongRay(eye, towards, hit.distanceMm);
-    this.goTo(walking.pointAlongRay({ x, y, heightMm: 0 }, hit.normal, walking.ON_FOOT.widthMm / 2));
+    const picked = pick(this.viewpoint, screenPt);
+    if (picked)
+      this.goTo(advance(picked.point, picked.normal, this.obstacles.walker.widthMm / 2), picked.storey.floor.id);
   }
 
-  setTaping(isOn: boolean): void {
-    this.readings.setState({ tape: isOn ? [] : null });
-    this.loop.wake();
-  }
-
-  /** Places the tape's next end. After two, it starts afresh. */
-  tapeTo(screenPt: Point): void {
-    const tape = walking.tapeAfterTap(this.aimAt(screenPt), this.world.marks(), this.readings.getState().tape ?? []);
+  setTape(tape: Readings['tape']): void {
     this.readings.setState({ tape });
     this.loop.wake();
   }
 
-  /** Puts the walker on free floor: where it was, or at the best start if it has been nowhere yet. */
-  private placeWalker(): void {
-    const home = this.world.obstacles();
-    this.walker.pose =
-      this.pose === NOWHERE
-        ? walking.startPose(home.onFloor(this.world.layout.floor.id))
-        : walking.resumePose(home, walking.rememberedPose(home, this.pose));
+  setTaping(isOn: boolean): void {
+    this.setTape(isOn ? [] : null);
   }
 
-  private aimAt(screenPt: Point): walking.Aim {
-    const eye = this.aim();
-    const towards = sightThrough(this.camera, this.viewport, screenPt);
-    const beside = sightThrough(this.camera, this.viewport, { x: screenPt.x + FINGERTIP_PT, y: screenPt.y });
-    return {
-      eye,
-      towards,
-      slackRad: walking.spanMm(towards, beside),
-      look: (direction) => this.world.home.look([...SHELL, 'furniture', 'glass'], eye, direction),
+  /** Places the tape's next end. After two, it starts afresh. */
+  tapeTo(screenPt: Point): void {
+    this.setTape(tapeAfterTapAt(this.viewpoint, screenPt, this.readings.getState().tape ?? []));
+  }
+
+  private get obstacles(): walking.HomeObstacles {
+    return this.world.obstaclesFor(this.readings.getState().walker);
+  }
+
+  private startGlide(): void {
+    this.loop.wake();
+    this.rig.glideFrom(this.aim());
+  }
+
+  /** Notes the walker's room while the plan is still as it was walked in. */
+  private park(): void {
+    if (this.mode !== 'walk' || !this.hasWalked) return;
+    const pose = walking.rememberedPose(this.obstacles, this.pose);
+    // Someone who walked round their first loose walls should not be shut out of the finished room.
+    this.parked = {
+      ...pose,
+      isOutdoors: pose.isOutdoors && storeyIn(this.world, pose.floorId).layout.spaces.length > 0,
     };
   }
 
-  private setOrbit(orbit: Orbit): void {
-    this.orbit = orbit;
+  /** In Walk, puts the walker on free floor: where it was, or at the best start if it has not been on this floor. */
+  private placeWalker(): void {
+    if (this.mode !== 'walk') return this.loop.wake();
+    const { id } = this.storey.floor;
+    const parked = this.parked?.floorId === id ? this.parked : undefined;
+    this.hasWalked = parked !== undefined;
+    this.controller.pose = parked
+      ? walking.resumePose(this.obstacles, parked)
+      : walking.startPose(this.obstacles.onFloor(id));
+    this.publishReadings();
     this.loop.wake();
   }
 
-  private view(): CameraView {
-    const { pose, pitchDeg } = this.walker;
-    const view =
-      this.mode === 'orbit'
-        ? orbitView(this.orbit, this.world)
-        : { ...pose, heightMm: walking.ON_FOOT.eyeMm, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
-    if (!this.transition) return view;
-    const { from, share } = this.transition;
-    return viewBetween(from, view, share * share * (3 - 2 * share));
-  }
-
+  /** Points the camera, and chooses the storeys to draw. */
   private aim(): CameraView {
-    const view = this.view();
-    aimCamera(this.camera, view, this.viewport, this.world.extent, this.world.ceilingHeightMm);
-    return view;
+    const { world, storey, rig } = this;
+    const { pose, pitchDeg } = this.controller;
+    const { mode, walker, space, isOnStair } = this.readings.getState();
+    // The floors above stay lifted off until the camera has come down through them.
+    const isInside = mode === 'walk' && !rig.isGliding;
+    const index = world.storeys.indexOf(storey);
+    const highest = isInside ? world.storeys.length - 1 : index;
+    // The lawn is only a backdrop, and would not hide a basement from someone outdoors.
+    const lowest = isInside && !space && !isOnStair ? Math.min(index, world.home.groundIndex) : 0;
+    world.home.setView({ lowest, highest, footMm: isInside ? pose.footMm : storey.elevationMm, showsRoofs: isInside });
+    const view =
+      mode === 'orbit'
+        ? rig.viewOver(world, storey)
+        : { ...pose, heightMm: pose.footMm + walker.eyeMm, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
+    return rig.aim(view, world, world.storeys[highest]);
   }
 
   private advance(seconds: number): void {
-    if (this.mode === 'walk') this.walker.advance(this.world.obstacles(), seconds);
+    if (this.mode === 'walk' && this.controller.isMoving) this.controller.advance(this.obstacles, seconds);
     this.sinceReadingsS += seconds;
-    if (this.transition) this.transition.share += seconds / TRANSITION_S;
-    if (this.transition && this.transition.share >= 1) this.transition = undefined;
+    this.rig.advance(seconds);
   }
 
   private draw(): boolean {
-    const isMoving = this.walker.isMoving || this.transition !== undefined;
+    const isMoving = this.controller.isMoving || this.rig.isGliding;
+    if (!isMoving || this.sinceReadingsS >= READINGS_EVERY_S) this.publishReadings();
     this.aim();
     this.renderer?.render(this.world.home.scene, this.camera);
     this.frameListeners.forEach((listener) => listener());
-    if (!isMoving || this.sinceReadingsS >= READINGS_EVERY_S) this.publishReadings(isMoving);
     return isMoving;
   }
 
-  private publishReadings(isMoving = false): void {
+  private publishReadings(): void {
+    const { controller, rig, start } = this;
     this.sinceReadingsS = 0;
-    if (this.mode === 'orbit') return this.readings.setState({ isMoving });
-    const { aheadMm, acrossMm } = walking.clearanceAt(this.world.obstacles(), this.pose);
-    const shown = (mm: number): number => Math.round(mm / LIVE_PRECISION_MM) * LIVE_PRECISION_MM;
-    const { layout } = this.world;
-    // A doorway belongs to no room. The last one stays, so that the name does not blink on the way through.
-    const space =
-      spaceAt(layout, this.pose) ??
-      (walking.isInDoorway(layout, this.pose) ? this.readings.getState().space : undefined);
-    this.readings.setState({ aheadMm: shown(aheadMm), acrossMm: shown(acrossMm), space, isMoving });
+    this.readings.setState((before) => ({
+      ...(before.mode === 'walk' && walkReadings(this.obstacles, controller, start.units, before)),
+      isMoving: controller.isMoving || rig.isGliding,
+    }));
   }
 }

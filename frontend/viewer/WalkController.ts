@@ -26,7 +26,8 @@ export class WalkController {
   private pendingTurnDeg = 0;
   private pendingPitchDeg = 0;
   private pendingStepMm = 0;
-  private isTouching = false;
+  /** Whether its last move was held back. */
+  isTouching = false;
 
   constructor(
     public pose: Pose,
@@ -34,8 +35,8 @@ export class WalkController {
   ) {}
 
   get isMoving(): boolean {
-    const owed = this.pendingTurnDeg || this.pendingPitchDeg || this.pendingStepMm;
-    return Boolean(owed || this.keys.turn || magnitude(this.stick) || magnitude(this.keys));
+    const pending = this.pendingTurnDeg || this.pendingPitchDeg || this.pendingStepMm;
+    return Boolean(pending || this.keys.turn || magnitude(this.stick) || magnitude(this.keys));
   }
 
   look(rightDeg: number, upDeg: number): void {
@@ -56,15 +57,16 @@ export class WalkController {
 
   landAt(pose: Pose): void {
     this.pose = pose;
+    this.isTouching = false;
     this.pitchDeg = RESTING_PITCH_DEG;
     this.pendingStepMm = this.pendingTurnDeg = this.pendingPitchDeg = 0;
   }
 
   advance(obstacles: HomeObstacles, seconds: number): void {
     if (seconds <= 0) return;
-    const paid = (pendingDeg: number): number =>
+    const eased = (pendingDeg: number): number =>
       Math.abs(pendingDeg) < SETTLED_DEG ? pendingDeg : pendingDeg * (1 - Math.exp(-seconds / LOOK_LAG_S));
-    const [lookedDeg, pitchedDeg] = [paid(this.pendingTurnDeg), paid(this.pendingPitchDeg)];
+    const [lookedDeg, pitchedDeg] = [eased(this.pendingTurnDeg), eased(this.pendingPitchDeg)];
     const turnedDeg = lookedDeg + this.keys.turn * KEY_TURN_DEG_PER_S * seconds;
     this.pendingTurnDeg -= lookedDeg;
     this.pendingPitchDeg -= pitchedDeg;

@@ -3,7 +3,7 @@ import { type Box, centreOfBox, distance, toDegrees, toRadians, turnDeg } from '
 import type { Point } from '@planner/plan/model';
 import type { Point3 } from '@planner/plan/walking';
 import { TERRACE_MM } from '@/scene/floors';
-import { toPoint3, toWorld } from '@/scene/homeScene';
+import { toPoint3, toWorld } from '@/scene/coordinates';
 import { METRES_PER_MM } from '@/scene/MeshBuilder';
 
 export interface ScreenSize {
@@ -66,6 +66,12 @@ export function aimCamera(
 export function sightThrough(camera: PerspectiveCamera, { widthPt, heightPt }: ScreenSize, { x, y }: Point): Point3 {
   const far = new Vector3((2 * x) / widthPt - 1, 1 - (2 * y) / heightPt, 1).unproject(camera);
   return toPoint3(far.sub(camera.position).normalize(), 1);
+}
+
+/** Where a point in front of the camera shows. */
+export function screenPointOf(camera: PerspectiveCamera, { widthPt, heightPt }: ScreenSize, point: Point3): Point {
+  const { x, y } = toWorld(point).project(camera);
+  return { x: ((1 + x) * widthPt) / 2, y: ((1 - y) * heightPt) / 2 };
 }
 
 /** The part of a line that is in the picture, in points, and whether each end is the line's own. */

@@ -1,25 +1,15 @@
-import { type Layout, spaceAt } from '@planner/plan/layout';
-import type { Pose } from '@planner/plan/walking';
+import type { RememberedPose } from '@planner/plan/walking';
+import type { Orbit } from './orbit';
 
-export type Mode = 'orbit' | 'walk';
+export type ViewMode = 'orbit' | 'walk';
 
-interface Place {
-  readonly mode: Mode;
+interface LastVisit {
+  readonly mode: ViewMode;
   /** Absent until the user has moved, so that a plan that was only glanced at still gets its best start. */
-  readonly pose?: Pose;
-  readonly hadRooms: boolean;
+  readonly pose?: RememberedPose;
+  readonly pitchDeg: number;
+  readonly orbit: Pick<Orbit, 'headingDeg' | 'tiltDeg'>;
 }
 
-/** Where each floor was left, for as long as the app runs. */
-const places = new Map<string, Place>();
-
-export function leavePlace(key: string, layout: Layout, mode: Mode, pose: Pose | undefined): void {
-  places.set(key, { mode, pose, hadRooms: layout.spaces.length > 0 });
-}
-
-export function lastPlace(key: string, layout: Layout): Partial<Place> {
-  const place = places.get(key);
-  // Someone who walked round their first loose walls should not find themselves shut out of the finished room.
-  const isShutOut = place?.pose && !place.hadRooms && layout.spaces.length > 0 && !spaceAt(layout, place.pose);
-  return isShutOut ? { mode: place.mode } : { ...place };
-}
+/** How each design was left, for as long as the app runs. */
+export const lastVisits = new Map<string, LastVisit>();

@@ -23,7 +23,10 @@ export interface Orbit extends Point {
 /** What is orbited, and on what screen. */
 export interface OrbitTarget {
   readonly extent: Box;
-  readonly ceilingHeightMm: number;
+  /** From the foot of what is framed to the top floor on show, and to its ceiling. */
+  readonly bottomMm: number;
+  readonly floorMm: number;
+  readonly topMm: number;
   readonly viewport: ScreenSize;
 }
 
@@ -43,14 +46,14 @@ const fovDeg = (viewport: ScreenSize): number => Math.max(NARROW_FOV_DEG, vertic
 const focalPt = (viewport: ScreenSize): number => viewport.heightPt / 2 / Math.tan(toRadians(fovDeg(viewport) / 2));
 
 /** The distance from which the opening view shows every corner of the plan, at floor and at ceiling. */
-function fittingMm({ extent, ceilingHeightMm, viewport }: OrbitTarget): number {
+function fittingMm({ extent, bottomMm, topMm, viewport }: OrbitTarget): number {
   const forwards = directionAt(OPENING.headingDeg);
   const tilt = directionAt(OPENING.tiltDeg);
   const acrossSlope = Math.max(1, viewport.widthPt / 2 - MARGIN_PT.side) / focalPt(viewport);
   const upSlope = Math.max(1, viewport.heightPt / 2 - MARGIN_PT.end) / focalPt(viewport);
   const distancesMm = [extent.minX, extent.maxX].flatMap((x) =>
     [extent.minY, extent.maxY].flatMap((y) =>
-      [-ceilingHeightMm / 2, ceilingHeightMm / 2].map((upMm) => {
+      [(bottomMm - topMm) / 2, (topMm - bottomMm) / 2].map((upMm) => {
         const offset = minus({ x, y }, centreOfBox(extent));
         const aheadMm = dot(offset, forwards);
         const sidewaysMm = Math.abs(dot(offset, leftOf(forwards)));
@@ -65,9 +68,11 @@ function fittingMm({ extent, ceilingHeightMm, viewport }: OrbitTarget): number {
 export function orbitView(orbit: Orbit, subject: OrbitTarget): CameraView {
   const distanceMm = fittingMm(subject) * orbit.zoom;
   const tilt = directionAt(orbit.tiltDeg);
+  // Zooming in moves the pivot up from the middle of the house to the floor on show.
+  const footMm = subject.floorMm + (subject.bottomMm - subject.floorMm) * Math.min(1, orbit.zoom);
   return {
     ...advance(orbit, directionAt(orbit.headingDeg), -distanceMm * tilt.x),
-    heightMm: subject.ceilingHeightMm / 2 + distanceMm * tilt.y,
+    heightMm: (footMm + subject.topMm) / 2 + distanceMm * tilt.y,
     headingDeg: orbit.headingDeg,
     pitchDeg: -orbit.tiltDeg,
     verticalFovDeg: fovDeg(subject.viewport),

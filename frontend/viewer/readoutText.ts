@@ -13,4 +13,10 @@ export function summaryText({ spaces }: Layout, units: Units): string {
   return `${spaces.length} ${spaces.length === 1 ? 'room' : 'rooms'} · ${formatArea(areaMm2, units)}`;
 }
 
-export const reachText = (mm: number, units: Units): string => (mm === Infinity ? 'open' : formatLength(mm, units));
+const LIVE_PRECISION_MM = 10;
+
+/** A distance that changes with every step. Feet and inches are coarse enough as they are. */
+export function reachText(mm: number, units: Units): string {
+  if (mm === Infinity) return 'open';
+  return formatLength(units === 'metric' ? Math.round(mm / LIVE_PRECISION_MM) * LIVE_PRECISION_MM : mm, units);
+}

@@ -1,31 +1,34 @@
-import type { Box } from '@planner/plan/geometry';
-import type { Layout } from '@planner/plan/layout';
-import { storeysOf } from '@planner/plan/storeys';
-import { extentOf, type TapeTargets, tapeTargetsOf, type HomeObstacles, homeObstaclesOf } from '@planner/plan/walking';
-import { buildHomeScene, type HomeScene } from '@/scene/homeScene';
-import type { OrbitTarget } from './orbit';
-import type { ScreenSize } from './camera';
+import { memoize } from '@planner/plan/layout';
+import type { Storey } from '@planner/plan/storeys';
+import { type HomeObstacles, homeObstaclesOf, type Walker } from '@planner/plan/walking';
+import { HomeScene } from '@/scene/HomeScene';
 
-/** All that a session derives from one state of its floor. */
-export interface World extends OrbitTarget {
-  readonly layout: Layout;
-  readonly extent: Box;
+/** All that a visit derives from one state of its design. */
+export interface World {
+  /** From the lowest up. */
+  readonly storeys: readonly Storey[];
   readonly home: HomeScene;
-  /** Orbit needs neither of these, so each is worked out when it is first asked for. */
-  readonly obstacles: () => HomeObstacles;
-  readonly marks: () => TapeTargets;
+  /** Orbit does not need these, so they are worked out when first asked for. */
+  readonly obstaclesFor: (walker: Walker) => HomeObstacles;
 }
 
-export function worldOf(layout: Layout, ceilingHeightMm: number, viewport: ScreenSize): World {
-  let obstacles: HomeObstacles | undefined;
-  let marks: TapeTargets | undefined;
+/** Takes over the scene of the world before it if only furniture has changed, and otherwise frees that scene. */
+export function worldOf(storeys: readonly Storey[], before?: World): World {
+  const kept = before?.home.refurnish(storeys) ? before.home : undefined;
+  if (!kept) before?.home.dispose();
   return {
-    layout,
-    ceilingHeightMm,
-    viewport,
-    extent: extentOf(layout),
-    home: buildHomeScene(layout, ceilingHeightMm),
-    obstacles: () => (obstacles ??= homeObstaclesOf(storeysOf({ floors: [layout.floor], ceilingHeightMm }))),
-    marks: () => (marks ??= tapeTargetsOf(layout, ceilingHeightMm)),
+    storeys,
+    home: kept ?? new HomeScene(storeys),
+    obstaclesFor: memoize((walker: Walker) => homeObstaclesOf(storeys, walker)),
   };
 }
+
+/** The ground floor stands in for one that has been deleted. */
+export const storeyIn = ({ storeys, home }: World, floorId: string): Storey =>
+  storeys.find(({ floor }) => floor.id === floorId) ?? storeys[home.groundIndex];
+
+/** A point this far under a floor still belongs to it, as the floor's own surface must, whatever the rounding. */
+const UNDER_FLOOR_MM = 10;
+
+export const storeyAtHeight = ({ storeys }: World, heightMm: number): Storey =>
+  storeys.filter(({ elevationMm }) => elevationMm <= heightMm + UNDER_FLOOR_MM).at(-1) ?? storeys[0];

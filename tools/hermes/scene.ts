@@ -1,10 +1,11 @@
 import type { Mesh } from 'three';
-import { layoutOf } from '@planner/plan/layout';
-import { sampleFloor } from '@planner/plan/sample';
-import { buildHomeScene, SHELL } from '@/scene/homeScene';
+import { sampleHouseFloors } from '@planner/plan/sample';
+import { storeysOf } from '@planner/plan/storeys';
+import { HomeScene } from '@/scene/HomeScene';
+import { SHELL } from '@/scene/layers';
 import { say } from './say';
 
-const { scene, look } = buildHomeScene(layoutOf(sampleFloor()), 2_500);
+const { scene, look } = new HomeScene(storeysOf({ floors: sampleHouseFloors(), ceilingHeightMm: 2_500 }));
 for (const { name, geometry } of scene.children as Mesh[]) {
   geometry.computeBoundingBox();
   say(`scene ${name}`, [geometry.getIndex()?.count, geometry.boundingBox]);

@@ -1,14 +1,16 @@
-import { layoutOf } from '@planner/plan/layout';
-import { sampleFloor } from '@planner/plan/sample';
+import { sampleHouseFloors } from '@planner/plan/sample';
+import { storeysOf } from '@planner/plan/storeys';
 import { TouchInput } from '@/viewer/TouchInput';
 import { ViewerSession } from '@/viewer/ViewerSession';
 import { runFrames } from './engine';
 import { say } from './say';
 
+const floors = sampleHouseFloors();
 const session = new ViewerSession({
   key: 'sample',
-  layout: layoutOf(sampleFloor()),
-  ceilingHeightMm: 2_500,
+  storeys: storeysOf({ floors, ceilingHeightMm: 2_500 }),
+  floorId: floors[1].id,
+  units: 'metric',
   viewport: { widthPt: 390, heightPt: 844 },
   reducesMotion: false,
   onBump: () => undefined,

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import type { Storey } from '@planner/plan/storeys';
 import { Pill, RoundButton, Segmented } from '@/components/ui';
 import { GAP, SHADOW } from '@/config/theme';
 import type { ScreenSize } from '@/viewer/camera';
 import { FirstHint } from './FirstHint';
+import { FloorSwitch } from './FloorSwitch';
 import { Minimap } from './Minimap';
-import { Distances, PlaceName, type ReadoutProps, TapePrompt } from './Readouts';
+import { Distances, PlaceName, type ReadoutProps, StoppedBy, TapePrompt } from './Readouts';
 import { StepPad } from './StepPad';
 
 const MODES = [
@@ -15,7 +17,11 @@ const MODES = [
   { value: 'walk', label: 'Walk' },
 ] as const;
 
+/** The tools come up where the Editor's 3D button was, and must not take the second half of a double tap on it. */
+const TOOLS_WAIT_MS = 500;
+
 interface Props extends ReadoutProps {
+  storeys: readonly Storey[];
   viewport: ScreenSize;
   showsSteps: boolean;
   onShowSteps: (shows: boolean) => void;
@@ -23,8 +29,15 @@ interface Props extends ReadoutProps {
 }
 
 /** Everything that floats over the picture. Touches between the controls fall through to it. */
-export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout }: Props): ReactElement {
-  const { session, layout, units } = readout;
+export function Controls({ storeys, viewport, showsSteps, onShowSteps, onBack, ...readout }: Props): ReactElement {
+  const { session, storey, units } = readout;
+  const isLandscape = viewport.widthPt > viewport.heightPt;
+  const hasFloors = storeys.length > 1;
+  const [isSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), TOOLS_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const mode = useStore(session.readings, (readings) => readings.mode);
   const isTaping = useStore(session.readings, ({ tape }) => tape !== null);
@@ -39,29 +52,34 @@ export function Controls({ viewport, showsSteps, onShowSteps, onBack, ...readout
           onChange={(next) => session.setMode(next)}
           style={styles.modes}
         />
-        <RoundButton
-          label="Tape measure"
-          icon="resize"
-          look="floating"
-          on={isTaping}
-          onPress={() => session.setTaping(!isTaping)}
-        />
+        <View style={!isSettled && styles.inert}>
+          <RoundButton
+            label="Tape measure"
+            icon="resize"
+            look="floating"
+            on={isTaping}
+            onPress={() => session.setTaping(!isTaping)}
+          />
+        </View>
       </View>
       <View style={[styles.row, styles.middle]}>
         <View style={styles.names}>
+          {hasFloors && <Pill aria-live="polite">{storey.floor.name}</Pill>}
           <PlaceName {...readout} />
+          <StoppedBy session={session} />
           <TapePrompt session={session} />
         </View>
-        {mode === 'walk' && <Minimap session={session} layout={layout} viewport={viewport} />}
+        <View style={[styles.stack, isLandscape && styles.leftwards]}>
+          {mode === 'walk' && <Minimap {...{ session, storey, viewport }} />}
+          {hasFloors && <FloorSwitch {...{ session, storeys, storey }} />}
+        </View>
       </View>
       {mode === 'orbit' && !isTaping && <Pill style={styles.tip}>Double-tap a floor to walk from there</Pill>}
-      {mode === 'walk' && !showsSteps && (
-        <FirstHint session={session} isLandscape={viewport.widthPt > viewport.heightPt} />
-      )}
+      {mode === 'walk' && !showsSteps && <FirstHint session={session} isLandscape={isLandscape} />}
       {mode === 'walk' && (
         <View style={[styles.row, styles.foot]}>
           {showsSteps ? <StepPad {...readout} /> : <View />}
-          <View style={styles.gauges}>
+          <View style={[styles.stack, isLandscape && styles.rightwards]}>
             <RoundButton
               label="Step buttons"
               icon="footsteps-outline"
@@ -91,5 +109,9 @@ const styles = StyleSheet.create({
   names: { flexShrink: 1, alignItems: 'flex-start', gap: GAP.s, pointerEvents: 'none' },
   tip: { alignSelf: 'center' },
   foot: { alignItems: 'flex-end' },
-  gauges: { alignItems: 'flex-end', gap: GAP.s, pointerEvents: 'box-none' },
+  stack: { alignItems: 'flex-end', gap: GAP.s, pointerEvents: 'box-none' },
+  // On its side a phone has no height to spare, so what is stacked goes side by side.
+  leftwards: { flexDirection: 'row-reverse', alignItems: 'flex-start' },
+  rightwards: { flexDirection: 'row' },
+  inert: { pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { toPixels, toPlan } from '@planner/plan/drawing';
 import { clamp, toRadians } from '@planner/plan/geometry';
-import type { Layout } from '@planner/plan/layout';
+import type { Storey } from '@planner/plan/storeys';
 import { extentOf } from '@planner/plan/walking';
 import { pictureCamera, PlanPicture } from '@/components/plan/PlanPicture';
 import { RADIUS, SHADOW } from '@/config/theme';
@@ -22,7 +22,7 @@ const MOST_OBLONG = 1.7;
 
 interface Props {
   session: ViewerSession;
-  layout: Layout;
+  storey: Storey;
   viewport: ScreenSize;
 }
 
@@ -33,7 +33,8 @@ function conePath(viewport: ScreenSize): string {
 }
 
 /** The plan, with where you stand and what you see. A tap goes there. */
-export function Minimap({ session, layout, viewport }: Props): ReactElement {
+export function Minimap({ session, storey, viewport }: Props): ReactElement {
+  const { layout } = storey;
   const palette = usePalette();
   const { widthPt, heightPt, camera } = useMemo(() => {
     const { minX, minY, maxX, maxY } = extentOf(layout);

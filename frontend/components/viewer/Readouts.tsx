@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Layout } from '@planner/plan/layout';
 import type { Units } from '@planner/plan/model';
-import { ON_FOOT } from '@planner/plan/walking';
+import type { Storey } from '@planner/plan/storeys';
 import { Pill, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -12,16 +11,23 @@ import { placeText, reachText, summaryText } from '@/viewer/readoutText';
 
 export interface ReadoutProps {
   session: ViewerSession;
-  layout: Layout;
+  /** The one that the walker is on, or in Orbit the highest on show. */
+  storey: Storey;
   units: Units;
 }
 
 /** The room that you are in; in Orbit, the whole floor. */
-export function PlaceName({ session, layout, units }: ReadoutProps): ReactElement {
+export function PlaceName({ session, storey: { layout }, units }: ReadoutProps): ReactElement {
   const text = useStore(session.readings, ({ mode, space }) =>
     mode === 'walk' ? placeText(layout, space, units) : summaryText(layout, units),
   );
   return <Pill aria-live="polite">{text}</Pill>;
+}
+
+/** Says what has stopped the walker, for as long as it stands against it. */
+export function StoppedBy({ session }: { session: ViewerSession }): ReactElement | null {
+  const text = useStore(session.readings, ({ mode, stoppedBy }) => (mode === 'walk' ? stoppedBy : undefined));
+  return text === undefined ? null : <Pill role="status">{text}</Pill>;
 }
 
 const TAPE_PROMPTS = ['Tap where the tape starts', 'Tap the other end', 'Tap to measure again'];
@@ -44,14 +50,16 @@ function Distance({ name, text }: { name: string; text: string }): ReactElement 
   );
 }
 
-export function Distances({ session, units }: Omit<ReadoutProps, 'layout'>): ReactElement {
+export function Distances({ session, units }: Omit<ReadoutProps, 'storey'>): ReactElement {
   const ahead = useStore(session.readings, ({ aheadMm }) => reachText(aheadMm, units));
   const across = useStore(session.readings, ({ acrossMm }) => reachText(acrossMm, units));
+  const headroom = useStore(session.readings, ({ headroomMm }) => headroomMm && reachText(headroomMm, units));
+  const eye = useStore(session.readings, ({ walker }) => reachText(walker.eyeMm, units));
   return (
     <View style={[styles.card, { backgroundColor: usePalette().smoke }]}>
       <Distance name="Ahead" text={ahead} />
       <Distance name="Across" text={across} />
-      <Distance name="Eye" text={reachText(ON_FOOT.eyeMm, units)} />
+      {headroom ? <Distance name="Headroom" text={headroom} /> : <Distance name="Eye" text={eye} />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ const STEP_MM = 500;
 const TURN_DEG = 30;
 
 /** Walking without a drag. A screen reader hears where each step or turn has led. */
-export function StepPad({ session, layout, units }: ReadoutProps): ReactElement {
+export function StepPad({ session, storey: { layout }, units }: ReadoutProps): ReactElement {
   const arrival = useStore(session.readings, ({ isMoving, space, aheadMm }) =>
     isMoving ? null : `${placeText(layout, space, units)}. Ahead: ${reachText(aheadMm, units)}.`,
   );

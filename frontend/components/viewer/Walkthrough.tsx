@@ -1,14 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { layoutOf } from '@planner/plan/layout';
-import type { Design, Floor } from '@planner/plan/model';
+import { useStore } from 'zustand';
+import type { Design } from '@planner/plan/model';
+import { storeysOf } from '@planner/plan/storeys';
 import { PALETTES } from '@/config/theme';
 import { useIsShown } from '@/hooks/useIsShown';
 import { PaletteContext } from '@/hooks/usePalette';
 import { tick } from '@/services/device/haptics';
 import { listenToBrowser } from '@/viewer/browserInput';
-import type { Mode } from '@/viewer/lastVisit';
+import type { ViewMode } from '@/viewer/lastVisit';
 import { ViewerSession } from '@/viewer/ViewerSession';
 import type { ScreenSize } from '@/viewer/camera';
 import { Controls } from './Controls';
@@ -17,29 +18,34 @@ import { TapeLine } from './TapeLine';
 import { TouchPad } from './TouchPad';
 
 interface Props {
-  design: Design;
-  floor: Floor;
+  /** It need not be in the library. */
+  design: Pick<Design, 'id' | 'floors' | 'ceilingHeightMm' | 'units'>;
+  /** The floor to open on. */
+  floorId: string;
   viewport: ScreenSize;
-  mode?: Mode;
+  mode?: ViewMode;
   onBack: () => void;
+  /** Told the floor that one was on, however the view is left. */
+  onLeave?: (floorId: string) => void;
   onNoGraphics: () => void;
 }
 
-export function Walkthrough({ design, floor, viewport: size, mode, onBack, onNoGraphics }: Props): ReactElement {
-  const { ceilingHeightMm, units } = design;
-  const layout = layoutOf(floor);
+export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraphics, ...start }: Props): ReactElement {
+  const { id: key, floors, ceilingHeightMm, units } = design;
+  const storeys = useMemo(() => storeysOf({ floors, ceilingHeightMm }), [floors, ceilingHeightMm]);
   const isShown = useIsShown();
   const reducesMotion = useReducedMotion();
   const [showsSteps, setShowsSteps] = useState(false);
-  const key = `${design.id}/${floor.id}`;
   const [session] = useState(
-    () => new ViewerSession({ key, layout, ceilingHeightMm, viewport: size, mode, reducesMotion, onBump: tick }),
+    () => new ViewerSession({ ...start, key, storeys, units, viewport: size, reducesMotion, onBump: tick }),
   );
-
+  const floorId = useStore(session.readings, (readings) => readings.floorId);
+  const storey = storeys.find(({ floor }) => floor.id === floorId) ?? storeys[0];
   // An iPad lays the app out at other sizes for its snapshots as it goes to the background.
   const [viewport, setViewport] = useState(size);
   if (isShown && size !== viewport) setViewport(size);
-  useEffect(() => session.show(layout, ceilingHeightMm), [session, layout, ceilingHeightMm]);
+
+  useEffect(() => session.show(storeys), [session, storeys]);
   useEffect(() => session.resize(viewport), [session, viewport]);
   // Before the other effects, so that letting go of the stick does not count the time away as walking.
   useLayoutEffect(() => {
@@ -49,8 +55,9 @@ export function Walkthrough({ design, floor, viewport: size, mode, onBack, onNoG
     return () => {
       stopListening();
       session.setShown(false);
+      onLeave?.(session.storey.floor.id);
     };
-  }, [session, isShown]);
+  }, [session, isShown, onLeave]);
 
   return (
     // The scene is in daylight whatever the theme, and so are the controls over it.
@@ -60,7 +67,7 @@ export function Walkthrough({ design, floor, viewport: size, mode, onBack, onNoG
       <GlSurface key={`${viewport.widthPt}x${viewport.heightPt}`} session={session} onFailure={onNoGraphics} />
       <TouchPad session={session} heightPt={viewport.heightPt} isShown={isShown} showsJoystick={!showsSteps} />
       <TapeLine session={session} units={units} widthPt={viewport.widthPt} />
-      <Controls {...{ session, layout, units, viewport, showsSteps, onBack }} onShowSteps={setShowsSteps} />
+      <Controls {...{ session, storeys, storey, units, viewport, showsSteps, onBack }} onShowSteps={setShowsSteps} />
     </PaletteContext>
   );
 }

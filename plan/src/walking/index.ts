@@ -1,6 +1,7 @@
 export * from './clearance';
 export * from './edges';
 export { isFreePoint, nearestFreePoint } from './freePoints';
+export * from './headroom';
 export * from './homeObstacles';
 export * from './limits';
 export * from './obstacles';

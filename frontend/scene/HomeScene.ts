@@ -1,0 +1,220 @@
+import { dequal } from 'dequal';
+import {
+  BufferGeometry,
+  Float32BufferAttribute,
+  Mesh,
+  Ray,
+  Scene,
+  type ShaderMaterial,
+  type Texture,
+  Vector2,
+} from 'three';
+import { type Box, boxAround, centreOfBox, rounded } from '@planner/plan/geometry';
+import { boundsOf, memoize } from '@planner/plan/layout';
+import type { PlacedItem } from '@planner/plan/model';
+import { roomFinishesOf, type Storey } from '@planner/plan/storeys';
+import { extentOf, groundStoreyOf, type Hit, type Point3 } from '@planner/plan/walking';
+import { toPoint3, toWorld } from './coordinates';
+import { daylightOf } from './daylight';
+import { ringOfBox } from './facets';
+import { FURNISHINGS, type Layer, LAYERS, mergedGeometry, perLayer } from './layers';
+import { materialsFor, noiseTexture } from './materials';
+import { METRES_PER_MM } from './MeshBuilder';
+import { indexTriangles, type RayHit } from './raycast';
+import type { Stack } from './sceneContext';
+import { buildStorey, refurnished, type StoreyMeshes } from './storeyMeshes';
+
+/** Which storeys are drawn, and how high the viewer's feet are, or the floor that is looked down on. */
+export interface SceneView {
+  readonly lowest: number;
+  readonly highest: number;
+  readonly footMm: number;
+  readonly showsRoofs: boolean;
+}
+
+/** A stair's railings reach this far into the storey above, and a storey's slab this far below it. */
+const STOREY_OVERLAP_MM = 1_500;
+
+function stackOf(storeys: readonly Storey[]): Stack {
+  const corners = storeys.flatMap(({ layout, staircases }) => {
+    const bounds = boundsOf(layout);
+    return [...(bounds ? ringOfBox(bounds) : []), ...staircases.flatMap(({ outline }) => outline.flat())];
+  });
+  const extent = corners.length > 0 ? boxAround(corners) : extentOf(storeys[0].layout);
+  return {
+    storeys,
+    groundIndex: storeys.indexOf(groundStoreyOf(storeys)),
+    extent,
+    origin: rounded(centreOfBox(extent)),
+  };
+}
+
+/** All that a storey's walls, floors and ceilings are built from. Furniture counts only where it suggests a finish. */
+const structureOf = ({ layout, floor, elevationMm, ceilingMm }: Storey): unknown => [
+  { ...floor, items: null },
+  elevationMm,
+  ceilingMm,
+  layout.spaces.map((space) => roomFinishesOf(layout, space)),
+];
+
+/** A mesh is indexed when a line of sight first needs it, since most visits measure nothing. */
+const searchOf = memoize(indexTriangles);
+
+const skyGeometry = (): BufferGeometry =>
+  new BufferGeometry().setAttribute('position', new Float32BufferAttribute([-1, -1, 0, 3, -1, 0, -1, 3, 0], 3));
+
+/**
+ * A home in 3D, with heights above its lowest floor. Each layer is one mesh that holds every storey from the top down,
+ * so a home of any height takes the same few draw calls, and lifting floors off only narrows the range that is drawn.
+ */
+export class HomeScene {
+  readonly scene = new Scene();
+  private stack: Stack;
+  private built: StoreyMeshes[];
+  private view: SceneView;
+  /** The item that is being moved. It is drawn by itself, so that the rest is not built again as it moves. */
+  private held?: {
+    readonly storeyIndex: number;
+    readonly id: string;
+    readonly built: StoreyMeshes;
+    readonly meshes: readonly Mesh[];
+  };
+  private readonly meshes: Record<Layer, Mesh>;
+  private readonly materials: Record<Layer | 'sky', ShaderMaterial>;
+  private readonly textures: readonly Texture[];
+  private readonly levels = new Vector2();
+
+  constructor(storeys: readonly Storey[]) {
+    const stack = (this.stack = stackOf(storeys));
+    this.built = storeys.map((_, index) => buildStorey(stack, index));
+    const daylight = daylightOf(
+      stack,
+      this.built.map((each) => each.daylight),
+    );
+    const noise = noiseTexture();
+    this.textures = [daylight.texture, noise];
+    this.materials = materialsFor(stack, daylight, noise, this.levels);
+    this.meshes = perLayer((layer) => this.addMesh(layer, this.geometryOf(layer)));
+    this.addMesh('sky', skyGeometry()).frustumCulled = false;
+    this.view = { lowest: 0, highest: storeys.length - 1, footMm: 0, showsRoofs: false };
+    this.setDrawRanges();
+  }
+
+  /** The box round every floor. */
+  get extent(): Box {
+    return this.stack.extent;
+  }
+
+  get groundIndex(): number {
+    return this.stack.groundIndex;
+  }
+
+  setView(view: SceneView): void {
+    const { lowest, highest, showsRoofs } = this.view;
+    const groundMm = Math.min(view.footMm, this.stack.storeys[this.groundIndex].elevationMm);
+    this.levels.set(groundMm, view.footMm).multiplyScalar(METRES_PER_MM);
+    this.view = view;
+    if (lowest !== view.lowest || highest !== view.highest || showsRoofs !== view.showsRoofs) this.setDrawRanges();
+  }
+
+  /** Follows a change to the furniture alone. After any other change it answers false, and a new scene is needed. */
+  refurnish(storeys: readonly Storey[]): boolean {
+    const before = this.stack.storeys;
+    const isSame = (storey: Storey, i: number): boolean =>
+      storey === before[i] || dequal(structureOf(storey), structureOf(before[i]));
+    if (storeys.length !== before.length || !storeys.every(isSame)) return false;
+    this.stack = { ...this.stack, storeys };
+    storeys.forEach(({ floor }, index) => floor.items !== before[index].floor.items && this.rebuildFurniture(index));
+    return true;
+  }
+
+  /** Shows an item somewhere other than where its floor has it, until `release`. */
+  hold(storeyIndex: number, item: PlacedItem): void {
+    const isNew = this.held?.id !== item.id;
+    if (isNew) this.release();
+    this.removeHeldMeshes();
+    const built = refurnished(this.built[storeyIndex], this.stack, storeyIndex, [item]);
+    const meshes = FURNISHINGS.map((layer) => this.addMesh(layer, mergedGeometry([built.layers[layer]])));
+    this.held = { storeyIndex, id: item.id, built, meshes };
+    if (isNew) this.rebuildFurniture(storeyIndex);
+  }
+
+  release(): void {
+    if (!this.held) return;
+    const { storeyIndex } = this.held;
+    this.removeHeldMeshes();
+    this.held = undefined;
+    this.rebuildFurniture(storeyIndex);
+  }
+
+  /** The first front face, of these layers and the storeys on show, that a line of sight meets. */
+  readonly look = (layers: readonly Layer[], eye: Point3, towards: Point3): Hit | null => {
+    const { storeys, origin } = this.stack;
+    const ray = new Ray(toWorld({ ...eye, x: eye.x - origin.x, y: eye.y - origin.y }), toWorld(towards).normalize());
+    const offMm = ({ elevationMm, ceilingMm }: Storey): number => Math.abs(elevationMm + ceilingMm / 2 - eye.heightMm);
+    let hit = null as RayHit | null;
+    const search = (built: StoreyMeshes, among: readonly Layer[]): void => {
+      for (const layer of among) hit = searchOf(built.layers[layer])(ray, hit?.distanceM ?? Infinity) ?? hit;
+    };
+    if (this.held)
+      search(
+        this.held.built,
+        layers.filter((layer) => FURNISHINGS.includes(layer)),
+      );
+    for (const storey of storeys.slice(this.view.lowest, this.view.highest + 1).sort((a, b) => offMm(a) - offMm(b))) {
+      const climbMm = hit ? Math.abs(hit.distanceM * ray.direction.y) / METRES_PER_MM : Infinity;
+      if (offMm(storey) > climbMm + storey.ceilingMm / 2 + STOREY_OVERLAP_MM) break;
+      search(this.built[storeys.indexOf(storey)], layers);
+    }
+    return hit && { distanceMm: hit.distanceM / METRES_PER_MM, normal: toPoint3(hit.normal, 1), item: hit.item };
+  };
+
+  /** Frees what a renderer holds of it. It can be drawn again afterwards. */
+  dispose(): void {
+    const geometries = this.scene.children.map((mesh) => (mesh as Mesh).geometry);
+    for (const part of [...geometries, ...Object.values(this.materials), ...this.textures]) part.dispose();
+  }
+
+  private addMesh(name: Layer | 'sky', geometry: BufferGeometry): Mesh {
+    const renderOrder = name === 'sky' ? LAYERS.length : LAYERS.indexOf(name);
+    const mesh = Object.assign(new Mesh(geometry, this.materials[name]), {
+      name,
+      renderOrder,
+      matrixAutoUpdate: false,
+    });
+    mesh.position.copy(toWorld({ ...this.stack.origin, heightMm: 0 }));
+    mesh.updateMatrix();
+    this.scene.add(mesh);
+    mesh.updateMatrixWorld();
+    return mesh;
+  }
+
+  private geometryOf(layer: Layer): BufferGeometry {
+    return mergedGeometry(this.built.map(({ layers }) => layers[layer]).reverse());
+  }
+
+  private rebuildFurniture(index: number): void {
+    const items = this.stack.storeys[index].floor.items.filter(({ id }) => id !== this.held?.id);
+    this.built[index] = refurnished(this.built[index], this.stack, index, items);
+    for (const layer of FURNISHINGS) {
+      this.meshes[layer].geometry.dispose();
+      this.meshes[layer].geometry = this.geometryOf(layer);
+    }
+    this.setDrawRanges();
+  }
+
+  private removeHeldMeshes(): void {
+    for (const mesh of this.held?.meshes ?? []) mesh.removeFromParent().geometry.dispose();
+  }
+
+  private setDrawRanges(): void {
+    const { lowest, highest, showsRoofs } = this.view;
+    for (const layer of LAYERS) {
+      const countFrom = (index: number): number =>
+        this.built.slice(index).reduce((count, { layers }) => count + layers[layer].indices.length, 0);
+      const [start, end] = [countFrom(highest + 1), countFrom(lowest)];
+      this.meshes[layer].geometry.setDrawRange(start, end - start);
+      this.meshes[layer].visible = end > start && (showsRoofs || layer !== 'roofs');
+    }
+  }
+}

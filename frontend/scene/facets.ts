@@ -1,0 +1,132 @@
+import {
+  advance,
+  type Box,
+  boxAround,
+  directionTo,
+  distance,
+  edgesOf,
+  indexByBox,
+  leftOf,
+  rayDistanceMm,
+  type Ring,
+  type Segment,
+  type Stretch,
+} from '@planner/plan/geometry';
+import { intersect, memoize, ROUNDING_MM, subtract } from '@planner/plan/layout';
+import type { Point } from '@planner/plan/model';
+import { type CeilingPlane, partWhereNegative, planeHeightAt } from '@planner/plan/storeys';
+import { type EdgeIndex, indexEdges } from '@planner/plan/walking';
+
+/** A region of the plan that lies in one plane: a part of a ceiling, or of the top of the walls. */
+export interface Facet {
+  /** Clockwise rings are filled, and the others are holes. */
+  readonly rings: readonly Ring[];
+  readonly plane: CeilingPlane;
+}
+
+/** A stretch of a line that runs over one facet. */
+export interface FacetStretch extends Stretch {
+  readonly plane: CeilingPlane;
+}
+
+/** Far enough to one side of an edge to be clear of it, whatever the rounding. */
+export const PROBE_MM = ROUNDING_MM + 0.5;
+/** Planes nearer than this count as equally high. */
+const LEVEL_MM = 1;
+
+export const levelPlane = (heightMm: number): CeilingPlane => ({
+  origin: { x: 0, y: 0 },
+  heightMm,
+  gradient: { x: 0, y: 0 },
+});
+
+export const isLevel = ({ gradient }: CeilingPlane): boolean => gradient.x === 0 && gradient.y === 0;
+
+export const ringOfBox = ({ minX, minY, maxX, maxY }: Box): Ring => [
+  { x: minX, y: minY },
+  { x: maxX, y: minY },
+  { x: maxX, y: maxY },
+  { x: minX, y: maxY },
+];
+
+/** The part of a region over which one plane is lower than another. */
+export function whereLower(rings: readonly Ring[], plane: CeilingPlane, than: CeilingPlane): Ring[] {
+  if (rings.length === 0) return [];
+  const half = partWhereNegative(
+    ringOfBox(boxAround(rings.flat(), PROBE_MM)),
+    (point) => planeHeightAt(plane, point) - planeHeightAt(than, point) + LEVEL_MM,
+  );
+  return half.length === 0 ? [] : intersect(rings, [half]);
+}
+
+/** The facets, brought down to a plane wherever they are higher within its region. */
+export const loweredTo = (facets: readonly Facet[], { rings, plane }: Facet): Facet[] =>
+  facets.flatMap((facet) => {
+    const taken = whereLower(rings, plane, facet.plane);
+    const part = taken.length > 0 ? intersect(facet.rings, taken) : [];
+    if (part.length === 0) return [facet];
+    const rest = subtract(facet.rings, taken);
+    return [...(rest.length > 0 ? [{ rings: rest, plane: facet.plane }] : []), { rings: part, plane }];
+  });
+
+/** A line moved to its left. */
+export function besideLine({ from, to }: Segment, leftMm: number): Segment {
+  const left = leftOf(directionTo(from, to));
+  return { from: advance(from, left, leftMm), to: advance(to, left, leftMm) };
+}
+
+/** The stretches of a line that lie within some solid shapes. */
+export function stretchesWithin(shapes: EdgeIndex, { from, to }: Segment): Stretch[] {
+  const along = directionTo(from, to);
+  const lengthMm = distance(from, to);
+  const crossingsMm = shapes
+    .edgesIn(boxAround([from, to]))
+    .map((edge) => rayDistanceMm(from, along, edge))
+    .filter((mm) => mm > PROBE_MM && mm < lengthMm - PROBE_MM)
+    .sort((a, b) => a - b);
+  return [...crossingsMm, lengthMm]
+    .map((toMm, i) => ({ fromMm: i ? crossingsMm[i - 1] : 0, toMm }))
+    .filter(({ fromMm, toMm }) => shapes.covers(advance(from, along, (fromMm + toMm) / 2)));
+}
+
+const indexOfFacet = memoize((facet: Facet) => indexEdges(facet.rings));
+const searchOf = memoize((facets: readonly Facet[]) => indexByBox(facets, ({ rings }) => boxAround(rings.flat())));
+
+/** Which facet a line runs over, stretch by stretch. */
+export const facetsAlong = (facets: readonly Facet[], line: Segment): FacetStretch[] =>
+  searchOf(facets)(boxAround([line.from, line.to])).flatMap((facet) =>
+    stretchesWithin(indexOfFacet(facet), line).map((stretch) => ({ ...stretch, plane: facet.plane })),
+  );
+
+/**
+ * An upright face on a line, between two planes. Its corners have the distance along the line as x and the height as
+ * y, and run anticlockwise as seen from the line's left. It is empty where the upper plane is not the higher.
+ */
+export function faceBetween({ from, to }: Segment, stretch: Stretch, lower: CeilingPlane, upper: CeilingPlane): Ring {
+  const along = directionTo(from, to);
+  const heightOn = (plane: CeilingPlane, mm: number): number => planeHeightAt(plane, advance(from, along, mm));
+  const cornerOn = (plane: CeilingPlane, mm: number): Point => ({ x: mm, y: heightOn(plane, mm) });
+  const gapAt = (mm: number): number => heightOn(upper, mm) - heightOn(lower, mm);
+  let { fromMm, toMm } = stretch;
+  const [startGapMm, endGapMm] = [gapAt(fromMm), gapAt(toMm)];
+  if (Math.max(startGapMm, endGapMm) <= LEVEL_MM / 2) return [];
+  const meetingMm = fromMm + ((toMm - fromMm) * startGapMm) / (startGapMm - endGapMm);
+  if (startGapMm < 0) fromMm = meetingMm;
+  if (endGapMm < 0) toMm = meetingMm;
+  return [cornerOn(lower, toMm), cornerOn(lower, fromMm), cornerOn(upper, fromMm), cornerOn(upper, toMm)];
+}
+
+/** An upright face where the surface steps up from one facet to the next. */
+export interface FacetStep {
+  /** The higher facet lies to its left. */
+  readonly edge: Segment;
+  /** As `faceBetween` gives it. */
+  readonly face: Ring;
+}
+
+export const stepsUpFrom = ({ rings, plane }: Facet, neighbours: readonly Facet[]): FacetStep[] =>
+  rings.flatMap(edgesOf).flatMap((edge) =>
+    facetsAlong(neighbours, besideLine(edge, PROBE_MM))
+      .map((next) => ({ edge, face: faceBetween(edge, next, plane, next.plane) }))
+      .filter(({ face }) => face.length > 0),
+  );

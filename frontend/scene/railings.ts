@@ -1,0 +1,103 @@
+import { directionTo, distance, dot, type Segment } from '@planner/plan/geometry';
+import { stripBeside } from '@planner/plan/storeys';
+import { HANDRAIL, JOINERY } from './finishes';
+import type { MeshBuilder } from './MeshBuilder';
+
+/** A straight stretch of railing. All of it stands to the left of the line, so that it narrows nothing. */
+export interface Railing extends Segment {
+  /** The height of the nosings, or of the floor, at each end. */
+  readonly fromMm: number;
+  readonly toMm: number;
+  /** How far below that the board reaches that carries it. */
+  readonly stringMm: number;
+  /** The ceiling that it ends in. */
+  readonly limitMm: number;
+  /** Between two flights that touch, there is room only for a thin screen. */
+  readonly isSlim: boolean;
+}
+
+const RAIL = { heightMm: 900, depthMm: 50, widthMm: 56 };
+const BALUSTER = { widthMm: 26, spacingMm: 115 };
+const NEWEL = { widthMm: 76, aboveRailMm: 110 };
+const KERB_MM = 40;
+const SLIM_MM = 10;
+/** Keeps it off the face of a stair or a well, which it would flicker against. */
+const CLEAR_MM = 2;
+
+/** A board along a railing, between two heights above its line. */
+function addBoard(mesh: MeshBuilder, railing: Railing, widthMm: number, lowMm: number, highMm: number): void {
+  const { from, to, fromMm, toMm } = railing;
+  const axis = { from, along: directionTo(from, to) };
+  const outline = stripBeside(axis, { fromMm: 0, toMm: distance(from, to) }, CLEAR_MM, CLEAR_MM + widthMm);
+  const [bottom, top] = [lowMm, highMm].map((mm) =>
+    outline.map((corner, i) => ({ ...corner, heightMm: Math.max(0, mm + (i === 0 || i === 3 ? fromMm : toMm)) })),
+  );
+  outline.forEach((_, i) => mesh.polygon([bottom[(i + 1) % 4], bottom[i], top[i], top[(i + 1) % 4]]));
+  mesh.polygon([...top].reverse());
+  mesh.polygon(bottom);
+}
+
+function addPost(
+  mesh: MeshBuilder,
+  { from, to }: Railing,
+  alongMm: number,
+  acrossMm: number[],
+  widthMm: number,
+  bottomMm: number,
+  topMm: number,
+): void {
+  const stretch = { fromMm: alongMm - widthMm / 2, toMm: alongMm + widthMm / 2 };
+  if (topMm > bottomMm)
+    mesh.block(stripBeside({ from, along: directionTo(from, to) }, stretch, acrossMm[0], acrossMm[1]), bottomMm, topMm);
+}
+
+const runsOn = (before: Railing | undefined, after: Railing | undefined): boolean =>
+  before !== undefined &&
+  after !== undefined &&
+  distance(before.to, after.from) < 1 &&
+  dot(directionTo(before.from, before.to), directionTo(after.from, after.to)) > 0.99;
+
+/** Railings in order along one side, with a newel wherever they begin, end or turn. */
+export function addRailings(mesh: MeshBuilder, railings: readonly Railing[]): void {
+  railings.forEach((railing, i) => {
+    const { from, to, fromMm, toMm, stringMm, limitMm, isSlim } = railing;
+    const lengthMm = distance(from, to);
+    const lineAt = (alongMm: number): number => fromMm + ((toMm - fromMm) * alongMm) / lengthMm;
+    const lowestMm = Math.min(fromMm, toMm);
+    const widthMm = isSlim ? SLIM_MM : RAIL.widthMm;
+    const underRailMm = RAIL.heightMm - RAIL.depthMm;
+
+    mesh.paint(HANDRAIL);
+    if (lowestMm + underRailMm < limitMm) addBoard(mesh, railing, widthMm, underRailMm, RAIL.heightMm);
+    mesh.paint(JOINERY);
+    if (lowestMm - stringMm < limitMm) addBoard(mesh, railing, widthMm, -stringMm, KERB_MM);
+
+    const count = Math.max(1, Math.round(lengthMm / BALUSTER.spacingMm));
+    const insetMm = CLEAR_MM + (isSlim ? 1 : (RAIL.widthMm - BALUSTER.widthMm) / 2);
+    for (let k = 0; k < count; k++) {
+      const alongMm = ((k + 0.5) * lengthMm) / count;
+      const topMm = Math.min(limitMm, lineAt(alongMm) + underRailMm + RAIL.depthMm / 2);
+      addPost(
+        mesh,
+        railing,
+        alongMm,
+        [insetMm, widthMm + 2 * CLEAR_MM - insetMm],
+        BALUSTER.widthMm,
+        lineAt(alongMm),
+        topMm,
+      );
+    }
+
+    const ends = [
+      ...(runsOn(railings[i - 1], railing) ? [] : [0]),
+      ...(runsOn(railing, railings[i + 1]) ? [] : [lengthMm]),
+    ];
+    for (const alongMm of ends) {
+      const topMm = Math.min(limitMm, lineAt(alongMm) + RAIL.heightMm + NEWEL.aboveRailMm);
+      const across = [CLEAR_MM / 2, isSlim ? SLIM_MM + 2 * CLEAR_MM : NEWEL.widthMm];
+      // Set in from the end, so that two at one corner stand side by side and none stands in the way.
+      const insideMm = alongMm === 0 ? NEWEL.widthMm / 2 - CLEAR_MM : alongMm - NEWEL.widthMm / 2 + CLEAR_MM;
+      addPost(mesh, railing, insideMm, across, NEWEL.widthMm, Math.max(0, lineAt(alongMm) - stringMm - KERB_MM), topMm);
+    }
+  });
+}
