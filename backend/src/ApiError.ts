@@ -14,6 +14,18 @@ export class ApiError extends Error {
   }
 }
 
+export class TooManyRequests extends ApiError {
+  constructor(
+    message: string,
+    readonly retryAfterS: number,
+  ) {
+    super('rate_limited', message);
+  }
+}
+
+export const diskFull = (): ApiError =>
+  new ApiError('disk_full', 'The server is out of disk space. Try again later, or tell the person who runs it.');
+
 /** Also for what belongs to someone else, so that an id gives nothing away. */
 export const notFound = (thing: string): ApiError => new ApiError('not_found', `There is no such ${thing}.`);
 

@@ -15,6 +15,7 @@ const SWEEP_EVERY_MS = 10 * millisecondsInMinute;
 /** Longer than proxies and clients keep an idle connection, so that they never send on one that is closing. */
 const KEEP_ALIVE_MS = 75_000;
 const DRAIN_MS = 5_000;
+const UPLOAD_STALL_LIMIT_MS = 20_000;
 
 export interface Listening {
   readonly port: number;
@@ -32,6 +33,8 @@ export async function startServer(settings: Settings, parts: Parts, webDir?: str
     verifiers: settings.testPurchases ? [testVerifier(now)] : [],
     passwordCost: PASSWORD_COST,
     aiTimeLimitMs: AI_TIME_LIMIT_MS,
+    uploadStallLimitMs: UPLOAD_STALL_LIMIT_MS,
+    accountLimitBytes: settings.accountLimitBytes,
     ...parts,
     now,
   };

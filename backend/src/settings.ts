@@ -14,6 +14,7 @@ export interface Settings {
   readonly smtp?: { readonly url: string; readonly from: string };
   readonly mailToFile: boolean;
   readonly testPurchases: boolean;
+  readonly accountLimitBytes: number;
   readonly allowedOrigins: readonly string[];
   /** Their addresses, or how many there are in a row. */
   readonly trustedProxies: string | number;
@@ -50,6 +51,10 @@ export function readSettings(environment: Environment): Settings {
 
   const port = Number(text('PORT') ?? 3000);
   if (!Number.isInteger(port) || port < 0 || port > 65_535) throw new Error('PORT must be a number from 0 to 65535.');
+  const accountLimitMb = Number(text('ACCOUNT_LIMIT_MB') ?? 1_000);
+  if (!Number.isInteger(accountLimitMb) || accountLimitMb < 1) {
+    throw new Error('ACCOUNT_LIMIT_MB must be a whole number of megabytes, such as 1000.');
+  }
   const publicUrl = address('PUBLIC_URL', WEB);
   if (publicUrl && /[?#]/.test(publicUrl)) throw new Error('PUBLIC_URL must not have a ? or # part.');
   const smtpUrl = address('SMTP_URL', ['smtp:', 'smtps:']);
@@ -67,6 +72,7 @@ export function readSettings(environment: Environment): Settings {
     smtp: publicUrl && smtpUrl ? { url: smtpUrl, from: sender } : undefined,
     mailToFile: isSetTo('MAIL_TO', 'file') || !publicUrl,
     testPurchases: isSetTo('BILLING', 'test') || !publicUrl,
+    accountLimitBytes: accountLimitMb * 1_000_000,
     allowedOrigins: [publicUrl, ...origins.map((origin) => address('ALLOWED_ORIGINS', WEB, origin))].flatMap((url) =>
       url ? new URL(url).origin : [],
     ),

@@ -6,6 +6,8 @@ import { request } from 'node:http';
 import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 import type { Design } from '@planner/plan/model';
+import mongoose from 'mongoose';
+import sharp from 'sharp';
 import { RunningServer } from '../../e2e/support/server';
 import { readSettings } from '../src/settings';
 import { aDesign, Client, PASSWORD, until } from './support/client';
@@ -127,7 +129,27 @@ describe('A process on SQLite', () => {
 
 describeWithMongo('Processes on MongoDB', () => {
   survivesKills({ MONGODB_URI: scratchMongoUri() });
-  const shared = { MONGODB_URI: scratchMongoUri() };
+  const [shared, erased] = [{ MONGODB_URI: scratchMongoUri() }, { MONGODB_URI: scratchMongoUri() }];
+
+  test('a deleted account leaves no trace in any collection, and no chunk in GridFS', async () => {
+    const ann = await new Client((await start(erased)).url).register();
+    await ann.save(aDesign({ name: 'Secret den' }));
+    const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+    await ann.upload(
+      await sharp({ create: { width: 500, height: 500, channels: 3, background: 'grey', noise } })
+        .png()
+        .toBuffer(),
+    );
+    const connection = await mongoose.createConnection(erased.MONGODB_URI).asPromise();
+    const count = (name: string) => connection.collection(name).countDocuments();
+    expect(await count('fs.chunks')).toBeGreaterThan(1);
+
+    await ann.call('DELETE /account', { password: PASSWORD }).expect(204);
+    expect([await count('fs.files'), await count('fs.chunks')]).toEqual([0, 0]);
+    const left = await Promise.all((await connection.db!.collections()).map((entries) => entries.find().toArray()));
+    expect(JSON.stringify(left)).not.toMatch(new RegExp(`Secret den|${ann.email}|"ownerId":"${ann.id}"`));
+    await connection.close();
+  });
 
   test('two that start together share sign-ins, and let one of twenty racing saves win', async () => {
     const [first, second] = await Promise.all([start(shared), start(shared)]);

@@ -37,6 +37,7 @@ describe('Settings', () => {
     ['DIFFUSION_URL', 'localhost:7860'],
     ['ALLOWED_ORIGINS', '*'],
     ['BILLING', 'live'],
+    ['ACCOUNT_LIMIT_MB', '1 GB'],
     ['TRUST_PROXY', 'true'],
     ['PUBLIC_URL', 'https://plans.example.com/#/'],
   ])('a wrong %s is named', (name, value) => expect(() => readSettings({ [name]: value })).toThrow(name));
@@ -128,6 +129,12 @@ describe('Served mode', () => {
     await signIn(email, PASSWORD, '198.51.100.2').expect(200);
   });
 
+  test('a guesser gains nothing by moving about in their IPv6 network', async () => {
+    for (let i = 0; i < 10; i++) await signIn(scene.ann.email, 'a guess', `2001:db8:0:${i}::1`).expect(401);
+    await signIn(scene.ann.email, PASSWORD, '2001:db8:0:ff::2').expect(429);
+    await signIn(scene.ann.email, PASSWORD, '2001:db8:0:100::1').expect(200);
+  });
+
   test('guessing the password to delete an account is stopped too', async () => {
     for (let i = 0; i < 10; i++) await scene.ann.call('DELETE /account', { password: 'a guess' }).expect(403);
     await scene.ann.call('DELETE /account', { password: PASSWORD }).expect(429);
@@ -154,24 +161,35 @@ describe('Sign-ins that overlap', () => {
 });
 
 describe('Reset mail through a real SMTP server', () => {
-  const received: { to: string[]; raw: string }[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    allowInsecureAuth: true,
-    onAuth: ({ username, password }, _session, done) =>
-      password === 'postbox' ? done(null, { user: username }) : done(new Error('Wrong password')),
-    async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
-      done();
-    },
-  });
-  beforeAll(() => once(smtp.listen(0, '127.0.0.1'), 'listening'));
-  afterAll(() => new Promise((resolve) => smtp.close(resolve)));
-  beforeEach(() => void received.splice(0));
+  const received: { to: string[]; raw: string; secure: boolean }[] = [];
+  const passwordsSeen: string[] = [];
+  // It warns that its built-in certificate is public.
+  const warnings = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const [plain, withTls] = [['STARTTLS'], []].map(
+    (disabledCommands) =>
+      new SMTPServer({
+        disabledCommands,
+        disableReverseLookup: true,
+        allowInsecureAuth: true,
+        onAuth({ username, password }, _session, done) {
+          passwordsSeen.push(password);
+          return password === 'postbox' ? done(null, { user: username }) : done(new Error('Wrong password'));
+        },
+        async onData(stream, { envelope, secure }, done) {
+          received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream), secure });
+          done();
+        },
+      }),
+  );
+  warnings.mockRestore();
+  for (const smtp of [plain, withTls]) {
+    beforeAll(() => once(smtp.listen(0, '127.0.0.1'), 'listening'));
+    afterAll(() => new Promise((resolve) => smtp.close(resolve)));
+  }
+  beforeEach(() => [received, passwordsSeen].forEach((list) => list.splice(0)));
 
-  async function askForReset(smtpPassword: string) {
-    const env = { ...SERVED, SMTP_URL: `smtp://planner:${smtpPassword}@127.0.0.1:${smtp.server.address().port}` };
+  async function askForReset(smtpPassword: string, { host = '127.0.0.1', smtp = plain, query = '' } = {}) {
+    const env = { ...SERVED, SMTP_URL: `smtp://planner:${smtpPassword}@${host}:${smtp.server.address().port}${query}` };
     const server = await startTestServer({ env, mailer: mailerFor(readSettings(env), console as never) });
     const ann = await new Client(server.url).register();
     const ask = () => ann.call('POST /auth/reset', { email: ann.email }).set('Host', 'elsewhere.example.com');
@@ -179,6 +197,26 @@ describe('Reset mail through a real SMTP server', () => {
     await server.services.pending.finished();
     return { server, ann, ask };
   }
+
+  // This reaches the test's own mail server, by an address that is not written as a loopback one.
+  const host = '[::ffff:127.0.0.1]';
+
+  test.each(['', '?ignoreTLS=true&requireTLS=false'])(
+    'beyond loopback, nothing is sent without TLS %s',
+    async (query) => {
+      const { server } = await askForReset('postbox', { host, query });
+      await server.close();
+      expect([passwordsSeen, received]).toEqual([[], []]);
+      expect(server.logs.join()).toContain('STARTTLS');
+    },
+  );
+
+  test('beyond loopback, mail goes over TLS', async () => {
+    // The test's mail server signs its own certificate.
+    const { server } = await askForReset('postbox', { host, smtp: withTls, query: '?tls.rejectUnauthorized=false' });
+    await server.close();
+    expect(received).toMatchObject([{ secure: true }]);
+  });
 
   test('the link leads to PUBLIC_URL whatever the Host header, and sets the new password', async () => {
     const { server, ann } = await askForReset('postbox');

@@ -1,9 +1,10 @@
 import type { Request, RequestHandler } from 'express';
-import { ApiError } from '@/ApiError';
-import { NO_FILE } from '@/middleware/bodies';
 import { callerOf } from '@/middleware/requireSignIn';
+import { UploadReader } from '@/middleware/UploadReader';
 import type { Caller } from '@/services/context';
-import { type MediaService, mediaUrlOf } from '@/services/MediaService';
+import type { Services } from '@/services/createServices';
+import { mediaUrlOf } from '@/services/mediaRows';
+import type { MediaService } from '@/services/MediaService';
 
 export interface Call {
   /** Only on routes that need a sign-in. */
@@ -33,11 +34,16 @@ export const answer =
     response.status(status).json(result ?? {});
   };
 
-export const receivePicture = (media: MediaService): RequestHandler =>
-  answer(201, async ({ caller, request: { file } }) => {
-    if (!file) throw new ApiError('bad_request', NO_FILE);
-    return { url: await media.upload(caller, file.buffer) };
-  });
+export function receivePicture({ media, uploadSlots }: Services): RequestHandler {
+  const uploads = new UploadReader(uploadSlots.stallLimitMs);
+  return async (request, response) => {
+    const caller = callerOf(response);
+    const url = await uploadSlots.run(caller, () =>
+      uploads.read(request, response, (file) => media.upload(caller, file)),
+    );
+    response.status(201).json({ url });
+  };
+}
 
 export const sendPicture =
   (media: MediaService): RequestHandler =>

@@ -3,7 +3,17 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import mongoose, { type Model } from 'mongoose';
 import { type Row, TABLE_NAMES } from '@/models/rows';
-import { type Columns, fromColumns, type Store, type Stored, type Table, tablesFrom, toColumns } from './store';
+import { mongoCounters } from './counters';
+import {
+  type Columns,
+  fromColumns,
+  type Store,
+  type Stored,
+  type Table,
+  tablesFrom,
+  toColumns,
+  UNKNOWN_SPACE,
+} from './store';
 
 type Entry = Omit<Columns, 'id'> & { readonly _id: string; readonly body: string };
 
@@ -63,12 +73,17 @@ export async function openMongo(uri: string): Promise<Store> {
   await Promise.all(models.map((model) => model.init()));
 
   const db = connection.getClient().db(connection.name);
+  // A count is not worth a wait for the journal.
+  const counters = await mongoCounters({
+    collection: (name: string) => db.collection(name, { writeConcern: { w: 1 } }),
+  });
   const bucket = new mongoose.mongo.GridFSBucket(db);
   const files = db.collection<{ _id: string }>('fs.files');
   // GridFS takes an id of any type, although its declarations name only ObjectId.
   const fileId = (id: string): mongoose.mongo.ObjectId => id as unknown as mongoose.mongo.ObjectId;
   return {
     ...tablesFrom((name) => openTable(connection.model<Entry>(name))),
+    counters,
     writeFile: (id, bytes) =>
       pipeline(Readable.from([Buffer.from(bytes)]), bucket.openUploadStreamWithId(fileId(id), id)),
     readFile: async (id) =>
@@ -79,6 +94,21 @@ export async function openMongo(uri: string): Promise<Store> {
       await db.collection('fs.chunks').deleteMany({ files_id: id });
     },
     erase: async (ownerId) => void (await Promise.all(models.map((model) => model.deleteMany({ ownerId })))),
+    async diskSpace() {
+      // A hosted database may keep these figures to itself.
+      const { fsTotalSize, fsUsedSize } = await db.stats().catch((error) => {
+        if (error instanceof mongoose.mongo.MongoServerError) return {} as Record<string, undefined>;
+        throw error;
+      });
+      return fsTotalSize > 0 ? { freeBytes: fsTotalSize - fsUsedSize, totalBytes: fsTotalSize } : UNKNOWN_SPACE;
+    },
+    async testWrite() {
+      await db
+        .collection<{ _id: string }>('health')
+        .updateOne({ _id: 'test' }, { $currentDate: { at: true } }, { upsert: true });
+    },
+    // MongoDB removes expired counters by itself.
+    maintain: async () => undefined,
     close: () => connection.close(),
   };
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Row } from '@/models/rows';
 import type { Stored, Table } from './store';
 
@@ -32,5 +33,7 @@ export async function allOwnedBy<T extends Row>(table: Table<T>, ownerId: string
     const batch = await table.ownedBy(ownerId, BATCH_ROWS, rows.at(-1)?.id);
     rows.push(...batch);
     if (batch.length < BATCH_ROWS) return rows;
+    // SQLite answers without waiting, so a long list would hold up every other request.
+    await nextTurn();
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Row, type Rows, TABLE_NAMES } from '@/models/rows';
+import type { Counters } from './counters';
 
 /** The revision changes at each write and never comes back. */
 export type Stored<T extends Row> = T & { readonly revision: string };
@@ -21,13 +22,29 @@ export interface Table<T extends Row> {
 
 export type Tables = { readonly [Name in keyof Rows]: Table<Rows[Name]> };
 
+/** Both are infinite where the store does not tell. */
+export interface DiskSpace {
+  readonly freeBytes: number;
+  readonly totalBytes: number;
+}
+
+export const UNKNOWN_SPACE: DiskSpace = { freeBytes: Infinity, totalBytes: Infinity };
+
+export const isDiskFull = (error: unknown): boolean => (error as { code?: unknown }).code === 'SQLITE_FULL';
+
 /** A store holds no rules: versions, quota and ownership are written once, in the services. */
 export interface Store extends Tables {
+  readonly counters: Counters;
   writeFile(id: string, bytes: Uint8Array): Promise<void>;
   readFile(id: string): Promise<Buffer | undefined>;
   removeFile(id: string): Promise<void>;
   /** Removes an owner's rows from every table. */
   erase(ownerId: string): Promise<void>;
+  diskSpace(): Promise<DiskSpace>;
+  /** Makes a write that changes no data, to see that one can be made. */
+  testWrite(): Promise<void>;
+  /** Upkeep, for each sweep. */
+  maintain(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -5,7 +5,6 @@ import multer from 'multer';
 import { ApiError } from '@/ApiError';
 
 const SMALL_BODY_BYTES = 32 * 1024;
-const UPLOAD_BYTES_AT_ONCE = 10 * MAX_IMAGE_BYTES;
 const TOO_LARGE_CODES: unknown[] = ['entity.too.large', 'LIMIT_FILE_SIZE'];
 
 /** Puts a parser's failure in our words. Its own message may quote the body, password and all. */
@@ -34,23 +33,8 @@ export const designJson = jsonUpTo(MAX_DESIGN_BYTES + SMALL_BODY_BYTES, DESIGN_T
 
 export const NO_FILE = 'Send one picture as multipart/form-data, in a field named "file".';
 
-export const pictureUpload = explained(
+export const pictureForm = explained(
   multer({ limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024 } }).single('file'),
   NO_FILE,
   `A picture can be at most ${MAX_IMAGE_BYTES / 2 ** 20} MB.`,
 );
-
-/** Uploads are held in memory, so only so many bytes of them are let in at once. */
-export function uploadBudget(): RequestHandler {
-  let bytesHeld = 0;
-  return (request, response, next) => {
-    if (response.closed) return;
-    const bytes = Math.min(Number(request.get('Content-Length') ?? MAX_IMAGE_BYTES), MAX_IMAGE_BYTES);
-    if (bytesHeld + bytes > UPLOAD_BYTES_AT_ONCE) {
-      throw new ApiError('busy', 'The server is busy with other pictures. Try again in a moment.');
-    }
-    bytesHeld += bytes;
-    response.once('close', () => (bytesHeld -= bytes));
-    next();
-  };
-}

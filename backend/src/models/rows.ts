@@ -10,6 +10,12 @@ export interface Row {
   readonly dueAt?: number;
 }
 
+/** Counts toward its account's storage limit. */
+export interface SizedRow extends Row {
+  /** Of its body or file. Absent in rows that the first release wrote. */
+  readonly bytes?: number;
+}
+
 export interface QuotaEntry {
   readonly runId: string;
   /** The UTC month's first day. */
@@ -43,7 +49,7 @@ export interface RecentSave {
 }
 
 /** Its body is the design. After the purge the row stays, emptied, so that the id stays deleted. */
-export interface DesignRow extends Row {
+export interface DesignRow extends SizedRow {
   readonly name: string;
   readonly version: number;
   readonly formatVersion: number;
@@ -59,7 +65,7 @@ export interface DesignRow extends Row {
   readonly recentSaves: readonly RecentSave[];
 }
 
-export interface MediaRow extends Row {
+export interface MediaRow extends SizedRow {
   readonly contentType: string;
 }
 

@@ -1,36 +1,38 @@
 import { type Request, type RequestHandler, Router } from 'express';
 import { answer, receivePicture, sendPicture } from '@/controllers/handlers';
-import { designJson, pictureUpload, smallJson as json, uploadBudget } from '@/middleware/bodies';
-import * as limits from '@/middleware/rateLimits';
+import { designJson, smallJson as json } from '@/middleware/bodies';
 import { requireSignIn } from '@/middleware/requireSignIn';
 import type { Services } from '@/services/createServices';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export type Routes = Record<`${Method} /${string}`, (RequestHandler | RequestHandler[])[]>;
 
-export function openRoutes({ accounts, resets }: Services, publicUrl?: string): Routes {
+export function openRoutes({ health, limits, accounts, resets }: Services, publicUrl?: string): Routes {
   // Never from the Host header, which would let a stranger choose where a reset link leads.
   const appUrl = ({ socket }: Request): string => publicUrl ?? `http://localhost:${socket.localPort}`;
   return {
-    'GET /health': [answer(200, () => ({ status: 'ok' }))],
-    'POST /auth/register': [json, limits.registration(), answer(201, ({ body }) => accounts.register(body))],
-    'POST /auth/login': [json, limits.signIn(accounts), answer(200, ({ body }) => accounts.signIn(body))],
+    'GET /health': [answer(200, () => health.check())],
+    'POST /auth/register': [json, answer(201, (c) => limits.registration(c.request, () => accounts.register(c.body)))],
+    'POST /auth/login': [json, answer(200, (c) => limits.signIn(c.request, () => accounts.signIn(c.body)))],
     'POST /auth/reset': [
       json,
-      limits.reset(),
-      answer(202, ({ body, request }) => resets.request(body, appUrl(request))),
+      answer(202, (c) => limits.resetMail(c.request, () => resets.request(c.body, appUrl(c.request)))),
     ],
-    'POST /auth/reset/check': [json, limits.confirmation(), answer(200, ({ body }) => resets.check(body))],
-    'POST /auth/reset/confirm': [json, limits.confirmation(), answer(204, ({ body }) => resets.confirm(body))],
+    'POST /auth/reset/check': [json, answer(200, (c) => limits.resetLink(c.request, () => resets.check(c.body)))],
+    'POST /auth/reset/confirm': [json, answer(204, (c) => limits.resetLink(c.request, () => resets.confirm(c.body)))],
   };
 }
 
-export function signedInRoutes({ accounts, purge, designs, media, billing, ai, gallery }: Services): Routes {
+export function signedInRoutes(services: Services): Routes {
+  const { limits, accounts, purge, designs, media, billing, ai, gallery } = services;
   return {
     'POST /auth/logout': [answer(204, (c) => accounts.signOut(c.caller))],
     'GET /me': [answer(200, (c) => accounts.profile(c.caller))],
     'PATCH /me': [json, answer(200, (c) => accounts.setPreferences(c.caller, c.body))],
-    'DELETE /account': [json, limits.deletion(), answer(204, (c) => purge.deleteAccount(c.caller, c.body))],
+    'DELETE /account': [
+      json,
+      answer(204, (c) => limits.accountDeletion(c.caller, () => purge.deleteAccount(c.caller, c.body))),
+    ],
 
     'GET /designs': [answer(200, (c) => designs.page(c.caller, c.query))],
     'GET /designs/:id': [answer(200, (c) => designs.get(c.caller, c.id))],
@@ -39,7 +41,7 @@ export function signedInRoutes({ accounts, purge, designs, media, billing, ai, g
     'DELETE /designs/:id': [answer(204, (c) => designs.remove(c.caller, c.id, c.query))],
     'PUT /designs/:id/thumbnail': [json, answer(204, (c) => designs.setThumbnail(c.caller, c.id, c.body))],
 
-    'POST /media': [uploadBudget(), pictureUpload, receivePicture(media)],
+    'POST /media': [receivePicture(services)],
     'GET /media/:id': [sendPicture(media)],
 
     'GET /billing': [answer(200, () => ({ testPurchases: billing.takesTestPurchases }))],

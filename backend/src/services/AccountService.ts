@@ -8,6 +8,7 @@ import { amend } from '@/db/rowWork';
 import type { GrantRow, UserRow } from '@/models/rows';
 import { publicUser } from '@/models/users';
 import type { Caller, Context } from './context';
+import type { HealthService } from './HealthService';
 import { hashPassword, passwordMatches } from './secrets';
 
 const SIGN_IN_MS = 90 * millisecondsInDay;
@@ -38,6 +39,7 @@ export class AccountService {
 
   constructor(
     private readonly context: Context,
+    private readonly health: HealthService,
     jwtSecret: string,
   ) {
     this.key = createSecretKey(jwtSecret, 'utf8');
@@ -46,6 +48,7 @@ export class AccountService {
   async register(body: unknown): Promise<SignedIn> {
     const { store, now, passwordCost } = this.context;
     const { email, password } = input(requests.registration, body);
+    await this.health.claimRoom('record', 0);
     const user: UserRow = {
       id: email,
       ownerId: randomUUID(),
@@ -83,10 +86,6 @@ export class AccountService {
       throw (await store.orphanedSignIns.get(signInId)) ? accountDeleted() : signedOut();
     }
     return { userId: user.ownerId, signInId: signIn.id, user };
-  }
-
-  async passwordStampOf(email: string): Promise<string | undefined> {
-    return (await this.context.store.users.get(email))?.passwordStamp;
   }
 
   profile(caller: Caller): User {

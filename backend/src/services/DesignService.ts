@@ -17,8 +17,10 @@ import { designOf, mediaUrlsIn, summaryOf } from '@/models/designs';
 import type { DesignRow, RecentSave } from '@/models/rows';
 import { isPro } from '@/models/users';
 import type { Caller, Context } from './context';
-import { KEEP_MS, type MediaService } from './MediaService';
+import { KEEP_MS, releaseMedia } from './mediaRows';
+import type { MediaService } from './MediaService';
 import { digestOf } from './secrets';
+import { ROW_BYTES, type StorageService } from './StorageService';
 
 const PAGE_SIZE = 100;
 /** So many of a device's own saves can be retried, and so many of the other devices'. */
@@ -51,6 +53,7 @@ export class DesignService {
   constructor(
     private readonly context: Context,
     private readonly media: MediaService,
+    private readonly storage: StorageService,
   ) {}
 
   async page(caller: Caller, query: unknown = {}): Promise<DesignPage> {
@@ -77,6 +80,7 @@ export class DesignService {
     let before = await this.rowFor(caller, id);
     const content = contentFrom(id, body);
     const json = JSON.stringify(content);
+    const bytes = Buffer.byteLength(json);
     const digest = idempotencyKey && digestOf(idempotencyKey, json);
     const version = content.version + 1;
     const usage = proUsageOf(content);
@@ -96,6 +100,7 @@ export class DesignService {
         ownerId: caller.userId,
         name: content.name,
         version,
+        bytes,
         formatVersion: content.formatVersion,
         createdAt: before?.createdAt ?? content.createdAt,
         updatedAt: content.updatedAt,
@@ -106,7 +111,9 @@ export class DesignService {
         proUsage: before ? peakProUsage(before.proUsage, usage) : usage,
         recentSaves: digest ? remember(recentSaves, { digest, signInId: caller.signInId }) : recentSaves,
       };
-      if (await swap(this.context.store.designs, before, row, json)) return designOf(content, row);
+      const addedBytes = bytes + (before ? -(before.bytes ?? Buffer.byteLength(before.body)) : ROW_BYTES);
+      const write = (): Promise<boolean> => swap(this.context.store.designs, before, row, json);
+      if (await this.storage.writeDesign(caller.userId, bytes, addedBytes, write)) return designOf(content, row);
     }
   }
 
@@ -132,7 +139,7 @@ export class DesignService {
       if (row.thumbnail && row.thumbnail.version > version) return;
       const thumbnail = { url, version: Math.min(version, row.version) };
       if (await this.context.store.designs.replace({ ...row, thumbnail }, row.revision)) {
-        return this.media.release(caller.userId, row.thumbnail ? [row.thumbnail.url] : []);
+        return releaseMedia(this.context, caller.userId, row.thumbnail ? [row.thumbnail.url] : []);
       }
     }
   }

@@ -1,23 +1,22 @@
 import type { Redesign } from '@planner/plan/api';
 import { requests } from '@planner/plan/schema';
 import { input, notFound } from '@/ApiError';
-import { allOwnedBy, amend } from '@/db/rowWork';
+import { amend } from '@/db/rowWork';
 import type { RunRow } from '@/models/rows';
 import type { Caller, Context } from './context';
 import type { DesignService } from './DesignService';
-import { KEEP_MS, type MediaService } from './MediaService';
+import { KEEP_MS, releaseMedia, runsInGallery } from './mediaRows';
 
 export class GalleryService {
   constructor(
     private readonly context: Context,
-    private readonly media: MediaService,
     private readonly designs: DesignService,
   ) {}
 
   /** Newest first. */
   async list(caller: Caller, designId: string): Promise<Redesign[]> {
     await this.designs.liveRow(caller, designId);
-    const runs = (await this.runsIn(caller.userId, designId)).sort((a, b) => b.startedAt - a.startedAt);
+    const runs = (await runsInGallery(this.context, caller.userId, designId)).sort((a, b) => b.startedAt - a.startedAt);
     return Promise.all(runs.map(({ id }) => this.get(caller, id)));
   }
 
@@ -44,10 +43,6 @@ export class GalleryService {
     const removed = { status: 'removed', designId: undefined, mediaUrls: [], dueAt: now() + 2 * KEEP_MS } as const;
     await amend<RunRow>(store.runs, id, (run) => ({ ...run, ...removed }), '');
     // The photo and mask wait their turn, as the user may be about to try again with them.
-    await this.media.release(caller.userId, resultUrl ? [resultUrl] : []);
-  }
-
-  async runsIn(ownerId: string, designId: string): Promise<RunRow[]> {
-    return (await allOwnedBy(this.context.store.runs, ownerId)).filter((run) => run.designId === designId);
+    await releaseMedia(this.context, caller.userId, resultUrl ? [resultUrl] : []);
   }
 }

@@ -6,8 +6,7 @@ import type { Table } from '@/db/store';
 import { mediaOf } from '@/models/designs';
 import { type DesignRow, type MediaRow, NOBODY, type Row, type RunRow } from '@/models/rows';
 import type { Caller, Context } from './context';
-import type { GalleryService } from './GalleryService';
-import { KEEP_MS, type MediaService, mediaUrlOf } from './MediaService';
+import { KEEP_MS, mediaIdsInUse, releaseMedia, runsInGallery } from './mediaRows';
 import type { PendingWork } from './PendingWork';
 import { passwordMatches } from './secrets';
 
@@ -21,8 +20,6 @@ export class PurgeService {
   constructor(
     private readonly context: Context,
     private readonly pending: PendingWork,
-    private readonly media: MediaService,
-    private readonly gallery: GalleryService,
   ) {}
 
   async deleteAccount({ user, userId }: Caller, body: unknown): Promise<void> {
@@ -46,7 +43,20 @@ export class PurgeService {
     }
     await this.eachDue(store.designs, (design) => this.purgeDesign(design));
     await this.eachDue(store.runs, (run) => this.purgeRun(run));
-    await this.purgeMedia();
+    await this.eachBatchDue(store.media, (batch) => this.purgeMedia(batch));
+    await store.maintain();
+  }
+
+  /** For an account at its limit: purges its deleted designs now, and the pictures that it has left unused for a day. */
+  async makeRoom(ownerId: string): Promise<void> {
+    const { store, now } = this.context;
+    for (const design of await allOwnedBy(store.designs, ownerId)) {
+      if (design.deletedAt && design.dueAt) await this.purgeDesign(design);
+    }
+    const inUse = await mediaIdsInUse(store, ownerId);
+    for (const { id, dueAt = 0 } of await allOwnedBy(store.media, ownerId)) {
+      if (!inUse.has(id) && dueAt <= now() + KEEP_MS - millisecondsInDay) await this.destroyMedia(id);
+    }
   }
 
   private async erase(userId: string): Promise<void> {
@@ -56,35 +66,36 @@ export class PurgeService {
     await Promise.all(signIns.map(({ id }) => store.orphanedSignIns.insert({ id, ...orphaned })));
     // The user goes before their data, which shuts out new requests.
     for (const { id } of await allOwnedBy(store.users, userId)) await store.users.remove(id);
-    for (const { id } of await allOwnedBy(store.media, userId)) await this.media.destroy(id);
+    for (const { id } of await allOwnedBy(store.media, userId)) await this.destroyMedia(id);
     await store.erase(userId);
   }
 
   private async purgeDesign(design: DesignRow): Promise<void> {
-    for (const run of await this.gallery.runsIn(design.ownerId, design.id)) await this.purgeRun(run);
-    await this.media.release(design.ownerId, mediaOf(design));
-    const emptied = { name: '', thumbnail: undefined, mediaUrls: [], recentSaves: [], dueAt: undefined };
+    for (const run of await runsInGallery(this.context, design.ownerId, design.id)) await this.purgeRun(run);
+    await releaseMedia(this.context, design.ownerId, mediaOf(design));
+    const emptied = { name: '', bytes: 0, thumbnail: undefined, mediaUrls: [], recentSaves: [], dueAt: undefined };
     await amend(this.context.store.designs, design.id, (row) => ({ ...row, ...emptied }), '');
   }
 
   private async purgeRun({ id, ownerId, designId, mediaUrls }: RunRow): Promise<void> {
-    if (designId) await this.media.release(ownerId, mediaUrls);
+    if (designId) await releaseMedia(this.context, ownerId, mediaUrls);
     await this.context.store.runs.remove(id);
   }
 
-  private async purgeMedia(): Promise<void> {
+  private async purgeMedia(batch: readonly MediaRow[]): Promise<void> {
     const { store, now } = this.context;
-    await this.eachBatchDue(store.media, async (batch) => {
-      for (const ownerId of new Set(batch.map((picture) => picture.ownerId))) {
-        const designs = await allOwnedBy(store.designs, ownerId);
-        const runs = await allOwnedBy(store.runs, ownerId);
-        const inUse = new Set([...designs.flatMap(mediaOf), ...runs.flatMap((run) => run.mediaUrls)]);
-        const lookAgainLater = (row: MediaRow): MediaRow => ({ ...row, dueAt: now() + KEEP_MS });
-        for (const { id } of batch.filter((picture) => picture.ownerId === ownerId)) {
-          await (inUse.has(mediaUrlOf(id)) ? amend(store.media, id, lookAgainLater) : this.media.destroy(id));
-        }
+    const lookAgainLater = (row: MediaRow): MediaRow => ({ ...row, dueAt: now() + KEEP_MS });
+    for (const ownerId of new Set(batch.map((picture) => picture.ownerId))) {
+      const inUse = await mediaIdsInUse(store, ownerId);
+      for (const { id } of batch.filter((picture) => picture.ownerId === ownerId)) {
+        await (inUse.has(id) ? amend(store.media, id, lookAgainLater) : this.destroyMedia(id));
       }
-    });
+    }
+  }
+
+  private async destroyMedia(id: string): Promise<void> {
+    await this.context.store.removeFile(id);
+    await this.context.store.media.remove(id);
   }
 
   private eachDue<T extends Row>(table: Table<T>, settle: (row: T) => Promise<void>): Promise<void> {

@@ -8,7 +8,7 @@ import { mediaUrlsIn } from '@/models/designs';
 import type { RunRow } from '@/models/rows';
 import { isPro } from '@/models/users';
 import type { Caller, Context } from './context';
-import { KEEP_MS } from './MediaService';
+import { KEEP_MS } from './mediaRows';
 import type { PendingWork } from './PendingWork';
 import { QuotaService } from './QuotaService';
 import { digestOf } from './secrets';

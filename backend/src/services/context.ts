@@ -17,6 +17,8 @@ export interface Context {
   /** scrypt's N for new hashes. */
   readonly passwordCost: number;
   readonly aiTimeLimitMs: number;
+  readonly uploadStallLimitMs: number;
+  readonly accountLimitBytes: number;
 }
 
 export interface Caller {

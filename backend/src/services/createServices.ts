@@ -4,14 +4,21 @@ import { BillingService } from './BillingService';
 import type { Context } from './context';
 import { DesignService } from './DesignService';
 import { GalleryService } from './GalleryService';
+import { HealthService } from './HealthService';
 import { MediaService } from './MediaService';
 import { PendingWork } from './PendingWork';
 import { PurgeService } from './PurgeService';
+import { RateLimits } from './RateLimits';
 import { ResetService } from './ResetService';
 import { RunService } from './RunService';
+import { StorageService } from './StorageService';
+import { UploadSlots } from './UploadSlots';
 
 /** The server's rules, with no HTTP in them. They take unchecked bodies, and throw an ApiError to refuse. */
 export interface Services {
+  readonly health: HealthService;
+  readonly limits: RateLimits;
+  readonly uploadSlots: UploadSlots;
   readonly accounts: AccountService;
   readonly resets: ResetService;
   readonly designs: DesignService;
@@ -25,18 +32,24 @@ export interface Services {
 
 export function createServices(context: Context, jwtSecret: string): Services {
   const pending = new PendingWork();
-  const media = new MediaService(context);
-  const designs = new DesignService(context, media);
-  const gallery = new GalleryService(context, media, designs);
+  const health = new HealthService(context);
+  const purge = new PurgeService(context, pending);
+  const storage = new StorageService(context, health, purge);
+  const media = new MediaService(context, storage);
+  const designs = new DesignService(context, media, storage);
+  const gallery = new GalleryService(context, designs);
   return {
-    accounts: new AccountService(context, jwtSecret),
+    health,
+    limits: new RateLimits(context),
+    uploadSlots: new UploadSlots(context),
+    accounts: new AccountService(context, health, jwtSecret),
     resets: new ResetService(context, pending),
     designs,
     media,
     billing: new BillingService(context),
     ai: new AiService(context, new RunService(context, pending), media, designs),
     gallery,
-    purge: new PurgeService(context, pending, media, gallery),
+    purge,
     pending,
   };
 }

@@ -18,6 +18,7 @@ export interface Mailer {
 }
 
 const SMTP_LIMIT_MS = 20_000;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 /** Keeps the latest mail to each address, as plain text so that its link can be copied. */
 function fileMailer(folder: string, log: Log): Mailer {
@@ -35,7 +36,14 @@ function fileMailer(folder: string, log: Log): Mailer {
 }
 
 function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({ url, connectionTimeout: SMTP_LIMIT_MS, socketTimeout: SMTP_LIMIT_MS });
+  // The password and the reset link are secrets. Without this, whoever strips STARTTLS on the way can read both.
+  const requireTLS = !LOOPBACK.test(new URL(url).hostname);
+  const transport = createTransport({
+    url,
+    requireTLS,
+    connectionTimeout: SMTP_LIMIT_MS,
+    socketTimeout: SMTP_LIMIT_MS,
+  });
   // As an object, the address is never read as a list or a display name.
   return {
     send: async (mail) => void (await transport.sendMail({ ...mail, from, to: { name: '', address: mail.to } })),

@@ -42,6 +42,11 @@ export class Client {
     return this.signedIn((await this.call('POST /auth/login', { email: this.email, password }).expect(200)).body);
   }
 
+  /** The same sign-in, at another server. */
+  at(url: string) {
+    return new Client(url, this.token, this.email, this.id);
+  }
+
   put(design: Design, key?: string) {
     return this.call(`PUT /designs/${design.id}`, design).set(key ? { 'Idempotency-Key': key } : {});
   }

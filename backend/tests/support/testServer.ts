@@ -27,7 +27,8 @@ function testParts(store = openSqlite(':memory:')) {
 /** The real rules on a real store, without HTTP. A refusal is thrown as an ApiError, with `status` and `body`. */
 export function testServices() {
   const { parts, clock } = testParts();
-  const services = createServices({ ...parts, verifiers: [], aiTimeLimitMs: 1000 }, 'secret');
+  const limits = { aiTimeLimitMs: 1000, uploadStallLimitMs: 1000, accountLimitBytes: 1e9 };
+  const services = createServices({ ...parts, ...limits, verifiers: [] }, 'secret');
   return { ...services, store: parts.store, clock };
 }
 
