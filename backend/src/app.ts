@@ -6,7 +6,7 @@ import type { Log } from './log';
 import { answerErrors } from './middleware/answerErrors';
 import { localOnly } from './middleware/localOnly';
 import { logRequests } from './middleware/logRequests';
-import { safetyHeaders } from './middleware/safetyHeaders';
+import { keepLinksUnindexed, safetyHeaders } from './middleware/safetyHeaders';
 import { apiRouter } from './routes/apiRoutes';
 import type { Services } from './services/createServices';
 import type { Settings } from './settings';
@@ -22,6 +22,7 @@ export function createApp(services: Services, settings: Settings, log: Log, webD
   app.set('trust proxy', settings.trustedProxies);
   app.use(logRequests(log));
   app.use(safetyHeaders(publicUrl !== undefined && new URL(publicUrl).protocol === 'https:'));
+  app.use(keepLinksUnindexed);
   if (!publicUrl) app.use(localOnly);
   app.use(cors({ origin: [...settings.allowedOrigins], maxAge: 7_200 }));
   app.use(compression({ threshold: COMPRESS_FROM_BYTES }));

@@ -4,6 +4,7 @@ import { testServices } from './support/testServer';
 
 async function belongingsOf(user: Client) {
   const [design, imageUrl] = [await user.save(), await user.upload()];
+  await user.call(`PUT /designs/${design.id}/link`).expect(200);
   const { body } = await user.call('POST /ai/redesign', { imageUrl, prompt: 'blue', designId: design.id }).expect(200);
   return { design, imageUrl, redesignId: body.id as string };
 }
@@ -29,6 +30,9 @@ const ATTEMPTS: Record<string, (theirs: Belongings, own: Belongings) => Attempt[
     [theirs.design.id, { url: own.imageUrl, version: 1 }],
     [own.design.id, { url: theirs.imageUrl, version: 1 }],
   ],
+  'GET /designs/:id/link': ({ design }) => [[design.id]],
+  'PUT /designs/:id/link': ({ design }) => [[design.id]],
+  'DELETE /designs/:id/link': ({ design }) => [[design.id]],
   'POST /media': () => [],
   'GET /media/:id': ({ imageUrl }) => [[imageUrl.slice('/media/'.length)]],
   'GET /billing': () => [],
@@ -51,7 +55,7 @@ const ATTEMPTS: Record<string, (theirs: Belongings, own: Belongings) => Attempt[
   'DELETE /redesigns/:id': ({ redesignId }) => [[redesignId]],
 };
 
-test('the table covers every route but those for getting in', () => {
+test('the table covers every route but the open ones', () => {
   expect(Object.keys(ATTEMPTS)).toEqual(Object.keys(signedInRoutes(testServices())));
   expect(Object.keys(openRoutes(testServices()))).toEqual([
     'GET /health',
@@ -60,6 +64,7 @@ test('the table covers every route but those for getting in', () => {
     'POST /auth/reset',
     'POST /auth/reset/check',
     'POST /auth/reset/confirm',
+    'GET /shared/:id',
   ]);
 });
 

@@ -3,6 +3,7 @@ import { ApiError, diskFull, TooManyRequests } from '@/ApiError';
 import { isDiskFull } from '@/db/store';
 import { ImagingError } from '@/imaging/types';
 import type { Log } from '@/log';
+import { loggedPath } from './logRequests';
 
 function refusalOf(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
@@ -18,7 +19,7 @@ export const answerErrors =
   (error, request, response, next) => {
     if (response.headersSent) return next(error);
     const refusal = refusalOf(error);
-    if (!refusal) log.failure(`${request.method} ${request.path}`, error);
+    if (!refusal) log.failure(`${request.method} ${loggedPath(request)}`, error);
     const { status, body } = refusal ?? new ApiError('internal', 'Something went wrong on the server. Try again.');
     if (error instanceof TooManyRequests) response.set('Retry-After', String(error.retryAfterS));
     response.status(status).type('json').json(body);

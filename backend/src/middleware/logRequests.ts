@@ -2,8 +2,11 @@ import type { Request, RequestHandler } from 'express';
 import morgan from 'morgan';
 import type { Log } from '@/log';
 
-// The query is left out, since a reset link carries its secret there.
-morgan.token<Request>('path', ({ originalUrl }) => originalUrl.split('?')[0]);
+/** The address without its secrets: a page's link has one in the query, and a shared design's in the path. */
+export const loggedPath = ({ originalUrl }: Request): string =>
+  originalUrl.split('?')[0].replace(/\/shared\/.*/i, '/shared/***');
+
+morgan.token<Request>('path', loggedPath);
 
 export const logRequests = (log: Log): RequestHandler =>
   morgan(':date[iso] :method :path :status :response-time[0] ms', {

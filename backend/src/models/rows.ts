@@ -58,6 +58,8 @@ export interface DesignRow extends SizedRow {
   readonly deletedAt?: string;
   readonly conflictOf?: string;
   readonly variantOf?: string;
+  /** Kept as it is, since the owner may ask for their link again. */
+  readonly linkSecret?: string;
   readonly thumbnail?: { readonly url: string; readonly version: number };
   readonly mediaUrls: readonly string[];
   /** The most that it has ever held. */
@@ -85,6 +87,8 @@ export interface Rows {
   readonly orphanedSignIns: Row;
   readonly resets: GrantRow;
   readonly designs: DesignRow;
+  /** By their secret. */
+  readonly links: Row & { readonly designId: string };
   readonly media: MediaRow;
   readonly runs: RunRow;
   /** Ties a purchase, by its id, to one account. */
@@ -100,6 +104,7 @@ export const TABLE_NAMES = [
   'orphanedSignIns',
   'resets',
   'designs',
+  'links',
   'media',
   'runs',
   'purchases',

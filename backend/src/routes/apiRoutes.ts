@@ -7,9 +7,14 @@ import type { Services } from '@/services/createServices';
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export type Routes = Record<`${Method} /${string}`, (RequestHandler | RequestHandler[])[]>;
 
-export function openRoutes({ health, limits, accounts, resets }: Services, publicUrl?: string): Routes {
-  // Never from the Host header, which would let a stranger choose where a reset link leads.
-  const appUrl = ({ socket }: Request): string => publicUrl ?? `http://localhost:${socket.localPort}`;
+/** Never from the Host header, which would let a stranger choose where a link leads. */
+const appUrlFrom =
+  (publicUrl?: string) =>
+  ({ socket }: Request): string =>
+    publicUrl ?? `http://localhost:${socket.localPort}`;
+
+export function openRoutes({ health, limits, accounts, resets, links }: Services, publicUrl?: string): Routes {
+  const appUrl = appUrlFrom(publicUrl);
   return {
     'GET /health': [answer(200, () => health.check())],
     'POST /auth/register': [json, answer(201, (c) => limits.registration(c.request, () => accounts.register(c.body)))],
@@ -20,11 +25,13 @@ export function openRoutes({ health, limits, accounts, resets }: Services, publi
     ],
     'POST /auth/reset/check': [json, answer(200, (c) => limits.resetLink(c.request, () => resets.check(c.body)))],
     'POST /auth/reset/confirm': [json, answer(204, (c) => limits.resetLink(c.request, () => resets.confirm(c.body)))],
+    'GET /shared/:id': [answer(200, (c) => links.open(c.id))],
   };
 }
 
-export function signedInRoutes(services: Services): Routes {
-  const { limits, accounts, purge, designs, media, billing, ai, gallery } = services;
+export function signedInRoutes(services: Services, publicUrl?: string): Routes {
+  const { limits, accounts, purge, designs, links, media, billing, ai, gallery } = services;
+  const appUrl = appUrlFrom(publicUrl);
   return {
     'POST /auth/logout': [answer(204, (c) => accounts.signOut(c.caller))],
     'GET /me': [answer(200, (c) => accounts.profile(c.caller))],
@@ -40,6 +47,9 @@ export function signedInRoutes(services: Services): Routes {
     'PUT /designs/:id': [designJson, answer(200, (c) => designs.save(c.caller, c.id, c.body, c.idempotencyKey))],
     'DELETE /designs/:id': [answer(204, (c) => designs.remove(c.caller, c.id, c.query))],
     'PUT /designs/:id/thumbnail': [json, answer(204, (c) => designs.setThumbnail(c.caller, c.id, c.body))],
+    'GET /designs/:id/link': [answer(200, (c) => links.state(c.caller, c.id, appUrl(c.request)))],
+    'PUT /designs/:id/link': [answer(200, (c) => links.switchOn(c.caller, c.id, appUrl(c.request)))],
+    'DELETE /designs/:id/link': [answer(204, (c) => links.switchOff(c.caller, c.id))],
 
     'POST /media': [receivePicture(services)],
     'GET /media/:id': [sendPicture(media)],
@@ -75,6 +85,6 @@ export function apiRouter(services: Services, publicUrl?: string): Router {
   };
   mount(openRoutes(services, publicUrl), uncached);
   // Before any parser, so that no stranger's large body is read.
-  mount(signedInRoutes(services), uncached, requireSignIn(services.accounts));
+  mount(signedInRoutes(services, publicUrl), uncached, requireSignIn(services.accounts));
   return router;
 }

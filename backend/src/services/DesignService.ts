@@ -106,6 +106,7 @@ export class DesignService {
         updatedAt: content.updatedAt,
         conflictOf: content.conflictOf,
         variantOf: content.variantOf,
+        linkSecret: before?.linkSecret,
         thumbnail: before?.thumbnail,
         mediaUrls: mediaUrlsIn(json),
         proUsage: before ? peakProUsage(before.proUsage, usage) : usage,

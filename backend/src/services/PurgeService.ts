@@ -73,7 +73,16 @@ export class PurgeService {
   private async purgeDesign(design: DesignRow): Promise<void> {
     for (const run of await runsInGallery(this.context, design.ownerId, design.id)) await this.purgeRun(run);
     await releaseMedia(this.context, design.ownerId, mediaOf(design));
-    const emptied = { name: '', bytes: 0, thumbnail: undefined, mediaUrls: [], recentSaves: [], dueAt: undefined };
+    if (design.linkSecret) await this.context.store.links.remove(design.linkSecret);
+    const emptied = {
+      name: '',
+      bytes: 0,
+      linkSecret: undefined,
+      thumbnail: undefined,
+      mediaUrls: [],
+      recentSaves: [],
+      dueAt: undefined,
+    };
     await amend(this.context.store.designs, design.id, (row) => ({ ...row, ...emptied }), '');
   }
 

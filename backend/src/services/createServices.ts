@@ -5,6 +5,7 @@ import type { Context } from './context';
 import { DesignService } from './DesignService';
 import { GalleryService } from './GalleryService';
 import { HealthService } from './HealthService';
+import { LinkService } from './LinkService';
 import { MediaService } from './MediaService';
 import { PendingWork } from './PendingWork';
 import { PurgeService } from './PurgeService';
@@ -22,6 +23,7 @@ export interface Services {
   readonly accounts: AccountService;
   readonly resets: ResetService;
   readonly designs: DesignService;
+  readonly links: LinkService;
   readonly media: MediaService;
   readonly billing: BillingService;
   readonly ai: AiService;
@@ -45,6 +47,7 @@ export function createServices(context: Context, jwtSecret: string): Services {
     accounts: new AccountService(context, health, jwtSecret),
     resets: new ResetService(context, pending),
     designs,
+    links: new LinkService(context, designs),
     media,
     billing: new BillingService(context),
     ai: new AiService(context, new RunService(context, pending), media, designs),
