@@ -114,6 +114,7 @@ test('floors are added, renamed, switched and deleted, and 3D shows the chosen o
   await drafter.press('Add a floor');
   await buyMonthly(page);
   await drafter.press('Add a floor');
+  await drafter.press('Start empty');
   await expect(page.getByTestId('floor-below')).toBeVisible();
   await expect(drafter.label('12.0 m²')).toHaveCount(0);
   await drafter.press('Type lengths');
@@ -127,12 +128,12 @@ test('floors are added, renamed, switched and deleted, and 3D shows the chosen o
   }
 
   await drafter.press('Floors');
-  await drafter.press('Rename Floor 2');
+  await drafter.press('Edit Floor 2');
   await page.getByLabel('Name', { exact: true }).fill(' ');
-  await drafter.press('Save name');
+  await drafter.press('Save');
   await expect(page.getByRole('alert')).toHaveText('Enter a name.');
   await page.getByLabel('Name', { exact: true }).fill(' Attic ');
-  await drafter.press('Save name');
+  await drafter.press('Save');
   await page.getByRole('radio', { name: 'Attic' }).tap();
   await enterWalk(page);
   await expect(page.getByText(/· 6\.0 m²$|^6\.0 m²$/).filter({ visible: true })).toBeVisible();
@@ -196,6 +197,7 @@ test('a save that the server refuses for want of Pro opens the Paywall, and goes
   await expect(button(page, 'Add a floor')).not.toContainText('Pro');
   await subscribe(account, new Date(Date.now() - 1000));
   await button(page, 'Add a floor').tap();
+  await button(page, 'Start empty').tap();
   await expect(paywall(page)).toBeVisible();
   expect((await account.design(id)).floors).toHaveLength(1);
 

@@ -14,6 +14,7 @@ import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
 import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
 import { EditorContext, useEditor, useEditorState } from '@/components/editor/useEditor';
 import { ExportSheet } from '@/components/export/ExportSheet';
+import { FinishesSheet } from '@/components/floors/FinishesSheet';
 import { FloorBelow } from '@/components/floors/FloorBelow';
 import { FloorName } from '@/components/floors/FloorName';
 import { FloorsSheet } from '@/components/floors/FloorsSheet';
@@ -122,6 +123,8 @@ function OpenSheet(): ReactElement | null {
       return <ContentsSheet onClose={close} />;
     case 'roomName':
       return <RoomNameSheet point={sheet.point} onClose={close} />;
+    case 'finishes':
+      return <FinishesSheet point={sheet.point} onClose={close} />;
     case 'settings':
       return <PlanSettingsSheet onClose={close} />;
     case 'floors':

@@ -1,11 +1,11 @@
 import type { CatalogItem } from '@planner/plan/catalogue';
-import { newItem, putItem, turnedTo } from '@planner/plan/edits';
-import { clashOf } from '@planner/plan/fit';
+import { newItem, putItem, putStair, type StairShape, turnedTo } from '@planner/plan/edits';
+import { clashOf, stairInFreeSpot } from '@planner/plan/fit';
 import { distance, distanceToRing } from '@planner/plan/geometry';
 import { labelPoint, type Layout, layoutOf, type Space, spaceAt } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import { leaveField } from './entry';
-import { floorIn, NO_ENTRY, type ToolName } from './state';
+import { floorIn, NO_ENTRY, storeyIn, type ToolName } from './state';
 import type { Editor } from './store';
 import { middleOfView } from './viewport';
 
@@ -56,4 +56,13 @@ export function placeItem(editor: Editor, entry: CatalogItem): void {
   editor.showRefusal(
     editor.editFloor(putItem(floor, item, state.units), { tool: 'select', selection, entry: NO_ENTRY }),
   );
+}
+
+export function placeStair(editor: Editor, shape: StairShape): void {
+  editor.closeSheet();
+  const state = editor.getState();
+  const storey = storeyIn(state);
+  const stair = stairInFreeSpot(storey, shape, middleOfView(editor.viewport.getState()));
+  const after = { tool: 'select', selection: { kind: 'stair', id: stair.id }, entry: NO_ENTRY } as const;
+  editor.showRefusal(editor.editFloor(putStair(storey, stair, state.units), after));
 }

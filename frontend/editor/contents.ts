@@ -53,12 +53,19 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
       label: catalogItem(catalogId)?.name ?? 'Item',
       select: () => editor.select({ kind: 'item', id }),
     }));
+  const stairs = (floor.stairs ?? [])
+    .filter((stair) => (spaceAt(layout, stair) ?? null) === space)
+    .map(({ id }): ContentsRow => ({
+      kind: 'item',
+      label: 'Stairs',
+      select: () => editor.select({ kind: 'stair', id }),
+    }));
   const naming = (room: Space): ContentsRow => ({
     kind: 'name',
     label: 'Name this room',
     select: () => editor.openSheet({ kind: 'roomName', point: labelPoint(room) }),
   });
-  return [...(space ? [naming(space)] : []), ...walls, ...openings, ...items];
+  return [...(space ? [naming(space)] : []), ...walls, ...openings, ...stairs, ...items];
 }
 
 /** The rooms, and then the outdoors if anything is there. */

@@ -1,4 +1,4 @@
-import { floorBelow, nextFloor, removeFloor } from '@planner/plan/edits';
+import { floorBelow, type FloorPlace, nextFloor, removeFloor, type WallsToCopy } from '@planner/plan/edits';
 import { isRefusal, type Refusal } from '@planner/plan/model';
 import type { Editor } from './store';
 
@@ -7,10 +7,10 @@ export function switchFloor(editor: Editor, floorId: string): void {
   editor.zoomToFit();
 }
 
-/** Adds an empty floor on top and shows it, ready to draw on. */
-export function addFloor(editor: Editor): Refusal | undefined {
+/** Adds a floor and shows it, ready to draw on. */
+export function addFloor(editor: Editor, place: FloorPlace, copied: WallsToCopy): Refusal | undefined {
   const { design } = editor.getState();
-  const floor = nextFloor(design, 'top', 'none');
+  const floor = nextFloor(design, place, copied);
   const refusal = editor.editDesign({ ...design, floors: [...design.floors, floor] }, { tool: 'wall' });
   if (!refusal) switchFloor(editor, floor.id);
   return refusal;

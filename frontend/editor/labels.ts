@@ -11,7 +11,7 @@ import { distanceToRing, nearest } from '@planner/plan/geometry';
 import type { Face } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import type { Form } from './forms/form';
-import { floorIn } from './state';
+import { floorIn, storeyIn } from './state';
 import type { Editor } from './store';
 import { OVERSCAN_PX } from './viewport';
 
@@ -25,9 +25,10 @@ export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
   const state = editor.getState();
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
   for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
-  const hidesPlain = state.selection?.kind === 'item' || state.selection?.kind === 'opening';
+  const hidesPlain = ['item', 'stair', 'opening'].includes(state.selection?.kind ?? '');
   const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,
+    storey: storeyIn(state),
     measures: form?.overlay.measures,
     hidesPlain: form && hidesPlain,
     showsOverall: state.design.draft?.scaleSet !== false,

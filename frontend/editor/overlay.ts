@@ -1,5 +1,5 @@
 import { circlesPath, linesPath, ringsPath, type Shape } from '@planner/plan/drawing';
-import { clashingItems } from '@planner/plan/fit';
+import { clashingItems, stairFaultsOf } from '@planner/plan/fit';
 import {
   advance,
   bodyOutline,
@@ -12,6 +12,7 @@ import {
 } from '@planner/plan/geometry';
 import { layoutOf, looseEnds } from '@planner/plan/layout';
 import type { Floor, Point } from '@planner/plan/model';
+import { type Building, footprintOf } from '@planner/plan/storeys';
 
 /** What is drawn over the plan: a selection, or what a drag or a typed value would do. */
 export interface Overlay {
@@ -51,11 +52,13 @@ export const highlightShape = (rings: readonly Ring[], ink: 'blue' | 'caution' =
   strokePx: 2,
 });
 
-/** Items that do not fit, and on request the ends that keep an outline from closing. */
-export function warningsOf(floor: Floor, showsLooseEnds: boolean): Overlay {
+/** Items that do not fit, stairs with a fault, and on request the ends that keep an outline from closing. */
+export function warningsOf(building: Building, floor: Floor, showsLooseEnds: boolean): Overlay {
   const layout = layoutOf(floor);
+  const faults = stairFaultsOf(building, floor);
+  const stairs = (floor.stairs ?? []).filter(({ id }) => faults.has(id)).flatMap(footprintOf);
   return {
-    shapes: [highlightShape(clashingItems(layout).map(itemOutline), 'caution')],
+    shapes: [highlightShape([...clashingItems(layout).map(itemOutline), ...stairs], 'caution')],
     cautions: showsLooseEnds ? looseEnds(layout) : [],
   };
 }

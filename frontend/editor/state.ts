@@ -3,6 +3,7 @@ import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey, Space } from '@planner/plan/layout';
 import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
 import { isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
+import { type Storey, storeyOf } from '@planner/plan/storeys';
 import type { Overlay } from './overlay';
 
 export type ToolName = 'wall' | 'room' | 'door' | 'window' | 'select';
@@ -65,6 +66,12 @@ export interface RoomSelection {
   readonly point: Point;
 }
 
+export interface SlopeSelection {
+  readonly kind: 'slope';
+  readonly wallId: string;
+  readonly side: Side;
+}
+
 /** What the panel under the plan is about. Each kind has a panel in `forms/index.ts`. */
 export type Selection =
   | WallSelection
@@ -72,7 +79,9 @@ export type Selection =
   | NewRoomSelection
   | ScaleSelection
   | RoomSelection
+  | SlopeSelection
   | { readonly kind: 'item'; readonly id: string }
+  | { readonly kind: 'stair'; readonly id: string }
   | { readonly kind: 'pen'; readonly mode: PenMode };
 
 /** What has been typed into the panel and not yet used. The keypad is up while there is a `fieldKey`. */
@@ -83,7 +92,9 @@ export interface KeypadEntry {
 }
 
 export type OpenSheet =
-  { kind: 'catalogue' } | { kind: 'contents' | 'settings' | 'floors' | 'export' } | { kind: 'roomName'; point: Point };
+  | { kind: 'catalogue' }
+  | { kind: 'contents' | 'settings' | 'floors' | 'export' }
+  | { kind: 'roomName' | 'finishes'; point: Point };
 
 export interface UndoStep {
   readonly design: Design;
@@ -123,6 +134,8 @@ export const NO_PANEL = { selection: null, entry: NO_ENTRY } as const;
 
 export const floorIn = ({ design, floorId }: Pick<UndoStep, 'design' | 'floorId'>): Floor =>
   design.floors.find(({ id }) => id === floorId) ?? design.floors[0];
+
+export const storeyIn = (state: Pick<UndoStep, 'design' | 'floorId'>): Storey => storeyOf(state.design, floorIn(state));
 
 const EXTRA_FLOOR = 'Editing more than one floor needs Pro. You can still view this floor and walk through it.';
 

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { floorBelow } from '@planner/plan/edits';
+import { floorBelow, withSlopesCarried } from '@planner/plan/edits';
 import { boundsOf, changedFaces, layoutOf, settled } from '@planner/plan/layout';
 import {
   type Design,
@@ -164,7 +164,9 @@ export class Editor {
     if (isRefusal(next)) return next;
     const before = floorIn(state);
     if (next === before) return undefined;
-    const floors = state.design.floors.map((floor) => (floor === before ? settled(next, before) : floor));
+    const floors = state.design.floors.map((floor) =>
+      floor === before ? settled(withSlopesCarried(before, next), before) : floor,
+    );
     return this.editDesign({ ...state.design, floors }, after);
   }
 

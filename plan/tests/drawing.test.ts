@@ -7,12 +7,13 @@ import {
   outlineOfLabel,
   toPixels,
   pictureOf,
-  swingPath,
+  doorPath,
 } from '../src/drawing';
 import { advance, doorLeaves, frameOf } from '../src/geometry';
 import { boundsOf, cutsOf, intersect, layoutOf, nameRoom } from '../src/layout';
 import type { Floor } from '../src/model';
 import { sampleFloor } from '../src/sample';
+import { storeyAlone } from '../src/storeys';
 import { chain, floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
 
 const PHONE = frameOfSize(390, 780);
@@ -74,25 +75,27 @@ test("a room's label steps out of a door's swing", () => {
 
 test('a thousand walls are a handful of paths, made once', () => {
   const floor = gridOfRooms(22, 22);
-  expect(pictureOf(floor).length).toBeLessThanOrEqual(10);
-  expect(pictureOf(floor)).toBe(pictureOf(floor));
+  expect(pictureOf(storeyAlone(floor)).length).toBeLessThanOrEqual(10);
+  expect(pictureOf(storeyAlone(floor))).toBe(pictureOf(storeyAlone(floor)));
 });
 
 test.each([
-  ['start', 'right', 'M1000 50L1000 850A800 800 0 0 0 1800 50'],
-  ['end', 'right', 'M1800 50L1800 850A800 800 0 0 1 1000 50'],
-  ['start', 'left', 'M1000 -50L1000 -850A800 800 0 0 1 1800 -50'],
-  ['end', 'left', 'M1800 -50L1800 -850A800 800 0 0 0 1000 -50'],
+  ['start', 'right', 'M1000 50L1000 850M1000 850A800 800 0 0 0 1800 50'],
+  ['end', 'right', 'M1800 50L1800 850M1800 850A800 800 0 0 1 1000 50'],
+  ['start', 'left', 'M1000 -50L1000 -850M1000 -850A800 800 0 0 1 1800 -50'],
+  ['end', 'left', 'M1800 -50L1800 -850M1800 -850A800 800 0 0 0 1000 -50'],
 ] as const)('a door hung at its %s that swings %s has its arc about the hinge', (hinge, swing, path) => {
   const wall = wallBetween([0, 0], [4000, 0]);
-  expect(swingPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { hinge, swing }) })).toBe(path);
+  expect(doorPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { hinge, swing }) })).toBe(path);
 });
 
 test('a door of 1,200 mm or more has a leaf on each jamb', () => {
   const wall = wallBetween([0, 0], [4000, 0]);
-  const pathAt = (widthMm: number) => swingPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { widthMm }) });
-  expect(pathAt(1199)).toBe('M1000 50L1000 1249A1199 1199 0 0 0 2199 50');
-  expect(pathAt(1200)).toBe('M1000 50L1000 650A600 600 0 0 0 1600 50M2200 50L2200 650A600 600 0 0 1 1600 50');
+  const pathAt = (widthMm: number) => doorPath({ frame: frameOf(wall), opening: openingIn(wall, 1000, { widthMm }) });
+  expect(pathAt(1199)).toBe('M1000 50L1000 1249M1000 1249A1199 1199 0 0 0 2199 50');
+  expect(pathAt(1200)).toBe(
+    'M1000 50L1000 650M2200 50L2200 650M1000 650A600 600 0 0 0 1600 50M2200 650A600 600 0 0 1 1600 50',
+  );
 });
 
 test.each([0.04, 0.06, 0.1, 0.2])('at %f px to a millimetre, no length lies on a door', (pxPerMm) => {

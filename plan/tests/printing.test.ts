@@ -15,8 +15,9 @@ function sure<T>(outcome: Outcome<T>): T {
   return outcome;
 }
 
-const printed = (floors: Floor[], units: Units = 'metric') => sure(documentOf({ name: 'Flat', units, floors }));
-const pictured = (floor: Floor) => sure(imageOf({ name: 'Flat', units: 'metric' }, floor));
+const FLAT = { name: 'Flat', units: 'metric', ceilingHeightMm: 2500, floors: [] } as const;
+const printed = (floors: Floor[], units: Units = 'metric') => sure(documentOf({ ...FLAT, units, floors }));
+const pictured = (floor: Floor) => sure(imageOf(FLAT, floor));
 const room = (widthMm: number, depthMm: number, name = 'Kitchen') =>
   sure(nameRoom(floorOf(rectangle(widthMm, depthMm)), { x: widthMm / 2, y: depthMm / 2 }, name));
 const textsOf = ({ words }: Printout) => words.map(({ text }) => text);
@@ -87,8 +88,8 @@ test('each floor with something on it has a page, all at the scale that the larg
 });
 
 test('an empty plan has nothing to export', () => {
-  expect(documentOf({ name: 'Flat', units: 'metric', floors: [emptyFloor()] })).toEqual({ refused: NOTHING_TO_EXPORT });
-  expect(imageOf({ name: 'Flat', units: 'metric' }, emptyFloor())).toEqual({
+  expect(documentOf({ ...FLAT, floors: [emptyFloor()] })).toEqual({ refused: NOTHING_TO_EXPORT });
+  expect(imageOf(FLAT, emptyFloor())).toEqual({
     refused: expect.stringContaining('nothing to export'),
   });
 });

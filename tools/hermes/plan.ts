@@ -1,4 +1,5 @@
 import { cameraFitting, frameOfSize, labelsOf, letteringOf, pictureOf } from '@planner/plan/drawing';
+import { storeyAlone } from '@planner/plan/storeys';
 import { facesOf, layoutOf, settled } from '@planner/plan/layout';
 import { type Floor, isRefusal, newDesign, type Outcome } from '@planner/plan/model';
 import { moveWall, resizeWall, setThickness } from '@planner/plan/reshape';
@@ -48,7 +49,7 @@ for (const [name, drawn] of Object.entries(FLOORS)) {
   const { words } = letteringOf(
     labelsOf(floor, { camera: cameraFitting(extentOf(layout), frame), frame, units: 'imperial' }),
   );
-  say(`${name} drawing`, [pictureOf(floor).length, words]);
+  say(`${name} drawing`, [pictureOf(storeyAlone(floor)).length, words]);
 
   const home = homeOf(floor);
   let at: Position = startPose(lowestFloorOf(home));

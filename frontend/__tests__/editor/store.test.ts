@@ -4,6 +4,7 @@ import { emptyFloor, FORMAT_VERSION, isRefusal, MAX_PARTS_PER_FLOOR } from '@pla
 import { openingRefusal } from '@planner/plan/reshape';
 import { parseDesign } from '@planner/plan/schema';
 import { pictureOf } from '@planner/plan/drawing';
+import { storeyAlone } from '@planner/plan/storeys';
 import { pointOnWall } from '@planner/plan/geometry';
 import fc from 'fast-check';
 import { placeItem } from '@/editor/commands';
@@ -187,7 +188,7 @@ describe('random edits', () => {
             step(driver);
             // Drawing it must not throw either.
             visibleLabels(driver.editor, driver.form);
-            expect(pictureOf(driver.floor).some(({ path }) => path.includes('NaN'))).toBe(false);
+            expect(pictureOf(storeyAlone(driver.floor)).some(({ path }) => path.includes('NaN'))).toBe(false);
             driver.editor.closeSheet();
             driver.press('Escape').press('Escape');
 

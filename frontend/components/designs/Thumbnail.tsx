@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { storeyOf } from '@planner/plan/storeys';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanPicture } from '@/components/plan/PlanPicture';
 import { Icon, PrivateImage } from '@/components/ui';
@@ -15,10 +16,12 @@ interface Props {
 
 /** Drawn from the plan when that is on the device, and otherwise the picture that another device uploaded. */
 export function Thumbnail({ id, url, widthPt, heightPt }: Props): ReactElement {
-  const floor = useFromLibrary((library) => library.design(id)?.floors[0]);
+  const design = useFromLibrary((library) => library.design(id));
+  const storey = useMemo(() => design && storeyOf(design, design.floors[0]), [design]);
   function picture(): ReactElement {
-    if (floor?.walls.length) return <PlanPicture floor={floor} widthPx={widthPt - GAP.l} heightPx={heightPt - GAP.l} />;
-    if (!floor && url) return <PrivateImage url={url} recyclingKey={id} alt="" style={styles.uploaded} />;
+    if (storey?.floor.walls.length)
+      return <PlanPicture storey={storey} widthPx={widthPt - GAP.l} heightPx={heightPt - GAP.l} />;
+    if (!storey && url) return <PrivateImage url={url} recyclingKey={id} alt="" style={styles.uploaded} />;
     return <Icon name="grid-outline" color="strongLine" sizePt={36} />;
   }
   return (

@@ -1,4 +1,5 @@
 import type { Design } from '@planner/plan/model';
+import { storeyOf } from '@planner/plan/storeys';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
@@ -39,7 +40,7 @@ function ThumbnailCapture({ design }: { design: Design }): ReactElement {
     <View aria-hidden style={styles.beneath} onLayout={() => void pngOf(picture).then(upload)}>
       <PlanPicture
         ref={picture}
-        floor={design.floors[0]}
+        storey={storeyOf(design, design.floors[0])}
         widthPx={WIDTH_PT}
         heightPx={HEIGHT_PT}
         inks={PALETTES.light}

@@ -114,6 +114,11 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
             ) : null}
           </View>
         ))}
+        {form.note && !notesApart ? (
+          <Txt kind="caption" color="softInk" style={styles.title}>
+            {form.note}
+          </Txt>
+        ) : null}
         {!notesApart && form.choices?.map((choice) => <OptionsRow key={choice.label} {...choice} />)}
         {!active && form.actions && form.actions.length > 0 && (
           <View style={form.actionsInColumn ? styles.body : styles.row}>

@@ -57,7 +57,7 @@ interface Props {
 
 export function Keypad({ units, quantity, enterLabel, arrows }: Props): ReactElement {
   const editor = useEditor();
-  const look = quantity === 'angle' ? 'off' : 'unit';
+  const look = quantity === 'angle' || quantity === 'count' ? 'off' : 'unit';
   const unitKey = (label: string, spoken: string, typed = ` ${label}`): ReactElement => (
     <Key label={label} spoken={spoken} look={look} onPress={() => finishWithUnit(editor, typed)} />
   );

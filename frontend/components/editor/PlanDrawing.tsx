@@ -6,7 +6,7 @@ import { LabelLayer } from '@/components/plan/LabelLayer';
 import { ShapeLayer } from '@/components/plan/ShapeLayer';
 import { visibleLabels } from '@/editor/labels';
 import { shapesOfOverlay, warningsOf } from '@/editor/overlay';
-import { floorIn, visiblePhoto } from '@/editor/state';
+import { storeyIn, visiblePhoto } from '@/editor/state';
 import { OVERSCAN_PX } from '@/editor/viewport';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
 
@@ -15,16 +15,19 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
   const editor = useEditor();
   const form = useOpenForm();
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
-  const { floor, units, pen, showsLooseEnds, isDragging, isRemeasuring, isOverPhoto } = useEditorState((state) => ({
-    floor: floorIn(state),
-    units: state.units,
-    pen: state.pen,
-    showsLooseEnds: state.showsLooseEnds,
-    changed: state.changed,
-    isOverPhoto: visiblePhoto(state) !== undefined,
-    isDragging: state.preview !== null,
-    isRemeasuring: state.preview?.measures !== undefined,
-  }));
+  const { design, storey, units, pen, showsLooseEnds, isDragging, isRemeasuring, isOverPhoto } = useEditorState(
+    (state) => ({
+      design: state.design,
+      storey: storeyIn(state),
+      units: state.units,
+      pen: state.pen,
+      showsLooseEnds: state.showsLooseEnds,
+      changed: state.changed,
+      isOverPhoto: visiblePhoto(state) !== undefined,
+      isDragging: state.preview !== null,
+      isRemeasuring: state.preview?.measures !== undefined,
+    }),
+  );
   const { pxPerMm } = drawn;
 
   const grid = useMemo(
@@ -32,7 +35,9 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
     [drawn, widthPx, heightPx, units],
   );
   const selection = isDragging ? {} : (form?.overlay ?? { anchors: pen ? [pen.at] : [] });
-  const marks = [warningsOf(floor, showsLooseEnds), selection].flatMap((overlay) => shapesOfOverlay(overlay, pxPerMm));
+  const marks = [warningsOf(design, storey.floor, showsLooseEnds), selection].flatMap((overlay) =>
+    shapesOfOverlay(overlay, pxPerMm),
+  );
   const labels = visibleLabels(editor, form);
 
   return (
@@ -41,7 +46,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
         <G testID="plan-millimetres" transform={svgTransform(drawn)}>
           {!isOverPhoto && <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />}
           {underlay}
-          <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(floor)} pxPerMm={pxPerMm} />
+          <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(storey)} pxPerMm={pxPerMm} />
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
         {!isRemeasuring && <LabelLayer labels={labels} isOverPhoto={isOverPhoto} />}

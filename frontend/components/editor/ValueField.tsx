@@ -17,7 +17,9 @@ export function ValueField({ field }: { field: Field }): ReactElement {
   const standing = field.value === undefined ? '' : shownValue(field.quantity, field.value, units);
   const text = typed || standing;
   const isBare = text === typed && /^[\d.,⅛-⅞¼-¾]*$/.test(typed);
-  const unit = isBare ? `${field.quantity === 'angle' ? '' : ' '}${bareUnit(field.quantity, units)}` : '';
+  const unit = isBare
+    ? `${field.quantity === 'angle' || field.quantity === 'count' ? '' : ' '}${bareUnit(field.quantity, units)}`
+    : '';
   const borderColor = !isActive ? palette.strongLine : entry.problem ? palette.bad : palette.blue;
 
   return (

@@ -8,11 +8,11 @@ interface Props {
   isShown: boolean;
   isLocked: boolean;
   onShow: () => void;
-  onRename: () => void;
+  onEdit: () => void;
   onDelete?: () => void;
 }
 
-export function FloorRow({ floor: { name }, isShown, isLocked, onShow, onRename, onDelete }: Props): ReactElement {
+export function FloorRow({ floor: { name }, isShown, isLocked, onShow, onEdit, onDelete }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <MenuRow
@@ -25,7 +25,7 @@ export function FloorRow({ floor: { name }, isShown, isLocked, onShow, onRename,
         onPress={onShow}
         style={styles.choice}
       />
-      <RoundButton label={`Rename ${name}`} icon="create-outline" look="bare" color="softInk" onPress={onRename} />
+      <RoundButton label={`Edit ${name}`} icon="create-outline" look="bare" color="softInk" onPress={onEdit} />
       {onDelete && (
         <RoundButton label={`Delete ${name}`} icon="trash-outline" look="bare" color="badInk" onPress={onDelete} />
       )}

@@ -1,19 +1,24 @@
-import { renameFloor } from '@planner/plan/edits';
+import { floorNextTo, type FloorPlace, type WallsToCopy } from '@planner/plan/edits';
 import type { Floor, Refusal } from '@planner/plan/model';
-import { nameRule } from '@planner/plan/schema';
+import { floorsByLevel } from '@planner/plan/storeys';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { object } from 'yup';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
-import { Button, Callout, Field, MenuRow, ProBadge, Sheet, Txt } from '@/components/ui';
+import { Button, Callout, MenuRow, ProBadge, Sheet, Txt } from '@/components/ui';
 import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
-import { useForm } from '@/hooks/useForm';
+import { FloorForm } from './FloorForm';
 import { FloorRow } from './FloorRow';
 
-const NAME_RULES = object({ name: nameRule });
-const LOCKED = 'Without Pro, only the lowest floor can be changed. The others are kept as they are.';
+const LOCKED = 'Without Pro, only the first floor can be changed. The others are kept as they are.';
+const ADD_LABELS: Record<FloorPlace, string> = { top: 'Add a floor', basement: 'Add a basement' };
 
-type Step = { kind: 'list' } | { kind: 'rename' | 'delete'; floor: Floor };
+type Step = { kind: 'list' } | { kind: 'add'; place: FloorPlace } | { kind: 'edit' | 'delete'; floor: Floor };
+
+function titleOf(step: Step): string {
+  if (step.kind === 'list') return 'Floors';
+  if (step.kind === 'add') return ADD_LABELS[step.place];
+  return step.kind === 'delete' ? `Delete “${step.floor.name}”?` : 'Edit floor';
+}
 
 /** Its steps share one sheet, since iOS cannot open a second while the first is closing. */
 export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -31,10 +36,16 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
     setStep({ kind: 'list' });
   }
 
-  function add(): void {
-    const outcome = addFloor(editor);
-    if (outcome) setRefusal(outcome);
+  function add(place: FloorPlace, copied: WallsToCopy): void {
+    const outcome = addFloor(editor, place, copied);
+    if (outcome) backToList(outcome);
     else onClose();
+  }
+
+  /** There is nothing to ask where there are no walls to copy, or before the Paywall. */
+  function beginAdding(place: FloorPlace): void {
+    if (isPro && floorNextTo({ floors }, place).walls.length > 0) setStep({ kind: 'add', place });
+    else add(place, 'none');
   }
 
   function choose(floor: Floor): void {
@@ -43,40 +54,60 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
   }
 
   /** The Paywall comes before the typing or the question, not after. */
-  function begin(kind: 'rename' | 'delete', floor: Floor): void {
-    if (isPro || (kind === 'rename' && floor === floors[0])) setStep({ kind, floor });
+  function begin(kind: 'edit' | 'delete', floor: Floor): void {
+    if (isPro || (kind === 'edit' && floor === floors[0])) setStep({ kind, floor });
     else editor.ports.offerPro(LOCKED);
   }
 
-  const title =
-    step.kind === 'delete' ? `Delete “${step.floor.name}”?` : { list: 'Floors', rename: 'Rename floor' }[step.kind];
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={titleOf(step)} onClose={onClose}>
       {step.kind === 'list' && (
         <>
           <View>
-            {[...floors].reverse().map((floor) => (
-              <FloorRow
-                key={floor.id}
-                floor={floor}
-                isShown={floor.id === floorId}
-                isLocked={!isPro && floor !== floors[0]}
-                onShow={() => choose(floor)}
-                onRename={() => begin('rename', floor)}
-                onDelete={floors.length > 1 ? () => begin('delete', floor) : undefined}
-              />
+            {floorsByLevel({ floors })
+              .reverse()
+              .map((floor) => (
+                <FloorRow
+                  key={floor.id}
+                  floor={floor}
+                  isShown={floor.id === floorId}
+                  isLocked={!isPro && floor !== floors[0]}
+                  onShow={() => choose(floor)}
+                  onEdit={() => begin('edit', floor)}
+                  onDelete={floors.length > 1 ? () => begin('delete', floor) : undefined}
+                />
+              ))}
+            {(['top', 'basement'] as const).map((place) => (
+              <MenuRow
+                key={place}
+                label={ADD_LABELS[place]}
+                icon={place === 'top' ? 'add-circle-outline' : 'arrow-down-circle-outline'}
+                color="blueInk"
+                onPress={() => beginAdding(place)}
+              >
+                {!isPro && <ProBadge />}
+              </MenuRow>
             ))}
-            <MenuRow label="Add a floor" icon="add-circle-outline" color="blueInk" onPress={add}>
-              {!isPro && <ProBadge />}
-            </MenuRow>
           </View>
           {refusal && <Callout mood="error" message={refusal.refused} />}
         </>
       )}
-      {step.kind === 'rename' && <RenameForm floor={step.floor} onDone={backToList} />}
+      {step.kind === 'add' && (
+        <>
+          <Txt color="softInk">
+            Walls are copied from “{floorNextTo({ floors }, step.place).name}” in place, with their measurements.
+          </Txt>
+          <Button label="Copy the outside walls" onPress={() => add(step.place, 'outside')} />
+          <Button label="Copy all walls" look="tinted" onPress={() => add(step.place, 'all')} />
+          <Button label="Start empty" look="plain" onPress={() => add(step.place, 'none')} />
+        </>
+      )}
+      {step.kind === 'edit' && <FloorForm floor={step.floor} onDone={backToList} />}
       {step.kind === 'delete' && (
         <>
-          <Txt color="softInk">Its walls and furniture go with it. Undo brings it back until you leave the plan.</Txt>
+          <Txt color="softInk">
+            Its walls, stairs and furniture go with it. Undo brings it back until you leave the plan.
+          </Txt>
           <Button
             label="Delete floor"
             look="destructive"
@@ -86,18 +117,5 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
         </>
       )}
     </Sheet>
-  );
-}
-
-function RenameForm({ floor, onDone }: { floor: Floor; onDone: (refusal?: Refusal) => void }): ReactElement {
-  const editor = useEditor();
-  const form = useForm({ name: floor.name }, NAME_RULES, ({ name }) =>
-    onDone(editor.editDesign(renameFloor(editor.getState().design, floor.id, name))),
-  );
-  return (
-    <>
-      <Field {...form.field('name')} label="Name" autoFocus selectTextOnFocus onSubmitEditing={form.submit} />
-      <Button label="Save name" onPress={form.submit} />
-    </>
   );
 }

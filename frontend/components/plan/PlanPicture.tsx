@@ -3,6 +3,7 @@ import Svg, { G } from 'react-native-svg';
 import { type Camera, cameraFitting, frameOfSize, pictureOf, svgTransform } from '@planner/plan/drawing';
 import { boundsOf, layoutOf } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
+import type { Storey } from '@planner/plan/storeys';
 import type { Palette } from '@/config/theme';
 import { ShapeLayer } from './ShapeLayer';
 
@@ -10,7 +11,7 @@ const MARGIN_SHARE = 0.07;
 const BLANK_EXTENT = { minX: -2000, minY: -2000, maxX: 2000, maxY: 2000 };
 
 interface Props {
-  floor: Floor;
+  storey: Storey;
   widthPx: number;
   heightPx: number;
   inks?: Palette;
@@ -24,13 +25,13 @@ export function pictureCamera(floor: Floor, widthPx: number, heightPx: number): 
 }
 
 /** The whole floor, fitted and without labels. */
-export const PlanPicture = memo(function PlanPicture({ floor, widthPx, heightPx, inks, ref }: Props): ReactElement {
-  const camera = pictureCamera(floor, widthPx, heightPx);
+export const PlanPicture = memo(function PlanPicture({ storey, widthPx, heightPx, inks, ref }: Props): ReactElement {
+  const camera = pictureCamera(storey.floor, widthPx, heightPx);
   return (
     <Svg ref={ref} width={widthPx} height={heightPx} aria-hidden>
       <G transform={svgTransform(camera)}>
         {/* Lines are drawn finer than in the Editor, to suit a small picture. */}
-        <ShapeLayer shapes={pictureOf(floor)} pxPerMm={camera.pxPerMm * 1.6} inks={inks} />
+        <ShapeLayer shapes={pictureOf(storey)} pxPerMm={camera.pxPerMm * 1.6} inks={inks} />
       </G>
     </Svg>
   );

@@ -78,7 +78,7 @@ export function Minimap({ session, storey, viewport }: Props): ReactElement {
         aria-label="Map. Tap a place to go there"
         style={[styles.map, { backgroundColor: palette.card }]}
       >
-        <PlanPicture floor={layout.floor} widthPx={widthPt} heightPx={heightPt} />
+        <PlanPicture storey={storey} widthPx={widthPt} heightPx={heightPt} />
         <Animated.View testID="map-marker" style={[styles.marker, markerStyle]}>
           <Svg
             width={2 * CONE_PT}

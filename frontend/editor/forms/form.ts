@@ -7,7 +7,7 @@ import type { EditorState } from '../state';
 import type { Editor } from '../store';
 
 /** A bare `length` is in metres or feet, and a bare `size` in millimetres or inches. */
-export type Quantity = 'length' | 'size' | 'angle';
+export type Quantity = 'length' | 'size' | 'angle' | 'count';
 
 export interface Field {
   readonly key: string;
@@ -46,6 +46,8 @@ export interface Form {
   readonly fields: readonly Field[];
   /** A button in the row of fields. */
   readonly shortcut?: Action;
+  /** A figure that follows from the fields. */
+  readonly note?: string;
   readonly caution?: { readonly message: string; readonly remedy?: Action };
   readonly choices?: readonly OptionGroup[];
   readonly actions?: readonly Action[];
@@ -62,7 +64,10 @@ export interface Form {
 }
 
 /** One subject's part of a room's panel. */
-export type RoomSection = (editor: Editor, space: Space) => Partial<Pick<Form, 'fields' | 'choices' | 'actions'>>;
+export type RoomSection = (
+  editor: Editor,
+  space: Space,
+) => Partial<Pick<Form, 'fields' | 'note' | 'choices' | 'actions'>>;
 
 export function optionsOf<T>(
   label: string,
@@ -77,9 +82,10 @@ export function optionsOf<T>(
 }
 
 export const bareUnit = (quantity: Quantity, units: Units): string =>
-  ({ length: largeUnit(units), size: smallUnit(units), angle: '°' })[quantity];
+  ({ length: largeUnit(units), size: smallUnit(units), angle: '°', count: '' })[quantity];
 
 export function shownValue(quantity: Quantity, value: number, units: Units): string {
+  if (quantity === 'count') return String(value);
   if (quantity === 'angle') return `${Math.round(value * 10) / 10}°`;
   return (quantity === 'length' ? formatLength : formatSmallLength)(value, units);
 }
@@ -93,6 +99,7 @@ function parseAngle(text: string): Outcome<number> {
 export function readField(field: Field, { entry, units }: Pick<EditorState, 'entry' | 'units'>): Outcome<number> {
   const text = entry.texts[field.key] ?? '';
   if (text.trim() === '' && field.value !== undefined) return field.value;
+  if (field.quantity === 'count') return /^\s*\d+\s*$/.test(text) ? Number(text) : refuse('Type a whole number.');
   if (field.quantity === 'angle') return parseAngle(text);
   return parseLength(text, (field.quantity === 'length' ? largeUnit : smallUnit)(units));
 }

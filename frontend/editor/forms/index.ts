@@ -7,6 +7,8 @@ import { openingForm } from './openingForm';
 import { penForm } from './penForm';
 import { roomForm } from './roomForm';
 import { scaleForm } from './scaleForm';
+import { slopeForm } from './slopeForm';
+import { stairForm } from './stairForm';
 import { wallForm } from './wallForm';
 
 type FormBuilder<Selected> = (editor: Editor, selection: Selected) => Form | undefined;
@@ -22,6 +24,8 @@ const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder
   },
   room: roomForm,
   scale: scaleForm,
+  slope: slopeForm,
+  stair: (editor, { id }) => stairForm(editor, id),
   wall: wallForm,
 };
 

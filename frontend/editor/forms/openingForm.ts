@@ -1,9 +1,8 @@
-import { swingPath } from '@planner/plan/drawing';
+import { doorPath } from '@planner/plan/drawing';
 import { cornersBeside, putOpening, removeOpening, setOpeningType, setOpeningWidth } from '@planner/plan/edits';
 import {
   boxAround,
   type Dimension,
-  doorLeaves,
   faceLineMm,
   openingOutline,
   pointOnWall,
@@ -14,7 +13,8 @@ import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan
 import { highlightShape, type Overlay } from '../overlay';
 import { floorIn, NO_PANEL, type OpeningSelection, openingContextOf } from '../state';
 import type { Editor } from '../store';
-import { type Action, type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
+import { doorControls } from './doorKinds';
+import { type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
 
 export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
 /** Far enough off a face to be clear of it. */
@@ -38,7 +38,7 @@ export function openingOverlay(layout: Layout, frame: WallFrame, opening: Openin
   return {
     shapes: [
       highlightShape([openingOutline(frame, opening)]),
-      { path: opening.type === 'door' ? swingPath({ frame, opening }) : '', stroke: 'blue', strokePx: 2 },
+      { path: doorPath({ frame, opening }), stroke: 'blue', strokePx: 2 },
     ],
     measures: [
       measure('start', startMm, opening.offsetMm),
@@ -54,7 +54,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
   const opening = floor.openings.find(({ id }) => id === selection.id);
   const frame = opening && layout.frames.get(opening.wallId);
   if (!opening || !frame) return undefined;
-  const { offsetMm, widthMm, heightMm, sillMm, hinge = 'start', swing = 'right' } = opening;
+  const { offsetMm, widthMm, heightMm, sillMm } = opening;
   const setting = openingContextOf(state);
   const change = (changed: Partial<Opening>): Refusal | undefined =>
     editor.editFloor(putOpening(floor, { ...opening, ...changed }, setting));
@@ -86,17 +86,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
           ),
         ]
       : [];
-  const flipHinge: Action = {
-    label: 'Flip hinge',
-    icon: 'swap-horizontal',
-    run: () => editor.showRefusal(change({ hinge: hinge === 'start' ? 'end' : 'start' })),
-  };
-  const flipSwing: Action = {
-    label: 'Flip swing',
-    icon: 'swap-vertical',
-    run: () => editor.showRefusal(change({ swing: otherSide(swing) })),
-  };
-  const flips = doorLeaves({ frame, opening }).length === 1 ? [flipHinge, flipSwing] : [flipSwing];
+  const door = doorControls(editor, { frame, opening });
 
   const isWindow = opening.type === 'window';
   const setType = (type: OpeningType): void => {
@@ -119,8 +109,8 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
       size('sill', 'Sill', sillMm, (mm) => change({ sillMm: mm })),
       ...distances,
     ],
-    choices: !fieldKey || fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [],
-    actions: opening.type === 'door' ? flips : [],
+    choices: [...door.choices, ...(!fieldKey || fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [])],
+    actions: door.actions,
     remove: () => editor.showRefusal(editor.editFloor(removeOpening(floor, opening.id), NO_PANEL)),
     overlay: openingOverlay(layout, frame, opening, selection.side),
     extent: boxAround(openingOutline(frame, opening, opening.type === 'door' ? widthMm : 0), 200),

@@ -5,13 +5,14 @@ import { highlightShape } from '../overlay';
 import { floorIn, type RoomSelection } from '../state';
 import type { Editor } from '../store';
 import type { Form, RoomSection } from './form';
+import { ceilingAndFinishes } from './roomFinishes';
 
 const naming: RoomSection = (editor, space) => ({
   actions: [{ label: 'Name', run: () => editor.openSheet({ kind: 'roomName', point: labelPoint(space) }) }],
 });
 
 /** What a room's panel holds, in order. */
-const SECTIONS: readonly RoomSection[] = [naming];
+const SECTIONS: readonly RoomSection[] = [naming, ceilingAndFinishes];
 
 export function roomForm(editor: Editor, { point }: RoomSelection): Form | undefined {
   const state = editor.getState();
@@ -22,6 +23,7 @@ export function roomForm(editor: Editor, { point }: RoomSelection): Form | undef
   return {
     title: `${roomOf(layout, space)?.name ?? 'Room'}, ${formatArea(space.areaMm2, state.units)}`,
     fields: sections.flatMap(({ fields = [] }) => fields),
+    note: sections.find(({ note }) => note)?.note,
     choices: sections.flatMap(({ choices = [] }) => choices),
     actions: sections.flatMap(({ actions = [] }) => actions),
     overlay: { shapes: [highlightShape(ringsOf(space))] },

@@ -8,6 +8,7 @@ import { wallsShape } from '../overlay';
 import { floorIn, NO_PANEL, type WallSelection } from '../state';
 import type { Editor } from '../store';
 import { type Action, type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
+import { slopeActions } from './slopeForm';
 import { knockOnCaution, resize, roomCalled, setLength } from './wallSizes';
 
 const BODY_WORDS = { left: 'Left of line', right: 'Right of line', top: 'Above line', bottom: 'Below line' };
@@ -107,7 +108,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
     fields: length ? [length, thickness] : [thickness],
     caution: knockOnCaution(editor, selection),
     choices: choices(),
-    actions: face && knockThroughs(editor, frame, face),
+    actions: face && [...knockThroughs(editor, frame, face), ...slopeActions(editor, face, wallId)],
     actionsInColumn: true,
     remove: () => takeOut(editor, removeWall(floor, wallId)),
     face,

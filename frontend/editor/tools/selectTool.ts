@@ -8,11 +8,12 @@ import { floorIn } from '../state';
 import type { Editor } from '../store';
 import { dragOpening } from './openingDrag';
 import { selectableItems } from './itemDrags';
+import { selectableStairs } from './stairDrag';
 import { type Drag, mmIn, REACH_PX, type Selectable, SNAP_PX, type Tool } from './tool';
 import { dragCorner, dragWall } from './wallDrags';
 
 /** Topmost first. Walls and their openings are tried apart from these. */
-const SELECTABLES: readonly Selectable[] = [selectableItems];
+const SELECTABLES: readonly Selectable[] = [selectableItems, selectableStairs];
 
 const firstOf = <T>(find: (part: Selectable) => T | undefined): T | undefined =>
   SELECTABLES.reduce<T | undefined>((found, part) => found ?? find(part), undefined);

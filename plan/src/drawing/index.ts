@@ -1,4 +1,5 @@
 export * from './camera';
+export * from './doorSymbols';
 export * from './grid';
 export * from './labels';
 export { type Labels, type LabelView, type LengthLabel, outlineOfLabel, type RoomLabel, type Tone } from './labelTypes';
@@ -6,3 +7,4 @@ export { dimensionLabel } from './lengthLabels';
 export * from './lettering';
 export * from './picture';
 export * from './shapes';
+export * from './stairSymbols';

@@ -1,7 +1,9 @@
 import { boxAround, boxesTouch, type Dimension, type Segment } from '../geometry';
 import { type Face, layoutOf, measuredFaces, spacesNear } from '../layout';
 import type { Floor } from '../model';
+import type { Storey } from '../storeys';
 import { boxSeen } from './camera';
+import { headroomLabelPlaces } from './headroomLabels';
 import { type LabelBox, type Labels, type LabelView, type LengthLabel, outlineOfLabel, type Tone } from './labelTypes';
 import { dimensionLabel, overallLabels, placesOnFace, slidAlong } from './lengthLabels';
 import { placesInRoom } from './roomLabels';
@@ -14,6 +16,8 @@ export interface Emphasis {
   /** Leaves out the walls' own lengths, so that the measures stand alone. */
   readonly hidesPlain?: boolean;
   readonly showsOverall?: boolean;
+  /** The floor in its building, to label its headroom. */
+  readonly storey?: Storey;
 }
 
 const SHORTEST_LABELLED_PX = 20;
@@ -22,7 +26,7 @@ const MOST_LABELS = 160;
 
 /** The labels that fit at this scale without touching, typed lengths before others. The rest appear closer in. */
 export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {}): Labels {
-  const { tones, measures = [], hidesPlain, showsOverall } = emphasis;
+  const { tones, measures = [], hidesPlain, showsOverall, storey } = emphasis;
   const layout = layoutOf(floor);
   const seen = boxSeen(view.camera, view.frame);
   const taken = new TakenBoxes();
@@ -47,5 +51,6 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
     .filter((face) => isLegible(face, face.lengthMm) && !tones?.has(face))
     .sort((a, b) => b.lengthMm - a.lengthMm);
   const plain = faces.flatMap((face) => onFace(face, 'plain'));
-  return { lengths: [...plain, ...free, ...asked, ...stressed], rooms };
+  const headroom = storey && !hidesPlain ? headroomLabelPlaces(storey, rooms, view).flatMap(place) : [];
+  return { lengths: [...headroom, ...plain, ...free, ...asked, ...stressed], rooms };
 }

@@ -1,11 +1,13 @@
 import { itemSymbol } from '../catalogue';
-import { advance, cross, type DoorLeaf, doorLeaves, openingOutline, pointOnWall, type Segment } from '../geometry';
-import { type Cut, cutsOf, type Layout, layoutOf, memoize, ringsOf, solidsWithout, tintOf } from '../layout';
-import type { Floor, PlacedItem } from '../model';
-import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
+import { openingOutline, pointOnWall, type Segment } from '../geometry';
+import { cutsOf, type Layout, memoize, ringsOf, solidsWithout, tintOf } from '../layout';
+import type { PlacedItem } from '../model';
+import { type LowZone, lowZonesOf, type Storey } from '../storeys';
+import { doorSymbolOf, type Placement } from './doorSymbols';
+import { linesPath, ringsPath, ROOM_TINTS, type Shape } from './shapes';
+import { railsShape, stairShapes, wellShapes } from './stairSymbols';
 
-type Placement = Pick<Cut, 'frame' | 'opening'>;
-
+const LOW_ZONE_OPACITY = 0.07;
 /** Past this many, furniture is drawn as one path, and overlapping items show through each other. */
 const MOST_STACKED_ITEMS = 150;
 
@@ -22,16 +24,6 @@ export const wallsShapeOf = (layout: Layout): Shape => ({
   fill: 'masonry',
 });
 
-function leafSwingPath({ hinge, shut, open, widthMm }: DoorLeaf): string {
-  const arc = `A${widthMm} ${widthMm} 0 0 ${cross(open, shut) > 0 ? 1 : 0}`;
-  return `M${pathPoint(hinge)}L${pathPoint(advance(hinge, open, widthMm))}${arc} ${pathPoint(advance(hinge, shut, widthMm))}`;
-}
-
-/** Each open leaf and the arc that its edge sweeps. */
-export const swingPath = (placement: Placement): string => doorLeaves(placement).map(leafSwingPath).join('');
-
-const leafLine = ({ hinge, open, widthMm }: DoorLeaf): Segment => ({ from: hinge, to: advance(hinge, open, widthMm) });
-
 function lineAcross({ frame, opening }: Placement, leftMm: number): Segment {
   return {
     from: pointOnWall(frame, opening.offsetMm, leftMm),
@@ -45,13 +37,18 @@ export function openingShapes(placements: readonly Placement[]): Shape[] {
   );
   const outlines = (some: Placement[]): string =>
     ringsPath(some.map(({ frame, opening }) => openingOutline(frame, opening)));
+  const symbols = doors.map(doorSymbolOf);
   const glass = windows.map((window) => lineAcross(window, (window.frame.leftMm - window.frame.rightMm) / 2));
   const lintels = doorways.flatMap((way) => [lineAcross(way, way.frame.leftMm), lineAcross(way, -way.frame.rightMm)]);
   return [
     { path: outlines([...doors, ...doorways]), fill: 'card' },
-    { path: linesPath(lintels), stroke: 'disabledInk', dashed: true },
-    { path: doors.map(swingPath).join(''), stroke: 'disabledInk' },
-    { path: linesPath(doors.flatMap(doorLeaves).map(leafLine)), stroke: 'softInk', strokePx: 1.75 },
+    {
+      path: linesPath(lintels) + symbols.map(({ overhead }) => overhead).join(''),
+      stroke: 'disabledInk',
+      dashed: true,
+    },
+    { path: symbols.map(({ travel }) => travel).join(''), stroke: 'disabledInk' },
+    { path: symbols.map(({ leaves }) => leaves).join(''), stroke: 'softInk', strokePx: 1.75 },
     { path: outlines(windows) + linesPath(glass), fill: 'card', stroke: 'blue' },
   ];
 }
@@ -65,19 +62,30 @@ export function itemShapes(items: readonly PlacedItem[]): Shape[] {
   }));
 }
 
-/** The whole floor without its labels, bottom layer first. It is the same at every scale, so it is made once. */
-export const pictureOf = (floor: Floor): readonly Shape[] => pictureOfLayout(layoutOf(floor));
+/** Shaded under 2 m, and darker under 1.5 m, with a dashed line at each height. */
+function headroomShapes(zones: readonly LowZone[]): Shape[] {
+  return [
+    ...zones.map(({ rings }): Shape => ({ path: ringsPath(rings), fill: 'masonry', fillOpacity: LOW_ZONE_OPACITY })),
+    { path: linesPath(zones.flatMap(({ contours }) => contours)), stroke: 'softInk', dashed: true },
+  ];
+}
 
-const pictureOfLayout = memoize((layout: Layout) =>
-  [
+/** The whole floor without its labels, bottom layer first. It is the same at every scale, so it is made once. */
+export const pictureOf = memoize((storey: Storey): readonly Shape[] => {
+  const { layout, wells, staircases } = storey;
+  return [
     ...roomShapes(layout),
+    ...wellShapes(wells),
+    ...stairShapes(staircases),
+    railsShape(wells),
     ...itemShapes(layout.floor.items),
+    ...headroomShapes(lowZonesOf(storey)),
     wallsShapeOf(layout),
     ...openingShapes(cutsOf(layout)),
-  ].filter((shape) => shape.path !== ''),
-);
+  ].filter((shape) => shape.path !== '');
+});
 
 /** For a floor that lies over a photo, which has to show through its rooms. */
-export const untintedPictureOf = memoize((floor: Floor): readonly Shape[] =>
-  pictureOf(floor).filter(({ fill }) => !ROOM_TINTS.some((tint) => tint === fill)),
+export const untintedPictureOf = memoize((storey: Storey): readonly Shape[] =>
+  pictureOf(storey).filter(({ fill }) => !ROOM_TINTS.some((tint) => tint === fill)),
 );

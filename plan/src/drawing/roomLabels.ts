@@ -13,6 +13,7 @@ import {
 } from '../geometry';
 import { cutsOf, labelPoint, type Layout, memoize, roomOf, type Space } from '../layout';
 import type { Point } from '../model';
+import { footprintOf } from '../storeys';
 import { formatArea } from '../units';
 import { toPixels, toPlan } from './camera';
 import {
@@ -32,14 +33,16 @@ const DEEP_PROPORTION = 1.3;
 const SMALLEST_UNNAMED_ROOM_PX = 36;
 const SMALLEST_NAMED_ROOM_PX = 16;
 
-/** What a room's label would hide: furniture, the swing of each door, and walls that stand out into it. */
+/** What a room's label would hide: furniture, stairs, the swing of each door, and walls that stand out into it. */
 const obstaclesNear = memoize((layout: Layout) => {
   const items = layout.floor.items.filter((item) => !liesUnderfoot(item)).map(itemOutline);
   const swings = cutsOf(layout)
     .flatMap(doorLeaves)
     .map(({ hinge, shut, open, widthMm }) => [advance(hinge, shut, widthMm), advance(hinge, open, widthMm)]);
   const faces = layout.solids.flatMap(edgesOf).map(({ from, to }) => [from, to]);
-  return indexByBox([...items, ...swings, ...faces], (points) => boxAround(points));
+  return indexByBox([...items, ...(layout.floor.stairs ?? []).flatMap(footprintOf), ...swings, ...faces], (points) =>
+    boxAround(points),
+  );
 });
 
 /** Where a room's label may step to be clear, nearest first. */

@@ -1,5 +1,5 @@
 import { cross, dot, faceLineMm, mmLeftOf, pointOnWall, sharedMm, stretchOf, type WallFrame } from '../geometry';
-import { cutsOf, layoutOf, PARALLEL_SINE } from '../layout';
+import { cutsOf, labelPoint, layoutOf, PARALLEL_SINE, type Space, updateRoom } from '../layout';
 import {
   CEILING_HEIGHT_MM,
   type Design,
@@ -93,6 +93,18 @@ export function setFloorHeights(
       units,
     )
   );
+}
+
+export function setRoomCeiling(storey: Storey, space: Space, heightMm: number, units: Units): Outcome<Floor> {
+  if (heightMm > storey.ceilingMm) {
+    const most = formatLength(storey.ceilingMm, units);
+    return refuse(`A room can be no higher than its floor's ceiling, ${most}. Raise that first, under Floors.`);
+  }
+  const ceilingHeightMm = heightMm === storey.ceilingMm ? undefined : heightMm;
+  const floor =
+    rangeRefusal(heightMm, { ...CEILING_HEIGHT_MM, max: storey.ceilingMm }, 'The height of this ceiling', units) ??
+    updateRoom(storey.floor, labelPoint(space), { ceilingHeightMm });
+  return isRefusal(floor) ? floor : checkedFloor(storey, floor, units);
 }
 
 export const slopeOn = ({ slopes }: Floor, wallId: string, side: Side): Slope | undefined =>

@@ -15,7 +15,7 @@ import {
 } from '../geometry';
 import { facesAlong, indexFrames, JOIN_MM, type Layout, layoutOf, roomsAlong, ROUNDING_MM } from '../layout';
 import { type Floor, type Wall, WALL_THICKNESS_MM } from '../model';
-import { inPieces } from '../reshape';
+import { inPieces } from '../measuring';
 
 /** The stretches of a wall that face the outdoors, each up to where the wall comes between two rooms. */
 function outsideStretches(layout: Layout, frame: WallFrame): Stretch[] {

@@ -1,4 +1,6 @@
-import { type Design, type Floor, type Outcome, refuse } from '../model';
+import { boundsOf, layoutOf } from '../layout';
+import { type Floor, type Outcome, refuse } from '../model';
+import { type Building, storeyOf, storeysOf } from '../storeys';
 import { compose, type PageHeading, sizeNeeded, type PrintedFloor, printedFloorOf } from './page';
 import { type PageSetup, pageSetups, PX_PER_PT, pxPerMmAt } from './papers';
 import type { Printout } from './printout';
@@ -16,7 +18,7 @@ export interface PlanDocument extends PageSetup {
   readonly pages: readonly Printout[];
 }
 
-export const hasSomethingToPrint = (floor: Floor): boolean => printedFloorOf(floor) !== undefined;
+export const hasSomethingToPrint = (floor: Floor): boolean => boundsOf(layoutOf(floor)) !== null;
 
 function pagesOn(
   { paper, scale }: PageSetup,
@@ -34,9 +36,9 @@ function pagesOn(
   return compositions.map(({ print }) => print(heightPx, `Scale 1:${scale} on ${paper.name}. Print at 100%.`));
 }
 
-/** Each floor that has something on it, one to a page. */
-export function documentOf(design: PageHeading & Pick<Design, 'floors'>): Outcome<PlanDocument> {
-  const subjects = design.floors.flatMap((floor) => printedFloorOf(floor) ?? []);
+/** Each floor that has something on it, one to a page, from the lowest up. */
+export function documentOf(design: PageHeading & Building): Outcome<PlanDocument> {
+  const subjects = storeysOf(design).flatMap((storey) => printedFloorOf(storey) ?? []);
   if (subjects.length === 0) return refuse(NOTHING_TO_EXPORT);
   for (const setup of pageSetups(design.units)) {
     const pages = pagesOn(setup, design, subjects);
@@ -46,12 +48,12 @@ export function documentOf(design: PageHeading & Pick<Design, 'floors'>): Outcom
 }
 
 /** One floor on a page that is cut to fit it. It has a scale bar but states no scale, as a picture has no size. */
-export function imageOf(heading: PageHeading, floor: Floor): Outcome<Printout> {
-  const subject = printedFloorOf(floor);
+export function imageOf(design: PageHeading & Building, floor: Floor): Outcome<Printout> {
+  const subject = printedFloorOf(storeyOf(design, floor));
   if (!subject) return refuse(EMPTY_FLOOR);
   const { minX, minY, maxX, maxY } = subject.bounds;
   const pxPerMm = Math.min(pxPerMmAt(PICTURE_SCALE), LONGEST_PICTURED_PLAN_PX / Math.max(maxX - minX, maxY - minY));
   const widthPx = Math.ceil(Math.max(sizeNeeded(subject, pxPerMm).widthPx, NARROWEST_PICTURE_PX));
-  const { heightPx, print } = compose(heading, subject, pxPerMm, widthPx);
+  const { heightPx, print } = compose(design, subject, pxPerMm, widthPx);
   return print(Math.ceil(heightPx));
 }

@@ -1,7 +1,8 @@
 import { cameraPinning, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
 import { advance, type Box, boxAround, centreOfBox, type DoorLeaf, doorLeaves } from '../geometry';
-import { boundsOf, cutsOf, layoutOf } from '../layout';
-import type { Design, Floor, Point } from '../model';
+import { boundsOf, cutsOf } from '../layout';
+import type { Design, Point } from '../model';
+import type { Storey } from '../storeys';
 import { caption, generousEms, type PrintedWords, type Printout, type PageSize } from './printout';
 import { keyBlock, keyRooms } from './roomKey';
 import { scaleBar } from './scaleBar';
@@ -10,7 +11,7 @@ export type PageHeading = Pick<Design, 'name' | 'units'>;
 
 /** A floor that has something on it. */
 export interface PrintedFloor {
-  readonly floor: Floor;
+  readonly storey: Storey;
   readonly bounds: Box;
 }
 
@@ -29,15 +30,15 @@ function reachOfLeaf({ hinge, shut, open, widthMm }: DoorLeaf): Point[] {
   return [tip, advance(tip, shut, widthMm)];
 }
 
-export function printedFloorOf(floor: Floor): PrintedFloor | undefined {
-  const layout = layoutOf(floor);
+export function printedFloorOf(storey: Storey): PrintedFloor | undefined {
+  const { layout } = storey;
   const built = boundsOf(layout);
   if (!built) return undefined;
   const corners = [
     { x: built.minX, y: built.minY },
     { x: built.maxX, y: built.maxY },
   ];
-  return { floor, bounds: boxAround([...corners, ...cutsOf(layout).flatMap(doorLeaves).flatMap(reachOfLeaf)]) };
+  return { storey, bounds: boxAround([...corners, ...cutsOf(layout).flatMap(doorLeaves).flatMap(reachOfLeaf)]) };
 }
 
 /** The smallest page that holds the plan, with no key. */
@@ -48,14 +49,14 @@ export const sizeNeeded = ({ bounds }: PrintedFloor, pxPerMm: number): PageSize 
 
 /** In pixels from the plan's centre. */
 function letter(
-  { floor, bounds }: PrintedFloor,
+  { storey, bounds }: PrintedFloor,
   { units }: PageHeading,
   pxPerMm: number,
 ): Lettering & { keyLines: string[] } {
   const camera = cameraPinning(centreOfBox(bounds), { x: 0, y: 0 }, pxPerMm);
   const view = { camera, frame: EVERYWHERE, units, mostLabels: Infinity };
-  const labels = labelsOf(floor, view);
-  const { rooms, keyLines } = keyRooms(layoutOf(floor), labels.rooms, view);
+  const labels = labelsOf(storey.floor, view, { storey });
+  const { rooms, keyLines } = keyRooms(storey.layout, labels.rooms, view);
   return { ...letteringOf({ ...labels, rooms }), keyLines };
 }
 
@@ -90,12 +91,12 @@ export function compose(heading: PageHeading, subject: PrintedFloor, pxPerMm: nu
       widthPx,
       heightPx,
       layers: [
-        { camera: cameraPinning(centreOfBox(subject.bounds), centre, pxPerMm), shapes: pictureOf(subject.floor) },
+        { camera: cameraPinning(centreOfBox(subject.bounds), centre, pxPerMm), shapes: pictureOf(subject.storey) },
         { camera: { pxPerMm: 1, xPx: centre.x, yPx: centre.y }, shapes },
         { camera: { pxPerMm: 1, xPx: 0, yPx: 0 }, shapes: bar.shapes },
       ],
       words: [
-        ...titles(heading.name, subject.floor.name, innerPx),
+        ...titles(heading.name, subject.storey.floor.name, innerPx),
         ...words.map((each): PrintedWords => ({ ...each, at: onPage(each.at), anchor: 'middle' })),
         ...key.wordsAt({ x: MARGIN_PX, y: keyTopPx }),
         ...bar.words,

@@ -1,0 +1,144 @@
+import { doorSymbolOf, pictureOf } from '@planner/plan/drawing';
+import { stairFaultsOf } from '@planner/plan/fit';
+import { boxAround } from '@planner/plan/geometry';
+import { cutsOf } from '@planner/plan/layout';
+import { ceilingHeightAt, footprintOf, lowZonesOf } from '@planner/plan/storeys';
+import { placeStair } from '@/editor/commands';
+import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
+import { storeyIn } from '@/editor/state';
+import { floorOf, openingIn, rectangle } from '../../../plan/tests/floors';
+import { EditorDriver } from './driver';
+
+const WALLS = rectangle(5000, 7000, { body: 'left' });
+const house = (rest = {}, options = {}) => new EditorDriver(floorOf(WALLS, rest), { isPro: true, ...options });
+const stairBox = ({ floor }: EditorDriver) => boxAround(footprintOf(floor.stairs![0]).flat());
+
+function withStair(options = {}) {
+  const driver = house({}, options);
+  placeStair(driver.editor, 'straight');
+  return driver;
+}
+
+describe('stairs', () => {
+  test('show their rise, and refuse too few steps in place', () => {
+    const driver = withStair().set('Width', '760').set('Run', '2.86').set('Steps', '13');
+    expect(driver.floor.stairs).toMatchObject([{ widthMm: 760, pieces: [{ runMm: 2860, steps: 13 }] }]);
+    expect(driver.form?.note).toBe('Each step rises 212 mm and is 220 mm deep.');
+    expect(driver.set('Steps', '9').problem).toMatch(/would rise 306 mm/);
+    expect(driver.shown('Steps')).toBe('13');
+  });
+
+  test('refuse in feet and inches where the plan is in those', () => {
+    expect(withStair({ units: 'imperial' }).set('Steps', '8').problem).toMatch(/rise 13½".* 9' ½"/);
+  });
+
+  test('change shape, hand and turn, and keep their steps', () => {
+    const driver = withStair().pick('½ turn').pick('Turns left').pick('Landing');
+    expect(driver.floor.stairs![0].pieces.map(({ kind, steps }) => `${kind} ${steps}`)).toEqual([
+      'flight 6',
+      'left 1',
+      'left 1',
+      'flight 6',
+    ]);
+  });
+
+  test('snap flush when dragged, and are marked but kept in a wall', () => {
+    const driver = withStair();
+    const middle = () => {
+      const { minX, minY, maxX, maxY } = stairBox(driver);
+      return [(minX + maxX) / 2, (minY + maxY) / 2] as const;
+    };
+    driver.drag(middle(), [2500, 3500], [4500, 3500]);
+    expect(stairBox(driver).maxX).toBeCloseTo(5000);
+    driver.drag(middle(), [2500, 3500], [4900, 3500]);
+    expect(driver.form?.caution?.message).toBe('It runs into a wall.');
+  });
+
+  test('with no floor above are no fault, and cost nothing', () => {
+    const driver = withStair({ isPro: false });
+    expect([stairFaultsOf(driver.state.design, driver.floor).size, driver.offers]).toEqual([0, []]);
+    expect(driver.pick('Add floor above').offers).toEqual(['More than one floor needs Pro.']);
+  });
+});
+
+describe('reported faults', () => {
+  test('29: a sliding door and a garage door have their own symbols, and no swing to clash with', () => {
+    const openings = [openingIn(WALLS[0], 1000), openingIn(WALLS[2], 1000)];
+    const wardrobe = { id: 'w', catalogId: 'wardrobe', x: 1300, y: 700, rotationDeg: 90 };
+    const items = [{ ...wardrobe, widthMm: 1200, depthMm: 600, heightMm: 2000 }];
+    const driver = house({ openings, items });
+    const hinged = doorSymbolOf(cutsOf(driver.layout)[0]);
+    expect(driver.tap([1300, 900]).form?.caution?.message).toBe('It is in the way of a door.');
+
+    driver.tap([1400, -50]).pick('Sliding').tap([3600, 7050]).pick('Garage');
+    expect(driver.floor.openings[1]).toMatchObject({ doorKind: 'garage', widthMm: 2400 });
+    expect(driver.tap([1300, 900]).form?.caution).toBeUndefined();
+    const symbols = cutsOf(driver.layout).map((cut) => Object.values(doorSymbolOf(cut)).join(''));
+    expect(hinged.travel).toContain('A');
+    expect(symbols.join('')).not.toContain('A');
+    expect(cutsOf(driver.layout).map((cut) => doorSymbolOf(cut).overhead !== '')).toEqual([false, true]);
+  });
+
+  test('30 and 33: one tap copies the outside walls in place, and the well shows on that floor', () => {
+    const driver = withStair();
+    const [stair] = driver.floor.stairs!;
+    driver.pick('Add floor above');
+    expect([driver.floor.level, driver.floor.walls]).toEqual([1, WALLS]);
+    const storey = storeyIn(driver.state);
+    expect(storey.wells.map(({ staircase }) => staircase.stair)).toEqual([stair]);
+    const shapesWithWell = pictureOf(storey).length;
+
+    deleteFloor(driver.editor, driver.state.design.floors[0].id);
+    expect(pictureOf(storeyIn(driver.state)).length).toBeLessThan(shapesWithWell);
+    driver.editor.undo();
+    expect(driver.state.design.floors[0].stairs).toEqual([stair]);
+  });
+
+  test('31: a 900 knee wall and its slope are marked where one can stand', () => {
+    const driver = house().tap([1000, 0]).pick('Sloped ceiling').type('900', '1600');
+    const storey = storeyIn(driver.state);
+    expect(ceilingHeightAt(storey, { x: 2000, y: 800 })).toBe(1700);
+    const lines = lowZonesOf(storey).map(({ heightMm, contours }) => [heightMm, contours.map(({ from }) => from.y)]);
+    expect(lines).toEqual([
+      [2000, [1100]],
+      [1500, [600]],
+    ]);
+  });
+});
+
+describe('a slope', () => {
+  const loft = (rest = {}) => house(rest).tap([1000, 0]).pick('Sloped ceiling');
+
+  test('is refused if it is higher than the ceiling, or would cut through an opening', () => {
+    expect(loft().type('2600', '1000').problem).toBe(
+      'A knee wall of 2.60 m leaves no slope up to a ceiling of 2.50 m.',
+    );
+    const openings = [openingIn(WALLS[0], 3000)];
+    expect(loft({ openings }).type('900', '1600').problem).toMatch(/door reaches 2.04 m.* 0.90 m there/);
+  });
+
+  test('refuses an opening above its knee wall, and one that is dragged under it', () => {
+    const driver = loft().type('900', '1600').use('window').tap([2500, 0]);
+    expect(driver.notices).toEqual(['The top of this window would be at 2.10 m, above the sloped ceiling at 0.90 m.']);
+    driver.tap([5000, 3500]).drag([5000, 3500], [5000, 2000], [5000, 800]);
+    expect(driver.notices[1]).toMatch(/above the sloped ceiling/);
+    expect(driver.floor.openings).toHaveLength(1);
+  });
+
+  test('goes with its wall, in one undo', () => {
+    const driver = loft().type('900', '1600').tap([1000, 0]).press('Delete');
+    expect(driver.floor.slopes).toEqual([]);
+    driver.editor.undo();
+    expect([driver.floor.walls.length, driver.floor.slopes?.length]).toEqual([4, 1]);
+  });
+});
+
+test('a basement leaves the original floor editable without Pro', () => {
+  const driver = house();
+  const { id } = driver.floor;
+  addFloor(driver.editor, 'basement', 'outside');
+  driver.editor.setPro(false);
+  expect(driver.use('door').tap([2500, 0]).floor.openings).toEqual([]);
+  switchFloor(driver.editor, id);
+  expect(driver.use('door').tap([2500, 0]).floor.openings).toHaveLength(1);
+});
