@@ -1,5 +1,5 @@
 import { newId } from '@planner/plan/model';
-import { gridOfRooms } from '../../plan/tests/floors';
+import { gridOfRooms, lattice, star } from '../../plan/tests/floors';
 import { aDesign, newEmail, PASSWORD, refusal, roomFloor, sceneForEachTest } from './support/client';
 
 const scene = sceneForEachTest();
@@ -65,6 +65,8 @@ test('what is over a limit is refused with the limit', async () => {
   for (const [floors, limit] of [
     [Array.from({ length: 11 }, () => roomFloor()), '10 floors'],
     [[gridOfRooms(32, 32)], '2,000 walls'],
+    [[lattice(100)], 'at most 1,000 times'],
+    [[star(2000)], 'at most 1,000 times'],
     [Array.from({ length: 5 }, () => gridOfRooms(30, 30)), '1.5 MB'],
   ] as const) {
     expect(await scene.ann.put(aDesign({ floors }))).toMatchObject(naming(413, 'too_large', limit));

@@ -1,4 +1,12 @@
-import { addWalls, closingError, type Leg, nearestTo, WALL_IS_THERE, wallsBeyondShared } from '@planner/plan/edits';
+import {
+  addWalls,
+  closingError,
+  isSlanted,
+  type Leg,
+  nearestTo,
+  WALL_IS_THERE,
+  wallsBeyondShared,
+} from '@planner/plan/edits';
 import {
   advance,
   type Box,
@@ -36,12 +44,6 @@ export const TYPING_A_LENGTH = {
 } as const;
 
 const headingOf = ({ from, to }: Segment): Point => directionTo(from, to);
-
-/** A wall that turns by more than about 10° from straight on and from square is a splay or the side of a bay. */
-const LEAST_SLANT_SINE = 0.17;
-
-const isSlanted = (a: Point, b: Point): boolean =>
-  Math.min(Math.abs(cross(a, b)), Math.abs(dot(a, b))) > LEAST_SLANT_SINE;
 
 /** Homes are mostly measured round in one sense, so this is the side that the room is on. */
 function inward(headings: readonly Point[]): Point {

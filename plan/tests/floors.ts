@@ -98,3 +98,16 @@ export const ROOM_WITH_PIER: readonly Pair[] = [
   [4000, 3000],
   [0, 3000],
 ];
+
+/** So many walls that each cross as many others. */
+export const lattice = (count: number): Floor =>
+  floorOf(
+    Array.from({ length: count }, (_, i) => [
+      wallBetween([-500, i * 490], [count * 490, i * 490]),
+      wallBetween([i * 490, -500], [i * 490, count * 490]),
+    ]).flat(),
+  );
+
+/** So many walls that meet at one point. */
+export const star = (count: number): Floor =>
+  floorOf(Array.from({ length: count }, (_, i) => wallBetween([0, 0], turnedBy((360 * i) / count)([20_000, 0]))));

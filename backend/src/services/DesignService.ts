@@ -1,6 +1,8 @@
 import type { DesignPage, DesignSummary } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
 import {
+  crossingsRefusal,
+  hasTooManyCrossings,
   isRecord,
   migrate,
   parseDesign,
@@ -84,6 +86,7 @@ export class DesignService {
     const digest = idempotencyKey && digestOf(idempotencyKey, json);
     const version = content.version + 1;
     const usage = proUsageOf(content);
+    const isTangled = content.floors.some(hasTooManyCrossings);
 
     for (; ; before = await this.rowFor(caller, id)) {
       const recentSaves = before?.recentSaves ?? [];
@@ -94,6 +97,7 @@ export class DesignService {
       if (before && before.formatVersion > content.formatVersion) {
         throw new ApiError('newer_format', 'This design was saved by a newer version. Update to change it.');
       }
+      if (isTangled) throwIfRefused('too_large', crossingsRefusal(before && JSON.parse(before.body), content));
       await this.checkEntitlement(caller, before, content);
       const row: DesignRow = {
         id,

@@ -2,7 +2,7 @@ import { advance, directionTo, distance, distanceToSegment, edgesOf, endOf, left
 import { buriedMm, framesNear, framesThrough, JOIN_MM, layoutOf } from '../layout';
 import { type Floor, type Outcome, type Point, refuse } from '../model';
 import { withPart } from './parts';
-import { onFaceMeasured } from './retracing';
+import { onFaceMeasured } from './sharedWalls';
 import { clearStretch, crossingsOf, type Leg, EXACT_ENOUGH_MM, roundedKeepingDistance, typedLeg } from './typedWalls';
 import { newWall } from './walls';
 

@@ -1,9 +1,14 @@
-import { advance, directionAt, dot, headingDeg, leftOf, times, toDegrees } from '../geometry';
+import { advance, cross, directionAt, dot, headingDeg, leftOf, times, toDegrees } from '../geometry';
+import { ACROSS_SINE } from '../layout';
 import { type Outcome, type Point, refuse, type Units } from '../model';
 import { formatLength } from '../units';
 
 /** Sharper than this, two walls lie inside each other. */
 const SHARPEST_CORNER_DEG = 5;
+
+/** A wall that turns by more than about 10° from straight on and from square is a splay or the side of a bay. */
+export const isSlanted = (a: Point, b: Point): boolean =>
+  Math.min(Math.abs(cross(a, b)), Math.abs(dot(a, b))) > ACROSS_SINE;
 
 /** The first of the candidates that points most nearly the way that is asked for. */
 export const nearestTo = (wanted: Point, candidates: readonly Point[]): Point =>

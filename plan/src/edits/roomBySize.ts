@@ -12,7 +12,7 @@ import {
   type Segment,
   times,
 } from '../geometry';
-import { type Face, type FaceEnd, facesOfWall, type Layout, layoutOf, spaceAt } from '../layout';
+import { type Face, type FaceEnd, facesOfWall, JOIN_MM, type Layout, layoutOf, spaceAt } from '../layout';
 import {
   type Floor,
   isRefusal,
@@ -25,7 +25,8 @@ import {
   WALL_LENGTH_MM,
 } from '../model';
 import { formatLength } from '../units';
-import { wallsLacking } from './retracing';
+import { SAME_FACE_MM, withFacesOn } from './oneWall';
+import { wallsLacking } from './sharedWalls';
 import { addWalls } from './walls';
 
 /** Where a room goes: one inside corner, and the unit directions of its width and its depth from there. */
@@ -36,8 +37,6 @@ export interface RoomPlacement {
 }
 
 const ROOM_SIDE_MM = { min: 400, max: WALL_LENGTH_MM.max };
-/** Rounding the corners of a slanted room moves each side by less than this. */
-const SIDE_TOLERANCE_MM = 1;
 
 export const freePlacement = (corner: Point): RoomPlacement => ({
   corner,
@@ -90,15 +89,20 @@ export function addRoom(
     return refuse(`Each side of a room must be between ${least} and ${most}.`);
   }
   const outline = outlineAt(site, widthMm, depthMm);
-  const walls = edgesOf(outline)
-    .flatMap((side) => wallsLacking(layoutOf(floor), side))
+  const sides = edgesOf(outline);
+  const met = sides.reduce((grown, side) => withFacesOn(grown, side, true), floor);
+  const walls = sides
+    .flatMap((side) => wallsLacking(layoutOf(met), side))
     .map((wall): Wall => ({ ...wall, body: 'left' }));
   if (walls.length === 0) return refuse('There is a room of that size there already.');
-  const after = addWalls(floor, walls, units);
+  const after = addWalls(floor, walls, units, met);
   if (isRefusal(after)) return after;
 
-  const areaMm2 = spaceAt(layoutOf(after), midpoint(outline[0], outline[2]))?.areaMm2 ?? 0;
-  return Math.abs(areaMm2 - widthMm * depthMm) <= 2 * SIDE_TOLERANCE_MM * (widthMm + depthMm)
+  const space = spaceAt(layoutOf(after), midpoint(outline[0], outline[2]));
+  const room = space?.whole ?? space;
+  const isOnOutline = (corner: Point): boolean => sides.some((side) => distanceToSegment(corner, side) <= SAME_FACE_MM);
+  const isClear = room?.islands.length === 0 && room.outline.every(isOnOutline);
+  return isClear && Math.abs(room.areaMm2 - widthMm * depthMm) <= JOIN_MM * (widthMm + depthMm)
     ? after
     : refuse('Another wall is in the way of a room that size.');
 }

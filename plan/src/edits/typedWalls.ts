@@ -1,10 +1,8 @@
 import { advance, distance, dot, mmAlong, mmLeftOf, type Segment, times } from '../geometry';
-import { buriedMm, JOIN_MM, type Layout, layoutOf } from '../layout';
+import { ACROSS_SINE, buriedMm, JOIN_MM, type Layout, layoutOf } from '../layout';
 import type { Floor, Point, Wall } from '../model';
 import { newWall } from './walls';
 
-/** A wall that leaves another at less than about 10° continues it, and crosses no face. */
-const LEAST_CROSSING_SINE = 0.17;
 /** Lengths that were each rounded to a millimetre can add up to this much. */
 export const EXACT_ENOUGH_MM = 2;
 
@@ -18,7 +16,7 @@ export interface Crossing {
 export function crossingsOf(layout: Layout, origin: Point, direction: Point): Crossing[] {
   return [...layout.frames.values()].flatMap((frame) => {
     const leftward = dot(direction, frame.left);
-    if (Math.abs(leftward) < LEAST_CROSSING_SINE) return [];
+    if (Math.abs(leftward) < ACROSS_SINE) return [];
     const reachMm = (leftMm: number): number => (leftMm - mmLeftOf(frame, origin)) / leftward;
     const alongMm = mmAlong(frame, advance(origin, direction, reachMm(0)));
     if (alongMm < -JOIN_MM || alongMm > frame.lengthMm + JOIN_MM) return [];
@@ -36,8 +34,8 @@ export function clearStretch(layout: Layout, { from, to }: Segment, direction: P
 }
 
 /** An end that lies on another wall's face is carried on to that wall's line, so that removing it leaves no hole. */
-export function carriedToLine(layout: Layout, end: Point, direction: Point): Point {
-  const met = crossingsOf(layout, end, direction).find(({ nearFaceMm }) => Math.abs(nearFaceMm) <= EXACT_ENOUGH_MM);
+export function carriedToLine(layout: Layout, end: Point, direction: Point, reachMm = EXACT_ENOUGH_MM): Point {
+  const met = crossingsOf(layout, end, direction).find(({ nearFaceMm }) => Math.abs(nearFaceMm) <= reachMm);
   return met ? advance(end, direction, met.lineMm) : end;
 }
 

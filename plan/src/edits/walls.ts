@@ -1,5 +1,5 @@
-import { boxAround, boxesTouch, bodyOutline, distanceToSegment, frameOf, rounded } from '../geometry';
-import { JOIN_MM, layoutOf, settled } from '../layout';
+import { boxAround, bodyOutline, distanceToSegment, frameOf, rounded } from '../geometry';
+import { framesNear, JOIN_MM, layoutOf, settled } from '../layout';
 import {
   DEFAULT_WALL_THICKNESS_MM,
   type Floor,
@@ -12,7 +12,7 @@ import {
   type Wall,
   WALL_THICKNESS_MM,
 } from '../model';
-import { openingRefusal, wallRefusal } from '../reshape';
+import { openingRefusal, wallRefusal } from '../measuring';
 import { withoutPart } from './parts';
 
 export const WALL_IS_THERE = refuse('There is a wall there already.');
@@ -24,30 +24,32 @@ export function newWall(from: Point, to: Point): Wall {
 
 export function liesOnAnother(floor: Floor, wall: Wall): boolean {
   const { from, to } = frameOf(wall);
-  return [...layoutOf(floor).frames.values()].some(
+  return framesNear(layoutOf(floor))(boxAround([from])).some(
     (other) => distanceToSegment(from, other) <= JOIN_MM && distanceToSegment(to, other) <= JOIN_MM,
   );
 }
 
 /** Says so if one of the walls runs into an opening that was sound before. */
 function blockedOpening(before: Floor, after: Floor, walls: readonly Wall[], units: Units): Refusal | undefined {
-  const { frames } = layoutOf(before);
+  const search = framesNear(layoutOf(after));
   const reaches = walls.map((wall) => boxAround(bodyOutline(frameOf(wall)), WALL_THICKNESS_MM.max));
-  const blocked = before.openings.find((opening) => {
-    const frame = frames.get(opening.wallId);
-    const isNear = frame && reaches.some((reach) => boxesTouch(reach, boxAround(bodyOutline(frame))));
-    return isNear && openingRefusal(after, opening, units) && !openingRefusal(before, opening, units);
+  const nearIds = new Set(reaches.flatMap((reach) => search(reach).map(({ wall }) => wall.id)));
+  const blocked = before.openings.find((old, i) => {
+    const opening = after.openings[i];
+    const isNear = opening !== old || nearIds.has(opening.wallId);
+    return isNear && openingRefusal(after, opening, units) && !openingRefusal(before, old, units);
   });
   return blocked && refuse(`That wall would run into a ${blocked.type}. Move the ${blocked.type} first.`);
 }
 
-export function addWalls(floor: Floor, walls: readonly Wall[], units: Units): Outcome<Floor> {
+/** `prepared` is the floor with any of its own walls changed to meet the new ones. */
+export function addWalls(floor: Floor, walls: readonly Wall[], units: Units, prepared = floor): Outcome<Floor> {
   for (const wall of walls) {
     const refusal = wallRefusal(wall, units);
     if (refusal) return refusal;
     if (liesOnAnother(floor, wall)) return WALL_IS_THERE;
   }
-  const after = settled({ ...floor, walls: [...floor.walls, ...walls] }, floor);
+  const after = settled({ ...prepared, walls: [...prepared.walls, ...walls] }, floor);
   return blockedOpening(floor, after, walls, units) ?? after;
 }
 

@@ -1,25 +1,45 @@
-import type { Floor, Wall } from '../model';
-import { enclosureOf, fitsCircle, ringsOf } from './enclosedSpaces';
+import { faceLineMm, pointOnWall, type WallFrame } from '../geometry';
+import type { Divider, Floor, Wall } from '../model';
+import { dividedSpaces } from './dividers';
+import { enclosureOf, fitsCircle, ringsOf, spaceContains } from './enclosedSpaces';
 import { wallOutlinesOf } from './wallOutlines';
 import { memoize } from './memoize';
 import { settleWalls } from './settle';
-import type { Layout } from './types';
+import type { Layout, Space } from './types';
 
-type Shell = Omit<Layout, 'floor'> & { readonly walls: readonly Wall[] };
+type Shell = Omit<Layout, 'floor'> & {
+  readonly walls: readonly Wall[];
+  readonly dividedBy: (dividers: readonly Divider[]) => readonly Space[];
+};
 
 /** A hole too narrow for this circle is drawn solid. The half lets one of exactly 380 mm count. */
 const STANDING_ROOM_MM = 379.5;
 
+/** A chimney breast that is made deeper than this has become a room. */
+const DEEPEST_PIER_MM = 900;
+
+function isInsidePier(space: Space, piers: readonly WallFrame[]): boolean {
+  const holds = (frame: WallFrame, leftMm: number): boolean =>
+    spaceContains(space, pointOnWall(frame, frame.lengthMm / 2, leftMm));
+  return piers.some((frame) => {
+    const [left, right] = [holds(frame, faceLineMm(frame, 'left', 1)), holds(frame, faceLineMm(frame, 'right', 1))];
+    return left !== right && left === (frame.wall.body === 'left') && !fitsCircle(space, DEEPEST_PIER_MM);
+  });
+}
+
 function deriveShell(drawn: readonly Wall[]): Shell {
   const { walls, frames } = settleWalls(drawn);
   const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames));
-  const spaces = enclosed.filter((space) => fitsCircle(space, STANDING_ROOM_MM));
+  const piers = frames.filter(({ wall }) => wall.isPier);
+  const spaces = enclosed.filter((space) => fitsCircle(space, STANDING_ROOM_MM) && !isInsidePier(space, piers));
+  const dividedBy = memoize((dividers: readonly Divider[]) => dividedSpaces(spaces, dividers));
   const solids = [...outsides, ...spaces.flatMap(ringsOf)];
-  return { walls, frames: new Map(frames.map((frame) => [frame.wall.id, frame])), solids, outsides, spaces };
+  return { walls, frames: new Map(frames.map((frame) => [frame.wall.id, frame])), solids, outsides, spaces, dividedBy };
 }
 
-const layoutFrom = (floor: Floor, { walls, ...shell }: Shell): Layout => ({
+const layoutFrom = (floor: Floor, { walls, dividedBy, ...shell }: Shell): Layout => ({
   ...shell,
+  spaces: floor.dividers?.length ? dividedBy(floor.dividers) : shell.spaces,
   floor: walls === floor.walls ? floor : { ...floor, walls },
 });
 

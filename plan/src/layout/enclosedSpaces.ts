@@ -45,7 +45,7 @@ function justInside(ring: Ring): Point {
 }
 
 /** Gives each hole the clockwise rings that stand directly in it. */
-function nest(rings: readonly Ring[]): Space[] {
+export function nest(rings: readonly Ring[]): Space[] {
   const spaces: { outline: Ring; islands: Ring[]; areaMm2: number; grossMm2: number }[] = [];
   const islands: Ring[] = [];
   for (const ring of rings) {

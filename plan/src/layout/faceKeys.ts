@@ -1,9 +1,7 @@
-import { distanceToSegment, midpoint, nearest } from '../geometry';
+import { distanceToSegment, nearest } from '../geometry';
 import type { FaceKey, Point, WallSide } from '../model';
-import { exposuresOn } from './exposure';
 import { facesOf, facesOnSide } from './faces';
 import { memoize } from './memoize';
-import { framesNear } from './queries';
 import type { Face, FaceEnd, Layout } from './types';
 
 export const isSameWallSide = (a: WallSide, b: WallSide): boolean => a.wallId === b.wallId && a.side === b.side;
@@ -51,29 +49,6 @@ export function faceWithKey(layout: Layout, key: FaceKey): Face | undefined {
   return (partial.length > 0 ? partial : own).sort(
     (a, b) => Number(!a.space) - Number(!b.space) || b.lengthMm - a.lengthMm,
   )[0];
-}
-
-/** The wall side that stands, after an edit, where this one showed near the point. The edit must have moved no face. */
-export function wallSideAfter(before: Layout, after: Layout, old: WallSide, near: Point): WallSide | undefined {
-  const wall = after.frames.get(old.wallId)?.wall;
-  if (wall && wall === before.frames.get(old.wallId)?.wall) return { wallId: old.wallId, side: old.side };
-  const face = nearest(facesOnSide(before, old.wallId, old.side), (one) => distanceToSegment(near, one));
-  const standing = face ? exposuresOn(face, framesNear(after)) : [];
-  return nearestWallSide(
-    after,
-    standing.map(({ frame, side }) => ({ wallId: frame.wall.id, side })),
-    near,
-  );
-}
-
-/** The key after walls were split, joined or removed, or undefined if the face or one of its corners is gone. */
-export function rekeyed(before: Layout, after: Layout, key: FaceKey): FaceKey | undefined {
-  const face = faceWithKey(before, key);
-  const own = face && wallSideAfter(before, after, key, midpoint(face.from, face.to));
-  if (!own) return undefined;
-  const from = key.from && wallSideAfter(before, after, key.from, face.from);
-  const to = key.to && wallSideAfter(before, after, key.to, face.to);
-  return (key.from && !from) || (key.to && !to) ? undefined : keyFrom(own, from, to);
 }
 
 /** The faces that carry a length: all that look into a room, and elsewhere the side that was drawn. */

@@ -7,7 +7,9 @@ import {
   midpoint,
   mmAlong,
   pointOnWall,
+  leftOf,
   type Ring,
+  type Segment,
   times,
   type WallFrame,
 } from '../geometry';
@@ -16,7 +18,7 @@ import { ringsOf } from './enclosedSpaces';
 import { exposuresOn } from './exposure';
 import { buriedMm, framesNear, spaceAt } from './queries';
 import { memoize } from './memoize';
-import { ROUNDING_MM } from './tolerances';
+import { JOIN_MM, ROUNDING_MM } from './tolerances';
 import type { Face, Layout, Space } from './types';
 
 /** Drops the points that only rounding keeps off a straight line. */
@@ -32,7 +34,7 @@ export function straightened(ring: Ring): Ring {
   return kept;
 }
 
-function facesRound(layout: Layout, ring: Ring, space: Space | null): Face[] {
+function facesRound(layout: Layout, ring: Ring, spaceBefore: (edge: Segment) => Space | null): Face[] {
   const edges = edgesOf(straightened(ring));
   const search = framesNear(layout);
   const wallsOnEdges = edges.map((edge) =>
@@ -47,7 +49,8 @@ function facesRound(layout: Layout, ring: Ring, space: Space | null): Face[] {
       from: wallsOnEdges[(i + edges.length - 1) % edges.length],
       to: wallsOnEdges[(i + 1) % edges.length],
     };
-    return walls.length === 0 ? [] : [{ from, to, lengthMm: Math.round(distance(from, to)), walls, meets, space }];
+    if (walls.length === 0) return [];
+    return { from, to, lengthMm: Math.round(distance(from, to)), walls, meets, space: spaceBefore({ from, to }) };
   });
 }
 
@@ -66,17 +69,30 @@ function lineAsFace(layout: Layout, frame: WallFrame): Face {
   };
 }
 
-// Keyed by the solids, which layouts with the same walls share.
-const known = new WeakMap<Layout['solids'], readonly Face[]>();
+function facesIndoors(layout: Layout): Face[] {
+  const done = new Set<Space>();
+  return layout.spaces.flatMap((space) => {
+    const { whole = space } = space;
+    if (done.has(whole)) return [];
+    done.add(whole);
+    const partBefore = ({ from, to }: Segment): Space =>
+      (space.whole && spaceAt(layout, advance(midpoint(from, to), leftOf(directionTo(from, to)), JOIN_MM + 1))) ||
+      space;
+    return ringsOf(whole).flatMap((ring) => facesRound(layout, ring, partBefore));
+  });
+}
+
+// Keyed by the spaces, which layouts with the same walls and dividers share.
+const known = new WeakMap<Layout['spaces'], readonly Face[]>();
 
 /** Every length that a tape could take along a wall, indoors and out. */
 export function facesOf(layout: Layout): readonly Face[] {
-  const faces = known.get(layout.solids) ?? [
-    ...layout.spaces.flatMap((space) => ringsOf(space).flatMap((ring) => facesRound(layout, ring, space))),
+  const faces = known.get(layout.spaces) ?? [
+    ...facesIndoors(layout),
     ...[...layout.frames.values()].flatMap((frame) => (frame.wall.body ? [] : [lineAsFace(layout, frame)])),
-    ...layout.outsides.flatMap((ring) => facesRound(layout, ring, null)),
+    ...layout.outsides.flatMap((ring) => facesRound(layout, ring, () => null)),
   ];
-  known.set(layout.solids, faces);
+  known.set(layout.spaces, faces);
   return faces;
 }
 

@@ -1,7 +1,9 @@
 export { ringsOf, spaceContains } from './enclosedSpaces';
 export type { FaceKey } from '../model';
 export * from './corners';
+export * from './cuts';
 export * from './derive';
+export { lineOfDivider } from './dividers';
 export * from './faceKeys';
 export * from './faces';
 export * from './frameSearch';

@@ -10,8 +10,6 @@ import {
   edgesOf,
   indexByBox,
   itemOutline,
-  openingOutline,
-  type Ring,
   ringContains,
   type WallFrame,
 } from '../geometry';
@@ -19,10 +17,9 @@ import type { Point } from '../model';
 import { ringsOf, spaceContains } from './enclosedSpaces';
 import { cornersOf } from './corners';
 import { framesThrough, indexFrames } from './frameSearch';
-import { subtract } from './polygons';
 import { memoize } from './memoize';
-import { JOIN_MM, PARALLEL_SINE, ROUNDING_MM } from './tolerances';
-import type { Cut, Layout, Space } from './types';
+import { ACROSS_SINE, JOIN_MM } from './tolerances';
+import type { Layout, Space } from './types';
 
 const LABEL_PRECISION_MM = 50;
 
@@ -35,6 +32,10 @@ export const spacesNear = (layout: Layout): BoxSearch<Space> => spaceSearch(layo
 
 export const spaceAt = (layout: Layout, point: Point): Space | undefined =>
   spacesNear(layout)(boxAround([point])).find((space) => spaceContains(space, point));
+
+/** Inside the outer faces of the walls, be it in a room or in masonry. */
+export const isIndoors = (layout: Layout, point: Point): boolean =>
+  layout.outsides.some((ring) => ringContains(ring, point));
 
 /** The point furthest from the room's walls. */
 export const labelPoint = memoize((space: Space): Point => {
@@ -72,23 +73,7 @@ export function buriedMm(layout: Layout, from: Point, direction: Point): number 
   if (hosts.length === 1 && hosts[0].wall.body !== 'centre' && isAtEnd(hosts[0])) return 0;
   const depths = hosts.map(({ left, leftMm, rightMm }) => {
     const sine = dot(direction, left);
-    return Math.abs(sine) <= PARALLEL_SINE ? 0 : (sine > 0 ? leftMm : rightMm) / Math.abs(sine);
+    return Math.abs(sine) <= ACROSS_SINE ? 0 : (sine > 0 ? leftMm : rightMm) / Math.abs(sine);
   });
   return Math.max(0, ...depths);
-}
-
-export const cutsOf = memoize(({ floor, frames }: Layout): readonly Cut[] =>
-  floor.openings.flatMap((opening) => {
-    const frame = frames.get(opening.wallId);
-    return frame ? [{ opening, frame, outline: openingOutline(frame, opening) }] : [];
-  }),
-);
-
-/** The masonry with these openings taken out. Each reaches a little past its faces, so that no film is left over it. */
-export function solidsWithout({ solids }: Layout, cuts: readonly Cut[]): readonly Ring[] {
-  if (cuts.length === 0) return solids;
-  return subtract(
-    solids,
-    cuts.map(({ frame, opening }) => openingOutline(frame, opening, ROUNDING_MM)),
-  );
 }

@@ -1,9 +1,10 @@
-import { boxAround, distanceToSegment, edgesOf, nearest, ringContains } from '../geometry';
+import { boxAround, distanceToSegment, edgesOf, nearest } from '../geometry';
 import { type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { ringsOf, spaceContains } from './enclosedSpaces';
+import { exposuresOn } from './exposure';
 import { facesOf } from './faces';
 import { memoize } from './memoize';
-import { spaceAt, spacesNear } from './queries';
+import { framesNear, isIndoors, spaceAt, spacesNear } from './queries';
 import type { Face, Layout, Space } from './types';
 
 /** A room that has lost its anchor is still known by this share of the walls that it had and has. */
@@ -21,10 +22,14 @@ const wallIdsBySpace = memoize((faces: readonly Face[]) => {
 });
 
 /** In sorted order. */
-export const wallIdsOf = (layout: Layout, space: Space): string[] => wallIdsBySpace(facesOf(layout)).get(space) ?? [];
-
-export const isIndoors = (layout: Layout, point: Point): boolean =>
-  layout.outsides.some((ring) => ringContains(ring, point));
+export function wallIdsOf(layout: Layout, space: Space): string[] {
+  if (!space.whole) return wallIdsBySpace(facesOf(layout)).get(space) ?? [];
+  // A face runs on past a divider, and is listed under only one of the parts.
+  const shown = ringsOf(space)
+    .flatMap(edgesOf)
+    .flatMap((edge) => exposuresOn(edge, framesNear(layout)));
+  return [...new Set(shown.map(({ frame }) => frame.wall.id))].sort();
+}
 
 /** Where a new wall stands on the anchor, the nearest room counts. */
 function spaceOfAnchor(layout: Layout, anchor: Point): Space | undefined {

@@ -12,8 +12,8 @@ import {
 import { layoutOf } from './derive';
 import { spaceContains } from './enclosedSpaces';
 import { memoize } from './memoize';
-import { labelPoint, spaceAt, spacesNear } from './queries';
-import { isIndoors, matchRooms, wallIdsOf } from './roomMatching';
+import { isIndoors, labelPoint, spaceAt, spacesNear } from './queries';
+import { matchRooms, wallIdsOf } from './roomMatching';
 import type { Layout, Space } from './types';
 
 export const NOT_CLOSED = 'Room outline is not closed.';

@@ -1,13 +1,15 @@
 import type { Ring, Segment, WallFrame } from '../geometry';
 import type { Floor, Opening, WallSide } from '../model';
 
-/** A closed room: a hole in the walls that is wide enough to stand in. */
+/** A closed room: a hole in the walls that is wide enough to stand in, or the part of one that dividers mark off. */
 export interface Space {
   /** The inner faces, anticlockwise. */
   readonly outline: Ring;
   /** Free-standing walls inside it, clockwise. */
   readonly islands: readonly Ring[];
   readonly areaMm2: number;
+  /** The hole that dividers have cut it from. Some edges of such a part have no wall behind them. */
+  readonly whole?: Space;
 }
 
 /** Everything that is derived from a floor's walls. The plan, the 3D view and the walker all read this. */
@@ -18,7 +20,7 @@ export interface Layout {
   readonly frames: ReadonlyMap<string, WallFrame>;
   /**
    * The outlines of all masonry, before openings are cut. Masonry lies to the right of every edge and air to the left.
-   * These are the very rings that the spaces hold, plus the outside ones.
+   * These are the very rings that the undivided spaces hold, plus the outside ones.
    */
   readonly solids: readonly Ring[];
   /** The rings of `solids` that face the outdoors. */
@@ -29,6 +31,7 @@ export interface Layout {
 /** An opening in its wall. It cuts everything inside `outline`, from its sill to its head. */
 export interface Cut {
   readonly opening: Opening;
+  /** Its wall's, but widened to take in any second wall that stands right behind it. */
   readonly frame: WallFrame;
   readonly outline: Ring;
 }
@@ -42,6 +45,6 @@ export interface Face extends Segment {
   readonly walls: readonly WallSide[];
   /** The walls of the faces that it meets at its two corners. There are none at a wall's free end. */
   readonly meets: Readonly<Record<FaceEnd, readonly WallSide[]>>;
-  /** The room that it looks into, or null for the outdoors. */
+  /** The room that it looks into, or null for the outdoors. It runs on past dividers, so this is the room at its middle. */
   readonly space: Space | null;
 }

@@ -33,6 +33,8 @@ export interface Wall {
   readonly body?: WallBody;
   /** Only a low wall has this. Any other reaches the ceiling. */
   readonly heightMm?: number;
+  /** It is a side of a pier or a chimney breast, so the hollow behind its body is solid and no room. */
+  readonly isPier?: boolean;
 }
 
 /** One of the two long sides of a wall. */

@@ -1,4 +1,5 @@
 export * from './content';
+export * from './crossings';
 export { formatRefusal, parseDesign } from './design';
 export { currentPasswordRule, emailRule, nameRule, passwordRule, promptRule } from './forms';
 export * from './migrations';

@@ -11,7 +11,7 @@ import {
 const PART_NAMES = {
   walls: 'walls',
   openings: 'doors and windows',
-  rooms: 'named rooms',
+  rooms: 'rooms',
   items: 'items',
   stairs: 'stairs',
   dividers: 'dividers',

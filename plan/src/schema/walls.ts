@@ -11,7 +11,7 @@ import {
   WALL_LENGTH_MM,
   WALL_THICKNESS_MM,
 } from '../model';
-import { checked, numberIn, oneOf, optional, recordOf, wholeIn } from './readers';
+import { checked, flag, numberIn, oneOf, optional, recordOf, wholeIn } from './readers';
 import { aboveFloor, coordinate, partId } from './values';
 
 // A slanted wall's length is not whole, so the two length rules round in its favour.
@@ -42,6 +42,7 @@ const wallFields = recordOf<Wall>({
   thicknessMm: wholeIn(WALL_THICKNESS_MM),
   body: optional(oneOf(['left', 'centre', 'right'])),
   heightMm: optional(wholeIn(LOW_WALL_HEIGHT_MM)),
+  isPier: optional(flag),
   drawnDeg: optional(numberIn({ min: -180, max: 180 })),
   drawnThicknessMm: optional(wholeIn(WALL_THICKNESS_MM)),
 });

@@ -1,5 +1,6 @@
 import {
   advance,
+  boxAround,
   cross,
   directionTo,
   dot,
@@ -11,27 +12,25 @@ import {
   times,
   type WallFrame,
 } from '../geometry';
-import { facesOfWall, JOIN_MM, type Layout, otherSide, spaceAt } from '../layout';
+import { ALONGSIDE_SINE, facesOfWall, framesNear, JOIN_MM, type Layout, otherSide, spaceAt } from '../layout';
 import { type Point, type Wall, WALL_LENGTH_MM } from '../model';
+import { SAME_FACE_MM } from './oneWall';
 import { carriedToLine, EXACT_ENOUGH_MM, type Leg } from './typedWalls';
 import { newWall } from './walls';
-
-const SAME_LINE_SINE = 0.01;
 
 /** The walls in whose body a line runs, each with its stretch in millimetres from the line's start, in order. */
 function builtAlong(layout: Layout, line: Segment): (Stretch & { frame: WallFrame })[] {
   const along = directionTo(line.from, line.to);
   const lengthMm = dot(minus(line.to, line.from), along);
-  const holdsLine = (frame: WallFrame): boolean =>
-    Math.abs(cross(frame.along, along)) < SAME_LINE_SINE &&
-    [line.from, line.to]
-      .map((end) => mmLeftOf(frame, end))
-      .every((leftMm) => leftMm <= frame.leftMm + JOIN_MM && leftMm >= -frame.rightMm - JOIN_MM);
-  return [...layout.frames.values()]
-    .filter(holdsLine)
+  return framesNear(layout)(boxAround([line.from, line.to], SAME_FACE_MM))
+    .filter((frame) => Math.abs(cross(frame.along, along)) <= ALONGSIDE_SINE)
     .map((frame) => {
       const endsMm = [frame.from, frame.to].map((end) => dot(minus(end, line.from), along));
       return { frame, fromMm: Math.max(0, Math.min(...endsMm)), toMm: Math.min(lengthMm, Math.max(...endsMm)) };
+    })
+    .filter(({ frame, fromMm, toMm }) => {
+      const leftMm = mmLeftOf(frame, advance(line.from, along, (fromMm + toMm) / 2));
+      return leftMm <= frame.leftMm + JOIN_MM && leftMm >= -frame.rightMm - JOIN_MM;
     })
     .filter(({ fromMm, toMm }) => toMm - fromMm > JOIN_MM)
     .sort((a, b) => a.fromMm - b.fromMm);
@@ -48,8 +47,8 @@ export function wallsLacking(layout: Layout, line: Segment): Wall[] {
       // A stretch too short to be a wall reaches back into the wall that it continues.
       const shortMm = Math.max(0, WALL_LENGTH_MM.min + EXACT_ENOUGH_MM - (fromMm - reachedMm));
       const [startMm, endMm] = reachedMm > 0 ? [reachedMm - shortMm, fromMm] : [0, fromMm + shortMm];
-      const start = carriedToLine(layout, advance(line.from, along, startMm), times(along, -1));
-      walls.push(newWall(start, carriedToLine(layout, advance(line.from, along, endMm), along)));
+      const start = carriedToLine(layout, advance(line.from, along, startMm), times(along, -1), SAME_FACE_MM);
+      walls.push(newWall(start, carriedToLine(layout, advance(line.from, along, endMm), along, SAME_FACE_MM)));
     }
     reachedMm = Math.max(reachedMm, toMm);
   }
@@ -98,6 +97,6 @@ export function onFaceMeasured(layout: Layout, last: Leg | undefined, leg: Leg):
   if (!last.isShared) return last.wall.body ? { ...leg, wall: { ...leg.wall, body: last.wall.body } } : leg;
   const { along, left } = frameOf(leg.wall);
   const onward = dot(left, directionTo(last.from, last.to));
-  const entersRoom = Math.abs(onward) > SAME_LINE_SINE && spaceAt(layout, advance(leg.from, along, JOIN_MM));
+  const entersRoom = Math.abs(onward) > ALONGSIDE_SINE && spaceAt(layout, advance(leg.from, along, JOIN_MM));
   return entersRoom ? { ...leg, wall: { ...leg.wall, body: onward > 0 ? 'left' : 'right' } } : leg;
 }
