@@ -1,4 +1,5 @@
 import { FORMAT_VERSION } from '@planner/plan/model';
+import { floorOf, rectangle } from '../plan/tests/floors';
 import { Device, type Send } from './support/devices';
 import {
   account,
@@ -66,13 +67,14 @@ describe('saving', () => {
     expect(phone.notices).toEqual([]);
   });
 
-  test.each<[string, Send]>([
-    ['no network', offline],
-    ['a 429', async () => refusing(429, 'Slow down.')],
-    ['a 503', async () => ({ status: 503, data: 'Unavailable' })],
-    ['a Wi-Fi login page', async () => ({ status: 200, data: '<html>Welcome</html>' })],
-    ["a proxy's 404", async () => ({ status: 404, data: 'Not found' })],
-  ])('With %s the design says Offline and is retried ever more slowly', async (_, send) => {
+  test.each<[string, string, Send]>([
+    ['no network', 'offline', offline],
+    ['a 429', 'saving', async () => refusing(429, 'Slow down.')],
+    ['a 500', 'failed', async () => refusing(500, 'Something went wrong.')],
+    ["a proxy's 503", 'offline', async () => ({ status: 503, data: 'Unavailable' })],
+    ['a Wi-Fi login page', 'offline', async () => ({ status: 200, data: '<html>Welcome</html>' })],
+    ["a proxy's 404", 'offline', async () => ({ status: 404, data: 'Not found' })],
+  ])('With %s the design is %s and is retried ever more slowly', async (_, status, send) => {
     const id = await shared();
     await setCeiling(phone, id, 2600);
     phone.send = send;
@@ -82,8 +84,11 @@ describe('saving', () => {
       delaysMs.push(phone.clock.nextDelayMs);
     }
     expect(delaysMs).toEqual([2000, 4000, 8000, 16_000, 32_000, 60_000, 60_000]);
-    expect(phone.library.saveState(id).status).toBe('offline');
-    expect(phone.library.design(id)!.ceilingHeightMm).toBe(2600);
+    expect(phone.library.saveState(id).status).toBe(status);
+    phone.send = online;
+    await phone.library.flush();
+    expect(phone.library.saveState(id).status).toBe('saved');
+    expect(await ceilingsOnServer()).toEqual({ Flat: 2600 });
   });
 
   test('A refused design is parked with its reason, the others go on, and putting it right frees it', async () => {
@@ -102,7 +107,11 @@ describe('saving', () => {
   });
 
   test('A design in a newer format opens, but is never rewritten', async () => {
-    const newer = { ...fresh('Future'), formatVersion: FORMAT_VERSION + 1, lifts: [1] };
+    const newer = {
+      ...fresh('Future', [floorOf(rectangle(4000, 3000))]),
+      formatVersion: FORMAT_VERSION + 1,
+      lifts: [1],
+    };
     const stored = { ...newer, version: 3 };
     const methods: unknown[] = [];
     phone.send = async ({ method }) => (methods.push(method), { status: 200, data: stored });

@@ -11,7 +11,9 @@ import {
   ceilingsOnServer,
   fresh,
   offline,
+  online,
   phone,
+  refusing,
   sendAs,
   server,
   setCeiling,
@@ -113,8 +115,8 @@ describe('accounts', () => {
   test('The next account on the device neither sees nor uploads unsynced work, nor erases it', async () => {
     await shared('Synced');
     await phone.library.save(fresh('Private'));
-    await phone.library.dropSynced();
-    await phone.library.close();
+    await phone.library.closeAndForgetSynced();
+    expect([...phone.storage.values.values()].join()).not.toContain('Synced');
 
     const other = await Account.register(server.url);
     const guest = new Device(other.user.id, sendAs(other), phone.storage);
@@ -126,6 +128,22 @@ describe('accounts', () => {
     await phone.library.sync();
     expect(await ceilingsOnServer()).toEqual({ Synced: 2500, Private: 2500 });
   });
+});
+
+test('Work that a full account cannot take stays on the device, says so, and goes up when a design is deleted', async () => {
+  const [id, spareId] = [await shared(), await shared('Spare')];
+  let isFull = true;
+  phone.send = async (request) => {
+    if (request.method === 'DELETE') isFull = false;
+    return isFull && request.method === 'PUT' ? refusing(413, 'Your account is full.') : online(request);
+  };
+  await setCeiling(phone, id, 2600);
+  await phone.library.flush();
+  await phone.restart();
+  expect(phone.library.problems()).toEqual([{ name: 'Flat', reason: 'Your account is full.' }]);
+  await phone.library.remove(spareId);
+  await phone.library.flush();
+  expect(await ceilingsOnServer()).toEqual({ Flat: 2600 });
 });
 
 describe('after a subscription lapses', () => {
@@ -147,6 +165,15 @@ describe('after a subscription lapses', () => {
     expect(copy).toMatchObject({ name: 'House (conflict copy)', copyOf: house.id, floors });
     expect(phone.library.design(house.id)!.floors).toEqual(house.floors);
     expect(phone.notices).toEqual([expect.stringContaining('kept as')]);
+  });
+
+  test('Deleting a floor that was added offline frees the rest of the work', async () => {
+    const house = await lapsedWithTwoFloors();
+    await phone.library.save({ ...house, ceilingHeightMm: 2600, floors: [...house.floors, emptyFloor('Loft', 2)] });
+    await phone.library.flush();
+    await phone.library.save({ ...phone.library.design(house.id)!, floors: house.floors });
+    await phone.library.flush();
+    expect(await ceilingsOnServer()).toEqual({ House: 2600 });
   });
 
   test('Work that not even a copy may hold stays on the device until Pro is back', async () => {

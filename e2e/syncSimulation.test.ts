@@ -24,9 +24,25 @@ test(
   'A device that is the only one editing never conflicts with itself',
   async () => {
     for (const seed of seeds) {
-      const { lost, copyCount } = await simulate(seed, { oneWriter: true });
+      const { lost, copyCount } = await simulate(seed, { oneWriter: true, relabels: false });
       expect({ seed, lost, copyCount }).toEqual({ seed, lost: [], copyCount: 0 });
     }
+  },
+  TIME_LIMIT_MS,
+);
+
+test(
+  'Renames and changes of units on other devices lose no drawing, and seldom make a copy',
+  async () => {
+    let copies = 0;
+    for (const seed of seeds) {
+      const { onServer, onDevices, lost, copyCount } = await simulate(seed, { oneWriter: true });
+      expect({ seed, lost }).toEqual({ seed, lost: [] });
+      copies += copyCount;
+      for (const designs of onDevices) expect({ seed, designs }).toEqual({ seed, designs: onServer });
+    }
+    // A copy is still made when a rename lands on an upload whose reply was lost, or in the middle of a gesture.
+    expect(copies).toBeLessThan(SEED_COUNT / 5);
   },
   TIME_LIMIT_MS,
 );

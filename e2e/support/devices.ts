@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { AxiosRequestConfig } from 'axios';
 import { type Clock, type DeviceStorage, DesignLibrary, transportOver } from '../../frontend/services/sync';
 import { type Design, isRefusal, newId } from '@planner/plan/model';
@@ -57,6 +58,7 @@ export class Device {
   readonly notices: string[] = [];
   library!: DesignLibrary;
   private kill = () => {};
+  private requestsUnderWay = 0;
 
   constructor(
     private readonly userId: string,
@@ -85,12 +87,23 @@ export class Device {
     return design;
   }
 
+  /** Resolves when it has no request under way, and is about to make none. */
+  async idle() {
+    do await nextTurn();
+    while (this.requestsUnderWay > 0);
+  }
+
   names() {
     return this.library
       .summaries()
       .map(({ name }) => name)
       .sort();
   }
+
+  private counted: Send = (request) => {
+    this.requestsUnderWay++;
+    return this.send(request).finally(() => this.requestsUnderWay--);
+  };
 
   private start() {
     let isAlive = true;
@@ -103,7 +116,7 @@ export class Device {
     this.library = new DesignLibrary({
       userId: this.userId,
       storage: { getAllKeys, getItem, setItem: whileAlive(setItem), removeItem: whileAlive(removeItem) },
-      transport: transportOver(whileAlive((request) => this.send(request))),
+      transport: transportOver(whileAlive((request) => this.counted(request))),
       clock: this.clock,
       newId: this.nextId,
       notify: (message) => void this.notices.push(message),

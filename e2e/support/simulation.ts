@@ -25,14 +25,21 @@ async function realServer() {
   const { accounts, designs, store, purge, clock } = testServices();
   const credentials = { email: 'sim@example.com', password: 'a long password' };
   const { user } = await accounts.register(credentials);
+  const saved = new Map<string, Design>();
+  async function save(...call: Parameters<typeof designs.save>) {
+    const design = await designs.save(...call);
+    saved.set(`${design.id} ${design.version}`, design);
+    return design;
+  }
   async function signIn(): Promise<Send> {
     const caller = await accounts.identify((await accounts.signIn(credentials)).token);
     return async (request) => {
       const { method, url, params, data, headers } = JSON.parse(JSON.stringify(request));
-      const id = url.split('/')[2];
+      const [, , id, part] = url.split('/');
       try {
-        if (method === 'PUT') return reply(200, await designs.save(caller, id, data, headers['Idempotency-Key']));
+        if (method === 'PUT') return reply(200, await save(caller, id, data, headers['Idempotency-Key']));
         if (method === 'DELETE') return reply(204, await designs.remove(caller, id, { version: `${params.version}` }));
+        if (part === 'summary') return reply(200, await designs.summary(caller, id));
         return reply(200, await (id ? designs.get(caller, id) : designs.page(caller, params)));
       } catch (error) {
         if (error instanceof ApiError) return reply(error.status, error.body);
@@ -45,16 +52,17 @@ async function realServer() {
     await purge.sweep();
     clock.aheadMs = 0;
   }
-  return { userId: user.id, signIn, passAMonth, close: () => store.close() };
+  return { userId: user.id, saved, signIn, passAMonth, close: () => store.close() };
 }
 
 const reply = (status: number, body: unknown) => ({ status, data: JSON.parse(JSON.stringify(body ?? '')) });
 
 /**
  * Three devices, the first with two browser tabs, do random things while requests and replies are delayed, reordered
- * and lost. Then the network heals. With `oneWriter`, only the last device edits.
+ * and lost. Then the network heals. With `oneWriter`, only the last device draws. With `relabels`, any of them
+ * renames designs and switches their units.
  */
-export async function simulate(seed: number, { oneWriter = false } = {}) {
+export async function simulate(seed: number, { oneWriter = false, relabels = true } = {}) {
   const random = randomFrom(seed);
   const pick = <T>(from: readonly T[]): T | undefined => from[Math.floor(random() * from.length)];
   let idCount = 0;
@@ -91,7 +99,6 @@ export async function simulate(seed: number, { oneWriter = false } = {}) {
 
   const stored = new Set<string>();
   const deletedKnowingly = new Set<string>();
-  const marksAt = new Map<string, string[]>();
   const onScreen = new Map<Device, Design>();
   let editCount = 0;
 
@@ -104,8 +111,6 @@ export async function simulate(seed: number, { oneWriter = false } = {}) {
     void library.save({ ...design, floors: [{ ...floor, rooms }] }).then(() => {
       if (library.saveState(design.id).status !== 'failed') stored.add(mark);
     });
-    const saved = library.design(design.id)!;
-    marksAt.set(saved.updatedAt, marksIn(saved));
   }
 
   function withADesign(device: Device, act: (summary: DesignSummary, design?: Design) => void) {
@@ -144,19 +149,33 @@ export async function simulate(seed: number, { oneWriter = false } = {}) {
     [
       1.5,
       (device) =>
-        withADesign(device, ({ id, updatedAt }) => {
-          marksAt.get(updatedAt)!.forEach((mark) => deletedKnowingly.add(mark));
+        withADesign(device, ({ id, version }, design) => {
+          marksIn(design ?? server.saved.get(`${id} ${version}`)!).forEach((mark) => deletedKnowingly.add(mark));
           onScreen.delete(device);
           void device.library.remove(id);
         }),
     ],
   ];
+  const relabel = (fields: (design: Design) => Partial<Design>) => (device: Device) =>
+    withADesign(device, (_, design) => {
+      onScreen.delete(device);
+      if (design) void device.library.save({ ...design, ...fields(design) });
+    });
+  const closers = new Map<Device, () => void>();
+  function openOne(device: Device) {
+    closers.get(device)?.();
+    closers.delete(device);
+    withADesign(device, ({ id }) => closers.set(device, device.library.hold(id)));
+  }
   const restart = (device: Device) => {
     onScreen.delete(device);
     void device.restart().then(() => device.library.sync());
   };
   const living: typeof editing = [
     [55, () => inTransit.splice(Math.floor(random() * inTransit.length), 1)[0]?.()],
+    [relabels ? 2 : 0, relabel(() => ({ name: `Name ${idCount++}` }))],
+    [relabels ? 2 : 0, relabel(({ units }) => ({ units: units === 'metric' ? 'imperial' : 'metric' }))],
+    [2, openOne],
     [8, (device) => void device.library.sync()],
     [8, (device) => device.clock.advance(4000)],
     [2, (device) => void device.library.reload()],
@@ -197,20 +216,22 @@ export async function simulate(seed: number, { oneWriter = false } = {}) {
 
   const fresh = new Device(server.userId, await server.signIn());
   await fresh.library.sync();
-  const views: Record<string, string[]>[] = [];
+  const views: Record<string, unknown>[] = [];
+  const kept = new Set<string>();
   for (const { library } of [fresh, ...devices]) {
     const designs = await delivering(Promise.all(library.summaries().map(({ id }) => library.open(id))));
-    views.push(Object.fromEntries(designs.map((one) => (isRefusal(one) ? [one.refused, []] : [one.id, marksIn(one)]))));
+    const viewOf = (one: Design) => [one.id, [one.name, one.units, one.conflictOf, marksIn(one)]];
+    views.push(Object.fromEntries(designs.map((one) => (isRefusal(one) ? [one.refused, []] : viewOf(one)))));
+    if (library === fresh.library) designs.flatMap((one) => marksIn(one as Design)).forEach((mark) => kept.add(mark));
   }
   await server.close();
 
   const [onServer, ...onDevices] = views;
-  const kept = new Set(Object.values(onServer).flat());
   return {
     onServer,
     onDevices,
     lost: [...stored].filter((mark) => !kept.has(mark) && !deletedKnowingly.has(mark)),
     editCount: stored.size,
-    copyCount: fresh.names().filter((name) => name.includes('conflict copy')).length,
+    copyCount: fresh.library.summaries().filter(({ conflictOf }) => conflictOf).length,
   };
 }

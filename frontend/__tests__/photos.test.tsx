@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { PhotoButtons } from '@/components/photo/PhotoButtons';
 import { RedesignView } from '@/components/redesign/RedesignView';
+import { sendAs } from '@/services/api/http';
 import { useConnection } from '@/stores/connection';
 import { useAccount } from '@/stores/account';
 
@@ -29,6 +30,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   useConnection.setState({ isOnline: true });
   useAccount.setState({ token: 'secret' });
+  sendAs('secret', () => undefined);
   File.prototype.bytes = async () => new Uint8Array(16);
   File.downloadFileAsync = jest.fn(async () => ({ uri: 'file:///cache/result.jpg' }));
 });

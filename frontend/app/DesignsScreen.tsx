@@ -1,5 +1,5 @@
 import type { Design } from '@planner/plan/model';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import { Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useAccount } from '@/stores/account';
-import { saveDesign, useDesignSummaries } from '@/stores/library';
+import { currentLibrary, saveDesign, useDesignSummaries } from '@/stores/library';
 import type { Navigation } from '@/config/routes';
 
 export function DesignsScreen(): ReactElement | null {
@@ -23,7 +23,14 @@ export function DesignsScreen(): ReactElement | null {
   const isLandscape = useIsLandscape();
   const [isStarting, setStarting] = useState(false);
   const [menuId, setMenuId] = useState<string>();
-  const open = useCallback((designId: string) => navigation.navigate('Editor', { designId }), [navigation]);
+  const open = useCallback(
+    (designId: string) => {
+      setMenuId(undefined);
+      navigation.navigate('Editor', { designId });
+    },
+    [navigation],
+  );
+  useFocusEffect(useCallback(() => void currentLibrary()?.sync(), []));
   if (!user) return null;
 
   function create(design: Design): void {
@@ -71,7 +78,12 @@ export function DesignsScreen(): ReactElement | null {
         <NewPlanSheet user={user} onCreate={create} onSample={walkThrough} onClose={() => setStarting(false)} />
       )}
       {inMenu && (
-        <DesignMenu summary={inMenu} onGallery={() => openGallery(inMenu.id)} onClose={() => setMenuId(undefined)} />
+        <DesignMenu
+          summary={inMenu}
+          onOpen={open}
+          onGallery={() => openGallery(inMenu.id)}
+          onClose={() => setMenuId(undefined)}
+        />
       )}
     </SafeAreaView>
   );

@@ -3,7 +3,8 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Design } from '@planner/plan/model';
-import { formatRefusal } from '@planner/plan/schema';
+import { ConflictNotice } from '@/components/designs/ConflictNotice';
+import { DesignUnavailable } from '@/components/designs/DesignUnavailable';
 import { CatalogueSheet } from '@/components/editor/CatalogueSheet';
 import { ContentsSheet } from '@/components/editor/ContentsSheet';
 import { EditorControls } from '@/components/editor/EditorControls';
@@ -19,7 +20,7 @@ import { FloorBelow } from '@/components/floors/FloorBelow';
 import { FloorName } from '@/components/floors/FloorName';
 import { FloorsSheet } from '@/components/floors/FloorsSheet';
 import { PlanButtons } from '@/components/editor/PlanButtons';
-import { Callout, Page } from '@/components/ui';
+import { Page } from '@/components/ui';
 import { finishPanel, leaveField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
 import { type KeyPress, pressKey } from '@/editor/keys';
@@ -35,11 +36,14 @@ import type { Navigation, ScreenProps } from '@/config/routes';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
   const { design, error } = useDesign(route.params.designId);
-  const problem = design ? formatRefusal(design)?.refused : error;
-  if (design && !problem) return <OpenEditor key={design.id} design={design} />;
+  if (design) return <OpenEditor key={design.id} design={design} />;
   return (
     <Page title="Plan" onBack={() => navigation.goBack()}>
-      {problem ? <Callout mood="error" message={problem} /> : <ActivityIndicator aria-label="Opening the plan" />}
+      {error ? (
+        <DesignUnavailable designId={route.params.designId} reason={error} />
+      ) : (
+        <ActivityIndicator aria-label="Opening the plan" />
+      )}
     </Page>
   );
 }
@@ -89,6 +93,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
   };
   const goBack = leaveFor(() => navigation.goBack());
   useBackButton(() => (formOf(editor) ? finishPanel(editor) : goBack()));
+  const openOther = (designId: string): void => leaveFor(() => navigation.navigate('Editor', { designId }))();
   const view3d = (): void => navigation.navigate('Viewer', { designId: design.id, floorId: editor.getState().floorId });
 
   return (
@@ -102,7 +107,15 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
         </SafeAreaView>
         <View style={styles.fill}>
           <PlanCanvas gestures={gestures} underlay={UNDERLAY} />
-          <EditorControls buttons={<PlanButtons />} banner={<FloorName />} />
+          <EditorControls
+            buttons={<PlanButtons />}
+            banner={
+              <>
+                <ConflictNotice designId={design.id} onOpen={openOther} />
+                <FloorName />
+              </>
+            }
+          />
         </View>
         {isFocused && <HardwareKeys onKey={onKey} />}
         {/* A sheet would cover the Paywall. It is there again on the way back. */}

@@ -1,36 +1,47 @@
-import { passwordRule } from '@planner/plan/schema';
-import type { ReactElement } from 'react';
-import { object } from 'yup';
-import { PasswordField } from '@/components/account/fields';
-import { Button, Callout, Card, Page, Txt } from '@/components/ui';
+import { type ReactElement, useCallback } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { NewPasswordForm } from '@/components/account/NewPasswordForm';
+import { ResetRequestForm } from '@/components/account/ResetRequestForm';
+import { Button, Callout, Card, Page } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useForm } from '@/hooks/useForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServerData } from '@/hooks/useServerData';
 import { api } from '@/services/api/client';
-import { notify } from '@/services/device/notices';
-import { useAccount } from '@/stores/account';
+import { messageOf, NEEDS_CONNECTION, serverErrorOf } from '@/services/api/failures';
 import { followResetLink, useResetLink } from '@/stores/resetLink';
 
-const RULES = object({ password: passwordRule });
-const giveUp = (): void => followResetLink(undefined);
+const leave = (): void => followResetLink(undefined);
 
 export function NewPasswordScreen(): ReactElement {
   const { secret = '' } = useResetLink();
-  useBackButton(giveUp);
-  const form = useForm({ password: '' }, RULES, async ({ password }) => {
-    await api.confirmReset(secret, password);
-    // If this device was signed in to that account, it now finds out that it no longer is.
-    if (useAccount.getState().token) await useAccount.getState().refresh();
-    followResetLink(undefined);
-    notify('Your password is changed. Sign in with the new one.');
-  });
+  useBackButton(leave);
   return (
-    <Page title="Choose a password" onBack={giveUp}>
+    <Page title="Choose a password" onBack={leave}>
       <Card>
-        <Txt color="softInk">Every device that is signed in will ask for the new one.</Txt>
-        <PasswordField {...form.field('password')} label="New password" isNew onSubmitEditing={form.submit} />
-        {form.failure && <Callout mood="error" message={form.failure} />}
-        <Button label="Change password" busy={form.isBusy} onPress={form.submit} />
+        <CheckedLink key={secret} secret={secret} />
       </Card>
     </Page>
+  );
+}
+
+/** The link is checked first, so that nobody thinks of a password for one that is dead. */
+function CheckedLink({ secret }: { secret: string }): ReactElement {
+  const isOnline = useIsOnline();
+  const { body, failure, reload } = useServerData(useCallback(() => api.checkReset(secret), [secret]));
+  if (serverErrorOf(failure)?.code === 'bad_reset') {
+    return (
+      <>
+        <Callout mood="error" message={messageOf(failure)} />
+        <ResetRequestForm email={body?.email ?? ''} onBack={leave} />
+      </>
+    );
+  }
+  if (body) return <NewPasswordForm secret={secret} email={body.email} onRefused={reload} />;
+  if (isOnline && !failure) return <ActivityIndicator aria-label="Checking the link" />;
+  return (
+    <>
+      <Callout mood="caution" message={failure ? messageOf(failure) : NEEDS_CONNECTION} />
+      <Button label="Try again" look="tinted" onPress={reload} />
+    </>
   );
 }

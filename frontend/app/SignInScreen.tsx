@@ -3,15 +3,18 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddressProblem } from '@/components/account/AddressProblem';
 import { CredentialsForm } from '@/components/account/CredentialsForm';
+import { DeletedAccountNotice } from '@/components/account/DeletedAccountNotice';
 import appIcon from '@/assets/icon.png';
 import { ResetRequestForm } from '@/components/account/ResetRequestForm';
 import { Callout, Card, Page, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { useAccount } from '@/stores/account';
+import { useResetLink } from '@/stores/resetLink';
 
 export function SignInScreen(): ReactElement {
   const expiredEmail = useAccount((account) => account.expiredEmail);
-  const [{ isResetting, email }, setStep] = useState({ isResetting: false, email: expiredEmail ?? '' });
+  const resetEmail = useResetLink((link) => link.email);
+  const [{ isResetting, email }, setStep] = useState({ isResetting: false, email: resetEmail ?? expiredEmail ?? '' });
   return (
     <Page>
       <View style={styles.middle}>
@@ -25,6 +28,7 @@ export function SignInScreen(): ReactElement {
           </Txt>
         </View>
         <AddressProblem />
+        <DeletedAccountNotice />
         {expiredEmail && (
           <Callout mood="caution" message="Sign in again to keep syncing. Your changes are safe on this device." />
         )}

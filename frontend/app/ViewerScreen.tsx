@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { DesignUnavailable } from '@/components/designs/DesignUnavailable';
 import { Button, Page, Txt } from '@/components/ui';
 import { Walkthrough } from '@/components/viewer/Walkthrough';
 import { openEditors, turnToFloor } from '@/editor/openEditors';
@@ -25,10 +26,11 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
   const goBack = (): void => navigation.goBack();
 
   if (!design || !hasGraphics) {
-    const problem = error ?? (design && NO_GRAPHICS);
     return (
       <Page title="3D view" onBack={goBack}>
-        {problem ? <Txt role="alert">{problem}</Txt> : <ActivityIndicator aria-label="Opening the design" />}
+        {error && <DesignUnavailable designId={designId} reason={error} />}
+        {design && <Txt role="alert">{NO_GRAPHICS}</Txt>}
+        {!design && !error && <ActivityIndicator aria-label="Opening the design" />}
         {!hasGraphics && <Button label="Try again" look="tinted" onPress={() => setHasGraphics(true)} />}
       </Page>
     );

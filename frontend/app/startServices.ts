@@ -45,6 +45,7 @@ function openLibrary(userId?: string, token?: string): void {
 /** Restores the sign-in, and keeps its library in step with the server. Returns the function that stops it all. */
 export function startServices(): () => void {
   const appState = AppState.addEventListener('change', (state) => {
+    currentLibrary()?.setInForeground(state === 'active');
     // An app in the background may never run again, so the upload does not wait for its delay.
     if (state === 'active') catchUp();
     else void currentLibrary()?.flush();

@@ -7,6 +7,7 @@ import { sendAs } from '@/services/api/http';
 import { keystore } from '@/services/device/keystore';
 import { notify } from '@/services/device/notices';
 import { parsedOrNothing } from '@/services/sync';
+import { loadDeletedAccounts, noteDeletedAccount } from './deletedAccounts';
 
 /** The token and its user are one record, so one account's designs can never go out under another's token. */
 export const SESSION_KEY = 'planner.session';
@@ -29,7 +30,10 @@ const isSignedIn = (value: unknown): value is SignedIn =>
 
 export const useAccount = create<AccountState>((set, get) => {
   function adopt(session?: SignedIn, expiredEmail?: string): void {
-    sendAs(session?.token, () => void get().end(session?.user.email));
+    sendAs(session?.token, (isAccountDeleted) => {
+      if (session && isAccountDeleted) void noteDeletedAccount({ id: session.user.id, email: session.user.email });
+      void get().end(isAccountDeleted ? undefined : session?.user.email);
+    });
     set({ isLoaded: true, token: session?.token, user: session?.user, expiredEmail });
   }
   const store = (session: SignedIn): Promise<void> => keystore.setItem(SESSION_KEY, JSON.stringify(session));
@@ -38,6 +42,7 @@ export const useAccount = create<AccountState>((set, get) => {
     isLoaded: false,
 
     async load() {
+      void loadDeletedAccounts();
       const stored = parsedOrNothing((await keystore.getItem(SESSION_KEY).catch(() => null)) ?? '');
       adopt(isSignedIn(stored) ? stored : undefined);
     },

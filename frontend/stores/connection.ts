@@ -4,12 +4,12 @@ import { API_URL } from '@/config/apiUrl';
 
 export const useConnection = create(() => ({ isOnline: true }));
 
-/** Online means that our own server answers. Left alone, NetInfo would ask Google. */
+/** Online means that our own server answers, even if it is unwell. Left alone, NetInfo would ask Google. */
 export function watchConnection(): () => void {
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async ({ ok, headers }) => ok && !headers.get('Content-Type')?.includes('html'),
+    reachabilityTest: async ({ headers }) => Boolean(headers.get('Content-Type')?.includes('json')),
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>

@@ -5,7 +5,7 @@ import { copyOf } from '@/services/sync';
 
 /** Throws the reason if the design cannot be fetched or changed. */
 async function editable(id: string): Promise<Design> {
-  const design = await currentLibrary()?.open(id);
+  const design = await currentLibrary()?.openLatest(id);
   if (!design || isRefusal(design)) throw new Error(design?.refused ?? 'Sign in first.');
   if (isNewerFormat(design)) throw new Error(NEWER_FORMAT);
   return design;
@@ -17,5 +17,11 @@ export async function renameDesign(id: string, name: string): Promise<void> {
 }
 
 export async function duplicateDesign(id: string): Promise<void> {
-  saveDesign({ ...copyOf(await editable(id), newId(), ' (copy)'), createdAt: new Date().toISOString() });
+  const design = await editable(id);
+  const copy = copyOf(design, newId(), 'copy', currentLibrary()?.summaries() ?? []);
+  saveDesign({ ...copy, createdAt: new Date().toISOString() });
+}
+
+export async function dismissConflict(copyId: string): Promise<void> {
+  saveDesign({ ...(await editable(copyId)), conflictOf: undefined });
 }

@@ -1,9 +1,8 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { type Design, isRefusal } from '@planner/plan/model';
-import { isNewerFormat } from '@planner/plan/schema';
 import { createContext, useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { DESIGN_GONE, type DesignLibrary, type SaveState } from '@/services/sync';
+import { type DesignLibrary, type SaveState } from '@/services/sync';
 import { useConnection } from './connection';
 
 /** The signed-in account's library, set by `startServices`. */
@@ -37,8 +36,6 @@ export const useDesignSummaries = (): readonly DesignSummary[] =>
 export interface OpenDesign {
   readonly design?: Design;
   readonly error?: string;
-  /** A newer version of the app made it. */
-  readonly isReadOnly: boolean;
 }
 
 /** Fetches the design if need be, keeps it on the device meanwhile, and follows every save and pull. */
@@ -47,17 +44,17 @@ export function useDesign(id: string): OpenDesign {
   const design = useFromLibrary((from) => from.design(id));
   const { isOnline } = useConnection();
   const [opened, setOpened] = useState<{ id: string; refusal?: string }>();
+  const isMissing = !design;
 
+  // It is asked for again when it goes missing, to learn why.
   useEffect(() => {
     void library
       ?.open(id)
       .then((outcome) => setOpened({ id, refusal: isRefusal(outcome) ? outcome.refused : undefined }));
-    return library?.hold(id);
-  }, [library, id, isOnline]);
+  }, [library, id, isOnline, isMissing]);
+  useEffect(() => library?.hold(id), [library, id]);
 
-  if (design) return { design, isReadOnly: isNewerFormat(design) };
-  if (opened?.id !== id) return { isReadOnly: false };
-  return { error: opened.refusal ?? DESIGN_GONE, isReadOnly: false };
+  return design || opened?.id !== id ? { design } : { error: opened.refusal };
 }
 
 const SAVE_LABELS = { saved: 'Saved', saving: 'Saving', offline: 'Offline', failed: 'Not saved' } as const;

@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 
-/** The secret of the reset link that is being followed. */
-export const useResetLink = create<{ readonly secret?: string }>(() => ({}));
+interface ResetLinkState {
+  /** Of the link that is being followed. */
+  readonly secret?: string;
+  /** Whose password the last link changed, for Sign-in to start from. */
+  readonly email?: string;
+}
+
+export const useResetLink = create<ResetLinkState>(() => ({}));
 
 export const secretIn = (link?: string | null): string | undefined => /[?&]reset=([\w-]+)/.exec(link ?? '')?.[1];
 

@@ -1,11 +1,13 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { memo, type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { RoundButton, Tappable, Txt } from '@/components/ui';
+import { Icon, RoundButton, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { formatDay } from '@/services/device/dates';
+import { useHasConflict } from '@/stores/conflicts';
 import { useSaveState } from '@/stores/library';
+import { splitCardName } from './cardName';
 import { Thumbnail } from './Thumbnail';
 
 interface Props extends Pick<DesignSummary, 'id' | 'name' | 'updatedAt' | 'thumbnailUrl'> {
@@ -21,6 +23,8 @@ export const DesignCard = memo(function DesignCard(props: Props): ReactElement {
   const palette = usePalette();
   const { status, label } = useSaveState(id);
   const isBehind = status === 'offline' || status === 'failed';
+  const hasConflict = useHasConflict(id);
+  const lines = splitCardName(name) ?? [name];
   const isHeld = useRef(false);
 
   function openMenuByHolding(): void {
@@ -45,18 +49,38 @@ export const DesignCard = memo(function DesignCard(props: Props): ReactElement {
       >
         <Thumbnail id={id} url={thumbnailUrl} widthPt={widthPt} heightPt={pictureHeightPt} />
         <View style={styles.words}>
-          <Txt kind="strong" numberOfLines={2} style={styles.name}>
-            {name}
-          </Txt>
+          <View>
+            {lines.map((line, index) => (
+              <Txt
+                key={index}
+                kind="strong"
+                numberOfLines={2 / lines.length}
+                style={[styles.name, index > 0 && styles.ending]}
+              >
+                {line}
+              </Txt>
+            ))}
+          </View>
           <Txt
             kind="caption"
             color={isBehind ? (status === 'failed' ? 'badInk' : 'cautionInk') : 'softInk'}
             numberOfLines={1}
+            style={styles.status}
           >
             {isBehind ? label : formatDay(updatedAt)}
           </Txt>
         </View>
       </Tappable>
+      {hasConflict && (
+        <Tappable aria-label={`Conflict in ${name}`} onPress={() => onMenu(id)} style={styles.markTarget}>
+          <View style={[styles.mark, { backgroundColor: palette.cautionTint }]}>
+            <Icon name="warning" color="cautionInk" sizePt={14} />
+            <Txt kind="tiny" color="cautionInk">
+              Conflict
+            </Txt>
+          </View>
+        </Tappable>
+      )}
       <RoundButton
         label={`Options for ${name}`}
         icon="ellipsis-horizontal"
@@ -75,7 +99,18 @@ export const CARD_WORDS_HEIGHT_PT = 76;
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.l, boxShadow: SHADOW.card },
   face: { flex: 1, borderRadius: RADIUS.l, overflow: 'hidden' },
-  words: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: 14, paddingRight: TOUCH_TARGET_PT - GAP.xs },
+  words: { flex: 1, justifyContent: 'space-between', paddingVertical: 10, paddingLeft: GAP.m, paddingRight: GAP.s },
   name: { fontSize: 15, lineHeight: 19 },
-  options: { position: 'absolute', right: 0, bottom: GAP.l },
+  ending: { fontSize: 14 },
+  status: { marginRight: TOUCH_TARGET_PT - GAP.m },
+  options: { position: 'absolute', right: 0, bottom: -GAP.xs },
+  markTarget: { position: 'absolute', minHeight: TOUCH_TARGET_PT, padding: GAP.s },
+  mark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.xs,
+    paddingVertical: GAP.xs,
+    paddingHorizontal: GAP.s,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -7,18 +7,20 @@ import { Button, Callout, Field, MenuRow, Sheet, Txt } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { duplicateDesign, renameDesign } from '@/stores/designActions';
 import { currentLibrary, useSaveState } from '@/stores/library';
+import { ConflictNotice } from './ConflictNotice';
 
 const NAME_RULES = object({ name: nameRule });
 const NO_RULES = object();
 
 interface Props {
   summary: DesignSummary;
+  onOpen: (id: string) => void;
   onGallery: () => void;
   onClose: () => void;
 }
 
 /** Its steps share one sheet, since iOS cannot open a second while the first is closing. */
-export function DesignMenu({ summary: { id, name }, onGallery, onClose }: Props): ReactElement {
+export function DesignMenu({ summary: { id, name }, onOpen, onGallery, onClose }: Props): ReactElement {
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const { reason } = useSaveState(id);
   const rename = useForm({ name }, NAME_RULES, (values) => renameDesign(id, values.name).then(onClose));
@@ -33,6 +35,7 @@ export function DesignMenu({ summary: { id, name }, onGallery, onClose }: Props)
     <Sheet title={{ menu: name, rename: 'Rename', delete: `Delete “${name}”?` }[step]} onClose={onClose}>
       {step === 'menu' && (
         <View>
+          <ConflictNotice designId={id} onOpen={onOpen} />
           {reason && <Callout mood="error" message={reason} />}
           {duplicate.failure && <Callout mood="error" message={duplicate.failure} />}
           <MenuRow label="Gallery" icon="albums-outline" onPress={onGallery} />
@@ -50,7 +53,9 @@ export function DesignMenu({ summary: { id, name }, onGallery, onClose }: Props)
       )}
       {step === 'delete' && (
         <>
-          <Txt color="softInk">It will be removed from all your devices. This cannot be undone.</Txt>
+          <Txt color="softInk">
+            It will be removed from all your devices, with the redesigns in its gallery. This cannot be undone.
+          </Txt>
           <Button label="Delete design" look="destructive" onPress={remove} />
           <Button label="Keep it" look="plain" onPress={onClose} />
         </>

@@ -55,7 +55,7 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   /** The Paywall comes before the typing or the question, not after. */
   function begin(kind: 'edit' | 'delete', floor: Floor): void {
-    if (isPro || (kind === 'edit' && floor === floors[0])) setStep({ kind, floor });
+    if (isPro || (kind === 'delete' ? floor !== floors[0] : floor === floors[0])) setStep({ kind, floor });
     else editor.ports.offerPro(LOCKED);
   }
 

@@ -40,6 +40,7 @@ export const api = {
   login: (data: Credentials) => call<SignedIn>('POST /auth/login', 'token', { data }),
   logout: (config: AxiosRequestConfig) => call('POST /auth/logout', 204, config),
   requestReset: (email: string) => call('POST /auth/reset', 202, { data: { email } }),
+  checkReset: (token: string) => call<{ email: string }>('POST /auth/reset/check', 'email', { data: { token } }),
   confirmReset: (token: string, password: string) =>
     call('POST /auth/reset/confirm', 204, { data: { token, password } }),
   user: (config?: AxiosRequestConfig) => call<User>('GET /me', 'entitlement', config),

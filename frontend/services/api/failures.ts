@@ -13,6 +13,9 @@ export function errorIn(body: unknown): ErrorBody['error'] | undefined {
 export const serverErrorOf = (error: unknown): ErrorBody['error'] | undefined =>
   isAxiosError(error) ? errorIn(error.response?.data) : undefined;
 
+export const saysAccountDeleted = (error: unknown): boolean =>
+  isAxiosError<ErrorBody>(error) && error.response?.data?.accountDeleted === true;
+
 /** A sentence to show for anything that a request threw. */
 export function messageOf(error: unknown): string {
   if (isAxiosError(error)) return serverErrorOf(error)?.message ?? UNREACHABLE;

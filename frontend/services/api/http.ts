@@ -13,9 +13,11 @@ export const bearer = (token?: string): { Authorization?: string } =>
 
 export const currentAuthorization = (): string => String(http.defaults.headers.common.Authorization ?? '');
 
-let onTokenRefused = (): void => undefined;
+type TokenRefused = (isAccountDeleted: boolean) => void;
 
-export function sendAs(token: string | undefined, onRefused: () => void): void {
+let onTokenRefused: TokenRefused = () => undefined;
+
+export function sendAs(token: string | undefined, onRefused: TokenRefused): void {
   http.defaults.headers.common.Authorization = bearer(token).Authorization;
   onTokenRefused = onRefused;
 }
@@ -23,7 +25,8 @@ export function sendAs(token: string | undefined, onRefused: () => void): void {
 function watchForDeadToken(response: AxiosResponse): AxiosResponse {
   const sent = response.config.headers.Authorization;
   const isCurrentToken = Boolean(sent) && sent === currentAuthorization();
-  if (isCurrentToken && errorIn(response.data)?.code === 'unauthorized') onTokenRefused();
+  if (isCurrentToken && errorIn(response.data)?.code === 'unauthorized')
+    onTokenRefused(response.data.accountDeleted === true);
   return response;
 }
 

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { API_URL } from '@/config/apiUrl';
@@ -35,3 +35,14 @@ export async function savePicture({ uri }: LocalFile): Promise<string> {
 }
 
 export const shareFile = ({ uri, mimeType }: LocalFile): Promise<void> => shareAsync(uri, { mimeType });
+
+/** Where Expo's picker, manipulator and printer leave their files. */
+const LIBRARY_FOLDERS = ['ImagePicker', 'ImageManipulator', 'Print'];
+
+/** Removes exports, downloaded pictures and photos from the cache. The app's own fonts and icons are there too. */
+export async function clearCachedFiles(): Promise<void> {
+  for (const entry of Paths.cache.list()) {
+    if (entry instanceof Directory ? LIBRARY_FOLDERS.includes(entry.name) : !entry.name.startsWith('ExponentAsset-'))
+      entry.delete();
+  }
+}

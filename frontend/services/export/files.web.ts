@@ -1,19 +1,13 @@
 import { svgOf } from '@planner/plan/printing';
 import { PALETTES } from '@/config/theme';
-import { download } from '../device/deviceFiles.web';
+import { download, temporaryUrlOf } from '../device/deviceFiles.web';
 import { NEEDS_CONNECTION } from '../api/failures';
 import { blankCanvas } from './canvas';
 import { pngSize } from './offscreenRenderer';
 import type * as Phone from './files';
 
-/** The browser reads the file some time after the click, and does not say when. */
-const LINK_LIFE_MS = 60_000;
-
-function downloadBlob(file: Blob, name: string): void {
-  const uri = URL.createObjectURL(file);
-  download({ uri, name, mimeType: file.type });
-  setTimeout(() => URL.revokeObjectURL(uri), LINK_LIFE_MS);
-}
+const downloadBlob = (file: Blob, name: string): void =>
+  download({ uri: temporaryUrlOf(file), name, mimeType: file.type });
 
 export const deliverPdf: typeof Phone.deliverPdf = async (plan, fileName) => {
   // The PDF library is large, so it is fetched at the first export.

@@ -1,15 +1,18 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { type Design, type Outcome, refuse } from '@planner/plan/model';
-import { NEWER_FORMAT, isNewerFormat } from '@planner/plan/schema';
+import { formatRefusal, isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
 import type { SyncContext } from './context';
 import { EditRecorder } from './EditRecorder';
 import { SummaryCache, newestFirst, summaryOf } from './SummaryCache';
+import { OpenDesignPoller } from './OpenDesignPoller';
 import { pullDesign } from './pull';
 import { SyncScheduler, UPLOAD_DELAY_MS } from './SyncScheduler';
 import { LocalDesignStore, WRITE_FAILURE } from './LocalDesignStore';
 import type { StoredEntry, SaveState, SyncDependencies } from './types';
 
-export const DESIGN_GONE = 'This design has been deleted.';
+const DESIGN_GONE = 'This design has been deleted.';
+/** On a poor connection, a rename or a duplicate goes ahead with the device's copy after this long. */
+const CATCH_UP_LIMIT_MS = 5_000;
 
 /** One account's designs: on this device at once, and on the server when it can be reached. See docs/sync.md. */
 export class DesignLibrary {
@@ -19,19 +22,22 @@ export class DesignLibrary {
   private readonly edits: EditRecorder;
   private readonly scheduler: SyncScheduler;
   private readonly listeners = new Set<() => void>();
-  private readonly heldIds: string[] = [];
+  private readonly openDesigns: OpenDesignPoller;
   private sortedSummaries?: DesignSummary[];
   private isConnected = true;
+  private isInForeground = true;
 
   constructor(dependencies: SyncDependencies) {
     const listing = new SummaryCache(dependencies);
     const canEvict = ({ id, version, changeId }: StoredEntry): boolean =>
-      !changeId && !this.heldIds.includes(id) && version <= (listing.get(id)?.version ?? 0);
+      !changeId && !this.openDesigns.ids.includes(id) && version <= (listing.get(id)?.version ?? 0);
     const store = new LocalDesignStore(dependencies, canEvict, this.announce);
     this.context = { ...dependencies, store, listing };
     this.edits = new EditRecorder(this.context);
     this.ready = listing.load().then(() => store.reload());
     this.scheduler = new SyncScheduler(this.context, this.ready, this.announce);
+    const canPoll = (): boolean => this.isInForeground && this.isOnline;
+    this.openDesigns = new OpenDesignPoller(this.context, canPoll, () => this.sync());
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -39,10 +45,10 @@ export class DesignLibrary {
     return () => this.listeners.delete(listener);
   };
 
-  /** Only if it is on this device. */
+  /** Only if it is on this device, and in a format that this release can draw. */
   design(id: string): Design | undefined {
-    const { waiting } = this.edits;
-    return waiting.has(id) ? waiting.get(id) : this.context.store.peek(id)?.design;
+    const design = this.onDevice(id);
+    return design && !formatRefusal(design) ? design : undefined;
   }
 
   /** Newest first. The same array until something changes. */
@@ -60,7 +66,10 @@ export class DesignLibrary {
     if (store.isUnwritten(id)) return { status: 'failed', reason: WRITE_FAILURE };
     if (entry?.refusal) return { status: 'failed', reason: entry.refusal };
     if (!entry?.changeId && !this.edits.waiting.has(id)) return { status: 'saved' };
-    return { status: this.isConnected && !this.scheduler.failure ? 'saving' : 'offline' };
+    const serverError = this.scheduler.serverErrors.get(id);
+    if (!this.isOnline) return { status: 'offline' };
+    if (!serverError) return { status: 'saving' };
+    return { status: 'failed', reason: `${serverError} Your changes are kept on this device, and will be sent again.` };
   }
 
   /** The designs that the device or the server has refused to store. */
@@ -86,10 +95,13 @@ export class DesignLibrary {
     return store.all().some(({ id, changeId }) => changeId && store.isUnwritten(id));
   }
 
-  /** Keeps a design on the device until the returned function is called. */
+  /** Keeps a design on the device, and up to date, until the returned function is called. */
   hold(id: string): () => void {
-    this.heldIds.push(id);
-    return () => void this.heldIds.splice(this.heldIds.indexOf(id), 1);
+    const close = this.openDesigns.add(id);
+    return () => {
+      close();
+      this.announce();
+    };
   }
 
   /** The device's copy at once if there is one, which is then brought up to date; or else the server's. */
@@ -102,8 +114,20 @@ export class DesignLibrary {
       },
       () => 'This design is not on this device yet, and the server cannot be reached. Try again when you are online.',
     );
-    const reason = this.design(id) ? '' : await pulled;
-    return this.design(id) ?? refuse(reason);
+    const reason = this.onDevice(id) ? '' : await pulled;
+    const design = this.onDevice(id);
+    return design ? (formatRefusal(design) ?? design) : refuse(reason);
+  }
+
+  /** As `open`, but it waits for what other devices have changed. */
+  async openLatest(id: string): Promise<Outcome<Design>> {
+    if (this.isConnected) {
+      await new Promise<void>((resolve) => {
+        const cancel = this.context.clock.after(CATCH_UP_LIMIT_MS, resolve);
+        void this.sync().then(cancel).then(resolve);
+      });
+    }
+    return this.open(id);
   }
 
   /** Resolves when the device has stored it, or failed to. `version` and `updatedAt` are as the caller got them. */
@@ -133,13 +157,17 @@ export class DesignLibrary {
     this.announce();
   }
 
+  setInForeground(isInForeground: boolean): void {
+    this.isInForeground = isInForeground;
+  }
+
   /** For when another browser tab has written to the storage. */
   async reload(): Promise<void> {
     await this.ready;
     await this.context.listing.load();
     await this.context.store.reload();
     // That tab cannot know what is open in this one, and may have evicted it.
-    for (const id of this.heldIds) if (!this.design(id) && this.summary(id)) void this.open(id);
+    for (const id of this.openDesigns.ids) if (!this.onDevice(id) && this.summary(id)) void this.open(id);
     // That tab may be closed before it uploads.
     if (this.unsyncedCount() > 0) this.scheduler.runAfter(2 * UPLOAD_DELAY_MS);
   }
@@ -148,7 +176,10 @@ export class DesignLibrary {
   nextWithoutThumbnail(): Design | undefined {
     const { store, listing } = this.context;
     const isDue = ({ id, changeId, needsThumbnail }: StoredEntry): boolean =>
-      !changeId && !this.heldIds.includes(id) && (needsThumbnail ?? !listing.get(id)?.thumbnailUrl);
+      !changeId &&
+      !this.openDesigns.ids.includes(id) &&
+      (needsThumbnail ?? !listing.get(id)?.thumbnailUrl) &&
+      Boolean(this.design(id));
     return store.all().find(isDue)?.design;
   }
 
@@ -173,10 +204,26 @@ export class DesignLibrary {
     await this.context.store.close();
   }
 
+  /** For signing out: nothing is left on the device but unsynced work. */
+  async closeAndForgetSynced(): Promise<void> {
+    this.scheduler.stop();
+    await Promise.all([this.dropSynced(), this.close()]);
+    await this.context.listing.erase();
+  }
+
+  private get isOnline(): boolean {
+    return this.isConnected && !this.scheduler.isCutOff;
+  }
+
+  private onDevice(id: string): Design | undefined {
+    const { waiting } = this.edits;
+    return waiting.has(id) ? waiting.get(id) : this.context.store.peek(id)?.design;
+  }
+
   private summary(id: string): DesignSummary | undefined {
     const { listing, store } = this.context;
     if (!this.edits.waiting.has(id) && !store.peek(id)) return listing.get(id);
-    const design = this.design(id);
+    const design = this.onDevice(id);
     return design && summaryOf(design);
   }
 

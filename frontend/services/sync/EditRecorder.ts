@@ -1,12 +1,17 @@
 import type { Design } from '@planner/plan/model';
-import type { SyncContext } from './context';
-import { conflictCopyOf, haveEqualContent } from './copies';
+import { haveEqualContent } from '@planner/plan/schema';
+import { knownDesigns, type SyncContext } from './context';
+import { conflictCopyOf } from './copies';
 import { hasDesign, unsent } from './entries';
+import { baselineOf } from './merge';
+
+/** An edit of a state that is no longer remembered is taken for a conflict, so forgetting loses nothing. */
+export const REMEMBERED_EDITS = 1_000;
 
 export const conflictNotice = (copy: Design): string =>
   `This design was also changed somewhere else. Both are kept: see “${copy.name}”.`;
 
-/** What the user does to designs, on its way to the device's storage. */
+/** Stamps edits and deletions, writes them to the device, and notices one that was made on a stale state. */
 export class EditRecorder {
   /** Shown at once, and stored a moment later. `undefined` is a deletion. */
   readonly waiting = new Map<string, Design | undefined>();
@@ -25,18 +30,23 @@ export class EditRecorder {
     this.lastEditMs = Math.max(clock.nowMs(), this.lastEditMs + 1);
     if (this.lastEditMs === Date.parse(edited.updatedAt)) this.lastEditMs++;
     const design = { ...edited, updatedAt: new Date(this.lastEditMs).toISOString() };
-    this.origins.set(stateKey(design), this.originOf(edited));
+    const origin = this.originOf(edited);
+    this.remember(edited, origin);
+    this.remember(design, origin);
     this.waiting.set(design.id, design);
 
     await store.change(design.id, (stored) => {
       const version = hasDesign(stored) ? stored.version : edited.version;
       const { unanswered, needsThumbnail } = stored ?? {};
-      const entry = { ...unsent({ ...design, version }, newId()), unanswered, needsThumbnail };
+      // A record from the first release has no baseline.
+      const baseline =
+        stored?.baseline ?? (hasDesign(stored) && !stored.changeId ? baselineOf(stored.design) : undefined);
+      const entry = { ...unsent({ ...design, version }, newId()), baseline, unanswered, needsThumbnail };
       if (!hasDesign(stored) || this.originOf(stored.design) === this.originOf(design)) return entry;
-      // What the server has is left for it to defend: it answers the older version with a conflict.
+      // The server has the newer state. Sent as version 0, this edit gets a conflict, which keeps both.
       if (!stored.changeId) return unsent({ ...design, version: 0 }, newId());
       if (haveEqualContent(stored.design, design)) return entry;
-      const copy = conflictCopyOf(stored.design);
+      const copy = conflictCopyOf(stored.design, knownDesigns(this.context));
       notify(conflictNotice(copy));
       return [entry, copy];
     });
@@ -56,6 +66,12 @@ export class EditRecorder {
       return { id, version: (stored ?? seen).version, unanswered: stored?.unanswered, changeId: newId() };
     });
     if (this.waiting.get(id) === undefined) this.waiting.delete(id);
+  }
+
+  private remember(state: Design, origin: string): void {
+    this.origins.delete(stateKey(state));
+    this.origins.set(stateKey(state), origin);
+    if (this.origins.size > REMEMBERED_EDITS) this.origins.delete(this.origins.keys().next().value!);
   }
 
   private originOf(state: Pick<Design, 'id' | 'updatedAt'>): string {

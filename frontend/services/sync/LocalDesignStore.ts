@@ -1,4 +1,5 @@
 import type { Design } from '@planner/plan/model';
+import { migrate } from '@planner/plan/schema';
 import { conflictCopyOf } from './copies';
 import { hasDesign, unsent } from './entries';
 import { designPrefix, unreadablePrefix } from './storageKeys';
@@ -109,7 +110,8 @@ export class LocalDesignStore {
     if (text === this.storedTexts.get(id)) return undefined;
     if (text === undefined) return {};
     const entry = parsedOrNothing(text);
-    if (isEntry(entry) && entry.id === id) return { text, entry };
+    if (isEntry(entry) && entry.id === id)
+      return { text, entry: { ...entry, design: entry.design && migrate(entry.design) } };
     await storage.setItem(`${unreadablePrefix(userId)}${id}/${newId()}`, text);
     await storage.removeItem(this.prefix + id);
     notify('A design on this device was damaged and has been set aside. Its last synced version is unharmed.');
@@ -159,7 +161,9 @@ export class LocalDesignStore {
   /** While an entry waits in memory, another tab may store work of its own in that place. */
   private async rescueUnseen(id: string): Promise<void> {
     const entry = (await this.readIfChanged(id))?.entry;
-    if (hasDesign(entry) && entry.changeId) await this.addIfAbsent(conflictCopyOf(entry.design));
+    if (!hasDesign(entry) || !entry.changeId) return;
+    const others = this.all().flatMap(({ design }) => design ?? []);
+    await this.addIfAbsent(conflictCopyOf(entry.design, others));
   }
 
   private async evict(budgetChars: number, sparedId?: string): Promise<void> {

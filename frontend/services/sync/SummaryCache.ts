@@ -9,13 +9,10 @@ const STORED_SUMMARIES = 2_000;
 export const newestFirst = (a: DesignSummary, b: DesignSummary): number =>
   (a.updatedAt === b.updatedAt ? a.id < b.id : a.updatedAt > b.updatedAt) ? -1 : 1;
 
-export const summaryOf = ({ id, name, thumbnailUrl, version, updatedAt }: DesignSummary): DesignSummary => ({
-  id,
-  name,
-  thumbnailUrl,
-  version,
-  updatedAt,
-});
+export function summaryOf(design: DesignSummary): DesignSummary {
+  const { id, name, thumbnailUrl, version, updatedAt, conflictOf, variantOf } = design;
+  return { id, name, thumbnailUrl, version, updatedAt, conflictOf, variantOf };
+}
 
 /** The designs that the server is known to have. It is only a cache: losing it loses nothing. */
 export class SummaryCache {
@@ -34,7 +31,7 @@ export class SummaryCache {
 
   set(summary: DesignSummary): void {
     const known = this.summaries.get(summary.id);
-    this.needsStoring ||= known?.name !== summary.name;
+    this.needsStoring ||= known?.name !== summary.name || known.conflictOf !== summary.conflictOf;
     this.summaries.set(
       summary.id,
       summaryOf({ ...summary, thumbnailUrl: summary.thumbnailUrl ?? known?.thumbnailUrl }),
@@ -56,7 +53,12 @@ export class SummaryCache {
     if (Array.isArray(stored)) this.summaries = new Map(stored.filter(isSummary).map((one) => [one.id, one]));
   }
 
-  async store(): Promise<void> {
+  async erase(): Promise<void> {
+    const { storage, userId } = this.dependencies;
+    await storage.removeItem(listingKey(userId)).catch(() => undefined);
+  }
+
+  async persist(): Promise<void> {
     if (!this.needsStoring) return;
     const { storage, userId } = this.dependencies;
     this.needsStoring = false;

@@ -10,6 +10,8 @@ const LONGEST_RETRY_DELAY_MS = 60_000;
 export class SyncScheduler {
   /** Why the last round did not finish. */
   failure?: SyncFailure;
+  /** What the server said of each design whose last upload it failed on. */
+  readonly serverErrors = new Map<string, string>();
   hasPulled = false;
   private failuresInARow = 0;
   private wantsPull = false;
@@ -24,6 +26,11 @@ export class SyncScheduler {
     private readonly onChange: () => void,
   ) {
     this.last = ready;
+  }
+
+  /** The last round found no server to sync with. */
+  get isCutOff(): boolean {
+    return this.isStopped || endsRound(this.failure);
   }
 
   runAfter(delayMs: number): void {
@@ -58,18 +65,22 @@ export class SyncScheduler {
     const forEach = async (ids: string[], step: (context: SyncContext, id: string) => Promise<void>): Promise<void> => {
       for (const id of ids) {
         if (this.isStopped) return;
-        await step(this.context, id).catch((error: unknown) => {
-          failure = asFailure(error);
-          if (failure.kind !== 'busy') throw failure;
-        });
+        const problem = await step(this.context, id).then(() => undefined, asFailure);
+        if (problem?.kind === 'serverError') this.serverErrors.set(id, problem.message);
+        else this.serverErrors.delete(id);
+        if (endsRound(problem)) throw problem;
+        failure = problem ?? failure;
       }
     };
 
     try {
       await store.retryWrites();
       if (isPulling) await store.reload();
-      // A parked design is tried again at each pull, as what refused it (a lapsed subscription) may have changed.
-      await forEach(this.waitingIds(isPulling), push);
+      const deletedIds = this.waitingIds(false).filter((id) => !store.peek(id)?.design);
+      await forEach(deletedIds, push);
+      // A parked design is tried again when what refused it may have changed: a subscription, or the account's space.
+      const editedIds = this.waitingIds(isPulling || deletedIds.length > 0).filter((id) => !deletedIds.includes(id));
+      await forEach(editedIds, push);
       if (isPulling && !this.isStopped) {
         const staleIds = await pullListing(this.context);
         this.hasPulled = true;
@@ -79,7 +90,7 @@ export class SyncScheduler {
     } catch (error) {
       failure = asFailure(error);
     }
-    if (!this.isStopped) await listing.store();
+    if (!this.isStopped) await listing.persist();
     this.wantsPull ||= isPulling && failure !== undefined;
     this.finish(failure);
   }
@@ -102,6 +113,8 @@ export class SyncScheduler {
       .map(({ id }) => id);
   }
 }
+
+const endsRound = (failure?: SyncFailure): boolean => failure?.kind === 'unreachable' || failure?.kind === 'signedOut';
 
 const asFailure = (error: unknown): SyncFailure =>
   error instanceof SyncFailure ? error : new SyncFailure('busy', String(error));

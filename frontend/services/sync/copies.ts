@@ -1,4 +1,9 @@
+import type { DesignSummary } from '@planner/plan/api';
 import { type Design, idFrom, MAX_NAME_CHARS } from '@planner/plan/model';
+import { contentText } from '@planner/plan/schema';
+import { checksumOf } from './merge';
+
+type CopyKind = 'copy' | 'conflict copy';
 
 /** Cuts the name, never the suffix, and never through an emoji's two halves. */
 function withSuffix(name: string, suffix: string): string {
@@ -6,35 +11,34 @@ function withSuffix(name: string, suffix: string): string {
   return `${kept.trimEnd()}${suffix}`;
 }
 
-export function copyOf(design: Design, id: string, suffix: string): Design {
+/** "Flat (copy)", then "Flat (copy 2)", also for a copy of the copy. */
+function freeName(name: string, kind: CopyKind, takenNames: ReadonlySet<string>): string {
+  const stem = name.replace(new RegExp(` \\(${kind}( \\d+)?\\)$`), '');
+  for (let number = 1; ; number++) {
+    const candidate = withSuffix(stem, number === 1 ? ` (${kind})` : ` (${kind} ${number})`);
+    if (candidate !== name && !takenNames.has(candidate)) return candidate;
+  }
+}
+
+/** `others` are the account's designs, whose names it avoids. */
+export function copyOf(design: Design, id: string, kind: CopyKind, others: readonly DesignSummary[]): Design {
+  const takenNames = new Set(others.filter((other) => other.id !== id).map(({ name }) => name));
   return {
     ...design,
     id,
-    name: withSuffix(design.name, suffix),
+    name: freeName(design.name, kind, takenNames),
     copyOf: design.id,
+    conflictOf: kind === 'conflict copy' ? design.id : undefined,
     thumbnailUrl: undefined,
     version: 0,
   };
 }
 
 /** The id depends only on the edit that is kept, so a retry or a second device makes the same copy, not another. */
-export const conflictCopyOf = (design: Design): Design =>
-  copyOf(design, idFrom(`${design.id} ${design.updatedAt} ${checksumOf(contentOf(design))}`), ' (conflict copy)');
-
-function sortedKeys(_key: string, value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
-}
-
-function contentOf({ name, units, ceilingHeightMm, floors, draft, formatVersion }: Design): string {
-  return JSON.stringify({ name, units, ceilingHeightMm, floors, draft, formatVersion }, sortedKeys);
-}
-
-/** Tells apart two edits made in the same millisecond, in a fraction of the time that SHA-1 takes without a JIT. */
-function checksumOf(text: string): number {
-  let sum = 0;
-  for (let i = 0; i < text.length; i++) sum = (Math.imul(sum, 31) + text.charCodeAt(i)) | 0;
-  return sum;
-}
-
-export const haveEqualContent = (a: Design, b: Design): boolean => contentOf(a) === contentOf(b);
+export const conflictCopyOf = (design: Design, others: readonly DesignSummary[]): Design =>
+  copyOf(
+    design,
+    idFrom(`${design.id} ${design.updatedAt} ${checksumOf(contentText(design))}`),
+    'conflict copy',
+    others,
+  );

@@ -1,5 +1,6 @@
 import type { DesignPage, DesignSummary } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
+import { isNewerFormat } from '@planner/plan/schema';
 import type { StoredEntry } from './types';
 
 // These tell our own data from a damaged record or a Wi-Fi login page. The full schema is not used, as a
@@ -17,6 +18,7 @@ export function isPage(value: unknown): value is DesignPage {
 
 export function isDesign(value: unknown): value is Design {
   if (!isSummary(value)) return false;
+  if (isNewerFormat(value as Design)) return true;
   const { floors } = value as Design;
   return (
     Array.isArray(floors) &&

@@ -2,13 +2,14 @@ import type { DesignSummary } from '@planner/plan/api';
 import { isNewerFormat } from '@planner/plan/schema';
 import type { SyncContext } from './context';
 import { hasDesign, synced, unsent } from './entries';
+import { keepingFloorsOf } from './merge';
 import { newestFirst } from './SummaryCache';
 
 /** These are fetched before they are asked for, so that they open with no signal, unless they do not fit. */
 const KEPT_AHEAD = 12;
 
-/** Learns what the server has. Resolves to the designs that this device should fetch. */
-export async function pullListing({ transport, listing, store }: SyncContext): Promise<string[]> {
+/** Learns what the server has. Resolves to every summary by its id, with those of deleted designs. */
+export async function refreshListing({ transport, listing }: SyncContext): Promise<Map<string, DesignSummary>> {
   const listed = new Map<string, DesignSummary>();
   let after: string | undefined;
   do {
@@ -16,9 +17,14 @@ export async function pullListing({ transport, listing, store }: SyncContext): P
     page.designs.forEach((summary) => listed.set(summary.id, summary));
     after = page.next ?? undefined;
   } while (after);
-  const live = [...listed.values()].filter(({ deletedAt }) => !deletedAt).sort(newestFirst);
-  listing.replace(live);
+  listing.replace([...listed.values()].filter(({ deletedAt }) => !deletedAt));
+  return listed;
+}
 
+/** Removes what was deleted elsewhere. Resolves to the designs that this device should fetch. */
+export async function pullListing(context: SyncContext): Promise<string[]> {
+  const { listing, store } = context;
+  const listed = await refreshListing(context);
   const staleIds: string[] = [];
   for (const { id, version, design, changeId } of store.all()) {
     if (changeId) continue;
@@ -26,7 +32,9 @@ export async function pullListing({ transport, listing, store }: SyncContext): P
     if (summary?.deletedAt) await store.change(id, (stored) => (stored?.changeId ? undefined : null));
     else if (summary?.version !== version || summary.updatedAt !== design?.updatedAt) staleIds.push(id);
   }
-  const missingIds = live
+  const missingIds = listing
+    .all()
+    .sort(newestFirst)
     .slice(0, KEPT_AHEAD)
     .flatMap(({ id }) => (store.peek(id) || store.wasEvicted(id) ? [] : [id]));
   return [...staleIds, ...missingIds];
@@ -41,7 +49,8 @@ export async function pullDesign({ transport, store, listing, newId }: SyncConte
     if (stored?.changeId || stored?.version !== before?.version) return;
     if (theirs) listing.set(theirs);
     else listing.delete(id);
-    if (!hasDesign(stored) || (theirs && theirs.version > stored.version)) return theirs && synced(theirs);
+    if (!hasDesign(stored)) return theirs && synced(theirs);
+    if (theirs && theirs.version > stored.version) return synced(keepingFloorsOf(stored.design, theirs));
     if (theirs?.updatedAt === stored.design.updatedAt || isNewerFormat(stored.design)) return;
     // The server has lost this or gone back in time, so it is offered again. If it was deleted, the answer says so.
     return { ...unsent({ ...stored.design, version: 0 }, newId()), isRestoring: true };

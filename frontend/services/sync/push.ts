@@ -1,10 +1,12 @@
 import type { Design } from '@planner/plan/model';
 import { isNewerFormat } from '@planner/plan/schema';
-import type { SyncContext } from './context';
-import { conflictCopyOf, haveEqualContent } from './copies';
+import { knownDesigns, type SyncContext } from './context';
+import { conflictCopyOf } from './copies';
 import { conflictNotice, keptNotice } from './EditRecorder';
 import { hasDesign, rebased, synced, unsent } from './entries';
 import type { Change } from './LocalDesignStore';
+import { baselineOf, keepingFloorsOf, merge } from './merge';
+import { refreshListing } from './pull';
 import type { DesignEntry, StoredEntry } from './types';
 
 /** Sends one design's waiting change. What comes of a conflict may be left dirty for the next round. */
@@ -25,7 +27,7 @@ async function upload(context: SyncContext, sent: DesignEntry, changeId: string)
     case 'conflict':
       return resolveConflict(context, sent, answer.current);
     case 'deleted':
-      return outliveDeletion(context, sent);
+      return keepEditsToDeleted(context, sent);
     case 'refused':
       if (answer.needsPro && sent.refusal !== answer.reason) context.offerPro?.(sent.id, answer.reason);
       if (answer.needsPro && sent.version > 0 && (await keepAsProCopy(context, sent))) return;
@@ -44,18 +46,19 @@ async function ifUnchanged({ store }: SyncContext, sent: StoredEntry, change: Ch
 }
 
 /** Moves whatever waits, be it the change that was sent or a later one, on to another version. */
-async function rebase({ store }: SyncContext, sent: StoredEntry, version: number): Promise<void> {
+async function rebase({ store }: SyncContext, sent: StoredEntry, onto: Design): Promise<void> {
   await store.change(sent.id, (stored) =>
-    stored?.changeId && stored.version === sent.version ? rebased(stored, version) : undefined,
+    stored?.changeId && stored.version === sent.version ? rebased(stored, onto) : undefined,
   );
 }
 
 async function accept({ store, listing }: SyncContext, sent: DesignEntry, version: number): Promise<void> {
-  listing.set({ ...sent.design, thumbnailUrl: undefined, version });
+  const saved = { ...sent.design, version };
+  listing.set({ ...saved, thumbnailUrl: undefined });
   await store.change(sent.id, (stored) => {
     if (!stored?.changeId || stored.version !== sent.version) return;
-    if (stored.changeId === sent.changeId) return { ...synced({ ...sent.design, version }), needsThumbnail: true };
-    return stored.unanswered?.includes(sent.design.updatedAt) ? rebased(stored, version) : undefined;
+    if (stored.changeId === sent.changeId) return { ...synced(saved), needsThumbnail: true };
+    return stored.unanswered?.includes(sent.design.updatedAt) ? rebased(stored, saved) : undefined;
   });
 }
 
@@ -65,48 +68,67 @@ async function park(context: SyncContext, sent: StoredEntry, refusal: string): P
     context.notify(`“${sent.design.name}” is not saved. ${refusal}`);
 }
 
-/** False if the copy is so far only in memory, in which case the original must stay. */
-async function keep(context: SyncContext, copy: Design, isServerFirst: boolean): Promise<boolean> {
+/** On the device, then on the server. False if the copy is so far only in memory, in which case the original must stay. */
+async function storeCopy(context: SyncContext, copy: Design): Promise<boolean> {
   const { store, newId } = context;
   await store.change(copy.id, (stored) => (stored ? undefined : unsent(copy, newId())));
-  if (isServerFirst || store.isUnwritten(copy.id)) await push(context, copy.id);
+  await push(context, copy.id);
   return !store.isUnwritten(copy.id) || !store.peek(copy.id)?.changeId;
+}
+
+/** The list is fetched first, since another device may have just taken the copy's name. */
+async function nameCopy(context: SyncContext, design: Design): Promise<Design> {
+  await refreshListing(context);
+  return conflictCopyOf(design, knownDesigns(context));
+}
+
+/** Merges whatever waits by now. If a later edit can no longer be merged, the next round finds the conflict. */
+async function storeMerged({ store, newId }: SyncContext, sent: DesignEntry, theirs: Design): Promise<void> {
+  await store.change(sent.id, (stored) => {
+    if (!hasDesign(stored) || !stored.changeId || stored.version !== sent.version) return;
+    const merged = merge(stored.design, theirs, stored.baseline);
+    if (!merged) return;
+    const design = keepingFloorsOf(stored.design, merged);
+    return merged === theirs ? synced(design) : rebased(unsent(design, newId()), theirs);
+  });
 }
 
 async function resolveConflict(context: SyncContext, sent: DesignEntry, theirs: Design): Promise<void> {
   const mine = sent.design;
   context.listing.set(theirs);
   if (theirs.updatedAt !== mine.updatedAt && sent.unanswered?.includes(theirs.updatedAt)) {
-    return rebase(context, sent, theirs.version);
+    return rebase(context, sent, theirs);
   }
-  if (haveEqualContent(mine, theirs)) {
-    // Keeping the floors that the Editor holds keeps its undo history.
-    const isSettled = await ifUnchanged(context, sent, synced({ ...theirs, floors: mine.floors }));
-    return isSettled ? undefined : rebase(context, sent, theirs.version);
-  }
+  if (merge(mine, theirs, sent.baseline)) return storeMerged(context, sent, theirs);
 
   const isMineNewer = mine.updatedAt > theirs.updatedAt && !isNewerFormat(theirs);
-  const copy = conflictCopyOf(isMineNewer ? theirs : mine);
-  // The server's copy is about to be overwritten there, so its conflict copy goes there first.
-  if (!(await keep(context, copy, isMineNewer))) return;
-  if (isMineNewer) await rebase(context, sent, theirs.version);
+  const copy = await nameCopy(context, isMineNewer ? theirs : mine);
+  if (!(await storeCopy(context, copy))) return;
+  if (isMineNewer) await rebase(context, sent, theirs);
   else if (!(await ifUnchanged(context, sent, synced(theirs)))) return;
   context.notify(conflictNotice(copy));
 }
 
-async function outliveDeletion(context: SyncContext, sent: DesignEntry): Promise<void> {
+const hasOnlyLabelChanges = ({ design, baseline }: DesignEntry): boolean =>
+  baselineOf(design).drawingChecksum === baseline?.drawingChecksum;
+
+async function keepEditsToDeleted(context: SyncContext, sent: DesignEntry): Promise<void> {
   context.listing.delete(sent.id);
-  const copy = conflictCopyOf(sent.design);
-  if (!sent.isRestoring && !(await keep(context, copy, false))) return;
-  if ((await ifUnchanged(context, sent, null)) && !sent.isRestoring) {
-    context.notify(`“${sent.design.name}” was deleted somewhere else. Your changes are kept as “${copy.name}”.`);
+  const notice = `“${sent.design.name}” was deleted somewhere else.`;
+  if (sent.isRestoring || hasOnlyLabelChanges(sent)) {
+    if ((await ifUnchanged(context, sent, null)) && !sent.isRestoring) context.notify(notice);
+    return;
+  }
+  const copy = await nameCopy(context, sent.design);
+  if ((await storeCopy(context, copy)) && (await ifUnchanged(context, sent, null))) {
+    context.notify(`${notice} Your changes are kept as “${copy.name}”.`);
   }
 }
 
 /** After a lapse the server refuses changes to extra floors, but takes a copy that has no more of them. */
 async function keepAsProCopy(context: SyncContext, sent: DesignEntry): Promise<boolean> {
   const { transport, store, listing } = context;
-  const copy = conflictCopyOf(sent.design);
+  const copy = await nameCopy(context, sent.design);
   const answer = await transport.put(copy, copy.id);
   if (answer.kind !== 'saved') return false;
   const saved = { ...copy, version: answer.version };
@@ -124,7 +146,7 @@ async function pushDeletion(context: SyncContext, sent: StoredEntry): Promise<vo
   const answer = await transport.remove(sent.id, sent.version);
   if (answer.kind === 'conflict') {
     const { current } = answer;
-    if (sent.unanswered?.includes(current.updatedAt)) return rebase(context, sent, current.version);
+    if (sent.unanswered?.includes(current.updatedAt)) return rebase(context, sent, current);
     listing.set(current);
     if (await ifUnchanged(context, sent, synced(current))) notify(keptNotice(current));
     return;

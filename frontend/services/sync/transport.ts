@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@planner/plan/api';
+import { migrate } from '@planner/plan/schema';
 import type { AxiosRequestConfig } from 'axios';
 import { errorIn, UNREACHABLE } from '../api/failures';
 import { uploadTimeLimitMs } from '../api/timeLimit';
@@ -19,7 +20,7 @@ function refusalIn({ status, data, error }: Reply): Exclude<PutAnswer, { kind: '
   if (!error) throw notOurAnswer();
   if (error.code === 'deleted') return { kind: 'deleted' };
   const { current } = data as { current?: unknown };
-  if (status === 409 && isDesign(current)) return { kind: 'conflict', current };
+  if (status === 409 && isDesign(current)) return { kind: 'conflict', current: migrate(current) };
   return { kind: 'refused', reason: error.message, needsPro: status === 402 };
 }
 
@@ -32,7 +33,10 @@ export function transportOver(
       throw notOurAnswer();
     });
     const error = errorIn(data);
-    if (status === 429 || status >= 500) throw error ? new SyncFailure('busy', error.message) : notOurAnswer();
+    if (status === 429) throw new SyncFailure('busy', 'The server is busy.');
+    // A proxy answers 502 to 504 in its own words when it cannot reach the server.
+    if (status > 500 && !error) throw notOurAnswer();
+    if (status >= 500) throw new SyncFailure('serverError', error?.message ?? 'The server has a problem.');
     if (status === 401 && error) throw new SyncFailure('signedOut', error.message);
     return { status, data, error };
   }
@@ -44,9 +48,14 @@ export function transportOver(
       throw notOurAnswer();
     },
 
+    async summary(id) {
+      const { data } = await ask({ url: `/designs/${id}/summary` });
+      return isSummary(data) ? data : undefined;
+    },
+
     async fetch(id) {
       const { status, data, error } = await ask({ url: `/designs/${id}` });
-      if (isDesign(data) && data.id === id) return data;
+      if (isDesign(data) && data.id === id) return migrate(data);
       if (status === 404 && error) return undefined;
       throw isSummary(data) || error ? new SyncFailure('busy', 'This design cannot be read.') : notOurAnswer();
     },

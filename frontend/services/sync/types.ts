@@ -1,11 +1,21 @@
-import type { DesignPage } from '@planner/plan/api';
+import type { DesignPage, DesignSummary } from '@planner/plan/api';
 import type { Design } from '@planner/plan/model';
+
+/** The fields that can be changed on one device while another draws, with no conflict. */
+export type DesignLabels = Pick<Design, 'name' | 'units' | 'conflictOf'>;
+
+/** Enough of the server's version to tell later which side changed what. */
+export interface Baseline extends DesignLabels {
+  readonly drawingChecksum: string;
+}
 
 /** All that the device knows of one design. It is stored whole, so the dirty mark is never apart from the edit. */
 export interface StoredEntry {
   readonly id: string;
   /** The server's version that this is based on; 0 when the server has none. */
   readonly version: number;
+  /** Of that version. Without it, any two different drawings are a conflict. */
+  readonly baseline?: Baseline;
   /** Absent when the change that waits is a deletion. */
   readonly design?: Design;
   /** The dirty mark. It names the change that the server lacks, and is the upload's idempotency key. */
@@ -37,15 +47,16 @@ export type PutAnswer =
 /** Each call throws a `SyncFailure` when it has no usable answer. */
 export interface Transport {
   list(after?: string): Promise<DesignPage>;
+  summary(id: string): Promise<DesignSummary | undefined>;
   fetch(id: string): Promise<Design | undefined>;
   put(design: Design, idempotencyKey: string): Promise<PutAnswer>;
   remove(id: string, version: number): Promise<Exclude<PutAnswer, { kind: 'saved' }>>;
 }
 
-/** `unreachable` ends a round of syncing, `busy` skips one design, and `signedOut` pauses sync. */
+/** `unreachable` ends a round of syncing, `busy` and `serverError` skip one design, and `signedOut` pauses sync. */
 export class SyncFailure extends Error {
   constructor(
-    readonly kind: 'unreachable' | 'busy' | 'signedOut',
+    readonly kind: 'unreachable' | 'busy' | 'serverError' | 'signedOut',
     message: string,
   ) {
     super(message);
