@@ -6,6 +6,7 @@ type Direction = 'Up' | 'Down' | 'Left' | 'Right' | `${'Up' | 'Down'} and ${'lef
 
 const KEY_NAMES: Record<string, string> = {
   '.': 'Point',
+  '+': 'Plus',
   m: 'Metres',
   cm: 'Centimetres',
   mm: 'Millimetres',
@@ -15,6 +16,11 @@ const KEY_NAMES: Record<string, string> = {
   '¼': 'A quarter',
   '¾': 'Three quarters',
 };
+
+const PINCH_STARTS = [
+  { x: 150, y: 400 },
+  { x: 240, y: 400 },
+];
 
 /** Works the Editor by touch alone, and counts the taps. */
 export class Drafter {
@@ -76,6 +82,22 @@ export class Drafter {
 
   async drag(from: PlanPoint, to: PlanPoint): Promise<void> {
     await this.fingers.drag(await this.spotOf(from), await this.spotOf(to));
+  }
+
+  /** Pinches and pans until a point of the plan is at a spot on screen, at so many pixels to a millimetre. */
+  async zoom([x, y]: PlanPoint, pxPerMm: number, spot: { x: number; y: number }): Promise<void> {
+    await this.atRest();
+    const { a, e, f } = await this.page.getByTestId('plan-millimetres').evaluate((group: SVGGraphicsElement) => {
+      const { a, e, f } = group.getScreenCTM()!;
+      return { a, e, f };
+    });
+    // The plan stays under both fingers, so where they end follows from where they start.
+    for (const [finger, start] of PINCH_STARTS.entries()) await this.fingers.down(start, finger);
+    for (const [finger, start] of PINCH_STARTS.entries()) {
+      const end = { x: spot.x + ((start.x - e) / a - x) * pxPerMm, y: spot.y + ((start.y - f) / a - y) * pxPerMm };
+      await this.fingers.move(end, finger, 1);
+    }
+    for (const finger of [1, 0]) await this.fingers.up(finger);
   }
 
   async tapLabel(text: string): Promise<void> {

@@ -90,12 +90,16 @@ export class CanvasGestures {
   private tap(point: Point): void {
     const state = this.editor.getState();
     if (this.isScaling()) pickWallToScaleBy(this.editor, point);
-    else if (!readOnlyReason(state) && leaveField(this.editor)) TOOLS[state.tool].tap(this.editor, point);
+    else if (!readOnlyReason(state) && leaveField(this.editor)) {
+      const onTap = formOf(this.editor)?.onTap;
+      if (onTap) onTap(point);
+      else TOOLS[state.tool].tap(this.editor, point);
+    }
   }
 
   private startDrag(pixel: Point): void {
     const state = this.editor.getState();
-    const mayEdit = !this.isScaling() && !readOnlyReason(state);
+    const mayEdit = !this.isScaling() && !readOnlyReason(state) && !formOf(this.editor)?.onTap;
     const drag = mayEdit ? TOOLS[state.tool].drag?.(this.editor, this.onPlan(pixel)) : undefined;
     this.enter(drag ? { name: 'dragging', drag, planAtStart: state.design.floors } : { name: 'viewing' });
   }

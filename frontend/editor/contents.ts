@@ -1,17 +1,19 @@
 import { catalogItem } from '@planner/plan/catalogue';
 import { directionTo, leftOf, times } from '@planner/plan/geometry';
 import { cutsOf, labelPoint, layoutOf, measuredFaces, roomOf, type Space, spaceAt } from '@planner/plan/layout';
+import { measurementOn } from '@planner/plan/measuring';
 import { SIDES } from '@planner/plan/model';
 import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
 import { selectFace } from './selection';
 import { screenSideOf } from './forms/form';
+import { measureRoom } from './forms/measureRoomForm';
 import { spaceBeside, TYPE_NAMES } from './forms/openingForm';
 import { floorIn } from './state';
 import type { Editor } from './store';
 
 /** Something on the plan, in words, for those who cannot see or hit it on the canvas. */
 export interface ContentsRow {
-  readonly kind: 'name' | 'wall' | 'opening' | 'item';
+  readonly kind: 'name' | 'measure' | 'wall' | 'opening' | 'item';
   readonly label: string;
   readonly select: () => void;
 }
@@ -26,10 +28,11 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
   const walls = measuredFaces(layout)
     .filter((face) => face.space === space)
     .map((face): ContentsRow => {
+      const typed = measurementOn(layout, face);
       const way = screenSideOf(times(leftOf(directionTo(face.from, face.to)), -1));
       return {
         kind: 'wall',
-        label: `Wall${space ? ` at the ${way}` : ''}, ${formatLength(face.lengthMm, units)}`,
+        label: `Wall${space ? ` at the ${way}` : ''}, ${formatLength(typed?.mm ?? face.lengthMm, units)}${typed ? ', measured' : ''}`,
         select: () => selectFace(editor, face, undefined, null),
       };
     });
@@ -60,12 +63,17 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
       label: 'Stairs',
       select: () => editor.select({ kind: 'stair', id }),
     }));
+  const measuring = (room: Space): ContentsRow => ({
+    kind: 'measure',
+    label: 'Measure this room',
+    select: () => measureRoom(editor, room),
+  });
   const naming = (room: Space): ContentsRow => ({
     kind: 'name',
     label: 'Name this room',
     select: () => editor.openSheet({ kind: 'roomName', point: labelPoint(room) }),
   });
-  return [...(space ? [naming(space)] : []), ...walls, ...openings, ...stairs, ...items];
+  return [...(space ? [naming(space), measuring(space)] : []), ...walls, ...openings, ...stairs, ...items];
 }
 
 /** The rooms, and then the outdoors if anything is there. */

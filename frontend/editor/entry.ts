@@ -4,7 +4,7 @@ import { type Field, type Form, readField } from './forms/form';
 import { type KeypadEntry, NO_ENTRY } from './state';
 import type { Editor } from './store';
 
-const LONGEST_ENTRY_CHARS = 24;
+const LONGEST_ENTRY_CHARS = 40;
 const EIGHTHS = '⅛¼⅜½⅝¾⅞';
 
 function rewrite(editor: Editor, change: (text: string) => string): void {
@@ -21,6 +21,9 @@ export function typeText(editor: Editor, typed: string): void {
 
 export const erase = (editor: Editor): void => rewrite(editor, (text) => text.replace(/ ?(mm|cm|\S) ?$| +$/, ''));
 
+/** For a wall that is longer than the tape. With nothing typed, it adds to nothing and so does nothing. */
+export const addTerm = (editor: Editor): void => rewrite(editor, (text) => (/(^|\+)$/.test(text) ? text : `${text}+`));
+
 /** Adds so many eighths of an inch to the fraction at the end, so that ¼ then ⅛ gives ⅜. */
 export function addEighths(editor: Editor, count: number): void {
   rewrite(editor, (text) => {
@@ -29,11 +32,18 @@ export function addEighths(editor: Editor, count: number): void {
   });
 }
 
-/** Nothing can follow a unit key, so it also does the work of the enter key. */
+/** The unit goes to each part of a sum that has none. Nothing can follow it, so it also does the enter key's work. */
 export function finishWithUnit(editor: Editor, unit: string): void {
   const { fieldKey, texts } = editor.getState().entry;
   if (!fieldKey || !texts[fieldKey]) return;
-  rewrite(editor, (text) => text.replace(/ ?(mm|cm|m|")$/, '') + unit);
+  const withUnit = (term: string): string => (/[\d.,⅛-⅞¼-¾]$/.test(term) ? term + unit : term);
+  rewrite(editor, (text) =>
+    text
+      .replace(/ ?(mm|cm|m|")$/, '')
+      .split('+')
+      .map(withUnit)
+      .join('+'),
+  );
   enter(editor);
 }
 
@@ -76,8 +86,10 @@ export function enter(editor: Editor): void {
   if (!inUse) return;
   const { form, field } = inUse;
   if (!form.submit) {
-    if (applyField(editor, field)) editor.setEntry(NO_ENTRY);
-    return;
+    if (!applyField(editor, field)) return;
+    // The form is built again, since the one in hand describes the floor before the edit.
+    const onEnter = form.onEnter && formOf(editor)?.onEnter;
+    return onEnter ? onEnter() : editor.setEntry(NO_ENTRY);
   }
   const next = fieldAfter(form, editor.getState().entry);
   if (!next) return submit(editor, form);

@@ -4,7 +4,12 @@ import { contentOf, withContent } from '@planner/plan/schema';
 import type { EditorState, UndoStep } from './state';
 
 /** A step keeps the floor that its edit was made on, so that undoing and redoing it are both seen. */
-export const stepOf = ({ design, pen }: EditorState, floorId: string): UndoStep => ({ design, floorId, pen });
+export const stepOf = ({ design, pen, selection }: EditorState, floorId: string): UndoStep => ({
+  design,
+  floorId,
+  pen,
+  selection,
+});
 
 /**
  * The design as a step had it. The record's version and times stay, so that sync sees a new edit and not a stale copy.
@@ -31,4 +36,18 @@ export function nextStep(state: EditorState, steps: readonly UndoStep[]): Restor
     !state.isPro && step.floorId !== state.design.floors[0].id && dequal(designAt(state, step), designAt(state, state));
   const skipped = steps.findIndex((step) => !isLocked(step));
   return skipped < 0 ? undefined : { step: { ...steps[skipped], design: designAt(state, steps[skipped]) }, skipped };
+}
+
+const isMeasuring = ({ selection }: UndoStep): boolean =>
+  selection?.kind === 'measureRoom' || selection?.kind === 'nextRoom';
+
+/** The panel stays as it is, except while rooms are measured: then it goes back to the wall that the step was at. */
+export function panelAt(state: EditorState, step: UndoStep): Pick<EditorState, 'selection' | 'entry'> {
+  if (!isMeasuring(state) || !isMeasuring(step)) {
+    return { selection: state.selection, entry: { fieldKey: state.entry.fieldKey, texts: {} } };
+  }
+  return {
+    selection: step.selection,
+    entry: { fieldKey: step.selection?.kind === 'nextRoom' ? null : 'length', texts: {} },
+  };
 }

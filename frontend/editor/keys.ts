@@ -37,7 +37,8 @@ function steer({ arrows = [] }: Form, wanted: Point): void {
 function inField(editor: Editor, form: Form, { key, shift }: KeyPress): boolean {
   const index = form.fields.findIndex((field) => field.key === editor.getState().entry.fieldKey);
   const tabbedTo = form.fields[index + (shift ? -1 : 1)];
-  if (key === 'Enter') enter(editor);
+  // Some laser meters end a reading with Tab.
+  if (key === 'Enter' || (key === 'Tab' && form.onEnter && hasTyped(editor.getState()))) enter(editor);
   else if (key === 'Backspace' || key === 'Delete') erase(editor);
   else if (key === 'Tab' && tabbedTo) chooseField(editor, tabbedTo.key);
   else if (key in ARROW_KEYS && form.arrows) steer(form, ARROW_KEYS[key]);
@@ -70,6 +71,10 @@ export function pressKey(editor: Editor, gestures: CanvasGestures, press: KeyPre
     return true;
   }
   const isDigit = /^[\d.,]$/.test(key);
+  if (open?.primary && !isTyping && (key === 'Enter' || (isDigit && open.fields.length === 0))) {
+    open.primary.run();
+    if (!isDigit) return true;
+  }
   if (open?.fields[0] && !isTyping && isDigit) chooseField(editor, open.fields[0].key);
   if (!open && state.tool === 'wall' && (isDigit || key in ARROW_KEYS)) startTyping(editor);
   const form = formOf(editor);

@@ -30,6 +30,7 @@ export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
     tones,
     storey: storeyIn(state),
     measures: form?.overlay.measures,
+    openMeasurementId: form?.measurementId,
     hidesPlain: form && hidesPlain,
     showsOverall: state.design.draft?.scaleSet !== false,
   });

@@ -10,8 +10,9 @@ import {
   type Segment,
   type WallFrame,
 } from '@planner/plan/geometry';
-import { layoutOf, looseEnds } from '@planner/plan/layout';
-import type { Floor, Point } from '@planner/plan/model';
+import { type Layout, layoutOf, looseEnds } from '@planner/plan/layout';
+import { describeMeasurement } from '@planner/plan/measuring';
+import type { Floor, Measurement, Point, Units } from '@planner/plan/model';
 import { type Building, footprintOf } from '@planner/plan/storeys';
 
 /** What is drawn over the plan: a selection, or what a drag or a typed value would do. */
@@ -29,10 +30,13 @@ export interface Overlay {
   /** Words that follow the finger, and the pixel that they keep clear of. */
   readonly readout?: string;
   readonly finger?: Point;
+  /** The measurements that letting go would release, in words. */
+  readonly releases?: string;
   /** Names what has been snapped to. The phone ticks when it changes. */
   readonly snappedTo?: string;
 }
 
+const FACE_PX = 6;
 const HANDLE_PX = 7;
 const CAUTION_PX = 12;
 const ARROW_PX = 44;
@@ -42,6 +46,12 @@ export const wallsShape = (frames: readonly WallFrame[], isRefused = false): Sha
   path: ringsPath(frames.map((frame) => bodyOutline(frame))),
   fill: isRefused ? 'bad' : 'blue',
   stroke: isRefused ? 'bad' : 'blue',
+});
+
+export const facesShape = (faces: readonly Segment[]): Shape => ({
+  path: linesPath(faces),
+  stroke: 'blue',
+  strokePx: FACE_PX,
 });
 
 export const highlightShape = (rings: readonly Ring[], ink: 'blue' | 'caution' = 'blue'): Shape => ({
@@ -93,4 +103,10 @@ export function shapesOfOverlay(overlay: Overlay, pxPerMm: number): Shape[] {
     { path: circlesPath(handles, (HANDLE_PX + 1) / pxPerMm), fill: 'blueFill', stroke: 'white', strokePx: 2 },
   ];
   return all.filter(({ path }) => path !== '');
+}
+
+export function releasesText(layout: Layout, released: readonly Measurement[], units: Units): string | undefined {
+  if (released.length === 0) return undefined;
+  const more = released.length > 1 ? ` and ${released.length - 1} more` : '';
+  return `Releases ${describeMeasurement(layout, released[0], units)}${more}`;
 }

@@ -1,11 +1,12 @@
 import type { WallFrame } from '@planner/plan/geometry';
 import { type Face, keyOfFace, type Layout, layoutOf, otherSide } from '@planner/plan/layout';
+import { likelyEnd } from '@planner/plan/measuring';
 import type { Opening, Point, Side } from '@planner/plan/model';
 import { faceNear } from '@planner/plan/snapping';
 import { formOf } from './forms';
 import { spaceBeside } from './forms/openingForm';
+import { openMeasurement } from './forms/spanForm';
 import { labelNear, visibleLabels } from './labels';
-import { likelyEndToMove } from './likelyEnd';
 import { floorIn, type OpeningSelection } from './state';
 import type { Editor } from './store';
 
@@ -16,7 +17,7 @@ export function selectFace(editor: Editor, face: Face, wallId: string | undefine
   const layout = layoutOf(floorIn(editor.getState()));
   const key = keyOfFace(layout, face, wallId);
   editor.select(
-    { kind: 'wall', face: key, moving: likelyEndToMove(layout, face), keep: key.side, allOutside: false },
+    { kind: 'wall', face: key, moving: likelyEnd(layout, face), keep: key.side, allOutside: false },
     fieldKey,
   );
 }
@@ -38,8 +39,9 @@ export function selectWall(editor: Editor, wallId: string, point: Point): void {
 export function editLengthAt(editor: Editor, point: Point, reachPx: number): boolean {
   const label = labelNear(editor, visibleLabels(editor, formOf(editor)).lengths, point, reachPx);
   if (label?.face) selectFace(editor, label.face, undefined, 'length');
+  else if (label?.measurement) openMeasurement(editor, label.measurement);
   else if (label?.fieldKey) editor.select(editor.getState().selection, label.fieldKey);
-  return Boolean(label?.face ?? label?.fieldKey);
+  return Boolean(label?.face ?? label?.measurement ?? label?.fieldKey);
 }
 
 /** The side that was touched, unless only the other side has a room. */

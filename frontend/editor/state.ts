@@ -1,6 +1,7 @@
 import type { ClosingError, Leg, OpeningContext, OpeningHeights } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
-import type { Face, FaceEnd, FaceKey, Space } from '@planner/plan/layout';
+import type { Face, FaceEnd, FaceKey } from '@planner/plan/layout';
+import type { Solution } from '@planner/plan/measuring';
 import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
 import { isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
 import { type Storey, storeyOf } from '@planner/plan/storeys';
@@ -18,22 +19,12 @@ export interface Pen {
   readonly miss: ClosingError | null;
 }
 
-/** The rooms that a typed size changed without being asked to. It holds for as long as the design has these floors. */
-export interface KnockOn {
-  readonly floors: Design['floors'];
-  readonly rooms: readonly Space[];
-  readonly before: Floor;
-  /** The floor with those rooms moved instead. */
-  readonly alone?: Floor;
-}
-
 export interface WallSelection {
   readonly kind: 'wall';
   readonly face: FaceKey;
   readonly moving: FaceEnd;
   readonly keep: Side;
   readonly allOutside: boolean;
-  readonly knockOn?: KnockOn;
 }
 
 export interface OpeningSelection {
@@ -72,6 +63,33 @@ export interface SlopeSelection {
   readonly side: Side;
 }
 
+export interface MeasureRoomSelection {
+  readonly kind: 'measureRoom';
+  /** The wall that is lit, and the one that came first. */
+  readonly face: FaceKey;
+  readonly first: FaceKey;
+  /** The rooms that this round has been through. */
+  readonly passedIds: readonly string[];
+}
+
+export interface NextRoomSelection {
+  readonly kind: 'nextRoom';
+  readonly roomId: string;
+  readonly passedIds: readonly string[];
+}
+
+export interface TapeEndKey {
+  readonly face: FaceKey;
+  readonly end?: FaceEnd;
+}
+
+export interface SpanSelection {
+  readonly kind: 'span';
+  /** All that the first tap may have meant, until the second settles it. */
+  readonly from: readonly TapeEndKey[];
+  readonly to?: TapeEndKey;
+}
+
 /** What the panel under the plan is about. Each kind has a panel in `forms/index.ts`. */
 export type Selection =
   | WallSelection
@@ -79,6 +97,9 @@ export type Selection =
   | NewRoomSelection
   | ScaleSelection
   | RoomSelection
+  | MeasureRoomSelection
+  | NextRoomSelection
+  | SpanSelection
   | SlopeSelection
   | { readonly kind: 'item'; readonly id: string }
   | { readonly kind: 'stair'; readonly id: string }
@@ -100,6 +121,12 @@ export interface UndoStep {
   readonly design: Design;
   readonly floorId: string;
   readonly pen: Pen | null;
+  readonly selection: Selection | null;
+}
+
+/** What the last measurement did besides what was asked. */
+export interface SideEffects extends Pick<Solution, 'keepBoth'> {
+  readonly messages: readonly string[];
 }
 
 export interface EditorState extends UndoStep {
@@ -110,13 +137,13 @@ export interface EditorState extends UndoStep {
   readonly isPro: boolean;
   readonly tool: ToolName;
   readonly isSnapping: boolean;
-  readonly selection: Selection | null;
   readonly entry: KeypadEntry;
   readonly sheet: OpenSheet | null;
   /** What a drag in progress would do. */
   readonly preview: Overlay | null;
   /** Lengths that the last edit altered besides the one typed. */
   readonly changed: readonly Face[];
+  readonly notice: SideEffects | null;
   readonly showsLooseEnds: boolean;
 }
 

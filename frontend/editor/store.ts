@@ -10,9 +10,17 @@ import {
   refuse,
   type Units,
 } from '@planner/plan/model';
+import { carryMeasurements, type Solution } from '@planner/plan/measuring';
 import { boxOfDraft } from '@planner/plan/photoDraft';
-import { isNewerFormat, NEWER_FORMAT, parseDesign, proRefusal, sizeRefusal } from '@planner/plan/schema';
-import { nextStep, stepOf } from './history';
+import {
+  crossingsRefusal,
+  isNewerFormat,
+  NEWER_FORMAT,
+  parseDesign,
+  proRefusal,
+  sizeRefusal,
+} from '@planner/plan/schema';
+import { nextStep, panelAt, stepOf } from './history';
 import type { Overlay } from './overlay';
 import {
   type EditorState,
@@ -35,13 +43,23 @@ import { createViewport, fitView } from './viewport';
 export const UNDO_STEPS = 200;
 
 /** Cleared whenever the plan changes. */
-const TRANSIENT = { preview: null, changed: [], showsLooseEnds: false } as const;
+const TRANSIENT = { preview: null, changed: [], notice: null, showsLooseEnds: false } as const;
 const IDLE = { ...TRANSIENT, ...NO_PANEL, pen: null } as const;
 
 /** What is shown once an edit has been accepted. A refused edit changes none of it. */
-export type AfterEdit = Partial<Pick<EditorState, 'selection' | 'entry' | 'pen' | 'tool' | 'changed'>>;
+export type AfterEdit = Partial<Pick<EditorState, 'selection' | 'entry' | 'pen' | 'tool' | 'changed' | 'notice'>>;
 
 const EXTRA_FLOORS_STAY = 'Without Pro, changes to the other floors stay as they are.';
+
+/** Nothing is saved that the server would turn away. A floor that the edit left alone has been read already. */
+function storeRefusal(before: Design, next: Design): Refusal | undefined {
+  const changed = next.floors.filter((floor) => !before.floors.includes(floor));
+  const checked =
+    sizeRefusal(next) ??
+    crossingsRefusal(before, next) ??
+    parseDesign({ ...next, floors: changed.length > 0 ? changed : next.floors });
+  return isRefusal(checked) ? checked : undefined;
+}
 
 /** The Editor's store. Anything may read it, and only these actions write to it. */
 export class Editor {
@@ -84,13 +102,13 @@ export class Editor {
   }
 
   /** Changes an option of the open panel. What has been typed is kept, but not the reason why it was refused. */
-  updateSelection(selection: Selection): void {
+  updateSelection(selection: Selection | null): void {
     const { entry } = this.getState();
     this.set({ selection, entry: entry.problem ? { ...entry, problem: undefined } : entry });
   }
 
   closePanel(): void {
-    this.set(NO_PANEL);
+    this.set({ ...NO_PANEL, notice: null });
   }
 
   /** Closes the panel, and also ends the run of walls. */
@@ -104,6 +122,10 @@ export class Editor {
 
   setPen(pen: Pen | null): void {
     this.set({ pen });
+  }
+
+  dismissNotice(): void {
+    this.set({ notice: null });
   }
 
   showPenPanel(pen: Pen, mode: PenMode, entry: KeypadEntry): void {
@@ -153,7 +175,7 @@ export class Editor {
       return needsPro;
     }
     const past = [...state.past, stepOf(state, state.floorId)].slice(-UNDO_STEPS);
-    return this.save(next, { past, future: [], pen: null, ...after });
+    return storeRefusal(state.design, next) ?? this.save(next, { past, future: [], pen: null, ...after });
   }
 
   /** As `editDesign`, for the floor on show. */
@@ -165,20 +187,38 @@ export class Editor {
     const before = floorIn(state);
     if (next === before) return undefined;
     const floors = state.design.floors.map((floor) =>
-      floor === before ? settled(withSlopesCarried(before, next), before) : floor,
+      floor === before ? settled(withSlopesCarried(before, carryMeasurements(before, next)), before) : floor,
     );
     return this.editDesign({ ...state.design, floors }, after);
   }
 
   /** As `editFloor`, and highlights each length that the edit alters. */
-  reshapeFloor(next: Outcome<Floor>): Refusal | undefined {
+  reshapeFloor(next: Outcome<Floor>, after: AfterEdit = {}): Refusal | undefined {
     if (isRefusal(next)) return next;
-    return this.editFloor(next, { changed: changedFaces(layoutOf(floorIn(this.getState())), layoutOf(next)) });
+    const changed = after.changed ?? changedFaces(layoutOf(floorIn(this.getState())), layoutOf(next));
+    return this.editFloor(next, { ...after, changed });
+  }
+
+  /** As `reshapeFloor`, and tells of each measurement that gave way and each room that is now out of square. */
+  applySolution(solution: Outcome<Solution>, after: AfterEdit = {}): Refusal | undefined {
+    if (isRefusal(solution)) return solution;
+    const messages = [...solution.gaveWay, ...solution.outOfSquare].map(({ message }) => message);
+    const notice = messages.length > 0 ? { messages, keepBoth: solution.keepBoth } : null;
+    return this.reshapeFloor(solution.floor, { ...after, notice });
+  }
+
+  /** Makes the last edit again in its own undo step, with a room out of square in place of what gave way. */
+  keepBoth(): void {
+    const { notice, selection, entry, pen } = this.getState();
+    const solution = notice?.keepBoth?.();
+    if (!solution || isRefusal(solution)) return this.showRefusal(solution);
+    this.undo();
+    this.showRefusal(this.applySolution(solution, { selection, entry, pen }));
   }
 
   /** For a stored setting that changes only the view. */
   saveWithoutUndo(next: Design): Refusal | undefined {
-    return this.save(next, {});
+    return storeRefusal(this.getState().design, next) ?? this.save(next, {});
   }
 
   undo(): void {
@@ -223,12 +263,9 @@ export class Editor {
     fitView(this.viewport, own ?? (below ? boundsOf(layoutOf(below)) : null), animates);
   }
 
-  /** Nothing is saved that the server would turn away. */
   private save(next: Design, change: Partial<EditorState>): Refusal | undefined {
     const { design, units } = this.getState();
     if (isNewerFormat(design)) return refuse(NEWER_FORMAT);
-    const checked = sizeRefusal(next) ?? parseDesign(next);
-    if (isRefusal(checked)) return checked;
     this.set({ ...TRANSIENT, design: this.ports.save({ ...next, units }), ...change });
     return undefined;
   }
@@ -245,8 +282,7 @@ export class Editor {
     const { step, skipped } = found;
     const view = { floorId: floorIn(step).id, pen: state.tool === 'wall' ? step.pen : null };
     const history = historyAfter(steps.slice(skipped + 1), stepOf(state, step.floorId));
-    const entry = { fieldKey: state.entry.fieldKey, texts: {} };
-    this.showRefusal(this.save(step.design, { ...history, ...view, entry }));
+    this.showRefusal(this.save(step.design, { ...history, ...view, ...panelAt(state, step) }));
     if (this.getState().floorId !== state.floorId) this.zoomToFit();
   }
 }

@@ -10,6 +10,7 @@ export const OVERSCAN_PX = 160;
 
 const LEAST_PX_PER_MM = 0.002;
 const MOST_PX_PER_MM = 1;
+const CLOSE_UP_PX_PER_MM = 0.06;
 const CLOSEST_FIT_PX_PER_MM = 0.1;
 /** Room for the lengths that lie outside the walls. */
 const FIT_MARGIN_PX = 30;
@@ -114,12 +115,12 @@ export function fitView(viewport: Viewport, box: Box | null, animates = true): v
 }
 
 /** Brings a part of the plan clear of the controls, moving as little as it can. */
-export function reveal(viewport: Viewport, box: Box): void {
+export function reveal(viewport: Viewport, box: Box, isCloseUp = false): void {
   const state = viewport.getState();
   const frame = clearFrame(state, FIT_MARGIN_PX);
   // While the phone turns, the controls can still have their old size.
   if (frame.maxX <= frame.minX || frame.maxY <= frame.minY) return;
-  const fitted = cameraFitting(box, frame, state.chosenPxPerMm);
+  const fitted = cameraFitting(box, frame, Math.max(state.chosenPxPerMm, isCloseUp ? CLOSE_UP_PX_PER_MM : 0));
   const { pxPerMm, xPx, yPx } = state.camera;
   const camera =
     Math.abs(fitted.pxPerMm / pxPerMm - 1) > 0.001

@@ -57,6 +57,15 @@ export class EditorDriver {
   get problem() {
     return this.state.entry.problem;
   }
+  get notice() {
+    return this.state.notice?.messages.join(' ');
+  }
+  /** The typed lengths, as the plan writes them. */
+  get firmLabels() {
+    return visibleLabels(this.editor, this.form)
+      .lengths.flatMap(({ isMeasured, text }) => (isMeasured ? text : []))
+      .sort();
+  }
   get areas() {
     return this.layout.spaces.map(({ areaMm2 }) => formatArea(areaMm2, this.state.units)).sort();
   }
@@ -137,6 +146,11 @@ export class EditorDriver {
     return this.open(label).type(text);
   }
 
+  release(label: string): this {
+    this.field(label).release!();
+    return this;
+  }
+
   shown(label: string): string {
     const { quantity, value } = this.field(label);
     return shownValue(quantity, value!, this.state.units);
@@ -144,11 +158,11 @@ export class EditorDriver {
 
   /** Presses the button, option or arrow of the panel that has this label. */
   pick(label: string): this {
-    const { modes, choices = [], arrows = [], actions = [], shortcut, caution } = this.form!;
+    const { modes, choices = [], arrows = [], actions = [], shortcut, primary, caution } = this.form!;
     const options = [...[modes, ...choices].flatMap((row) => row?.options ?? []), ...arrows];
     const run =
       options.find((option) => option.label === label)?.choose ??
-      [...actions, shortcut, caution?.remedy].find((action) => action?.label === label)?.run;
+      [...actions, shortcut, primary, caution?.remedy].find((action) => action?.label === label)?.run;
     if (!run) throw new Error(`The panel has no ${label}.`);
     run();
     return this;

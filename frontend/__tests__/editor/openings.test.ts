@@ -45,7 +45,7 @@ test('an opening cannot cross a junction, nor a new wall run into an opening', (
   const driver = withDoor().use('wall').drag([1000, 3020], [1000, -20]);
   expect(driver.notices).toEqual(['That wall would run into a door. Move the door first.']);
   driver.drag([2000, 3020], [2000, -20]).use('select').tap([1000, -50]).set('From left', '1600');
-  expect(driver.problem).toMatch(/another wall joins/);
+  expect(driver.problem).toBe('The door can be at most 1.15 m from that corner.');
 });
 
 test('a dragged opening stops against its neighbour', () => {

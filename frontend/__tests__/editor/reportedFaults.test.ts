@@ -137,7 +137,7 @@ test('a door dragged past the end of its wall stops 50 from it, and the wall can
   driver.drag([750, 0], [3500, 200]);
   expect(driver.floor.openings[0].offsetMm).toBe(1050);
   driver.tapLength('2.00 m').type('950 mm');
-  expect(driver.problem).toMatch(/must fit within its wall/);
+  expect(driver.problem).toMatch(/no room for the 900 mm door/);
   expect(driver.lengthsMm).toEqual([2000]);
 });
 

@@ -1,7 +1,7 @@
 import { CATALOGUE } from '@planner/plan/catalogue';
 import { cutsOf, layoutOf, nameRoom } from '@planner/plan/layout';
 import { emptyFloor, FORMAT_VERSION, isRefusal, MAX_PARTS_PER_FLOOR } from '@planner/plan/model';
-import { openingRefusal } from '@planner/plan/reshape';
+import { openingRefusal } from '@planner/plan/measuring';
 import { parseDesign } from '@planner/plan/schema';
 import { pictureOf } from '@planner/plan/drawing';
 import { storeyAlone } from '@planner/plan/storeys';
@@ -90,6 +90,9 @@ test('an edit past a limit of the design is refused at once, and says which', ()
   expect(driver.notices).toEqual([expect.stringMatching(/2,?000 walls/)]);
   expect(driver.saves).toEqual([]);
 });
+
+/** A solve may leave an opening this far into a junction, sooner than refuse a length. */
+const OVERRUN_MM = 120;
 
 describe('random edits', () => {
   type Move = (driver: EditorDriver) => unknown;
@@ -195,7 +198,9 @@ describe('random edits', () => {
             expect(isRefusal(parseDesign(driver.state.design))).toBe(false);
             expect(cutsOf(driver.layout)).toHaveLength(driver.floor.openings.length);
             expect(
-              driver.floor.openings.flatMap((opening) => openingRefusal(driver.floor, opening, 'metric') ?? []),
+              driver.floor.openings.flatMap(
+                (opening) => openingRefusal(driver.floor, opening, 'metric', OVERRUN_MM) ?? [],
+              ),
             ).toEqual([]);
             if (String(step).startsWith('delete')) continue;
             // A name goes only when its room merges into another.

@@ -7,6 +7,7 @@ import { useEditor } from './useEditor';
 
 const ICONS: Record<ContentsRow['kind'], IconName> = {
   name: 'text-outline',
+  measure: 'resize-outline',
   wall: 'remove-outline',
   opening: 'enter-outline',
   item: 'bed-outline',

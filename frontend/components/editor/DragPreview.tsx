@@ -12,7 +12,7 @@ import { shapesOfOverlay } from '@/editor/overlay';
 import { useEditor, useEditorState } from './useEditor';
 
 const READOUT_WIDTH_PX = 220;
-const READOUT_HEIGHT_PX = 80;
+const READOUT_HEIGHT_PX = 96;
 /** From the middle of a fingertip to clear of it. */
 const FINGER_PX = 48;
 
@@ -37,14 +37,15 @@ export function DragPreview({ widthPx, heightPx }: { widthPx: number; heightPx: 
 
 /** Above the finger, or beside it where the top of the canvas leaves no room. */
 export function DragReadout({ widthPx }: { widthPx: number }): ReactElement | null {
-  const { readout, finger } = useEditorState(({ preview }) => ({ readout: preview?.readout, finger: preview?.finger }));
-  if (!readout || !finger) return null;
+  const preview = useEditorState((state) => state.preview);
+  const { readout, releases, finger } = preview ?? {};
+  if (!(readout || releases) || !finger) return null;
   const fitsAbove = finger.y >= FINGER_PX + READOUT_HEIGHT_PX;
   const asidePx = fitsAbove ? 0 : Math.sign(widthPx / 2 - finger.x || 1) * (FINGER_PX + READOUT_WIDTH_PX / 4);
   const left = clamp(finger.x + asidePx - READOUT_WIDTH_PX / 2, GAP.xs, widthPx - READOUT_WIDTH_PX - GAP.xs);
   return (
     <View style={[styles.readout, { left, top: Math.max(0, finger.y - FINGER_PX - READOUT_HEIGHT_PX) }]}>
-      <Pill testID="readout">{readout}</Pill>
+      <Pill testID="readout">{[readout, releases].filter(Boolean).join('\n')}</Pill>
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { useSaveState } from '@/stores/library';
 import { CanvasControls } from './CanvasControls';
 import { FirstSteps } from './FirstSteps';
 import { Inspector, InspectorNotes } from './Inspector';
+import { SolveNotice } from './SolveNotice';
 import { ToolDock } from './ToolDock';
 import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
 
@@ -57,13 +58,13 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const isLandscape = useIsLandscape();
 
   const cover = useViewport((state) => state.cover);
-  const extent = form && JSON.stringify(form.extent);
+  const extent = form && JSON.stringify([form.extent]);
   const last = useRef<{ extent?: Box; cover: CoveredEdges }>({ cover });
   useEffect(() => {
-    const open = formOf(editor)?.extent;
+    const open = formOf(editor);
     if (open) {
-      last.current = { extent: open, cover };
-      reveal(editor.viewport, open);
+      last.current = { extent: open.extent ?? last.current.extent, cover };
+      if (open.extent) reveal(editor.viewport, open.extent, open.isCloseUp);
     } else if (last.current.extent && last.current.cover !== cover) {
       // The dock has now taken the panel's place, and has been measured.
       undoReveal(editor.viewport, last.current.extent);
@@ -101,6 +102,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
             onLayout={measure(({ height: bottomPx }) => ({ bottomPx }))}
             style={[styles.notes, sides, { paddingBottom: insets.bottom + GAP.s }]}
           >
+            <SolveNotice />
             {notesApart && <InspectorNotes form={form} />}
           </View>
         )}
@@ -119,6 +121,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
             },
         ]}
       >
+        {!isAside && <SolveNotice />}
         {form ? (
           <Inspector form={form} isShort={isShort} notesApart={notesApart} />
         ) : (

@@ -8,9 +8,11 @@ export interface HardwareKeysProps {
   onKey: (press: KeyPress) => boolean;
 }
 
-/** A phone sends a hardware keyboard's keys only to a text input, so an unseen one listens while the keypad is up. */
+/** A phone sends a hardware keyboard's keys only to a text input, so an unseen one listens while numbers are awaited. */
 export function HardwareKeys({ onKey }: HardwareKeysProps): ReactElement | null {
-  const isTyping = useEditorState(({ entry, sheet }) => entry.fieldKey !== null && !sheet);
+  const isTyping = useEditorState(
+    ({ entry, sheet, selection }) => (entry.fieldKey !== null || selection?.kind === 'nextRoom') && !sheet,
+  );
   const heard = useRef('');
   if (!isTyping) return null;
 

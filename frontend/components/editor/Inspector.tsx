@@ -72,7 +72,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
   const done = (
     <RoundButton
       label="Done"
-      icon={form.submit ? 'chevron-down' : 'checkmark'}
+      icon={form.submit || form.onEnter ? 'chevron-down' : 'checkmark'}
       color="blueInk"
       onPress={() => finishPanel(editor)}
     />
@@ -120,6 +120,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
           </Txt>
         ) : null}
         {!notesApart && form.choices?.map((choice) => <OptionsRow key={choice.label} {...choice} />)}
+        {!active && form.primary && <Button label={form.primary.label} compact onPress={form.primary.run} />}
         {!active && form.actions && form.actions.length > 0 && (
           <View style={form.actionsInColumn ? styles.body : styles.row}>
             {form.actions.map(({ label, icon, run }, index) => (
@@ -142,7 +143,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
           units={units}
           quantity={active.quantity}
           arrows={form.arrows}
-          enterLabel={fieldAfter(form, entry) ? 'Next' : (form.submit?.label ?? 'Set')}
+          enterLabel={form.onEnter || fieldAfter(form, entry) ? 'Next' : (form.submit?.label ?? 'Set')}
         />
       )}
     </View>

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { headingDeg } from '@planner/plan/geometry';
 import type { Units } from '@planner/plan/model';
 import { Icon, Tappable, Txt } from '@/components/ui';
 import { type ColorName, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
-import { addEighths, enter, erase, finishWithUnit, typeText } from '@/editor/entry';
+import { addEighths, addTerm, enter, erase, finishWithUnit, typeText } from '@/editor/entry';
 import type { Arrow, Quantity } from '@/editor/forms/form';
 import { usePalette } from '@/hooks/usePalette';
 import { useEditor } from './useEditor';
@@ -48,23 +48,77 @@ function Key({ label, spoken, look = 'digit', chosen, onPress, children }: KeyPr
   );
 }
 
-interface Props {
+const DigitKeys = memo(function DigitKeys(): ReactElement[] {
+  const editor = useEditor();
+  return DIGIT_COLUMNS.map((column) => (
+    <View key={column} style={styles.column}>
+      {[...column].map((digit) => (
+        <Key
+          key={digit}
+          label={digit}
+          spoken={digit === '.' ? 'Point' : digit}
+          onPress={() => typeText(editor, digit)}
+        />
+      ))}
+      {column.length === 3 && (
+        <Key label="Erase" onPress={() => erase(editor)}>
+          <Icon name="backspace-outline" sizePt={24} />
+        </Key>
+      )}
+    </View>
+  ));
+});
+
+interface UnitKeysProps {
   units: Units;
   quantity: Quantity;
   enterLabel: string;
-  arrows?: readonly Arrow[];
 }
 
-export function Keypad({ units, quantity, enterLabel, arrows }: Props): ReactElement {
+const UnitKeys = memo(function UnitKeys({ units, quantity, enterLabel }: UnitKeysProps): ReactElement {
   const editor = useEditor();
-  const look = quantity === 'angle' || quantity === 'count' ? 'off' : 'unit';
+  const look = quantity === 'length' || quantity === 'size' ? 'unit' : 'off';
   const unitKey = (label: string, spoken: string, typed = ` ${label}`): ReactElement => (
     <Key label={label} spoken={spoken} look={look} onPress={() => finishWithUnit(editor, typed)} />
   );
   const fractionKey = (label: string, spoken: string, eighths: number): ReactElement => (
     <Key label={label} spoken={spoken} look={look} onPress={() => addEighths(editor, eighths)} />
   );
+  const plusKey = <Key label="+" spoken="Plus" look={look} onPress={() => addTerm(editor)} />;
+  const enterKey = <Key label={enterLabel} look="strong" onPress={() => enter(editor)} />;
+  if (units === 'metric') {
+    return (
+      <>
+        <View style={styles.column}>
+          {unitKey('m', 'Metres')}
+          {unitKey('cm', 'Centimetres')}
+          {unitKey('mm', 'Millimetres')}
+          {plusKey}
+        </View>
+        <View style={styles.column}>{enterKey}</View>
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={styles.column}>
+        {fractionKey('⅛', 'Add an eighth', 1)}
+        {fractionKey('¼', 'A quarter', 2)}
+        {fractionKey('½', 'A half', 4)}
+        {fractionKey('¾', 'Three quarters', 6)}
+      </View>
+      <View style={styles.column}>
+        <Key label="ft" spoken="Feet" look={look} onPress={() => typeText(editor, "' ")} />
+        {unitKey('in', 'Inches', '"')}
+        {plusKey}
+        {enterKey}
+      </View>
+    </>
+  );
+});
 
+/** Only the arrows are rendered again as a value is typed. */
+export function Keypad({ arrows, ...unitKeys }: UnitKeysProps & { arrows?: readonly Arrow[] }): ReactElement {
   return (
     <View role="group" aria-label="Keypad" style={styles.keypad}>
       {arrows && (
@@ -78,48 +132,8 @@ export function Keypad({ units, quantity, enterLabel, arrows }: Props): ReactEle
           ))}
         </View>
       )}
-      {DIGIT_COLUMNS.map((column) => (
-        <View key={column} style={styles.column}>
-          {[...column].map((digit) => (
-            <Key
-              key={digit}
-              label={digit}
-              spoken={digit === '.' ? 'Point' : digit}
-              onPress={() => typeText(editor, digit)}
-            />
-          ))}
-          {column.length === 3 && (
-            <Key label="Erase" onPress={() => erase(editor)}>
-              <Icon name="backspace-outline" sizePt={24} />
-            </Key>
-          )}
-        </View>
-      ))}
-      {units === 'imperial' && (
-        <View style={styles.column}>
-          {fractionKey('⅛', 'Add an eighth', 1)}
-          {fractionKey('¼', 'A quarter', 2)}
-          {fractionKey('½', 'A half', 4)}
-          {fractionKey('¾', 'Three quarters', 6)}
-        </View>
-      )}
-      <View style={styles.column}>
-        {units === 'metric' ? (
-          <>
-            {unitKey('m', 'Metres')}
-            {unitKey('cm', 'Centimetres')}
-            {unitKey('mm', 'Millimetres')}
-          </>
-        ) : (
-          <>
-            <Key label="ft" spoken="Feet" look={look} onPress={() => typeText(editor, "' ")} />
-            {unitKey('in', 'Inches', '"')}
-          </>
-        )}
-        <View style={units === 'imperial' ? styles.tall : styles.fill}>
-          <Key label={enterLabel} look="strong" onPress={() => enter(editor)} />
-        </View>
-      </View>
+      <DigitKeys />
+      <UnitKeys {...unitKeys} />
     </View>
   );
 }
@@ -136,6 +150,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  fill: { minHeight: TOUCH_TARGET_PT },
-  tall: { minHeight: 2 * TOUCH_TARGET_PT + KEY_GAP_PT },
 });

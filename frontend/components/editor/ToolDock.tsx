@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Button, Icon, type IconName, Tappable, Txt } from '@/components/ui';
+import { Button, Icon, type IconName, RoundButton, Tappable, Txt } from '@/components/ui';
 import { floatingCard, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { chooseTool } from '@/editor/commands';
 import { startTyping } from '@/editor/pen';
@@ -23,7 +23,7 @@ const HINTS: Record<ToolName, string> = {
   room: 'Tap a room to name, or a wall to build on',
   door: 'Tap a wall to add a door or a doorway',
   window: 'Tap a wall to add a window',
-  select: 'Tap a length to change it, or drag a wall',
+  select: 'Tap to change, drag to move',
 };
 
 type Shape = 'twoRows' | 'oneRow' | 'column';
@@ -48,13 +48,16 @@ export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
           <Button label="Type lengths" icon="keypad" look="plain" compact onPress={() => startTyping(editor)} />
         )}
         {tool === 'select' && (
-          <Button
-            label="List"
-            icon="list"
-            look="plain"
-            compact
-            onPress={() => editor.openSheet({ kind: 'contents' })}
-          />
+          <View style={styles.tools}>
+            <Button label="Measure" look="plain" compact onPress={() => editor.select({ kind: 'span', from: [] })} />
+            <RoundButton
+              label="List"
+              icon="list"
+              look="bare"
+              color="blueInk"
+              onPress={() => editor.openSheet({ kind: 'contents' })}
+            />
+          </View>
         )}
         {tool === 'room' && (
           <Button label="Room by size" icon="add" look="plain" compact onPress={() => startRoomBySize(editor)} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Tappable, Txt } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton, Tappable, Txt } from '@/components/ui';
 import { FONT, GAP, RADIUS } from '@/config/theme';
 import { chooseField } from '@/editor/entry';
 import { bareUnit, type Field, shownValue } from '@/editor/forms/form';
@@ -16,36 +16,47 @@ export function ValueField({ field }: { field: Field }): ReactElement {
   const typed = entry.texts[field.key] ?? '';
   const standing = field.value === undefined ? '' : shownValue(field.quantity, field.value, units);
   const text = typed || standing;
-  const isBare = text === typed && /^[\d.,⅛-⅞¼-¾]*$/.test(typed);
+  const isBare = text === typed && /^[\d.,+⅛-⅞¼-¾]*$/.test(typed);
   const unit = isBare
     ? `${field.quantity === 'angle' || field.quantity === 'count' ? '' : ' '}${bareUnit(field.quantity, units)}`
     : '';
   const borderColor = !isActive ? palette.strongLine : entry.problem ? palette.bad : palette.blue;
 
   return (
-    <Tappable
-      aria-label={`${field.label}: ${text === '' ? 'empty' : text + unit}`}
-      onPress={() => chooseField(editor, field.key)}
-      style={[styles.field, { borderColor }]}
-    >
-      <Txt kind="tiny" color="softInk" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {field.label}
-      </Txt>
-      <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.value}>
-        {/* Until a key is pressed the whole value is marked, as it is about to be replaced. */}
-        <Txt kind="strong" style={[styles.value, isActive && !typed && { backgroundColor: palette.blueTint }]}>
-          {text}
+    <View style={[styles.field, { borderColor }]}>
+      <Tappable
+        aria-label={`${field.label}: ${text === '' ? 'empty' : text + unit}`}
+        onPress={() => chooseField(editor, field.key)}
+        style={[styles.words, field.release && styles.beforeLock]}
+      >
+        <Txt kind="tiny" color="softInk" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {field.label}
         </Txt>
-        {isActive && text === typed && (
-          <Txt kind="strong" color="blue" style={styles.caret}>
-            |
+        <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.value}>
+          {/* Until a key is pressed the whole value is marked, as it is about to be replaced. */}
+          <Txt kind="strong" style={[styles.value, isActive && !typed && { backgroundColor: palette.blueTint }]}>
+            {text}
           </Txt>
-        )}
-        <Txt kind="strong" color="softInk">
-          {unit}
+          {isActive && text === typed && (
+            <Txt kind="strong" color="blue" style={styles.caret}>
+              |
+            </Txt>
+          )}
+          <Txt kind="strong" color="softInk">
+            {unit}
+          </Txt>
         </Txt>
-      </Txt>
-    </Tappable>
+      </Tappable>
+      {field.release && (
+        <RoundButton
+          label={`Measured. Release ${field.label}`}
+          icon="lock-closed"
+          look="bare"
+          color="softInk"
+          onPress={field.release}
+        />
+      )}
+    </View>
   );
 }
 
@@ -53,11 +64,13 @@ const styles = StyleSheet.create({
   field: {
     flex: 1,
     minHeight: 50,
-    paddingHorizontal: GAP.s + 2,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: RADIUS.m - 2,
     borderWidth: 1.5,
   },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: GAP.s + 2 },
+  beforeLock: { paddingRight: 0 },
   value: { fontFamily: FONT.bold },
   caret: { fontFamily: FONT.regular },
 });

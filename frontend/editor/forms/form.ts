@@ -15,9 +15,11 @@ export interface Field {
   readonly quantity: Quantity;
   /** Shown until something is typed. */
   readonly value?: number;
-  /** For a field that stands for several values, of which it shows one. */
+  /** Typing the value on show still does something, such as keeping it as a measurement. */
   readonly appliesUnchanged?: boolean;
   readonly apply?: (value: number) => Refusal | undefined;
+  /** Only a value that is kept as a measurement has this. */
+  readonly release?: () => void;
 }
 
 export interface OptionGroup {
@@ -46,21 +48,31 @@ export interface Form {
   readonly fields: readonly Field[];
   /** A button in the row of fields. */
   readonly shortcut?: Action;
-  /** A figure that follows from the fields. */
+  /** A line under the fields, such as a figure that follows from them. */
   readonly note?: string;
   readonly caution?: { readonly message: string; readonly remedy?: Action };
   readonly choices?: readonly OptionGroup[];
+  /** The main button, which a keyboard's Enter also presses. */
+  readonly primary?: Action;
   readonly actions?: readonly Action[];
   /** For actions whose labels are too long to share a row. */
   readonly actionsInColumn?: boolean;
   readonly arrows?: readonly Arrow[];
   /** For a form that makes something from all its fields at once. */
   readonly submit?: { readonly label: string; readonly run: (values: readonly number[]) => Refusal | undefined };
+  /** What the enter key does once it has used the field, in place of putting the keypad away. */
+  readonly onEnter?: () => void;
+  /** Takes every tap on the plan in place of the tool. One finger then pans. */
+  readonly onTap?: (point: Point) => void;
   readonly remove?: () => void;
   readonly overlay: Overlay;
   readonly face?: Face;
+  /** The typed distance or diagonal that the overlay shows. */
+  readonly measurementId?: string;
   /** What must stay in view above the panel. */
-  readonly extent: Box;
+  readonly extent?: Box;
+  /** The view also zooms in to the extent. */
+  readonly isCloseUp?: boolean;
 }
 
 /** One subject's part of a room's panel. */

@@ -2,12 +2,14 @@ import type { Selection } from '../state';
 import type { Editor } from '../store';
 import type { Form } from './form';
 import { itemForm } from './itemForm';
+import { measureRoomForm, nextRoomForm } from './measureRoomForm';
 import { newRoomForm } from './newRoomForm';
 import { openingForm } from './openingForm';
 import { penForm } from './penForm';
 import { roomForm } from './roomForm';
 import { scaleForm } from './scaleForm';
 import { slopeForm } from './slopeForm';
+import { spanForm } from './spanForm';
 import { stairForm } from './stairForm';
 import { wallForm } from './wallForm';
 
@@ -16,7 +18,9 @@ type FormBuilder<Selected> = (editor: Editor, selection: Selected) => Form | und
 /** The panel for each kind of selection. */
 const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder<Selected> } = {
   item: (editor, { id }) => itemForm(editor, id),
+  measureRoom: measureRoomForm,
   newRoom: newRoomForm,
+  nextRoom: nextRoomForm,
   opening: openingForm,
   pen: (editor, { mode }) => {
     const { pen } = editor.getState();
@@ -25,6 +29,7 @@ const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder
   room: roomForm,
   scale: scaleForm,
   slope: slopeForm,
+  span: spanForm,
   stair: (editor, { id }) => stairForm(editor, id),
   wall: wallForm,
 };

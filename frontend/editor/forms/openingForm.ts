@@ -4,17 +4,20 @@ import {
   boxAround,
   type Dimension,
   faceLineMm,
+  mmAlong,
   openingOutline,
   pointOnWall,
   type WallFrame,
 } from '@planner/plan/geometry';
-import { type Layout, layoutOf, otherSide, roomOf, type Space, spaceAt } from '@planner/plan/layout';
-import type { Opening, OpeningType, Refusal, Side, WallEnd } from '@planner/plan/model';
+import { type Layout, layoutOf, otherSide, roomOf, ROUNDING_MM, type Space, spaceAt } from '@planner/plan/layout';
+import { describeMeasurement, endsOf, measure, openingMeasurement } from '@planner/plan/measuring';
+import { type Opening, type OpeningType, type Refusal, type Side, SIDES, type WallEnd } from '@planner/plan/model';
 import { highlightShape, type Overlay } from '../overlay';
 import { floorIn, NO_PANEL, type OpeningSelection, openingContextOf } from '../state';
 import type { Editor } from '../store';
 import { doorControls } from './doorKinds';
 import { type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
+import { keptAs } from './measuredFields';
 
 export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
 /** Far enough off a face to be clear of it. */
@@ -23,16 +26,28 @@ const OFF_FACE_MM = 30;
 export const spaceBeside = (layout: Layout, frame: WallFrame, alongMm: number, side: Side): Space | undefined =>
   spaceAt(layout, pointOnWall(frame, alongMm, faceLineMm(frame, side, OFF_FACE_MM)));
 
+/** The end of its wall whose corner, on this side, the opening's place was typed from. */
+function measuredEnd(layout: Layout, frame: WallFrame, opening: Opening, side: Side): WallEnd | undefined {
+  const typed = openingMeasurement(layout.floor, opening.id);
+  const [corner] = typed ? endsOf(layout, typed) : [];
+  if (!corner?.end) return undefined;
+  const cornerMm = mmAlong(frame, corner.face[corner.end]);
+  const ends = cornersBeside(layout, opening, side).map((mm) => Math.abs(mm - cornerMm) <= ROUNDING_MM);
+  return ends[0] ? 'start' : ends[1] ? 'end' : undefined;
+}
+
 /** The opening, marked, with its distance to the corner on either hand. */
 export function openingOverlay(layout: Layout, frame: WallFrame, opening: Opening, side: Side): Overlay {
   const [startMm, endMm] = cornersBeside(layout, opening, side);
-  const measure = (fieldKey: WallEnd, fromMm: number, toMm: number): Dimension => {
+  const typedEnd = measuredEnd(layout, frame, opening, side);
+  const gap = (fieldKey: WallEnd, fromMm: number, toMm: number): Dimension => {
     const [first, last] = [fromMm, toMm].map((mm) => pointOnWall(frame, mm, faceLineMm(frame, side)));
     return {
       ...(side === 'left' ? { from: first, to: last } : { from: last, to: first }),
       lengthMm: toMm - fromMm,
       alongWall: true,
       fieldKey,
+      isMeasured: fieldKey === typedEnd,
     };
   };
   return {
@@ -40,10 +55,9 @@ export function openingOverlay(layout: Layout, frame: WallFrame, opening: Openin
       highlightShape([openingOutline(frame, opening)]),
       { path: doorPath({ frame, opening }), stroke: 'blue', strokePx: 2 },
     ],
-    measures: [
-      measure('start', startMm, opening.offsetMm),
-      measure('end', opening.offsetMm + opening.widthMm, endMm),
-    ].filter(({ lengthMm }) => lengthMm > 0),
+    measures: [gap('start', startMm, opening.offsetMm), gap('end', opening.offsetMm + opening.widthMm, endMm)].filter(
+      ({ lengthMm }) => lengthMm > 0,
+    ),
   };
 }
 
@@ -67,11 +81,25 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
   });
 
   const [startMm, endMm] = cornersBeside(layout, opening, selection.side);
-  const distances = inReadingOrder('start', 'end', frame.along).map(([end, way]) =>
-    end === 'start'
-      ? size(end, `From ${way} corner`, offsetMm - startMm, (mm) => change({ offsetMm: startMm + mm }))
-      : size(end, `From ${way} corner`, endMm - offsetMm - widthMm, (mm) => change({ offsetMm: endMm - mm - widthMm })),
-  );
+  const typed = openingMeasurement(floor, opening.id);
+  const typedEnd = measuredEnd(layout, frame, opening, selection.side);
+  const gapsMm = { start: offsetMm - startMm, end: endMm - offsetMm - widthMm };
+  const distances = inReadingOrder<WallEnd>('start', 'end', frame.along).map(([end, way]): Field => ({
+    ...size(end, `From ${way} corner`, (end === typedEnd && typed?.mm) || gapsMm[end], (mm) => {
+      const reading = { kind: 'opening', openingId: opening.id, side: selection.side, end, mm } as const;
+      return editor.applySolution(measure(floor, [reading], state.units));
+    }),
+    ...keptAs(editor, end === typedEnd ? typed : undefined),
+  }));
+  function setWidth(mm: number): Refusal | undefined {
+    if (!opening) return undefined;
+    const keep = frame && SIDES.map((side) => measuredEnd(layout, frame, opening, side)).find(Boolean);
+    const refusal = editor.editFloor(setOpeningWidth(floor, opening, mm, selection.side, setting, keep));
+    if (typed && !openingMeasurement(floorIn(editor.getState()), opening.id)) {
+      editor.ports.notify(`To make room, that released ${describeMeasurement(layout, typed, state.units)}.`);
+    }
+    return refusal;
+  }
 
   const rooms = inReadingOrder<Side>('right', 'left', frame.left).flatMap(([side, way]) => {
     const space = spaceBeside(layout, frame, offsetMm + widthMm / 2, side);
@@ -102,9 +130,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
     title: TYPE_NAMES[opening.type],
     modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, setType),
     fields: [
-      size('width', 'Width', widthMm, (mm) =>
-        editor.editFloor(setOpeningWidth(floor, opening, mm, selection.side, setting)),
-      ),
+      size('width', 'Width', widthMm, setWidth),
       size('height', 'Height', heightMm, (mm) => change({ heightMm: mm })),
       size('sill', 'Sill', sillMm, (mm) => change({ sillMm: mm })),
       ...distances,

@@ -5,6 +5,7 @@ import { highlightShape } from '../overlay';
 import { floorIn, type RoomSelection } from '../state';
 import type { Editor } from '../store';
 import type { Form, RoomSection } from './form';
+import { measureRoom } from './measureRoomForm';
 import { ceilingAndFinishes } from './roomFinishes';
 
 const naming: RoomSection = (editor, space) => ({
@@ -26,6 +27,7 @@ export function roomForm(editor: Editor, { point }: RoomSelection): Form | undef
     note: sections.find(({ note }) => note)?.note,
     choices: sections.flatMap(({ choices = [] }) => choices),
     actions: sections.flatMap(({ actions = [] }) => actions),
+    primary: { label: 'Measure', run: () => measureRoom(editor, space) },
     overlay: { shapes: [highlightShape(ringsOf(space))] },
     extent: boxAround(space.outline),
   };

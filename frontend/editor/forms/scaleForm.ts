@@ -1,14 +1,13 @@
-import { linesPath } from '@planner/plan/drawing';
 import { boxAround } from '@planner/plan/geometry';
 import { type Face, faceWithKey, keyOfFace, layoutOf } from '@planner/plan/layout';
 import { isRefusal, type Refusal } from '@planner/plan/model';
 import { longestFace, scaleDraft } from '@planner/plan/photoDraft';
+import { facesShape } from '../overlay';
 import { floorIn, NO_ENTRY, type ScaleSelection } from '../state';
 import type { Editor } from '../store';
 import type { Form } from './form';
 
 const PROMPT = 'Enter the real length of a highlighted wall.';
-const HIGHLIGHT_PX = 6;
 
 function setScale(editor: Editor, face: Face, lengthMm: number): Refusal | undefined {
   const { design, units } = editor.getState();
@@ -52,7 +51,7 @@ export function scaleForm(editor: Editor, { face: key, report }: ScaleSelection)
     submit: { label: 'Set', run: ([lengthMm]) => setScale(editor, face, lengthMm) },
     face,
     overlay: {
-      shapes: [{ path: linesPath([face]), stroke: 'blue', strokePx: HIGHLIGHT_PX }],
+      shapes: [facesShape([face])],
       anchors: [face.from, face.to],
     },
     // Until the keypad needs the room, every wall stays in view, since any of them may be picked.

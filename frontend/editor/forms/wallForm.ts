@@ -2,14 +2,23 @@ import { linesPath, openingShapes } from '@planner/plan/drawing';
 import { knockThrough, removeWall, sharedStretches } from '@planner/plan/edits';
 import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geometry';
 import { cutsOf, type Face, type FaceEnd, facesOfWall, faceWithKey, layoutOf } from '@planner/plan/layout';
-import { type Floor, isRefusal, type Outcome, type Side, type WallBody } from '@planner/plan/model';
-import { isOutsideWall, setOutsideThickness, setThickness, setWallBody } from '@planner/plan/reshape';
+import { type Floor, isRefusal, type Outcome, type Refusal, type Side, type WallBody } from '@planner/plan/model';
+import {
+  isOutsideWall,
+  measure,
+  roomCalled,
+  setOutsideThickness,
+  setWallBody,
+  type Solution,
+  thicknessMeasurement,
+} from '@planner/plan/measuring';
+import { formatLength } from '@planner/plan/units';
 import { wallsShape } from '../overlay';
 import { floorIn, NO_PANEL, type WallSelection } from '../state';
 import type { Editor } from '../store';
 import { type Action, type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
+import { keptAs, keyAfter, lengthField } from './measuredFields';
 import { slopeActions } from './slopeForm';
-import { knockOnCaution, resize, roomCalled, setLength } from './wallSizes';
 
 const BODY_WORDS = { left: 'Left of line', right: 'Right of line', top: 'Above line', bottom: 'Below line' };
 
@@ -41,7 +50,7 @@ function bodyOptions(editor: Editor, { wall, left }: WallFrame): OptionGroup {
   );
   return optionsOf<WallBody>('Side of the line', [first, ['centre', 'Centred'], last], wall.body, (body) => {
     if (body !== wall.body)
-      editor.showRefusal(editor.reshapeFloor(setWallBody(floorIn(editor.getState()), wall.id, body, units)));
+      editor.showRefusal(editor.applySolution(setWallBody(floorIn(editor.getState()), wall.id, body, units)));
   });
 }
 
@@ -58,26 +67,33 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
   const isOutside = isOutsideWall(layout, frame);
   const setsAll = isOutside && selection.allOutside;
 
-  const length: Field | undefined = face && {
-    key: 'length',
-    label: face.space ? 'Length, inside' : 'Length',
-    quantity: 'length',
-    value: face.lengthMm,
-    apply: (mm) => setLength(editor, selection, face, mm),
-  };
+  function apply(solution: Outcome<Solution>): Refusal | undefined {
+    if (isRefusal(solution)) return solution;
+    return editor.applySolution(solution, {
+      selection: face ? { ...selection, face: keyAfter(solution, face, wallId) } : selection,
+    });
+  }
+
+  const length =
+    face &&
+    lengthField(editor, face, face.space ? 'Length, inside' : 'Length', (mm) =>
+      apply(measure(floor, [{ kind: 'length', face, mm, moving: selection.moving }], units)),
+    );
   const thickness: Field = {
     key: 'thickness',
     label: 'Thickness',
     quantity: 'size',
     value: frame.wall.thicknessMm,
-    appliesUnchanged: setsAll,
+    ...keptAs(editor, thicknessMeasurement(floor, wallId)),
+    ...(setsAll && { appliesUnchanged: true }),
     apply: (mm) =>
-      resize(
-        editor,
-        selection,
-        setsAll ? setOutsideThickness(floor, mm, units) : setThickness(floor, wallId, mm, selection.keep, units),
+      apply(
+        setsAll
+          ? setOutsideThickness(floor, mm, units)
+          : measure(floor, [{ kind: 'thickness', wallId, mm, keep: selection.keep }], units),
       ),
   };
+  const [typed, drawn] = [length?.value, face?.lengthMm].map((mm) => formatLength(mm ?? 0, units));
 
   function choices(): OptionGroup[] {
     if (!frame) return [];
@@ -106,7 +122,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
   return {
     title: 'Wall',
     fields: length ? [length, thickness] : [thickness],
-    caution: knockOnCaution(editor, selection),
+    note: typed === drawn ? undefined : `Drawn at ${drawn}, to share a small difference with other measurements.`,
     choices: choices(),
     actions: face && [...knockThroughs(editor, frame, face), ...slopeActions(editor, face, wallId)],
     actionsInColumn: true,

@@ -1,10 +1,12 @@
 import { cornersBeside, putOpening, slidToFit } from '@planner/plan/edits';
 import { mmAlong } from '@planner/plan/geometry';
 import { layoutOf } from '@planner/plan/layout';
+import { openingMeasurement, release } from '@planner/plan/measuring';
 import { isRefusal, type Opening, type Point } from '@planner/plan/model';
 import { openingNear, sideOf, toStep } from '@planner/plan/snapping';
 import { openingSelection } from '../selection';
 import { openingOverlay } from '../forms/openingForm';
+import { releasesText } from '../overlay';
 import { floorIn, openingContextOf } from '../state';
 import type { Editor } from '../store';
 import { type Drag, snapRules } from './tool';
@@ -21,6 +23,8 @@ export function dragOpening(editor: Editor, start: Point, reachMm: number): Drag
   const [cornerMm] = cornersBeside(layout, opening, side);
   const stepMm = state.isSnapping ? snapRules(editor).stepMm : 1;
 
+  const typed = openingMeasurement(floor, opening.id);
+
   const slidTo = (point: Point): Opening => {
     const wantedMm = opening.offsetMm + mmAlong(frame, point) - mmAlong(frame, start);
     const slid = slidToFit(
@@ -31,10 +35,17 @@ export function dragOpening(editor: Editor, start: Point, reachMm: number): Drag
     return isRefusal(slid) || slid.offsetMm === opening.offsetMm ? opening : slid;
   };
   return {
-    preview: (point) => openingOverlay(layout, frame, slidTo(point), side),
+    preview(point) {
+      const slid = slidTo(point);
+      const released = typed && slid !== opening ? [typed] : [];
+      return { ...openingOverlay(layout, frame, slid, side), releases: releasesText(layout, released, state.units) };
+    },
     drop(point) {
       const slid = slidTo(point);
-      if (slid !== opening) editor.showRefusal(editor.editFloor(putOpening(floor, slid, openingContextOf(state))));
+      if (slid !== opening)
+        editor.showRefusal(
+          editor.editFloor(putOpening(typed ? release(floor, typed.id) : floor, slid, openingContextOf(state))),
+        );
     },
   };
 }

@@ -39,9 +39,9 @@ function tap(editor: Editor, point: Point): void {
     if (picked) editor.select(picked);
     return Boolean(picked);
   }
-  function pickRoomName(): boolean {
+  function pickRoomLabel(): boolean {
     const label = labelNear(editor, visibleLabels(editor, formOf(editor)).rooms, point, LABEL_REACH_PX);
-    if (label) editor.openSheet({ kind: 'roomName', point: labelPoint(label.space) });
+    if (label) editor.select({ kind: 'room', point: labelPoint(label.space) });
     return Boolean(label);
   }
 
@@ -52,7 +52,7 @@ function tap(editor: Editor, point: Point): void {
     editLengthAt(editor, point, LABEL_REACH_PX) ||
     pickOpening(doorSweeping(layout, floor.openings, point)) ||
     pickWall(REACH_PX) ||
-    pickRoomName() ||
+    pickRoomLabel() ||
     pickPart(SNAP_PX);
   if (isPicked) return;
   // With a panel open, a tap on bare floor only closes it.

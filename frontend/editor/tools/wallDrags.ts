@@ -20,20 +20,20 @@ import {
   measuredFaces,
 } from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Point } from '@planner/plan/model';
-import { keepingRooms, moveCorner, moveWall, wallSpan } from '@planner/plan/reshape';
-import { type SnappedMove, type Snap, snapPoint, snapMove } from '@planner/plan/snapping';
+import { type Dragged, moveCorner, moveWall } from '@planner/plan/measuring';
+import { faceNear, type SnappedMove, type Snap, snapPoint, snapMove } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
-import { type Overlay, wallsShape } from '../overlay';
+import { type Overlay, releasesText, wallsShape } from '../overlay';
 import { floorIn } from '../state';
 import type { Editor } from '../store';
 import { type Drag, snapMarks, snapRules } from './tool';
 
-/** Only the walls that a drag has touched are drawn again. The rest keep their identity, and their place in the list. */
-const touchedWalls = (before: Floor, after: Floor): WallFrame[] =>
-  after.walls.filter((wall, index) => wall !== before.walls[index]).map(frameOf);
+/** Only the walls that a drag has touched are drawn again. The rest keep their identity. */
+const touchedWalls = ({ frames }: Layout, after: Floor): WallFrame[] =>
+  after.walls.filter((wall) => frames.get(wall.id)?.wall !== wall).map(frameOf);
 
-function drop(editor: Editor, floor: Floor, moved: Outcome<Floor>): void {
-  editor.showRefusal(editor.reshapeFloor(keepingRooms(floor, moved)));
+function drop(editor: Editor, moved: Outcome<Dragged>): void {
+  editor.showRefusal(isRefusal(moved) ? moved : editor.reshapeFloor(moved.finish()));
 }
 
 /** The faces that end on a wall, and so lengthen or shorten as it is dragged. */
@@ -81,14 +81,15 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
         };
       }
       return {
-        shapes: [wallsShape(touchedWalls(floor, moved))],
+        shapes: [wallsShape(touchedWalls(layout, moved.floor))],
+        releases: releasesText(layout, moved.released, state.units),
         guides,
         measures: lengthsAt(leftMm),
         readout: `Moved ${formatLength(Math.abs(leftMm), state.units)}`,
         snappedTo: guides.length > 0 ? `line ${leftMm}` : undefined,
       };
     },
-    drop: (point) => drop(editor, floor, moveWall(floor, frame.wall.id, shiftTo(point).leftMm, state.units)),
+    drop: (point) => drop(editor, moveWall(floor, frame.wall.id, shiftTo(point).leftMm, state.units)),
   };
 }
 
@@ -101,15 +102,16 @@ export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
   const spokes = all.frames.filter(({ from, to }) => isAtCorner(from) || isAtCorner(to));
   const farEnds = spokes.map(({ from, to }) => (isAtCorner(from) ? to : from));
   const rules = { ...all, frames: all.frames.filter((frame) => !spokes.includes(frame)), alsoInLineWith: farEnds };
-  const spans = new Map(spokes.map(({ wall, lengthMm }) => [wall.id, { span: wallSpan(layout, wall.id), lengthMm }]));
+  const faces = new Map(spokes.map(({ wall }) => [wall.id, faceNear(layout, wall.id, corner)]));
   const snapTo = (point: Point): Snap => snapPoint(rules, plus(corner, minus(point, start)));
 
   /** As much of a wall's line is buried in its neighbours as before, near enough, until the floor is derived again. */
-  function lengthOf({ wall, from, to, lengthMm }: WallFrame): Dimension[] {
-    const before = spans.get(wall.id);
-    if (!before?.span) return [];
-    const ends = before.span.side === 'left' ? { from, to } : { from: to, to: from };
-    return [{ ...ends, lengthMm: before.span.lengthMm + lengthMm - before.lengthMm, alongWall: true }];
+  function lengthOf({ wall, lengthMm }: WallFrame, shift: Point): Dimension[] {
+    const [face, before] = [faces.get(wall.id), layout.frames.get(wall.id)];
+    if (!face || !before) return [];
+    const end = distance(face.from, corner) < distance(face.to, corner) ? 'from' : 'to';
+    const ends = { from: face.from, to: face.to, [end]: plus(face[end], shift) };
+    return [{ ...ends, lengthMm: face.lengthMm + lengthMm - before.lengthMm, alongWall: true }];
   }
 
   return {
@@ -117,9 +119,14 @@ export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
       const snap = snapTo(point);
       const moved = moveCorner(floor, corner, snap.point, state.units);
       if (isRefusal(moved)) return { ...snapMarks(snap), readout: moved.refused };
-      const touched = touchedWalls(floor, moved);
-      return { ...snapMarks(snap), shapes: [wallsShape(touched)], measures: touched.flatMap(lengthOf) };
+      const touched = touchedWalls(layout, moved.floor);
+      return {
+        ...snapMarks(snap),
+        shapes: [wallsShape(touched)],
+        measures: touched.flatMap((frame) => lengthOf(frame, minus(snap.point, corner))),
+        releases: releasesText(layout, moved.released, state.units),
+      };
     },
-    drop: (point) => drop(editor, floor, moveCorner(floor, corner, snapTo(point).point, state.units)),
+    drop: (point) => drop(editor, moveCorner(floor, corner, snapTo(point).point, state.units)),
   };
 }

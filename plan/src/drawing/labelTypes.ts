@@ -1,6 +1,6 @@
 import { advance, type Box, directionAt, leftOf, type Ring, type Segment } from '../geometry';
 import type { Face, Space } from '../layout';
-import type { Point, Units } from '../model';
+import type { Measurement, Point, Units } from '../model';
 import type { Camera } from './camera';
 
 export type Tone = 'plain' | 'selected' | 'changed';
@@ -22,8 +22,8 @@ export interface LengthLabel extends LabelBox {
   readonly lines: readonly Segment[];
   readonly face?: Face;
   readonly fieldKey?: string;
-  /** Of a typed distance or diagonal. */
-  readonly measurementId?: string;
+  /** The typed distance or diagonal that it shows. */
+  readonly measurement?: Measurement;
 }
 
 /** Its text is the area, or is empty where only the name fits. */

@@ -1,5 +1,6 @@
 import { boxAround, boxesTouch, type Dimension, type Segment } from '../geometry';
 import { type Face, layoutOf, measuredFaces, spacesNear } from '../layout';
+import { dimensionsOf, measurementOn } from '../measuring';
 import type { Floor } from '../model';
 import type { Storey } from '../storeys';
 import { boxSeen } from './camera';
@@ -15,6 +16,8 @@ export interface Emphasis {
   readonly measures?: readonly Dimension[];
   /** Leaves out the walls' own lengths, so that the measures stand alone. */
   readonly hidesPlain?: boolean;
+  /** The typed distance or diagonal that `measures` shows already. */
+  readonly openMeasurementId?: string;
   readonly showsOverall?: boolean;
   /** The floor in its building, to label its headroom. */
   readonly storey?: Storey;
@@ -26,7 +29,7 @@ const MOST_LABELS = 160;
 
 /** The labels that fit at this scale without touching, typed lengths before others. The rest appear closer in. */
 export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {}): Labels {
-  const { tones, measures = [], hidesPlain, showsOverall, storey } = emphasis;
+  const { tones, measures = [], hidesPlain, openMeasurementId, showsOverall, storey } = emphasis;
   const layout = layoutOf(floor);
   const seen = boxSeen(view.camera, view.frame);
   const taken = new TakenBoxes();
@@ -40,17 +43,25 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   }
   const isLegible = ({ from, to }: Segment, lengthMm: number): boolean =>
     !hidesPlain && lengthMm * view.camera.pxPerMm >= SHORTEST_LABELLED_PX && boxesTouch(boxAround([from, to]), seen);
-  const onFace = (face: Face, tone: Tone): LengthLabel[] => place(placesOnFace(layout, face, undefined, view, tone));
+  const onFace = (face: Face, tone: Tone): LengthLabel[] =>
+    place(placesOnFace(layout, face, measurementOn(layout, face)?.mm, view, tone));
 
   const stressed = [...(tones ?? [])].flatMap(([face, tone]) => onFace(face, tone));
   const asked = measures.flatMap((measure) => place([dimensionLabel(measure, view)]));
   const rooms = spacesNear(layout)(seen).flatMap((space) => place(placesInRoom(layout, space, view)));
   const overall = showsOverall && !hidesPlain && layout.spaces.length > 0 ? overallLabels(layout, view) : [];
-  const free = overall.flatMap((label) => place(slidAlong(label)));
+  const across = dimensionsOf(layout)
+    .filter((span) => span.measurement.id !== openMeasurementId && isLegible(span, span.measurement.mm))
+    .map(({ from, to, measurement }) => {
+      const typed = { from, to, lengthMm: measurement.mm, isMeasured: true, alongWall: measurement.kind === 'length' };
+      return { ...dimensionLabel(typed, view, 'plain'), measurement };
+    });
+  const free = [...overall, ...across].flatMap((label) => place(slidAlong(label)));
   const faces = measuredFaces(layout)
     .filter((face) => isLegible(face, face.lengthMm) && !tones?.has(face))
     .sort((a, b) => b.lengthMm - a.lengthMm);
-  const plain = faces.flatMap((face) => onFace(face, 'plain'));
+  const typed = new Set(faces.filter((face) => measurementOn(layout, face)));
+  const plain = [...typed, ...faces.filter((face) => !typed.has(face))].flatMap((face) => onFace(face, 'plain'));
   const headroom = storey && !hidesPlain ? headroomLabelPlaces(storey, rooms, view).flatMap(place) : [];
   return { lengths: [...headroom, ...plain, ...free, ...asked, ...stressed], rooms };
 }

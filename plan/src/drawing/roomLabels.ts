@@ -105,9 +105,11 @@ export function* placesInRoom(layout: Layout, space: Space, { camera, units }: L
       const isClear = (step: Point): boolean =>
         isInside(stepped(step)) && obstaclesNear(layout)(boxAround(onPlan(stepped(step)))).length === 0;
       const clearStep = isBest && ASIDE_STEPS_PX.find(isClear);
-      isBest = false;
       if (clearStep) yield stepped(clearStep);
       yield label;
+      // Another label may have taken the middle.
+      if (isBest) yield* ASIDE_STEPS_PX.map(stepped).filter(isInside);
+      isBest = false;
     }
   }
 }

@@ -16,6 +16,7 @@ import {
   refuse,
   type Side,
   type Units,
+  type WallEnd,
 } from '../model';
 import { openingRefusal } from '../reshape';
 import { ceilingOverOpening, storeyAlone } from '../storeys';
@@ -183,17 +184,18 @@ export function newOpening(
   return isRefusal(narrowest) ? narrowest : widened(floor, frame, narrowest, usualMm, setting.units);
 }
 
-/** Keeps the distance to the nearer corner where it can, and otherwise shifts by no more than it has grown. */
+/** Keeps the distance to the corner at `keep`, or the nearer one, where it can, and otherwise shifts by no more than it has grown. */
 export function setOpeningWidth(
   floor: Floor,
   opening: Opening,
   widthMm: number,
   side: Side,
   setting: OpeningContext,
+  keep?: WallEnd,
 ): Outcome<Floor> {
   const [startMm, endMm] = cornersBeside(layoutOf(floor), opening, side);
   const growthMm = widthMm - opening.widthMm;
-  const keepsStart = opening.offsetMm - startMm <= endMm - opening.offsetMm - opening.widthMm;
+  const keepsStart = keep ? keep === 'start' : opening.offsetMm - startMm <= endMm - opening.offsetMm - opening.widthMm;
   const resized = { ...opening, widthMm, offsetMm: opening.offsetMm - (keepsStart ? 0 : growthMm) };
   const fitted = slidToFit(floor, resized, setting.units, Math.max(0, growthMm));
   return isRefusal(fitted) ? fitted : putOpening(floor, fitted, setting);

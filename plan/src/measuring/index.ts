@@ -18,3 +18,5 @@ export {
 } from './stored';
 export { isOutsideWall, setOutsideThickness, setWallBody } from './thickness';
 export { describeMeasurement, roomCalled } from './wording';
+export * from './between';
+export * from './survey';

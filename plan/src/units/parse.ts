@@ -44,8 +44,7 @@ function tidy(text: string): string {
     .toLowerCase();
 }
 
-/** Reads a length as people write it. A bare number is in `bareUnit`. Limits are for the caller to apply. */
-export function parseLength(text: string, bareUnit: LengthUnit): Outcome<number> {
+function parseTerm(text: string, bareUnit: LengthUnit): Outcome<number> {
   const example = bareUnit === 'ft' || bareUnit === 'in' ? `12' 6"` : '3.65 m';
   const unreadable = refuse(`That is not a length. Type one such as ${example}.`);
   let rest = tidy(text);
@@ -80,4 +79,21 @@ export function parseLength(text: string, bareUnit: LengthUnit): Outcome<number>
   }
   // The nudge keeps an exact half, such as 2½ inches, from rounding down through binary error.
   return Math.round(totalMm + 1e-6);
+}
+
+/**
+ * Reads a length as people write it, or a sum of lengths. A bare number is in `bareUnit`. Limits are for the caller to
+ * apply.
+ */
+export function parseLength(text: string, bareUnit: LengthUnit): Outcome<number> {
+  const terms = text.split(/[+＋]/);
+  if (terms.length > 1 && terms.some((term) => term.trim() === ''))
+    return refuse('Type a length on each side of the +.');
+  let sumMm = 0;
+  for (const term of terms) {
+    const mm = parseTerm(term, bareUnit);
+    if (typeof mm !== 'number') return mm;
+    sumMm += mm;
+  }
+  return sumMm;
 }

@@ -1,0 +1,35 @@
+// The order in which a home is gone round with a tape.
+import { distance, nearest } from '../geometry';
+import { type Face, labelPoint, type Layout, roomOf, type Space } from '../layout';
+import { WALL_LENGTH_MM } from '../model';
+import { facesOfSpace } from './limits';
+import { measurementOn } from './stored';
+
+/** Corners that are this near to level count as level, so that a slight tilt does not change which is first. */
+const LEVEL_MM = 150;
+
+/** A room's walls, clockwise from the top left corner. Steps and the ends of partitions are too short to tape. */
+export function wallsToMeasure(layout: Layout, space: Space): Face[] {
+  const faces = facesOfSpace(layout, space)
+    .filter(({ lengthMm }) => lengthMm > WALL_LENGTH_MM.min)
+    .reverse();
+  const topMm = Math.min(...faces.map(({ to }) => to.y));
+  const first = nearest(faces, ({ to }) => (to.y - topMm <= LEVEL_MM ? to.x : Number.MAX_SAFE_INTEGER));
+  const start = first ? faces.indexOf(first) : 0;
+  return [...faces.slice(start), ...faces.slice(0, start)];
+}
+
+/** Half of its walls are enough, since those opposite follow from them. */
+function isMeasured(layout: Layout, space: Space): boolean {
+  const faces = wallsToMeasure(layout, space);
+  return 2 * faces.filter((face) => measurementOn(layout, face)).length >= faces.length;
+}
+
+/** The nearest room that is still a sketch, other than those with these ids. */
+export function nextRoomToMeasure(layout: Layout, from: Space, passedIds: readonly string[]): Space | undefined {
+  const awayMm = (space: Space): number =>
+    distance(roomOf(layout, space)?.anchor ?? labelPoint(space), labelPoint(from));
+  return [...layout.spaces]
+    .sort((a, b) => awayMm(a) - awayMm(b))
+    .find((space) => !passedIds.includes(roomOf(layout, space)?.id ?? '') && !isMeasured(layout, space));
+}
