@@ -98,13 +98,20 @@ export function alongside(frame: WallFrame, other: WallFrame): Alongside {
   };
 }
 
+/** Whether a wall across the end of this one fills the gap from there to the other's end. */
+const isBridged = (layout: Layout, frame: WallFrame, other: WallFrame): boolean =>
+  contactsOf(layout, frame).some((third) => {
+    const isLevelWith = (end: Point): boolean =>
+      Math.abs(mmLeftOf(third, end) - (third.leftMm - third.rightMm) / 2) <= third.wall.thicknessMm / 2 + JOIN_MM;
+    return isAcross(frame, third) && [frame, other].every(({ from, to }) => isLevelWith(from) || isLevelWith(to));
+  });
+
 /** The walls whose bodies touch this one's and run on from it, or lie against it. */
 export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
   neighboursOf(layout, frame).filter((other) => {
     if (isAcross(frame, other)) return false;
     // Always asked the same way round, so that both walls get the same answer.
     const { sharedMm, gapMm } = frame.wall.id < other.wall.id ? alongside(frame, other) : alongside(other, frame);
-    // A mitre, or a wall across the joint, fills a gap between their ends.
-    return sharedMm >= -JOIN_MM - Math.min(frame.wall.thicknessMm, other.wall.thicknessMm) && gapMm <= JOIN_MM;
+    return gapMm <= JOIN_MM && (sharedMm >= -JOIN_MM || isBridged(layout, frame, other) || isBridged(layout, other, frame));
   }),
 );

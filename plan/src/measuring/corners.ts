@@ -2,7 +2,7 @@
 import { boxAround, cross, directionTo, distance, distanceToSegment, dot, minus, type WallFrame } from '../geometry';
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout } from '../layout';
 import type { CornerKey, Point, Side } from '../model';
-import { continuationsOf, isAcross, memoizeIn } from './contacts';
+import { continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
 import { type Tip, tipsOf } from './pieces';
 
 export interface WallFace {
@@ -24,11 +24,15 @@ export interface FaceCorner extends WallFace {
   readonly key: CornerKey;
 }
 
+/** At a shallow corner, a sliver of the next wall also shows on a face. It runs another way, and does not count. */
+const SAME_FACE_SINE = 0.05;
+
 function wallNearest(layout: Layout, sides: Face['walls'], at: Point): WallFace | undefined {
   let best: WallFace | undefined;
   for (const { wallId, side } of sides) {
     const frame = layout.frames.get(wallId);
-    if (frame && (!best || distanceToSegment(at, frame) < distanceToSegment(at, best.frame))) best = { frame, side };
+    if (!frame || (best && sineBetween(frame, best.frame) > SAME_FACE_SINE)) continue;
+    if (!best || distanceToSegment(at, frame) < distanceToSegment(at, best.frame)) best = { frame, side };
   }
   return best;
 }

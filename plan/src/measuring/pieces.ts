@@ -5,6 +5,7 @@ import {
   headingDeg,
   meetingPoint,
   mmAlong,
+  mmLeftOf,
   pointOnWall,
   type Stretch,
   toRadians,
@@ -116,8 +117,8 @@ function jointWith(layout: Layout, frame: WallFrame, other: WallFrame): Joint[] 
   // A wall that has taken a step here is already two.
   if (junction && !through && Math.min(Math.abs(leftStepMm), Math.abs(rightStepMm)) >= STEP_MM - ROUNDING_MM) return [];
   const roundingTilt = ROUNDING_MM / Math.min(frame.lengthMm, other.lengthMm);
-  const isStraight =
-    sineBetween(frame, other) <= PARALLEL_SINE && Math.abs(tiltOf(frame) - tiltOf(other)) <= roundingTilt;
+  const hasKink = !through && Math.abs(tiltOf(frame) - tiltOf(other)) > roundingTilt;
+  const isStraight = sineBetween(frame, other) <= PARALLEL_SINE && !hasKink;
   const canPart = frame.wall.body && other.wall.body;
   const [a, b] = [pieceAt(layout, frame, at), pieceAt(layout, other, at)];
   return [{ a, b, at, isStraight, junction: canPart && junction, through }];
@@ -154,7 +155,7 @@ export interface Tip {
   readonly frame: WallFrame;
   readonly at: Point;
   readonly outward: Point;
-  /** The walls that stand across it, the squarest first. */
+  /** The walls that stand across it, the one that guides it first. */
   readonly across: readonly WallFrame[];
 }
 
@@ -167,7 +168,9 @@ export const tipsOf = memoizeIn((layout: Layout, frame: WallFrame): Readonly<Rec
     const met = crossing.filter((other) => joins(at, frame, other));
     const across =
       met.length > 0 ? met : crossing.filter((other) => landsHere(other.from, other) || landsHere(other.to, other));
-    return { frame, at, outward, across: across.sort((a, b) => sineBetween(frame, b) - sineBetween(frame, a)) };
+    // The wall that it was drawn to has its line through the end. The id makes two ends that meet choose alike.
+    const rankOf = (other: WallFrame): number => Math.round(Math.abs(mmLeftOf(other, at)) / 10) - 50 * Math.round(4 * sineBetween(frame, other));
+    return { frame, at, outward, across: across.sort((a, b) => rankOf(a) - rankOf(b) || (a.wall.id < b.wall.id ? -1 : 1)) };
   };
   return { start: tip(frame.from, { x: -frame.along.x, y: -frame.along.y }), end: tip(frame.to, frame.along) };
 });

@@ -19,12 +19,12 @@ import {
 } from '../geometry';
 import { facesOfWall, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
 import { type Floor, newId, type Opening, OPENING_CLEARANCE_MM, type Point, type Wall, WALL_LENGTH_MM } from '../model';
-import { contactsOf, isAcross, joins } from './contacts';
+import { alongside, contactsOf, isAcross, joins } from './contacts';
 import { isOblique } from './leeway';
 import type { Line, Lines, Surface } from './lines';
 import { type Hemmed, offsetsIn, type Run } from './openingPlaces';
 import { piecesOf, pieceAt, STEP_MM, type Tip, tipBeyond, tipsOf } from './pieces';
-import { directionOf, pointOf, type Vertex } from './quantities';
+import { directionOf, pointOf, type Vertex, vertexOfTip } from './quantities';
 import { SHORTEST_MM } from './split';
 import type { System } from './System';
 
@@ -62,13 +62,15 @@ function straightened(lines: Lines, { frame }: Run, vertex: Vertex): Vertex {
   return vertex;
 }
 
-const lineAt = (lines: Lines, { frame, at }: Tip): Line | undefined =>
-  lines.memberOf(pieceAt(lines.layout, frame, at)).line;
-
-/** The end that carries straight on from this one and has moved with it. */
+/** The end that carries straight on from this one, unless the two have parted in a step. */
 function twinOf(lines: Lines, tip: Tip): Tip | undefined {
   const beyond = tipBeyond(lines.layout, tip);
-  return beyond && lineAt(lines, beyond) === lineAt(lines, tip) ? beyond : undefined;
+  if (!beyond) return undefined;
+  const [own, other] = [tip, beyond].map((each) => minus(pointOf(vertexOfTip(lines, each)), each.at));
+  const { leftStepMm, rightStepMm } = alongside(tip.frame, beyond.frame);
+  const movedMm = dot(minus(other, own), tip.frame.left);
+  const isStep = [leftStepMm, rightStepMm].every((mm) => Math.abs(mm + movedMm) >= STEP_MM - ROUNDING_MM);
+  return isStep ? undefined : beyond;
 }
 
 /** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */
@@ -78,7 +80,6 @@ function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
   const nearMm = frame.wall.thicknessMm + JOIN_MM;
   const guides = across
     .filter((other) => !isAcross(other, across[0]))
-    .sort((a, b) => (a.wall.id < b.wall.id ? -1 : 1))
     .flatMap((other) =>
       piecesOf(layout, other).filter(
         ({ fromMm, toMm }) => fromMm - nearMm <= mmAlong(other, at) && mmAlong(other, at) <= toMm + nearMm,
@@ -87,7 +88,7 @@ function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
     .map((piece): Surface => lines.surfaceOn(piece, at));
   if (guides.length === 0) guides.push(vertex.across);
   // Two ends that meet must go to the same place.
-  if (twinOf(lines, tip)) return pointOf({ ...vertex, across: guides[0] });
+  if (twinOf(lines, tip)) return pointOf(vertex);
 
   for (const other of tipBeyond(layout, tip) ? [] : contactsOf(layout, frame)) {
     const lands =
@@ -150,8 +151,11 @@ function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>):
 /** The heading that a wall was drawn with, if it now has another. */
 function drawnDegOf(layout: Layout, { run: { frame }, line }: Draft, now: WallFrame): number | undefined {
   if (!line?.tilt || isOblique(layout, frame)) return frame.wall.drawnDeg;
-  const drawnDeg = frame.wall.drawnDeg ?? Math.round(headingDeg(frame.along) * 1e4) / 1e4 + 0;
-  return Math.abs(toRadians(turnDeg(drawnDeg, headingDeg(now.along)))) * now.lengthMm < 0.5 ? undefined : drawnDeg;
+  const offMm = (degrees: number, { along, lengthMm }: WallFrame): number =>
+    Math.abs(toRadians(turnDeg(degrees, headingDeg(along)))) * lengthMm;
+  const [axisDeg, ownDeg] = [90, 1e-4].map((step) => Number((Math.round(headingDeg(frame.along) / step) * step).toFixed(4)) + 0);
+  const drawnDeg = frame.wall.drawnDeg ?? (offMm(axisDeg, frame) <= ROUNDING_MM ? axisDeg : ownDeg);
+  return offMm(drawnDeg, now) < 0.5 ? undefined : drawnDeg;
 }
 
 function wallOf(lines: Lines, draft: Draft, id: string): Wall {

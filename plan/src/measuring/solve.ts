@@ -1,6 +1,6 @@
 // Tries the rules in order, and takes the first floor that passes its checks.
-import { boxAround, boxesTouch } from '../geometry';
-import type { Space } from '../layout';
+import { boxAround, boxesTouch, distanceToSegment, dot, mmLeftOf } from '../geometry';
+import { type Layout, ROUNDING_MM, type Space } from '../layout';
 import {
   isRefusal,
   type Measurement,
@@ -10,6 +10,7 @@ import {
   type Units,
   WALL_THICKNESS_MM,
 } from '../model';
+import { contactsOf, isAcross } from './contacts';
 import type { Limit } from './limits';
 import { HOLDS_WITHIN_MM, type Located } from './located';
 import { type Joint, STEP_MM } from './pieces';
@@ -20,7 +21,7 @@ import { tiltLines } from './tilt';
 import { cannotHold, limitRefusal } from './wording';
 
 /** A tape is no better than this, so a miss this small is not worth cutting a wall for. */
-const AS_GOOD_AS_EXACT_MM = 4;
+const AS_GOOD_AS_EXACT_MM = 7;
 const MOST_GIVING_ROUNDS = 4;
 
 interface Attempt {
@@ -50,12 +51,24 @@ const roomsOf = (measurements: readonly Located[]): Space[] => [
   ...new Set(measurements.flatMap(({ corners }) => corners.flatMap(({ face }) => face.space ?? []))),
 ];
 
+/** Two walls that only happen to meet a joint from either side may slide apart later, and show a step in it. */
+const staysCovered = (layout: Layout, { a, junction, through, at }: Joint): boolean =>
+  junction !== undefined &&
+  (through !== undefined ||
+    contactsOf(layout, a.frame).every(
+      (other) =>
+        other === junction ||
+        !isAcross(a.frame, other) ||
+        distanceToSegment(at, other) > WALL_THICKNESS_MM.max ||
+        Math.abs(mmLeftOf(other, at) - Math.sign(dot(other.along, junction.along)) * mmLeftOf(junction, at)) <= ROUNDING_MM,
+    ));
+
 /** The same attempt, with each stretch of wall round the rooms that disagree free to tilt and thicken by itself. */
 function inStretches({ system: { problem, freedoms }, unmet }: Attempt): Attempt {
   const rooms = roomsOf([...problem.fresh, ...unmet.measured.map(({ equation }) => equation.located)]);
   const boxes = rooms.map(({ outline }) => boxAround(outline, WALL_THICKNESS_MM.max));
-  const isParted = ({ junction, at }: Joint): boolean =>
-    Boolean(junction) && boxes.some((box) => boxesTouch(box, boxAround([at])));
+  const isParted = (joint: Joint): boolean =>
+    boxes.some((box) => boxesTouch(box, boxAround([joint.at]))) && staysCovered(problem.layout, joint);
   return attempt(problem, { ...freedoms, isParted });
 }
 
@@ -85,7 +98,7 @@ class Search {
         const mm = unmet.broken ? Infinity : tiltLines(system, this.freedRooms);
         if (mm <= AS_GOOD_AS_EXACT_MM) yield system;
         else if (mm <= HOLDS_WITHIN_MM)
-          shared.push({ system, mm: mm + (system === base.system ? 0 : AS_GOOD_AS_EXACT_MM) });
+          shared.push({ system, mm: mm + (system === base.system ? 0 : HOLDS_WITHIN_MM) });
       }
     }
     for (const { system } of shared.sort((a, b) => a.mm - b.mm)) yield system;

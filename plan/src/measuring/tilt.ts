@@ -7,7 +7,7 @@ import type { Limit } from './limits';
 import type { Line, Member } from './lines';
 import { HOLDS_WITHIN_MM } from './located';
 import { arcBetween, perOffset, perTilt, type Quantity } from './quantities';
-import { type Equation, missMm, type System } from './System';
+import { type Equation, type MeasuredEquation, missMm, type System } from './System';
 
 const WEIGHTS = { joint: 100_000, measurement: 2_000, loose: 2, movement: 0.05 };
 /** A disagreement is spread over no more than this many pieces of wall, the nearest first. */
@@ -15,6 +15,7 @@ const MOST_PIECES = 260;
 const MOST_STEPS = 24;
 /** A wall is not made thicker or thinner by less than this. */
 const LEAST_GROWTH_MM = 1.5;
+const ROUNDED_MM = 0.95;
 const KINK_RADIUS_MM = 3_000;
 
 interface WeightedEquation extends Equation {
@@ -149,13 +150,13 @@ function holdOverruns(unknowns: readonly Unknown[], all: boolean): boolean {
   return true;
 }
 
-/** Thicknesses are whole millimetres. Those that have hardly changed go back first, and the rest make up for them. */
+/** Each face moves by whole millimetres. Those that have hardly changed go back first, and the rest make up for them. */
 function roundGrowths(unknowns: readonly Unknown[]): boolean {
   const open = unknowns.filter(({ kind, isHeld }) => kind === 'growth' && !isHeld);
   const slight = open.filter((each) => Math.abs(valueOf(each) - each.bestAt) < LEAST_GROWTH_MM);
   let changeMm = 0;
   for (const unknown of slight.length > 0 ? slight : open) {
-    const mm = clamp(Math.round(slight.length > 0 ? unknown.bestAt : valueOf(unknown)), unknown.min, unknown.max);
+    const mm = clamp(slight.length > 0 ? Math.round(unknown.bestAt) : 2 * Math.round(valueOf(unknown) / 2), unknown.min, unknown.max);
     changeMm = Math.max(changeMm, Math.abs(mm - valueOf(unknown)));
     assign(unknown, mm);
     unknown.isHeld = true;
@@ -163,15 +164,27 @@ function roundGrowths(unknowns: readonly Unknown[]): boolean {
   return changeMm > 0.1 || (slight.length > 0 && slight.length < open.length);
 }
 
+const isFresh = ({ problem }: System, equation: Equation | MeasuredEquation): boolean =>
+  'located' in equation && problem.fresh.includes(equation.located);
+
+/** The largest miss that this solve has made. One that is no worse than it was does not count. */
+function worstMadeMm(system: System): number {
+  const firm = [...system.measured, ...system.joins, ...system.parted.filter(({ joint }) => joint.through)];
+  return firm.reduce((mostMm, equation) => {
+    const mm = missMm(equation);
+    const wasMm = isFresh(system, equation) ? 0 : Math.abs(equation.quantity.restMm - equation.targetMm);
+    return mm <= Math.min(wasMm + 1, HOLDS_WITHIN_MM) ? mostMm : Math.max(mostMm, mm);
+  }, 0);
+}
+
 /**
  * Brings the shifted lines as near to the measurements as their leeway allows. Walls of the `freedRooms` may turn as
- * far as they need to. Answers with the largest miss that this solve has made, which is 0 if none is worse than before.
+ * far as they need to. Answers with the largest miss that this leaves.
  */
 export function tiltLines(system: System, freedRooms: readonly Space[] = []): number {
-  const isFresh = new Set<Equation>(system.measured.filter(({ located }) => system.problem.fresh.includes(located)));
   const isMissed = (equation: Equation): boolean =>
-    missMm(equation) > 0.5 &&
-    (isFresh.has(equation) || Math.abs(equation.quantity.valueMm() - equation.quantity.restMm) > 0.2);
+    missMm(equation) > ROUNDED_MM &&
+    (isFresh(system, equation) || Math.abs(equation.quantity.valueMm() - equation.quantity.restMm) > 0.2);
   const { free, equations } = tiedTo(system, isMissed);
   if (free.size === 0) return 0;
 
@@ -193,6 +206,14 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
     });
   });
 
+  const measured = equations.filter(({ isMeasured }) => isMeasured);
+  const worstMm = (): number => measured.reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
+  // Lengths that were each rounded to a millimetre disagree a little, and that is no reason to turn a wall.
+  if (worstMm() < 4 * ROUNDED_MM) {
+    gaussNewtonStep(unknowns.filter(({ kind }) => kind === 'offset'), equations);
+    if (worstMm() <= ROUNDED_MM) return worstMadeMm(system);
+  }
+
   const pressed = new Set<Limit>();
   function pressLimit(): boolean {
     const shortMm = (limit: Limit): number => (pressed.has(limit) ? 0 : limit.leastMm - limit.quantity.valueMm());
@@ -205,8 +226,6 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
     return true;
   }
 
-  const measured = equations.filter(({ isMeasured }) => isMeasured);
-  const worstMm = (): number => measured.reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
   /** Least squares lets one measurement take more than its share. Weighing that one more evens them out. */
   function evenOut(): boolean {
     const mostMm = worstMm();
@@ -225,11 +244,5 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
     if (movedMm < 3) break;
   }
 
-  const madeMm = (equation: Equation): number => {
-    const mm = missMm(equation);
-    const wasMm = isFresh.has(equation) ? 0 : Math.abs(equation.quantity.restMm - equation.targetMm);
-    return mm <= Math.min(wasMm + 1, HOLDS_WITHIN_MM) ? 0 : mm;
-  };
-  const firm = [...system.measured, ...system.joins, ...system.parted.filter(({ joint }) => joint.through)];
-  return firm.reduce((mostMm, equation) => Math.max(mostMm, madeMm(equation)), 0);
+  return worstMadeMm(system);
 }
