@@ -1,5 +1,5 @@
 // How far each line may tilt and thicken, and how readily.
-import { cross, dot, toRadians, type WallFrame } from '../geometry';
+import { clamp, cross, dot, toRadians, type WallFrame } from '../geometry';
 import { type Layout, memoize, sidesIndoors, type Space } from '../layout';
 import { type Range, WALL_THICKNESS_MM } from '../model';
 import { contactsOf } from './contacts';
@@ -78,12 +78,14 @@ export function tiltLeeway(
   { problem: { layout } }: System,
   line: Line,
   freed: ReadonlyMap<WallFrame, 'free' | 'base'>,
+  missMm: number,
 ): Leeway | undefined {
   if (line.pieces.length === 0) return undefined;
   const frames = line.pieces.map(({ frame }) => frame);
   const weight = TILT_WEIGHT * Math.max(1, SHORT_WALL_MM / line.lengthMm) ** 2;
   if (frames.every((frame) => isOblique(layout, frame))) {
-    return { bestAt: 0, weight: weight / 100, min: -MOST_FREE_TILT, max: MOST_FREE_TILT };
+    // It takes a large miss before any square wall does, but is not swung about for a small one.
+    return { bestAt: 0, weight: weight / clamp((missMm / 10) ** 2, 1, 1_000), min: -MOST_FREE_TILT, max: MOST_FREE_TILT };
   }
   const bestAt = -tiltOf(frames.reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)));
   const most = frames.some((frame) => freed.has(frame)) ? MOST_FREE_TILT : MOST_TILT;

@@ -3,6 +3,7 @@ import {
   advance,
   directionTo,
   distance,
+  distanceToSegment,
   dot,
   faceLineMm,
   frameOf,
@@ -117,6 +118,23 @@ function draftOf(lines: Lines, run: Run, openings: readonly Hemmed[], placed: Re
   };
 }
 
+/** Stretches that were free to part, and have not, stay one wall. */
+function rejoined(drafts: readonly Draft[]): Draft[] {
+  const growthOf = ({ line }: Draft): number => Math.round(line?.growthMm ?? 0);
+  const joined = [drafts[0]];
+  for (const next of drafts.slice(1)) {
+    const last = joined[joined.length - 1];
+    const whole = { from: last.from, to: next.to };
+    const bendMm = Math.max(distanceToSegment(last.to, whole), distanceToSegment(next.from, whole));
+    if (bendMm > 0.5 || growthOf(last) !== growthOf(next)) joined.push(next);
+    else {
+      const run = { ...last.run, toMm: next.run.toMm, end: next.run.end };
+      joined[joined.length - 1] = { ...last, run, line: last.line?.tilt ? last.line : next.line, to: next.to, openings: [...last.openings, ...next.openings] };
+    }
+  }
+  return joined;
+}
+
 const lengthOf = ({ from, to, along }: Draft): number => dot(minus(to, from), along);
 
 /** A wall that has shrunk too far gives its place to the one that carries on from it, or else reaches into its junctions. */
@@ -190,10 +208,7 @@ export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Ti
   const { floor } = problem.layout;
   const drafts = new Map<WallFrame, Draft[]>();
   for (const [frame, parts] of runs)
-    drafts.set(
-      frame,
-      parts.map(({ run, openings }) => draftOf(lines, run, openings, placed)),
-    );
+    drafts.set(frame, rejoined(parts.map(({ run, openings }) => draftOf(lines, run, openings, placed))));
   for (const draft of [...drafts.values()].flat()) {
     const lengthMm = lengthOf(draft);
     const hasShrunk = lengthMm < draft.run.toMm - draft.run.fromMm - 0.01 || draft.line?.hasMoved;

@@ -1,6 +1,6 @@
 // Tries the rules in order, and takes the first floor that passes its checks.
 import { boxAround, boxesTouch, distanceToSegment, dot, mmLeftOf } from '../geometry';
-import { type Layout, ROUNDING_MM, type Space } from '../layout';
+import { facesOf, type Layout, layoutOf, ROUNDING_MM, type Space } from '../layout';
 import {
   isRefusal,
   type Measurement,
@@ -11,7 +11,6 @@ import {
   WALL_THICKNESS_MM,
 } from '../model';
 import { contactsOf, isAcross } from './contacts';
-import type { Limit } from './limits';
 import { HOLDS_WITHIN_MM, type Located } from './located';
 import { type Joint, STEP_MM } from './pieces';
 import { shiftLines, type ShiftOptions, type Unmet } from './shift';
@@ -64,8 +63,9 @@ const staysCovered = (layout: Layout, { a, junction, through, at }: Joint): bool
     ));
 
 /** The same attempt, with each stretch of wall round the rooms that disagree free to tilt and thicken by itself. */
-function inStretches({ system: { problem, freedoms }, unmet }: Attempt): Attempt {
-  const rooms = roomsOf([...problem.fresh, ...unmet.measured.map(({ equation }) => equation.located)]);
+function inStretches({ system: { problem, freedoms, measured }, unmet }: Attempt): Attempt {
+  const missed = [...unmet.measured.map(({ equation }) => equation), ...measured.filter((each) => missMm(each) > AS_GOOD_AS_EXACT_MM)];
+  const rooms = roomsOf([...problem.fresh, ...missed.map(({ located }) => located)]);
   const boxes = rooms.map(({ outline }) => boxAround(outline, WALL_THICKNESS_MM.max));
   const isParted = (joint: Joint): boolean =>
     boxes.some((box) => boxesTouch(box, boxAround([joint.at]))) && staysCovered(problem.layout, joint);
@@ -129,33 +129,52 @@ function keepingBoth(problem: Problem, given: readonly Located[], units: Units):
   return system ? () => solutionOf(system, units) : undefined;
 }
 
-export function solve(problem: Problem, units: Units): Outcome<Solution> {
+/** A solution, and how far the floor itself has fallen short of what the lines promised. */
+interface Ranked {
+  readonly solution: Solution;
+  readonly faults: number;
+}
+
+const indoorFaceCount = (layout: Layout): number => facesOf(layout).filter(({ space }) => space).length;
+
+function ranked({ problem, freedoms }: System, solution: Solution): Ranked {
+  // A door's typed distance gives way when the door must slide, which is no fault.
+  const lost = solution.gaveWay.filter(({ measurement }) => measurement.kind !== 'opening' && !freedoms.dropped?.has(measurement));
+  const hasNewCorners = indoorFaceCount(layoutOf(solution.floor)) > indoorFaceCount(problem.layout);
+  return { solution, faults: 2 * lost.length + Number(hasNewCorners) };
+}
+
+function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
   const given: Located[] = [];
   let refusal: Refusal | undefined;
-  let broken: Limit | undefined;
   for (let round = 0; round <= MOST_GIVING_ROUNDS; round++) {
-    const dropped = new Set(given.map(({ measurement }) => measurement));
-    const search = new Search(problem, dropped);
-    // A door's typed distance gives way when the door must slide. Any other loss is the floor's own doing.
-    const lossesOf = ({ gaveWay }: Solution): number =>
-      gaveWay.filter(({ measurement }) => measurement.kind !== 'opening' && !dropped.has(measurement)).length;
-    let best: Solution | undefined;
+    const search = new Search(problem, new Set(given.map(({ measurement }) => measurement)));
+    let best: Ranked | undefined;
     for (const system of search.candidates()) {
       const solution = solutionOf(system, units);
+      const next = isRefusal(solution) ? undefined : ranked(system, solution);
       if (isRefusal(solution)) refusal ??= solution;
-      else if (!best || lossesOf(solution) < lossesOf(best)) best = solution;
-      if (best && lossesOf(best) === 0) break;
+      if (next && (!best || next.faults < best.faults)) best = next;
+      if (best?.faults === 0) break;
     }
-    if (best) return { ...best, keepBoth: best.gaveWay.length > 0 ? keepingBoth(problem, given, units) : undefined };
+    if (best) return { ...best, solution: { ...best.solution, keepBoth: keepingBoth(problem, given, units) } };
 
-    broken = search.first.unmet.broken;
-    const more = broken ? [] : inTheWay(search.first);
+    const { broken } = search.first.unmet;
+    if (broken) return limitRefusal(problem.layout, broken, units);
+    const more = inTheWay(search.first);
     if (more.length === 0) break;
     given.push(...more);
   }
   const newest = problem.fresh.at(-1);
-  if (broken) return limitRefusal(problem.layout, broken, units);
-  return (
-    refusal ?? (newest ? cannotHold(problem.layout, newest, units) : refuse('The walls cannot be moved to fit that.'))
-  );
+  return refusal ?? (newest ? cannotHold(problem.layout, newest, units) : refuse('The walls cannot be moved to fit that.'));
+}
+
+/** The end that was chosen moves, unless only moving the other gives a sound floor. */
+export function solve(problem: Problem, units: Units): Outcome<Solution> {
+  const first = bestOf(problem, units);
+  const faultsOf = (outcome: Outcome<Ranked>): number => (isRefusal(outcome) ? Infinity : outcome.faults);
+  const { still, moving } = problem;
+  const second = faultsOf(first) > 1 && still && moving ? bestOf({ ...problem, still: moving, moving: still }, units) : first;
+  const best = faultsOf(second) < faultsOf(first) ? second : first;
+  return isRefusal(best) ? best : best.solution;
 }

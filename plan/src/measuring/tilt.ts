@@ -188,12 +188,15 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
   const { free, equations } = tiedTo(system, isMissed);
   if (free.size === 0) return 0;
 
+  const measured = equations.filter(({ isMeasured }) => isMeasured);
+  const worstMm = (): number => measured.reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
+  const startMm = worstMm();
   const freed = freedWalls(system, freedRooms);
   const stretches = new Set(system.parted.flatMap(({ joint: { a, b } }) => [a, b]));
   const unknowns = [...free].flatMap((line): Unknown[] => {
     const leeways = {
       offset: { bestAt: line.offsetMm, weight: WEIGHTS.movement, min: -Infinity, max: Infinity },
-      tilt: tiltLeeway(system, line, freed),
+      tilt: tiltLeeway(system, line, freed, startMm),
       growth: growthLeeway(
         system,
         line,
@@ -206,10 +209,8 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
     });
   });
 
-  const measured = equations.filter(({ isMeasured }) => isMeasured);
-  const worstMm = (): number => measured.reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
   // Lengths that were each rounded to a millimetre disagree a little, and that is no reason to turn a wall.
-  if (worstMm() < 4 * ROUNDED_MM) {
+  if (startMm < 4 * ROUNDED_MM) {
     gaussNewtonStep(unknowns.filter(({ kind }) => kind === 'offset'), equations);
     if (worstMm() <= ROUNDED_MM) return worstMadeMm(system);
   }
