@@ -7,6 +7,7 @@ import {
   JoinType,
   type Paths64,
   simplifyPaths,
+  trimCollinear,
 } from 'clipper2-ts';
 import type { Ring } from '../geometry';
 
@@ -27,7 +28,8 @@ const toRings = (paths: Paths64): Ring[] =>
 function combine(operation: ClipType, subject: readonly Ring[], other: readonly Ring[]): Ring[] {
   const clipper = new Clipper64();
   clipper.preserveCollinear = false;
-  clipper.addSubject(toSteps(subject));
+  // Clipper can join two holes into one where an outline runs back along itself.
+  clipper.addSubject(toSteps(subject).map((path) => trimCollinear(path)));
   clipper.addClip(toSteps(other));
   const result: Paths64 = [];
   clipper.execute(operation, FillRule.Positive, result);

@@ -8,7 +8,7 @@ import { cornersOfFace, type FaceCorner, isJutting } from './corners';
 import { clearanceLimits, faceLimit, lengthOfFace, type Limit, voidsBeside, wallLimits } from './limits';
 import { type Line, Lines, type Preset } from './lines';
 import { locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
-import { type Hemmed, openingLimits, openingsOfRun, type Run } from './openingPlaces';
+import { type Hemmed, openingLimits, openingsOfRun, type Run, spareMmAt } from './openingPlaces';
 import { type Joint, ownJointsOf, pieceAt, piecesOf, tipsOf } from './pieces';
 import { gapTo, type Quantity, type Vertex, vertexOfTip } from './quantities';
 
@@ -132,15 +132,17 @@ export class System {
   private runsOf(frame: WallFrame): Run[] {
     const { layout } = this.problem;
     const tips = tipsOf(layout, frame);
+    const spareAt = (startMm: number): number => (startMm === 0 ? spareMmAt(tips.start) : 0);
     const runs: Run[] = [];
     let [fromMm, start] = [0, vertexOfTip(this.lines, tips.start)];
     for (const joint of ownJointsOf(layout, frame).slice(0, piecesOf(layout, frame).length - 1)) {
       if (this.lines.isRigid(joint)) continue;
       const end = this.vertexAt(joint, joint.at);
-      runs.push({ frame, fromMm, toMm: joint.a.toMm, start, end });
+      runs.push({ frame, fromMm, toMm: joint.a.toMm, start, end, spareMm: { start: spareAt(fromMm), end: 0 } });
       [fromMm, start] = [joint.b.fromMm, { ...end, along: this.lines.surfaceOn(joint.b, joint.at) }];
     }
-    return [...runs, { frame, fromMm, toMm: frame.lengthMm, start, end: vertexOfTip(this.lines, tips.end) }];
+    const spareMm = { start: spareAt(fromMm), end: spareMmAt(tips.end) };
+    return [...runs, { frame, fromMm, toMm: frame.lengthMm, start, end: vertexOfTip(this.lines, tips.end), spareMm }];
   }
 
   /** A point at a joint, on its first piece. */

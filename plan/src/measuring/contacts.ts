@@ -112,6 +112,8 @@ export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): rea
     if (isAcross(frame, other)) return false;
     // Always asked the same way round, so that both walls get the same answer.
     const { sharedMm, gapMm } = frame.wall.id < other.wall.id ? alongside(frame, other) : alongside(other, frame);
-    return gapMm <= JOIN_MM && (sharedMm >= -JOIN_MM || isBridged(layout, frame, other) || isBridged(layout, other, frame));
+    return (
+      gapMm <= JOIN_MM && (sharedMm >= -JOIN_MM || isBridged(layout, frame, other) || isBridged(layout, other, frame))
+    );
   }),
 );

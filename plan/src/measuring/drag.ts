@@ -2,6 +2,7 @@
 import { boxAround, cross, directionTo, distance, dot, minus, pointOnWall, type WallFrame } from '../geometry';
 import { framesNear, type Layout, layoutOf } from '../layout';
 import { type Floor, isRefusal, type Measurement, type Outcome, type Point, type Units } from '../model';
+import { wallsRefusal } from './checks';
 import { endsAt, memoizeIn } from './contacts';
 import { HOLDS_WITHIN_MM } from './located';
 import { type Joint, piecesOf, type Tip, tipsOf } from './pieces';
@@ -9,7 +10,7 @@ import { gapTo } from './quantities';
 import { rebuild } from './rebuild';
 import { NO_SUCH_WALL } from './rules';
 import { shiftLines } from './shift';
-import { solutionOf, wallsRefusal } from './solution';
+import { solutionOf } from './solution';
 import { type Problem, System } from './System';
 import { limitRefusal } from './wording';
 

@@ -85,7 +85,12 @@ export function tiltLeeway(
   const weight = TILT_WEIGHT * Math.max(1, SHORT_WALL_MM / line.lengthMm) ** 2;
   if (frames.every((frame) => isOblique(layout, frame))) {
     // It takes a large miss before any square wall does, but is not swung about for a small one.
-    return { bestAt: 0, weight: weight / clamp((missMm / 10) ** 2, 1, 1_000), min: -MOST_FREE_TILT, max: MOST_FREE_TILT };
+    return {
+      bestAt: 0,
+      weight: weight / clamp((missMm / 10) ** 2, 1, 1_000),
+      min: -MOST_FREE_TILT,
+      max: MOST_FREE_TILT,
+    };
   }
   const bestAt = -tiltOf(frames.reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)));
   const most = frames.some((frame) => freed.has(frame)) ? MOST_FREE_TILT : MOST_TILT;

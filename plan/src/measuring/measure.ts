@@ -19,7 +19,7 @@ import { cornerNear, cornerOpposite, cornersOfFace, type FaceCorner } from './co
 import { likelyEnd } from './likelyEnd';
 import { isBetweenFaces, locate, type Located } from './located';
 import { lengthRefusal, NO_SUCH_WALL, openingRefusal } from './rules';
-import type { Solution } from './solution';
+import { inTurn, type Solution, unsolved } from './solution';
 import { solve } from './solve';
 import { distanceBetween, hasEnds, locatedNear, spans } from './stored';
 import { setThickness } from './thickness';
@@ -181,7 +181,7 @@ function placeOpening(
     openings: floor.openings.map((each) => (each === old ? opening : each)),
     measurements: [...others, { id: newId(), kind: 'opening', openingId, corner: corner.key, mm }],
   };
-  return { floor: settled(placed, floor), gaveWay: [], outOfSquare: [], faceAfter: (same) => same };
+  return unsolved(settled(placed, floor));
 }
 
 const isSolved = (reading: Reading): reading is SolvedReading =>
@@ -193,19 +193,14 @@ const isSolved = (reading: Reading): reading is SolvedReading =>
  */
 export function measure(floor: Floor, readings: readonly Reading[], units: Units): Outcome<Solution> {
   const solved = readings.filter(isSolved);
-  const start: Solution = { floor, gaveWay: [], outOfSquare: [], faceAfter: (face) => face };
-  const first = solved.length > 0 ? solveReadings(floor, solved, units) : start;
-  return readings.reduce((before: Outcome<Solution>, reading): Outcome<Solution> => {
-    if (isRefusal(before) || isSolved(reading)) return before;
+  let solution = solved.length > 0 ? solveReadings(floor, solved, units) : undefined;
+  for (const reading of readings) {
+    if (isRefusal(solution)) return solution;
+    if (isSolved(reading)) continue;
+    const before = solution?.floor ?? floor;
     const next =
-      reading.kind === 'opening'
-        ? placeOpening(before.floor, reading, units)
-        : setThickness(before.floor, reading, units);
-    if (isRefusal(next) || before === start) return next;
-    const faceAfter = (face: Face): Face | undefined => {
-      const between = before.faceAfter(face);
-      return between && next.faceAfter(between);
-    };
-    return { ...next, gaveWay: [...before.gaveWay, ...next.gaveWay], keepBoth: undefined, faceAfter };
-  }, first);
+      reading.kind === 'opening' ? placeOpening(before, reading, units) : setThickness(before, reading, units);
+    solution = solution && !isRefusal(next) ? inTurn(solution, next) : next;
+  }
+  return solution ?? unsolved(floor);
 }

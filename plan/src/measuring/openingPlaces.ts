@@ -1,18 +1,30 @@
 // Where the openings of a wall can stand once its corners have moved.
-import { clamp, dot, minus, mmAlong, pointOnWall, type Stretch, stretchOf, type WallFrame } from '../geometry';
-import { facesOfWall } from '../layout';
-import { type Measurement, type Opening, OPENING_CLEARANCE_MM } from '../model';
+import {
+  clamp,
+  dot,
+  minus,
+  mmAlong,
+  mmLeftOf,
+  pointOnWall,
+  type Stretch,
+  stretchOf,
+  type WallFrame,
+} from '../geometry';
+import { facesOfWall, JOIN_MM } from '../layout';
+import { type Measurement, type Opening, OPENING_CLEARANCE_MM, type WallEnd } from '../model';
 import { cornersOfFace } from './corners';
 import type { Limit } from './limits';
 import type { Lines } from './lines';
 import { locate } from './located';
-import { openingsIn } from './pieces';
+import { openingsIn, type Tip } from './pieces';
 import { pointOf, spanAlong, type Vertex, vertexOf } from './quantities';
 
 /** Something that an opening's edge must keep so far from. */
 interface Stop {
   readonly vertex: Vertex;
   readonly clearMm: number;
+  /** How much nearer the edge may come sooner than have a length refused. */
+  readonly giveMm: number;
   readonly kind: 'corner' | 'end' | 'typed';
 }
 
@@ -30,7 +42,12 @@ export interface Run extends Stretch {
   readonly frame: WallFrame;
   readonly start: Vertex;
   readonly end: Vertex;
+  /** How much further each end could reach into its junction and still make the same corner. */
+  readonly spareMm: Readonly<Record<WallEnd, number>>;
 }
+
+export const spareMmAt = ({ at, across: [guide] }: Tip): number =>
+  guide?.wall.body === 'centre' ? Math.max(0, JOIN_MM - 2 - Math.abs(mmLeftOf(guide, at))) : 0;
 
 export function openingsOfRun(
   lines: Lines,
@@ -43,8 +60,10 @@ export function openingsOfRun(
     const { offsetMm, widthMm } = opening;
     const middleMm = offsetMm + widthMm / 2;
     if (middleMm < run.fromMm || middleMm >= run.toMm) return [];
-    const before: Stop[] = [{ vertex: run.start, clearMm: OPENING_CLEARANCE_MM, kind: 'end' }];
-    const after: Stop[] = [{ vertex: run.end, clearMm: OPENING_CLEARANCE_MM, kind: 'end' }];
+    const before: Stop[] = [
+      { vertex: run.start, clearMm: OPENING_CLEARANCE_MM, giveMm: run.spareMm.start, kind: 'end' },
+    ];
+    const after: Stop[] = [{ vertex: run.end, clearMm: OPENING_CLEARANCE_MM, giveMm: run.spareMm.end, kind: 'end' }];
     const faces = facesOfWall(layout, frame.wall.id).flatMap((face) => {
       const { fromMm, toMm } = stretchOf(frame, face);
       if (middleMm < fromMm || middleMm > toMm) return [];
@@ -52,10 +71,16 @@ export function openingsOfRun(
         .map((corner) => vertexOf(lines, corner))
         .sort((a, b) => mmAlong(frame, a.rest) - mmAlong(frame, b.rest));
       // A stored opening may overrun a corner already.
-      before.push({ vertex: ends[0], clearMm: Math.min(0, offsetMm - mmAlong(frame, ends[0].rest)), kind: 'corner' });
+      before.push({
+        vertex: ends[0],
+        clearMm: Math.min(0, offsetMm - mmAlong(frame, ends[0].rest)),
+        giveMm: MOST_OVERRUN_MM,
+        kind: 'corner',
+      });
       after.push({
         vertex: ends[1],
         clearMm: Math.min(0, mmAlong(frame, ends[1].rest) - offsetMm - widthMm),
+        giveMm: MOST_OVERRUN_MM,
         kind: 'corner',
       });
       return { ends, isIndoors: Boolean(face.space) };
@@ -66,8 +91,8 @@ export function openingsOfRun(
     if (corner && typed?.kind === 'opening') {
       const vertex = vertexOf(lines, corner);
       const [near, far] = dot(corner.inward, frame.along) > 0 ? [before, after] : [after, before];
-      near.push({ vertex, clearMm: typed.mm, kind: 'typed' });
-      far.push({ vertex, clearMm: -typed.mm - widthMm, kind: 'typed' });
+      near.push({ vertex, clearMm: typed.mm, giveMm: Infinity, kind: 'typed' });
+      far.push({ vertex, clearMm: -typed.mm - widthMm, giveMm: Infinity, kind: 'typed' });
     }
     return [{ opening, before, after, faces }];
   });
@@ -95,9 +120,7 @@ export function openingLimits({ frame }: Run, row: readonly Hemmed[]): Limit[] {
           if (from.vertex === to.vertex) continue;
           const quantity = spanAlong(from.vertex, to.vertex, frame.along);
           const crampedMm = Math.min(quantity.restMm, from.clearMm + leadMm + opening.widthMm + to.clearMm);
-          const isTyped = from.kind === 'typed' || to.kind === 'typed';
-          const overrunMm = [from, to].filter(({ kind }) => kind === 'corner').length * MOST_OVERRUN_MM;
-          limits.push({ quantity, crampedMm, leastMm: isTyped ? -Infinity : crampedMm - overrunMm, obstacle: opening });
+          limits.push({ quantity, crampedMm, leastMm: crampedMm - from.giveMm - to.giveMm, obstacle: opening });
         }
       }
     }

@@ -169,8 +169,14 @@ export const tipsOf = memoizeIn((layout: Layout, frame: WallFrame): Readonly<Rec
     const across =
       met.length > 0 ? met : crossing.filter((other) => landsHere(other.from, other) || landsHere(other.to, other));
     // The wall that it was drawn to has its line through the end. The id makes two ends that meet choose alike.
-    const rankOf = (other: WallFrame): number => Math.round(Math.abs(mmLeftOf(other, at)) / 10) - 50 * Math.round(4 * sineBetween(frame, other));
-    return { frame, at, outward, across: across.sort((a, b) => rankOf(a) - rankOf(b) || (a.wall.id < b.wall.id ? -1 : 1)) };
+    const rankOf = (other: WallFrame): number =>
+      Math.round(Math.abs(mmLeftOf(other, at)) / 10) - 50 * Math.round(4 * sineBetween(frame, other));
+    return {
+      frame,
+      at,
+      outward,
+      across: across.sort((a, b) => rankOf(a) - rankOf(b) || (a.wall.id < b.wall.id ? -1 : 1)),
+    };
   };
   return { start: tip(frame.from, { x: -frame.along.x, y: -frame.along.y }), end: tip(frame.to, frame.along) };
 });

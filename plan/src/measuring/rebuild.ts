@@ -18,7 +18,7 @@ import {
   turnDeg,
   type WallFrame,
 } from '../geometry';
-import { facesOfWall, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
+import { facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '../layout';
 import { type Floor, newId, type Opening, OPENING_CLEARANCE_MM, type Point, type Wall, WALL_LENGTH_MM } from '../model';
 import { alongside, contactsOf, isAcross, joins } from './contacts';
 import { isOblique } from './leeway';
@@ -49,7 +49,9 @@ export interface Rebuilt {
 /** Rounding would kink a face of several walls a little more at every solve, so their ends are put back on that face. */
 function straightened(lines: Lines, { frame }: Run, vertex: Vertex): Vertex {
   const { piece, line } = vertex.along.member;
-  if (!piece || !line?.hasMoved) return vertex;
+  // A wall along an axis that only shifts is rounded alike from end to end.
+  const isAlongAxis = Math.abs(frame.along.x * frame.along.y) < PARALLEL_SINE;
+  if (!piece || !line?.hasMoved || (isAlongAxis && line.tilt === 0 && line.growthMm === 0)) return vertex;
   const atMm = mmAlong(frame, vertex.rest);
   for (const { from, to, walls } of facesOfWall(lines.layout, frame.wall.id)) {
     const [fromMm, toMm] = [mmAlong(frame, from) - atMm, mmAlong(frame, to) - atMm];
@@ -128,8 +130,19 @@ function rejoined(drafts: readonly Draft[]): Draft[] {
     const bendMm = Math.max(distanceToSegment(last.to, whole), distanceToSegment(next.from, whole));
     if (bendMm > 0.5 || growthOf(last) !== growthOf(next)) joined.push(next);
     else {
-      const run = { ...last.run, toMm: next.run.toMm, end: next.run.end };
-      joined[joined.length - 1] = { ...last, run, line: last.line?.tilt ? last.line : next.line, to: next.to, openings: [...last.openings, ...next.openings] };
+      const run = {
+        ...last.run,
+        toMm: next.run.toMm,
+        end: next.run.end,
+        spareMm: { ...last.run.spareMm, end: next.run.spareMm.end },
+      };
+      joined[joined.length - 1] = {
+        ...last,
+        run,
+        line: last.line?.tilt ? last.line : next.line,
+        to: next.to,
+        openings: [...last.openings, ...next.openings],
+      };
     }
   }
   return joined;
@@ -171,7 +184,9 @@ function drawnDegOf(layout: Layout, { run: { frame }, line }: Draft, now: WallFr
   if (!line?.tilt || isOblique(layout, frame)) return frame.wall.drawnDeg;
   const offMm = (degrees: number, { along, lengthMm }: WallFrame): number =>
     Math.abs(toRadians(turnDeg(degrees, headingDeg(along)))) * lengthMm;
-  const [axisDeg, ownDeg] = [90, 1e-4].map((step) => Number((Math.round(headingDeg(frame.along) / step) * step).toFixed(4)) + 0);
+  const [axisDeg, ownDeg] = [90, 1e-4].map(
+    (step) => Number((Math.round(headingDeg(frame.along) / step) * step).toFixed(4)) + 0,
+  );
   const drawnDeg = frame.wall.drawnDeg ?? (offMm(axisDeg, frame) <= ROUNDING_MM ? axisDeg : ownDeg);
   return offMm(drawnDeg, now) < 0.5 ? undefined : drawnDeg;
 }
@@ -194,13 +209,17 @@ function wallOf(lines: Lines, draft: Draft, id: string): Wall {
   };
 }
 
-/** Rounding can leave a wall a millimetre short of its openings' clearance. Its end is in a junction, so it can grow. */
-function withRoomFor(wall: Wall, edgeMm: number): Wall {
+/** Lengthens a wall within its junctions, by as much as its openings lack. */
+function withRoomFor(wall: Wall, { start, end }: Run['spareMm'], edgeMm: number): Wall {
   const frame = frameOf(wall);
-  const lackMm = edgeMm + OPENING_CLEARANCE_MM - frame.lengthMm;
-  if (lackMm <= 0 || lackMm > 2 * ROUNDING_MM) return wall;
-  const { x, y } = rounded(pointOnWall(frame, frame.lengthMm + lackMm + 1));
-  return { ...wall, x2: x, y2: y };
+  const lackMm = Math.ceil(edgeMm + OPENING_CLEARANCE_MM - frame.lengthMm);
+  if (lackMm <= 0 || lackMm > start + end + 2 * ROUNDING_MM) return wall;
+  const backMm = Math.floor(Math.min(start, lackMm / 2 + Math.max(0, lackMm / 2 - end)));
+  const roundingMm = frame.along.x * frame.along.y === 0 ? 0 : ROUNDING_MM;
+  const [from, to] = [-backMm, frame.lengthMm + lackMm - backMm + roundingMm].map((mm) =>
+    rounded(pointOnWall(frame, mm)),
+  );
+  return { ...wall, x1: from.x, y1: from.y, x2: to.x, y2: to.y };
 }
 
 /** The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived. */
@@ -221,14 +240,15 @@ export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Ti
   const openings = new Map<Opening, Opening>();
   for (const [frame, parts] of drafts) {
     const walls = parts.map((draft, i) => {
-      const wall = wallOf(lines, draft, i === 0 ? frame.wall.id : newId());
-      let edgeMm = 0;
-      offsetsIn(frame, frameOf(wall), draft.openings).forEach((offsetMm, j) => {
-        const { opening } = draft.openings[j];
-        edgeMm = Math.max(edgeMm, offsetMm + opening.widthMm);
-        if (offsetMm !== opening.offsetMm || i > 0) openings.set(opening, { ...opening, wallId: wall.id, offsetMm });
+      const bare = wallOf(lines, draft, i === 0 ? frame.wall.id : newId());
+      const offsets = offsetsIn(frame, frameOf(bare), draft.openings);
+      const edgeMm = Math.max(0, ...draft.openings.map(({ opening }, j) => offsets[j] + opening.widthMm));
+      const wall = withRoomFor(bare, draft.run.spareMm, edgeMm);
+      draft.openings.forEach(({ opening }, j) => {
+        if (offsets[j] !== opening.offsetMm || i > 0)
+          openings.set(opening, { ...opening, wallId: wall.id, offsetMm: offsets[j] });
       });
-      return withRoomFor(wall, edgeMm);
+      return wall;
     });
     if (walls.length !== 1 || walls[0] !== frame.wall) changed.set(frame, walls);
   }

@@ -1,18 +1,17 @@
 // Turns solved lines into a floor, and checks that floor as the app will draw it.
 import { distance, dot, midpoint, times } from '../geometry';
 import { type Face, type Layout, layoutOf, settled, type Space, spaceAfter } from '../layout';
-import { type Floor, type Measurement, newId, type Outcome, type Refusal, type Units } from '../model';
+import { type Floor, type Measurement, newId, type Outcome, type Units } from '../model';
+import { floorRefusal, wallsRefusal } from './checks';
 import { withContentsMoved } from './contents';
 import { cornerNear, cornersOfFace, type FaceCorner } from './corners';
 import { actualOf, type CornerPlace, holds, type Located, relocate, typedOf } from './located';
-import { MOST_OVERRUN_MM } from './openingPlaces';
-import { openingsIn, STEP_MM } from './pieces';
+import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
 import { rebuild, type Rebuilt } from './rebuild';
-import { openingRefusal, wallRefusal } from './rules';
 import { outOfSquareMm } from './squareness';
 import type { System } from './System';
-import { cannotHold, gaveWayMessage, lostRoomRefusal, noRoomFor, outOfSquareMessage } from './wording';
+import { cannotHold, gaveWayMessage, outOfSquareMessage } from './wording';
 
 /** A measurement that could not hold, and is one no longer. */
 export interface GaveWay {
@@ -40,6 +39,32 @@ export interface Solution {
   readonly faceAfter: (face: Face) => Face | undefined;
 }
 
+/** For a change that moves no wall. */
+export const unsolved = (floor: Floor): Solution => ({
+  floor,
+  gaveWay: [],
+  outOfSquare: [],
+  faceAfter: (face) => face,
+});
+
+/** Two changes as one. */
+export const inTurn = (first: Solution, next: Solution): Solution => ({
+  floor: next.floor,
+  gaveWay: [...first.gaveWay, ...next.gaveWay],
+  outOfSquare: [...first.outOfSquare, ...next.outOfSquare].flatMap((each) => {
+    const space = spaceAfter(
+      layoutOf(first.outOfSquare.includes(each) ? first.floor : next.floor),
+      layoutOf(next.floor),
+      each.space,
+    );
+    return space ? { ...each, space } : [];
+  }),
+  faceAfter(face) {
+    const between = first.faceAfter(face);
+    return between && next.faceAfter(between);
+  },
+});
+
 function placeAfter({ lines }: System, corner: FaceCorner): CornerPlace {
   const vertex = vertexOf(lines, corner);
   const way = directionOf(vertex.along);
@@ -59,42 +84,6 @@ function faceAfter(system: System, after: Layout, face: Face): Face | undefined 
     .sort((a, b) => awayMm(a) - awayMm(b))[0];
 }
 
-export function wallsRefusal({ changed }: Rebuilt, units: Units): Refusal | undefined {
-  for (const wall of [...changed.values()].flat()) {
-    const refusal = wallRefusal(wall, units);
-    if (refusal) return refusal;
-  }
-  return undefined;
-}
-
-function roomsRefusal({ problem: { layout }, spaces, runs }: System, after: Layout, units: Units): Refusal | undefined {
-  // A wall that bounded nothing may well be lengthened until it closes a room.
-  const mayClose = [...runs.keys()].some(({ wall }) => !wall.body);
-  const gained = after.spaces.length - layout.spaces.length;
-  if (gained === 0 || (gained > 0 && mayClose)) return undefined;
-  return lostRoomRefusal(
-    layout,
-    [...spaces].find((space) => space && !spaceAfter(layout, after, space)) ?? undefined,
-    units,
-  );
-}
-
-/** A stored plan may hold a faulty opening already. Only a new fault stops the edit. */
-function openingsRefusal({ problem: { layout }, runs }: System, after: Floor, units: Units): Refusal | undefined {
-  const near = new Map([...runs.keys()].flatMap((frame) => openingsIn(layout, frame).map((old) => [old.id, old])));
-  for (const opening of after.openings) {
-    const old = near.get(opening.id);
-    if (
-      old &&
-      openingRefusal(after, opening, units, 2 * MOST_OVERRUN_MM) &&
-      !openingRefusal(layout.floor, old, units)
-    ) {
-      return noRoomFor(layout, old, units);
-    }
-  }
-  return undefined;
-}
-
 /** A thickness goes to every piece of its wall. */
 function thicknessesAfter({ problem }: System, { changed }: Rebuilt, measurement: Measurement): Measurement[] {
   const frame = 'wallId' in measurement && problem.layout.frames.get(measurement.wallId);
@@ -111,7 +100,8 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
   const moved = withContentsMoved(system, rebuilt.floor);
   const shell = layoutOf(moved);
   const refusal =
-    rebuilt.changed.size > 0 && (roomsRefusal(system, shell, units) ?? openingsRefusal(system, shell.floor, units));
+    (rebuilt.changed.size > 0 || moved.openings !== before.floor.openings) &&
+    floorRefusal(system, rebuilt, shell, units);
   if (refusal) return refusal;
 
   const renamed = new Map<Measurement, Measurement[]>();

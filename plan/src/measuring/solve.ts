@@ -59,12 +59,16 @@ const staysCovered = (layout: Layout, { a, junction, through, at }: Joint): bool
         other === junction ||
         !isAcross(a.frame, other) ||
         distanceToSegment(at, other) > WALL_THICKNESS_MM.max ||
-        Math.abs(mmLeftOf(other, at) - Math.sign(dot(other.along, junction.along)) * mmLeftOf(junction, at)) <= ROUNDING_MM,
+        Math.abs(mmLeftOf(other, at) - Math.sign(dot(other.along, junction.along)) * mmLeftOf(junction, at)) <=
+          ROUNDING_MM,
     ));
 
 /** The same attempt, with each stretch of wall round the rooms that disagree free to tilt and thicken by itself. */
 function inStretches({ system: { problem, freedoms, measured }, unmet }: Attempt): Attempt {
-  const missed = [...unmet.measured.map(({ equation }) => equation), ...measured.filter((each) => missMm(each) > AS_GOOD_AS_EXACT_MM)];
+  const missed = [
+    ...unmet.measured.map(({ equation }) => equation),
+    ...measured.filter((each) => missMm(each) > AS_GOOD_AS_EXACT_MM),
+  ];
   const rooms = roomsOf([...problem.fresh, ...missed.map(({ located }) => located)]);
   const boxes = rooms.map(({ outline }) => boxAround(outline, WALL_THICKNESS_MM.max));
   const isParted = (joint: Joint): boolean =>
@@ -139,7 +143,9 @@ const indoorFaceCount = (layout: Layout): number => facesOf(layout).filter(({ sp
 
 function ranked({ problem, freedoms }: System, solution: Solution): Ranked {
   // A door's typed distance gives way when the door must slide, which is no fault.
-  const lost = solution.gaveWay.filter(({ measurement }) => measurement.kind !== 'opening' && !freedoms.dropped?.has(measurement));
+  const lost = solution.gaveWay.filter(
+    ({ measurement }) => measurement.kind !== 'opening' && !freedoms.dropped?.has(measurement),
+  );
   const hasNewCorners = indoorFaceCount(layoutOf(solution.floor)) > indoorFaceCount(problem.layout);
   return { solution, faults: 2 * lost.length + Number(hasNewCorners) };
 }
@@ -166,7 +172,9 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
     given.push(...more);
   }
   const newest = problem.fresh.at(-1);
-  return refusal ?? (newest ? cannotHold(problem.layout, newest, units) : refuse('The walls cannot be moved to fit that.'));
+  return (
+    refusal ?? (newest ? cannotHold(problem.layout, newest, units) : refuse('The walls cannot be moved to fit that.'))
+  );
 }
 
 /** The end that was chosen moves, unless only moving the other gives a sound floor. */
@@ -174,7 +182,8 @@ export function solve(problem: Problem, units: Units): Outcome<Solution> {
   const first = bestOf(problem, units);
   const faultsOf = (outcome: Outcome<Ranked>): number => (isRefusal(outcome) ? Infinity : outcome.faults);
   const { still, moving } = problem;
-  const second = faultsOf(first) > 1 && still && moving ? bestOf({ ...problem, still: moving, moving: still }, units) : first;
+  const second =
+    faultsOf(first) > 1 && still && moving ? bestOf({ ...problem, still: moving, moving: still }, units) : first;
   const best = faultsOf(second) < faultsOf(first) ? second : first;
   return isRefusal(best) ? best : best.solution;
 }

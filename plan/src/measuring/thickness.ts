@@ -29,7 +29,7 @@ import {
 } from '../model';
 import type { Preset } from './lines';
 import { NO_SUCH_WALL, thicknessRefusal } from './rules';
-import type { Solution } from './solution';
+import { inTurn, type Solution, unsolved } from './solution';
 import { solve } from './solve';
 import { splitByMarks } from './split';
 import { carryMeasurements } from './stored';
@@ -125,8 +125,20 @@ function hasSpaceBehind(layout: Layout, frame: WallFrame, thicknessMm: number): 
   );
 }
 
+/** Tries them all at once, and if that spoils a room, each half in turn. */
+function growThoseThatCan(floor: Floor, wallIds: readonly string[], mm: number, units: Units): Solution {
+  const layout = layoutOf(floor);
+  const frames = wallIds.flatMap((id) => layout.frames.get(id) ?? []).filter((frame) => isOutsideWall(layout, frame));
+  const all = growOutward(layout, frames, mm, units);
+  if (!isRefusal(all) && all.gaveWay.length === 0) return all;
+  if (wallIds.length <= 1) return unsolved(floor);
+  const half = wallIds.length >> 1;
+  const first = growThoseThatCan(floor, wallIds.slice(0, half), mm, units);
+  return inTurn(first, growThoseThatCan(first.floor, wallIds.slice(half), mm, units));
+}
+
 /**
- * Sets every outside wall at once, but for any that would then reach into a room. A wall that is outside for only part
+ * Sets every outside wall at once, but for any that would then spoil a room. A wall that is outside for only part
  * of its length is split there.
  */
 export function setOutsideThickness(floor: Floor, mm: number, units: Units): Outcome<Solution> {
@@ -147,7 +159,12 @@ export function setOutsideThickness(floor: Floor, mm: number, units: Units): Out
   const outside = [...layout.frames.values()].filter(
     (frame) => isOutsideWall(layout, frame) && hasSpaceBehind(layout, frame, mm),
   );
-  return growOutward(layout, outside, mm, units);
+  return growThoseThatCan(
+    layout.floor,
+    outside.map(({ wall }) => wall.id),
+    mm,
+    units,
+  );
 }
 
 /** Puts the thickness on another side of the line. The rooms beside it change, unless they are measured: then they move. */

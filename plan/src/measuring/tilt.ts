@@ -156,7 +156,11 @@ function roundGrowths(unknowns: readonly Unknown[]): boolean {
   const slight = open.filter((each) => Math.abs(valueOf(each) - each.bestAt) < LEAST_GROWTH_MM);
   let changeMm = 0;
   for (const unknown of slight.length > 0 ? slight : open) {
-    const mm = clamp(slight.length > 0 ? Math.round(unknown.bestAt) : 2 * Math.round(valueOf(unknown) / 2), unknown.min, unknown.max);
+    const mm = clamp(
+      slight.length > 0 ? Math.round(unknown.bestAt) : 2 * Math.round(valueOf(unknown) / 2),
+      unknown.min,
+      unknown.max,
+    );
     changeMm = Math.max(changeMm, Math.abs(mm - valueOf(unknown)));
     assign(unknown, mm);
     unknown.isHeld = true;
@@ -211,7 +215,10 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
 
   // Lengths that were each rounded to a millimetre disagree a little, and that is no reason to turn a wall.
   if (startMm < 4 * ROUNDED_MM) {
-    gaussNewtonStep(unknowns.filter(({ kind }) => kind === 'offset'), equations);
+    gaussNewtonStep(
+      unknowns.filter(({ kind }) => kind === 'offset'),
+      equations,
+    );
     if (worstMm() <= ROUNDED_MM) return worstMadeMm(system);
   }
 

@@ -82,6 +82,9 @@ export function limitRefusal(layout: Layout, { obstacle }: Limit, units: Units):
   return refuse(`That would run into ${faceCalled(layout, obstacle, units)}.`);
 }
 
+export const crossingRefusal = (layout: Layout, { wall }: WallFrame, units: Units): Refusal =>
+  refuse(`That would run ${wallCalled(layout, wall.id, units)} through another. Move that one first.`);
+
 export const lostRoomRefusal = (layout: Layout, space: Space | undefined, units: Units): Refusal =>
   refuse(`That would open ${space ? roomCalled(layout, space, units) : 'a room'}, or leave it too narrow to stand in.`);
 
