@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Design } from '@planner/plan/model';
+import { ChangeKey } from '@/components/comparison/ChangeKey';
 import { ConflictNotice } from '@/components/designs/ConflictNotice';
 import { DesignUnavailable } from '@/components/designs/DesignUnavailable';
 import { CatalogueSheet } from '@/components/editor/CatalogueSheet';
@@ -113,6 +114,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
               <>
                 <ConflictNotice designId={design.id} onOpen={openOther} />
                 <FloorName />
+                {design.variantOf && <ChangeKey originalId={design.variantOf} />}
               </>
             }
           />

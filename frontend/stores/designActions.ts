@@ -16,10 +16,24 @@ export async function renameDesign(id: string, name: string): Promise<void> {
   if (design.name !== name) saveDesign({ ...design, name });
 }
 
-export async function duplicateDesign(id: string): Promise<void> {
-  const design = await editable(id);
-  const copy = copyOf(design, newId(), 'copy', currentLibrary()?.summaries() ?? []);
+function saveCopy(design: Design, kind: 'copy' | 'change'): string {
+  const copy = copyOf(design, newId(), kind, currentLibrary()?.summaries() ?? []);
   saveDesign({ ...copy, createdAt: new Date().toISOString() });
+  return copy.id;
+}
+
+export async function duplicateDesign(id: string): Promise<void> {
+  saveCopy(await editable(id), 'copy');
+}
+
+/** Resolves to the id of a copy that is linked to the original. A change to a change has the same original. */
+export async function tryChange(id: string): Promise<string> {
+  const design = await editable(id);
+  const original =
+    currentLibrary()
+      ?.summaries()
+      .find((summary) => summary.id === design.variantOf) ?? design;
+  return saveCopy({ ...design, variantOf: original.id }, 'change');
 }
 
 export async function dismissConflict(copyId: string): Promise<void> {

@@ -57,6 +57,10 @@ export function useDesign(id: string): OpenDesign {
   return design || opened?.id !== id ? { design } : { error: opened.refusal };
 }
 
+/** The design that another tries a change to, if it is on this device. */
+export const useOriginal = (originalId?: string): Design | undefined =>
+  useFromLibrary((library) => (originalId ? library.design(originalId) : undefined));
+
 const SAVE_LABELS = { saved: 'Saved', saving: 'Saving', offline: 'Offline', failed: 'Not saved' } as const;
 
 export function useSaveState(id: string): SaveState & { readonly label: string } {

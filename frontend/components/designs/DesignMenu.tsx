@@ -3,6 +3,7 @@ import { nameRule } from '@planner/plan/schema';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { object } from 'yup';
+import { TryChangeRow } from '@/components/comparison/TryChangeRow';
 import { Button, Callout, Field, MenuRow, Sheet, Txt } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { duplicateDesign, renameDesign } from '@/stores/designActions';
@@ -41,6 +42,7 @@ export function DesignMenu({ summary: { id, name }, onOpen, onGallery, onClose }
           <MenuRow label="Gallery" icon="albums-outline" onPress={onGallery} />
           <MenuRow label="Rename" icon="pencil-outline" onPress={() => setStep('rename')} />
           <MenuRow label="Duplicate" icon="copy-outline" disabled={duplicate.isBusy} onPress={duplicate.submit} />
+          <TryChangeRow designId={id} onOpen={onOpen} />
           <MenuRow label="Delete" icon="trash-outline" color="badInk" onPress={() => setStep('delete')} />
         </View>
       )}

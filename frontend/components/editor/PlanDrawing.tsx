@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { boxSeen, frameOfSize, gridShapes, pictureOf, svgTransform, untintedPictureOf } from '@planner/plan/drawing';
+import { WallChangesLayer } from '@/components/comparison/WallChangesLayer';
 import { LabelLayer } from '@/components/plan/LabelLayer';
 import { ShapeLayer } from '@/components/plan/ShapeLayer';
 import { visibleLabels } from '@/editor/labels';
@@ -47,6 +48,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
           {!isOverPhoto && <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />}
           {underlay}
           <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(storey)} pxPerMm={pxPerMm} />
+          {design.variantOf && <WallChangesLayer originalId={design.variantOf} pxPerMm={pxPerMm} />}
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
         {!isRemeasuring && <LabelLayer labels={labels} isOverPhoto={isOverPhoto} />}

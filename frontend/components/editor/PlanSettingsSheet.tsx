@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { object, string } from 'yup';
 import { setCeilingHeight } from '@planner/plan/edits';
 import { type Design, isRefusal, type Outcome } from '@planner/plan/model';
 import { nameRule } from '@planner/plan/schema';
 import { formatLength } from '@planner/plan/units';
+import { TryChangeRow } from '@/components/comparison/TryChangeRow';
+import type { Navigation } from '@/config/routes';
 import { Button, Callout, Field, Sheet } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { readCeilingHeight } from '@/components/designs/newPlanRules';
@@ -17,6 +20,7 @@ interface Props {
 
 export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
   const editor = useEditor();
+  const navigation = useNavigation<Navigation>();
   const { design, units } = useEditorState(({ design, units }) => ({ design, units }));
   const shownCeiling = formatLength(design.ceilingHeightMm, units);
 
@@ -53,6 +57,11 @@ export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
       />
       {form.failure ? <Callout mood="error" message={form.failure} /> : null}
       <Button label="Save" onPress={form.submit} />
+      <TryChangeRow
+        designId={design.id}
+        onStart={() => editor.saveUnits()}
+        onOpen={(designId) => navigation.navigate('Editor', { designId })}
+      />
       {children}
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { Callout, MenuRow, ProBadge, Sheet } from '@/components/ui';
 import { floorIn } from '@/editor/state';
 import { useTask } from '@/hooks/useTask';
 import { exportPdf, exportPng } from '@/services/export';
+import { useOriginal } from '@/stores/library';
 import { useOffscreenRenderer } from './useOffscreenRenderer';
 
 type Format = 'pdf' | 'png';
@@ -18,12 +19,13 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     units: state.units,
     isPro: state.isPro,
   }));
+  const originalFloors = useOriginal(design.variantOf)?.floors;
   const { running, failure, run } = useTask<Format>();
   const { easel, stage } = useOffscreenRenderer();
 
   function start(format: Format): void {
     if (!isPro) return editor.ports.offerPro('Exporting a plan needs Pro.');
-    const shown = { ...design, units };
+    const shown = { ...design, units, originalFloors };
     run(format, () => (format === 'pdf' ? exportPdf(shown) : exportPng(shown, floor, easel)).then(onClose));
   }
 

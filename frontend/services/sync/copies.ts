@@ -3,7 +3,7 @@ import { type Design, idFrom, MAX_NAME_CHARS } from '@planner/plan/model';
 import { contentText } from '@planner/plan/schema';
 import { checksumOf } from './merge';
 
-type CopyKind = 'copy' | 'conflict copy';
+type CopyKind = 'copy' | 'change' | 'conflict copy';
 
 /** Cuts the name, never the suffix, and never through an emoji's two halves. */
 function withSuffix(name: string, suffix: string): string {

@@ -8,3 +8,4 @@ export * from './lettering';
 export * from './picture';
 export * from './shapes';
 export * from './stairSymbols';
+export * from './wallChanges';

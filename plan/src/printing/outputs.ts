@@ -18,6 +18,11 @@ export interface PlanDocument extends PageSetup {
   readonly pages: readonly Printout[];
 }
 
+export interface Comparison {
+  /** Of the design that this one tries a change to. Walls that differ from them are marked. */
+  readonly originalFloors?: readonly Floor[];
+}
+
 export const hasSomethingToPrint = (floor: Floor): boolean => boundsOf(layoutOf(floor)) !== null;
 
 function pagesOn(
@@ -37,8 +42,8 @@ function pagesOn(
 }
 
 /** Each floor that has something on it, one to a page, from the lowest up. */
-export function documentOf(design: PageHeading & Building): Outcome<PlanDocument> {
-  const subjects = storeysOf(design).flatMap((storey) => printedFloorOf(storey) ?? []);
+export function documentOf(design: PageHeading & Building & Comparison): Outcome<PlanDocument> {
+  const subjects = storeysOf(design).flatMap((storey) => printedFloorOf(storey, design.originalFloors) ?? []);
   if (subjects.length === 0) return refuse(NOTHING_TO_EXPORT);
   for (const setup of pageSetups(design.units)) {
     const pages = pagesOn(setup, design, subjects);
@@ -48,8 +53,8 @@ export function documentOf(design: PageHeading & Building): Outcome<PlanDocument
 }
 
 /** One floor on a page that is cut to fit it. It has a scale bar but states no scale, as a picture has no size. */
-export function imageOf(design: PageHeading & Building, floor: Floor): Outcome<Printout> {
-  const subject = printedFloorOf(storeyOf(design, floor));
+export function imageOf(design: PageHeading & Building & Comparison, floor: Floor): Outcome<Printout> {
+  const subject = printedFloorOf(storeyOf(design, floor), design.originalFloors);
   if (!subject) return refuse(EMPTY_FLOOR);
   const { minX, minY, maxX, maxY } = subject.bounds;
   const pxPerMm = Math.min(pxPerMmAt(PICTURE_SCALE), LONGEST_PICTURED_PLAN_PX / Math.max(maxX - minX, maxY - minY));

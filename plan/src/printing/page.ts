@@ -1,8 +1,19 @@
-import { cameraPinning, labelsOf, type Lettering, letteringOf, pictureOf } from '../drawing';
+import {
+  cameraPinning,
+  counterpartOf,
+  labelsOf,
+  type Lettering,
+  letteringOf,
+  pictureOf,
+  type Shape,
+  wallChanges,
+  wallChangeShapes,
+} from '../drawing';
 import { advance, type Box, boxAround, centreOfBox, type DoorLeaf, doorLeaves } from '../geometry';
 import { boundsOf, cutsOf } from '../layout';
-import type { Design, Point } from '../model';
+import type { Design, Floor, Point } from '../model';
 import type { Storey } from '../storeys';
+import { CHANGE_KEY_WIDTH_PX, changeKey } from './changeKey';
 import { caption, generousEms, type PrintedWords, type Printout, type PageSize } from './printout';
 import { keyBlock, keyRooms } from './roomKey';
 import { scaleBar } from './scaleBar';
@@ -13,6 +24,8 @@ export type PageHeading = Pick<Design, 'name' | 'units'>;
 export interface PrintedFloor {
   readonly storey: Storey;
   readonly bounds: Box;
+  /** Removed and new walls, if it is compared with an original. */
+  readonly changeShapes: readonly Shape[];
 }
 
 /** Wide enough for any printer. */
@@ -30,7 +43,7 @@ function reachOfLeaf({ hinge, shut, open, widthMm }: DoorLeaf): Point[] {
   return [tip, advance(tip, shut, widthMm)];
 }
 
-export function printedFloorOf(storey: Storey): PrintedFloor | undefined {
+export function printedFloorOf(storey: Storey, originalFloors?: readonly Floor[]): PrintedFloor | undefined {
   const { layout } = storey;
   const built = boundsOf(layout);
   if (!built) return undefined;
@@ -38,7 +51,13 @@ export function printedFloorOf(storey: Storey): PrintedFloor | undefined {
     { x: built.minX, y: built.minY },
     { x: built.maxX, y: built.maxY },
   ];
-  return { storey, bounds: boxAround([...corners, ...cutsOf(layout).flatMap(doorLeaves).flatMap(reachOfLeaf)]) };
+  const changes = originalFloors && wallChanges(counterpartOf(storey.floor, originalFloors), storey.floor);
+  const swings = cutsOf(layout).flatMap(doorLeaves).flatMap(reachOfLeaf);
+  return {
+    storey,
+    bounds: boxAround([...corners, ...swings, ...(changes?.removed.flat() ?? [])]),
+    changeShapes: changes ? wallChangeShapes(changes) : [],
+  };
 }
 
 /** The smallest page that holds the plan, with no key. */
@@ -60,11 +79,12 @@ function letter(
   return { ...letteringOf({ ...labels, rooms }), keyLines };
 }
 
-function titles(name: string, floorName: string, widthPx: number): PrintedWords[] {
-  const fitted = (text: string, sizePx: number): number => Math.min(sizePx, widthPx / generousEms(text));
+function titles(name: string, floorName: string, widthPx: number, keyWidthPx: number): PrintedWords[] {
+  const fitted = (text: string, sizePx: number, roomPx = widthPx): number =>
+    Math.min(sizePx, roomPx / generousEms(text));
   return [
     caption(name, { x: MARGIN_PX, y: MARGIN_PX + 18 }, { sizePx: fitted(name, 24), ink: 'ink', bold: true }),
-    caption(floorName, { x: MARGIN_PX, y: MARGIN_PX + 40 }, { sizePx: fitted(floorName, 14) }),
+    caption(floorName, { x: MARGIN_PX, y: MARGIN_PX + 40 }, { sizePx: fitted(floorName, 14, widthPx - keyWidthPx) }),
   ];
 }
 
@@ -80,6 +100,8 @@ export function compose(heading: PageHeading, subject: PrintedFloor, pxPerMm: nu
   const innerPx = widthPx - 2 * MARGIN_PX;
   const { shapes, words, keyLines } = letter(subject, heading, pxPerMm);
   const key = keyBlock(keyLines, { widthPx: innerPx, heightPx: innerPx / 3 });
+  const changeKeyPx = subject.changeShapes.length > 0 ? CHANGE_KEY_WIDTH_PX : 0;
+  const legend = changeKeyPx > 0 ? changeKey({ x: widthPx - MARGIN_PX - changeKeyPx, y: MARGIN_PX + 40 }) : undefined;
 
   function print(heightPx: number, note?: string): Printout {
     const bottomPx = heightPx - MARGIN_PX;
@@ -91,12 +113,16 @@ export function compose(heading: PageHeading, subject: PrintedFloor, pxPerMm: nu
       widthPx,
       heightPx,
       layers: [
-        { camera: cameraPinning(centreOfBox(subject.bounds), centre, pxPerMm), shapes: pictureOf(subject.storey) },
+        {
+          camera: cameraPinning(centreOfBox(subject.bounds), centre, pxPerMm),
+          shapes: [...pictureOf(subject.storey), ...subject.changeShapes],
+        },
         { camera: { pxPerMm: 1, xPx: centre.x, yPx: centre.y }, shapes },
-        { camera: { pxPerMm: 1, xPx: 0, yPx: 0 }, shapes: bar.shapes },
+        { camera: { pxPerMm: 1, xPx: 0, yPx: 0 }, shapes: [...bar.shapes, ...(legend?.shapes ?? [])] },
       ],
       words: [
-        ...titles(heading.name, subject.storey.floor.name, innerPx),
+        ...titles(heading.name, subject.storey.floor.name, innerPx, changeKeyPx),
+        ...(legend?.words ?? []),
         ...words.map((each): PrintedWords => ({ ...each, at: onPage(each.at), anchor: 'middle' })),
         ...key.wordsAt({ x: MARGIN_PX, y: keyTopPx }),
         ...bar.words,
