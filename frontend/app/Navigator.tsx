@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/stores/account';
 import { useResetLink } from '@/stores/resetLink';
+import { useSharedLink } from '@/stores/sharedLink';
 import { EditorScreen } from './EditorScreen';
 import { FromPhotoScreen } from './FromPhotoScreen';
 import { GalleryScreen } from './GalleryScreen';
@@ -10,6 +11,7 @@ import { NewPasswordScreen } from './NewPasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
 import { RedesignScreen } from './RedesignScreen';
 import type { Routes } from '@/config/routes';
+import { SharedScreen, SharedViewerScreen } from './SharedScreen';
 import { SignInScreen } from './SignInScreen';
 import { ViewerScreen } from './ViewerScreen';
 
@@ -19,7 +21,16 @@ export function Navigator(): ReactElement | null {
   const isLoaded = useAccount((account) => account.isLoaded);
   const userId = useAccount((account) => account.user?.id);
   const { secret } = useResetLink();
+  const isShowingLink = useSharedLink((link) => link.secret !== undefined);
   if (!isLoaded) return null;
+  if (isShowingLink) {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Shared" component={SharedScreen} />
+        <Stack.Screen name="SharedViewer" component={SharedViewerScreen} options={{ gestureEnabled: false }} />
+      </Stack.Navigator>
+    );
+  }
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {secret && <Stack.Screen name="NewPassword" component={NewPasswordScreen} />}

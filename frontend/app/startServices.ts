@@ -6,6 +6,7 @@ import { SESSION_KEY, useAccount } from '@/stores/account';
 import { currentLibrary, useLibrary } from '@/stores/library';
 import { offerProOnce } from '@/stores/paywall';
 import { followResetLink } from '@/stores/resetLink';
+import { followSharedLink } from '@/stores/sharedLink';
 import { watchEntitlement } from '@/stores/billing';
 import { bearer, http } from '@/services/api/http';
 import { notify } from '@/services/device/notices';
@@ -68,7 +69,9 @@ export function startServices(): () => void {
     () => openLibrary(),
     () => useAccount.setState(useAccount.getInitialState(), true),
   ];
-  followResetLink(takeOpeningLink());
+  const openingLink = takeOpeningLink();
+  followResetLink(openingLink);
+  followSharedLink(openingLink);
   void useAccount.getState().load();
   return () => stops.forEach((stop) => stop());
 }

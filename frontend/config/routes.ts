@@ -3,6 +3,8 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export type Routes = {
   SignIn: undefined;
   NewPassword: undefined;
+  Shared: undefined;
+  SharedViewer: { floorId: string; mode: 'orbit' | 'walk' };
   Home: undefined;
   Editor: { designId: string };
   Viewer: { designId: string; floorId: string; mode?: 'orbit' | 'walk' };

@@ -24,7 +24,10 @@ export class CanvasGestures {
   private readonly fingers = new Map<number, Point>();
   private phase: Phase = { name: 'idle' };
 
-  constructor(private readonly editor: Editor) {}
+  constructor(
+    private readonly editor: Editor,
+    private readonly options: { isViewOnly?: boolean } = {},
+  ) {}
 
   down(id: number, pixel: Point): void {
     this.fingers.set(id, pixel);
@@ -88,6 +91,7 @@ export class CanvasGestures {
   }
 
   private tap(point: Point): void {
+    if (this.options.isViewOnly) return;
     const state = this.editor.getState();
     if (this.isScaling()) pickWallToScaleBy(this.editor, point);
     else if (!readOnlyReason(state) && leaveField(this.editor)) {
@@ -99,7 +103,8 @@ export class CanvasGestures {
 
   private startDrag(pixel: Point): void {
     const state = this.editor.getState();
-    const mayEdit = !this.isScaling() && !readOnlyReason(state) && !formOf(this.editor)?.onTap;
+    const mayEdit =
+      !this.options.isViewOnly && !this.isScaling() && !readOnlyReason(state) && !formOf(this.editor)?.onTap;
     const drag = mayEdit ? TOOLS[state.tool].drag?.(this.editor, this.onPlan(pixel)) : undefined;
     this.enter(drag ? { name: 'dragging', drag, planAtStart: state.design.floors } : { name: 'viewing' });
   }

@@ -1,5 +1,6 @@
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isLoopbackUrl } from '@planner/plan/api';
 import { createTransport } from 'nodemailer';
 import type { Log } from '@/log';
 import type { Settings } from '@/settings';
@@ -18,7 +19,6 @@ export interface Mailer {
 }
 
 const SMTP_LIMIT_MS = 20_000;
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 /** Keeps the latest mail to each address, as plain text so that its link can be copied. */
 function fileMailer(folder: string, log: Log): Mailer {
@@ -37,7 +37,7 @@ function fileMailer(folder: string, log: Log): Mailer {
 
 function smtpMailer(url: string, from: string): Mailer {
   // The password and the reset link are secrets. Without this, whoever strips STARTTLS on the way can read both.
-  const requireTLS = !LOOPBACK.test(new URL(url).hostname);
+  const requireTLS = !isLoopbackUrl(url);
   const transport = createTransport({
     url,
     requireTLS,

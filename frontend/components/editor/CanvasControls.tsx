@@ -13,7 +13,7 @@ const CRAMPED_PT = 296;
 
 const totalAreaMm2 = memoize((spaces: readonly Space[]) => spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0));
 
-function TotalArea({ prefix }: { prefix: string }): ReactElement | null {
+export function TotalArea({ prefix }: { prefix: string }): ReactElement | null {
   const area = useEditorState((state) => {
     const { spaces } = layoutOf(floorIn(state));
     return spaces.length > 0 && formatArea(totalAreaMm2(spaces), state.units);

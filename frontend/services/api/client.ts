@@ -1,4 +1,14 @@
-import type { DesignSummary, Redesign, RedesignRequest, SignedIn, TracedPlan, Unsaved, User } from '@planner/plan/api';
+import type {
+  DesignSummary,
+  LinkState,
+  SharedDesign,
+  Redesign,
+  RedesignRequest,
+  SignedIn,
+  TracedPlan,
+  Unsaved,
+  User,
+} from '@planner/plan/api';
 import { AI_TIME_LIMIT_MS } from '@planner/plan/model';
 import { isRecord } from '@planner/plan/schema';
 import type { AxiosRequestConfig } from 'axios';
@@ -46,6 +56,11 @@ export const api = {
   user: (config?: AxiosRequestConfig) => call<User>('GET /me', 'entitlement', config),
   updateUser: (data: Pick<User, 'defaultUnits'>) => call<User>('PATCH /me', 'entitlement', { data }),
   deleteAccount: (password: string) => call('DELETE /account', 204, { data: { password } }),
+
+  link: (designId: string) => call<LinkState>(`GET /designs/${designId}/link`, 'url'),
+  makeLink: (designId: string) => call<LinkState>(`PUT /designs/${designId}/link`, 'url'),
+  deleteLink: (designId: string) => call(`DELETE /designs/${designId}/link`, 204),
+  sharedDesign: (secret: string) => call<SharedDesign>(`GET /shared/${secret}`, 'floors'),
 
   billing: () => call<{ testPurchases: boolean }>('GET /billing', 'testPurchases'),
   redeem: (receipt: string) => call<User>('POST /billing/receipts', 'entitlement', { data: { receipt } }),

@@ -6,3 +6,6 @@ export const takeOpeningLink: typeof Phone.takeOpeningLink = () => {
   window.history.replaceState(null, '', pathname);
   return href;
 };
+
+export const keepInAddress: typeof Phone.keepInAddress = (query) =>
+  window.history.replaceState(null, '', window.location.pathname + query);

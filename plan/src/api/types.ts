@@ -79,17 +79,6 @@ export interface DesignPage {
   readonly next: string | null;
 }
 
-/** The query parameter that carries a link's secret to the app's page. */
-export const LINK_PARAMETER = 'shared';
-
-export interface LinkState {
-  /** Null while the design has no link. */
-  readonly url: string | null;
-}
-
-/** All that a link gives away. */
-export type SharedDesign = Pick<Design, 'name' | 'units' | 'ceilingHeightMm' | 'formatVersion' | 'floors'>;
-
 export interface TracedPlan {
   /** The id to save the draft under. Until a design has it, the import counts as unsaved. */
   readonly designId: string;
