@@ -204,3 +204,26 @@ test('a save that the server refuses for want of Pro opens the Paywall, and goes
   await buyMonthly(page);
   await expect.poll(async () => (await account.design(id)).floors.length).toBe(2);
 });
+
+test('a floor that was added as Pro ended can be deleted without Pro, and then the design is saved', async ({
+  page,
+  account,
+}) => {
+  await subscribe(account);
+  await account.openEditor(page, { floors: twoFloors().slice(0, 1) });
+  await button(page, 'Floors').tap();
+  await expect(button(page, 'Add a floor')).not.toContainText('Pro');
+  await subscribe(account, new Date(Date.now() - 1000));
+  await button(page, 'Add a floor').tap();
+  await button(page, 'Start empty').tap();
+  await expect(paywall(page)).toBeVisible();
+
+  await page.reload();
+  await cardOf(page, 'Flat').tap();
+  await expect(page.getByTestId('save-state')).toHaveText('Not saved');
+  await button(page, 'Floors').tap();
+  await expect(button(page, 'Add a floor')).toContainText('Pro');
+  await page.getByRole('button', { name: /^Delete (?!Ground)/ }).tap();
+  await button(page, 'Delete floor').tap();
+  await expect(page.getByTestId('save-state')).toHaveText('Saved');
+});

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler } from 'react-native';
+import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '@/app/App';
 import { http } from '@/services/api/http';
@@ -144,7 +145,13 @@ test.each(['From photo', 'Redesign photo'])('%s opens', async (name) => {
 });
 
 test('A reset link that is pasted in opens the form for a new password', async () => {
-  http.defaults.adapter = async (config) => ({ status: 202, statusText: '', data: '', headers: {}, config });
+  http.defaults.adapter = async (config) => ({
+    status: config.url === '/auth/reset' ? 202 : 200,
+    statusText: '',
+    data: { email: user.email },
+    headers: {},
+    config,
+  });
   render(<App />);
   await press('Forgot your password?');
   await type('Email', user.email);
@@ -152,4 +159,11 @@ test('A reset link that is pasted in opens the form for a new password', async (
   await type('Link from the mail', ' https://plans.example.com/?reset=abc_DEF-123\n');
   await press('Continue');
   expect(await find('Change password')).toBeOnTheScreen();
+});
+
+test("A sheet scrolls with its library's own ScrollView, the only one that works there on Android", async () => {
+  await startSignedIn();
+  await press('New plan');
+  await find('Create plan');
+  expect(screen.UNSAFE_queryAllByType(SheetScrollView)).toHaveLength(1);
 });

@@ -3,11 +3,11 @@ const LIGHT = {
   card: '#FFFFFF',
   paper: '#F8FAFC',
   well: '#F1F5F9',
-  /** Stands out of a well. */
+  /** The chosen segment, against the `well` behind it. */
   raised: '#FFFFFF',
   line: '#E2E8F0',
   strongLine: '#CBD5E1',
-  /** Round whatever floats, where a shadow would not show. */
+  /** The border of floating controls, for the dark theme, where a shadow does not show. */
   rim: 'transparent',
   ink: '#0F172A',
   softInk: '#475569',

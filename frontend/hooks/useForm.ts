@@ -19,7 +19,7 @@ export interface FormState<Values> {
   clearErrors(): void;
 }
 
-/** Errors show from the first submission on, so nothing scolds or shifts under a thumb that is still filling in. */
+/** Errors show from the first submission on, so that the form does not shift while it is being filled in. */
 export function useForm<Values extends Record<keyof Values, string>>(
   initialValues: Values,
   rules: ObjectSchema<object>,

@@ -5,7 +5,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
-export interface Choice<T> {
+export interface SegmentOption<T> {
   value: T;
   label: string;
   /** What a screen reader says, where the label is short for something. */
@@ -14,7 +14,7 @@ export interface Choice<T> {
 
 interface Props<T> {
   label: string;
-  choices: readonly Choice<T>[];
+  choices: readonly SegmentOption<T>[];
   value: T | undefined;
   onChange: (value: T) => void;
   /** For a row that is short of room. */
