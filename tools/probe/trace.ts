@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { layoutOf } from '@planner/plan/layout';
-import { AI_TIME_LIMIT_MS, emptyFloor, refuse } from '@planner/plan/model';
+import { boxAround } from '@planner/plan/geometry';
+import { layoutOf, roomOf } from '@planner/plan/layout';
+import { AI_TIME_LIMIT_MS, refuse } from '@planner/plan/model';
+import { isScaleRead, tracedStart } from '@planner/plan/photoDraft';
 import type { Imaging } from '../../backend/src/imaging';
 
 let imaging: Imaging | undefined;
@@ -11,8 +13,15 @@ export async function trace({ image }: { image: string }): Promise<object> {
   imaging ??= startImaging();
   try {
     const { bytes } = await imaging.admit(await readFile(image));
-    const { walls, openings } = await imaging.trace(bytes, AbortSignal.timeout(AI_TIME_LIMIT_MS));
-    return { rooms: layoutOf({ ...emptyFloor(), walls, openings }).spaces.length };
+    const { underlay, ...plan } = await imaging.trace(bytes, AbortSignal.timeout(AI_TIME_LIMIT_MS));
+    const { floors: [floor] = [], draft } = tracedStart({ ...plan, designId: '', underlay: { ...underlay, imageUrl: '' } });
+    const layout = layoutOf(floor);
+    const named = layout.spaces.flatMap((space) => {
+      const { minX, minY, maxX, maxY } = boxAround(space.outline);
+      const name = roomOf(layout, space)?.name;
+      return name ? { name, acrossMm: Math.round(maxX - minX), downMm: Math.round(maxY - minY) } : [];
+    });
+    return { rooms: layout.spaces.length, scaleRead: isScaleRead(draft), named };
   } catch (error) {
     if (error instanceof ImagingError) return refuse(error.message);
     throw error;

@@ -1,4 +1,4 @@
-import { advance, type Box, directionTo, distance, type Segment } from '@planner/plan/geometry';
+import { advance, type Box, boxAround, directionTo, distance, type Segment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 
 /** One byte a pixel. A mask holds 0 or 1. The pixel at column x covers x to x + 1. */
@@ -91,3 +91,23 @@ export const bestBy = <T>(things: readonly T[], scoreOf: (thing: T) => number): 
 
 export const longSideOf = (box: Box): number => Math.max(box.maxX - box.minX, box.maxY - box.minY);
 export const areaOf = (box: Box): number => (box.maxX - box.minX) * (box.maxY - box.minY);
+
+export const boxOver = (boxes: readonly Box[]): Box =>
+  boxAround(
+    boxes.flatMap(({ minX, minY, maxX, maxY }) => [
+      { x: minX, y: minY },
+      { x: maxX, y: maxY },
+    ]),
+  );
+
+/** The part of an image inside a box. Where the box reaches past the image, it has the given value. */
+export function cropped(image: GrayImage, box: Box, beyond: number): GrayImage {
+  const [left, top, right, bottom] = [box.minX, box.minY, box.maxX, box.maxY].map(Math.round);
+  const [width, height] = [right - left, bottom - top];
+  const data = new Uint8Array(width * height).fill(beyond);
+  const [fromX, toX] = [Math.max(0, left), Math.min(image.width, right)];
+  for (let y = Math.max(0, top); y < Math.min(image.height, bottom); y++) {
+    data.set(image.data.subarray(y * image.width + fromX, y * image.width + toX), (y - top) * width + fromX - left);
+  }
+  return { data, width, height };
+}

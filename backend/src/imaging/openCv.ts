@@ -181,3 +181,6 @@ export function unwarped<Image extends GrayImage>(image: Image, corners: Ring, w
     cv.warpPerspective(from, to, matrix, size, cv.INTER_LINEAR, cv.BORDER_CONSTANT, new cv.Scalar(255, 255, 255));
   });
 }
+
+export const rotatedClockwise = (image: GrayImage): GrayImage =>
+  filtered(image, (from, to) => cv.rotate(from, to, cv.ROTATE_90_CLOCKWISE));

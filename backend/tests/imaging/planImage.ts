@@ -2,6 +2,10 @@
 import {
   advance,
   bodyOutline,
+  boxAround,
+  edgesOf,
+  leftOf,
+  rayDistanceMm,
   directionAt,
   doorSwing,
   plus,
@@ -59,6 +63,11 @@ export interface PlanLook {
   /** Shows the page's edges, on a table of this colour. */
   readonly table?: string;
   readonly paper?: string;
+  /** The label of each room, the largest first, from its size in metres. */
+  readonly labels?: readonly ((acrossM: number, downM: number) => string[])[];
+  readonly caption?: string;
+  /** Solid arrowheads on the walls round each label, as agents draw them. */
+  readonly arrowheads?: boolean;
 }
 
 const INK = '#151515';
@@ -131,7 +140,20 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
   const furniture = layout.spaces.map((space) =>
     shape([box(plus(labelPoint(space), { x: 0, y: 550 }), 550, 300)], 'none', 14),
   );
-  const labels = layout.spaces.map((space, i) => words(`ROOM ${i + 1}`, labelPoint(space), 240));
+  const labels = [...layout.spaces]
+    .sort((a, b) => b.areaMm2 - a.areaMm2)
+    .flatMap((space, i) => {
+      const { minX, minY, maxX, maxY } = boxAround(space.outline);
+      const lines = look.labels?.[i]?.((maxX - minX) / 1000, (maxY - minY) / 1000) ?? [`ROOM ${i + 1}`];
+      return lines.map((text, n) => words(text, plus(labelPoint(space), { x: 0, y: 290 * (n + 1 - lines.length) }), look.labels ? 200 : 240));
+    });
+  const arrowheads = (look.arrowheads ? layout.spaces : []).flatMap((space) =>
+    [0, 90, 180, 270].map(directionAt).map((way) => {
+      const from = plus(labelPoint(space), { x: 800, y: -600 });
+      const tip = advance(from, way, Math.min(...edgesOf(space.outline).map((edge) => rayDistanceMm(from, way, edge))) + 25);
+      return shape([[tip, ...[110, -110].map((mm) => advance(advance(tip, way, -330), leftOf(way), mm))]], INK);
+    }),
+  );
   const rose = { x: maxX + 800, y: minY + 200 };
   const star = Array.from({ length: 8 }, (_, i) => advance(rose, directionAt(45 * i), i % 2 ? 130 : 520));
 
@@ -188,6 +210,7 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
           shape(solidsWithout(layout, cuts), look.fill ?? FILLS[walls], walls === 'solid' ? 0 : 16),
           ...symbols,
           ...furniture,
+          ...arrowheads,
           shape([star], INK),
         ];
   const hatchPx = 90 * pxPerMm;
@@ -196,7 +219,7 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
       <rect width="${hatchPx / 7}" height="${hatchPx}" fill="${INK}"/>
     </pattern>
     <rect width="100%" height="100%" fill="${table ?? paper}"/>${shape([box(centre, half.x, half.y)], paper)}
-    ${drawing.join('')}${labels.join('')}${words('GROUND FLOOR', { x: centre.x, y: maxY + 900 }, 420)}
+    ${drawing.join('')}${labels.join('')}${words(look.caption ?? 'GROUND FLOOR', { x: centre.x, y: maxY + 900 }, look.caption ? 260 : 420)}
   </svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
@@ -216,3 +239,12 @@ export async function photographed(image: Buffer): Promise<Buffer> {
     .jpeg({ quality: 80 })
     .toBuffer();
 }
+
+const metres = (name: string) => (across: number, down: number) => [name, `${across.toFixed(2)}m x ${down.toFixed(2)}m`];
+
+/** The flat as an estate agent prints it. */
+export const AGENTS_LOOK: PlanLook = {
+  labels: ['Reception Room', 'Bedroom 1', 'Bedroom 2', 'Kitchen'].map(metres),
+  caption: '12 Elm Road, Leeds',
+  arrowheads: true,
+};

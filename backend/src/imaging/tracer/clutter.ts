@@ -1,20 +1,44 @@
-import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, touch, TOUCH_PX } from './bar';
-import { endsOf, partitionThicknessPx } from './GapFinder';
+import { dot } from '@planner/plan/geometry';
+import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, middleOf, pxAlong, pxLeftOf, spanOn, touch, TOUCH_PX } from './bar';
+import { type BarEnd, endsOf, partitionThicknessPx } from './GapFinder';
 import type { Linework } from './linework';
 import { marksBesides, sweepsArc } from './symbols';
+
+/** Blur fills the corner where a window's line leaves its jamb. That gives a thin bar which barely leaves a thick one. */
+export const withoutSlivers = (bars: readonly Bar[]): Bar[] =>
+  bars.filter(
+    (bar) =>
+      !bars.some((thick) => {
+        if (thick.thicknessPx < 1.8 * bar.thicknessPx || !areParallel(thick, bar)) return false;
+        const [fromPx, toPx] = spanOn(thick, bar);
+        const juttingPx = Math.abs(pxLeftOf(thick, middleOf(bar))) + (bar.thicknessPx - thick.thicknessPx) / 2;
+        const isAlongside = fromPx < thick.lengthPx - bar.thicknessPx && toPx > bar.thicknessPx;
+        return juttingPx < 2 && isAlongside && Math.max(-fromPx, toPx - thick.lengthPx) < 0.6 * thick.thicknessPx;
+      }),
+  );
 
 /** Door leaves can be nearly as thick as partitions. They stand at a slant, or at the end of an arc. */
 export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Linework): Bar[] {
   const partitionPx = partitionThicknessPx(bars, planPx);
   const fine = marksBesides(marks, bars);
   const tips = endsOf(bars).filter(({ isTip, bar }) => isTip && bar.lengthPx > 1.5 * bar.thicknessPx);
+  // A cupboard's front is as thin as a leaf, but its two ends face each other across the door.
+  const isJamb = ({ bar }: BarEnd): boolean =>
+    bar.lengthPx < planPx / 25 &&
+    tips.some(({ bar: other }) => {
+      const apartPx = pxAlong(bar, other.to) - bar.lengthPx;
+      const isInLine = dot(bar.along, other.along) < -0.99 && Math.abs(pxLeftOf(bar, other.to)) < partitionPx / 2;
+      return isInLine && apartPx > planPx / 60 && apartPx < planPx / 8;
+    });
   return bars.filter((bar) => {
     if (bar.lengthPx > planPx / 5) return true;
     const own = tips.filter(({ owner }) => owner === bar);
     const share = bar.thicknessPx / partitionPx;
+    // One line of a window, where blur has thickened it.
+    if (share < 0.42) return false;
     if (!isSquare(bar)) return share > (own.length > 0 ? 0.85 : 0.66);
     return (
-      share > 0.9 || !own.some((tip) => share < (bar.lengthPx < planPx / 18 ? 0.6 : 0.4) || sweepsArc(fine, tip.bar))
+      share > 0.9 || own.some(isJamb) || !own.some((tip) => (share < 0.6 && bar.lengthPx < planPx / 18) || sweepsArc(fine, tip.bar))
     );
   });
 }

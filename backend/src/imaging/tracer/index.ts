@@ -1,20 +1,20 @@
-import type { TracedPlan } from '@planner/plan/api';
-import { signedAreaMm2 } from '@planner/plan/geometry';
-import type { Opening, Wall } from '@planner/plan/model';
+import { minus, rounded, signedAreaMm2, times } from '@planner/plan/geometry';
+import { layoutOf } from '@planner/plan/layout';
+import { emptyFloor, type Point, type Wall } from '@planner/plan/model';
 import { longestFace } from '@planner/plan/photoDraft';
-import { areaOf, bestBy, countOf, levelAt, sum } from '../grayImage';
-import { ImagingError, type Pixels } from '../types';
+import { areaOf, bestBy, countOf, type GrayImage, levelAt, sum } from '../grayImage';
+import { ImagingError, type Pixels, type Tracing } from '../types';
+import { labelsOf, namesFrom, readText } from '../print';
 import { openCvReady } from '../openCv';
+import { type Detail, detailOf } from './detail';
 import { type Linework, lineworkOf } from './linework';
+import { atPrintedScale } from './trueScale';
 import { WALL_DETECTORS } from './wallMasks';
 import { type WallTrace, traceWalls } from './traceWalls';
 import { straightened } from './straighten';
 import { marksBesides } from './symbols';
 
-export interface Traced {
-  readonly walls: readonly Wall[];
-  readonly openings: readonly Opening[];
-  readonly detectedWall: TracedPlan['detectedWall'];
+export interface Traced extends Omit<Tracing, 'underlay'> {
   /** The straightened photo, whose top left corner is the plan's origin. */
   readonly sheet: Pixels;
   readonly mmPerPx: number;
@@ -37,7 +37,8 @@ const roomShareOf = ({ layout, mmPerPx }: WallTrace, ink: Linework, largestMm2 =
   areaOf(ink.extent);
 
 /** How much of the dark ink the walls account for. */
-function inkShareOf({ bars, marks }: WallTrace, { tones, black }: Linework): number {
+function inkShareOf({ bars, found }: WallTrace): number {
+  const { marks, tones, black } = found.finder.ink;
   const rest = marksBesides(marks, bars);
   let [dark, walled] = [0, 0];
   for (let i = 0; i < marks.data.length; i++) {
@@ -58,26 +59,64 @@ function bestTrace(ink: Linework): WallTrace | undefined {
     if (roomShareOf(trace, ink, LARGE_ROOM_MM2) > 0.3) return trace;
     tried.push(trace);
   }
-  // A later trace is looser and finds more by chance, so it must do twice as well as the first.
+  // A later detector is looser and finds more by chance, so it must do twice as well as the first.
   return bestBy(tried, (trace) => roomShareOf(trace, ink, LARGE_ROOM_MM2) * (trace === tried[0] ? 2 : 1));
 }
+
+/** A chart, a form or a calendar has boxes too, but no way into them. */
+function hasWaysIn({ layout, openings }: WallTrace): boolean {
+  return openings.length > layout.spaces.length / 3;
+}
+
+/** The walls on a sheet at a guessed scale, or else the reason that it is not a plan. */
+function firstTrace(tones: GrayImage): { detail: Detail; trace: WallTrace } {
+  if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
+  if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
+  const detail = detailOf(tones);
+  const ink = detail && lineworkOf(detail.tones);
+  const trace = ink && bestTrace(ink);
+  // A drawing is mostly bare paper. A picture that is not, such as a plan with textured floors, has more to prove.
+  const isPaper = levelAt(tones, 0.3) > 232;
+  if (!trace || roomShareOf(trace, ink) < (isPaper ? 0.08 : 0.4) || inkShareOf(trace) < (isPaper ? 0.25 : 0.6)) {
+    throw unreadable(isPaper ? NO_ROOM : NOT_A_DRAWING);
+  }
+  if (!hasWaysIn(trace)) throw unreadable('No rooms with doors or windows were found.');
+  return { detail, trace };
+}
+
+const shifted = (wall: Wall, { x, y }: Point): Wall => ({
+  ...wall,
+  x1: wall.x1 + x,
+  y1: wall.y1 + y,
+  x2: wall.x2 + x,
+  y2: wall.y2 + y,
+});
 
 export async function tracePlan(upload: Pixels): Promise<Traced> {
   await openCvReady;
   const { photo, tones } = straightened(upload);
-  if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
-  if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
-  const ink = lineworkOf(tones);
-  const trace = ink && bestTrace(ink);
-  // A drawing is mostly bare paper. A picture that is not, such as a plan with textured floors, has more to prove.
-  const isPaper = levelAt(tones, 0.3) > 232;
-  if (!trace || roomShareOf(trace, ink) < (isPaper ? 0.08 : 0.4) || inkShareOf(trace, ink) < (isPaper ? 0.25 : 0.6)) {
-    throw unreadable(isPaper ? NO_ROOM : NOT_A_DRAWING);
-  }
+  const { detail, trace: guessed } = firstTrace(tones);
 
-  const { layout, openings, mmPerPx } = trace;
+  const labels = labelsOf(await readText(tones));
+  const { trace, printed } = atPrintedScale(guessed, (mmPerDetailPx) =>
+    labels.map(({ lines, centre }) => ({
+      lines: lines.map(({ text }) => text),
+      at: times(minus(centre, detail.origin), detail.zoom * mmPerDetailPx),
+    })),
+  );
+
+  const mmPerPx = trace.mmPerPx * detail.zoom;
+  const walls = trace.layout.floor.walls.map((wall) => shifted(wall, rounded(times(detail.origin, mmPerPx))));
+  const layout = layoutOf({ ...emptyFloor(), walls });
   const longest = longestFace(layout);
   if (!longest) throw unreadable(NO_ROOM);
-  const detectedWall = { wallId: longest.walls[0].wallId, lengthMm: longest.lengthMm };
-  return { walls: layout.floor.walls, openings, detectedWall, sheet: photo, mmPerPx };
+  return {
+    walls,
+    openings: trace.openings,
+    ...namesFrom(layout, labels, ({ centre }) => times(centre, mmPerPx)),
+    printedScale: printed,
+    detectedWall: { wallId: longest.walls[0].wallId, lengthMm: longest.lengthMm },
+    sheet: photo,
+    mmPerPx,
+  };
 }

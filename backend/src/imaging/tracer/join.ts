@@ -1,4 +1,4 @@
-import { distance, meetingPoint, nearestOnSegment } from '@planner/plan/geometry';
+import { distance, dot, meetingPoint, nearestOnSegment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import {
   areParallel,
@@ -139,6 +139,21 @@ function squaredTogether(bars: readonly Bar[]): Bar[] {
   });
 }
 
+/** Two walls that end on one point at a sharp angle would be mitred into a long spike, so the shorter stops early. */
+function withoutSpikes(bars: readonly Bar[]): Bar[] {
+  const ways = bars.flatMap((bar) => [bar, reversed(bar)]);
+  const insetPx = (bar: Bar): number =>
+    ways.some(
+      (other) => other.lengthPx > bar.lengthPx && distance(other.from, bar.from) < TOUCH_PX && dot(other.along, bar.along) > 0.7,
+    )
+      ? Math.min(2 * TOUCH_PX, bar.lengthPx / 3)
+      : 0;
+  return bars.map((bar, i) => {
+    const [fromPx, toPx] = [insetPx(bar), insetPx(ways[2 * i + 1])];
+    return fromPx + toPx > 0 ? stretchOf(bar, fromPx, bar.lengthPx - toPx) : bar;
+  });
+}
+
 interface Tolerances {
   /** How far an end may fall short of the wall that it meets. */
   readonly slackPx: number;
@@ -154,5 +169,5 @@ export function joined(pieces: readonly Bar[], { slackPx, wobblePx, thickestPx }
     const others = bars.filter((other) => other !== bar);
     return barBetween(joinedEnd(reversed(bar), others, slackPx), joinedEnd(bar, others, slackPx), bar.thicknessPx);
   });
-  return withLinks(wobblePx > 0 ? squaredTogether(meeting) : meeting, slackPx);
+  return withLinks(withoutSpikes(wobblePx > 0 ? squaredTogether(meeting) : meeting), slackPx);
 }

@@ -1,5 +1,5 @@
-import { type Box, boxAround } from '@planner/plan/geometry';
-import { areaOf, bestBy, combine, type GrayImage, levelAt, longSideOf, sum } from '../grayImage';
+import { type Box, boxesTouch } from '@planner/plan/geometry';
+import { areaOf, bestBy, boxOver, combine, type GrayImage, levelAt, longSideOf, sum } from '../grayImage';
 import { blurred, closed, type Component, connectedComponents, maskOfComponents } from '../openCv';
 import { blackOf } from './lighting';
 
@@ -10,20 +10,16 @@ export interface Linework {
   readonly tones: GrayImage;
   /** The tone of the darkest strokes. */
   readonly black: number;
+  /** Frames and bars that are no part of the drawing. */
+  readonly borders?: GrayImage;
+  /** Round all the marks, and so at least the extent. */
+  readonly bounds: Box;
   readonly extent: Box;
-  /** The drawing's long side, which all sizes are judged against. */
+  /** The long side of the drawing, or of one floor where several stand side by side. All sizes are judged against it. */
   readonly planPx: number;
 }
 
 export const toneBetween = ({ black }: Pick<Linework, 'black'>, share: number): number => black + share * (255 - black);
-
-const boxOver = (components: readonly Component[]): Box =>
-  boxAround(
-    components.flatMap(({ minX, minY, maxX, maxY }) => [
-      { x: minX, y: minY },
-      { x: maxX, y: maxY },
-    ]),
-  );
 
 /** Whether a component leaves the middle of its box empty, as a frame with a title block does. */
 function keepsToEdge({ label, minX, minY, maxX, maxY }: Component, labels: Int32Array, width: number): boolean {
@@ -52,9 +48,16 @@ export function lineworkOf(tones: GrayImage): Linework | undefined {
     (component) => longSideOf(component) > tones.width / 16 && darkPx[component.label] > 0,
   );
   const borders = large.filter((outer) => {
+    const others = large.filter((component) => component !== outer);
+    // The bars of a screenshot lie along the picture's edge, and the drawing stands apart from them.
+    const isAtEdge = outer.minX === 0 || outer.minY === 0 || outer.maxX === all.width || outer.maxY === all.height;
+    const isDrawing = (other: Component): boolean =>
+      areaOf(other) > 0.12 * all.data.length && darkPx[other.label] > 0.05 * areaOf(other);
+    const isBar = outer.areaPx > 0.45 * areaOf(outer) && longSideOf(outer) > 0.3 * Math.min(all.width, all.height);
+    const isFrame = (): boolean => areaOf(outer) > 0.6 * all.data.length && keepsToEdge(outer, labels, all.width);
+    if (isAtEdge && (isBar || (others.some(isDrawing) && isFrame()))) return true;
     if (areaOf(outer) < 0.8 * all.data.length || !keepsToEdge(outer, labels, all.width)) return false;
     // A border round the sheet holds a drawing. The outer wall of a one-room plan holds little more than its name.
-    const others = large.filter((component) => component !== outer);
     const othersPx = sum(others.map(({ areaPx }) => areaPx));
     return others.length > 0 && areaOf(boxOver(others)) > 0.25 * areaOf(outer) && othersPx > outer.areaPx / 3;
   });
@@ -66,7 +69,8 @@ export function lineworkOf(tones: GrayImage): Linework | undefined {
     (component) => areaOf(component) > 0.2 * areaOf(main) && darkPx[component.label] > darkPx[main.label] / 8,
   );
   const extent = boxOver(peers);
-  const planPx = longSideOf(extent);
+  const areApart = peers.every((a) => peers.every((b) => a === b || !boxesTouch(a, b)));
+  const planPx = areApart ? Math.max(0.55 * longSideOf(extent), ...peers.map(longSideOf)) : longSideOf(extent);
   const reachesPlan = (component: Component): boolean =>
     Math.max(
       extent.minX - component.maxX,
@@ -74,9 +78,8 @@ export function lineworkOf(tones: GrayImage): Linework | undefined {
       extent.minY - component.maxY,
       component.minY - extent.maxY,
     ) < 0 || longSideOf(component) > planPx / 3;
-  const marks = maskOfComponents(
-    found,
-    (component) => longSideOf(component) > planPx / 16 && !borders.includes(component) && reachesPlan(component),
-  );
-  return { marks, tones: smooth, black, extent, planPx };
+  const kept = new Set(components.filter((one) => longSideOf(one) > planPx / 16 && !borders.includes(one) && reachesPlan(one)));
+  const marks = maskOfComponents(found, (component) => kept.has(component));
+  const borderMask = borders.length > 0 ? maskOfComponents(found, (component) => borders.includes(component)) : undefined;
+  return { marks, borders: borderMask, bounds: boxOver([extent, ...kept]), tones: smooth, black, extent, planPx };
 }

@@ -30,8 +30,7 @@ export function marksBesides(marks: GrayImage, bars: readonly Bar[]): GrayImage 
 const shareOf = (values: readonly number[], holds: (value: number) => boolean): number =>
   values.filter(holds).length / values.length;
 
-/** How many lines run the whole length of a gap within the wall's thickness. A broad band counts as two. */
-export function linesAcross(marks: GrayImage, gap: Bar): number {
+function linesAlong(marks: GrayImage, gap: Bar): number {
   const halfPx = gap.thicknessPx / 2 + 2;
   let [lines, inkedPx, wasInked] = [0, 0, false];
   for (let leftPx = -halfPx; leftPx <= halfPx; leftPx++) {
@@ -42,6 +41,15 @@ export function linesAcross(marks: GrayImage, gap: Bar): number {
     wasInked = isInked;
   }
   return inkedPx > Math.max(7, 0.7 * gap.thicknessPx) ? Math.max(2, lines) : lines;
+}
+
+/** How many lines run the length of a gap within the wall's thickness. A broad band counts as two. */
+export function linesAcross(marks: GrayImage, gap: Bar): number {
+  const whole = linesAlong(marks, gap);
+  if (whole >= 2) return whole;
+  // The panels of a sliding door each cover one half, on tracks side by side.
+  const halves = [0, 0.5].map((share) => stretchOf(gap, share * gap.lengthPx, (share + 0.5) * gap.lengthPx));
+  return halves.every((half) => linesAlong(marks, half) >= 2) ? 2 : whole;
 }
 
 /** Looks for a quarter circle, or a leaf standing ajar, hung at the gap's start on one side of the wall. */

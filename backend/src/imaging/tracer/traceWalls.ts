@@ -9,9 +9,10 @@ import {
   WALL_LENGTH_MM,
   WALL_THICKNESS_MM,
 } from '@planner/plan/model';
+import { withoutArrowheads } from './arrowheads';
 import { type Bar, barBetween, pointOn } from './bar';
-import { GapFinder } from './GapFinder';
-import { withoutLeaves, withoutStubs, withoutStrays } from './clutter';
+import { type Gap, GapFinder } from './GapFinder';
+import { withoutLeaves, withoutSlivers, withoutStubs, withoutStrays } from './clutter';
 import { coveringBars } from './fitBars';
 import { openingsInOutline } from './outlinedOpenings';
 import { closeGaps, usualDoorPx } from './closeGaps';
@@ -20,13 +21,20 @@ import type { WallMask } from './wallMasks';
 import { joined } from './join';
 import { CRACK_PX, outdoorsTest } from './outdoors';
 import { openingsOf, type TracedWall } from './openings';
-import type { GrayImage } from '../grayImage';
 
-/** The plan that one wall mask gives, at a scale guessed from its doors. */
+/** The walls that one mask gives, in pixels, with their gaps bridged. */
+interface FoundWalls {
+  readonly pieces: readonly Bar[];
+  readonly finder: GapFinder;
+  readonly wallMask: WallMask;
+  readonly doorPx: number;
+  readonly sidesOutdoors: (bar: Bar) => number;
+}
+
+/** Those walls as a plan at some scale. */
 export interface WallTrace {
+  readonly found: FoundWalls;
   readonly bars: readonly Bar[];
-  /** The marks that the walls were looked for among. */
-  readonly marks: GrayImage;
   readonly layout: Layout;
   readonly openings: readonly Opening[];
   readonly mmPerPx: number;
@@ -44,21 +52,30 @@ function atLeast(bar: Bar, shortestPx: number): Bar {
   return barBetween(pointOn(bar, -extraPx), pointOn(bar, bar.lengthPx + extraPx), bar.thicknessPx);
 }
 
+/** Where a freehand stroke wanders off its bar, a short gap is left with the stroke still in it. */
+const isUnfittedStroke = (gap: Gap, doorPx: number): boolean => gap.lines > 0 && !gap.swing && gap.lengthPx < 0.8 * doorPx;
+
+/** The plan at a scale guessed from its doors. */
 export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | undefined {
   const ink = { ...whole, marks: wallMask.marks ?? whole.marks };
-  const solids = withoutLeaves(coveringBars(wallMask, ink.planPx), ink);
+  const solids = withoutLeaves(withoutSlivers(withoutArrowheads(coveringBars(wallMask, ink.planPx), ink)), ink);
   const finder = new GapFinder(solids, ink);
   if (finder.solids().length === 0) return undefined;
   const doorPx = usualDoorPx(finder);
-  const mmPerPx = DEFAULT_OPENING_SIZES.door.widthMm / doorPx;
   closeGaps(finder, doorPx);
 
   const isOutdoors = outdoorsTest([...finder.solids(), ...finder.gaps], ink.marks);
   const sidesOutdoors = (bar: Bar): number =>
     [1, -1].filter((side) => isOutdoors(pointOn(bar, bar.lengthPx / 2, side * (bar.thicknessPx / 2 + 0.25 * doorPx))))
       .length;
-  const wobblePx = wallMask.style === 'sketched' ? 0.2 * doorPx : 0;
   const pieces = withoutStrays(finder.solids(), finder.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
+  return planAtScale({ pieces, finder, wallMask, doorPx, sidesOutdoors }, DEFAULT_OPENING_SIZES.door.widthMm / doorPx);
+}
+
+/** The limits on walls and the kinds of openings depend on the scale, so a plan is made anew for each. */
+export function planAtScale(found: FoundWalls, mmPerPx: number): WallTrace {
+  const { pieces, finder, wallMask, doorPx, sidesOutdoors } = found;
+  const wobblePx = wallMask.style === 'sketched' ? 0.2 * doorPx : 0;
   const slackPx = Math.max(CRACK_PX, 0.12 * doorPx) + wobblePx;
   const bars = withoutStubs(joined(pieces, { slackPx, wobblePx, thickestPx: WALL_THICKNESS_MM.max / mmPerPx }), doorPx);
   const walls = bars
@@ -75,6 +92,6 @@ export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | und
           .flatMap((bar) => openingsInOutline(bar, lines, finder, doorPx))
           .filter((gap) => gap.swing || sidesOutdoors(gap) > 0),
       ]
-    : finder.gaps;
-  return { bars, marks: ink.marks, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
+    : finder.gaps.filter((gap) => wobblePx === 0 || !isUnfittedStroke(gap, doorPx));
+  return { found, bars, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
 }

@@ -1,0 +1,25 @@
+import { labelPoint, type Layout, nameRoom, spaceAt } from '@planner/plan/layout';
+import { type Floor, isRefusal, type Point } from '@planner/plan/model';
+import type { PrintedLabel } from './labels';
+import { roomNameFrom, titleFrom } from './names';
+
+export { labelsOf } from './labels';
+export { readText } from './readText';
+export { countSizes, type PlacedText, readScale } from './scale';
+
+/** Names each room from the labels in it, and the plan from those outside. `placeOf` puts a label on the plan. */
+export function namesFrom(
+  layout: Layout,
+  labels: readonly PrintedLabel[],
+  placeOf: (label: PrintedLabel) => Point,
+): { rooms: Floor['rooms']; title?: string } {
+  let { floor } = layout;
+  for (const space of layout.spaces) {
+    const own = labels.filter((label) => spaceAt(layout, placeOf(label)) === space);
+    const name = roomNameFrom(own);
+    const named = name ? nameRoom(floor, labelPoint(space), name) : floor;
+    if (!isRefusal(named)) floor = named;
+  }
+  const outside = labels.filter((label) => !spaceAt(layout, placeOf(label)));
+  return { rooms: floor.rooms, title: titleFrom(outside.flatMap(({ lines }) => lines)) };
+}

@@ -1,0 +1,146 @@
+// Each printed figure, set against each distance that it may describe, proposes a factor for the traced plan. Right
+// readings propose the same one and wrong ones scatter, so the factor with the most support wins.
+import { signedAreaMm2 } from '@planner/plan/geometry';
+import { facesOf, grow, type Layout, spaceAt } from '@planner/plan/layout';
+import type { Point, PrintedScale } from '@planner/plan/model';
+import { bestBy, sum } from '../grayImage';
+import { areasIn, type Figure, lengthsIn } from './figures';
+import { spansAround } from './spans';
+
+/** The text of a label, and where it stands on the traced plan. */
+export interface PlacedText {
+  readonly lines: readonly string[];
+  readonly at: Point;
+}
+
+export interface ScaleReading {
+  /** What to multiply the traced plan by. It is 1 if the figures disagree. */
+  readonly factor: number;
+  readonly printed: PrintedScale;
+}
+
+interface Proposal {
+  readonly factor: number;
+  readonly weight: number;
+  readonly figure: Figure;
+}
+
+/** The proposals for each dimension of one label: a room's two sides, or its area. */
+type Dimensions = readonly (readonly Proposal[])[];
+
+/** The guess from the doors is never further out than this. */
+const FACTORS = { min: 0.4, max: 2.2 };
+/** Drawings are true to their figures to about this share. */
+const TOLERANCE = 0.025;
+const AGREEING = 0.045;
+/** Gross internal area takes in partitions, up to twice this thick. */
+const HALF_PARTITION_MM = 180;
+
+const apart = (a: number, b: number): number => Math.abs(Math.log(a / b));
+const supportOf = ({ factor, weight }: Proposal, tried: number): number =>
+  weight * Math.exp(-0.5 * (apart(factor, tried) / TOLERANCE) ** 2);
+const isPossible = ({ factor }: Proposal): boolean => factor > FACTORS.min && factor < FACTORS.max;
+
+const areaProposals = (figures: readonly Figure[], tracedMm2: number): Proposal[] =>
+  figures
+    .flatMap((figure) => figure.map(({ value, weight }) => ({ factor: Math.sqrt(value / tracedMm2), weight, figure })))
+    .filter(isPossible);
+
+function dimensionsOf(layout: Layout, { lines, at }: PlacedText): Dimensions {
+  const space = spaceAt(layout, at);
+  const lengths = lines.flatMap(lengthsIn);
+  if (lengths.length === 0) return space ? [areaProposals(lines.flatMap(areasIn), space.areaMm2)] : [];
+  const sides = spansAround(layout, at);
+  // A garden's size has walls on one side at most.
+  if (sides.some((spans) => spans.length === 0)) return [];
+  return sides.map((spans) =>
+    lengths
+      .flatMap((figure) =>
+        figure.flatMap(({ value, weight }) =>
+          spans.map((span) => ({ factor: value / span.mm, weight: weight * span.weight, figure })),
+        ),
+      )
+      .filter(isPossible),
+  );
+}
+
+/** The proposal of each dimension that best supports a factor. No figure stands for both sides of a room. */
+function matchesFor(dimensions: Dimensions, factor: number): Proposal[] {
+  const support = (proposal: Proposal): number => supportOf(proposal, factor);
+  const near = dimensions.map((proposals) => proposals.filter((proposal) => apart(proposal.factor, factor) < AGREEING));
+  const inOrder = ([first, second = []]: Dimensions): Proposal[] => {
+    const best = bestBy(first ?? [], support);
+    const others = second.filter(({ figure }) => figure !== best?.figure);
+    return [best ?? [], bestBy(others, support) ?? []].flat();
+  };
+  return bestBy([near, [...near].reverse()].map(inOrder), (matches) => sum(matches.map(support))) ?? [];
+}
+
+/** The floor inside the outer walls, as agents measure it. */
+const grossInternalMm2 = ({ spaces }: Layout): number =>
+  Math.abs(sum(grow(grow(spaces.map(({ outline }) => [...outline].reverse()), HALF_PARTITION_MM), -HALF_PARTITION_MM).map(signedAreaMm2)));
+
+/** A room that did not close leaves walls with the outdoors on both sides, and its area is missing from the total. */
+function isWhollyClosed(layout: Layout): boolean {
+  const indoors = new Set(facesOf(layout).flatMap(({ space, walls }) => (space ? walls.map(({ wallId }) => wallId) : [])));
+  const frames = [...layout.frames.values()];
+  const lengthMm = (some: typeof frames): number => sum(some.map((frame) => frame.lengthMm));
+  return lengthMm(frames.filter(({ wall }) => indoors.has(wall.id))) > 0.9 * lengthMm(frames);
+}
+
+/** What the largest printed area proposes, in each unit that it is given in. The smaller ones are of single floors. */
+function totalProposals(layout: Layout, texts: readonly PlacedText[]): Proposal[] {
+  const captions = texts.filter(({ at }) => !spaceAt(layout, at));
+  const tracedMm2 = grossInternalMm2(layout);
+  const perLine = captions.flatMap(({ lines }) => lines.map((line) => areaProposals(areasIn(line), tracedMm2)));
+  return bestBy(perLine, (proposals) => Math.max(0, ...proposals.map(({ factor, weight }) => factor * weight))) ?? [];
+}
+
+function fromSizes(labels: readonly Dimensions[], totals: readonly Proposal[]): ScaleReading | undefined {
+  const tried = new Set(labels.flat(2).map(({ factor }) => Math.exp(Math.round(200 * Math.log(factor)) / 200)));
+  const candidates = [...tried].map((factor) => {
+    const matches = labels.flatMap((dimensions) => matchesFor(dimensions, factor));
+    const ofTotal = Math.max(0, ...totals.map((total) => (apart(total.factor, factor) < 0.06 ? total.weight : 0)));
+    return { factor, matches, ofTotal, score: sum(matches.map((match) => supportOf(match, factor))) + ofTotal };
+  });
+  const best = bestBy(candidates, ({ score }) => score);
+  if (!best || best.matches.length < 2) return undefined;
+  const rivalScore = Math.max(0, ...candidates.map(({ factor, score }) => (apart(factor, best.factor) > 0.09 ? score : 0)));
+  const printedCount = labels.flat().length;
+  const isConvincing = best.score > 1.2 && best.score > 1.25 * rivalScore && best.matches.length + best.ofTotal > 0.4 * printedCount;
+  if (!isConvincing) return undefined;
+
+  const weights = best.matches.map((match) => supportOf(match, best.factor));
+  const factor = sum(best.matches.map((match, i) => match.factor * weights[i])) / sum(weights);
+  const withinPercent = Math.ceil(100 * Math.max(0.01, ...best.matches.map((match) => apart(match.factor, factor))));
+  return { factor, printed: { from: 'sizes', count: best.matches.length, withinPercent } };
+}
+
+function fromTotal(layout: Layout, labels: readonly Dimensions[], totals: readonly Proposal[]): ScaleReading | undefined {
+  const witnesses = (total: Proposal): number =>
+    totals.filter(({ figure, factor }) => figure !== total.figure && apart(factor, total.factor) < TOLERANCE).length +
+    labels.flatMap((dimensions) => matchesFor(dimensions, total.factor)).length;
+  const best = bestBy(totals, (total) => total.weight + witnesses(total));
+  if (!best || !isWhollyClosed(layout)) return undefined;
+  // The total may be of floors that were cropped away, so the doors must bear it out, and so must any other figures.
+  const others = new Set(totals.map(({ figure }) => figure)).size - 1 + labels.flat().length;
+  const isBorneOut = apart(best.factor, 1) < 0.4 && (others === 0 ? best.weight === 1 : witnesses(best) > others / 5);
+  return isBorneOut ? { factor: best.factor, printed: { from: 'area' } } : undefined;
+}
+
+const sizeLabelsOf = (layout: Layout, texts: readonly PlacedText[]): Dimensions[] =>
+  texts.map((text) => dimensionsOf(layout, text)).filter((dimensions) => dimensions.flat().length > 0);
+
+/** How many sizes are printed, and how many of them the plan has as it stands. */
+export function countSizes(layout: Layout, texts: readonly PlacedText[]): { printed: number; agreeing: number } {
+  const labels = sizeLabelsOf(layout, texts);
+  return { printed: labels.flat().length, agreeing: labels.flatMap((dimensions) => matchesFor(dimensions, 1)).length };
+}
+
+/** The scale that the print gives a plan that was traced at a guessed one. Nothing if no figure was read. */
+export function readScale(layout: Layout, texts: readonly PlacedText[]): ScaleReading | undefined {
+  const labels = sizeLabelsOf(layout, texts);
+  const totals = totalProposals(layout, texts);
+  if (labels.length + totals.length === 0) return undefined;
+  return fromSizes(labels, totals) ?? fromTotal(layout, labels, totals) ?? { factor: 1, printed: { from: 'disagreement' } };
+}
