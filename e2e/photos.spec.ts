@@ -39,7 +39,7 @@ test('Acceptance 7: Photo import', async ({ app: page, account }) => {
   await expect(page.getByTestId('draft-photo').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 
   await page.reload();
-  await cardOf(page, 'Photo plan').tap();
+  await cardOf(page, 'Ground Floor').tap();
   await expect(banner).toBeVisible();
   const drafter = await Drafter.on(page);
   const realMm = longestFace(layoutOf(FLAT))!.lengthMm;
@@ -188,6 +188,7 @@ test('a redesign changes the marked area, and goes to the device and to a galler
   const slider = page.getByRole('slider', { name: 'Before and after' });
   await expect(slider).toBeVisible({ timeout: 70_000 });
   await expect(page.getByText('1 of 3')).toBeVisible();
+  await expect(slider).toHaveAttribute('aria-valuenow', '0');
   const box = await boxAtRest(slider);
   await fingers.drag({ x: box.x + box.width / 2, y: box.y + 80 }, { x: box.x + box.width * 0.8, y: box.y + 80 });
   await expect(slider).toHaveAttribute('aria-valuenow', '80');
@@ -210,4 +211,67 @@ test('a redesign changes the marked area, and goes to the device and to a galler
     return blue > red + 40;
   };
   expect([await isBlueAt(200, 150), await isBlueAt(600, 150), await isBlueAt(200, 300)]).toEqual([true, false, false]);
+});
+
+test('after a lost reply the crop is locked, so that the retry costs no second run', async ({ app: page, account }) => {
+  await page.route('**/ai/plan-import', (route) => route.fetch({ timeout: 70_000 }).then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, 'From photo').tap();
+  await choosePhoto(page, Buffer.from(await planImage()));
+  await button(page, 'Convert to plan').tap();
+  await expect(page.getByRole('alert')).toContainText('connection was lost', { timeout: 70_000 });
+  await expect(page.getByTestId('crop')).toBeHidden();
+  await expect(button(page, 'Rotate')).toBeDisabled();
+  await button(page, 'Try again').tap();
+  await expect(page.getByText(SCALE_PROMPT)).toBeVisible();
+  expect(await runsUsed(account)).toBe(1);
+});
+
+test('ticked items go with a description, every unsaved redesign can be reached, and a retried save makes one design', async ({
+  app: page,
+  account,
+}) => {
+  await button(page, 'Redesign photo').tap();
+  await choosePhoto(page, await roomPhoto(), 'image/jpeg');
+  await page.getByRole('checkbox', { name: 'Armchair' }).tap();
+  await page.getByRole('radio', { name: 'Describe it' }).tap();
+  for (const colour of ['Red', 'Blue']) {
+    await page.getByLabel('What should change?').fill(colour);
+    await button(page, 'Generate').tap();
+    await expect(page.getByText(`${colour} · Armchair`)).toBeVisible({ timeout: 70_000 });
+    await button(page, 'Try something else').tap();
+  }
+
+  await page.reload();
+  await button(page, 'Redesign photo').tap();
+  await button(page, 'Red · Armchair').tap();
+  await page.route('**/redesigns/*', (route) => route.abort(), { times: 1 });
+  await button(page, 'Save to a gallery').tap();
+  await button(page, 'A new design').tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await button(page, 'A new design').tap();
+  await expect(page.getByText('Saved in the gallery of “My room”.')).toBeVisible();
+  expect(await account.designs()).toHaveLength(1);
+});
+
+test('the browser keeps no picture in memory once From photo is left', async ({ app: page }) => {
+  const live = await page.evaluateHandle(() => {
+    const urls = new Set<string>();
+    const { createObjectURL, revokeObjectURL } = URL;
+    URL.createObjectURL = (blob) => [...urls.add(createObjectURL(blob))].at(-1)!;
+    URL.revokeObjectURL = (url) => void (urls.delete(url), revokeObjectURL(url));
+    return urls;
+  });
+  await page.route('**/ai/plan-import', (route) => route.abort());
+  await button(page, 'From photo').tap();
+  await choosePhoto(page, await roomPhoto(), 'image/jpeg');
+  await button(page, 'Another photo').tap();
+  await choosePhoto(page, await roomPhoto(), 'image/jpeg');
+  await button(page, 'Rotate').tap();
+  await button(page, 'Convert to plan').tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await live.evaluate((urls) => urls.size)).toBe(1);
+  await button(page, 'Back').tap();
+  await expect.poll(() => live.evaluate((urls) => urls.size)).toBe(0);
 });

@@ -123,7 +123,7 @@ describeApi('AI runs', (scene) => {
     scene.server.clock.aheadMs = 1000;
     const newer = (await redesign()).body;
     await redesign({ designId: design.id }).expect(200);
-    expect((await unsaved('redesign')).latest).toEqual(newer);
+    expect(await unsaved('redesign')).toEqual({ latest: newer, older: [older], isRunning: false });
     await scene.ann.call(`DELETE /redesigns/${newer.id}`).expect(204);
     expect((await unsaved('redesign')).latest).toEqual(older);
     await scene.ann.call(`PATCH /redesigns/${older.id}`, { designId: design.id }).expect(200);

@@ -13,8 +13,9 @@ import { UnsavedOffer } from '@/components/photo/UnsavedOffer';
 import { Button, Page, Txt } from '@/components/ui';
 import { useAiRun } from '@/hooks/useAiRun';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePhotoCleanup } from '@/hooks/usePhotoCleanup';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { tracePlan, type RunStage, type Upload, uploadPhoto } from '@/services/api/ai';
+import { NoReply, tracePlan, type RunStage, type Upload, uploadPhoto } from '@/services/api/ai';
 import { type Framing, turnedClockwise, WHOLE_PHOTO } from '@/services/photos/framing';
 import { notify } from '@/services/device/notices';
 import type { Photo } from '@/services/photos/pickPhoto';
@@ -23,7 +24,7 @@ import { useAccount } from '@/stores/account';
 import type { ScreenProps } from '@/config/routes';
 
 /** A photo as it is framed, and its upload once there is one. A retry uses that again. */
-interface Choice {
+interface FramedPhoto {
   readonly photo: Photo;
   readonly framing: Framing;
   readonly upload?: Upload;
@@ -33,10 +34,14 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
   const user = useAccount((account) => account.user);
   const isOnline = useIsOnline();
   const { checkAllowance, ...run } = useAiRun();
-  const [choice, setChoice] = useState<Choice>();
+  const [choice, setChoice] = useState<FramedPhoto>();
   const unsaved = useUnsaved<TracedPlan>('plan-import');
   useEffect(() => void checkAllowance(), [checkAllowance]);
+  usePhotoCleanup(choice?.photo);
   if (!user) return null;
+
+  // The run may have been counted. Another crop would be another upload, and so another run.
+  const isCropLocked = run.isBusy || run.error instanceof NoReply;
 
   function open(design?: Design): void {
     if (!design) return;
@@ -46,13 +51,13 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
 
   const openDraft = (traced: TracedPlan): void => open(keepDraft(user, traced));
 
-  function choose(next?: Choice): void {
+  function choose(next?: FramedPhoto): void {
     run.forgetFailure();
     if (!next) unsaved.reload();
     setChoice(next);
   }
 
-  async function uploaded(chosen: Choice, report: (stage: RunStage) => void): Promise<Upload> {
+  async function uploaded(chosen: FramedPhoto, report: (stage: RunStage) => void): Promise<Upload> {
     const upload = chosen.upload ?? (await uploadPhoto(chosen.photo, chosen.framing, report));
     setChoice({ ...chosen, upload });
     return upload;
@@ -65,10 +70,10 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
     openDraft(await tracePlan(upload.imageUrl));
   };
 
-  const convert = (chosen: Choice): void =>
+  const convert = (chosen: FramedPhoto): void =>
     run.start(async (report) => analyse(await uploaded(chosen, report), report));
 
-  const drawByHand = (chosen: Choice): void => {
+  const drawByHand = (chosen: FramedPhoto): void => {
     // If the photo cannot be uploaded, that must not stand between the user and drawing.
     if (chosen.upload || run.error) return open(startByHand(user, chosen.upload));
     run.start(async (report) => open(startByHand(user, await uploaded(chosen, report))), true);
@@ -81,13 +86,18 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
           Photograph a floor plan flat and straight on, or choose one from a brochure. You get a draft that you can edit
           and walk through.
         </Invitation>
-        <UnsavedOffer unsaved={unsaved} noun="import" onOpen={openDraft} />
+        <UnsavedOffer
+          unsaved={unsaved}
+          noun="import"
+          nameOf={({ title }) => title ?? 'Photo plan'}
+          onOpen={openDraft}
+        />
         <PhotoButtons onPhoto={(photo) => choose({ photo, framing: WHOLE_PHOTO })} />
       </>
     );
   }
 
-  function actions(chosen: Choice): ReactElement {
+  function actions(chosen: FramedPhoto): ReactElement {
     const { photo, framing, upload } = chosen;
     const hasFailed = Boolean(run.error);
     return (
@@ -105,6 +115,7 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
             icon="refresh"
             look="tinted"
             compact
+            disabled={isCropLocked}
             onPress={() => choose({ photo, framing: turnedClockwise(framing) })}
           />
           <Button label="Another photo" icon="images-outline" look="tinted" compact onPress={() => choose()} />
@@ -132,7 +143,7 @@ export function FromPhotoScreen({ navigation }: ScreenProps<'FromPhoto'>): React
         <Cropper
           photo={choice.photo}
           framing={choice.framing}
-          onChange={run.isBusy ? undefined : (framing) => choose({ photo: choice.photo, framing })}
+          onChange={isCropLocked ? undefined : (framing) => choose({ photo: choice.photo, framing })}
         />
       )}
       {run.stage !== undefined ? (

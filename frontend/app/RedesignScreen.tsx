@@ -14,7 +14,7 @@ import { GalleryChoiceSheet } from '@/components/redesign/GalleryChoiceSheet';
 import { LeaveGuard } from '@/components/redesign/LeaveGuard';
 import { MaskPainter } from '@/components/redesign/MaskPainter';
 import { REDESIGNERS } from '@/components/redesign/redesigners';
-import { RedesignView } from '@/components/redesign/RedesignView';
+import { captionOf, RedesignView } from '@/components/redesign/RedesignView';
 import type { Stroke } from '@/components/redesign/strokes';
 import { RedesignForm } from '@/components/redesign/RedesignForm';
 import { Button, Callout, Page, Txt } from '@/components/ui';
@@ -22,6 +22,7 @@ import { useAiRun } from '@/hooks/useAiRun';
 import { useServerData } from '@/hooks/useServerData';
 import { api } from '@/services/api/client';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePhotoCleanup } from '@/hooks/usePhotoCleanup';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { sendWaitingDesigns } from '@/stores/gallery';
 import { notify } from '@/services/device/notices';
@@ -48,12 +49,13 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   const { checkAllowance, ...run } = useAiRun();
   const [session, setSession] = useState<RedesignSession>();
   const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
-  const [wish, setWish] = useState(NO_CHOICE);
-  const [lack, setLack] = useState<string>();
+  const [choice, setChoice] = useState(NO_CHOICE);
+  const [missing, setMissing] = useState<string>();
   const [result, setResult] = useState<Result>();
   const [isChoosingGallery, setChoosingGallery] = useState(false);
   const mask = useRef<Svg>(null);
   useEffect(() => void checkAllowance(), [checkAllowance]);
+  usePhotoCleanup(session?.photo);
   if (!user) return null;
 
   const redesigner = server && REDESIGNERS[server.redesigner];
@@ -78,8 +80,8 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   }
 
   function generate(current: RedesignSession): void {
-    const asked = askedFor(wish);
-    if (isRefusal(asked)) return setLack(asked.refused);
+    const asked = askedFor(choice);
+    if (isRefusal(asked)) return setMissing(asked.refused);
     run.start(async (report) => {
       const pictures = await current.upload(strokes, () => pngOf(mask), report);
       if (designId) await sendWaitingDesigns();
@@ -90,7 +92,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
     });
   }
 
-  const hasUnsentWish = run.stage !== 'working' && !(session && result) && (strokes.length > 0 || wish.prompt.trim());
+  const hasUnsentWork = run.stage !== 'working' && !(session && result) && (strokes.length > 0 || choice.prompt.trim());
 
   function request(current: RedesignSession): ReactElement {
     const isLocked = run.stage !== undefined;
@@ -109,11 +111,11 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
         ) : (
           <>
             <RedesignForm
-              wish={wish}
+              choice={choice}
               redesigner={redesigner}
               onChange={(next) => {
-                setLack(undefined);
-                setWish(next);
+                setMissing(undefined);
+                setChoice(next);
               }}
             />
             {result && (
@@ -134,7 +136,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
     return (
       <>
         <ConnectionNote />
-        <Failure of={lack ?? run.error} />
+        <Failure of={missing ?? run.error} />
         <Button
           label="Generate"
           icon="sparkles"
@@ -193,7 +195,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
           <Invitation icon="sparkles-outline" title="Try it in your own room">
             Start with a photo of the room. Then add furniture from the catalogue, or describe a change.
           </Invitation>
-          <UnsavedOffer unsaved={unsaved} noun="redesign" onOpen={show} />
+          <UnsavedOffer unsaved={unsaved} noun="redesign" nameOf={captionOf} onOpen={show} />
           {redesigner && <Callout message={redesigner.ability} />}
           <PhotoButtons onPhoto={choosePhoto} />
         </>
@@ -208,7 +210,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
           onClose={() => setChoosingGallery(false)}
         />
       )}
-      <LeaveGuard loss={hasUnsentWish ? 'What you have marked and typed will be lost.' : undefined} />
+      <LeaveGuard loss={hasUnsentWork ? 'What you have marked and typed will be lost.' : undefined} />
     </Page>
   );
 }

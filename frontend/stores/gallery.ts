@@ -1,5 +1,6 @@
-import type { Redesign } from '@planner/plan/api';
-import { currentLibrary } from '@/stores/library';
+import type { Redesign, User } from '@planner/plan/api';
+import { newDesign } from '@planner/plan/model';
+import { currentDesign, currentLibrary, saveDesign } from '@/stores/library';
 import { downloadPicture, type LocalFile } from '@/services/device/deviceFiles';
 import { api } from '@/services/api/client';
 
@@ -14,6 +15,18 @@ export async function loadGallery(designId: string): Promise<{ redesigns: Redesi
 export async function addToGallery({ id }: Redesign, designId: string): Promise<Redesign> {
   await sendWaitingDesigns();
   return api.fileRedesign(id, designId);
+}
+
+const designsMadeFor = new WeakMap<Redesign, string>();
+
+/** The id of an empty design to hold a redesign. A retry gets the same one. */
+export function newDesignFor(user: User, redesign: Redesign): string {
+  const earlierId = designsMadeFor.get(redesign);
+  if (earlierId && currentDesign(earlierId)) return earlierId;
+  const design = newDesign({ ownerId: user.id, name: 'My room', units: user.defaultUnits });
+  saveDesign(design);
+  designsMadeFor.set(redesign, design.id);
+  return design.id;
 }
 
 export async function deleteRedesign({ id }: Redesign): Promise<void> {

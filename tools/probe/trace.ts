@@ -14,7 +14,11 @@ export async function trace({ image }: { image: string }): Promise<object> {
   try {
     const { bytes } = await imaging.admit(await readFile(image));
     const { underlay, ...plan } = await imaging.trace(bytes, AbortSignal.timeout(AI_TIME_LIMIT_MS));
-    const { floors: [floor] = [], draft } = tracedStart({ ...plan, designId: '', underlay: { ...underlay, imageUrl: '' } });
+    const { floors: [floor] = [], draft } = tracedStart({
+      ...plan,
+      designId: '',
+      underlay: { ...underlay, imageUrl: '' },
+    });
     const layout = layoutOf(floor);
     const named = layout.spaces.flatMap((space) => {
       const { minX, minY, maxX, maxY } = boxAround(space.outline);

@@ -14,6 +14,7 @@ import { QuotaService } from './QuotaService';
 import { digestOf } from './secrets';
 
 const POLL_MS = 250;
+const MOST_OLDER_UNSAVED = 20;
 
 export interface Job<Made, Answer> {
   readonly kind: RunRow['kind'];
@@ -71,11 +72,14 @@ export class RunService {
     const { runs } = this.context.store;
     const own = (await allOwnedBy(runs, caller.userId)).filter((run) => run.kind === kind);
     const isRunning = own.some((run) => this.isUnderWay(run));
+    const answers: Answer[] = [];
     for (const run of own.sort((a, b) => b.startedAt - a.startedAt)) {
       const found = run.status === 'ok' && !(await isSaved(run)) ? await runs.getWithBody(run.id) : undefined;
-      if (found?.status === 'ok') return { latest: JSON.parse(found.body), isRunning };
+      if (found?.status === 'ok') answers.push(JSON.parse(found.body));
+      if (answers.length > MOST_OLDER_UNSAVED) break;
     }
-    return { isRunning };
+    const [latest, ...older] = answers;
+    return { latest, ...(older.length > 0 && { older }), isRunning };
   }
 
   private isUnderWay({ status, startedAt }: RunRow): boolean {

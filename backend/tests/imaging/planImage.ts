@@ -145,12 +145,18 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
     .flatMap((space, i) => {
       const { minX, minY, maxX, maxY } = boxAround(space.outline);
       const lines = look.labels?.[i]?.((maxX - minX) / 1000, (maxY - minY) / 1000) ?? [`ROOM ${i + 1}`];
-      return lines.map((text, n) => words(text, plus(labelPoint(space), { x: 0, y: 290 * (n + 1 - lines.length) }), look.labels ? 200 : 240));
+      return lines.map((text, n) =>
+        words(text, plus(labelPoint(space), { x: 0, y: 290 * (n + 1 - lines.length) }), look.labels ? 200 : 240),
+      );
     });
   const arrowheads = (look.arrowheads ? layout.spaces : []).flatMap((space) =>
     [0, 90, 180, 270].map(directionAt).map((way) => {
       const from = plus(labelPoint(space), { x: 800, y: -600 });
-      const tip = advance(from, way, Math.min(...edgesOf(space.outline).map((edge) => rayDistanceMm(from, way, edge))) + 25);
+      const tip = advance(
+        from,
+        way,
+        Math.min(...edgesOf(space.outline).map((edge) => rayDistanceMm(from, way, edge))) + 25,
+      );
       return shape([[tip, ...[110, -110].map((mm) => advance(advance(tip, way, -330), leftOf(way), mm))]], INK);
     }),
   );
@@ -240,7 +246,10 @@ export async function photographed(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-const metres = (name: string) => (across: number, down: number) => [name, `${across.toFixed(2)}m x ${down.toFixed(2)}m`];
+const metres = (name: string) => (across: number, down: number) => [
+  name,
+  `${across.toFixed(2)}m x ${down.toFixed(2)}m`,
+];
 
 /** The flat as an estate agent prints it. */
 export const AGENTS_LOOK: PlanLook = {

@@ -24,7 +24,9 @@ describe('figures', () => {
     '493x452m',
     '4.93 x4.S2m',
   ])('%s may be 4.93 by 4.52 m', (text) => {
-    const nearest = lengthsIn(text).map((figure, i) => Math.min(...figure.map(({ value }) => Math.abs(value - SIZE_MM[i]))));
+    const nearest = lengthsIn(text).map((figure, i) =>
+      Math.min(...figure.map(({ value }) => Math.abs(value - SIZE_MM[i]))),
+    );
     expect(nearest.map((mm) => mm < 5)).toEqual([true, true]);
   });
 
@@ -46,8 +48,16 @@ describe('figures', () => {
 describe('the scale of a plan that was traced too small by a quarter', () => {
   const layout = layoutOf(FLAT);
   // Traced, the bedrooms are 4,025 by 3,425 and 4,025 by 3,225, and the whole is 64.6 m² inside.
-  const [first, second, below] = [{ x: 2000, y: 1800 }, { x: 2000, y: 5300 }, { x: 5000, y: 8000 }];
-  const read = (...texts) => readScale(layout, texts.map(([at, ...lines]) => ({ at, lines })));
+  const [first, second, below] = [
+    { x: 2000, y: 1800 },
+    { x: 2000, y: 5300 },
+    { x: 5000, y: 8000 },
+  ];
+  const read = (...texts) =>
+    readScale(
+      layout,
+      texts.map(([at, ...lines]) => ({ at, lines })),
+    );
   const RIGHT = expect.closeTo(1.25, 1.7);
 
   test('sizes count in either order and in either unit', () => {
@@ -58,7 +68,10 @@ describe('the scale of a plan that was traced too small by a quarter', () => {
   });
 
   test('a misread figure is outvoted', () => {
-    expect(read([first, '4.28m x 8.03m'], [second, '5.03m x 4.03m'])).toMatchObject({ factor: RIGHT, printed: { count: 3 } });
+    expect(read([first, '4.28m x 8.03m'], [second, '5.03m x 4.03m'])).toMatchObject({
+      factor: RIGHT,
+      printed: { count: 3 },
+    });
   });
 
   test('figures that disagree set nothing', () => {
@@ -84,7 +97,9 @@ describe('a picture', () => {
   afterAll(() => imaging.close());
   const trace = async (upload) => imaging.trace((await imaging.admit(upload)).bytes, new AbortController().signal);
   const expectTrueSize = ({ walls }) =>
-    expect(areasOf(floorOf(walls)).map((area, i) => Math.sqrt(area / areasOf(FLAT)[i]))).toEqual(Array(4).fill(expect.closeTo(1, 1.4)));
+    expect(areasOf(floorOf(walls)).map((area, i) => Math.sqrt(area / areasOf(FLAT)[i]))).toEqual(
+      Array(4).fill(expect.closeTo(1, 1.4)),
+    );
 
   test.each([
     ['small', (image) => sharp(image).resize(700).jpeg().toBuffer()],

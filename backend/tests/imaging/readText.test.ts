@@ -3,7 +3,10 @@ import { readText } from '../../src/imaging/print/readText';
 
 jest.mock('../../src/imaging/openCv', () => ({}));
 jest.mock('../../src/imaging/print/ocr', () => ({ recogniseLine: jest.fn(), resetRecogniser: jest.fn() }));
-jest.mock('../../src/imaging/print/textLines', () => ({ separateLettering: () => ({ lines: [{}] }), imageOfLine: () => ({}) }));
+jest.mock('../../src/imaging/print/textLines', () => ({
+  separateLettering: () => ({ lines: [{}] }),
+  imageOfLine: () => ({}),
+}));
 
 test.each([
   ['fails', () => Promise.reject(new Error('out of memory'))],

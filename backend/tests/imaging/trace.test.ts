@@ -142,7 +142,12 @@ test('a large building keeps every room and door', async () => {
 });
 
 test('arrowheads on the walls are not walls', async () => {
-  const { floor } = await traced(await sharp(await planImage({ arrowheads: true })).resize(700).jpeg().toBuffer());
+  const { floor } = await traced(
+    await sharp(await planImage({ arrowheads: true }))
+      .resize(700)
+      .jpeg()
+      .toBuffer(),
+  );
   expectTheFlat(floor);
 });
 
@@ -150,7 +155,9 @@ test.each([
   ['a white', 'white'],
   ['a black', 'black'],
 ])('%s phone screenshot gives the same draft as the picture in it', async (_, background) => {
-  const input = await sharp(await planImage({ walls: 'outlined' })).resize(1000).toBuffer();
+  const input = await sharp(await planImage({ walls: 'outlined' }))
+    .resize(1000)
+    .toBuffer();
   const statusBar = Buffer.from('<svg width="1170" height="150"><rect width="1170" height="150" fill="#123"/></svg>');
   const screenshot = sharp({ create: { width: 1170, height: 2532, channels: 3, background } });
   const layers = [{ input }, { input: statusBar, top: 0, left: 0 }];
@@ -175,15 +182,28 @@ const table = (columns, rows, strokePx, textOf) =>
       <text x="${x + 20}" y="${y + 44}" font-family="sans-serif" font-size="26">${textOf(i)}</text>`;
   }).join('');
 const ratingBands = [...'ABCDEFG']
-  .map((band, i) => `<path d="M130 ${190 + 84 * i}h${200 + 40 * i}l35 35l-35 35H130Z" fill="hsl(${130 - 21 * i},75%,45%)"/>
-    <text x="${270 + 40 * i}" y="${240 + 84 * i}" font-family="sans-serif" font-size="44">${band}</text>`)
+  .map(
+    (band, i) => `<path d="M130 ${190 + 84 * i}h${200 + 40 * i}l35 35l-35 35H130Z" fill="hsl(${130 - 21 * i},75%,45%)"/>
+    <text x="${270 + 40 * i}" y="${240 + 84 * i}" font-family="sans-serif" font-size="44">${band}</text>`,
+  )
   .join('');
 
 test.each([
   ['a calendar', () => picture(table(7, 5, 4, (i) => (i % 31) + 1)), /doors or windows/],
-  ['an invoice', () => picture(table(3, 6, 3, (i) => ['Kitchen units', '2 x 4.50', '£900.00'][i % 3])), /doors or windows/],
+  [
+    'an invoice',
+    () => picture(table(3, 6, 3, (i) => ['Kitchen units', '2 x 4.50', '£900.00'][i % 3])),
+    /doors or windows/,
+  ],
   ['a framed notice', () => picture(table(1, 1, 18, () => 'Please keep this door shut')), /doors or windows/],
-  ['an energy-rating chart', () => picture(`${ratingBands}<path d="M110 100H1090V800H110ZM110 160H1090M780 100V800M935 100V800" fill="none" stroke="black" stroke-width="4"/>`), /./],
+  [
+    'an energy-rating chart',
+    () =>
+      picture(
+        `${ratingBands}<path d="M110 100H1090V800H110ZM110 160H1090M780 100V800M935 100V800" fill="none" stroke="black" stroke-width="4"/>`,
+      ),
+    /./,
+  ],
   ['a blank page', () => picture(''), /looks blank/],
   ['a photo of a blank page', async () => photographed(await picture('')), /looks blank/],
   [
@@ -209,7 +229,10 @@ test.each([
     /close a room/,
   ],
 ])('%s is refused with its cause', async (_, make, cause) => {
-  const error = await traced(await make()).then(({ floor }) => `${areasOf(floor).length} rooms, ${typesOf(floor)}`, (thrown) => thrown);
+  const error = await traced(await make()).then(
+    ({ floor }) => `${areasOf(floor).length} rooms, ${typesOf(floor)}`,
+    (thrown) => thrown,
+  );
   expect(error).toMatchObject({ fault: 'unreadable_plan', message: expect.stringMatching(cause) });
   expect(error.message).toContain("Couldn't read this plan; try a clearer, straight-on photo.");
 });

@@ -10,15 +10,14 @@ import { usePalette } from '@/hooks/usePalette';
 import type { Size } from '@/services/photos/framing';
 
 const USUAL_SHAPE: Size = { width: 4, height: 3 };
-/** Most of the result shows at first, so that the change is not hidden under the photo. */
-const FIRST_SHARE = 0.25;
 const SPOKEN_STEP = 0.25;
 
 /** The photo to the left of a line that the user drags, and the result to its right. */
 export function BeforeAfter({ redesign: { sourceImageUrl, resultUrl = '' } }: { redesign: Redesign }): ReactElement {
   const palette = usePalette();
   const [shape, setShape] = useState(USUAL_SHAPE);
-  const [share, setShare] = useState(FIRST_SHARE);
+  // The whole result shows at first, so that no change is hidden under the photo.
+  const [share, setShare] = useState(0);
   const slideTo = (to: number): void => setShare(clamp(to, 0, 1));
 
   return (
@@ -35,10 +34,15 @@ export function BeforeAfter({ redesign: { sourceImageUrl, resultUrl = '' } }: { 
               </View>
             </View>
           </View>
-          <View style={[styles.divider, { left: share * sizePt.width - 1, backgroundColor: palette.white }]}>
-            <View style={[styles.knob, { backgroundColor: palette.blueFill, borderColor: palette.white }]}>
-              <Icon name="code" color="white" />
-            </View>
+          <View style={[styles.divider, { left: share * sizePt.width - 1, backgroundColor: palette.white }]} />
+          <View
+            style={[
+              styles.knob,
+              { backgroundColor: palette.blueFill, borderColor: palette.white },
+              { left: clamp(share * sizePt.width - TOUCH_TARGET_PT / 2, 0, sizePt.width - TOUCH_TARGET_PT) },
+            ]}
+          >
+            <Icon name="code" color="white" />
           </View>
           <DragArea
             sidewaysOnly
@@ -66,8 +70,11 @@ const styles = StyleSheet.create({
   tag: { position: 'absolute', top: GAP.s, paddingVertical: GAP.xs },
   atLeft: { left: GAP.s },
   atRight: { right: GAP.s },
-  divider: { position: 'absolute', top: 0, bottom: 0, width: 2, alignItems: 'center', justifyContent: 'center' },
+  divider: { position: 'absolute', top: 0, bottom: 0, width: 2 },
   knob: {
+    position: 'absolute',
+    top: '50%',
+    marginTop: -TOUCH_TARGET_PT / 2,
     width: TOUCH_TARGET_PT,
     height: TOUCH_TARGET_PT,
     borderRadius: RADIUS.pill,

@@ -1,13 +1,12 @@
 import type { Redesign, User } from '@planner/plan/api';
-import { newDesign } from '@planner/plan/model';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Failure } from '@/components/photo/Failure';
 import { Button, MenuRow, Sheet, Txt } from '@/components/ui';
 import { useTask } from '@/hooks/useTask';
 import { formatDay } from '@/services/device/dates';
-import { addToGallery } from '@/stores/gallery';
-import { saveDesign, useDesignSummaries } from '@/stores/library';
+import { addToGallery, newDesignFor } from '@/stores/gallery';
+import { useDesignSummaries } from '@/stores/library';
 
 const ROWS_AT_A_TIME = 30;
 
@@ -25,11 +24,7 @@ export function GalleryChoiceSheet({ user, redesign, onSaved, onClose }: Props):
   const isBusy = Boolean(running);
   const saveTo = (designId: string): void => run(designId, () => addToGallery(redesign, designId).then(onSaved));
 
-  function saveToNewDesign(): void {
-    const design = newDesign({ ownerId: user.id, name: 'My room', units: user.defaultUnits });
-    saveDesign(design);
-    saveTo(design.id);
-  }
+  const saveToNewDesign = (): void => saveTo(newDesignFor(user, redesign));
 
   return (
     <Sheet title="Save to a gallery" onClose={onClose}>

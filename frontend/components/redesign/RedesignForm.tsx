@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Field, Segmented, Txt } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { promptProblem, type RedesignChoice } from '@/services/photos/redesignChoice';
-import { ItemChoice } from './ItemChoice';
+import { ItemChoice, namesOfItems } from './ItemChoice';
 import type { Redesigner } from './redesigners';
 
 const KINDS = [
@@ -13,40 +13,46 @@ const KINDS = [
 ] as const;
 
 interface Props {
-  wish: RedesignChoice;
+  choice: RedesignChoice;
   redesigner?: Redesigner;
-  onChange: (wish: RedesignChoice) => void;
+  onChange: (choice: RedesignChoice) => void;
 }
 
-export function RedesignForm({ wish, redesigner, onChange }: Props): ReactElement {
+export function RedesignForm({ choice, redesigner, onChange }: Props): ReactElement {
+  const otherPart = choice.kind === 'items' ? choice.prompt.trim() : namesOfItems(choice.catalogIds);
   return (
     <Card style={styles.card}>
       <Segmented
         label="Kind of change"
         choices={KINDS}
-        value={wish.kind}
-        onChange={(kind) => onChange({ ...wish, kind })}
+        value={choice.kind}
+        onChange={(kind) => onChange({ ...choice, kind })}
       />
       {redesigner && (
         <Txt kind="caption" color="softInk">
-          {redesigner[wish.kind]}
+          {redesigner[choice.kind]}
         </Txt>
       )}
-      {wish.kind === 'items' ? (
-        <ItemChoice catalogIds={wish.catalogIds} onChange={(catalogIds) => onChange({ ...wish, catalogIds })} />
+      {choice.kind === 'items' ? (
+        <ItemChoice catalogIds={choice.catalogIds} onChange={(catalogIds) => onChange({ ...choice, catalogIds })} />
       ) : (
         <Field
           label="What should change?"
           placeholder={redesigner?.example}
-          value={wish.prompt}
-          hint={`${[...wish.prompt].length} of ${MAX_PROMPT_CHARS} characters`}
-          error={promptProblem(wish.prompt)}
+          value={choice.prompt}
+          hint={`${[...choice.prompt].length} of ${MAX_PROMPT_CHARS} characters`}
+          error={promptProblem(choice.prompt)}
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           style={styles.prompt}
-          onChangeText={(prompt) => onChange({ ...wish, prompt })}
+          onChangeText={(prompt) => onChange({ ...choice, prompt })}
         />
+      )}
+      {otherPart !== '' && (
+        <Txt kind="caption" color="softInk">
+          Together with: {otherPart}
+        </Txt>
       )}
     </Card>
   );

@@ -4,7 +4,7 @@ import { serverErrorOf } from './failures';
 import { type Framing, type Size } from '@/services/photos/framing';
 import { api } from './client';
 import { uploadPicture } from './media';
-import { framedPhoto, type Photo } from '@/services/photos/pickPhoto';
+import { framedPhoto, type Photo, releasePicture } from '@/services/photos/pickPhoto';
 
 export const ALLOWANCE_SPENT = `You have used your ${FREE_AI_RUNS_PER_MONTH} free AI runs for this month.`;
 
@@ -45,6 +45,6 @@ export async function uploadPhoto(
   const { uri, mimeType, width, height } = await framedPhoto(photo, framing);
   const imageUrl = await uploadPicture(uri, mimeType, {
     onUploadProgress: ({ progress = 0 }) => onProgress(Math.min(1, progress)),
-  });
+  }).finally(() => uri === photo.uri || releasePicture(uri));
   return { imageUrl, width, height };
 }

@@ -48,21 +48,21 @@ export function pixelsToKeep(
   return { kept: { originX, originY, width, height }, size: { width: shrunk(width), height: shrunk(height) } };
 }
 
-type Span = readonly [min: number, max: number];
+type CropSpan = readonly [min: number, max: number];
 
-function gripOn([min, max]: Span, at: number, reach: number): 'min' | 'max' | undefined {
+function gripOn([min, max]: CropSpan, at: number, reach: number): 'min' | 'max' | undefined {
   if (at > min + reach && at < max - reach) return undefined;
   return at < (min + max) / 2 ? 'min' : 'max';
 }
 
 /** The crop after a drag, in points on a photo of this size. An edge or a corner resizes it; the middle moves it. */
 export function draggedCrop(crop: Box, from: Point, to: Point, { width, height }: Size): Box {
-  const [across, down]: Span[] = [
+  const [across, down]: CropSpan[] = [
     [crop.minX, crop.maxX],
     [crop.minY, crop.maxY],
   ];
   const grips = [gripOn(across, from.x / width, GRIP_PT / width), gripOn(down, from.y / height, GRIP_PT / height)];
-  function dragged([min, max]: Span, grip: (typeof grips)[number], by: number): Span {
+  function dragged([min, max]: CropSpan, grip: (typeof grips)[number], by: number): CropSpan {
     if (grip === 'min') return [clamp(min + by, 0, max - LEAST_SHARE), max];
     if (grip === 'max') return [min, clamp(max + by, min + LEAST_SHARE, 1)];
     const shift = grips.some(Boolean) ? 0 : clamp(by, -min, 1 - max);

@@ -1,6 +1,11 @@
 import { MAX_IMAGE_PIXELS, newId } from '@planner/plan/model';
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { bytesOf, downloadPicture } from '@/services/device/deviceFiles';
 import { type Framing, pixelsToKeep, type Size } from './framing';
 import { uploadPicture } from '@/services/api/media';
@@ -24,12 +29,19 @@ const WRONG_KIND = "This kind of file can't be used. Choose a JPEG, PNG or HEIC 
 const NEEDS_CAMERA =
   'Taking a photo needs access to the camera. Allow it in Settings, or choose a picture from your library.';
 
+/** A browser keeps the picture behind a blob URL in memory until the URL is revoked. */
+export function releasePicture(uri = ''): void {
+  if (uri.startsWith('blob:')) URL.revokeObjectURL(uri);
+}
+
 /** A PNG stays one: as a JPEG, its transparent parts would turn black. */
 async function rendered(context: ImageManipulatorContext, sourceType: string): Promise<Photo> {
   const [format, mimeType] = sourceType === PNG ? [SaveFormat.PNG, PNG] : [SaveFormat.JPEG, JPEG];
   try {
     const image = await context.renderAsync();
     const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+    // On the web, rendering makes a full-size copy of its own, which releasing the image does not free.
+    releasePicture((image as { uri?: string }).uri);
     image.release();
     return { uri, width, height, mimeType };
   } catch {
@@ -42,7 +54,7 @@ async function rendered(context: ImageManipulatorContext, sourceType: string): P
 /** Most browsers cannot decode HEIC. The server can, and it says what is wrong with a file that nobody can read. */
 async function decodedByServer(uri: string, mimeType: string): Promise<Photo> {
   const copy = await downloadPicture(await uploadPicture(uri, mimeType), `${newId()}.jpg`);
-  return rendered(ImageManipulator.manipulate(copy), mimeType);
+  return rendered(ImageManipulator.manipulate(copy), mimeType).finally(() => releasePicture(copy));
 }
 
 function explained(error: Error & { code?: string }): never {
@@ -59,7 +71,15 @@ export async function pickPhoto(source: PhotoSource): Promise<Photo | undefined>
   const { assets } = await launch({ mediaTypes: 'images' }).catch(explained);
   if (!assets) return undefined;
 
-  const [{ uri, width, height, mimeType: namedType = JPEG }] = assets;
+  let photo: Photo | undefined;
+  try {
+    return (photo = await usablePhoto(assets[0]));
+  } finally {
+    if (photo?.uri !== assets[0].uri) releasePicture(assets[0].uri);
+  }
+}
+
+async function usablePhoto({ uri, width, height, mimeType: namedType = JPEG }: ImagePickerAsset): Promise<Photo> {
   if (!ACCEPTED_TYPES.test(namedType)) throw new Error(WRONG_KIND);
   if (width * height > MAX_IMAGE_PIXELS) {
     const megapixels = Math.ceil((width * height) / 1e6);

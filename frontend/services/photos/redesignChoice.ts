@@ -3,7 +3,7 @@ import { type Outcome, refuse } from '@planner/plan/model';
 import { promptRule } from '@planner/plan/schema';
 import { messageOf } from '@/services/api/failures';
 
-/** What the user wants done to a photo. Both kinds are remembered, and the one on show is sent. */
+/** What the user wants done to a photo. One kind is on show at a time, and both are sent. */
 export interface RedesignChoice {
   readonly kind: 'items' | 'prompt';
   readonly catalogIds: readonly string[];
@@ -25,7 +25,8 @@ export function askedFor({
   catalogIds,
   prompt,
 }: RedesignChoice): Outcome<Pick<RedesignRequest, 'prompt' | 'catalogIds'>> {
-  if (kind === 'items') return catalogIds.length > 0 ? { prompt: '', catalogIds } : refuse('Choose at least one item.');
-  if (!prompt.trim()) return refuse('Describe the change first.');
-  return promptProblem(prompt) ? refuse('Shorten the description first.') : { prompt: prompt.trim(), catalogIds: [] };
+  if (catalogIds.length === 0 && !prompt.trim()) {
+    return refuse(kind === 'items' ? 'Choose at least one item.' : 'Describe the change first.');
+  }
+  return promptProblem(prompt) ? refuse('Shorten the description first.') : { prompt: prompt.trim(), catalogIds };
 }

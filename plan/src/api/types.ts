@@ -110,6 +110,8 @@ export interface Redesign {
 /** What the server holds of one kind of run that is not yet in a design or a gallery. */
 export interface Unsaved<Result> {
   readonly latest?: Result;
+  /** Those before it, newest first, if there are any. */
+  readonly older?: readonly Result[];
   readonly isRunning: boolean;
 }
 

@@ -35,7 +35,9 @@ const metric = (mm: number, weight = 1): PossibleValue[] => [{ value: mm, weight
 /** Digits with no mark between them: a mark was lost, or they are whole feet, centimetres or millimetres. */
 function bareValues(digits: string, unit?: string): Figure {
   const asFeet = (weight: number): PossibleValue[] =>
-    [1, 2].flatMap((count) => (digits.length > count ? feet(digits.slice(0, -count), digits.slice(-count), weight) : []));
+    [1, 2].flatMap((count) =>
+      digits.length > count ? feet(digits.slice(0, -count), digits.slice(-count), weight) : [],
+    );
   const asMetres = (weight: number): PossibleValue[] => [
     ...metric(+digits * 10 ** (4 - digits.length), weight),
     ...(digits.length > 2 ? metric(+digits * 10 ** (5 - digits.length), weight / 2) : []),

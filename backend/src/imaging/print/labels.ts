@@ -30,5 +30,8 @@ export function labelsOf(lines: readonly PrintedLine[]): PrintedLabel[] {
     if (stack) stack.push(line);
     else stacks.push([line]);
   }
-  return stacks.map((stack) => ({ lines: stack.some(({ readsDown }) => readsDown) ? stack.reverse() : stack, centre: centreOfBox(boxOver(stack.map(({ box }) => box))) }));
+  return stacks.map((stack) => ({
+    lines: stack.some(({ readsDown }) => readsDown) ? stack.reverse() : stack,
+    centre: centreOfBox(boxOver(stack.map(({ box }) => box))),
+  }));
 }

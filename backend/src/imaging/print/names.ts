@@ -5,10 +5,13 @@ import type { PrintedLabel } from './labels';
 import type { PrintedLine } from './readText';
 import { letterHeightPx } from './textLines';
 
-const ROOM_WORDS = `bedroom bed bathroom bath kitchen kitchenette reception living lounge sitting dining diner drawing family
+const ROOM_WORDS =
+  `bedroom bed bathroom bath kitchen kitchenette reception living lounge sitting dining diner drawing family
   breakfast room area hall hallway entrance lobby landing corridor porch foyer study studio office library utility laundry
   pantry larder shower ensuite suite en wc toilet cloakroom closet cupboard wardrobe dressing store storage garage workshop
-  conservatory balcony terrace patio garden cellar loft attic master principal guest double nursery playroom snug den gym`.split(/\s+/);
+  conservatory balcony terrace patio garden cellar loft attic master principal guest double nursery playroom snug den gym`.split(
+    /\s+/,
+  );
 /** What plans print inside a room that is not its name. */
 const REMARK =
   /\b(max(imum)?|min|into|bay|approx|up|down|dn|in|out|fitted|reduced|restricted|head ?room|height|eaves|sky ?light|velux|fire ?place|fridge|freezer|boiler|oven|void|sloping|below|above|floor)\b/i;
@@ -47,7 +50,9 @@ function nameWordsIn({ text, confidence }: PrintedLine): string[] {
   const words = (hasSize ? text.replace(/\d\S.*/, '') : text).match(/[a-z]+|\d+|[/&]/gi) ?? [];
   const isSure = confidence >= SURE && !hasSize && !REMARK.test(text);
   return words.flatMap((word) => {
-    const isPlain = /^([1-9/&]|one|two)$/i.test(word) ? confidence > 50 : isSure && /^(?=.*[aeiou])[a-z]{3,}$/i.test(word);
+    const isPlain = /^([1-9/&]|one|two)$/i.test(word)
+      ? confidence > 50
+      : isSure && /^(?=.*[aeiou])[a-z]{3,}$/i.test(word);
     return roomWordLike(word) ?? (isPlain ? word : []);
   });
 }

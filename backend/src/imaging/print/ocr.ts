@@ -16,7 +16,11 @@ async function start(): Promise<Worker> {
     // A failed job rejects its promise. With no handler it would also be thrown where nothing can catch it.
     errorHandler: () => {},
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE, tessedit_do_invert: '0', user_defined_dpi: '300' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
+    tessedit_do_invert: '0',
+    user_defined_dpi: '300',
+  });
   return worker;
 }
 

@@ -78,11 +78,23 @@ function matchesFor(dimensions: Dimensions, factor: number): Proposal[] {
 
 /** The floor inside the outer walls, as agents measure it. */
 const grossInternalMm2 = ({ spaces }: Layout): number =>
-  Math.abs(sum(grow(grow(spaces.map(({ outline }) => [...outline].reverse()), HALF_PARTITION_MM), -HALF_PARTITION_MM).map(signedAreaMm2)));
+  Math.abs(
+    sum(
+      grow(
+        grow(
+          spaces.map(({ outline }) => [...outline].reverse()),
+          HALF_PARTITION_MM,
+        ),
+        -HALF_PARTITION_MM,
+      ).map(signedAreaMm2),
+    ),
+  );
 
 /** A room that did not close leaves walls with the outdoors on both sides, and its area is missing from the total. */
 function isWhollyClosed(layout: Layout): boolean {
-  const indoors = new Set(facesOf(layout).flatMap(({ space, walls }) => (space ? walls.map(({ wallId }) => wallId) : [])));
+  const indoors = new Set(
+    facesOf(layout).flatMap(({ space, walls }) => (space ? walls.map(({ wallId }) => wallId) : [])),
+  );
   const frames = [...layout.frames.values()];
   const lengthMm = (some: typeof frames): number => sum(some.map((frame) => frame.lengthMm));
   return lengthMm(frames.filter(({ wall }) => indoors.has(wall.id))) > 0.9 * lengthMm(frames);
@@ -105,9 +117,13 @@ function fromSizes(labels: readonly Dimensions[], totals: readonly Proposal[]): 
   });
   const best = bestBy(candidates, ({ score }) => score);
   if (!best || best.matches.length < 2) return undefined;
-  const rivalScore = Math.max(0, ...candidates.map(({ factor, score }) => (apart(factor, best.factor) > 0.09 ? score : 0)));
+  const rivalScore = Math.max(
+    0,
+    ...candidates.map(({ factor, score }) => (apart(factor, best.factor) > 0.09 ? score : 0)),
+  );
   const printedCount = labels.flat().length;
-  const isConvincing = best.score > 1.2 && best.score > 1.25 * rivalScore && best.matches.length + best.ofTotal > 0.4 * printedCount;
+  const isConvincing =
+    best.score > 1.2 && best.score > 1.25 * rivalScore && best.matches.length + best.ofTotal > 0.4 * printedCount;
   if (!isConvincing) return undefined;
 
   const weights = best.matches.map((match) => supportOf(match, best.factor));
@@ -116,7 +132,11 @@ function fromSizes(labels: readonly Dimensions[], totals: readonly Proposal[]): 
   return { factor, printed: { from: 'sizes', count: best.matches.length, withinPercent } };
 }
 
-function fromTotal(layout: Layout, labels: readonly Dimensions[], totals: readonly Proposal[]): ScaleReading | undefined {
+function fromTotal(
+  layout: Layout,
+  labels: readonly Dimensions[],
+  totals: readonly Proposal[],
+): ScaleReading | undefined {
   const witnesses = (total: Proposal): number =>
     totals.filter(({ figure, factor }) => figure !== total.figure && apart(factor, total.factor) < TOLERANCE).length +
     labels.flatMap((dimensions) => matchesFor(dimensions, total.factor)).length;
@@ -142,5 +162,7 @@ export function readScale(layout: Layout, texts: readonly PlacedText[]): ScaleRe
   const labels = sizeLabelsOf(layout, texts);
   const totals = totalProposals(layout, texts);
   if (labels.length + totals.length === 0) return undefined;
-  return fromSizes(labels, totals) ?? fromTotal(layout, labels, totals) ?? { factor: 1, printed: { from: 'disagreement' } };
+  return (
+    fromSizes(labels, totals) ?? fromTotal(layout, labels, totals) ?? { factor: 1, printed: { from: 'disagreement' } }
+  );
 }

@@ -1,5 +1,16 @@
 // The distances in a traced room that an agent may have printed as its size.
-import { advance, directionAt, directionTo, distance, dot, edgesOf, leftOf, rayDistanceMm, type Segment, times } from '@planner/plan/geometry';
+import {
+  advance,
+  directionAt,
+  directionTo,
+  distance,
+  dot,
+  edgesOf,
+  leftOf,
+  rayDistanceMm,
+  type Segment,
+  times,
+} from '@planner/plan/geometry';
 import { type Layout, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { bestBy, sum } from '../grayImage';
@@ -17,7 +28,9 @@ const SCAN_LINES = 24;
 function mainDirection(edges: readonly Segment[]): Point {
   const directions = edges.map(({ from, to }) => directionTo(from, to));
   const alignedMm = (way: Point): number =>
-    sum(edges.map(({ from, to }, i) => (Math.abs(2 * dot(way, directions[i]) ** 2 - 1) > 0.995 ? distance(from, to) : 0)));
+    sum(
+      edges.map(({ from, to }, i) => (Math.abs(2 * dot(way, directions[i]) ** 2 - 1) > 0.995 ? distance(from, to) : 0)),
+    );
   return bestBy(directions, alignedMm) ?? directionAt(0);
 }
 
@@ -39,7 +52,8 @@ function spansAlong(way: Point, outline: readonly Point[], label: Point): RoomSp
     const hits = edges.map((edge) => rayDistanceMm(start, way, edge)).filter(Number.isFinite);
     return Math.max(...hits) - Math.min(...hits);
   });
-  const shareLike = (mm: number): number => widths.filter((other) => Math.abs(other / mm - 1) < 0.015).length / SCAN_LINES;
+  const shareLike = (mm: number): number =>
+    widths.filter((other) => Math.abs(other / mm - 1) < 0.015).length / SCAN_LINES;
   return [
     { mm: Math.max(...widths), weight: 1 },
     { mm: along.mm, weight: 0.7 },
@@ -54,8 +68,8 @@ export function spansAround(layout: Layout, label: Point): RoomSpan[][] {
   const edges = outline ? edgesOf(outline) : layout.solids.flatMap(edgesOf);
   const main = mainDirection(edges);
   return [main, leftOf(main)].map((way) =>
-    (outline ? spansAlong(way, outline, label) : [{ mm: widthThrough(label, way, edges), weight: 0.7 }]).filter(({ mm }) =>
-      Number.isFinite(mm),
+    (outline ? spansAlong(way, outline, label) : [{ mm: widthThrough(label, way, edges), weight: 0.7 }]).filter(
+      ({ mm }) => Number.isFinite(mm),
     ),
   );
 }

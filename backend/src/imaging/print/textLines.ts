@@ -1,7 +1,17 @@
 // Finds the lines of text on a sheet and cuts each out. Tesseract's own page analysis is made for paragraphs: it takes
 // walls for letters, misses text that runs up the page, and loses words on a coloured floor.
 import { type Box, centreOfBox, clamp } from '@planner/plan/geometry';
-import { boxOver, combine, cropped, type GrayImage, levelAt, longSideOf, mapImage, shareSetAlong, without } from '../grayImage';
+import {
+  boxOver,
+  combine,
+  cropped,
+  type GrayImage,
+  levelAt,
+  longSideOf,
+  mapImage,
+  shareSetAlong,
+  without,
+} from '../grayImage';
 import { closed, connectedComponents, dilated, longRunsIn, resized, rotatedClockwise } from '../openCv';
 
 export interface TextLine {
@@ -70,7 +80,7 @@ export function separateLettering(tones: GrayImage): { lettering: GrayImage; lin
     .flatMap((isVertical) => rowsOf(glyphs, isVertical, strokes))
     .sort((a, b) => rank(b) - rank(a))
     .filter((line) => {
-      const isWide = (widthOf(line.box) > heightOf(line.box)) !== line.isVertical;
+      const isWide = widthOf(line.box) > heightOf(line.box) !== line.isVertical;
       const isDigit = !line.isVertical && line.glyphs.length === 1 && slenderness(line) < 1.1;
       const isText = isDigit || (isWide && slenderness(line) > (line.isVertical ? 2.5 : 1.4));
       if (!isText || line.glyphs.filter((glyph) => taken.has(glyph)).length >= line.glyphs.length / 2) return false;

@@ -15,7 +15,9 @@ function tapersToWall(bar: Bar, dark: GrayImage, longestPx: number): boolean {
   const widths = cuts.slice(0, -1).map((cut) => cut?.lengthPx ?? 0);
   // Blur widens the tip where it touches, so the base is looked for in the first part only.
   const basePx = Math.max(...widths.slice(0, 0.6 * widths.length));
-  const taper = cuts.slice(widths.indexOf(basePx), -1).flatMap((cut) => (cut && cut.lengthPx < 0.85 * basePx ? cut : []));
+  const taper = cuts
+    .slice(widths.indexOf(basePx), -1)
+    .flatMap((cut) => (cut && cut.lengthPx < 0.85 * basePx ? cut : []));
   const offsets = taper.map((cut) => pxLeftOf(bar, middleOf(cut)));
   const isFree = [0.5, 0.8].some((share) => (cutAt(-share * basePx)?.lengthPx ?? 0) < 0.45 * basePx);
   return (
@@ -37,6 +39,8 @@ export function withoutArrowheads(bars: readonly Bar[], ink: Linework): Bar[] {
   const isArrowhead = (bar: Bar): boolean =>
     bar.lengthPx < 2 * longestPx &&
     bar.thicknessPx < longestPx &&
-    (bar.lengthPx < 1.6 * bar.thicknessPx ? [bar, crosswise(bar)] : [bar]).some((way) => [way, reversed(way)].some((end) => tapersToWall(end, dark, longestPx)));
+    (bar.lengthPx < 1.6 * bar.thicknessPx ? [bar, crosswise(bar)] : [bar]).some((way) =>
+      [way, reversed(way)].some((end) => tapersToWall(end, dark, longestPx)),
+    );
   return bars.filter((bar) => !isArrowhead(bar));
 }

@@ -1,5 +1,18 @@
 import { dot } from '@planner/plan/geometry';
-import { areParallel, type Bar, groupsOf, holds, isSquare, lengthOf, middleOf, pxAlong, pxLeftOf, spanOn, touch, TOUCH_PX } from './bar';
+import {
+  areParallel,
+  type Bar,
+  groupsOf,
+  holds,
+  isSquare,
+  lengthOf,
+  middleOf,
+  pxAlong,
+  pxLeftOf,
+  spanOn,
+  touch,
+  TOUCH_PX,
+} from './bar';
 import { type BarEnd, endsOf, partitionThicknessPx } from './GapFinder';
 import type { Linework } from './linework';
 import { marksBesides, sweepsArc } from './symbols';
@@ -38,7 +51,9 @@ export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Linework)
     if (share < 0.42) return false;
     if (!isSquare(bar)) return share > (own.length > 0 ? 0.85 : 0.66);
     return (
-      share > 0.9 || own.some(isJamb) || !own.some((tip) => (share < 0.6 && bar.lengthPx < planPx / 18) || sweepsArc(fine, tip.bar))
+      share > 0.9 ||
+      own.some(isJamb) ||
+      !own.some((tip) => (share < 0.6 && bar.lengthPx < planPx / 18) || sweepsArc(fine, tip.bar))
     );
   });
 }

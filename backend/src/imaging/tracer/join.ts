@@ -144,7 +144,8 @@ function withoutSpikes(bars: readonly Bar[]): Bar[] {
   const ways = bars.flatMap((bar) => [bar, reversed(bar)]);
   const insetPx = (bar: Bar): number =>
     ways.some(
-      (other) => other.lengthPx > bar.lengthPx && distance(other.from, bar.from) < TOUCH_PX && dot(other.along, bar.along) > 0.7,
+      (other) =>
+        other.lengthPx > bar.lengthPx && distance(other.from, bar.from) < TOUCH_PX && dot(other.along, bar.along) > 0.7,
     )
       ? Math.min(2 * TOUCH_PX, bar.lengthPx / 3)
       : 0;

@@ -78,8 +78,11 @@ export function lineworkOf(tones: GrayImage): Linework | undefined {
       extent.minY - component.maxY,
       component.minY - extent.maxY,
     ) < 0 || longSideOf(component) > planPx / 3;
-  const kept = new Set(components.filter((one) => longSideOf(one) > planPx / 16 && !borders.includes(one) && reachesPlan(one)));
+  const kept = new Set(
+    components.filter((one) => longSideOf(one) > planPx / 16 && !borders.includes(one) && reachesPlan(one)),
+  );
   const marks = maskOfComponents(found, (component) => kept.has(component));
-  const borderMask = borders.length > 0 ? maskOfComponents(found, (component) => borders.includes(component)) : undefined;
+  const borderMask =
+    borders.length > 0 ? maskOfComponents(found, (component) => borders.includes(component)) : undefined;
   return { marks, borders: borderMask, bounds: boxOver([extent, ...kept]), tones: smooth, black, extent, planPx };
 }

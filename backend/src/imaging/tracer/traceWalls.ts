@@ -53,7 +53,8 @@ function atLeast(bar: Bar, shortestPx: number): Bar {
 }
 
 /** Where a freehand stroke wanders off its bar, a short gap is left with the stroke still in it. */
-const isUnfittedStroke = (gap: Gap, doorPx: number): boolean => gap.lines > 0 && !gap.swing && gap.lengthPx < 0.8 * doorPx;
+const isUnfittedStroke = (gap: Gap, doorPx: number): boolean =>
+  gap.lines > 0 && !gap.swing && gap.lengthPx < 0.8 * doorPx;
 
 /** The plan at a scale guessed from its doors. */
 export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | undefined {

@@ -29,5 +29,8 @@ export function atPrintedScale(guessed: WallTrace, textsAt: TextsAt): { trace: W
   const reading = readScale(guessed.layout, textsAt(guessed.mmPerPx));
   if (!reading || reading.printed.from === 'disagreement') return { trace: guessed, printed: reading?.printed };
   const mmPerPx = guessed.mmPerPx * reading.factor;
-  return { trace: withoutFalsePartitions(planAtScale(guessed.found, mmPerPx), textsAt(mmPerPx)), printed: reading.printed };
+  return {
+    trace: withoutFalsePartitions(planAtScale(guessed.found, mmPerPx), textsAt(mmPerPx)),
+    printed: reading.printed,
+  };
 }
