@@ -126,7 +126,8 @@ test('buttons, keys and the mouse walk and turn too', async ({ page, account }) 
   await account.openEditor(page, { units: 'imperial', floors: [floorOf(rectangle(30_000, 30_000, { body: 'left' }))] });
   const start = await enterWalk(page);
   await expect(page.getByLabel(`Eye 5' 3"`)).toBeVisible();
-  await page.getByRole('switch', { name: 'Step buttons' }).tap();
+  await page.getByRole('button', { name: 'More', exact: true }).last().tap();
+  await page.getByRole('button', { name: 'Walk with step buttons' }).tap();
   await page.getByRole('button', { name: 'Step forward' }).tap();
   await expect.poll(async () => distance(start, await cameraOf(page))).toBeCloseTo(500);
   await page.getByRole('button', { name: 'Turn right' }).tap();

@@ -67,7 +67,9 @@ test('the left thumb walks into a wall, which ticks once', async () => {
 
 test('a screen reader hears where a step has led', async () => {
   await openWalk();
-  fireEvent.press(screen.getByLabelText('Step buttons'));
+  fireEvent.press(screen.getByLabelText('More'));
+  await wait(1);
+  fireEvent.press(screen.getByLabelText('Walk with step buttons'));
   const metresAhead = () =>
     Number(/Ahead: ([\d.]+) m/.exec(AccessibilityInfo.announceForAccessibility.mock.lastCall[0])[1]);
   const before = metresAhead();

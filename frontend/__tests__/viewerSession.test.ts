@@ -1,17 +1,15 @@
 import { Vector3 } from 'three';
 import { distance } from '@planner/plan/geometry';
-import { newId } from '@planner/plan/model';
 import { spanMm } from '@planner/plan/walking';
-import { toPoint3, toWorld } from '@/scene/coordinates';
-import { STICK_REACH_PT, TouchInput } from '@/viewer/TouchInput';
-import { ViewerSession } from '@/viewer/ViewerSession';
+import { toPoint3 } from '@/scene/coordinates';
+import { STICK_REACH_PT } from '@/viewer/TouchInput';
+import { reachText } from '@/viewer/readoutText';
 import { lineOnScreen } from '@/viewer/camera';
 import { floorOf, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 import { storeysFor } from './scenes';
+import { LEFT, PORTRAIT, visit, wait } from './visits';
 
-const PORTRAIT = { widthPt: 390, heightPt: 844 };
 const LANDSCAPE = { widthPt: 844, heightPt: 390 };
-const LEFT = { x: 100, y: 600 };
 const RIGHT = { x: 300, y: 500 };
 
 // The door runs from y = 1050 to 1950, and the near face of its wall is at x = 3900.
@@ -20,54 +18,6 @@ const TWO_ROOMS = floorOf([...rectangle(7000, 3000), partition], {
   openings: [openingIn(partition, 1050, { widthMm: 900 })],
 });
 const HALL = floorOf(rectangle(40_000, 40_000));
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  globalThis.requestAnimationFrame = (frame) => setTimeout(frame, 20);
-  globalThis.cancelAnimationFrame = clearTimeout;
-});
-afterEach(() => jest.clearAllTimers());
-
-const wait = (seconds) => jest.advanceTimersByTime(seconds * 1000);
-
-function visit(floor, start = {}) {
-  const [render, onBump, showStick] = [jest.fn(), jest.fn(), jest.fn()];
-  const storeys = storeysFor(...[floor].flat());
-  const session = new ViewerSession({
-    key: newId(),
-    storeys,
-    floorId: storeys[0].floor.id,
-    units: 'metric',
-    viewport: PORTRAIT,
-    mode: 'walk',
-    reducesMotion: false,
-    onBump,
-    ...start,
-  });
-  session.setRenderer(() => ({ render, dispose() {} }));
-  session.setShown(true);
-  wait(1);
-  const input = new TouchInput(session, showStick);
-  const onScreen = (x, y, heightMm) => {
-    const seen = toWorld({ x, y, heightMm }).project(session.camera);
-    return { x: ((1 + seen.x) * session.viewport.widthPt) / 2, y: ((1 - seen.y) * session.viewport.heightPt) / 2 };
-  };
-  return {
-    ...{ session, input, render, onBump, showStick, onScreen },
-    standAt(x, y, headingDeg = 0) {
-      session.steer((walker) => walker.landAt({ ...session.pose, x, y, headingDeg }));
-      wait(1);
-    },
-    push(rightShare, forwardsShare) {
-      input.down(0, LEFT);
-      input.move(0, { x: LEFT.x + rightShare * STICK_REACH_PT, y: LEFT.y - forwardsShare * STICK_REACH_PT });
-    },
-    tap(at, offPt = 0) {
-      input.down(2, { x: at.x + offPt, y: at.y });
-      input.up(2);
-    },
-  };
-}
 
 describe('the thumbs', () => {
   test.each([
@@ -134,6 +84,13 @@ test('the lens is 65° high in landscape and 55° across in portrait', () => {
   expect(visit(HALL, { viewport: LANDSCAPE }).session.camera.fov).toBe(65);
   const { fov, aspect } = visit(HALL).session.camera;
   expect((Math.atan(Math.tan((fov * Math.PI) / 360) * aspect) * 360) / Math.PI).toBeCloseTo(55);
+});
+
+test('Ahead is rounded once: 1,276 mm is 4′ 2″, though 1,280 mm is 4′ 2½″', () => {
+  const { session, standAt } = visit(TWO_ROOMS);
+  standAt(3900 - 1276, 500);
+  const { aheadMm } = session.readings.getState();
+  expect([reachText(aheadMm, 'imperial'), reachText(aheadMm, 'metric')]).toEqual([`4' 2"`, '1.28 m']);
 });
 
 describe('drawing', () => {
@@ -221,10 +178,43 @@ describe('your place', () => {
   });
 
   test('is given up when it was taken among loose walls and now lies outside the rooms', () => {
-    const first = visit(floorOf([]), { key: 'loose' });
+    const first = visit({ ...floorOf([]), id: TWO_ROOMS.id }, { key: 'loose' });
     first.session.goTo({ x: -3000, y: -3000 });
     first.session.setShown(false);
     expect(visit(TWO_ROOMS, { key: 'loose' }).session.readings.getState().space).toBeDefined();
+  });
+
+  test('stays in its room when that is shortened from under it', () => {
+    const long = floorOf(rectangle(6000, 3000));
+    const first = visit(long, { key: 'shortened' });
+    first.session.goTo({ x: 5500, y: 1500 });
+    first.session.setShown(false);
+    const short = { ...floorOf(rectangle(4000, 3000)), id: long.id };
+    expect(visit(short, { key: 'shortened' }).session.pose.x).toBeCloseTo(3800, -2);
+  });
+
+  test('keeps the tilt of the head and of Orbit', () => {
+    const first = visit(TWO_ROOMS, { key: 'tilted' });
+    const tiltIn = ({ session }, mode, dragPt = 0) => {
+      session.setMode(mode);
+      session.drag({ x: 0, y: dragPt });
+      wait(1);
+      return session.camera.rotation.x;
+    };
+    const tilts = [tiltIn(first, 'walk', 100), tiltIn(first, 'orbit', -60)];
+    first.session.setShown(false);
+    const again = visit(TWO_ROOMS, { key: 'tilted' });
+    expect([tiltIn(again, 'walk'), tiltIn(again, 'orbit')]).toEqual(tilts.map((tilt) => expect.closeTo(tilt)));
+  });
+
+  test('is indoors after a tap on the margin of the map, or a double tap on an outer wall', () => {
+    const { session, tap, onScreen } = visit(TWO_ROOMS, { mode: 'orbit' });
+    const outerWall = onScreen(2000, 3100, 1000);
+    tap(outerWall);
+    tap(outerWall);
+    expect(session.readings.getState()).toMatchObject({ mode: 'walk', space: { areaMm2: 11_700_000 } });
+    session.goTo({ x: 7500, y: -400 });
+    expect(session.readings.getState().space.areaMm2).toBe(8_700_000);
   });
 
   test('keeps the name of the last room while in a doorway', () => {
@@ -332,6 +322,25 @@ describe('the tape', () => {
     session.setTaping(true);
     tap(onScreen(7000, 0, 1400));
     expect(session.readings.getState().tape[0].x).toBeCloseTo(3900, 0);
+  });
+
+  test('takes a double tap in Orbit as a wish to walk, and measures nothing', () => {
+    const { session, tap, onScreen } = visit(TWO_ROOMS, { mode: 'orbit' });
+    session.setTaping(true);
+    const floorSpot = onScreen(5500, 800, 0);
+    tap(floorSpot);
+    tap(floorSpot, 3);
+    expect(session.readings.getState()).toMatchObject({ mode: 'walk', tape: [] });
+  });
+
+  test('outlasts a turn of the phone, though the same floor has been derived anew', () => {
+    const { session, tap } = visit(TWO_ROOMS);
+    session.setTaping(true);
+    tap({ x: 100, y: 400 });
+    tap({ x: 300, y: 400 });
+    session.resize(LANDSCAPE);
+    session.show(storeysFor(JSON.parse(JSON.stringify(TWO_ROOMS))));
+    expect(session.readings.getState().tape).toHaveLength(2);
   });
 
   test('ignores the sky, and shows only the part of itself that is in front', () => {

@@ -12,7 +12,7 @@ import {
 import { type Box, boxAround, centreOfBox, rounded } from '@planner/plan/geometry';
 import { boundsOf, memoize } from '@planner/plan/layout';
 import type { PlacedItem } from '@planner/plan/model';
-import { roomFinishesOf, type Storey } from '@planner/plan/storeys';
+import { fullHeightOf, roomFinishesOf, type Storey } from '@planner/plan/storeys';
 import { extentOf, groundStoreyOf, type Hit, type Point3 } from '@planner/plan/walking';
 import { toPoint3, toWorld } from './coordinates';
 import { daylightOf } from './daylight';
@@ -50,12 +50,11 @@ function stackOf(storeys: readonly Storey[]): Stack {
 }
 
 /** All that a storey's walls, floors and ceilings are built from. Furniture counts only where it suggests a finish. */
-const structureOf = ({ layout, floor, elevationMm, ceilingMm }: Storey): unknown => [
-  { ...floor, items: null },
-  elevationMm,
-  ceilingMm,
-  layout.spaces.map((space) => roomFinishesOf(layout, space)),
-];
+function structureOf(storey: Storey): unknown {
+  const { layout, elevationMm, ceilingMm } = storey;
+  const rooms = layout.spaces.map((space) => [roomFinishesOf(layout, space), fullHeightOf(storey, space)]);
+  return { ...layout.floor, items: null, rooms, elevationMm, ceilingMm };
+}
 
 /** A mesh is indexed when a line of sight first needs it, since most visits measure nothing. */
 const searchOf = memoize(indexTriangles);

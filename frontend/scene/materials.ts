@@ -37,7 +37,9 @@ const PUSHED_BACK = { polygonOffset: true, polygonOffsetFactor: 0, polygonOffset
 /** The edge of a wall's top must not show through the wall of the storey above. */
 const UNDER_WALLS = { polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 2 };
 /** A leaf that is hinged hard against a side wall lies in that wall's face. */
-const PULLED_FORWARD = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -1 };
+const PULLED_FORWARD = { polygonOffset: true, polygonOffsetFactor: 0, polygonOffsetUnits: -2 };
+/** With antialiasing, a face that is seen almost edge on can get a depth in front of the wall that hides it. */
+const EDGES_PUSHED_BACK = { polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 0 };
 /** What lies flat on a floor or a ceiling is tested against it from a little nearer, and painted in order. */
 const DECAL = { polygonOffset: true, polygonOffsetFactor: -1, polygonOffsetUnits: -3, depthWrite: false };
 
@@ -77,7 +79,7 @@ export function materialsFor(
     stairs: material(shaders.SOLID_FRAGMENT, {}, 0.5),
     roofs: material(shaders.SOLID_FRAGMENT),
     trim: material(shaders.SOLID_FRAGMENT, {}, 0.3),
-    furniture: material(shaders.SOLID_FRAGMENT, {}, 1),
+    furniture: material(shaders.SOLID_FRAGMENT, EDGES_PUSHED_BACK, 1),
     itemShade: material(shaders.SHADE_FRAGMENT, { ...DECAL, transparent: true }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),
     leaves: material(shaders.LEAF_FRAGMENT, { transparent: true, ...PULLED_FORWARD }, 0.3),

@@ -1,4 +1,4 @@
-import { directionTo, distance, dot, type Segment } from '@planner/plan/geometry';
+import { clamp, cross, directionTo, distance, type Segment } from '@planner/plan/geometry';
 import { stripBeside } from '@planner/plan/storeys';
 import { HANDRAIL, JOINERY } from './finishes';
 import type { MeshBuilder } from './MeshBuilder';
@@ -20,6 +20,7 @@ const RAIL = { heightMm: 900, depthMm: 50, widthMm: 56 };
 const BALUSTER = { widthMm: 26, spacingMm: 115 };
 const NEWEL = { widthMm: 76, aboveRailMm: 110 };
 const KERB_MM = 40;
+const STRAIGHT_SINE = 0.1;
 const SLIM_MM = 10;
 /** Keeps it off the face of a stair or a well, which it would flicker against. */
 const CLEAR_MM = 2;
@@ -51,11 +52,21 @@ function addPost(
     mesh.block(stripBeside({ from, along: directionTo(from, to) }, stretch, acrossMm[0], acrossMm[1]), bottomMm, topMm);
 }
 
-const runsOn = (before: Railing | undefined, after: Railing | undefined): boolean =>
-  before !== undefined &&
-  after !== undefined &&
-  distance(before.to, after.from) < 1 &&
-  dot(directionTo(before.from, before.to), directionTo(after.from, after.to)) > 0.99;
+/** The sine of the turn from one railing into the next, positive round an outside corner. Undefined if they don't meet. */
+function turnBetween(before: Railing, after: Railing): number | undefined {
+  if (before === after || distance(before.to, after.from) >= 1) return undefined;
+  return cross(directionTo(before.from, before.to), directionTo(after.from, after.to));
+}
+
+/** Where along a railing its newels stand. One at an end is set in from it, and one at an outside corner fills that. */
+function newelsAlong(railings: readonly Railing[], i: number): number[] {
+  const railing = railings[i];
+  const lengthMm = distance(railing.from, railing.to);
+  const halfMm = NEWEL.widthMm / 2 - CLEAR_MM;
+  const first = turnBetween(railings.at(i - 1)!, railing) === undefined ? [halfMm] : [];
+  const turn = turnBetween(railing, railings[(i + 1) % railings.length]) ?? -1;
+  return Math.abs(turn) < STRAIGHT_SINE ? first : [...first, lengthMm + Math.sign(turn) * halfMm];
+}
 
 /** Railings in order along one side, with a newel wherever they begin, end or turn. */
 export function addRailings(mesh: MeshBuilder, railings: readonly Railing[]): void {
@@ -69,7 +80,7 @@ export function addRailings(mesh: MeshBuilder, railings: readonly Railing[]): vo
 
     mesh.paint(HANDRAIL);
     if (lowestMm + underRailMm < limitMm) addBoard(mesh, railing, widthMm, underRailMm, RAIL.heightMm);
-    mesh.paint(JOINERY);
+    mesh.paint(JOINERY, 0.97);
     if (lowestMm - stringMm < limitMm) addBoard(mesh, railing, widthMm, -stringMm, KERB_MM);
 
     const count = Math.max(1, Math.round(lengthMm / BALUSTER.spacingMm));
@@ -88,16 +99,11 @@ export function addRailings(mesh: MeshBuilder, railings: readonly Railing[]): vo
       );
     }
 
-    const ends = [
-      ...(runsOn(railings[i - 1], railing) ? [] : [0]),
-      ...(runsOn(railing, railings[i + 1]) ? [] : [lengthMm]),
-    ];
-    for (const alongMm of ends) {
-      const topMm = Math.min(limitMm, lineAt(alongMm) + RAIL.heightMm + NEWEL.aboveRailMm);
+    for (const alongMm of newelsAlong(railings, i)) {
+      const footMm = lineAt(clamp(alongMm, 0, lengthMm));
+      const topMm = Math.min(limitMm, footMm + RAIL.heightMm + NEWEL.aboveRailMm);
       const across = [CLEAR_MM / 2, isSlim ? SLIM_MM + 2 * CLEAR_MM : NEWEL.widthMm];
-      // Set in from the end, so that two at one corner stand side by side and none stands in the way.
-      const insideMm = alongMm === 0 ? NEWEL.widthMm / 2 - CLEAR_MM : alongMm - NEWEL.widthMm / 2 + CLEAR_MM;
-      addPost(mesh, railing, insideMm, across, NEWEL.widthMm, Math.max(0, lineAt(alongMm) - stringMm - KERB_MM), topMm);
+      addPost(mesh, railing, alongMm, across, NEWEL.widthMm, Math.max(0, footMm - stringMm - 2 * KERB_MM), topMm);
     }
   });
 }

@@ -7,14 +7,16 @@ import {
   distance,
   dot,
   leftOf,
-  midpoint,
+  edgesOf,
+  type Stretch,
   type Ring,
   type Segment,
 } from '@planner/plan/geometry';
 import { intersect, PARALLEL_SINE, ringsOf, type Space } from '@planner/plan/layout';
 import { extentAlong, fullHeightOf, stripBeside } from '@planner/plan/storeys';
 import type { Point } from '@planner/plan/model';
-import { besideLine, facetsAlong, type FacetStretch, PROBE_MM } from './facets';
+import { indexEdges } from '@planner/plan/walking';
+import { besideLine, facetsAlong, type FacetStretch, PROBE_MM, stretchesWithin } from './facets';
 import { type Finish, finishOf, OUTDOORS } from './finishes';
 import { type Hole, holesIn, type Panel } from './panels';
 import type { SceneContext } from './sceneContext';
@@ -123,21 +125,35 @@ export const roomStyle = ({ layout, storey }: SceneContext, space: Space): WallS
   ceilingMm: fullHeightOf(storey, space),
 });
 
+/** The faces round a room that dividers have cut out of a larger one. An edge can be part wall and part divider. */
+function dividedFaces(context: SceneContext, ring: Ring, style: WallStyle): WallFace[] {
+  const walled = (edge: Segment): Stretch[] => stretchesWithin(context.masonry(), besideLine(edge, -PROBE_MM));
+  const split = edgesOf(ring).flatMap(({ from, to }) => {
+    const breaksMm = walled({ from, to }).flatMap(({ fromMm, toMm }) => [fromMm, toMm]);
+    const within = [...new Set(breaksMm)].filter((mm) => mm > 0 && mm < distance(from, to));
+    return [from, ...within.map((mm) => advance(from, directionTo(from, to), mm))];
+  });
+  return wallFacesOfRing(split, style, (edge) => (walled(edge).length > 0 ? holesIn(context, edge) : null));
+}
+
 export function wallFacesOf(context: SceneContext): WallFace[] {
   const { layout } = context;
-  const isOpen = (edge: Segment): boolean => {
-    const { from, to } = besideLine(edge, -PROBE_MM);
-    return !context.masonry().covers(midpoint(from, to));
-  };
-  const holesOn = (edge: Segment): Hole[] | null =>
-    layout.floor.dividers?.length && isOpen(edge) ? null : holesIn(context, edge);
-  return [
+  const holesOn = (edge: Segment): Hole[] => holesIn(context, edge);
+  const faces = [
     ...layout.outsides.flatMap((ring) => wallFacesOfRing(ring, outdoorStyle(context), holesOn)),
     ...layout.spaces.flatMap((space) => {
       const style = roomStyle(context, space);
-      return ringsOf(space).flatMap((ring) => wallFacesOfRing(ring, style, holesOn));
+      return ringsOf(space).flatMap((ring) =>
+        space.whole ? dividedFaces(context, ring, style) : wallFacesOfRing(ring, style, holesOn),
+      );
     }),
   ];
+  if (context.lowWalls.length === 0) return faces;
+  // The shade of a corner would run on up the wall above a low one.
+  const low = indexEdges(context.lowWalls);
+  const cornerAt = (point: Point, corner: WallFaceCorner): WallFaceCorner =>
+    low.gapMm(point, HAIRLINE_MM) < HAIRLINE_MM ? { ...corner, depth: 0 } : corner;
+  return faces.map((face) => ({ ...face, start: cornerAt(face.from, face.start), end: cornerAt(face.to, face.end) }));
 }
 
 /** The top of the masonry behind a face. Undefined on a plain floor, where every wall reaches the ceiling. */

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import type { GLSnapshot } from 'expo-gl';
 import type { PerspectiveCamera, Scene } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { advance } from '@planner/plan/geometry';
@@ -17,6 +18,8 @@ import { storeyIn, type World, worldOf } from './world';
 
 export interface SceneRenderer {
   render(scene: Scene, camera: PerspectiveCamera): void;
+  /** Draws a frame for a picture file, in place of the screen. */
+  snapshot(scene: Scene, camera: PerspectiveCamera): Promise<GLSnapshot>;
   dispose(): void;
 }
 
@@ -107,6 +110,7 @@ export class ViewerSession {
   show(storeys: readonly Storey[]): void {
     const contentOf = (all: readonly Storey[]): unknown => all.map(({ floor, ceilingMm }) => [floor, ceilingMm]);
     if (dequal(contentOf(storeys), contentOf(this.world.storeys))) return;
+    this.hasWalked ||= this.mode === 'walk';
     this.park();
     this.world = worldOf(storeys, this.world);
     this.readings.setState(({ tape }) => ({ floorId: this.storey.floor.id, tape: tape && [] }));
@@ -129,6 +133,13 @@ export class ViewerSession {
     this.renderer = undefined;
     this.renderer = createRenderer?.();
     this.loop.wake(FRAMES_FOR_NEW_SURFACE);
+  }
+
+  /** The view as it is now, with none of the controls. */
+  async snapshot(): Promise<GLSnapshot> {
+    if (!this.renderer) throw new Error('The 3D view is not ready yet.');
+    this.loop.wake();
+    return this.renderer.snapshot(this.world.home.scene, this.camera);
   }
 
   /** While hidden it draws nothing, and whatever was held is let go. */

@@ -1,4 +1,4 @@
-import type { ExpoWebGLRenderingContext } from 'expo-gl';
+import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 import Renderer from 'expo-three/build/Renderer';
 import { Platform } from 'react-native';
 import type { SceneRenderer } from './ViewerSession';
@@ -28,6 +28,11 @@ export function createRenderer(gl: ExpoWebGLRenderingContext, onFailure: () => v
       } catch {
         onFailure();
       }
+    },
+    snapshot(scene, camera) {
+      // It is read before the frame ends, since a buffer that has been shown may be cleared.
+      renderer.render(scene, camera);
+      return GLView.takeSnapshotAsync(gl, { format: 'png' });
     },
     dispose: () => renderer.dispose(),
   };

@@ -1,5 +1,6 @@
 import { sampleHouseFloors } from '@planner/plan/sample';
 import { storeysOf } from '@planner/plan/storeys';
+import { ItemMover } from '@/viewer/ItemMover';
 import { TouchInput } from '@/viewer/TouchInput';
 import { ViewerSession } from '@/viewer/ViewerSession';
 import { runFrames } from './engine';
@@ -15,7 +16,7 @@ const session = new ViewerSession({
   reducesMotion: false,
   onBump: () => undefined,
 });
-const input = new TouchInput(session, () => undefined);
+const input = new TouchInput(session, () => undefined, new ItemMover(session, undefined, () => undefined));
 session.setShown(true);
 
 function drag(x: number, y: number, byX: number, byY: number): void {

@@ -24,12 +24,12 @@ interface Props extends ReadoutProps {
   storeys: readonly Storey[];
   viewport: ScreenSize;
   showsSteps: boolean;
-  onShowSteps: (shows: boolean) => void;
+  onMenu: () => void;
   onBack: () => void;
 }
 
 /** Everything that floats over the picture. Touches between the controls fall through to it. */
-export function Controls({ storeys, viewport, showsSteps, onShowSteps, onBack, ...readout }: Props): ReactElement {
+export function Controls({ storeys, viewport, showsSteps, onMenu, onBack, ...readout }: Props): ReactElement {
   const { session, storey, units } = readout;
   const isLandscape = viewport.widthPt > viewport.heightPt;
   const hasFloors = storeys.length > 1;
@@ -74,23 +74,17 @@ export function Controls({ storeys, viewport, showsSteps, onShowSteps, onBack, .
           {hasFloors && <FloorSwitch {...{ session, storeys, storey }} />}
         </View>
       </View>
-      {mode === 'orbit' && !isTaping && <Pill style={styles.tip}>Double-tap a floor to walk from there</Pill>}
       {mode === 'walk' && !showsSteps && <FirstHint session={session} isLandscape={isLandscape} />}
-      {mode === 'walk' && (
-        <View style={[styles.row, styles.foot]}>
-          {showsSteps ? <StepPad {...readout} /> : <View />}
-          <View style={[styles.stack, isLandscape && styles.rightwards]}>
-            <RoundButton
-              label="Step buttons"
-              icon="footsteps-outline"
-              look="floating"
-              on={showsSteps}
-              onPress={() => onShowSteps(!showsSteps)}
-            />
-            <Distances session={session} units={units} />
-          </View>
+      <View style={[styles.row, styles.foot]}>
+        {mode === 'walk' && showsSteps && <StepPad {...readout} />}
+        <View style={styles.tip}>
+          {mode === 'orbit' && !isTaping && <Pill>Double-tap a floor to walk from there</Pill>}
         </View>
-      )}
+        <View style={[styles.stack, isLandscape && styles.rightwards]}>
+          <RoundButton label="More" icon="ellipsis-horizontal" look="floating" onPress={onMenu} />
+          {mode === 'walk' && <Distances session={session} units={units} />}
+        </View>
+      </View>
     </View>
   );
 }
@@ -107,7 +101,7 @@ const styles = StyleSheet.create({
   modes: { minWidth: 152, boxShadow: SHADOW.floating },
   middle: { flex: 1 },
   names: { flexShrink: 1, alignItems: 'flex-start', gap: GAP.s, pointerEvents: 'none' },
-  tip: { alignSelf: 'center' },
+  tip: { flex: 1, alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
   foot: { alignItems: 'flex-end' },
   stack: { alignItems: 'flex-end', gap: GAP.s, pointerEvents: 'box-none' },
   // On its side a phone has no height to spare, so what is stacked goes side by side.

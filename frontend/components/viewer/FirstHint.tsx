@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: JOYSTICK_PT + GAP.xxl,
     right: JOYSTICK_PT + GAP.xxl,
-    bottom: GAP.huge + GAP.xl,
+    bottom: 2 * GAP.huge,
   },
   hint: { flexShrink: 1 },
 });

@@ -6,23 +6,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { distance } from '@planner/plan/geometry';
 import { GAP } from '@/config/theme';
+import type { ItemMover } from '@/viewer/ItemMover';
 import { type HeldStick, TouchInput } from '@/viewer/TouchInput';
 import type { ViewerSession } from '@/viewer/ViewerSession';
 import { Joystick, JOYSTICK_PT } from './Joystick';
 
 interface Props {
   session: ViewerSession;
+  mover: ItemMover;
   heightPt: number;
   isShown: boolean;
   showsJoystick: boolean;
 }
 
 /** Takes every touch on the picture. */
-export function TouchPad({ session, heightPt, isShown, showsJoystick }: Props): ReactElement {
+export function TouchPad({ session, mover, heightPt, isShown, showsJoystick }: Props): ReactElement {
   const { left, bottom } = useSafeAreaInsets();
   const mode = useStore(session.readings, (readings) => readings.mode);
   const held = useSharedValue<HeldStick | null>(null);
-  const input = useMemo(() => new TouchInput(session, (stick) => held.set(stick)), [session, held]);
+  const input = useMemo(() => new TouchInput(session, (stick) => held.set(stick), mover), [session, held, mover]);
   const rest = useMemo(
     () => ({ x: left + GAP.xl + JOYSTICK_PT / 2, y: heightPt - bottom - GAP.xl - JOYSTICK_PT / 2 }),
     [left, bottom, heightPt],
@@ -38,14 +40,15 @@ export function TouchPad({ session, heightPt, isShown, showsJoystick }: Props): 
         .runOnJS(true)
         .onTouchesDown(({ changedTouches, pointerType }) => {
           for (const { id, x, y } of changedTouches) {
-            const mayWalk = pointerType !== PointerType.MOUSE || distance({ x, y }, rest) < JOYSTICK_PT / 2;
-            input.down(id, { x, y }, mayWalk);
+            const isOnJoystick = session.mode === 'walk' && distance({ x, y }, rest) < JOYSTICK_PT / 2;
+            const mayWalk = pointerType !== PointerType.MOUSE || isOnJoystick;
+            input.down(id, { x, y }, { mayWalk, mayPickUp: !isOnJoystick });
           }
         })
         .onTouchesMove(({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => input.move(id, { x, y })))
         .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => input.up(id)))
         .onTouchesCancelled(() => input.cancelAll()),
-    [input, rest],
+    [session, input, rest],
   );
 
   return (

@@ -5,21 +5,26 @@ import { useStore } from 'zustand';
 import type { Design } from '@planner/plan/model';
 import { storeysOf } from '@planner/plan/storeys';
 import { PALETTES } from '@/config/theme';
+import { openEditors } from '@/editor/openEditors';
 import { useIsShown } from '@/hooks/useIsShown';
 import { PaletteContext } from '@/hooks/usePalette';
 import { tick } from '@/services/device/haptics';
 import { listenToBrowser } from '@/viewer/browserInput';
+import { ItemMover } from '@/viewer/ItemMover';
 import type { ViewMode } from '@/viewer/lastVisit';
 import { ViewerSession } from '@/viewer/ViewerSession';
 import type { ScreenSize } from '@/viewer/camera';
 import { Controls } from './Controls';
+import { editsThrough } from './editsThrough';
 import { GlSurface } from './GlSurface';
-import { TapeLine } from './TapeLine';
+import { HeldItemControls, HeldItemGaps } from './HeldItem';
+import { TapeFigure, TapeLine } from './TapeLine';
 import { TouchPad } from './TouchPad';
+import { ViewMenu } from './ViewMenu';
 
 interface Props {
-  /** It need not be in the library. */
-  design: Pick<Design, 'id' | 'floors' | 'ceilingHeightMm' | 'units'>;
+  /** It need not be in the library. Its furniture can be moved only if it is open in an Editor. */
+  design: Pick<Design, 'id' | 'name' | 'floors' | 'ceilingHeightMm' | 'units'>;
   /** The floor to open on. */
   floorId: string;
   viewport: ScreenSize;
@@ -36,16 +41,23 @@ export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraph
   const isShown = useIsShown();
   const reducesMotion = useReducedMotion();
   const [showsSteps, setShowsSteps] = useState(false);
+  const [showsMenu, setShowsMenu] = useState(false);
   const [session] = useState(
     () => new ViewerSession({ ...start, key, storeys, units, viewport: size, reducesMotion, onBump: tick }),
   );
+  const editor = openEditors.get(key);
+  const mover = useMemo(() => new ItemMover(session, editor && editsThrough(editor), tick), [session, editor]);
+  const isHolding = useStore(mover.state, ({ held }) => held !== undefined);
   const floorId = useStore(session.readings, (readings) => readings.floorId);
   const storey = storeys.find(({ floor }) => floor.id === floorId) ?? storeys[0];
   // An iPad lays the app out at other sizes for its snapshots as it goes to the background.
   const [viewport, setViewport] = useState(size);
   if (isShown && size !== viewport) setViewport(size);
 
-  useEffect(() => session.show(storeys), [session, storeys]);
+  useEffect(() => {
+    session.show(storeys);
+    mover.follow();
+  }, [session, mover, storeys]);
   useEffect(() => session.resize(viewport), [session, viewport]);
   // Before the other effects, so that letting go of the stick does not count the time away as walking.
   useLayoutEffect(() => {
@@ -65,9 +77,27 @@ export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraph
       <StatusBar style="dark" />
       {/* A phone's drawing buffer keeps its first size, so each size gets a surface of its own. */}
       <GlSurface key={`${viewport.widthPt}x${viewport.heightPt}`} session={session} onFailure={onNoGraphics} />
-      <TouchPad session={session} heightPt={viewport.heightPt} isShown={isShown} showsJoystick={!showsSteps} />
-      <TapeLine session={session} units={units} widthPt={viewport.widthPt} />
-      <Controls {...{ session, storeys, storey, units, viewport, showsSteps, onBack }} onShowSteps={setShowsSteps} />
+      <TouchPad {...{ session, mover, isShown }} heightPt={viewport.heightPt} showsJoystick={!showsSteps} />
+      <TapeLine session={session} />
+      <HeldItemGaps {...{ session, mover, units }} />
+      {isHolding ? (
+        <HeldItemControls mover={mover} />
+      ) : (
+        <Controls
+          {...{ session, storeys, storey, units, viewport, showsSteps, onBack }}
+          onMenu={() => setShowsMenu(true)}
+        />
+      )}
+      <TapeFigure session={session} units={units} />
+      {showsMenu && (
+        <ViewMenu
+          {...{ session, showsSteps }}
+          designName={design.name}
+          canMoveItems={editor !== undefined}
+          onShowSteps={setShowsSteps}
+          onClose={() => setShowsMenu(false)}
+        />
+      )}
     </PaletteContext>
   );
 }

@@ -9,7 +9,7 @@ import { STORAGE } from './models/storage';
 import { TABLES } from './models/tables';
 import { type Part, slicesOf } from './solids';
 
-export type SizedItem = Pick<PlacedItem, 'catalogId' | 'widthMm' | 'depthMm' | 'heightMm' | 'elevationMm'>;
+export type SizedItem = Pick<PlacedItem, 'catalogId' | 'widthMm' | 'depthMm' | 'heightMm' | 'elevationMm' | 'mirrored'>;
 
 const MODELS = new Map(Object.entries({ ...SEATING, ...BEDS, ...TABLES, ...STORAGE, ...DECOR, ...FITTINGS }));
 
@@ -24,8 +24,8 @@ export function partsOf(item: SizedItem): Part[] {
   );
   return (MODELS.get(item.catalogId) ?? plainBlock)(w, d, h).map((part) => ({
     ...part,
-    minX: (part.minX / w - 0.5) * item.widthMm,
-    maxX: (part.maxX / w - 0.5) * item.widthMm,
+    minX: (item.mirrored ? 0.5 - part.maxX / w : part.minX / w - 0.5) * item.widthMm,
+    maxX: (item.mirrored ? 0.5 - part.minX / w : part.maxX / w - 0.5) * item.widthMm,
     minY: (part.minY / d - 0.5) * item.depthMm,
     maxY: (part.maxY / d - 0.5) * item.depthMm,
     bottomMm: (part.bottomMm / h) * item.heightMm,
