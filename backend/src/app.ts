@@ -3,10 +3,10 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import { notFound } from './ApiError';
 import type { Log } from './log';
-import { answerErrors } from './middleware/answerErrors';
+import { errorHandler } from './middleware/errorHandler';
 import { localOnly } from './middleware/localOnly';
 import { logRequests } from './middleware/logRequests';
-import { keepLinksUnindexed, safetyHeaders } from './middleware/safetyHeaders';
+import { keepLinksUnindexed, securityHeaders } from './middleware/securityHeaders';
 import { apiRouter } from './routes/apiRoutes';
 import type { Services } from './services/createServices';
 import type { Settings } from './settings';
@@ -21,7 +21,7 @@ export function createApp(services: Services, settings: Settings, log: Log, webD
   app.set('etag', false);
   app.set('trust proxy', settings.trustedProxies);
   app.use(logRequests(log));
-  app.use(safetyHeaders(publicUrl !== undefined && new URL(publicUrl).protocol === 'https:'));
+  app.use(securityHeaders(publicUrl !== undefined && new URL(publicUrl).protocol === 'https:'));
   app.use(keepLinksUnindexed);
   if (!publicUrl) app.use(localOnly);
   app.use(cors({ origin: [...settings.allowedOrigins], maxAge: 7_200 }));
@@ -36,6 +36,6 @@ export function createApp(services: Services, settings: Settings, log: Log, webD
     );
   }
   app.use((_request, _response, next) => next(notFound('address')));
-  app.use(answerErrors(log));
+  app.use(errorHandler(log));
   return app;
 }

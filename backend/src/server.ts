@@ -17,17 +17,21 @@ const KEEP_ALIVE_MS = 75_000;
 const DRAIN_MS = 5_000;
 const UPLOAD_STALL_LIMIT_MS = 20_000;
 
-export interface Listening {
+export interface ListeningServer {
   readonly port: number;
   readonly services: Services;
   /** Finishes the requests under way. The store and imaging stay open, as they belong to the caller. */
   close(): Promise<void>;
 }
 
-export type Parts = Pick<Context, 'store' | 'imaging' | 'log'> & Partial<Context>;
+export type ServerDependencies = Pick<Context, 'store' | 'imaging' | 'log'> & Partial<Context>;
 
-export async function startServer(settings: Settings, parts: Parts, webDir?: string): Promise<Listening> {
-  const { store, log, now = Date.now } = parts;
+export async function startServer(
+  settings: Settings,
+  dependencies: ServerDependencies,
+  webDir?: string,
+): Promise<ListeningServer> {
+  const { store, log, now = Date.now } = dependencies;
   const context: Context = {
     mailer: mailerFor(settings, log),
     verifiers: settings.testPurchases ? [testVerifier(now)] : [],
@@ -35,7 +39,7 @@ export async function startServer(settings: Settings, parts: Parts, webDir?: str
     aiTimeLimitMs: AI_TIME_LIMIT_MS,
     uploadStallLimitMs: UPLOAD_STALL_LIMIT_MS,
     accountLimitBytes: settings.accountLimitBytes,
-    ...parts,
+    ...dependencies,
     now,
   };
   const services = createServices(context, settings.jwtSecret ?? (await storedJwtSecret(store)));

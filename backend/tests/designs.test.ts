@@ -1,4 +1,6 @@
 import { type Design, newId } from '@planner/plan/model';
+import { floorOf, wallBetween } from '../../plan/tests/floors';
+import { amend } from '../src/db/rowWork';
 import { aDesign, DAY_MS, describeApi, refusal } from './support/client';
 
 const renamed = (design: Design, name: string): Design => ({ ...design, name });
@@ -122,6 +124,18 @@ describeApi('Designs', (scene) => {
         expect(answer.body.current.deletedAt).toEqual(expect.any(String));
       }
     }
+  });
+
+  test('a design stored with too many crossings can be saved and copied, and no other may have them', async () => {
+    const steps = Array.from({ length: 40 }, (_, i) => 500 + i * 500);
+    const walls = steps.flatMap((mm) => [wallBetween([mm, 0], [mm, 21_000]), wallBetween([0, mm], [21_000, mm])]);
+    const saved = await scene.ann.save();
+    const tangled = { ...saved, floors: [floorOf(walls)] };
+    expect(await scene.ann.put(tangled)).toMatchObject(refusal(413, 'too_large', expect.stringContaining('cross')));
+    await amend(scene.server.store.designs, saved.id, (row) => row, JSON.stringify(tangled));
+    await scene.ann.save(renamed(tangled, 'Maze'));
+    await scene.ann.save(aDesign({ floors: tangled.floors, copyOf: saved.id }));
+    await (await scene.guest.register()).put(aDesign({ floors: tangled.floors, copyOf: saved.id })).expect(413);
   });
 
   test('a design of a newer format is kept whole, and an older app cannot save over it', async () => {

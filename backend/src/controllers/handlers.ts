@@ -6,7 +6,7 @@ import type { Services } from '@/services/createServices';
 import { mediaUrlOf } from '@/services/mediaRows';
 import type { MediaService } from '@/services/MediaService';
 
-export interface Call {
+export interface ApiCall {
   /** Only on routes that need a sign-in. */
   readonly caller: Caller;
   /** The `:id` in the path. */
@@ -19,7 +19,7 @@ export interface Call {
 
 /** Sends what a service gives, as JSON. */
 export const answer =
-  (status: number, serve: (call: Call) => unknown): RequestHandler =>
+  (status: number, serve: (call: ApiCall) => unknown): RequestHandler =>
   async (request, response) => {
     const { params, body, query } = request;
     const idempotencyKey = request.get('Idempotency-Key');

@@ -8,7 +8,7 @@ const SMALL_BODY_BYTES = 32 * 1024;
 const TOO_LARGE_CODES: unknown[] = ['entity.too.large', 'LIMIT_FILE_SIZE'];
 
 /** Puts a parser's failure in our words. Its own message may quote the body, password and all. */
-const explained =
+const withOwnErrors =
   (parse: RequestHandler, malformed: string, tooLarge: string): RequestHandler =>
   (request, response, next) =>
     parse(request, response, (error?: unknown) => {
@@ -25,7 +25,7 @@ const onlyJson: RequestHandler = (request, _response, next) => {
 
 const jsonUpTo = (limit: number, tooLarge: string): RequestHandler[] => [
   onlyJson,
-  explained(express.json({ limit }), 'The body is not a valid JSON object in UTF-8.', tooLarge),
+  withOwnErrors(express.json({ limit }), 'The body is not a valid JSON object in UTF-8.', tooLarge),
 ];
 
 export const smallJson = jsonUpTo(SMALL_BODY_BYTES, `The body can be at most ${SMALL_BODY_BYTES / 1024} kB.`);
@@ -33,7 +33,7 @@ export const designJson = jsonUpTo(MAX_DESIGN_BYTES + SMALL_BODY_BYTES, DESIGN_T
 
 export const NO_FILE = 'Send one picture as multipart/form-data, in a field named "file".';
 
-export const pictureForm = explained(
+export const pictureForm = withOwnErrors(
   multer({ limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024 } }).single('file'),
   NO_FILE,
   `A picture can be at most ${MAX_IMAGE_BYTES / 2 ** 20} MB.`,

@@ -36,7 +36,7 @@ export interface UserRow extends Row {
 }
 
 /** A sign-in, or a reset link under the hash of its secret. */
-export interface GrantRow extends Row {
+export interface TokenRow extends Row {
   readonly dueAt: number;
   readonly email: string;
   readonly passwordStamp: string;
@@ -82,10 +82,10 @@ export interface RunRow extends Row {
 
 export interface Rows {
   readonly users: UserRow;
-  readonly signIns: GrantRow;
+  readonly signIns: TokenRow;
   /** The sign-ins of deleted accounts, so that their devices can be told. Only the random id is kept. */
   readonly orphanedSignIns: Row;
-  readonly resets: GrantRow;
+  readonly resets: TokenRow;
   readonly designs: DesignRow;
   /** By their secret. */
   readonly links: Row & { readonly designId: string };
@@ -113,4 +113,4 @@ export const TABLE_NAMES = [
 ] as const satisfies readonly (keyof Rows)[];
 
 /** The owner of rows that belong to the server. */
-export const NOBODY = '';
+export const SERVER_OWNER_ID = '';

@@ -5,7 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import jwt from 'jsonwebtoken';
 import { accountDeleted, ApiError, input, signedOut } from '@/ApiError';
 import { amend } from '@/db/rowWork';
-import type { GrantRow, UserRow } from '@/models/rows';
+import type { TokenRow, UserRow } from '@/models/rows';
 import { publicUser } from '@/models/users';
 import type { Caller, Context } from './context';
 import type { HealthService } from './HealthService';
@@ -13,7 +13,7 @@ import { hashPassword, passwordMatches } from './secrets';
 
 const SIGN_IN_MS = 90 * millisecondsInDay;
 
-export const grantFor = ({ id: email, ownerId, passwordStamp }: UserRow, id: string, dueAt: number): GrantRow => ({
+export const tokenRowFor = ({ id: email, ownerId, passwordStamp }: UserRow, id: string, dueAt: number): TokenRow => ({
   id,
   ownerId,
   dueAt,
@@ -21,7 +21,7 @@ export const grantFor = ({ id: email, ownerId, passwordStamp }: UserRow, id: str
   passwordStamp,
 });
 
-/** Changes the caller's row atomically. Their address may have passed to a new account since they were let in. */
+/** Changes the caller's row atomically. If they were deleted meanwhile, their email may now be another account's. */
 export async function amendUser(
   { store }: Context,
   caller: Caller,
@@ -100,7 +100,7 @@ export class AccountService {
 
   private async startSignIn(user: UserRow): Promise<SignedIn> {
     const { store, now } = this.context;
-    const signIn = grantFor(user, randomUUID(), now() + SIGN_IN_MS);
+    const signIn = tokenRowFor(user, randomUUID(), now() + SIGN_IN_MS);
     await store.signIns.insert(signIn);
     const token = jwt.sign({ sid: signIn.id, exp: Math.ceil(signIn.dueAt / 1000) }, this.key, { algorithm: 'HS256' });
     return { token, user: publicUser(user, now()) };

@@ -25,7 +25,7 @@ import { digestOf } from './secrets';
 import { ROW_BYTES, type StorageService } from './StorageService';
 
 const PAGE_SIZE = 100;
-/** So many of a device's own saves can be retried, and so many of the other devices'. */
+/** How many saves are remembered for retries: this many from the device that saved last, and as many from the rest. */
 const REMEMBERED_SAVES = 8;
 
 function contentFrom(id: string, body: unknown): Design {
@@ -36,6 +36,10 @@ function contentFrom(id: string, body: unknown): Design {
   return content;
 }
 
+/** In the current format. A purged row has no design. */
+const storedDesign = (row?: WithBody<DesignRow>): Design | undefined =>
+  row?.body ? migrate(JSON.parse(row.body)) : undefined;
+
 function conflictWith(row: WithBody<DesignRow>): ApiError {
   return row.deletedAt
     ? new ApiError('deleted', 'This design was deleted on another device.', { current: summaryOf(row) })
@@ -44,7 +48,7 @@ function conflictWith(row: WithBody<DesignRow>): ApiError {
       });
 }
 
-// One busy device must not push out the save whose reply another device lost before it went offline.
+// Kept apart, so that a busy device cannot push out a save that another device has yet to retry.
 function remember(saves: readonly RecentSave[], save: RecentSave): RecentSave[] {
   const others = saves.filter(({ signInId }) => signInId !== save.signInId);
   const own = [...saves.filter(({ signInId }) => signInId === save.signInId), save];
@@ -97,7 +101,11 @@ export class DesignService {
       if (before && before.formatVersion > content.formatVersion) {
         throw new ApiError('newer_format', 'This design was saved by a newer version. Update to change it.');
       }
-      if (isTangled) throwIfRefused('too_large', crossingsRefusal(before && JSON.parse(before.body), content));
+      if (isTangled)
+        throwIfRefused(
+          'too_large',
+          crossingsRefusal(storedDesign(before ?? (await this.sourceOf(caller, content))), content),
+        );
       await this.checkEntitlement(caller, before, content);
       const row: DesignRow = {
         id,
@@ -162,15 +170,19 @@ export class DesignService {
     return row;
   }
 
+  /** The caller's own design that this is a copy of, even a deleted one. A copy may hold what its source does. */
+  private async sourceOf(caller: Caller, { copyOf }: Design): Promise<WithBody<DesignRow> | undefined> {
+    const row = copyOf ? await this.context.store.designs.getWithBody(copyOf) : undefined;
+    return row?.ownerId === caller.userId ? row : undefined;
+  }
+
   private async checkEntitlement(
     caller: Caller,
     before: WithBody<DesignRow> | undefined,
     after: Design,
   ): Promise<void> {
-    const { store, now } = this.context;
-    if (isPro(caller.user, now())) return;
-    const source = !before && after.copyOf ? await store.designs.get(after.copyOf) : undefined;
-    const held = (source?.ownerId === caller.userId ? source : before)?.proUsage;
-    throwIfRefused('pro_required', proRefusal(before && migrate(JSON.parse(before.body)), migrate(after), held));
+    if (isPro(caller.user, this.context.now())) return;
+    const held = (before ?? (await this.sourceOf(caller, after)))?.proUsage;
+    throwIfRefused('pro_required', proRefusal(storedDesign(before), migrate(after), held));
   }
 }

@@ -42,7 +42,7 @@ export class GalleryService {
     // The row stays a while: without it, the same key would run again uncounted.
     const removed = { status: 'removed', designId: undefined, mediaUrls: [], dueAt: now() + 2 * KEEP_MS } as const;
     await amend<RunRow>(store.runs, id, (run) => ({ ...run, ...removed }), '');
-    // The photo and mask wait their turn, as the user may be about to try again with them.
+    // The photo and mask are kept for now, as the user may be about to try again with them.
     await releaseMedia(this.context, caller.userId, resultUrl ? [resultUrl] : []);
   }
 }

@@ -4,7 +4,7 @@ import { ApiError, input } from '@/ApiError';
 import { allOwnedBy, amend } from '@/db/rowWork';
 import type { Table } from '@/db/store';
 import { mediaOf } from '@/models/designs';
-import { type DesignRow, type MediaRow, NOBODY, type Row, type RunRow } from '@/models/rows';
+import { type DesignRow, type MediaRow, SERVER_OWNER_ID, type Row, type RunRow } from '@/models/rows';
 import type { Caller, Context } from './context';
 import { KEEP_MS, mediaIdsInUse, releaseMedia, runsInGallery } from './mediaRows';
 import type { PendingWork } from './PendingWork';
@@ -27,7 +27,7 @@ export class PurgeService {
     const { password } = input(requests.accountDeletion, body);
     if (!(await passwordMatches(password, user.passwordHash))) throw new ApiError('wrong_password', 'Wrong password.');
     // The sweep erases again later, which covers a crash here and a save that lands just after.
-    await store.erasures.insert({ id: userId, ownerId: NOBODY, dueAt: now() + SECOND_ERASURE_MS });
+    await store.erasures.insert({ id: userId, ownerId: SERVER_OWNER_ID, dueAt: now() + SECOND_ERASURE_MS });
     await mailer?.forget?.(user.id);
     await this.erase(userId);
   }
@@ -61,7 +61,7 @@ export class PurgeService {
 
   private async erase(userId: string): Promise<void> {
     const { store, now } = this.context;
-    const orphaned = { ownerId: NOBODY, dueAt: now() + ORPHANED_SIGN_IN_MS };
+    const orphaned = { ownerId: SERVER_OWNER_ID, dueAt: now() + ORPHANED_SIGN_IN_MS };
     const signIns = await allOwnedBy(store.signIns, userId);
     await Promise.all(signIns.map(({ id }) => store.orphanedSignIns.insert({ id, ...orphaned })));
     // The user goes before their data, which shuts out new requests.

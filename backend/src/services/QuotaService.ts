@@ -20,8 +20,8 @@ export class QuotaService {
   }
 
   /**
-   * Whether a run must have died with its server. One that began before this process may yet be alive in another,
-   * which is why `count` checks for room again.
+   * Whether a run is taken to have died with its server. One that began before this process started may still be
+   * running in another, so `count` checks the quota again.
    */
   isAbandoned(runStartedAt: number): boolean {
     const { now, aiTimeLimitMs } = this.context;

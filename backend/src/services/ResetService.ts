@@ -4,8 +4,8 @@ import { requests } from '@planner/plan/schema';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { ApiError, input } from '@/ApiError';
 import { amend } from '@/db/rowWork';
-import type { GrantRow } from '@/models/rows';
-import { grantFor } from './AccountService';
+import type { TokenRow } from '@/models/rows';
+import { tokenRowFor } from './AccountService';
 import type { Context } from './context';
 import type { Mailer } from './mailers';
 import type { PendingWork } from './PendingWork';
@@ -48,7 +48,7 @@ export class ResetService {
     if (user?.passwordStamp !== fresh.passwordStamp) throw badReset();
   }
 
-  private async liveReset(token: string): Promise<GrantRow> {
+  private async liveReset(token: string): Promise<TokenRow> {
     const { store, now } = this.context;
     const reset = await store.resets.get(digestOf(token.trim()));
     const user = reset && reset.dueAt > now() ? await store.users.get(reset.email) : undefined;
@@ -61,7 +61,7 @@ export class ResetService {
     const user = await store.users.get(email);
     if (!user) return;
     const secret = randomSecret();
-    await store.resets.insert(grantFor(user, digestOf(secret), now() + minutesToMilliseconds(RESET_MINUTES)));
+    await store.resets.insert(tokenRowFor(user, digestOf(secret), now() + minutesToMilliseconds(RESET_MINUTES)));
     await mailer.send({
       to: email,
       subject: 'Reset your Room Floor Plan Designer password',

@@ -1,14 +1,14 @@
 import { createHash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { Store } from '@/db/store';
-import { NOBODY } from '@/models/rows';
+import { SERVER_OWNER_ID } from '@/models/rows';
 
 export const PASSWORD_COST = 2 ** 15;
 const BLOCK_SIZE = 8;
 const PASSES = 3;
 const KEY_BYTES = 32;
 
-// A hash takes a whole core and 32 MB. One at a time leaves the rest to those who are saving.
+// A hash takes a whole core and 32 MB. Hashing one at a time leaves the other cores free for saves.
 const inTurn = pLimit(1);
 
 export const randomSecret = (): string => randomBytes(KEY_BYTES).toString('base64url');
@@ -41,6 +41,6 @@ export async function passwordMatches(password: string, hash: string): Promise<b
 /** Made at the first start. Processes that start together all end up with the same one. */
 export async function storedJwtSecret({ secrets }: Store): Promise<string> {
   const value = randomSecret();
-  await secrets.insert({ id: 'jwt', ownerId: NOBODY, value });
+  await secrets.insert({ id: 'jwt', ownerId: SERVER_OWNER_ID, value });
   return (await secrets.get('jwt'))?.value ?? value;
 }

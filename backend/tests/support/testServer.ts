@@ -1,5 +1,5 @@
 import { openSqlite } from '../../src/db/sqlite';
-import { type Parts, startServer } from '../../src/server';
+import { type ServerDependencies, startServer } from '../../src/server';
 import { createServices } from '../../src/services/createServices';
 import type { Mail } from '../../src/services/mailers';
 import { readSettings } from '../../src/settings';
@@ -32,7 +32,7 @@ export function testServices() {
   return { ...services, store: parts.store, clock };
 }
 
-export interface TestOptions extends Partial<Parts> {
+export interface TestOptions extends Partial<ServerDependencies> {
   env?: Record<string, string>;
   webDir?: string;
 }

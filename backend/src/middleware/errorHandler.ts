@@ -14,7 +14,7 @@ function refusalOf(error: unknown): ApiError | undefined {
   return status && status < 500 ? new ApiError('bad_request', 'The address or a header is malformed.') : undefined;
 }
 
-export const answerErrors =
+export const errorHandler =
   (log: Log): ErrorRequestHandler =>
   (error, request, response, next) => {
     if (response.headersSent) return next(error);

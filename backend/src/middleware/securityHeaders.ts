@@ -10,7 +10,7 @@ export const keepLinksUnindexed: RequestHandler = ({ path, query }, response, ne
 };
 
 /** Over plain http, as on a home network, the headers that need TLS would break the app or fill the console. */
-export const safetyHeaders = (overTls: boolean): RequestHandler =>
+export const securityHeaders = (overTls: boolean): RequestHandler =>
   helmet({
     contentSecurityPolicy: {
       directives: {
