@@ -3,10 +3,10 @@ import { Raycaster } from 'three';
 import { CATALOGUE, hangsFromCeiling } from '@planner/plan/catalogue';
 import { advance, directionAt, doorLeaves, leftOf, pointOnWall, times } from '@planner/plan/geometry';
 import { cutsOf, deriveLayout } from '@planner/plan/layout';
-import { tapeTargetsOf, spanMm, pointAlongRay, tapeAfterTap } from '@planner/plan/walking';
+import { spanMm, pointAlongRay, tapeAfterTap } from '@planner/plan/walking';
 import { toWorld } from '@/scene/coordinates';
 import { SHELL } from '@/scene/layers';
-import { sceneOfFloors } from './scenes';
+import { sceneOfFloors, storeysFor } from './scenes';
 import { floorOf, loop, openingIn, rectangle, turnedBy, wallBetween } from '../../plan/tests/floors';
 import { clutteredHall, pointInHall } from '../../plan/tests/randomFloors';
 
@@ -162,15 +162,15 @@ describe('a door leaf', () => {
 describe('the tape', () => {
   /** Taps towards each target from its eye, with a fingertip as wide as on a phone. */
   function measurer(floor) {
-    const { layout, look } = sceneOf(floor);
-    const marks = tapeTargetsOf(layout, CEILING_MM);
+    const { look } = sceneOf(floor);
+    const [storey] = storeysFor(floor);
     const aimAt = (eye, target) => {
       const rangeMm = spanMm(eye, target);
       const [x, y, heightMm] = ['x', 'y', 'heightMm'].map((axis) => (target[axis] - eye[axis]) / rangeMm);
       const seen = (towards) => look([...SHELL, 'furniture', 'glass'], eye, towards);
       return { eye, towards: { x, y, heightMm }, slackRad: 0.048, look: seen };
     };
-    return { aimAt, measure: (aims) => aims.reduce((ends, aim) => tapeAfterTap(aim, marks, ends), []) };
+    return { aimAt, measure: (aims) => aims.reduce((ends, aim) => tapeAfterTap(aim, storey, ends), []) };
   }
 
   test('gives a room its width, past door leaves, frames and skirting, whichever wall is tapped first', () => {

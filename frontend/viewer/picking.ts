@@ -1,5 +1,4 @@
 import type { PerspectiveCamera } from 'three';
-import { memoize } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import type { Storey } from '@planner/plan/storeys';
 import * as walking from '@planner/plan/walking';
@@ -37,14 +36,6 @@ export function pick(
   return { ...hit, point, storey: storeyAtHeight(world, point.heightMm) };
 }
 
-const tapeTargetsOn = memoize(({ layout, ceilingMm }: Storey) => walking.tapeTargetsOf(layout, ceilingMm));
-
-const raised = <Spot extends walking.Point3>(spot: Spot, byMm: number): Spot => ({
-  ...spot,
-  heightMm: spot.heightMm + byMm,
-});
-
-/** The tape's ends after a tap. The tape's own rules work in heights above the floor that is tapped. */
 export function tapeAfterTapAt(
   viewpoint: Viewpoint,
   screenPt: Point,
@@ -55,11 +46,10 @@ export function tapeAfterTapAt(
   const towards = sightThrough(camera, viewport, screenPt);
   const beside = sightThrough(camera, viewport, { x: screenPt.x + FINGERTIP_PT, y: screenPt.y });
   const aim: walking.Aim = {
-    eye: raised(eye, -storey.elevationMm),
+    eye,
     towards,
     slackRad: walking.spanMm(towards, beside),
     look: (direction) => world.home.look(MEASURED, eye, direction),
   };
-  const onFloor = ends.map((end) => raised(end, -storey.elevationMm));
-  return walking.tapeAfterTap(aim, tapeTargetsOn(storey), onFloor).map((end) => raised(end, storey.elevationMm));
+  return walking.tapeAfterTap(aim, storey, ends);
 }

@@ -1,3 +1,5 @@
+import type { PlacedItem } from '../model';
+
 export const CATEGORIES = ['sofas', 'beds', 'tables', 'storage', 'lighting', 'decor', 'fittings'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
@@ -98,3 +100,10 @@ export const CATALOGUE: readonly CatalogItem[] = CATEGORIES.flatMap((category) =
 const BY_ID = new Map(CATALOGUE.map((item) => [item.id, item]));
 
 export const catalogItem = (catalogId: string): CatalogItem | undefined => BY_ID.get(catalogId);
+
+export const itemName = ({ name, catalogId }: Pick<PlacedItem, 'name' | 'catalogId'>): string =>
+  name ?? catalogItem(catalogId)?.name ?? 'Item';
+
+/** For the middle of a sentence. A user's own name, and capitals such as "TV", stay as they are. */
+export const itemNoun = (item: Pick<PlacedItem, 'name' | 'catalogId'>): string =>
+  item.name ?? itemName(item).replace(/^[A-Z](?![A-Z])/, (first) => first.toLowerCase());

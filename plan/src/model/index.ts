@@ -1,5 +1,6 @@
 export * from './create';
 export * from './limits';
 export * from './measurements';
+export * from './names';
 export * from './outcome';
 export * from './types';

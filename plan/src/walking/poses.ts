@@ -9,7 +9,7 @@ import {
   headingDeg,
   ringContains,
 } from '../geometry';
-import { boundsOf, type Layout, roomOf, type Space, spaceAt, spaceContains } from '../layout';
+import { boundsOf, type Layout, roomOf, type Space, spaceAt, spaceContains, spaceOfRoom } from '../layout';
 import type { Point } from '../model';
 import {
   isFreePoint,
@@ -122,7 +122,7 @@ export function resumePose(home: HomeObstacles, last: RememberedPose): Pose {
   const space =
     last.roomId === undefined
       ? undefined
-      : obstacles.layout.spaces.find((each) => roomOf(obstacles.layout, each)?.id === last.roomId);
+      : spaceOfRoom(obstacles.layout, last.roomId);
   const staysPut = last.isOutdoors || (!space && isInDoorway(obstacles.layout, last) && isFreePoint(obstacles, last));
   const indoors = staysPut
     ? undefined

@@ -1,6 +1,6 @@
 import { distanceToRing, distanceToSegment, gapBetween, openingOutline } from '../geometry';
 import { cutsOf } from '../layout';
-import type { Opening, Units } from '../model';
+import { OPENING_NAMES, type Units } from '../model';
 import { ceilingHeightAt } from '../storeys';
 import { formatLength, formatSmallLength } from '../units';
 import type { HomeObstacles } from './homeObstacles';
@@ -12,8 +12,6 @@ import { HEADROOM_MM } from './walkers';
 const TOUCH_MM = 10;
 /** Two edges that come nearer than this share of the walker's width make a corner, and not a gap. */
 const LEAST_GAP_SHARE = 0.4;
-
-export const OPENING_NAMES: Record<Opening['type'], string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
 
 /** Why a walker that is held back cannot go on, where that is worth saying. A plain wall is not. */
 export function stoppedBy(home: HomeObstacles, at: Position, units: Units): string | undefined {

@@ -1,52 +1,120 @@
-import { elevationMm } from '../catalogue';
-import { boxAround, cross, directionTo, dot, indexByBox, itemOutline, openingOutline, ringContains } from '../geometry';
-import { cutsOf, type Layout } from '../layout';
-import type { Point } from '../model';
+import { elevationMm, itemName, itemNoun, liesUnderfoot } from '../catalogue';
+import {
+  boxAround,
+  cross,
+  directionTo,
+  dot,
+  edgesOf,
+  indexByBox,
+  itemOutline,
+  leftOf,
+  ringContains,
+  type Segment,
+} from '../geometry';
+import { type Cut, cutsOf, memoize } from '../layout';
+import { OPENING_NAMES, type PlacedItem, type Point } from '../model';
+import { ceilingHeightAt, type Storey } from '../storeys';
+import { atHeight, DOWN, type Point3, UP } from './point3';
 
 /** The sine of the slightest bend in a wall that counts as a corner. */
-export const LEAST_BEND = 0.1;
+const LEAST_BEND = 0.1;
 
-/** An upright edge that the tape hooks on: a corner of a wall or an item, or the side of an opening. */
-export interface Post extends Point {
-  readonly bottomMm: number;
-  readonly topMm: number;
-  readonly jamb?: { readonly openingId: string; readonly onLeftFace: boolean };
+/** What an end of the tape is on. */
+export interface TapedThing {
+  readonly kind: 'wall' | 'floor' | 'ceiling' | 'opening' | 'item';
+  readonly name: string;
+  /** The name in the middle of a sentence. */
+  readonly noun: string;
+  readonly id?: string;
 }
 
-/** What the tape can catch on, on one floor. */
-export interface TapeTargets {
-  readonly posts: readonly Post[];
-  readonly ceilingHeightMm: number;
+/** A flat side of a thing, to measure square from. */
+export interface TapedSide {
+  readonly normal: Point3;
+  /** Where an upright side begins and ends on the plan, if that is known. */
+  readonly extent?: Segment;
 }
 
-function postsOf(layout: Layout, ceilingHeightMm: number): Post[] {
-  const cuts = cutsOf(layout);
-  const cutsNear = indexByBox(cuts, ({ outline }) => boxAround(outline));
-  const corners = layout.solids.flatMap((ring) =>
-    ring.filter((corner, i) => {
-      const [before, after] = [directionTo(ring.at(i - 1)!, corner), directionTo(corner, ring[(i + 1) % ring.length])];
-      const bends = Math.abs(cross(before, after)) > LEAST_BEND || dot(before, after) < 0;
-      return bends && !cutsNear(boxAround([corner])).some(({ outline }) => ringContains(outline, corner));
+/** An upright or level edge that the tape hooks on, with the two sides that meet there. One may be out of sight. */
+export interface TapeEdge {
+  readonly from: Point3;
+  readonly to: Point3;
+  readonly thing: TapedThing;
+  readonly sides: readonly TapedSide[];
+}
+
+export const WALL: TapedThing = { kind: 'wall', name: 'Wall', noun: 'wall' };
+export const FLOOR: TapedThing = { kind: 'floor', name: 'Floor', noun: 'floor' };
+export const CEILING: TapedThing = { kind: 'ceiling', name: 'Ceiling', noun: 'ceiling' };
+
+export const thingOfItem = (item: PlacedItem): TapedThing => ({
+  kind: 'item',
+  name: itemName(item),
+  noun: itemNoun(item),
+  id: item.id,
+});
+
+const normalOf = ({ from, to }: Segment): Point3 => atHeight(leftOf(directionTo(from, to)), 0);
+export const sideAlong = (extent: Segment): TapedSide => ({ normal: normalOf(extent), extent });
+
+const upright = (at: Point, bottomMm: number, topMm: number): Pick<TapeEdge, 'from' | 'to'> => ({
+  from: atHeight(at, bottomMm),
+  to: atHeight(at, topMm),
+});
+
+const level = ({ from, to }: Segment, heightMm: number): Pick<TapeEdge, 'from' | 'to'> => ({
+  from: atHeight(from, heightMm),
+  to: atHeight(to, heightMm),
+});
+
+function wallCornersOf(storey: Storey): TapeEdge[] {
+  const { layout, elevationMm: floorMm } = storey;
+  const cutsNear = indexByBox(cutsOf(layout), ({ outline }) => boxAround(outline));
+  return layout.solids.flatMap((ring) =>
+    edgesOf(ring).flatMap((after, i, edges) => {
+      const before = edges.at(i - 1)!;
+      const [a, b] = [normalOf(before), normalOf(after)];
+      const corner = after.from;
+      if (Math.abs(cross(a, b)) <= LEAST_BEND && dot(a, b) > 0) return [];
+      if (cutsNear(boxAround([corner])).some(({ outline }) => ringContains(outline, corner))) return [];
+      const topMm = ceilingHeightAt(storey, { x: corner.x + a.x + b.x, y: corner.y + a.y + b.y });
+      return { ...upright(corner, floorMm, floorMm + topMm), thing: WALL, sides: [{ normal: a }, { normal: b }] };
     }),
   );
-  return [
-    ...corners.map(({ x, y }) => ({ x, y, bottomMm: 0, topMm: ceilingHeightMm })),
-    ...cuts.flatMap(({ frame, opening }) =>
-      openingOutline(frame, opening).map((corner, i) => ({
-        ...corner,
-        bottomMm: opening.sillMm,
-        topMm: Math.min(ceilingHeightMm, opening.sillMm + opening.heightMm),
-        jamb: { openingId: opening.id, onLeftFace: i < 2 },
-      })),
-    ),
-    ...layout.floor.items.flatMap((item) => {
-      const bottomMm = elevationMm(item, ceilingHeightMm);
-      return itemOutline(item).map((corner) => ({ ...corner, bottomMm, topMm: bottomMm + item.heightMm }));
-    }),
-  ];
 }
 
-export const tapeTargetsOf = (layout: Layout, ceilingHeightMm: number): TapeTargets => ({
-  posts: postsOf(layout, ceilingHeightMm),
-  ceilingHeightMm,
-});
+function openingEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, { opening, outline }: Cut): TapeEdge[] {
+  const name = OPENING_NAMES[opening.type];
+  const thing: TapedThing = { kind: 'opening', name, noun: name.toLowerCase(), id: opening.id };
+  const sillMm = floorMm + opening.sillMm;
+  const headMm = floorMm + Math.min(ceilingMm, opening.sillMm + opening.heightMm);
+  return edgesOf(outline).flatMap((face, i) => {
+    if (i % 2 === 1) return [];
+    const wall = { normal: normalOf(face) };
+    const inward = (from: Point, to: Point): TapedSide => ({ normal: atHeight(directionTo(from, to), 0) });
+    return [
+      { ...upright(face.from, sillMm, headMm), thing, sides: [inward(face.from, face.to), wall] },
+      { ...upright(face.to, sillMm, headMm), thing, sides: [inward(face.to, face.from), wall] },
+      { ...level(face, headMm), thing, sides: [{ normal: DOWN }, wall] },
+      { ...level(face, sillMm), thing, sides: [{ normal: UP }, wall] },
+    ];
+  });
+}
+
+/** Only the corners. Where a model does not fill its size, as above a sofa's seat, a level edge would hang in the air. */
+function itemEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, item: PlacedItem): TapeEdge[] {
+  const bottomMm = floorMm + elevationMm(item, ceilingMm);
+  const sides = edgesOf(itemOutline(item)).map(sideAlong);
+  return sides.map((side, i) => ({
+    ...upright(side.extent!.from, bottomMm, bottomMm + item.heightMm),
+    thing: thingOfItem(item),
+    sides: liesUnderfoot(item) ? [] : [sides.at(i - 1)!, side],
+  }));
+}
+
+/** Heights are above the lowest floor. */
+export const tapeEdgesOf = memoize((storey: Storey): readonly TapeEdge[] => [
+  ...wallCornersOf(storey),
+  ...cutsOf(storey.layout).flatMap((cut) => openingEdgesOf(storey, cut)),
+  ...storey.floor.items.flatMap((item) => itemEdgesOf(storey, item)),
+]);
