@@ -10,7 +10,10 @@ import { storeysFor } from './scenes';
 const VIEWPORT = { widthPt: 390, heightPt: 844 };
 const TRIES = 60;
 const scatterPt = fc.integer({ min: -10, max: 10 });
-const SCATTERS = fc.sample(fc.tuple(scatterPt, scatterPt, scatterPt, scatterPt, fc.nat(100), fc.nat(100)), { seed: 3, numRuns: TRIES });
+const SCATTERS = fc.sample(fc.tuple(scatterPt, scatterPt, scatterPt, scatterPt, fc.nat(100), fc.nat(100)), {
+  seed: 3,
+  numRuns: TRIES,
+});
 
 beforeAll(() => {
   globalThis.requestAnimationFrame = () => 0;
@@ -28,8 +31,15 @@ function readings(floors, [x, y], ends) {
       const [from, to = from] = ends[i];
       const target = from.map((mm, axis) => mm + ((to[axis] - mm) * scatter[4 + i]) / 100);
       session.steer((controller) => {
-        controller.landAt({ ...session.pose, x, y, headingDeg: (Math.atan2(target[1] - y, target[0] - x) * 180) / Math.PI + 8 });
-        controller.pitchDeg = (Math.atan2(target[2] - session.pose.footMm - 1600, Math.hypot(target[0] - x, target[1] - y)) * 120) / Math.PI;
+        controller.landAt({
+          ...session.pose,
+          x,
+          y,
+          headingDeg: (Math.atan2(target[1] - y, target[0] - x) * 180) / Math.PI + 8,
+        });
+        controller.pitchDeg =
+          (Math.atan2(target[2] - session.pose.footMm - 1600, Math.hypot(target[0] - x, target[1] - y)) * 120) /
+          Math.PI;
       });
       const { camera } = session.viewpoint;
       const seen = toWorld({ x: target[0], y: target[1], heightMm: target[2] }).project(camera);
@@ -43,33 +53,219 @@ function readings(floors, [x, y], ends) {
   });
 }
 
-const item = (catalogId, x, y, widthMm, depthMm, heightMm, rotationDeg = 0) => ({ id: catalogId, catalogId, x, y, widthMm, depthMm, heightMm, rotationDeg });
+const item = (catalogId, x, y, widthMm, depthMm, heightMm, rotationDeg = 0) => ({
+  id: catalogId,
+  catalogId,
+  x,
+  y,
+  widthMm,
+  depthMm,
+  heightMm,
+  rotationDeg,
+});
 const walls = rectangle(5200, 4600, { body: 'left', thicknessMm: 280 });
 const partition = wallBetween([3600, 0], [3600, 4600], { body: 'centre', thicknessMm: 130 });
 // The sofa's front is at y = 900, and the table begins at 1,350.
 const LOUNGE = floorOf([...walls, partition], {
-  openings: [openingIn(partition, 2600, { widthMm: 826 }), openingIn(walls[2], 2400, { type: 'window', widthMm: 1180, sillMm: 870, heightMm: 1230 })],
+  openings: [
+    openingIn(partition, 2600, { widthMm: 826 }),
+    openingIn(walls[2], 2400, { type: 'window', widthMm: 1180, sillMm: 870, heightMm: 1230 }),
+  ],
   items: [item('sofa-3', 1500, 450, 2100, 900, 820), item('coffee-table', 1500, 1650, 1100, 600, 420)],
 });
-const SOFA_EDGE = [[1050, 880, 430], [1950, 880, 430]];
-const TABLE_EDGE = [[1050, 1350, 420], [1950, 1350, 420]];
-const LOFT = floorOf(walls, { level: 1, slopes: [{ id: 's', wallId: walls[0].id, side: 'right', lowMm: 940, reachMm: 1700 }] });
+const SOFA_EDGE = [
+  [1050, 880, 430],
+  [1950, 880, 430],
+];
+const TABLE_EDGE = [
+  [1050, 1350, 420],
+  [1950, 1350, 420],
+];
+const LOFT = floorOf(walls, {
+  level: 1,
+  slopes: [{ id: 's', wallId: walls[0].id, side: 'right', lowMm: 940, reachMm: 1700 }],
+});
 
 test.each([
   ['a sofa and a table, from behind the table', LOUNGE, [1700, 3300], [SOFA_EDGE, TABLE_EDGE], 450],
   ['a sofa and a table, from beside them', LOUNGE, [3200, 1300], [SOFA_EDGE, TABLE_EDGE], 450],
-  ['the sample’s sofa and table', sampleFloor(), [3300, 2700], [[[910, 1300, 430], [910, 2200, 430]], [[1450, 1300, 420], [1450, 2200, 420]]], 520],
-  ['a table’s length', LOUNGE, [1500, 3300], [[[950, 1500, 420], [950, 1800, 420]], [[2050, 1500, 420], [2050, 1800, 420]]], 1100],
-  ['a table and the wall', LOUNGE, [1500, 3300], [[[950, 1450, 420], [950, 1850, 420]], [[0, 1500, 300], [0, 2000, 900]]], 950],
-  ['a wall’s foot and its ceiling line', LOUNGE, [2400, 3000], [[[0, 2800, 0], [0, 3200, 0]], [[0, 2800, 2500], [0, 3200, 2500]]], 2500],
-  ['the skirting and the ceiling line', LOUNGE, [1500, 3000], [[[0, 3000, 30], [0, 3000, 90]], [[0, 2800, 2500], [0, 3200, 2500]]], 2500],
-  ['a door’s jambs, at unlike heights', LOUNGE, [1600, 3100], [[[3535, 2600, 900], [3535, 2600, 1200]], [[3535, 3426, 1200], [3535, 3426, 1600]]], 826],
+  [
+    'the sample’s sofa and table',
+    sampleFloor(),
+    [3300, 2700],
+    [
+      [
+        [910, 1300, 430],
+        [910, 2200, 430],
+      ],
+      [
+        [1450, 1300, 420],
+        [1450, 2200, 420],
+      ],
+    ],
+    520,
+  ],
+  [
+    'a table’s length',
+    LOUNGE,
+    [1500, 3300],
+    [
+      [
+        [950, 1500, 420],
+        [950, 1800, 420],
+      ],
+      [
+        [2050, 1500, 420],
+        [2050, 1800, 420],
+      ],
+    ],
+    1100,
+  ],
+  [
+    'a table and the wall',
+    LOUNGE,
+    [1500, 3300],
+    [
+      [
+        [950, 1450, 420],
+        [950, 1850, 420],
+      ],
+      [
+        [0, 1500, 300],
+        [0, 2000, 900],
+      ],
+    ],
+    950,
+  ],
+  [
+    'a wall’s foot and its ceiling line',
+    LOUNGE,
+    [2400, 3000],
+    [
+      [
+        [0, 2800, 0],
+        [0, 3200, 0],
+      ],
+      [
+        [0, 2800, 2500],
+        [0, 3200, 2500],
+      ],
+    ],
+    2500,
+  ],
+  [
+    'the skirting and the ceiling line',
+    LOUNGE,
+    [1500, 3000],
+    [
+      [
+        [0, 3000, 30],
+        [0, 3000, 90],
+      ],
+      [
+        [0, 2800, 2500],
+        [0, 3200, 2500],
+      ],
+    ],
+    2500,
+  ],
+  [
+    'a door’s jambs, at unlike heights',
+    LOUNGE,
+    [1600, 3100],
+    [
+      [
+        [3535, 2600, 900],
+        [3535, 2600, 1200],
+      ],
+      [
+        [3535, 3426, 1200],
+        [3535, 3426, 1600],
+      ],
+    ],
+    826,
+  ],
   ['a door, 15 points inside its jambs', LOUNGE, [1600, 3100], [[[3535, 2677, 1300]], [[3535, 3349, 1400]]], 826],
-  ['a door’s head and the floor', LOUNGE, [1300, 3100], [[[3535, 2900, 0], [3535, 3100, 0]], [[3535, 2900, 2040], [3535, 3100, 2040]]], 2040],
-  ['a window’s sill and head', LOUNGE, [2200, 2600], [[[1900, 4600, 870], [2500, 4600, 870]], [[1900, 4600, 2100], [2500, 4600, 2100]]], 1230],
-  ['a window’s sill and the floor', LOUNGE, [2200, 2400], [[[2100, 4600, 870], [2300, 4600, 870]], [[2100, 4600, 0], [2300, 4600, 0]]], 870],
-  ['two walls', LOUNGE, [1800, 3600], [[[0, 3700, 600], [0, 4200, 1900]], [[3535, 3800, 600], [3535, 4200, 1900]]], 3535],
-  ['a knee wall upstairs', [floorOf(walls), LOFT], [2600, 2400], [[[2500, 0, 2750], [2650, 0, 2750]], [[2500, 0, 3690], [2650, 0, 3690]]], 940],
+  [
+    'a door’s head and the floor',
+    LOUNGE,
+    [1300, 3100],
+    [
+      [
+        [3535, 2900, 0],
+        [3535, 3100, 0],
+      ],
+      [
+        [3535, 2900, 2040],
+        [3535, 3100, 2040],
+      ],
+    ],
+    2040,
+  ],
+  [
+    'a window’s sill and head',
+    LOUNGE,
+    [2200, 2600],
+    [
+      [
+        [1900, 4600, 870],
+        [2500, 4600, 870],
+      ],
+      [
+        [1900, 4600, 2100],
+        [2500, 4600, 2100],
+      ],
+    ],
+    1230,
+  ],
+  [
+    'a window’s sill and the floor',
+    LOUNGE,
+    [2200, 2400],
+    [
+      [
+        [2100, 4600, 870],
+        [2300, 4600, 870],
+      ],
+      [
+        [2100, 4600, 0],
+        [2300, 4600, 0],
+      ],
+    ],
+    870,
+  ],
+  [
+    'two walls',
+    LOUNGE,
+    [1800, 3600],
+    [
+      [
+        [0, 3700, 600],
+        [0, 4200, 1900],
+      ],
+      [
+        [3535, 3800, 600],
+        [3535, 4200, 1900],
+      ],
+    ],
+    3535,
+  ],
+  [
+    'a knee wall upstairs',
+    [floorOf(walls), LOFT],
+    [2600, 2400],
+    [
+      [
+        [2500, 0, 2750],
+        [2650, 0, 2750],
+      ],
+      [
+        [2500, 0, 3690],
+        [2650, 0, 3690],
+      ],
+    ],
+    940,
+  ],
 ])('taps scattered over a fingertip give %s exactly, 19 times in 20', (_, floor, standing, ends, mm) => {
   const wrong = readings(floor, standing, ends).filter((reading) => reading.mm !== mm);
   expect(wrong.slice(TRIES / 20)).toEqual([]);

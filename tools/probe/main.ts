@@ -1,6 +1,7 @@
 // Reads one JSON question a line and prints one JSON answer a line, from the same functions that the app calls.
 import { createInterface } from 'node:readline';
 import { medianMs } from '../bench/measure';
+import { carry, route, turning } from './checks';
 import { length, resize, rooms } from './plan';
 import { sceneOf, sight } from './sight';
 import { trace } from './trace';
@@ -8,7 +9,7 @@ import { walk } from './walk';
 
 type Op = (question: never) => object | Promise<object>;
 
-const OPS: Record<string, Op | undefined> = { length, resize, rooms, sight, trace, walk };
+const OPS: Record<string, Op | undefined> = { carry, route, turning, length, resize, rooms, sight, trace, walk };
 /** Where only a part of an op's work is to be timed. */
 const TIMED_PARTS: Record<string, Op | undefined> = { sight: sceneOf };
 

@@ -8,6 +8,7 @@ import {
   type Outcome,
   type PlacedItem,
   type Point,
+  type Refusal,
   refuse,
   type Units,
 } from '../model';
@@ -34,11 +35,15 @@ export const copyBeside = (item: PlacedItem): PlacedItem => ({
   ...rounded(advance(item, directionAt(item.rotationDeg), item.widthMm)),
 });
 
+export const itemSizeRefusal = (mm: number, units: Units): Refusal | undefined =>
+  isWithin(mm, ITEM_SIZE_MM)
+    ? undefined
+    : refuse(`A size must be more than nothing and at most ${formatLength(ITEM_SIZE_MM.max, units)}.`);
+
 /** Adds an item or changes one. */
 export function putItem(floor: Floor, item: PlacedItem, units: Units): Outcome<Floor> {
-  return [item.widthMm, item.depthMm, item.heightMm].every((mm) => isWithin(mm, ITEM_SIZE_MM))
-    ? { ...floor, items: withPart(floor.items, item) }
-    : refuse(`A size must be more than nothing and at most ${formatLength(ITEM_SIZE_MM.max, units)}.`);
+  const refusal = [item.widthMm, item.depthMm, item.heightMm].map((mm) => itemSizeRefusal(mm, units)).find(Boolean);
+  return refusal ?? { ...floor, items: withPart(floor.items, item) };
 }
 
 export const removeItem = (floor: Floor, id: string): Floor => ({ ...floor, items: withoutPart(floor.items, id) });

@@ -1,4 +1,5 @@
 export * from './box';
+export * from './convex';
 export * from './doors';
 export * from './gap';
 export * from './nearest';

@@ -82,7 +82,7 @@ export const openingOutline = (frame: WallFrame, opening: Opening, overhangMm = 
   bodyOutline(frame, opening.offsetMm, opening.offsetMm + opening.widthMm, overhangMm);
 
 /** An item's footprint, clockwise from its back left corner. */
-export function itemOutline(item: PlacedItem): Ring {
+export function itemOutline(item: Pick<PlacedItem, 'x' | 'y' | 'rotationDeg' | 'widthMm' | 'depthMm'>): Ring {
   const across = directionAt(item.rotationDeg);
   const back = leftOf(across);
   const corner = (toRight: number, toBack: number): Point =>

@@ -119,10 +119,7 @@ export function resumePose(home: HomeObstacles, last: RememberedPose): Pose {
     return { ...positionAt(footing, last), headingDeg: last.headingDeg };
   }
   const obstacles = home.onFloor(last.floorId);
-  const space =
-    last.roomId === undefined
-      ? undefined
-      : spaceOfRoom(obstacles.layout, last.roomId);
+  const space = last.roomId === undefined ? undefined : spaceOfRoom(obstacles.layout, last.roomId);
   const staysPut = last.isOutdoors || (!space && isInDoorway(obstacles.layout, last) && isFreePoint(obstacles, last));
   const indoors = staysPut
     ? undefined

@@ -1,5 +1,5 @@
 import { elevationMm, hangsFromCeiling } from '../catalogue';
-import { boxAround, itemOutline, midpoint, type Ring } from '../geometry';
+import { boxAround, itemOutline, midpoint, outlineOfBox, type Ring } from '../geometry';
 import { grow, reversed, ringsOf, subtract, unite } from '../layout';
 import type { Opening, PlacedItem } from '../model';
 import { partsUnder, soffitHeightAt, type Staircase, type Storey, type Tread } from '../storeys';
@@ -55,12 +55,5 @@ export const lowCeilingsOf = (storey: Storey, heightMm: number, radiusMm: number
 /** Everything round these clockwise rings, as a solid with them as its holes. */
 export function allAround(rings: readonly Ring[]): Ring[] {
   if (rings.length === 0) return [];
-  const { minX, minY, maxX, maxY } = boxAround(rings.flat(), FAR_OUTSIDE_MM);
-  const frame = [
-    { x: minX, y: minY },
-    { x: maxX, y: minY },
-    { x: maxX, y: maxY },
-    { x: minX, y: maxY },
-  ];
-  return [frame, ...unite(rings).map(reversed)];
+  return [outlineOfBox(boxAround(rings.flat(), FAR_OUTSIDE_MM)), ...unite(rings).map(reversed)];
 }

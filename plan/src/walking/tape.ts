@@ -1,4 +1,14 @@
-import { advance, cross, directionTo, distance, gapBetween, leftOf, nearest, nearestOnSegment, type Segment } from '../geometry';
+import {
+  advance,
+  cross,
+  directionTo,
+  distance,
+  gapBetween,
+  leftOf,
+  nearest,
+  nearestOnSegment,
+  type Segment,
+} from '../geometry';
 import type { Storey } from '../storeys';
 import { atHeight, dot3, offsetBetween, type Point3, pointAlongRay, spanMm } from './point3';
 import { type Aim, type Catch, catchesOf } from './tapeCatches';
@@ -43,7 +53,10 @@ function clearLine(a: Catch, aSide: TapedSide, b: Catch, bSide: TapedSide): [Poi
   const isEndless = !aSide.extent && !bSide.extent;
   const isParallel = Math.abs(cross(directionTo(first.from, first.to), directionTo(second.from, second.to))) < 1e-4;
   const line = isEndless ? { from: a.point, to } : isParallel ? { from, to } : gapBetween(first, second);
-  const heightMm = a.thing.kind === 'item' && b.thing.kind === 'item' ? Math.min(a.point.heightMm, b.point.heightMm) : (b.thing.kind === 'item' ? b : a).point.heightMm;
+  const heightMm =
+    a.thing.kind === 'item' && b.thing.kind === 'item'
+      ? Math.min(a.point.heightMm, b.point.heightMm)
+      : (b.thing.kind === 'item' ? b : a).point.heightMm;
   return [atHeight(line.from, heightMm), atHeight(line.to, heightMm)];
 }
 
@@ -62,20 +75,35 @@ function mostSlantOf(a: Catch, b: Catch, isFacing: boolean, areCorners: boolean)
 function readingOf(a: Catch, aSide: TapedSide, b: Catch, bSide: TapedSide, areCorners: boolean): Reading[] {
   const likeness = dot3(aSide.normal, bSide.normal);
   const isPlumb = [aSide, bSide].every(({ normal }) => Math.abs(normal.heightMm) > MEANT_STRAIGHT);
-  const mayBeTurned = isPlumb ? isLevel(aSide.normal) || isLevel(bSide.normal) : Boolean(aSide.extent ?? bSide.extent) && a.thing.id !== b.thing.id && aSide.normal.heightMm === 0 && Math.abs(bSide.normal.heightMm) < 0.01;
+  const mayBeTurned = isPlumb
+    ? isLevel(aSide.normal) || isLevel(bSide.normal)
+    : Boolean(aSide.extent ?? bSide.extent) &&
+      a.thing.id !== b.thing.id &&
+      aSide.normal.heightMm === 0 &&
+      Math.abs(bSide.normal.heightMm) < 0.01;
   if (Math.abs(likeness) < (mayBeTurned && likeness < 0 ? (isPlumb ? MEANT_STRAIGHT : FACING) : PARALLEL)) return [];
 
   const axis = isPlumb ? { x: 0, y: 0, heightMm: Math.sign(aSide.normal.heightMm) } : aSide.normal;
   const apartMm = dot3(offsetBetween(a.point, b.point), axis);
   const isFacing = likeness < 0 && apartMm > 0;
-  const isAcrossOneThing = likeness < 0 && a.thing.id === b.thing.id && (a.thing.id !== undefined || (a.on !== 'surface' && b.on !== 'surface'));
+  const isAcrossOneThing =
+    likeness < 0 &&
+    a.thing.id === b.thing.id &&
+    (a.thing.id !== undefined || (a.on !== 'surface' && b.on !== 'surface'));
   if (Math.abs(apartMm) < 1 || !(isFacing || isAcrossOneThing || (likeness > 0 && isPlumb))) return [];
   const slant = spanMm(pointAlongRay(a.point, axis, apartMm), b.point) / Math.abs(apartMm);
   if (slant > mostSlantOf(a, b, isFacing, areCorners)) return [];
 
   const doubt =
-    DOUBT[a.thing.kind] + DOUBT[b.thing.kind] + DOUBT_PER_MISS * (a.miss + b.miss) + 0.4 * Math.min(1, slant) + 3 * (1 - Math.abs(likeness)) + (isFacing ? 0 : 0.3);
-  return [{ ends: isPlumb ? plumbLine(a, aSide, b) : clearLine(a, aSide, b, bSide), things: [a.thing, b.thing], doubt }];
+    DOUBT[a.thing.kind] +
+    DOUBT[b.thing.kind] +
+    DOUBT_PER_MISS * (a.miss + b.miss) +
+    0.4 * Math.min(1, slant) +
+    3 * (1 - Math.abs(likeness)) +
+    (isFacing ? 0 : 0.3);
+  return [
+    { ends: isPlumb ? plumbLine(a, aSide, b) : clearLine(a, aSide, b, bSide), things: [a.thing, b.thing], doubt },
+  ];
 }
 
 /** Where one tap alone lands: on an upright edge under the finger, or a level one, or else the surface there. */
@@ -83,7 +111,8 @@ function likeliest(eye: Point3, catches: readonly Catch[]): Catch | undefined {
   const edges = catches.filter(({ on, miss }) => on !== 'surface' && miss <= 1);
   const nearestMm = Math.min(...edges.map(({ point }) => spanMm(eye, point)));
   // Of two edges that the eye can hardly tell apart, such as those of one jamb, the nearer is meant.
-  const doubtOf = ({ on, miss, point }: Catch): number => miss + Number(on === 'level') + Math.min(0.5, 20 * (1 - nearestMm / spanMm(eye, point)));
+  const doubtOf = ({ on, miss, point }: Catch): number =>
+    miss + Number(on === 'level') + Math.min(0.5, 20 * (1 - nearestMm / spanMm(eye, point)));
   return nearest(edges, doubtOf) ?? catches.find(({ miss }) => miss === 0);
 }
 
@@ -95,10 +124,13 @@ function pulledStraight(first: Point3, { point, sides, on }: Catch): Point3 {
   const slidesUp = on === 'upright' || (normal !== undefined && Math.abs(normal.heightMm) < 0.01);
   const riseMm = Math.abs(first.heightMm - point.heightMm);
   if (slidesUp && riseMm <= MEANT_STRAIGHT * distance(first, point)) return atHeight(point, first.heightMm);
-  return slidesUp && square && distance(square, point) <= MEANT_STRAIGHT * riseMm ? atHeight(square, point.heightMm) : point;
+  return slidesUp && square && distance(square, point) <= MEANT_STRAIGHT * riseMm
+    ? atHeight(square, point.heightMm)
+    : point;
 }
 
-const isOnWallCorner = (catches: readonly Catch[]): boolean => catches.some(({ on, thing }) => on === 'upright' && thing.kind === 'wall');
+const isOnWallCorner = (catches: readonly Catch[]): boolean =>
+  catches.some(({ on, thing }) => on === 'upright' && thing.kind === 'wall');
 
 /**
  * The tape's ends after a tap on a storey; the sky takes none. Where the two taps are on sides that face each other,
@@ -112,7 +144,9 @@ export function tapeAfterTap(aim: Aim, storey: Storey, ends: readonly TapeEnd[])
   const [first] = ends;
   const areCorners = isOnWallCorner(first.catches) && isOnWallCorner(catches);
   const readings = first.catches.flatMap((a) =>
-    catches.flatMap((b) => a.sides.flatMap((aSide) => b.sides.flatMap((bSide) => readingOf(a, aSide, b, bSide, areCorners)))),
+    catches.flatMap((b) =>
+      a.sides.flatMap((aSide) => b.sides.flatMap((bSide) => readingOf(a, aSide, b, bSide, areCorners))),
+    ),
   );
   const best = nearest(readings, ({ doubt }) => doubt);
   if (best) return best.ends.map((point, i) => ({ ...point, thing: best.things[i], catches: [] }));

@@ -55,9 +55,14 @@ const ITEM_SKIN_MM = 100;
 const SKIRTING_MM = 120;
 const UPRIGHT_NORMAL = 0.1;
 /** The lines of sight that sample a fingertip: how far out, and how many. */
-const RINGS = [[0, 1], [0.45, 6], [0.95, 12]] as const;
+const RINGS = [
+  [0, 1],
+  [0.45, 6],
+  [0.95, 12],
+] as const;
 
-const missOf = ({ eye, towards, slackRad }: Aim, point: Point3): number => spanMm(unitTowards(eye, point), towards) / slackRad;
+const missOf = ({ eye, towards, slackRad }: Aim, point: Point3): number =>
+  spanMm(unitTowards(eye, point), towards) / slackRad;
 
 function isInSight({ eye, look }: Aim, point: Point3): boolean {
   const hit = look(unitTowards(eye, point));
@@ -84,9 +89,15 @@ function catchesOnEdges(aim: Aim, storey: Storey, surfaceMm: number): Catch[] {
   const asideMm = ({ x, y }: Point3): number => (x - eye.x) * towards.y - (y - eye.y) * towards.x;
   const bandMm = OPENING_REACH * slackRad * furthestMm;
   return tapeEdgesOf(storey)
-    .filter(({ from, to }) => Math.min(asideMm(from), asideMm(to)) <= bandMm && Math.max(asideMm(from), asideMm(to)) >= -bandMm)
+    .filter(
+      ({ from, to }) =>
+        Math.min(asideMm(from), asideMm(to)) <= bandMm && Math.max(asideMm(from), asideMm(to)) >= -bandMm,
+    )
     .map((edge) => catchOnEdge(aim, edge))
-    .filter(({ miss, thing, point }) => miss <= (thing.kind === 'opening' ? OPENING_REACH : 1) && spanMm(eye, point) < furthestMm)
+    .filter(
+      ({ miss, thing, point }) =>
+        miss <= (thing.kind === 'opening' ? OPENING_REACH : 1) && spanMm(eye, point) < furthestMm,
+    )
     .filter(({ point }) => isInSight(aim, point));
 }
 
@@ -125,10 +136,14 @@ function catchesAlong(aim: Aim, storey: Storey, towards: Point3, miss: number): 
   const { normal, item } = hit;
   const point = pointAlongRay(aim.eye, towards, hit.distanceMm);
   const common = { miss, on: 'surface' } as const;
-  if (item && liesUnderfoot(item)) return [{ ...common, point: atHeight(point, storey.elevationMm), thing: FLOOR, sides: [{ normal: UP }] }];
+  if (item && liesUnderfoot(item))
+    return [{ ...common, point: atHeight(point, storey.elevationMm), thing: FLOOR, sides: [{ normal: UP }] }];
   if (item) return catchesOnItem(storey, item, point, pointAlongRay(normal, towards, -1), miss);
   const thing = Math.abs(normal.heightMm) < UPRIGHT_NORMAL ? WALL : normal.heightMm > 0 ? FLOOR : CEILING;
-  return [{ ...common, point, thing, sides: [{ normal }] }, ...(thing === WALL ? catchesOnWallLines(aim, storey, point, normal) : [])];
+  return [
+    { ...common, point, thing, sides: [{ normal }] },
+    ...(thing === WALL ? catchesOnWallLines(aim, storey, point, normal) : []),
+  ];
 }
 
 /** The surface under the middle of the tap, if there is one, comes first. */

@@ -1,4 +1,5 @@
-import type { Range } from '../model';
+import { isWithin, type Outcome, type Range, refuse, type Units } from '../model';
+import { formatSmallLength } from '../units';
 
 /** Who is walking. It is a circle on the plan. */
 export interface Walker {
@@ -20,6 +21,12 @@ export const WHEELCHAIR: Walker = {
 };
 export const WALKERS = { foot: ON_FOOT, wheelchair: WHEELCHAIR } as const;
 
-export const WALKER_WIDTH_MM: Range = { min: 300, max: 1_500 };
+const WALKER_WIDTH_MM: Range = { min: 300, max: 1_500 };
 /** Anything lower than this over the walker stops it. */
 export const HEADROOM_MM = 1_750;
+
+export function withWidth(walker: Walker, widthMm: number, units: Units): Outcome<Walker> {
+  if (isWithin(widthMm, WALKER_WIDTH_MM)) return { ...walker, widthMm };
+  const [min, max] = [WALKER_WIDTH_MM.min, WALKER_WIDTH_MM.max].map((mm) => formatSmallLength(mm, units));
+  return refuse(`Type a width from ${min} to ${max}.`);
+}

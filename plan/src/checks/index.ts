@@ -1,0 +1,11 @@
+export { guideMmFor, type RoomAccess, WHEELCHAIR_GUIDES_MM } from './accessFindings';
+export * from './carry';
+export * from './carryWording';
+export * from './checkHome';
+export type { Circle } from './clearanceMesh';
+export { type Entrance, freeFloorOf } from './entrance';
+export type { Finding } from './finding';
+export { type BoxPose, poseBetween } from './movingBox';
+export { type Route, routesFrom } from './routes';
+export * from './turningCircles';
+export * from './viewpoint';
