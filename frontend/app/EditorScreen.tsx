@@ -15,6 +15,7 @@ import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
 import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
 import { EditorContext, useEditor, useEditorState } from '@/components/editor/useEditor';
+import { WallKindSheet } from '@/components/editor/WallKindSheet';
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { FinishesSheet } from '@/components/floors/FinishesSheet';
 import { FloorBelow } from '@/components/floors/FloorBelow';
@@ -140,6 +141,8 @@ function OpenSheet(): ReactElement | null {
       return <RoomNameSheet point={sheet.point} onClose={close} />;
     case 'finishes':
       return <FinishesSheet point={sheet.point} onClose={close} />;
+    case 'wallKind':
+      return <WallKindSheet onClose={close} />;
     case 'settings':
       return <PlanSettingsSheet onClose={close} />;
     case 'floors':

@@ -1,6 +1,15 @@
 import { catalogItem } from '@planner/plan/catalogue';
-import { directionTo, leftOf, times } from '@planner/plan/geometry';
-import { cutsOf, labelPoint, layoutOf, measuredFaces, roomOf, type Space, spaceAt } from '@planner/plan/layout';
+import { directionTo, distanceToRing, leftOf, midpoint, type Segment, times } from '@planner/plan/geometry';
+import {
+  cutsOf,
+  labelPoint,
+  layoutOf,
+  lineOfDivider,
+  measuredFaces,
+  roomOf,
+  type Space,
+  spaceAt,
+} from '@planner/plan/layout';
 import { measurementOn } from '@planner/plan/measuring';
 import { SIDES } from '@planner/plan/model';
 import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
@@ -17,6 +26,9 @@ export interface ContentsRow {
   readonly label: string;
   readonly select: () => void;
 }
+
+const isOnEdge = ({ outline }: Space, { from, to }: Segment): boolean =>
+  distanceToRing(midpoint(from, to), outline) <= 1;
 
 /** What is in a room, or with null, what is in none. */
 export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
@@ -63,6 +75,13 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
       label: 'Stairs',
       select: () => editor.select({ kind: 'stair', id }),
     }));
+  const dividers = (floor.dividers ?? [])
+    .filter((divider) => space && isOnEdge(space, lineOfDivider(divider)))
+    .map(({ id }): ContentsRow => ({
+      kind: 'wall',
+      label: 'Divider',
+      select: () => editor.select({ kind: 'divider', id }),
+    }));
   const measuring = (room: Space): ContentsRow => ({
     kind: 'measure',
     label: 'Measure this room',
@@ -73,7 +92,7 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
     label: 'Name this room',
     select: () => editor.openSheet({ kind: 'roomName', point: labelPoint(room) }),
   });
-  return [...(space ? [naming(space), measuring(space)] : []), ...walls, ...openings, ...stairs, ...items];
+  return [...(space ? [naming(space), measuring(space)] : []), ...walls, ...dividers, ...openings, ...stairs, ...items];
 }
 
 /** The rooms, and then the outdoors if anything is there. */

@@ -1,9 +1,10 @@
+import { DOWN, LEFT, RIGHT, UP } from '@planner/plan/edits';
 import { dot, nearest } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { chooseField, enter, erase, typeText } from './entry';
 import { formOf } from './forms';
 import type { Form } from './forms/form';
-import { DOWN, LEFT, RIGHT, startTyping, UP } from './pen';
+import { startTyping } from './pen';
 import { type EditorState, readOnlyReason } from './state';
 import type { Editor } from './store';
 import type { CanvasGestures } from './CanvasGestures';

@@ -1,4 +1,4 @@
-import type { ClosingError, Leg, OpeningContext, OpeningHeights } from '@planner/plan/edits';
+import type { ClosingError, OpeningContext, OpeningHeights, WallRun } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey } from '@planner/plan/layout';
 import type { Solution } from '@planner/plan/measuring';
@@ -10,10 +10,12 @@ import type { Overlay } from './overlay';
 export type ToolName = 'wall' | 'room' | 'door' | 'window' | 'select';
 export type PenMode = 'length' | 'angle' | 'diagonal' | 'bay';
 
-/** The corner that the next typed wall starts from, and the run of walls that led to it. */
+/** What the Wall tool draws. */
+export type WallKind = 'full' | 'low' | 'divider';
+
+/** The run of walls that is being drawn. */
 export interface Pen {
-  readonly at: Point;
-  readonly legs: readonly Leg[];
+  readonly run: WallRun;
   /** The direction key that is lit. */
   readonly arrow: Point;
   readonly miss: ClosingError | null;
@@ -102,6 +104,7 @@ export type Selection =
   | SpanSelection
   | SlopeSelection
   | { readonly kind: 'item'; readonly id: string }
+  | { readonly kind: 'divider'; readonly id: string }
   | { readonly kind: 'stair'; readonly id: string }
   | { readonly kind: 'pen'; readonly mode: PenMode };
 
@@ -114,7 +117,7 @@ export interface KeypadEntry {
 
 export type OpenSheet =
   | { kind: 'catalogue' }
-  | { kind: 'contents' | 'settings' | 'floors' | 'export' }
+  | { kind: 'contents' | 'settings' | 'floors' | 'export' | 'wallKind' }
   | { kind: 'roomName' | 'finishes'; point: Point };
 
 export interface UndoStep {
@@ -136,6 +139,7 @@ export interface EditorState extends UndoStep {
   readonly units: Units;
   readonly isPro: boolean;
   readonly tool: ToolName;
+  readonly wallKind: WallKind;
   readonly isSnapping: boolean;
   readonly entry: KeypadEntry;
   readonly sheet: OpenSheet | null;

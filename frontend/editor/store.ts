@@ -37,6 +37,7 @@ import {
   type ToolName,
   type UndoStep,
   visiblePhoto,
+  type WallKind,
 } from './state';
 import { createViewport, fitView } from './viewport';
 
@@ -83,6 +84,7 @@ export class Editor {
       units: design.units,
       isPro,
       tool: design.floors[0].walls.length === 0 ? 'wall' : 'select',
+      wallKind: 'full',
       isSnapping: true,
       sheet: null,
     }));
@@ -93,7 +95,11 @@ export class Editor {
   }
 
   setTool(tool: ToolName): void {
-    this.set({ ...IDLE, tool });
+    this.set({ ...IDLE, tool, wallKind: 'full' });
+  }
+
+  setWallKind(wallKind: WallKind): void {
+    this.set({ ...IDLE, wallKind, sheet: null });
   }
 
   /** Opens the panel for something, with the keypad up if a field is named. */

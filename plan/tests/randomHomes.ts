@@ -27,8 +27,9 @@ export const randomHome: fc.Arbitrary<Floor> = fc
         const host = outer[face % outer.length];
         const frontage = frontageOf(layout, host, advance(host.from, directionTo(host.from, host.to), 500));
         const alongMm = widthMm ?? Math.round(distance(frontage.from, frontage.to));
-        const next = addRoom(floor, placementAgainst(frontage, flushWith), alongMm, depthMm, 'metric');
-        if (isRefusal(next)) return floor;
+        const added = addRoom(floor, placementAgainst(frontage, flushWith), alongMm, depthMm, 'metric');
+        if (isRefusal(added)) return floor;
+        const next = added.floor;
         const walls = next.walls.map((wall) =>
           thicknessMm && !layout.frames.has(wall.id) ? { ...wall, thicknessMm } : wall,
         );

@@ -12,7 +12,7 @@ const sizes = ({ layout }: EditorDriver) =>
 
 /** A hall, a bedroom at its top left, and a bathroom in the corner between them. */
 function flat() {
-  const driver = new EditorDriver().tap([0, 0]).walls('Right 1.15', 'Down 4.3', 'Left 1.15', 'Up 4.3').use('room');
+  const driver = new EditorDriver(floorOf(rectangle(1150, 4300))).use('room');
   driver.tap([-50, 600]).set('Along', '3.15').type('3.4');
   return driver.tap([-700, 3200]).set('Along', '2.1').type('1.7').use('select');
 }
@@ -34,7 +34,7 @@ describe('a room that is typed all the way round, beside another', () => {
   test('shows what was typed, and turns toward the new room, before it is closed', () => {
     const driver = driverWithRoom().tap([4000, 0]).walls('Down 4').type('2.5');
     expect(driver.lengthsMm).toContain(2500);
-    expect(driver.state.pen?.at).toEqual({ x: 6600, y: 4000 });
+    expect(driver.state.pen?.run.at).toEqual({ x: 6600, y: 4000 });
   });
 
   test('closes square, on the wall ahead', () => {
@@ -44,7 +44,7 @@ describe('a room that is typed all the way round, beside another', () => {
 
   test('keeps its lengths when it is out of square', () => {
     const driver = driverWithRoom().tap([4000, 0]).walls('Right 2.5', 'Down 4', 'Left 2.45', 'Up 4');
-    expect(sizes(driver.pick('Keep lengths, adjust corners'))).toEqual(['2450 2500 4000', '3000 4000']);
+    expect(sizes(driver)).toEqual(['2450 2500 4000', '3000 4000']);
   });
 });
 

@@ -1,4 +1,6 @@
-import { storeyOf } from '@planner/plan/storeys';
+import type { Design } from '@planner/plan/model';
+import { hasTooManyCrossings } from '@planner/plan/schema';
+import { type Storey, storeyOf } from '@planner/plan/storeys';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanPicture } from '@/components/plan/PlanPicture';
@@ -14,10 +16,14 @@ interface Props {
   heightPt: number;
 }
 
+/** There is none for a design with so many crossings that finding its rooms would hold up the grid. */
+export const thumbnailStoreyOf = (design: Design): Storey | undefined =>
+  design.floors.some(hasTooManyCrossings) ? undefined : storeyOf(design, design.floors[0]);
+
 /** Drawn from the plan when that is on the device, and otherwise the picture that another device uploaded. */
 export function Thumbnail({ id, url, widthPt, heightPt }: Props): ReactElement {
   const design = useFromLibrary((library) => library.design(id));
-  const storey = useMemo(() => design && storeyOf(design, design.floors[0]), [design]);
+  const storey = useMemo(() => design && thumbnailStoreyOf(design), [design]);
   function picture(): ReactElement {
     if (storey?.floor.walls.length)
       return <PlanPicture storey={storey} widthPx={widthPt - GAP.l} heightPx={heightPt - GAP.l} />;

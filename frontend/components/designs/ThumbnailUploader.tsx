@@ -1,6 +1,5 @@
 import type { Design } from '@planner/plan/model';
-import { storeyOf } from '@planner/plan/storeys';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
 import { PlanPicture } from '@/components/plan/PlanPicture';
@@ -11,6 +10,7 @@ import { uploadThumbnail } from '@/services/api/media';
 import { pngOf } from '@/services/device/svgPicture';
 import { useAccount } from '@/stores/account';
 import { useFromLibrary, useLibrary } from '@/stores/library';
+import { thumbnailStoreyOf } from './Thumbnail';
 
 const WIDTH_PT = 320;
 const HEIGHT_PT = 256;
@@ -22,10 +22,15 @@ export function ThumbnailUploader(): ReactElement | null {
   return design && isOnline ? <ThumbnailCapture key={`${design.id} ${design.version}`} design={design} /> : null;
 }
 
-function ThumbnailCapture({ design }: { design: Design }): ReactElement {
+function ThumbnailCapture({ design }: { design: Design }): ReactElement | null {
   const { library } = useLibrary();
   const token = useAccount((account) => account.token);
   const picture = useRef<Svg>(null);
+  const storey = useMemo(() => thumbnailStoreyOf(design), [design]);
+  useEffect(() => {
+    if (!storey) library?.noteThumbnail(design);
+  }, [design, library, storey]);
+  if (!storey) return null;
 
   function upload(pngBase64?: string): void {
     if (!pngBase64) return;
@@ -38,13 +43,7 @@ function ThumbnailCapture({ design }: { design: Design }): ReactElement {
 
   return (
     <View aria-hidden style={styles.beneath} onLayout={() => void pngOf(picture).then(upload)}>
-      <PlanPicture
-        ref={picture}
-        storey={storeyOf(design, design.floors[0])}
-        widthPx={WIDTH_PT}
-        heightPx={HEIGHT_PT}
-        inks={PALETTES.light}
-      />
+      <PlanPicture ref={picture} storey={storey} widthPx={WIDTH_PT} heightPx={HEIGHT_PT} inks={PALETTES.light} />
     </View>
   );
 }

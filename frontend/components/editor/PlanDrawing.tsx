@@ -35,7 +35,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
     () => gridShapes(boxSeen(drawn, frameOfSize(widthPx, heightPx, -OVERSCAN_PX)), drawn.pxPerMm, units),
     [drawn, widthPx, heightPx, units],
   );
-  const selection = isDragging ? {} : (form?.overlay ?? { anchors: pen ? [pen.at] : [] });
+  const selection = isDragging ? {} : (form?.overlay ?? { anchors: pen ? [pen.run.at] : [] });
   const marks = [warningsOf(design, storey.floor, showsLooseEnds), selection].flatMap((overlay) =>
     shapesOfOverlay(overlay, pxPerMm),
   );

@@ -8,6 +8,7 @@ import type { ToolName } from '@/editor/state';
 import { startRoomBySize } from '@/editor/tools/roomTool';
 import { usePalette } from '@/hooks/usePalette';
 import { useEditor, useEditorState } from './useEditor';
+import { WALL_KINDS } from './WallKindSheet';
 
 const TOOL_BUTTONS: readonly { name: ToolName | 'furniture'; label: string; icon: IconName }[] = [
   { name: 'wall', label: 'Wall', icon: 'pencil-outline' },
@@ -18,8 +19,7 @@ const TOOL_BUTTONS: readonly { name: ToolName | 'furniture'; label: string; icon
   { name: 'select', label: 'Select', icon: 'navigate-outline' },
 ];
 
-const HINTS: Record<ToolName, string> = {
-  wall: 'Drag to draw a wall, or tap where it starts',
+const HINTS: Record<Exclude<ToolName, 'wall'>, string> = {
   room: 'Tap a room to name, or a wall to build on',
   door: 'Tap a wall to add a door or a doorway',
   window: 'Tap a wall to add a window',
@@ -37,15 +37,27 @@ export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
   const tool = useEditorState((state) => state.tool);
+  const wallKind = useEditorState((state) => state.wallKind);
   const parts = SHAPES[shape];
   return (
     <View style={[styles.dock, parts.dock, floatingCard(palette)]}>
       <View style={[styles.hintRow, parts.hintRow]}>
         <Txt kind="caption" color="softInk" numberOfLines={2} centred={shape === 'column'} style={styles.hint}>
-          {HINTS[tool]}
+          {tool === 'wall' ? WALL_KINDS[wallKind].hint : HINTS[tool]}
         </Txt>
         {tool === 'wall' && (
-          <Button label="Type lengths" icon="keypad" look="plain" compact onPress={() => startTyping(editor)} />
+          <View style={styles.tools}>
+            {wallKind !== 'divider' && (
+              <Button label="Type lengths" look="plain" compact onPress={() => startTyping(editor)} />
+            )}
+            <RoundButton
+              label="What to draw"
+              icon="ellipsis-horizontal-circle-outline"
+              look="bare"
+              color="blueInk"
+              onPress={() => editor.openSheet({ kind: 'wallKind' })}
+            />
+          </View>
         )}
         {tool === 'select' && (
           <View style={styles.tools}>
@@ -64,7 +76,8 @@ export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
         )}
       </View>
       <View role="toolbar" aria-label="Tools" style={[styles.tools, parts.tools]}>
-        {TOOL_BUTTONS.map(({ name, label, icon }) => {
+        {TOOL_BUTTONS.map(({ name, ...usual }) => {
+          const { label, icon } = name === 'wall' ? WALL_KINDS[wallKind] : usual;
           const isChosen = name === tool;
           return (
             <Tappable

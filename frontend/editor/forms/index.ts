@@ -1,5 +1,6 @@
 import type { Selection } from '../state';
 import type { Editor } from '../store';
+import { dividerForm } from './dividerForm';
 import type { Form } from './form';
 import { itemForm } from './itemForm';
 import { measureRoomForm, nextRoomForm } from './measureRoomForm';
@@ -17,6 +18,7 @@ type FormBuilder<Selected> = (editor: Editor, selection: Selected) => Form | und
 
 /** The panel for each kind of selection. */
 const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder<Selected> } = {
+  divider: (editor, { id }) => dividerForm(editor, id),
   item: (editor, { id }) => itemForm(editor, id),
   measureRoom: measureRoomForm,
   newRoom: newRoomForm,

@@ -39,7 +39,7 @@ export function newRoomForm(editor: Editor, selection: NewRoomSelection): Form {
       );
       if (fitsThere) return refuse(`${room.refused} It fits from the ${otherWay} corner.`);
     }
-    const refusal = editor.editFloor(room, NO_PANEL);
+    const refusal = editor.applySolution(room, NO_PANEL);
     if (!refusal) editor.zoomToFit();
     return refusal;
   }

@@ -1,24 +1,28 @@
 import {
-  closeKeepingLengths,
   type ClosingError,
   closingLeg,
   cornerFromDiagonal,
+  DOWN,
   headingAtCorner,
+  LEFT,
   type Leg,
+  lengthOf,
   liesOnAnother,
+  likelySlant,
   nearestTo,
-  onFaceMeasured,
+  RIGHT,
   stepAlongAndOut,
   typedLeg,
+  type TypedWall,
+  UP,
 } from '@planner/plan/edits';
 import { distance, frameOf, magnitude, plus, times } from '@planner/plan/geometry';
-import { layoutOf } from '@planner/plan/layout';
+import { lengthRefusal } from '@planner/plan/measuring';
 import { isRefusal, type Outcome, type Point, refuse, type Units } from '@planner/plan/model';
-import { lengthRefusal } from '@planner/plan/reshape';
 import { formatLength, formatSmallLength } from '@planner/plan/units';
-import { addLeg, DOWN, extentOfRun, lastStretch, LEFT, likelySlant, RIGHT, UP } from '../pen';
 import { type Overlay, wallsShape } from '../overlay';
-import { type EditorState, floorIn, NO_PANEL, type Pen, type PenMode } from '../state';
+import { drawLeg, extentOfRun, lastStretch, newWallHeightMm } from '../pen';
+import type { EditorState, Pen, PenMode } from '../state';
 import type { Editor } from '../store';
 import { type Action, type Field, type Form, optionsOf, valuesSoFar } from './form';
 
@@ -62,59 +66,59 @@ function missMessage({ kind, gapMm }: ClosingError, units: Units): string {
   return MISS_WORDS[kind](gap === formatSmallLength(0, units) ? 'under ¼"' : gap);
 }
 
-/** The direction and the length of the wall that the typed values describe. */
-function stride(
-  state: EditorState,
-  pen: Pen,
-  mode: PenMode,
-  [first, second]: readonly number[],
-): Outcome<[Point, number]> {
-  if (mode === 'length') return [pen.arrow, first];
-  const last = lastStretch(layoutOf(floorIn(state)), pen);
+function typedWall(pen: Pen, mode: PenMode, [lengthMm, second]: readonly number[], units: Units): Outcome<TypedWall> {
+  if (mode === 'length') return { direction: pen.arrow, lengthMm };
+  const last = lastStretch(pen.run);
   if (mode === 'bay') {
-    const step = stepAlongAndOut(last?.heading ?? RIGHT, first, second, pen.arrow);
-    return [times(step, 1 / (magnitude(step) || 1)), magnitude(step)];
+    const step = stepAlongAndOut(last?.heading ?? RIGHT, lengthMm, second, pen.arrow);
+    return { direction: times(step, 1 / (magnitude(step) || 1)), lengthMm: magnitude(step), isBaySide: true };
   }
   if (!last) return refuse('Add the first wall by its length. A corner needs a wall before it.');
-  const cornerDeg = mode === 'angle' ? second : cornerFromDiagonal(last.lengthMm, first, second, state.units);
-  const heading = isRefusal(cornerDeg) ? cornerDeg : headingAtCorner(last.heading, cornerDeg, pen.arrow);
-  return isRefusal(heading) ? heading : [heading, first];
+  const cornerDeg = mode === 'angle' ? second : cornerFromDiagonal(last.lengthMm, lengthMm, second, units);
+  const direction = isRefusal(cornerDeg) ? cornerDeg : headingAtCorner(last.heading, cornerDeg, pen.arrow);
+  if (isRefusal(direction)) return direction;
+  return mode === 'angle' ? { direction, lengthMm, cornerDeg: second } : { direction, lengthMm, diagonalMm: second };
 }
 
 function legFrom(state: EditorState, pen: Pen, mode: PenMode, values: readonly number[]): Outcome<Leg> {
-  const step = stride(state, pen, mode, values);
-  if (isRefusal(step)) return step;
-  const [direction, lengthMm] = step;
-  const [floor, last] = [floorIn(state), pen.legs.at(-1)];
+  const typed = typedWall(pen, mode, values, state.units);
+  if (isRefusal(typed)) return typed;
   // The stored line may be longer than what was typed, so the limit is put to the typed length too.
   return (
-    lengthRefusal(lengthMm, state.units) ??
-    onFaceMeasured(layoutOf(floor), last, typedLeg(floor, pen.at, direction, lengthMm))
+    lengthRefusal(typed.lengthMm, state.units) ?? typedLeg(pen.run, { ...typed, heightMm: newWallHeightMm(state) })
   );
 }
 
 /** Named by its length, so that it can be checked against the tape. */
-function closingWall(editor: Editor, pen: Pen): Action | undefined {
+function closingWall(editor: Editor, { run, arrow }: Pen): Action | undefined {
   const state = editor.getState();
-  const leg = closingLeg(floorIn(state), pen.legs, pen.arrow);
-  const lengthMm = leg ? distance(leg.from, leg.to) : 0;
-  if (!leg || lengthRefusal(lengthMm, state.units) || liesOnAnother(floorIn(state), leg.wall)) return undefined;
+  const leg = closingLeg(run, arrow, newWallHeightMm(state));
+  if (!leg || lengthRefusal(lengthOf(leg), state.units) || liesOnAnother(run.floor, leg.wall)) return undefined;
   return {
-    label: `Close ${formatLength(lengthMm, state.units)}`,
-    run: () => editor.showRefusal(addLeg(editor, pen.legs, leg, false)),
+    label: `Close ${formatLength(lengthOf(leg), state.units)}`,
+    run: () => editor.showRefusal(drawLeg(editor, run, leg)),
+  };
+}
+
+/** A gap that could be more walls is closed only when the user says that there are none. */
+function noMoreWalls(editor: Editor, { run: { previous, legs }, miss }: Pen): Action | undefined {
+  if (!miss?.isDoubtful || !previous) return undefined;
+  return {
+    label: 'That was the last wall',
+    run: () => editor.showRefusal(drawLeg(editor, previous, legs[legs.length - 1], true)),
   };
 }
 
 function penOverlay(state: EditorState, pen: Pen, mode: PenMode): Overlay {
   const values = valuesSoFar(MODES[mode].fields, state);
   const leg = values && legFrom(state, pen, mode, values);
-  const marks = { handles: [pen.at], cautions: pen.miss ? [pen.miss.target] : [] };
+  const marks = { handles: [pen.run.at], cautions: pen.miss ? [pen.miss.target] : [] };
   if (!leg || isRefusal(leg))
-    return { ...marks, arrow: { from: pen.at, direction: times(pen.arrow, 1 / magnitude(pen.arrow)) } };
+    return { ...marks, arrow: { from: pen.run.at, direction: times(pen.arrow, 1 / magnitude(pen.arrow)) } };
   return {
     ...marks,
     shapes: [wallsShape([frameOf(leg.wall)])],
-    measures: [{ from: leg.from, to: leg.to, lengthMm: distance(leg.from, leg.to), alongWall: true }],
+    measures: [{ from: leg.from, to: leg.to, lengthMm: lengthOf(leg), alongWall: true }],
   };
 }
 
@@ -123,7 +127,7 @@ const arrowsIn = (mode: PenMode): [string, Point][] => (mode === 'bay' ? SLANTED
 /** A length that is typed already is kept, so that choosing a mode also does the work of Next. */
 function setMode(editor: Editor, pen: Pen, mode: PenMode): void {
   const { texts } = editor.getState().entry;
-  const wanted = mode === 'bay' && pen.legs.length > 0 ? likelySlant(pen.legs) : pen.arrow;
+  const wanted = (mode === 'bay' && likelySlant(pen.run)) || pen.arrow;
   const arrow = nearestTo(
     wanted,
     arrowsIn(mode).map(([, direction]) => direction),
@@ -136,19 +140,12 @@ function setMode(editor: Editor, pen: Pen, mode: PenMode): void {
 export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
   const state = editor.getState();
   const modeNames = Object.entries(MODES).map(([key, { name }]) => [key as PenMode, name] as const);
-  const canSwing = pen.miss?.kind === 'start' && pen.legs.slice(-2).every((leg) => !leg.isShared);
-  const adjustCorner: Action = {
-    label: 'Keep lengths, adjust corners',
-    run: () => editor.showRefusal(editor.editFloor(closeKeepingLengths(floorIn(state), pen.legs), NO_PANEL)),
-  };
   return {
     title: 'Next wall',
     modes: optionsOf('Next wall by', modeNames, mode, (next) => setMode(editor, pen, next)),
     fields: MODES[mode].fields,
     shortcut: mode === 'length' ? closingWall(editor, pen) : undefined,
-    caution: pen.miss
-      ? { message: missMessage(pen.miss, state.units), remedy: canSwing ? adjustCorner : undefined }
-      : undefined,
+    caution: pen.miss ? { message: missMessage(pen.miss, state.units), remedy: noMoreWalls(editor, pen) } : undefined,
     arrows: arrowsIn(mode).map(([label, direction]) => ({
       label,
       direction,
@@ -159,10 +156,10 @@ export function penForm(editor: Editor, pen: Pen, mode: PenMode): Form {
       label: 'Add',
       run: (values) => {
         const leg = legFrom(state, pen, mode, values);
-        return isRefusal(leg) ? leg : addLeg(editor, pen.legs, leg, true);
+        return isRefusal(leg) ? leg : drawLeg(editor, pen.run, leg);
       },
     },
     overlay: penOverlay(state, pen, mode),
-    extent: extentOfRun(pen),
+    extent: extentOfRun(pen.run),
   };
 }

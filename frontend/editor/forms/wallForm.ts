@@ -1,5 +1,5 @@
 import { linesPath, openingShapes } from '@planner/plan/drawing';
-import { knockThrough, removeWall, sharedStretches } from '@planner/plan/edits';
+import { knockThrough, removeWall, setLowWallHeight, sharedStretches } from '@planner/plan/edits';
 import { bodyOutline, boxAround, minus, type WallFrame } from '@planner/plan/geometry';
 import { cutsOf, type Face, type FaceEnd, facesOfWall, faceWithKey, layoutOf } from '@planner/plan/layout';
 import { type Floor, isRefusal, type Outcome, type Refusal, type Side, type WallBody } from '@planner/plan/model';
@@ -14,7 +14,7 @@ import {
 } from '@planner/plan/measuring';
 import { formatLength } from '@planner/plan/units';
 import { wallsShape } from '../overlay';
-import { floorIn, NO_PANEL, type WallSelection } from '../state';
+import { floorIn, NO_PANEL, storeyIn, type WallSelection } from '../state';
 import type { Editor } from '../store';
 import { type Action, type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
 import { keptAs, keyAfter, lengthField } from './measuredFields';
@@ -52,6 +52,13 @@ function bodyOptions(editor: Editor, { wall, left }: WallFrame): OptionGroup {
     if (body !== wall.body)
       editor.showRefusal(editor.applySolution(setWallBody(floorIn(editor.getState()), wall.id, body, units)));
   });
+}
+
+function heightFields(editor: Editor, { wall }: WallFrame): Field[] {
+  const state = editor.getState();
+  const apply = (mm: number): Refusal | undefined =>
+    editor.editFloor(setLowWallHeight(floorIn(state), wall, mm, storeyIn(state).ceilingMm, state.units));
+  return wall.heightMm ? [{ key: 'height', label: 'Height', quantity: 'size', value: wall.heightMm, apply }] : [];
 }
 
 export function wallForm(editor: Editor, selection: WallSelection): Form | undefined {
@@ -120,8 +127,8 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
 
   const ends = face ?? frame;
   return {
-    title: 'Wall',
-    fields: length ? [length, thickness] : [thickness],
+    title: frame.wall.heightMm ? 'Low wall' : 'Wall',
+    fields: [...(length ? [length] : []), thickness, ...heightFields(editor, frame)],
     note: typed === drawn ? undefined : `Drawn at ${drawn}, to share a small difference with other measurements.`,
     choices: choices(),
     actions: face && [...knockThroughs(editor, frame, face), ...slopeActions(editor, face, wallId)],
@@ -132,7 +139,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
       shapes: [
         wallsShape([frame]),
         { path: linesPath([frame]), stroke: 'card', strokePx: 1.5, dashed: true },
-        ...openingShapes(cutsOf(layout).filter((cut) => cut.frame === frame)),
+        ...openingShapes(cutsOf(layout).filter((cut) => cut.frame.wall === frame.wall)),
       ],
       handles: [ends[selection.moving]],
       anchors: [ends[selection.moving === 'to' ? 'from' : 'to']],

@@ -6,6 +6,7 @@ import { formOf } from '../forms';
 import { labelNear, visibleLabels } from '../labels';
 import { floorIn } from '../state';
 import type { Editor } from '../store';
+import { selectableDividers } from './dividerTool';
 import { dragOpening } from './openingDrag';
 import { selectableItems } from './itemDrags';
 import { selectableStairs } from './stairDrag';
@@ -13,7 +14,7 @@ import { type Drag, mmIn, REACH_PX, type Selectable, SNAP_PX, type Tool } from '
 import { dragCorner, dragWall } from './wallDrags';
 
 /** Topmost first. Walls and their openings are tried apart from these. */
-const SELECTABLES: readonly Selectable[] = [selectableItems, selectableStairs];
+const SELECTABLES: readonly Selectable[] = [selectableItems, selectableStairs, selectableDividers];
 
 const firstOf = <T>(find: (part: Selectable) => T | undefined): T | undefined =>
   SELECTABLES.reduce<T | undefined>((found, part) => found ?? find(part), undefined);

@@ -1,15 +1,16 @@
-import { clearStretch, type Leg, newWall } from '@planner/plan/edits';
+import { clearStretch, type Leg, newWall, withHeight } from '@planner/plan/edits';
 import { clamp, directionTo, distance, dot, frameOf, headingDeg, toDegrees } from '@planner/plan/geometry';
-import { JOIN_MM, layoutOf } from '@planner/plan/layout';
+import { layoutOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { wallRefusal } from '@planner/plan/reshape';
+import { wallRefusal } from '@planner/plan/measuring';
 import { cornerNear, snapPoint, snapWallEnd, wallNear } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
 import { editLengthAt, LABEL_REACH_PX } from '../selection';
-import { addLeg, lastStretch, placePen } from '../pen';
+import { drawLeg, lastStretch, newWallHeightMm, penAt, placePen } from '../pen';
 import { wallsShape } from '../overlay';
 import { floorIn } from '../state';
 import type { Editor } from '../store';
+import { dividerTool } from './dividerTool';
 import { type Drag, mmIn, REACH_PX, SNAP_PX, snapMarks, snapRules, type Tool } from './tool';
 
 /** A finger that comes down cannot be steered as one that drags can, so a corner draws it in from a thumb's width. */
@@ -28,11 +29,11 @@ function drag(editor: Editor, touched: Point): Drag {
   const layout = layoutOf(floorIn(state));
   const rules = snapRules(editor);
   const start = landing(editor, touched);
-  const legs = state.pen && distance(state.pen.at, start) <= JOIN_MM ? state.pen.legs : [];
-  const last = lastStretch(layout, { at: start, legs });
+  const { run } = penAt(state, start);
+  const last = lastStretch(run);
   const legTo = (end: Point): Leg => ({
     ...clearStretch(layout, { from: start, to: end }, directionTo(start, end)),
-    wall: newWall(start, end),
+    wall: withHeight(newWall(start, end), newWallHeightMm(state)),
   });
 
   /** The corner with the wall that is being left, or else the slope from the horizontal. */
@@ -54,9 +55,15 @@ function drag(editor: Editor, touched: Point): Drag {
       };
     },
     drop(point) {
-      editor.showRefusal(addLeg(editor, legs, legTo(snapWallEnd(rules, start, point).point), false));
+      editor.showRefusal(drawLeg(editor, run, legTo(snapWallEnd(rules, start, point).point)));
     },
   };
 }
 
-export const wallTool: Tool = { tap, drag };
+const toolFor = (editor: Editor): Required<Tool> =>
+  editor.getState().wallKind === 'divider' ? dividerTool : { tap, drag };
+
+export const wallTool: Tool = {
+  tap: (editor, point) => toolFor(editor).tap(editor, point),
+  drag: (editor, start) => toolFor(editor).drag(editor, start),
+};

@@ -4,6 +4,7 @@ import { cutsOf, type Layout, memoize, ringsOf, solidsWithout, tintOf } from '..
 import type { PlacedItem } from '../model';
 import { type LowZone, lowZonesOf, type Storey } from '../storeys';
 import { doorSymbolOf, type Placement } from './doorSymbols';
+import { dividersShape, lowWallsShape } from './partitionShapes';
 import { linesPath, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 import { railsShape, stairShapes, wellShapes } from './stairSymbols';
 
@@ -80,7 +81,9 @@ export const pictureOf = memoize((storey: Storey): readonly Shape[] => {
     railsShape(wells),
     ...itemShapes(layout.floor.items),
     ...headroomShapes(lowZonesOf(storey)),
+    dividersShape(layout),
     wallsShapeOf(layout),
+    lowWallsShape(layout),
     ...openingShapes(cutsOf(layout)),
   ].filter((shape) => shape.path !== '');
 });

@@ -1,5 +1,6 @@
 import {
   advance,
+  type Dimension,
   directionTo,
   distance,
   edgesOf,
@@ -15,7 +16,7 @@ import {
   times,
 } from '../geometry';
 import { type Layout, layoutOf, lineOfDivider, ringsOf, type Space, spaceAt } from '../layout';
-import { type Divider, type Floor, newId, type Outcome, type Point, refuse, WALL_LENGTH_MM } from '../model';
+import { type Divider, type Floor, newId, type Outcome, type Point, refuse, type Side, WALL_LENGTH_MM } from '../model';
 import { withoutPart, withPart } from './parts';
 
 const NOT_IN_A_ROOM = refuse('A divider runs across a room. Put it inside one.');
@@ -81,4 +82,18 @@ export function movedDividerLine(others: Layout, divider: Divider, leftMm: numbe
 
 export function moveDivider(floor: Floor, divider: Divider, leftMm: number): Outcome<Floor> {
   return withDivider(floor, divider.id, movedDividerLine(layoutOf(removeDivider(floor, divider.id)), divider, leftMm));
+}
+
+/** From a divider's middle to the edge of the room on each side. `others` is the layout without it. */
+export function gapsBeside(others: Layout, divider: Divider): Record<Side, Dimension> | undefined {
+  const line = lineOfDivider(divider);
+  const from = midpoint(line.from, line.to);
+  const space = spaceAt(others, from);
+  if (!space) return undefined;
+  const gap = (direction: Point): Dimension => {
+    const lengthMm = Math.round(reachMm(edgesRound(space), from, direction));
+    return { from, to: advance(from, direction, lengthMm), lengthMm };
+  };
+  const left = leftOf(directionTo(line.from, line.to));
+  return { left: gap(left), right: gap(times(left, -1)) };
 }

@@ -1,10 +1,8 @@
 import { advance, cross, directionAt, dot, headingDeg, leftOf, times, toDegrees } from '../geometry';
 import { ACROSS_SINE } from '../layout';
+import { SHARPEST_CORNER_DEG } from '../measuring';
 import { type Outcome, type Point, refuse, type Units } from '../model';
 import { formatLength } from '../units';
-
-/** Sharper than this, two walls lie inside each other. */
-const SHARPEST_CORNER_DEG = 5;
 
 /** A wall that turns by more than about 10° from straight on and from square is a splay or the side of a bay. */
 export const isSlanted = (a: Point, b: Point): boolean =>

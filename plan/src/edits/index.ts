@@ -1,5 +1,4 @@
 export * from './ceilings';
-export * from './closing';
 export * from './dividers';
 export * from './floors';
 export * from './headings';
@@ -7,7 +6,7 @@ export * from './items';
 export * from './knockThrough';
 export * from './openings';
 export * from './parts';
-export * from './sharedWalls';
+export * from './runs';
 export * from './roomBySize';
 export * from './stairs';
 export * from './typedWalls';

@@ -1,8 +1,6 @@
 import {
   boxAround,
   cross,
-  distance,
-  dot,
   midpoint,
   pointOnWall,
   mmAlong,
@@ -11,12 +9,10 @@ import {
   sharedMm,
   type Stretch,
   stretchOf,
-  times,
   type WallFrame,
 } from '../geometry';
 import {
   ALONGSIDE_SINE,
-  cornersOf,
   type Face,
   facesAlong,
   framesNear,
@@ -29,7 +25,7 @@ import {
 import { type Floor, type Outcome, refuse, WALL_LENGTH_MM } from '../model';
 import { inPieces, openingRefusal } from '../measuring';
 import { isSlanted } from './headings';
-import { lengthened } from './wallEnds';
+import { cornerBlockMm, cornerMate, lengthened } from './wallEnds';
 
 /** The stretch of a wall that stands between one room and another. */
 export interface SharedStretch extends Stretch {
@@ -76,18 +72,12 @@ function cutAt(layout: Layout, frame: WallFrame, atMm: number): number {
  * that the block is still there for any wall that leans on it.
  */
 function withCornersKept(layout: Layout, frame: WallFrame, standing: readonly Stretch[], floor: Floor): Floor {
-  let kept = floor;
-  for (const corner of cornersOf(wallsAround(layout, frame))) {
-    const own = corner.find((spoke) => spoke.frame === frame);
-    const other = corner.find((spoke) => spoke.frame !== frame);
-    if (!own || !other || corner.length > 2) continue;
-    const atMm = mmAlong(frame, own.at);
-    const sine = dot(times(other.away, -1), frame.left);
-    if (Math.abs(sine) < 0.5 || standing.some((piece) => sharedMm(piece, { fromMm: atMm, toMm: atMm }) > -1)) continue;
-    const end = distance(other.at, other.frame.from) === 0 ? 'start' : 'end';
-    kept = lengthened(kept, other.frame.wall.id, end, (sine > 0 ? frame.leftMm : frame.rightMm) / Math.abs(sine));
-  }
-  return kept;
+  return (['start', 'end'] as const).reduce((kept, end) => {
+    const corner = cornerMate(layout, frame, end);
+    const stands = standing.some(({ fromMm, toMm }) => (end === 'start' ? fromMm <= 0 : toMm >= frame.lengthMm));
+    if (!corner || stands) return kept;
+    return lengthened(kept, corner.mate.wall.id, corner.end, cornerBlockMm(layout, corner.mate, corner.end));
+  }, floor);
 }
 
 /** Any other wall that stands in a stretch of this one goes with it. */

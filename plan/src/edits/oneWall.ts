@@ -7,7 +7,9 @@ import {
   faceLineMm,
   frameOf,
   leftOf,
+  midpoint,
   minus,
+  mmLeftOf,
   pointOnWall,
   rounded,
   type Segment,
@@ -60,6 +62,8 @@ export function withFacesOn(floor: Floor, line: Segment, hasRoomOnRight = false)
   for (const frame of framesNear(layout)(boxAround([line.from, line.to], WALL_THICKNESS_MM.max))) {
     if (!frame.wall.body || Math.abs(cross(frame.along, along)) > ALONGSIDE_SINE) continue;
     const beside = stretchOf(frame, line);
+    // A line that runs on a wall's own line stands for that wall, and not for one of its faces.
+    if (!hasRoomOnRight && Math.abs(mmLeftOf(frame, midpoint(line.from, line.to))) <= JOIN_MM) continue;
     for (const shown of facesAlong(layout, frame).filter(({ face }) => !face.space)) {
       const stretch = { fromMm: Math.max(beside.fromMm, shown.fromMm), toMm: Math.min(beside.toMm, shown.toMm) };
       const outward = leftOf(directionTo(shown.face.from, shown.face.to));

@@ -1,7 +1,9 @@
 import {
   advance,
+  boxAround,
   cross,
   directionTo,
+  distance,
   distanceToSegment,
   dot,
   edgesOf,
@@ -12,7 +14,8 @@ import {
   type Segment,
   times,
 } from '../geometry';
-import { type Face, type FaceEnd, facesOfWall, JOIN_MM, type Layout, layoutOf, spaceAt } from '../layout';
+import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, layoutOf, spaceAt } from '../layout';
+import { measure, type Reading, type Solution } from '../measuring';
 import {
   type Floor,
   isRefusal,
@@ -25,8 +28,9 @@ import {
   WALL_LENGTH_MM,
 } from '../model';
 import { formatLength } from '../units';
+import { carriedOver } from './carriedOver';
 import { SAME_FACE_MM, withFacesOn } from './oneWall';
-import { wallsLacking } from './sharedWalls';
+import { wallsLacking, withEndsCarriedOn } from './sharedWalls';
 import { addWalls } from './walls';
 
 /** Where a room goes: one inside corner, and the unit directions of its width and its depth from there. */
@@ -76,8 +80,7 @@ export function outlineAt({ corner, across, away }: RoomPlacement, widthMm: numb
   return cross(across, away) > 0 ? ring : ring.reverse();
 }
 
-/** Adds whichever walls are lacking for a room of exactly this size inside. */
-export function addRoom(
+function withRoomWalls(
   floor: Floor,
   site: RoomPlacement,
   widthMm: number,
@@ -90,7 +93,7 @@ export function addRoom(
   }
   const outline = outlineAt(site, widthMm, depthMm);
   const sides = edgesOf(outline);
-  const met = sides.reduce((grown, side) => withFacesOn(grown, side, true), floor);
+  const met = sides.reduce((grown, side) => withEndsCarriedOn(withFacesOn(grown, side, true), side), floor);
   const walls = sides
     .flatMap((side) => wallsLacking(layoutOf(met), side))
     .map((wall): Wall => ({ ...wall, body: 'left' }));
@@ -105,4 +108,38 @@ export function addRoom(
   return isClear && Math.abs(room.areaMm2 - widthMm * depthMm) <= JOIN_MM * (widthMm + depthMm)
     ? after
     : refuse('Another wall is in the way of a room that size.');
+}
+
+/** The room's longest face along one side of its outline. */
+function faceAlong(layout: Layout, side: Segment): Face | undefined {
+  const way = directionTo(side.from, side.to);
+  return framesNear(layout)(boxAround([side.from, side.to], SAME_FACE_MM))
+    .flatMap(({ wall }) => facesOfWall(layout, wall.id))
+    .filter(
+      ({ from, to }) =>
+        dot(directionTo(to, from), way) > 0.9 && distanceToSegment(midpoint(from, to), side) <= SAME_FACE_MM,
+    )
+    .sort((a, b) => b.lengthMm - a.lengthMm)
+    .at(0);
+}
+
+/** Adds whichever walls are lacking for a room of this size inside, and keeps its width and depth as measurements. */
+export function addRoom(
+  floor: Floor,
+  site: RoomPlacement,
+  widthMm: number,
+  depthMm: number,
+  units: Units,
+): Outcome<Solution> {
+  const built = withRoomWalls(floor, site, widthMm, depthMm, units);
+  if (isRefusal(built)) return built;
+  const drawn = carriedOver(floor, built, units);
+  const sides = edgesOf(outlineAt(site, widthMm, depthMm));
+  const faces = sides.map((side) => faceAlong(layoutOf(drawn.floor), side));
+  const readings = [0, 1].flatMap((i): Reading[] => {
+    const [from, to] = [faces[i], faces[i + 2]];
+    return from && to ? [{ kind: 'size', from, to, mm: Math.round(distance(sides[i].to, sides[i + 2].from)) }] : [];
+  });
+  const solution = measure(drawn.floor, readings, units);
+  return isRefusal(solution) ? solution : { ...solution, gaveWay: [...drawn.gaveWay, ...solution.gaveWay] };
 }

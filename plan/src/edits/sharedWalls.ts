@@ -3,6 +3,7 @@ import {
   boxAround,
   cross,
   directionTo,
+  distance,
   dot,
   frameOf,
   minus,
@@ -12,10 +13,12 @@ import {
   times,
   type WallFrame,
 } from '../geometry';
-import { ALONGSIDE_SINE, facesOfWall, framesNear, JOIN_MM, type Layout, otherSide, spaceAt } from '../layout';
-import { type Point, type Wall, WALL_LENGTH_MM } from '../model';
+import { ALONGSIDE_SINE, facesOfWall, framesNear, JOIN_MM, type Layout, layoutOf, otherSide, spaceAt } from '../layout';
+import { type Floor, type Point, type Wall, WALL_LENGTH_MM } from '../model';
 import { SAME_FACE_MM } from './oneWall';
-import { carriedToLine, EXACT_ENOUGH_MM, type Leg } from './typedWalls';
+import { carriedToLine, EXACT_ENOUGH_MM } from './typedWalls';
+import type { Leg } from './runs/types';
+import { cornerBlockMm, lengthened } from './wallEnds';
 import { newWall } from './walls';
 
 /** The walls in whose body a line runs, each with its stretch in millimetres from the line's start, in order. */
@@ -36,6 +39,28 @@ function builtAlong(layout: Layout, line: Segment): (Stretch & { frame: WallFram
     .sort((a, b) => a.fromMm - b.fromMm);
 }
 
+/** Where a line runs only a little past a wall's end, that wall is carried on, and no short wall is added. */
+export function withEndsCarriedOn(floor: Floor, line: Segment): Floor {
+  const layout = layoutOf(floor);
+  const along = directionTo(line.from, line.to);
+  const built = builtAlong(layout, line);
+  let carried = layout.floor;
+  let reached: { toMm: number; frame?: WallFrame } = { toMm: 0 };
+  for (const next of [...built, { fromMm: distance(line.from, line.to), toMm: Infinity, frame: undefined }]) {
+    const gapMm = next.fromMm - reached.toMm;
+    const frame = reached.frame ?? next.frame;
+    if (frame && gapMm > JOIN_MM) {
+      const end = dot(frame.along, along) > 0 === (frame === reached.frame) ? 'end' : 'start';
+      const blockMm = cornerBlockMm(layout, frame, end);
+      const isShort = gapMm < blockMm + WALL_LENGTH_MM.min + EXACT_ENOUGH_MM;
+      const byMm = reached.frame && next.frame ? gapMm : Math.max(gapMm, blockMm);
+      if (isShort) carried = lengthened(carried, frame.wall.id, end, byMm);
+    }
+    if (next.toMm > reached.toMm) reached = next;
+  }
+  return carried;
+}
+
 /** A wall for each stretch of a line that none stands along yet. */
 export function wallsLacking(layout: Layout, line: Segment): Wall[] {
   const along = directionTo(line.from, line.to);
@@ -44,11 +69,8 @@ export function wallsLacking(layout: Layout, line: Segment): Wall[] {
   let reachedMm = 0;
   for (const { fromMm, toMm } of [...builtAlong(layout, line), { fromMm: lengthMm, toMm: lengthMm }]) {
     if (fromMm - reachedMm > JOIN_MM) {
-      // A stretch too short to be a wall reaches back into the wall that it continues.
-      const shortMm = Math.max(0, WALL_LENGTH_MM.min + EXACT_ENOUGH_MM - (fromMm - reachedMm));
-      const [startMm, endMm] = reachedMm > 0 ? [reachedMm - shortMm, fromMm] : [0, fromMm + shortMm];
-      const start = carriedToLine(layout, advance(line.from, along, startMm), times(along, -1), SAME_FACE_MM);
-      walls.push(newWall(start, carriedToLine(layout, advance(line.from, along, endMm), along, SAME_FACE_MM)));
+      const start = carriedToLine(layout, advance(line.from, along, reachedMm), times(along, -1), SAME_FACE_MM);
+      walls.push(newWall(start, carriedToLine(layout, advance(line.from, along, fromMm), along, SAME_FACE_MM)));
     }
     reachedMm = Math.max(reachedMm, toMm);
   }
@@ -56,17 +78,16 @@ export function wallsLacking(layout: Layout, line: Segment): Wall[] {
 }
 
 /**
- * A room's wall that a leg runs along is shared, and not built twice. Answers with the walls that are still lacking,
+ * A wall that a leg runs along is shared, and not built twice. Answers with the walls that are still lacking,
  * which carry that wall on, or with undefined if the leg runs along none.
  */
 export function wallsBeyondShared(layout: Layout, leg: Leg): Wall[] | undefined {
-  const shared = builtAlong(layout, leg)
-    .filter(({ frame }) => frame.wall.body)
-    .at(-1)?.frame;
-  const body = shared?.wall.body;
-  if (!shared || !body) return undefined;
+  const along = builtAlong(layout, leg);
+  if (along.length === 0) return undefined;
   const lacking = wallsLacking(layout, leg);
-  if (Math.abs(mmLeftOf(shared, leg.from)) > JOIN_MM) return lacking;
+  const shared = along.filter(({ frame }) => frame.wall.body).at(-1)?.frame;
+  const body = shared?.wall.body;
+  if (!shared || !body || Math.abs(mmLeftOf(shared, leg.from)) > JOIN_MM) return lacking;
   const isReversed = dot(shared.along, minus(leg.to, leg.from)) < 0;
   const { thicknessMm } = shared.wall;
   return lacking.map((wall) => ({

@@ -1,7 +1,6 @@
-import { advance, distance, dot, mmAlong, mmLeftOf, type Segment, times } from '../geometry';
-import { ACROSS_SINE, buriedMm, JOIN_MM, type Layout, layoutOf } from '../layout';
-import type { Floor, Point, Wall } from '../model';
-import { newWall } from './walls';
+import { advance, distance, dot, mmAlong, mmLeftOf, type Segment, times, type WallFrame } from '../geometry';
+import { ACROSS_SINE, buriedMm, JOIN_MM, type Layout } from '../layout';
+import type { Point } from '../model';
 
 /** Lengths that were each rounded to a millimetre can add up to this much. */
 export const EXACT_ENOUGH_MM = 2;
@@ -10,18 +9,22 @@ export interface Crossing {
   /** How far the ray runs to each of these. Negative is behind its origin. */
   readonly nearFaceMm: number;
   readonly lineMm: number;
+  readonly frame: WallFrame;
+  /** How far past the wall's nearer end it goes by. Negative is through the wall. */
+  readonly beyondEndMm: number;
 }
 
 /** The walls that the endless line through a point passes through. An undecided wall has no body yet. */
-export function crossingsOf(layout: Layout, origin: Point, direction: Point): Crossing[] {
+export function crossingsOf(layout: Layout, origin: Point, direction: Point, marginMm = JOIN_MM): Crossing[] {
   return [...layout.frames.values()].flatMap((frame) => {
     const leftward = dot(direction, frame.left);
     if (Math.abs(leftward) < ACROSS_SINE) return [];
     const reachMm = (leftMm: number): number => (leftMm - mmLeftOf(frame, origin)) / leftward;
     const alongMm = mmAlong(frame, advance(origin, direction, reachMm(0)));
-    if (alongMm < -JOIN_MM || alongMm > frame.lengthMm + JOIN_MM) return [];
+    const beyondEndMm = Math.max(-alongMm, alongMm - frame.lengthMm);
+    if (beyondEndMm > marginMm) return [];
     const facesMm = frame.wall.body ? [reachMm(frame.leftMm), reachMm(-frame.rightMm)] : [reachMm(0)];
-    return [{ nearFaceMm: Math.min(...facesMm), lineMm: reachMm(0) }];
+    return [{ nearFaceMm: Math.min(...facesMm), lineMm: reachMm(0), frame, beyondEndMm }];
   });
 }
 
@@ -47,19 +50,4 @@ export function roundedKeepingDistance(point: Point, others: readonly Point[]): 
   return [Math.floor, Math.ceil]
     .flatMap((roundX) => [Math.floor, Math.ceil].map((roundY) => ({ x: roundX(point.x) + 0, y: roundY(point.y) + 0 })))
     .reduce((best, next) => (errorMm(next) < errorMm(best) ? next : best));
-}
-
-/** One wall of a run, with the stretch of it that was measured. */
-export interface Leg extends Segment {
-  readonly wall: Wall;
-  /** It ran along a wall that was there already, so `wall` is only its line and is not on the floor. */
-  readonly isShared?: boolean;
-}
-
-/** A wall of exactly this length, measured from the face of whatever it starts on. */
-export function typedLeg(floor: Floor, start: Point, direction: Point, lengthMm: number): Leg {
-  const layout = layoutOf(floor);
-  const from = advance(start, direction, buriedMm(layout, start, direction));
-  const to = roundedKeepingDistance(advance(from, direction, lengthMm), [from]);
-  return { from, to, wall: newWall(start, carriedToLine(layout, to, direction)) };
 }

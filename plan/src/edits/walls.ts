@@ -3,6 +3,8 @@ import { framesNear, JOIN_MM, layoutOf, settled } from '../layout';
 import {
   DEFAULT_WALL_THICKNESS_MM,
   type Floor,
+  isWithin,
+  LOW_WALL_HEIGHT_MM,
   newId,
   type Outcome,
   type Point,
@@ -13,7 +15,8 @@ import {
   WALL_THICKNESS_MM,
 } from '../model';
 import { openingRefusal, wallRefusal } from '../measuring';
-import { withoutPart } from './parts';
+import { formatSmallLength } from '../units';
+import { withoutPart, withPart } from './parts';
 
 export const WALL_IS_THERE = refuse('There is a wall there already.');
 
@@ -59,3 +62,17 @@ export const removeWall = (floor: Floor, wallId: string): Floor => ({
   walls: withoutPart(floor.walls, wallId),
   openings: floor.openings.filter((opening) => opening.wallId !== wallId),
 });
+
+export function setLowWallHeight(
+  floor: Floor,
+  wall: Wall,
+  heightMm: number,
+  ceilingMm: number,
+  units: Units,
+): Outcome<Floor> {
+  if (isWithin(heightMm, { min: LOW_WALL_HEIGHT_MM.min, max: ceilingMm - 1 })) {
+    return { ...floor, walls: withPart(floor.walls, { ...wall, heightMm }) };
+  }
+  const [least, most] = [LOW_WALL_HEIGHT_MM.min, ceilingMm].map((mm) => formatSmallLength(mm, units));
+  return refuse(`A low wall must be at least ${least} high, and lower than the ${most} ceiling.`);
+}

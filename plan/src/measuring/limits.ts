@@ -127,7 +127,8 @@ export interface Void {
 export function voidsBeside(lines: Lines, frame: WallFrame): Void[] {
   const { layout } = lines;
   return neighboursOf(layout, frame).flatMap((other) => {
-    if (other.wall.id < frame.wall.id || isAcross(frame, other)) return [];
+    // The hollow of a chimney breast stays solid at any depth.
+    if (other.wall.id < frame.wall.id || isAcross(frame, other) || frame.wall.isPier || other.wall.isPier) return [];
     const { alongMm, sharedMm, gapMm, leftStepMm } = alongside(frame, other);
     if (sharedMm < SOLID_GAP_MM || gapMm <= JOIN_MM || gapMm >= SOLID_GAP_MM) return [];
     const [faceMm, hand] = leftStepMm > 0 ? [frame.leftMm, 1] : [-frame.rightMm, -1];

@@ -15,9 +15,11 @@ import {
   type WallEnd,
 } from '../model';
 import { formatLength } from '../units';
-import { cornerNear, cornerOpposite, cornersOfFace, type FaceCorner } from './corners';
+import { cornerNear, cornerOpposite, cornersOfFace, type FaceCorner, isJutting } from './corners';
+import { withExposedWallsThickened } from './exposedWalls';
 import { likelyEnd } from './likelyEnd';
-import { isBetweenFaces, locate, type Located } from './located';
+import { HOLDS_WITHIN_MM, isBetweenFaces, locate, type Located } from './located';
+import { STEP_MM } from './pieces';
 import { lengthRefusal, NO_SUCH_WALL, openingRefusal } from './rules';
 import { inTurn, type Solution, unsolved } from './solution';
 import { solve } from './solve';
@@ -123,6 +125,19 @@ function replaces(newer: Located, older: Located): boolean {
   return isBetweenFaces(older.measurement) && older.corners.every(({ face }) => face === a.face || face === b.face);
 }
 
+/** A chimney breast has one depth, so a clearly new length on one of its two equal sides replaces the other side's too. */
+function isOtherSideOfBreast({ corners, measurement }: Located, older: Located): boolean {
+  if (measurement.kind !== 'length' || older.measurement.kind !== 'length') return false;
+  const wasEqual = Math.abs(distance(corners[0].at, corners[1].at) - older.measurement.mm) <= HOLDS_WITHIN_MM;
+  const shareFront = (a: FaceCorner, b: FaceCorner): boolean =>
+    Boolean(a.face.space) && a.met !== undefined && a.met.frame === b.met?.frame && isJutting(a) && isJutting(b);
+  return (
+    wasEqual &&
+    Math.abs(measurement.mm - older.measurement.mm) >= STEP_MM &&
+    corners.some((corner) => corner.frame.wall.isPier && older.corners.some((other) => shareFront(corner, other)))
+  );
+}
+
 function solveReadings(floor: Floor, readings: readonly SolvedReading[], units: Units): Outcome<Solution> {
   const layout = layoutOf(floor);
   let fresh: Located[] = [];
@@ -135,9 +150,14 @@ function solveReadings(floor: Floor, readings: readonly SolvedReading[], units: 
     if (!located) return NO_SUCH_WALL;
     const near = locatedNear(
       layout,
-      located.corners.flatMap(({ face }) => [face.from, face.to]),
+      located.corners.flatMap(({ face, met }) => [
+        face.from,
+        face.to,
+        ...(met?.frame.wall.isPier ? [met.frame.from, met.frame.to] : []),
+      ]),
     );
-    for (const older of near) if (replaces(located, older)) replaced.add(older.measurement);
+    for (const older of near)
+      if (replaces(located, older) || isOtherSideOfBreast(located, older)) replaced.add(older.measurement);
     fresh = [...fresh.filter((older) => !replaces(located, older)), located];
     newest = typed;
   }
@@ -147,7 +167,8 @@ function solveReadings(floor: Floor, readings: readonly SolvedReading[], units: 
   ];
   // Of several readings none chooses an end, so the oldest walls stay and the newest give.
   const ends = readings.length === 1 ? { still: newest?.still, moving: newest?.moving } : {};
-  return solve({ layout, measurements, fresh, ...ends }, units);
+  const solution = solve({ layout, measurements, fresh, ...ends }, units);
+  return isRefusal(solution) ? solution : withExposedWallsThickened(layout, solution, units);
 }
 
 /** Only the opening moves. It has one measurement, so typing from the other corner replaces it. */

@@ -114,6 +114,7 @@ export function openingRefusal(floor: Floor, opening: Opening, units: Units, ove
   const layout = layoutOf(floor);
   const frame = layout.frames.get(opening.wallId);
   if (!frame) return refuse(`A ${opening.type} needs a wall.`);
+  if (frame.wall.heightMm) return refuse(`A low wall cannot hold a ${opening.type}. Leave a gap in it instead.`);
   if (Math.min(opening.widthMm, opening.heightMm) < OPENING_SIZE_MM.min) {
     return refuse(`A ${opening.type} must be at least ${formatSmallLength(OPENING_SIZE_MM.min, units)} wide and high.`);
   }

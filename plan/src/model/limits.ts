@@ -39,6 +39,7 @@ export const AI_TIME_LIMIT_MS = 60_000;
 export const DEFAULT_CEILING_HEIGHT_MM = 2_500;
 export const DEFAULT_SLAB_MM = 250;
 export const DEFAULT_WALL_THICKNESS_MM = 100;
+export const DEFAULT_LOW_WALL_HEIGHT_MM = 1_000;
 export const DEFAULT_OPENING_SIZES = {
   door: { widthMm: 800, heightMm: 2_040, sillMm: 0 },
   doorway: { widthMm: 900, heightMm: 2_040, sillMm: 0 },
