@@ -135,3 +135,12 @@ test('a label is refused a place exactly when it touches one that has a place', 
     { seed: 6 },
   );
 });
+
+test('a draft with no scale yet is printed and pictured as not to scale, with no scale bar', () => {
+  const draft = { imageUrl: '/media/photo', x: 0, y: 0, widthMm: 6000, heightMm: 4000, scaleSet: false };
+  const design = { ...FLAT, draft, floors: [room(4000, 3000)] };
+  for (const page of [sure(documentOf(design)).pages[0], sure(imageOf(design, design.floors[0]))]) {
+    expect(textsOf(page).filter((text) => /scale|^0$/i.test(text))).toEqual([expect.stringMatching(/^Not to scale/)]);
+  }
+  expect(textsOf(sure(documentOf({ ...design, draft: { ...draft, scaleSet: true } })).pages[0]).join()).toContain('Scale 1:');
+});

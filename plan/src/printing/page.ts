@@ -18,7 +18,7 @@ import { caption, generousEms, type PrintedWords, type Printout, type PageSize }
 import { keyBlock, keyRooms } from './roomKey';
 import { scaleBar } from './scaleBar';
 
-export type PageHeading = Pick<Design, 'name' | 'units'>;
+export type PageHeading = Pick<Design, 'name' | 'units' | 'draft'>;
 
 /** A floor that has something on it. */
 export interface PrintedFloor {
@@ -34,6 +34,8 @@ const HEADER_PX = 52;
 const FOOTER_PX = 40;
 /** Round the plan, for the lengths of its outside walls. */
 const LABEL_ROOM_PX = 34;
+
+const NOT_TO_SCALE = 'Not to scale. The lengths are estimates from a photo.';
 
 const EVERYWHERE: Box = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
 
@@ -103,12 +105,14 @@ export function compose(heading: PageHeading, subject: PrintedFloor, pxPerMm: nu
   const changeKeyPx = subject.changeShapes.length > 0 ? CHANGE_KEY_WIDTH_PX : 0;
   const legend = changeKeyPx > 0 ? changeKey({ x: widthPx - MARGIN_PX - changeKeyPx, y: MARGIN_PX + 40 }) : undefined;
 
-  function print(heightPx: number, note?: string): Printout {
+  function print(heightPx: number, scaleNote?: string): Printout {
     const bottomPx = heightPx - MARGIN_PX;
     const keyTopPx = bottomPx - FOOTER_PX - key.heightPx;
     const centre = { x: widthPx / 2, y: (MARGIN_PX + HEADER_PX + keyTopPx) / 2 };
     const onPage = ({ x, y }: Point): Point => ({ x: x + centre.x, y: y + centre.y });
-    const bar = scaleBar({ x: MARGIN_PX, y: bottomPx }, pxPerMm, heading.units);
+    const isUnscaled = heading.draft?.scaleSet === false;
+    const bar = isUnscaled ? { shapes: [], words: [] } : scaleBar({ x: MARGIN_PX, y: bottomPx }, pxPerMm, heading.units);
+    const note = isUnscaled ? NOT_TO_SCALE : scaleNote;
     return {
       widthPx,
       heightPx,
