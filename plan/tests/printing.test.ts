@@ -142,5 +142,7 @@ test('a draft with no scale yet is printed and pictured as not to scale, with no
   for (const page of [sure(documentOf(design)).pages[0], sure(imageOf(design, design.floors[0]))]) {
     expect(textsOf(page).filter((text) => /scale|^0$/i.test(text))).toEqual([expect.stringMatching(/^Not to scale/)]);
   }
-  expect(textsOf(sure(documentOf({ ...design, draft: { ...draft, scaleSet: true } })).pages[0]).join()).toContain('Scale 1:');
+  expect(textsOf(sure(documentOf({ ...design, draft: { ...draft, scaleSet: true } })).pages[0]).join()).toContain(
+    'Scale 1:',
+  );
 });

@@ -111,7 +111,9 @@ export function compose(heading: PageHeading, subject: PrintedFloor, pxPerMm: nu
     const centre = { x: widthPx / 2, y: (MARGIN_PX + HEADER_PX + keyTopPx) / 2 };
     const onPage = ({ x, y }: Point): Point => ({ x: x + centre.x, y: y + centre.y });
     const isUnscaled = heading.draft?.scaleSet === false;
-    const bar = isUnscaled ? { shapes: [], words: [] } : scaleBar({ x: MARGIN_PX, y: bottomPx }, pxPerMm, heading.units);
+    const bar = isUnscaled
+      ? { shapes: [], words: [] }
+      : scaleBar({ x: MARGIN_PX, y: bottomPx }, pxPerMm, heading.units);
     const note = isUnscaled ? NOT_TO_SCALE : scaleNote;
     return {
       widthPx,

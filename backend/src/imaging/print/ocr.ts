@@ -1,3 +1,4 @@
+import type { EventEmitter } from 'node:events';
 import { dirname, join } from 'node:path';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { GrayImage } from '../grayImage';
@@ -9,13 +10,19 @@ export interface Recognised {
 }
 
 async function start(): Promise<Worker> {
-  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
-    // Without these two, tesseract.js downloads its data and caches it in the working folder.
-    langPath: join(dirname(require.resolve('@tesseract.js-data/eng')), '4.0.0_best_int'),
-    cacheMethod: 'none',
-    // A failed job rejects its promise. With no handler it would also be thrown where nothing can catch it.
-    errorHandler: () => {},
+  const worker = await new Promise<Worker>((resolve, reject) => {
+    createWorker('eng', OEM.LSTM_ONLY, {
+      // Without these two, tesseract.js downloads its data and caches it in the working folder.
+      langPath: join(dirname(require.resolve('@tesseract.js-data/eng')), '4.0.0_best_int'),
+      cacheMethod: 'none',
+      // Data that fails to load is reported only here. With no handler, a failed job would also end this thread.
+      errorHandler: reject,
+    }).then(resolve, reject);
   });
+  // So would a crash of the recogniser's thread. Its job then runs into the time limit.
+  (worker as Worker & { worker: EventEmitter }).worker.on('error', (error) =>
+    console.error('The text recogniser stopped.', error),
+  );
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
     tessedit_do_invert: '0',
@@ -34,8 +41,13 @@ export async function recogniseLine({ data, width, height }: GrayImage): Promise
   return { text: text.trim(), confidence };
 }
 
-/** After a failure, so that the next picture gets a fresh recogniser. */
+/** Ends the recogniser, so that the next picture gets a fresh one. One that could not start is not tried again. */
 export function resetRecogniser(): void {
-  void started?.then((worker) => worker.terminate()).catch(() => {});
-  started = undefined;
+  started?.then(
+    (worker) => {
+      started = undefined;
+      void worker.terminate();
+    },
+    () => {},
+  );
 }

@@ -10,7 +10,7 @@ export interface PrintedLine extends TextLine, Recognised {
 
 /** More than any agent's plan has, but for its small print. */
 const MOST_LINES = 120;
-const TIME_LIMIT_MS = 20_000;
+const TIME_LIMIT_MS = 15_000;
 const SURE = 80;
 
 async function readLine(lettering: GrayImage, line: TextLine): Promise<PrintedLine> {
