@@ -12,6 +12,7 @@ import { PaywallScreen } from './PaywallScreen';
 import { RedesignScreen } from './RedesignScreen';
 import type { Routes } from '@/config/routes';
 import { SharedScreen, SharedViewerScreen } from './SharedScreen';
+import { SampleHouseScreen } from './SampleHouseScreen';
 import { SignInScreen } from './SignInScreen';
 import { ViewerScreen } from './ViewerScreen';
 
@@ -43,6 +44,7 @@ export function Navigator(): ReactElement | null {
           <Stack.Screen name="Redesign" component={RedesignScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Gallery" component={GalleryScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="SampleHouse" component={SampleHouseScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={{ gestureEnabled: false }} />
         </Stack.Group>
       )}

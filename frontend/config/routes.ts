@@ -8,6 +8,7 @@ export type Routes = {
   Home: undefined;
   Editor: { designId: string };
   Viewer: { designId: string; floorId: string; mode?: 'orbit' | 'walk' };
+  SampleHouse: undefined;
   FromPhoto: undefined;
   Redesign: { designId?: string } | undefined;
   Gallery: { designId: string };

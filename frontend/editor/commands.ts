@@ -1,9 +1,10 @@
 import type { CatalogItem } from '@planner/plan/catalogue';
 import { newItem, putItem, putStair, type StairShape, turnedTo } from '@planner/plan/edits';
-import { clashOf, stairInFreeSpot } from '@planner/plan/fit';
+import { stairInFreeSpot, storeyClashOf } from '@planner/plan/fit';
 import { distance, distanceToRing } from '@planner/plan/geometry';
-import { labelPoint, type Layout, layoutOf, type Space, spaceAt } from '@planner/plan/layout';
+import { labelPoint, type Space, spaceAt } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
+import type { Storey } from '@planner/plan/storeys';
 import { leaveField } from './entry';
 import { floorIn, NO_ENTRY, storeyIn, type ToolName } from './state';
 import type { Editor } from './store';
@@ -19,7 +20,7 @@ export function chooseTool(editor: Editor, tool: ToolName): void {
 
 /** As near as it fits to the middle of a room, lying either way. */
 function inFreeSpot(
-  layout: Layout,
+  storey: Storey,
   entry: CatalogItem,
   room: Space | undefined,
   centre: Point,
@@ -28,19 +29,20 @@ function inFreeSpot(
   const spots = SEARCH_STEPS.flatMap((column) =>
     SEARCH_STEPS.map((row) => ({ ...item, x: item.x + column * SEARCH_STEP_MM, y: item.y + row * SEARCH_STEP_MM })),
   )
-    .filter((spot) => spaceAt(layout, spot) === room)
+    .filter((spot) => spaceAt(storey.layout, spot) === room)
     .sort((a, b) => distance(a, centre) - distance(b, centre));
-  return [...spots, ...spots.map((spot) => turnedTo(spot, 90))].find((spot) => !clashOf(layout, spot));
+  return [...spots, ...spots.map((spot) => turnedTo(spot, 90))].find((spot) => !storeyClashOf(storey, spot));
 }
 
 /** In the room that is in view, or else in the nearest one that has space for it. */
-function inFreeRoom(layout: Layout, entry: CatalogItem, middle: Point): PlacedItem {
-  if (layout.spaces.length === 0) return inFreeSpot(layout, entry, undefined, middle) ?? newItem(entry, middle);
+function inFreeRoom(storey: Storey, entry: CatalogItem, middle: Point): PlacedItem {
+  const { layout } = storey;
+  if (layout.spaces.length === 0) return inFreeSpot(storey, entry, undefined, middle) ?? newItem(entry, middle);
   const inView = spaceAt(layout, middle);
   const awayMm = (room: Space): number => (room === inView ? -1 : distanceToRing(middle, room.outline));
   const rooms = [...layout.spaces].sort((a, b) => awayMm(a) - awayMm(b)).slice(0, ROOMS_SEARCHED);
   for (const room of rooms) {
-    const item = inFreeSpot(layout, entry, room, labelPoint(room));
+    const item = inFreeSpot(storey, entry, room, labelPoint(room));
     if (item) return item;
   }
   return newItem(entry, labelPoint(rooms[0]));
@@ -51,7 +53,7 @@ export function placeItem(editor: Editor, entry: CatalogItem): void {
   const state = editor.getState();
   if (entry.pro && !state.isPro) return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`);
   const floor = floorIn(state);
-  const item = inFreeRoom(layoutOf(floor), entry, middleOfView(editor.viewport.getState()));
+  const item = inFreeRoom(storeyIn(state), entry, middleOfView(editor.viewport.getState()));
   const selection = { kind: 'item', id: item.id } as const;
   editor.showRefusal(
     editor.editFloor(putItem(floor, item, state.units), { tool: 'select', selection, entry: NO_ENTRY }),

@@ -1,4 +1,4 @@
-import { floorBelow, type FloorPlace, nextFloor, removeFloor, type WallsToCopy } from '@planner/plan/edits';
+import { guideFloorOf, type FloorPlace, nextFloor, removeFloor, type WallsToCopy } from '@planner/plan/edits';
 import { isRefusal, type Refusal } from '@planner/plan/model';
 import type { Editor } from './store';
 
@@ -22,6 +22,6 @@ export function deleteFloor(editor: Editor, floorId: string): Refusal | undefine
   const next = removeFloor(design, floorId);
   if (isRefusal(next)) return next;
   const refusal = editor.editDesign(next);
-  if (!refusal && floorId === shownId) switchFloor(editor, (floorBelow(design, floorId) ?? next.floors[0]).id);
+  if (!refusal && floorId === shownId) switchFloor(editor, (guideFloorOf(design, floorId) ?? next.floors[0]).id);
   return refusal;
 }

@@ -13,7 +13,7 @@ import {
 import { type Layout, layoutOf, looseEnds } from '@planner/plan/layout';
 import { describeMeasurement } from '@planner/plan/measuring';
 import type { Floor, Measurement, Point, Units } from '@planner/plan/model';
-import { type Building, footprintOf } from '@planner/plan/storeys';
+import { type Building, footprintOf, storeyOf } from '@planner/plan/storeys';
 
 /** What is drawn over the plan: a selection, or what a drag or a typed value would do. */
 export interface Overlay {
@@ -68,7 +68,7 @@ export function warningsOf(building: Building, floor: Floor, showsLooseEnds: boo
   const faults = stairFaultsOf(building, floor);
   const stairs = (floor.stairs ?? []).filter(({ id }) => faults.has(id)).flatMap(footprintOf);
   return {
-    shapes: [highlightShape([...clashingItems(layout).map(itemOutline), ...stairs], 'caution')],
+    shapes: [highlightShape([...clashingItems(storeyOf(building, floor)).map(itemOutline), ...stairs], 'caution')],
     cautions: showsLooseEnds ? looseEnds(layout) : [],
   };
 }

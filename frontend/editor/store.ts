@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { floorBelow, withSlopesCarried } from '@planner/plan/edits';
+import { guideFloorOf, withSlopesCarried } from '@planner/plan/edits';
 import { boundsOf, changedFaces, layoutOf, settled } from '@planner/plan/layout';
 import {
   type Design,
@@ -262,7 +262,7 @@ export class Editor {
   /** An empty floor is fitted to the one below, which shows through it. */
   zoomToFit(animates = true): void {
     const state = this.getState();
-    const below = floorBelow(state.design, state.floorId);
+    const below = guideFloorOf(state.design, state.floorId);
     const [layout, photo] = [layoutOf(floorIn(state)), visiblePhoto(state)];
     // Until a room is closed, the photo is what is being traced.
     const own = photo && layout.spaces.length === 0 ? boxOfDraft(photo) : boundsOf(layout);

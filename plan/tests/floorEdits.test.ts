@@ -1,4 +1,4 @@
-import { floorBelow, nextFloor, removeFloor, renameFloor } from '../src/edits';
+import { guideFloorOf, nextFloor, removeFloor, renameFloor } from '../src/edits';
 import { layoutOf } from '../src/layout';
 import { emptyFloor, newDesign } from '../src/model';
 import { sampleHouseFloors } from '../src/sample';
@@ -13,8 +13,8 @@ test('a new floor goes on top under a name that is not taken', () => {
   expect(nextFloor({ floors: [ground, top] }, 'top', 'none')).toMatchObject({ name: 'Floor 4', level: 3 });
 });
 
-test('each floor but the lowest has one below it', () => {
-  expect([ground, middle, top].map(({ id }) => floorBelow(house, id))).toEqual([undefined, ground, middle]);
+test('each floor but the lowest is guided by the one below it', () => {
+  expect([ground, middle, top].map(({ id }) => guideFloorOf(house, id))).toEqual([undefined, ground, middle]);
 });
 
 test('renaming changes that floor alone, and the same name changes nothing', () => {
@@ -37,7 +37,7 @@ test('a basement goes under the lowest floor, and the first floor stays first', 
   const basement = nextFloor(house, 'basement', 'none');
   expect(basement).toMatchObject({ name: 'Basement', level: -1 });
   const floors = [...house.floors, basement];
-  expect(floorBelow({ floors }, ground.id)).toBe(basement);
+  expect(guideFloorOf({ floors }, basement.id)).toBe(ground);
   expect(nextFloor({ floors }, 'basement', 'none')).toMatchObject({ name: 'Basement 2', level: -2 });
   expect(nextFloor({ floors }, 'top', 'none')).toMatchObject({ name: 'Floor 4', level: 3 });
 });

@@ -3,16 +3,18 @@ import {
   clashingItems,
   stairFaultMessage,
   stairFaultsOf,
+  stairGapsOf,
   stairInFreeSpot,
   stairReshapedInPlace,
   stairSnapped,
+  storeyClashOf,
 } from '../src/fit';
 import { boxAround } from '../src/geometry';
 import { layoutOf } from '../src/layout';
 import { type Floor, isRefusal, newDesign, type Stair } from '../src/model';
 import { sampleHouseFloors } from '../src/sample';
 import { parseDesign } from '../src/schema';
-import { footprintOf, storeyAlone } from '../src/storeys';
+import { footprintOf, storeyAlone, storeyOf } from '../src/storeys';
 import { floorOf, rectangle, wallBetween } from './floors';
 
 const STRAIGHT: Stair = {
@@ -80,6 +82,21 @@ describe('placing a stair', () => {
     expect(faultOf(stair, {})).toBeUndefined();
   });
 
+  test('its bottom step stays when a run is typed, and its gaps are from its own edges', () => {
+    const turning = withSpec(
+      STRAIGHT,
+      { turns: [{ kind: 'right', steps: 3 }], runsMm: [2000, 500], steps: 14 },
+      'metric',
+    );
+    const stair = stairReshapedInPlace(hall, STRAIGHT, turning as Stair);
+    expect(stair).toMatchObject({ x: 450, y: 5500 });
+    expect(stairGapsOf(hall, stair).map(({ from, lengthMm }) => [from.y, lengthMm])).toEqual([
+      [2600, 2600],
+      [3050, 2600],
+      [5500, 1500],
+    ]);
+  });
+
   test('it snaps flush into a corner, and stays there when it is made wider', () => {
     const snapped = stairSnapped(hall, { ...STRAIGHT, x: 530, y: 3310 }, 150);
     expect(boxOf(snapped)).toEqual([0, 0, 900, 3250]);
@@ -109,12 +126,23 @@ describe('a stair is marked', () => {
   });
 });
 
+test('furniture fits under a stair or a slope only as far as it is low enough, and never over a well', () => {
+  const slopes = [{ id: 'roof', wallId: WALLS[1].id, side: 'right', lowMm: 900, reachMm: 1600 }] as const;
+  const floors = [floorOf(WALLS, { stairs: [STRAIGHT] }), floorOf(WALLS, { level: 1, slopes })];
+  const [ground, loft] = floors.map((floor) => storeyOf({ floors, ceilingHeightMm: 2500 }, floor));
+  const box = (x: number, y: number, heightMm: number) =>
+    ({ id: 'box', catalogId: 'block', x, y, rotationDeg: 0, widthMm: 600, depthMm: 600, heightMm }) as const;
+  expect([2700, 4800].map((y) => storeyClashOf(ground, box(450, y, 1800)))).toEqual([undefined, 'stair']);
+  expect([850, 1000].map((mm) => storeyClashOf(loft, box(3700, 3000, mm)))).toEqual([undefined, 'slope']);
+  expect([1200, 1100].map((x) => storeyClashOf(loft, box(x, 3000, 500)))).toEqual([undefined, 'well']);
+});
+
 test('the sample house is a valid design with sound stairs, and nothing in the way', () => {
   const house = newDesign({ ownerId: 'owner', name: 'House', units: 'metric', floors: sampleHouseFloors() });
   expect(parseDesign(house)).not.toHaveProperty('refused');
   for (const floor of house.floors) {
     expect([...stairFaultsOf(house, floor).values()]).toEqual([]);
-    expect(clashingItems(layoutOf(floor))).toEqual([]);
+    expect(clashingItems(storeyOf(house, floor))).toEqual([]);
     expect(layoutOf(floor).spaces).toHaveLength(floor.rooms.length);
   }
 });

@@ -101,6 +101,14 @@ describe('a sloped ceiling', () => {
     expect(areaOf(partsUnder(loft, room, 1500))).toBeCloseTo(2 * 1200 * 6000);
   });
 
+  test('runs on across a divider', () => {
+    const walls = rectangle(6000, 4000, { body: 'left' });
+    const dividers = [{ id: 'd', x1: 0, y1: 1000, x2: 6000, y2: 1000 }];
+    const [loft] = stack(floorOf(walls, { dividers, slopes: [slopeOn(walls[0], 1000, 3000)] }));
+    expect(loft.layout.spaces).toHaveLength(2);
+    expect([500, 2000].map((y) => ceilingHeightAt(loft, { x: 3000, y }))).toEqual([1250, 2000]);
+  });
+
   test('leaves a dormer at full height', () => {
     const corners = [
       [0, 0],

@@ -142,3 +142,20 @@ test('a basement leaves the original floor editable without Pro', () => {
   switchFloor(driver.editor, id);
   expect(driver.use('door').tap([2500, 0]).floor.openings).toHaveLength(1);
 });
+
+test('a new floor has the measurements of the walls that it copies', () => {
+  const driver = house().tapLength('5.00 m').type('5.2');
+  addFloor(driver.editor, 'top', 'outside');
+  expect(driver.floor.measurements).toHaveLength(1);
+  expect(driver.floor.measurements).toEqual(driver.state.design.floors[0].measurements);
+});
+
+test('new walls snap to those of the floor below', () => {
+  const driver = new EditorDriver(floorOf(rectangle(4123, 3077, { body: 'left' }, [13, 29])), { isPro: true });
+  addFloor(driver.editor, 'top', 'none');
+  driver.drag([60, -20], [2000, 0], [4090, 70]).drag([4100, 60], [4100, 1500], [4170, 3050]);
+  expect(driver.floor.walls).toMatchObject([
+    { x1: 13, y1: 29, x2: 4136, y2: 29 },
+    { x1: 4136, y1: 29, x2: 4136, y2: 3106 },
+  ]);
+});

@@ -9,6 +9,7 @@ import { GAP } from '@/config/theme';
 import { useForm } from '@/hooks/useForm';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { newPlanRules, readCeilingHeight } from '@/components/designs/newPlanRules';
+import { SampleHouseLink } from './SampleHouseLink';
 import { UnitsChoice } from './UnitsChoice';
 
 interface Props {
@@ -54,12 +55,15 @@ export function NewPlanSheet({ user, onCreate, onSample, onClose }: Props): Reac
         </View>
       </View>
       <Button label="Create plan" onPress={form.submit} />
-      <Button
-        label="Or start from a furnished sample flat"
-        look="plain"
-        compact
-        onPress={() => onSample(sampleFlat(user, units))}
-      />
+      <View>
+        <Button
+          label="Or start from a furnished sample flat"
+          look="plain"
+          compact
+          onPress={() => onSample(sampleFlat(user, units))}
+        />
+        <SampleHouseLink onLeave={onClose} />
+      </View>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { GAP, RADIUS } from '@/config/theme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { currentLibrary, useFromLibrary } from '@/stores/library';
+import { SampleHouseLink } from './SampleHouseLink';
 
 const WORDS = {
   complete: {
@@ -41,7 +42,10 @@ export function NoDesigns({ onSample }: { onSample: () => void }): ReactElement 
         {advice}
       </Txt>
       {state === 'complete' ? (
-        <Button label="Walk through a sample flat" icon="walk" look="tinted" onPress={onSample} />
+        <>
+          <Button label="Walk through a sample flat" icon="walk" look="tinted" onPress={onSample} />
+          <SampleHouseLink />
+        </>
       ) : (
         <Button label="Try again" look="tinted" onPress={() => void currentLibrary()?.sync()} />
       )}

@@ -1,7 +1,7 @@
 import { catalogItem, itemSymbol } from '@planner/plan/catalogue';
 import { pathPoint, ringsPath, type Shape } from '@planner/plan/drawing';
 import { copyBeside, putItem, removeItem } from '@planner/plan/edits';
-import { type Clash, clashOf, gapsOf, resizedInPlace, turnedInPlace } from '@planner/plan/fit';
+import { gapsOf, resizedInPlace, type StoreyClash, storeyClashOf, turnedInPlace } from '@planner/plan/fit';
 import {
   advance,
   boxAround,
@@ -12,20 +12,23 @@ import {
   minus,
   toDegrees,
 } from '@planner/plan/geometry';
-import { type Layout, layoutOf } from '@planner/plan/layout';
 import type { PlacedItem, Point, Refusal } from '@planner/plan/model';
+import type { Storey } from '@planner/plan/storeys';
 import { highlightShape, type Overlay } from '../overlay';
-import { floorIn, NO_PANEL } from '../state';
+import { floorIn, NO_PANEL, storeyIn } from '../state';
 import type { Editor } from '../store';
 import type { Field, Form } from './form';
 
 const TURN_HANDLE_PX = 18;
 const TURN_ARC_PX = 22;
 
-const CLASH_MESSAGES: Record<Clash, string> = {
+const CLASH_MESSAGES: Record<StoreyClash, string> = {
   wall: 'It is partly inside a wall.',
   item: 'It overlaps another item.',
   door: 'It is in the way of a door.',
+  stair: 'It runs into the stairs.',
+  well: 'It stands over the stairwell.',
+  slope: 'It is too tall for the ceiling here.',
 };
 
 const SIZES = [
@@ -50,11 +53,11 @@ function withTurnHandle(overlay: Overlay, item: PlacedItem, pxPerMm: number): Ov
   return { ...overlay, shapes: [...(overlay.shapes ?? []), arc], handles: [handle] };
 }
 
-export function itemOverlay(layout: Layout, item: PlacedItem): Overlay {
-  const ink = clashOf(layout, item) ? 'caution' : 'blue';
+export function itemOverlay(storey: Storey, item: PlacedItem): Overlay {
+  const ink = storeyClashOf(storey, item) ? 'caution' : 'blue';
   return {
     shapes: [{ path: ringsPath(itemSymbol(item)), stroke: ink }, highlightShape([itemOutline(item)], ink)],
-    measures: gapsOf(layout, item),
+    measures: gapsOf(storey.layout, item),
   };
 }
 
@@ -63,10 +66,11 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
   const floor = floorIn(state);
   const item = floor.items.find((one) => one.id === id);
   if (!item) return undefined;
-  const layout = layoutOf(floor);
+  const storey = storeyIn(state);
+  const { layout } = storey;
   const put = (next: PlacedItem): Refusal | undefined =>
     editor.editFloor(putItem(floor, next, state.units), { selection: { kind: 'item', id: next.id } });
-  const clash = clashOf(layout, item);
+  const clash = storeyClashOf(storey, item);
   const sizes = SIZES.map(([key, label]): Field => ({
     key,
     label,
@@ -97,7 +101,7 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
       { label: 'Duplicate', icon: 'copy-outline', run: () => editor.showRefusal(put(copyBeside(item))) },
     ],
     remove: () => editor.showRefusal(editor.editFloor(removeItem(floor, id), NO_PANEL)),
-    overlay: withTurnHandle(itemOverlay(layout, item), item, editor.viewport.getState().drawn.pxPerMm),
+    overlay: withTurnHandle(itemOverlay(storey, item), item, editor.viewport.getState().drawn.pxPerMm),
     extent: boxAround(itemOutline(item)),
   };
 }

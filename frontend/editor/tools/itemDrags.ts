@@ -1,11 +1,10 @@
 import { putItem, turnedTo } from '@planner/plan/edits';
 import { snappedFlush } from '@planner/plan/fit';
 import { distance, headingDeg, minus, plus, rounded } from '@planner/plan/geometry';
-import { layoutOf } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import { ANGLE_STEP_DEG, itemNear, toStep } from '@planner/plan/snapping';
 import { itemOverlay, turnHandle } from '../forms/itemForm';
-import { floorIn } from '../state';
+import { floorIn, storeyIn } from '../state';
 import type { Editor } from '../store';
 import { type Drag, mmIn, REACH_PX, type Selectable, SNAP_PX, snapRules } from './tool';
 
@@ -16,15 +15,15 @@ function dropItem(editor: Editor, before: PlacedItem, after: PlacedItem): void {
 }
 
 function dragItem(editor: Editor, item: PlacedItem, start: Point): Drag {
-  const layout = layoutOf(floorIn(editor.getState()));
+  const storey = storeyIn(editor.getState());
   const { guided, radiusMm } = snapRules(editor);
   const freeAt = (point: Point): PlacedItem => ({ ...item, ...rounded(plus(item, minus(point, start))) });
-  const placed = (free: PlacedItem): PlacedItem => (guided ? snappedFlush(layout, free, radiusMm) : free);
+  const placed = (free: PlacedItem): PlacedItem => (guided ? snappedFlush(storey.layout, free, radiusMm) : free);
   return {
     preview(point) {
       const free = freeAt(point);
       const moved = placed(free);
-      return { ...itemOverlay(layout, moved), snappedTo: moved === free ? undefined : 'flush' };
+      return { ...itemOverlay(storey, moved), snappedTo: moved === free ? undefined : 'flush' };
     },
     drop: (point) => dropItem(editor, item, placed(freeAt(point))),
   };
@@ -41,7 +40,7 @@ function turnItem(editor: Editor, item: PlacedItem, start: Point): Drag {
       const next = turned(point);
       const readout = `${next.rotationDeg}°`;
       return {
-        ...itemOverlay(layoutOf(floorIn(state)), next),
+        ...itemOverlay(storeyIn(state), next),
         readout,
         snappedTo: state.isSnapping ? readout : undefined,
       };

@@ -1,3 +1,4 @@
+import { guideFloorOf } from '@planner/plan/edits';
 import { layoutOf } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { dragStepMm, type Snap, type SnapRules } from '@planner/plan/snapping';
@@ -34,7 +35,9 @@ export const mmIn = (editor: Editor, px: number): number => px / editor.viewport
 
 export function snapRules(editor: Editor, radiusPx = SNAP_PX): SnapRules {
   const state = editor.getState();
+  const below = guideFloorOf(state.design, state.floorId);
   return {
+    framesBelow: below && [...layoutOf(below).frames.values()],
     frames: [...layoutOf(floorIn(state)).frames.values()],
     radiusMm: mmIn(editor, radiusPx),
     stepMm: dragStepMm(editor.viewport.getState().camera.pxPerMm, state.units),

@@ -1,5 +1,5 @@
 import { elevationMm, hangsFromCeiling, itemNoun } from '../catalogue';
-import { clashingItems, clashOf, itemsNear } from '../fit';
+import { clashingItems, itemsNear, type StoreyClash, storeyClashOf } from '../fit';
 import { boxAround, directionTo, distance, edgesOf, itemOutline, midpoint, type Segment } from '../geometry';
 import { cutsOf, intersect, spaceAt } from '../layout';
 import { roomCalled } from '../measuring';
@@ -75,13 +75,18 @@ export const coveredFindings = (storey: Storey, units: Units): Finding[] =>
     return { ...about(storey, item), kind: 'covered', message, at: midpoint(surface.from, surface.to) };
   });
 
+const CLASH_WORDS: Record<Exclude<StoreyClash, 'door'>, string> = {
+  wall: 'runs into a wall',
+  item: 'runs into another item',
+  stair: 'runs into the stairs',
+  well: 'stands over the stairwell',
+  slope: 'is too tall for the sloped ceiling',
+};
+
 export const clashFindings = (storey: Storey, units: Units): Finding[] =>
-  clashingItems(storey.layout).map((item) => {
-    const clash = clashOf(storey.layout, item)!;
+  clashingItems(storey).map((item) => {
+    const clash = storeyClashOf(storey, item)!;
     const subject = `the ${itemNoun(item)}${inRoom(storey, item, units)}`;
-    const message =
-      clash === 'door'
-        ? `A door hits ${subject}.`
-        : `${capitalised(subject)} runs into ${clash === 'wall' ? 'a wall' : 'another item'}.`;
+    const message = clash === 'door' ? `A door hits ${subject}.` : `${capitalised(subject)} ${CLASH_WORDS[clash]}.`;
     return { ...about(storey, item), kind: clash === 'door' ? 'door' : 'clash', message };
   });

@@ -1,13 +1,16 @@
 import { settled } from '../layout';
+import { carryMeasurements } from '../measuring';
 import { type Design, emptyFloor, type Floor, type Outcome, refuse } from '../model';
 import { floorsByLevel } from '../storeys';
 import { outsideWallsOf } from './outsideWalls';
 
 type Floors = Pick<Design, 'floors'>;
 
-export function floorBelow(design: Floors, floorId: string): Floor | undefined {
+/** The floor that shows through this one and guides its walls: the one below, or for a basement the one above. */
+export function guideFloorOf(design: Floors, floorId: string): Floor | undefined {
   const stack = floorsByLevel(design);
-  return stack[stack.findIndex(({ id }) => id === floorId) - 1];
+  const place = stack.findIndex(({ id }) => id === floorId);
+  return stack[place < stack.indexOf(design.floors[0]) ? place + 1 : place - 1];
 }
 
 export type FloorPlace = 'top' | 'basement';
@@ -30,7 +33,9 @@ export function nextFloor(design: Floors, place: FloorPlace, copied: WallsToCopy
   const source = floorNextTo(design, place);
   const floor = emptyFloor(freeName(design, place), source.level + (place === 'top' ? 1 : -1));
   if (copied === 'none') return floor;
-  return settled({ ...floor, walls: copied === 'all' ? source.walls : outsideWallsOf(source) });
+  const walls = copied === 'all' ? source.walls : outsideWallsOf(source);
+  const { measurements } = carryMeasurements(source, { ...source, walls, openings: [] });
+  return settled({ ...floor, walls, measurements });
 }
 
 export function renameFloor(design: Design, floorId: string, name: string): Design {

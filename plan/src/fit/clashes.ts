@@ -26,7 +26,7 @@ const TOUCHING_MM = 2;
 const SWEEP_STEPS_DEG = [0, 15, 30, 45, 60, 75, 90];
 
 /** Both rings are convex and clockwise. They are apart if some edge has the whole of the other ring outside it. */
-function overlap(a: Ring, b: Ring): boolean {
+export function overlap(a: Ring, b: Ring): boolean {
   const separates = (ring: Ring, other: Ring): boolean =>
     edgesOf(ring).some(({ from, to }) => {
       const outward = leftOf(directionTo(from, to));
@@ -35,7 +35,7 @@ function overlap(a: Ring, b: Ring): boolean {
   return !separates(a, b) && !separates(b, a);
 }
 
-function sweepOf({ hinge, shut, open, widthMm }: DoorLeaf): Ring {
+export function sweepOf({ hinge, shut, open, widthMm }: DoorLeaf): Ring {
   const [first, last] = dot(open, times(leftOf(shut), -1)) > 0 ? [shut, open] : [open, shut];
   const tips = SWEEP_STEPS_DEG.map(directionAt).map(({ x, y }) =>
     advance(advance(hinge, first, x * widthMm), last, y * widthMm),
@@ -71,7 +71,3 @@ export function clashOf(layout: Layout, item: PlacedItem): Clash | undefined {
     ? 'door'
     : undefined;
 }
-
-export const clashingItems = memoize((layout: Layout): readonly PlacedItem[] =>
-  layout.floor.items.filter((item) => clashOf(layout, item)),
-);

@@ -18,10 +18,11 @@ import {
 } from '../geometry';
 import { type Layout, memoize } from '../layout';
 import type { PlacedItem } from '../model';
+import { staircaseOf } from '../storeys';
 import { canCollide, itemsNear } from './clashes';
 
 /** A gap to something further off than this says nothing about the fit. */
-const FARTHEST_GAP_MM = 8000;
+export const FARTHEST_GAP_MM = 8000;
 /** What only grazes the corner of an item is beside it, not in front of it. */
 const GRAZE_MM = 3;
 /** A face that slants away more steeply than this belongs to the next side round. */
@@ -57,7 +58,12 @@ export function clearance(side: Segment, obstacle: Obstacle): Dimension | undefi
 export function obstaclesRound(layout: Layout, item: PlacedItem, reachMm: number): Obstacle[] {
   const box = boxAround(itemOutline(item), reachMm);
   const neighbours = itemsNear(layout.floor.items)(box).filter((other) => canCollide(item, other));
-  return [...wallEdgesNear(layout.solids)(box), ...neighbours.flatMap((other) => edgesOf(itemOutline(other)))];
+  const stairs = (layout.floor.stairs ?? []).flatMap((stair) => staircaseOf(stair, 0).outline).flatMap(edgesOf);
+  return [
+    ...wallEdgesNear(layout.solids)(box),
+    ...stairs,
+    ...neighbours.flatMap((other) => edgesOf(itemOutline(other))),
+  ];
 }
 
 /** The nearest wall or neighbour to each side of an item: back, right, front and left. */

@@ -1,15 +1,4 @@
 import {
-  climbOf,
-  newStair,
-  restyled,
-  riseRefusal,
-  specOf,
-  type StairShape,
-  styleOf,
-  turnedTo,
-  withSpec,
-} from '../edits';
-import {
   advance,
   boxAround,
   centreOfBox,
@@ -17,26 +6,22 @@ import {
   directionAt,
   directionTo,
   distance,
-  distanceToRing,
+  dot,
   edgesOf,
-  headingDeg,
-  leftOf,
   minus,
+  nearest,
   plus,
   rounded,
-  type Segment,
 } from '../geometry';
-import { labelPoint, type Layout, layoutOf, roomOf, type Space, spaceAt } from '../layout';
-import { type PlacedItem, type Point, SIDES, type Stair } from '../model';
+import { type Layout, layoutOf } from '../layout';
+import type { PlacedItem, Point, Stair } from '../model';
 import { footprintOf, staircaseOf, type Storey } from '../storeys';
 import { clashOf } from './clashes';
 import { snappedFlush } from './flush';
-import { gapsOf, resizedInPlace, turnedInPlace } from './gaps';
-import { footholdAt } from './stairFaults';
+import { clearance, FARTHEST_GAP_MM, obstaclesRound, resizedInPlace, turnedInPlace } from './gaps';
 
-const ROOMS_SEARCHED = 6;
-/** How far the top of a new stair may stand from the corner that it climbs toward. */
-const SETBACKS_MM = [0, 900, 1800];
+/** A stair this near to a wall stands against it. */
+const FLUSH_MM = 10;
 
 /** From a stair's own position to the middle of the box round it, and the box's size. */
 function extentOf(stair: Stair): { offset: Point; widthMm: number; depthMm: number } {
@@ -73,8 +58,19 @@ export function stairIn(stair: Stair, block: PlacedItem): Stair {
 const surroundingsOf = ({ floor }: Storey, { id }: Stair): Layout =>
   layoutOf({ ...floor, items: [], stairs: floor.stairs?.filter((other) => other.id !== id) });
 
-export const stairGapsOf = (storey: Storey, stair: Stair): Dimension[] =>
-  gapsOf(surroundingsOf(storey, stair), blockOf(stair));
+/** The least gap to a wall or another stair in each of four directions. A side that stands flush has none. */
+export function stairGapsOf(storey: Storey, stair: Stair): Dimension[] {
+  const obstacles = obstaclesRound(surroundingsOf(storey, stair), blockOf(stair), FARTHEST_GAP_MM);
+  const sides = staircaseOf(stair, 0).outline.flatMap(edgesOf);
+  return [0, 90, 180, 270].flatMap((deg) => {
+    const gaps = sides
+      .filter(({ from, to }) => dot(directionTo(from, to), directionAt(stair.rotationDeg + deg)) > 0.9)
+      .flatMap((side) => obstacles.flatMap((obstacle) => clearance(side, obstacle) ?? []))
+      .filter(({ lengthMm }) => lengthMm > -stair.widthMm / 2);
+    const least = nearest(gaps, ({ lengthMm }) => lengthMm, FARTHEST_GAP_MM);
+    return least && least.lengthMm >= 1 ? [{ ...least, lengthMm: Math.round(least.lengthMm) }] : [];
+  });
+}
 
 /** Over the stair below if it is near that, and otherwise flush against the walls that it is near. */
 export function stairSnapped(storey: Storey, stair: Stair, radiusMm: number): Stair {
@@ -87,61 +83,17 @@ export function stairSnapped(storey: Storey, stair: Stair, radiusMm: number): St
   return snapped === block ? stair : stairIn(stair, snapped);
 }
 
-/** A stair of a new shape or size that still stands against what it stood against. */
+/** A stair of a new shape or size that still stands against what it stood against. Otherwise its bottom step stays. */
 export function stairReshapedInPlace(storey: Storey, was: Stair, stair: Stair): Stair {
+  const layout = surroundingsOf(storey, was);
   const { widthMm, depthMm } = extentOf(stair);
-  return stairIn(stair, resizedInPlace(surroundingsOf(storey, was), blockOf(was), { widthMm, depthMm }));
+  const resized = stairIn(stair, resizedInPlace(layout, blockOf(was), { widthMm, depthMm }));
+  const upstairs = directionAt(was.rotationDeg - 90);
+  const shifted = (from: Stair, mm: number): Stair => ({ ...from, ...rounded(advance(from, upstairs, mm)) });
+  const footKept = shifted(resized, dot(minus(was, resized), upstairs));
+  const hitsWall = [shifted(was, FLUSH_MM), footKept].some((each) => clashOf(layout, blockOf(each)) === 'wall');
+  return hitsWall ? resized : footKept;
 }
 
 export const stairTurnedInPlace = (storey: Storey, stair: Stair, degrees: number): Stair =>
   stairIn(stair, turnedInPlace(surroundingsOf(storey, stair), blockOf(stair), degrees));
-
-/** Flush along a face, climbing either way, and turning into the room. */
-function placesAlong(stair: Stair, { from, to }: Segment): Stair[] {
-  const intoRoom = leftOf(directionTo(from, to));
-  const { depthMm } = extentOf(stair);
-  if (distance(from, to) < depthMm) return [];
-  return SIDES.flatMap((hand) => {
-    const [bottom, top] = hand === 'left' ? [from, to] : [to, from];
-    const handed = withSpec(stair, restyled(specOf(stair), { hand }), 'metric') as Stair;
-    const { rotationDeg } = turnedTo(blockOf(stair), headingDeg(minus(top, bottom)) + 90);
-    return SETBACKS_MM.map((mm) => {
-      const foot = advance(advance(top, directionTo(top, bottom), depthMm + mm), intoRoom, stair.widthMm / 2);
-      return { ...handed, ...rounded(foot), rotationDeg };
-    });
-  });
-}
-
-/** A new stair: over the one below if it fits there, or else along a wall of the hall or of a room near a point. */
-export function stairInFreeSpot(storey: Storey, shape: StairShape, near: Point): Stair {
-  const { layout, wells } = storey;
-  const awayMm = (room: Space): number =>
-    /hall|landing|stair/i.test(roomOf(layout, room)?.name ?? '') ? -1 : distanceToRing(near, room.outline);
-  const rooms = [...layout.spaces].sort((a, b) => awayMm(a) - awayMm(b)).slice(0, ROOMS_SEARCHED);
-  const stair = newStair(shape, climbOf(storey), near);
-
-  const stacked = wells.map(({ staircase: { stair: below } }) => {
-    const { hand } = styleOf(specOf(below));
-    const { x, y, rotationDeg, widthMm } = below;
-    const isAlike = styleOf(specOf(below)).shape === shape && !riseRefusal(below, climbOf(storey), 'metric');
-    const { pieces } = isAlike ? below : (withSpec(stair, restyled(specOf(stair), { hand }), 'metric') as Stair);
-    return { ...stair, x, y, rotationDeg, widthMm, pieces };
-  });
-  const hasRoom = (place: Stair): boolean => {
-    const { entry, exit } = staircaseOf(place, 0);
-    const footholds = [exit, { from: entry.to, to: entry.from }].flatMap(footholdAt);
-    const room = spaceAt(layout, blockOf(place));
-    const isInRoom = room !== undefined && footholds.every((corner) => spaceAt(layout, corner) === room);
-    return isInRoom && !storey.staircases.some((other) => distance(other.stair, place) < place.widthMm);
-  };
-  const bare = surroundingsOf(storey, stair);
-  for (const places of [
-    stacked,
-    ...rooms.map(({ outline }) => edgesOf(outline).flatMap((face) => placesAlong(stair, face))),
-  ]) {
-    const fitting = places.filter((place) => hasRoom(place) && clashOf(bare, blockOf(place)) !== 'wall');
-    const best = fitting.find((place) => !clashOf(layout, blockOf(place))) ?? fitting.at(0);
-    if (best) return best;
-  }
-  return stairIn(stair, { ...blockOf(stair), ...(rooms.length > 0 ? labelPoint(rooms[0]) : near) });
-}

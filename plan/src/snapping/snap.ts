@@ -39,6 +39,8 @@ export const toStep = (value: number, step: number): number => Math.round(value 
 export interface SnapRules {
   /** The walls to snap to. */
   readonly frames: readonly WallFrame[];
+  /** The walls of the floor below. They guide a point that is near none of this floor's. */
+  readonly framesBelow?: readonly WallFrame[];
   readonly alsoInLineWith?: readonly Point[];
   readonly radiusMm: number;
   readonly stepMm: number;
@@ -59,10 +61,13 @@ const snapAt = (point: Point, kind: Snap['kind'], inLineWith: readonly Point[] =
   guides: inLineWith.map((from) => ({ from, to: point })),
 });
 
+const guidingFrames = ({ frames, framesBelow }: SnapRules): readonly WallFrame[] =>
+  framesBelow ? [...frames, ...framesBelow] : frames;
+
 /** The corner that is most nearly in line with a point along one axis; of those in one line, the closest. */
 function cornerInLine(rules: SnapRules, point: Point, axis: 'x' | 'y', except?: Point): Point | undefined {
   const inLine = (rules.alsoInLineWith ?? []).filter((end) => Math.abs(end[axis] - point[axis]) <= rules.radiusMm);
-  for (const { from, to } of rules.frames) {
+  for (const { from, to } of guidingFrames(rules)) {
     if (Math.abs(from[axis] - point[axis]) <= rules.radiusMm) inLine.push(from);
     if (Math.abs(to[axis] - point[axis]) <= rules.radiusMm) inLine.push(to);
   }
@@ -100,6 +105,8 @@ export function snapPoint(rules: SnapRules, point: Point): Snap {
     return rules.guided ? alongLine(rules, wall.from, wall.along, onLine, 'wall') : snapAt(onLine, 'wall');
   }
   if (!rules.guided) return snapAt(point, 'free');
+  const below = rules.framesBelow && snapPoint({ ...rules, frames: rules.framesBelow, framesBelow: undefined }, point);
+  if (below?.kind === 'corner' || below?.kind === 'wall') return below;
 
   const [above, beside] = [cornerInLine(rules, point, 'x'), cornerInLine(rules, point, 'y')];
   const lined = { x: above?.x ?? toStep(point.x, rules.stepMm), y: beside?.y ?? toStep(point.y, rules.stepMm) };
@@ -129,7 +136,11 @@ export function snapWallEnd(rules: SnapRules, start: Point, point: Point): Snap 
   const wall = wallUnder({ ...rules, frames: rules.frames.filter((frame) => !leaving.includes(frame)) }, onRay);
   const met = wall && meetingPoint(start, direction, wall.from, wall.along);
   if (met && distance(met, onRay) <= 2 * rules.radiusMm + wall.wall.thicknessMm) return snapAt(met, 'wall');
-  return rules.guided ? alongLine(rules, start, direction, onRay, 'free') : snapAt(point, 'free');
+  if (!rules.guided) return snapAt(point, 'free');
+  const below = cornerNear(rules.framesBelow ?? [], point, rules.radiusMm);
+  return below && distance(below, start) > JOIN_MM
+    ? snapAt(below, 'corner')
+    : alongLine(rules, start, direction, onRay, 'free');
 }
 
 export interface SnappedMove {
@@ -142,7 +153,7 @@ export function snapMove(rules: SnapRules, frame: WallFrame, leftMm: number): Sn
   if (!rules.guided) return { leftMm: Math.round(leftMm), guides: [] };
   const middle = pointOnWall(frame, frame.lengthMm / 2, leftMm);
   const inLine: Point[] = [];
-  for (const { from, to } of rules.frames) {
+  for (const { from, to } of guidingFrames(rules)) {
     if (Math.abs(mmLeftOf(frame, from) - leftMm) <= rules.radiusMm) inLine.push(from);
     if (Math.abs(mmLeftOf(frame, to) - leftMm) <= rules.radiusMm) inLine.push(to);
   }

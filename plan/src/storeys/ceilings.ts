@@ -43,15 +43,16 @@ function slopeIn(storey: Storey, space: Space, { wallId, side, lowMm, reachMm }:
   const axis = { from: pointOnWall(frame, 0, faceLineMm(frame, side)), along: times(frame.along, sign) };
   const { fromMm, toMm } = extentAlong(axis, space.outline);
   const behind = stripBeside(axis, { fromMm: fromMm - JOIN_MM, toMm: toMm + JOIN_MM }, -2 * JOIN_MM, -JOIN_MM);
-  const stretches = stretchesClearOf(axis, behind, floorAreaOf(space), 2 * JOIN_MM);
+  const stretches = stretchesClearOf(axis, behind, floorAreaOf(space.whole ?? space), 2 * JOIN_MM);
   const plane = { origin: axis.from, heightMm: lowMm, gradient: times(frame.left, (sign * riseMm) / reachMm) };
   return [{ plane, axis, stretches, strips: stretches.map((each) => stripBeside(axis, each, -JOIN_MM, reachMm)) }];
 }
 
-/** The rooms on a slope's side of its wall. */
-export const spacesUnder = ({ layout }: Storey, { wallId, side }: Pick<Slope, 'wallId' | 'side'>): Space[] => [
-  ...new Set(facesOnSide(layout, wallId, side).flatMap(({ space }) => space ?? [])),
-];
+/** The rooms on a slope's side of its wall. A divider does not stop it. */
+export function spacesUnder({ layout }: Storey, { wallId, side }: Pick<Slope, 'wallId' | 'side'>): Space[] {
+  const holes = new Set(facesOnSide(layout, wallId, side).map(({ space }) => space?.whole ?? space));
+  return layout.spaces.filter((space) => holes.has(space.whole ?? space));
+}
 
 const slopesBySpace = memoize((storey: Storey): ReadonlyMap<Space, readonly RoomSlope[]> => {
   const bySpace = new Map<Space, RoomSlope[]>();
