@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Design } from '@planner/plan/model';
@@ -26,6 +26,7 @@ import { Page } from '@/components/ui';
 import { finishPanel, leaveField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
 import { type KeyPress, pressKey } from '@/editor/keys';
+import { listOpenEditor } from '@/editor/openEditors';
 import { CanvasGestures } from '@/editor/CanvasGestures';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
@@ -60,9 +61,7 @@ function save(design: Design): Design {
 
 function OpenEditor({ design }: { design: Design }): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const palette = usePalette();
   const isPro = useIsPro();
-  const isFocused = useIsFocused();
   const [editor] = useState(
     () =>
       new Editor(design, isPro, {
@@ -72,12 +71,21 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
         offerPro: (reason) => navigation.navigate('Paywall', { reason }),
       }),
   );
-  const [gestures] = useState(() => new CanvasGestures(editor));
-  const onKey = useCallback((press: KeyPress) => pressKey(editor, gestures, press), [editor, gestures]);
-
   // The library is asked again, since an edit may have been made after this render.
   useEffect(() => editor.adoptDesign(currentDesign(design.id) ?? design), [editor, design]);
   useEffect(() => editor.setPro(isPro), [editor, isPro]);
+  useEffect(() => listOpenEditor(editor), [editor]);
+  return <EditorView editor={editor} designId={design.id} />;
+}
+
+/** It does not take the design, so an edit renders only the parts that select something of it. */
+const EditorView = memo(function EditorView({ editor, designId }: { editor: Editor; designId: string }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const palette = usePalette();
+  const isFocused = useIsFocused();
+  const [gestures] = useState(() => new CanvasGestures(editor));
+  const onKey = useCallback((press: KeyPress) => pressKey(editor, gestures, press), [editor, gestures]);
+
   useFocusEffect(
     useCallback(() => {
       const leaving = AppState.addEventListener('change', () => editor.saveUnits());
@@ -95,8 +103,8 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
   };
   const goBack = leaveFor(() => navigation.goBack());
   useBackButton(() => (formOf(editor) ? finishPanel(editor) : goBack()));
-  const openOther = (designId: string): void => leaveFor(() => navigation.navigate('Editor', { designId }))();
-  const view3d = (): void => navigation.navigate('Viewer', { designId: design.id, floorId: editor.getState().floorId });
+  const openOther = (otherId: string): void => leaveFor(() => navigation.navigate('Editor', { designId: otherId }))();
+  const view3d = (): void => navigation.navigate('Viewer', { designId, floorId: editor.getState().floorId });
 
   return (
     <EditorContext value={editor}>
@@ -113,7 +121,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
             buttons={<PlanButtons />}
             banner={
               <>
-                <ConflictNotice designId={design.id} onOpen={openOther} />
+                <ConflictNotice designId={designId} onOpen={openOther} />
                 <FloorName />
                 {design.variantOf && <ChangeKey originalId={design.variantOf} />}
               </>
@@ -126,7 +134,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
       </View>
     </EditorContext>
   );
-}
+});
 
 function OpenSheet(): ReactElement | null {
   const editor = useEditor();

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import {
   frameOfSize,
   type Labels,
@@ -20,8 +21,7 @@ export function labelView(editor: Editor): LabelView {
   return { camera: drawn, frame: frameOfSize(widthPx, heightPx, -OVERSCAN_PX), units: editor.getState().units };
 }
 
-/** The labels that are on the canvas while this form is open. */
-export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
+function layOutLabels(editor: Editor, form: Form | undefined): Labels {
   const state = editor.getState();
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
   for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
@@ -35,7 +35,24 @@ export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
     showsOverall: state.design.draft?.scaleSet !== false,
   });
   // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.
-  return state.selection?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;
+  return form && state.selection?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;
+}
+
+const latest = new WeakMap<Editor, { readonly inputs: readonly unknown[]; readonly labels: Labels }>();
+
+/** The labels that are on the canvas while this form is open. A tap or a key that changes none finds the same ones. */
+export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
+  const { design, floorId, units, changed, selection } = editor.getState();
+  const { drawn, widthPx, heightPx } = editor.viewport.getState();
+  const inputs = [
+    ...[design.floors, design.ceilingHeightMm, design.draft, floorId, units, changed, drawn, widthPx, heightPx],
+    ...[form && selection?.kind, form?.face, form?.measurementId, JSON.stringify(form?.overlay.measures)],
+  ];
+  const known = latest.get(editor);
+  if (known && shallow(known.inputs, inputs)) return known.labels;
+  const labels = layOutLabels(editor, form);
+  latest.set(editor, { inputs, labels });
+  return labels;
 }
 
 export function labelNear<T extends Labels['lengths' | 'rooms'][number]>(

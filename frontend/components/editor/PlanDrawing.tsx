@@ -51,7 +51,10 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
           {design.variantOf && <WallChangesLayer originalId={design.variantOf} pxPerMm={pxPerMm} />}
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
-        {!isRemeasuring && <LabelLayer labels={labels} isOverPhoto={isOverPhoto} />}
+        {/* Hidden and not removed, so that the end of a drag has only the changed labels to render. */}
+        <G opacity={isRemeasuring ? 0 : 1}>
+          <LabelLayer labels={labels} isOverPhoto={isOverPhoto} />
+        </G>
       </G>
     </Svg>
   );

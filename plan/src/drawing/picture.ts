@@ -1,6 +1,6 @@
 import { itemSymbol } from '../catalogue';
-import { openingOutline, pointOnWall, type Segment } from '../geometry';
-import { cutsOf, type Layout, memoize, ringsOf, solidsWithout, tintOf } from '../layout';
+import { openingOutline, pointOnWall, type Segment, signedAreaMm2 } from '../geometry';
+import { cutsOf, type Layout, memoize, ringsOf, tintOf } from '../layout';
 import type { PlacedItem } from '../model';
 import { type LowZone, lowZonesOf, type Storey } from '../storeys';
 import { doorSymbolOf, type Placement } from './doorSymbols';
@@ -20,10 +20,11 @@ export const roomShapes = (layout: Layout): Shape[] =>
     fill,
   }));
 
-export const wallsShapeOf = (layout: Layout): Shape => ({
-  path: ringsPath(solidsWithout(layout, cutsOf(layout))),
-  fill: 'masonry',
-});
+/** Each opening is wound against the masonry, so the nonzero rule leaves it empty and nothing needs to be clipped. */
+export function wallsShapeOf(layout: Layout): Shape {
+  const gaps = cutsOf(layout).map(({ outline }) => (signedAreaMm2(outline) > 0 ? [...outline].reverse() : outline));
+  return { path: ringsPath([...layout.solids, ...gaps]), fill: 'masonry' };
+}
 
 function lineAcross({ frame, opening }: Placement, leftMm: number): Segment {
   return {

@@ -30,6 +30,8 @@ const MARGIN_PX = 2;
 const SMALL_NAME_PX = 9;
 /** A room is deep from this many times its width. */
 const DEEP_PROPORTION = 1.3;
+/** A room that fills this much of the box round it has its label in the middle of that. */
+const BOX_SHARE = 0.97;
 const SMALLEST_UNNAMED_ROOM_PX = 36;
 const SMALLEST_NAMED_ROOM_PX = 16;
 
@@ -88,7 +90,9 @@ export function* placesInRoom(layout: Layout, space: Space, { camera, units }: L
   const name = roomOf(layout, space)?.name;
   if (Math.sqrt(space.areaMm2) * camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX)) return;
   const box = boxAround(space.outline);
-  const poses = [{ centre: toPixels(camera, labelPoint(space)), angleDeg: 0 }];
+  // The search for the roomiest point is slow, and most rooms do not need it.
+  const isBox = space.areaMm2 > BOX_SHARE * (box.maxX - box.minX) * (box.maxY - box.minY);
+  const poses = [{ centre: toPixels(camera, isBox ? centreOfBox(box) : labelPoint(space)), angleDeg: 0 }];
   if (box.maxY - box.minY > DEEP_PROPORTION * (box.maxX - box.minX))
     poses.push({ centre: toPixels(camera, centreOfBox(box)), angleDeg: -90 });
 
