@@ -75,11 +75,17 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
   useEffect(() => editor.adoptDesign(currentDesign(design.id) ?? design), [editor, design]);
   useEffect(() => editor.setPro(isPro), [editor, isPro]);
   useEffect(() => listOpenEditor(editor), [editor]);
-  return <EditorView editor={editor} designId={design.id} />;
+  return <EditorView editor={editor} designId={design.id} variantOf={design.variantOf} />;
+}
+
+interface Props {
+  editor: Editor;
+  designId: string;
+  variantOf?: string;
 }
 
 /** It does not take the design, so an edit renders only the parts that select something of it. */
-const EditorView = memo(function EditorView({ editor, designId }: { editor: Editor; designId: string }): ReactElement {
+const EditorView = memo(function EditorView({ editor, designId, variantOf }: Props): ReactElement {
   const navigation = useNavigation<Navigation>();
   const palette = usePalette();
   const isFocused = useIsFocused();
@@ -123,7 +129,7 @@ const EditorView = memo(function EditorView({ editor, designId }: { editor: Edit
               <>
                 <ConflictNotice designId={designId} onOpen={openOther} />
                 <FloorName />
-                {design.variantOf && <ChangeKey originalId={design.variantOf} />}
+                {variantOf && <ChangeKey originalId={variantOf} />}
               </>
             }
           />

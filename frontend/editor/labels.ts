@@ -35,7 +35,9 @@ function layOutLabels(editor: Editor, form: Form | undefined): Labels {
     showsOverall: state.design.draft?.scaleSet !== false,
   });
   // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.
-  return form && state.selection?.kind === 'scale' ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) } : labels;
+  return form && state.selection?.kind === 'scale'
+    ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) }
+    : labels;
 }
 
 const latest = new WeakMap<Editor, { readonly inputs: readonly unknown[]; readonly labels: Labels }>();

@@ -12,14 +12,7 @@ import {
 } from '@planner/plan/model';
 import { carryMeasurements, type Solution } from '@planner/plan/measuring';
 import { boxOfDraft } from '@planner/plan/photoDraft';
-import {
-  crossingsRefusal,
-  isNewerFormat,
-  NEWER_FORMAT,
-  parseDesign,
-  proRefusal,
-  sizeRefusal,
-} from '@planner/plan/schema';
+import { editRefusal, isNewerFormat, NEWER_FORMAT, proRefusal } from '@planner/plan/schema';
 import { nextStep, panelAt, stepOf } from './history';
 import type { Overlay } from './overlay';
 import {
@@ -51,16 +44,6 @@ const IDLE = { ...TRANSIENT, ...NO_PANEL, pen: null } as const;
 export type AfterEdit = Partial<Pick<EditorState, 'selection' | 'entry' | 'pen' | 'tool' | 'changed' | 'notice'>>;
 
 const EXTRA_FLOORS_STAY = 'Without Pro, changes to the other floors stay as they are.';
-
-/** Nothing is saved that the server would turn away. A floor that the edit left alone has been read already. */
-function storeRefusal(before: Design, next: Design): Refusal | undefined {
-  const changed = next.floors.filter((floor) => !before.floors.includes(floor));
-  const checked =
-    sizeRefusal(next) ??
-    crossingsRefusal(before, next) ??
-    parseDesign({ ...next, floors: changed.length > 0 ? changed : next.floors });
-  return isRefusal(checked) ? checked : undefined;
-}
 
 /** The Editor's store. Anything may read it, and only these actions write to it. */
 export class Editor {
@@ -181,7 +164,7 @@ export class Editor {
       return needsPro;
     }
     const past = [...state.past, stepOf(state, state.floorId)].slice(-UNDO_STEPS);
-    return storeRefusal(state.design, next) ?? this.save(next, { past, future: [], pen: null, ...after });
+    return editRefusal(state.design, next) ?? this.save(next, { past, future: [], pen: null, ...after });
   }
 
   /** As `editDesign`, for the floor on show. */
@@ -224,7 +207,7 @@ export class Editor {
 
   /** For a stored setting that changes only the view. */
   saveWithoutUndo(next: Design): Refusal | undefined {
-    return storeRefusal(this.getState().design, next) ?? this.save(next, {});
+    return editRefusal(this.getState().design, next) ?? this.save(next, {});
   }
 
   undo(): void {

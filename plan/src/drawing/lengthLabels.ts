@@ -120,6 +120,12 @@ const doorsNear = memoize((layout: Layout) =>
 );
 const boxesOfDoor = memoize(doorBoxes);
 
+/** The doors whose swings touch a box. */
+export const doorsIn = (layout: Layout, box: Box): DoorBoxes[] =>
+  doorsNear(layout)(box)
+    .map(boxesOfDoor)
+    .filter(({ whole }) => boxesTouch(whole, box));
+
 const isOutdoors = (layout: Layout, point: Point): boolean =>
   !layout.outsides.some((ring) => ringContains(ring, point));
 
@@ -160,9 +166,7 @@ export function* placesOnFace(
       const outline = outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
       if (!outline.every(isAllowed)) continue;
       const box = boxAround(outline);
-      const doors = doorsNear(layout)(box)
-        .map(boxesOfDoor)
-        .filter(({ whole }) => boxesTouch(whole, box));
+      const doors = doorsIn(layout, box);
       if (doors.length === 0) yield label;
       else (doors.some(({ lines }) => lines.some((one) => boxesTouch(one, box))) ? onDoor : inSwing).push(label);
     }

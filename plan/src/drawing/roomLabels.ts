@@ -1,9 +1,9 @@
 import { liesUnderfoot } from '../catalogue';
 import {
-  advance,
+  type Box,
   boxAround,
+  boxesTouch,
   centreOfBox,
-  doorLeaves,
   edgesOf,
   indexByBox,
   itemOutline,
@@ -11,8 +11,8 @@ import {
   plus,
   ringContains,
 } from '../geometry';
-import { cutsOf, labelPoint, type Layout, memoize, roomOf, type Space } from '../layout';
-import type { Point } from '../model';
+import { labelPoint, type Layout, memoize, ringsOf, roomOf, type Space } from '../layout';
+import type { Floor, Point } from '../model';
 import { footprintOf } from '../storeys';
 import { formatArea } from '../units';
 import { toPixels, toPlan } from './camera';
@@ -24,6 +24,7 @@ import {
   type RoomLabel,
   textWidthPx,
 } from './labelTypes';
+import { doorsIn } from './lengthLabels';
 
 const MARGIN_PX = 2;
 /** A name that stands alone may be set this small. */
@@ -35,17 +36,18 @@ const BOX_SHARE = 0.97;
 const SMALLEST_UNNAMED_ROOM_PX = 36;
 const SMALLEST_NAMED_ROOM_PX = 16;
 
-/** What a room's label would hide: furniture, stairs, the swing of each door, and walls that stand out into it. */
-const obstaclesNear = memoize((layout: Layout) => {
-  const items = layout.floor.items.filter((item) => !liesUnderfoot(item)).map(itemOutline);
-  const swings = cutsOf(layout)
-    .flatMap(doorLeaves)
-    .map(({ hinge, shut, open, widthMm }) => [advance(hinge, shut, widthMm), advance(hinge, open, widthMm)]);
-  const faces = layout.solids.flatMap(edgesOf).map(({ from, to }) => [from, to]);
-  return indexByBox([...items, ...(layout.floor.stairs ?? []).flatMap(footprintOf), ...swings, ...faces], (points) =>
-    boxAround(points),
-  );
-});
+const contentsNear = memoize(({ items, stairs = [] }: Floor) =>
+  indexByBox(
+    [...items.filter((item) => !liesUnderfoot(item)).map(itemOutline), ...stairs.flatMap(footprintOf)],
+    (points) => boxAround(points),
+  ),
+);
+
+/** Whether a label there would hide furniture, stairs, the swing of a door, or a wall that stands out into the room. */
+const hidesAnything = (layout: Layout, space: Space, box: Box): boolean =>
+  contentsNear(layout.floor)(box).length > 0 ||
+  doorsIn(layout, box).length > 0 ||
+  ringsOf(space).some((ring) => edgesOf(ring).some(({ from, to }) => boxesTouch(boxAround([from, to]), box)));
 
 /** Where a room's label may step to be clear, nearest first. */
 const ASIDE_STEPS_PX = [0, 7, 14, 21, 28, 35, 42, 49, 56]
@@ -107,7 +109,7 @@ export function* placesInRoom(layout: Layout, space: Space, { camera, units }: L
       if (!isInside(label)) continue;
       const stepped = (step: Point): RoomLabel => ({ ...label, centre: plus(label.centre, step) });
       const isClear = (step: Point): boolean =>
-        isInside(stepped(step)) && obstaclesNear(layout)(boxAround(onPlan(stepped(step)))).length === 0;
+        isInside(stepped(step)) && !hidesAnything(layout, space, boxAround(onPlan(stepped(step))));
       const clearStep = isBest && ASIDE_STEPS_PX.find(isClear);
       if (clearStep) yield stepped(clearStep);
       yield label;

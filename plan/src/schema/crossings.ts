@@ -8,6 +8,7 @@ import {
   type Refusal,
   refuse,
   type Wall,
+  WALL_THICKNESS_MM,
 } from '../model';
 
 /** So many others may meet a wall's end before they count as crossing it. */
@@ -31,7 +32,7 @@ function strokeOf(line: Divider & Partial<Wall>): Stroke {
   return { key, from, to, along: directionTo(from, to), halfMm: thicknessMm / 2 };
 }
 
-const strokesOf = ({ walls, dividers = [] }: Floor): Stroke[] => [...walls, ...dividers].map(strokeOf);
+const linesOf = ({ walls, dividers = [] }: Floor): Divider[] => [...walls, ...dividers];
 
 /** Whether a stroke's two ends lie on the same side of a line, and both further from it than this. */
 function isClearOf({ from, along }: Stroke, other: Stroke, byMm: number): boolean {
@@ -64,14 +65,23 @@ function countCrossings(some: readonly Stroke[], all: readonly Stroke[], most: n
 
 /** Finding the rooms of such a floor can take many seconds. */
 export function hasTooManyCrossings(floor: Floor): boolean {
-  const strokes = strokesOf(floor);
+  const strokes = linesOf(floor).map(strokeOf);
   // Each crossing is counted from both of its walls.
   return countCrossings(strokes, strokes, 2 * MAX_CROSSINGS) > 2 * MAX_CROSSINGS;
 }
 
 function addsCrossings(before: Floor | undefined, after: Floor): boolean {
   if (before?.walls === after.walls && before.dividers === after.dividers) return false;
-  const [old, now] = [before ? strokesOf(before) : [], strokesOf(after)];
+  const [was, is] = [new Set(before && linesOf(before)), new Set(linesOf(after))];
+  const changed = [...was, ...is].filter((line) => !was.has(line) || !is.has(line)).map(strokeOf);
+  // Only lines that lie near a changed one can cross it.
+  const { minX, minY, maxX, maxY } = boxAround(
+    changed.flatMap(({ from, to }) => [from, to]),
+    WALL_THICKNESS_MM.max,
+  );
+  const isNear = ({ x1, y1, x2, y2 }: Divider): boolean =>
+    Math.max(x1, x2) >= minX && Math.min(x1, x2) <= maxX && Math.max(y1, y2) >= minY && Math.min(y1, y2) <= maxY;
+  const [old, now] = [was, is].map((lines) => [...lines].filter(isNear).map(strokeOf));
   const missingFrom = (others: readonly Stroke[], strokes: readonly Stroke[]): Stroke[] => {
     const keys = new Set(others.map(({ key }) => key));
     return strokes.filter(({ key }) => !keys.has(key));

@@ -7,3 +7,4 @@ export * from './pro';
 export { isRecord, type Reader, readWith } from './readers';
 export * as requests from './requests';
 export * from './size';
+export * from './edited';
