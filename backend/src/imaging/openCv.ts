@@ -184,3 +184,10 @@ export function unwarped<Image extends GrayImage>(image: Image, corners: Ring, w
 
 export const rotatedClockwise = (image: GrayImage): GrayImage =>
   filtered(image, (from, to) => cv.rotate(from, to, cv.ROTATE_90_CLOCKWISE));
+
+/** An unsharp mask, which brings back the points and foot marks of enlarged small print. */
+export const sharpened = (image: GrayImage): GrayImage =>
+  filtered(image, (from, to) => {
+    cv.GaussianBlur(from, to, new cv.Size(0, 0), 3.5);
+    cv.addWeighted(from, 2.2, to, -1.2, 0, to);
+  });

@@ -1,7 +1,7 @@
 import { recogniseLine, resetRecogniser } from '../../src/imaging/print/ocr';
 import { readText } from '../../src/imaging/print/readText';
 
-jest.mock('../../src/imaging/openCv', () => ({}));
+jest.mock('../../src/imaging/openCv', () => ({ sharpened: (image) => image }));
 jest.mock('../../src/imaging/print/ocr', () => ({ recogniseLine: jest.fn(), resetRecogniser: jest.fn() }));
 jest.mock('../../src/imaging/print/textLines', () => ({
   separateLettering: () => ({ lines: [{}] }),

@@ -1,28 +1,33 @@
 import type { GrayImage } from '../grayImage';
-import { rotatedClockwise } from '../openCv';
+import { rotatedClockwise, sharpened } from '../openCv';
 import { type Recognised, recogniseLine, resetRecogniser } from './ocr';
 import { imageOfLine, separateLettering, type TextLine } from './textLines';
 
 export interface PrintedLine extends TextLine, Recognised {
   /** It runs down the page, so the line that follows it is on its left. */
   readonly readsDown?: boolean;
+  /** A second, less sure reading. It may have the figure that the first got wrong. */
+  readonly otherText?: string;
 }
 
 /** More than any agent's plan has, but for its small print. */
 const MOST_LINES = 120;
 const TIME_LIMIT_MS = 15_000;
 const SURE = 80;
+const SMALLER_LINE_PX = 22;
 
 async function readLine(lettering: GrayImage, line: TextLine): Promise<PrintedLine> {
-  const image = imageOfLine(lettering, line);
+  const image = sharpened(imageOfLine(lettering, line));
   const first = await recogniseLine(image);
-  if (first.confidence >= SURE || !(line.isVertical || /\d.*\d/.test(first.text))) return { ...line, ...first };
-  // Text up the page may run either way, and small figures often read better at another size.
-  const isUpsideDown = line.isVertical && first.confidence < 60;
+  const isWorthAnotherTry = line.isVertical || /\d.*\d|[a-z]{5}/i.test(first.text);
+  if (first.confidence >= SURE || !isWorthAnotherTry) return { ...line, ...first };
+  // Text up the page may run either way, and small print often reads better at another size.
+  const readsDown = line.isVertical && first.confidence < 60;
   const second = await recogniseLine(
-    isUpsideDown ? rotatedClockwise(rotatedClockwise(image)) : imageOfLine(lettering, line, 22),
+    readsDown ? rotatedClockwise(rotatedClockwise(image)) : imageOfLine(lettering, line, SMALLER_LINE_PX),
   );
-  return { ...line, ...(second.confidence > first.confidence ? { ...second, readsDown: isUpsideDown } : first) };
+  const [better, worse] = second.confidence > first.confidence ? [{ ...second, readsDown }, first] : [first, second];
+  return { ...line, ...better, otherText: readsDown ? undefined : worse.text };
 }
 
 async function readLines(tones: GrayImage, signal: AbortSignal): Promise<PrintedLine[]> {

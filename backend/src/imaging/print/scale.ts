@@ -105,7 +105,14 @@ function totalProposals(layout: Layout, texts: readonly PlacedText[]): Proposal[
   const captions = texts.filter(({ at }) => !spaceAt(layout, at));
   const tracedMm2 = grossInternalMm2(layout);
   const perLine = captions.flatMap(({ lines }) => lines.map((line) => areaProposals(areasIn(line), tracedMm2)));
-  return bestBy(perLine, (proposals) => Math.max(0, ...proposals.map(({ factor, weight }) => factor * weight))) ?? [];
+  const largestOf = (proposals: readonly Proposal[]): number =>
+    Math.max(0, ...proposals.map(({ factor, weight }) => factor * weight));
+  // Units that disagree on one line show a misreading, so such a line counts only if there is no other.
+  const isConsistent = (proposals: readonly Proposal[]): boolean =>
+    proposals.every(({ figure }) =>
+      proposals.some((one) => one.figure === figure && apart(one.factor, largestOf(proposals)) < TOLERANCE),
+    );
+  return bestBy(perLine, (proposals) => largestOf(proposals) * (isConsistent(proposals) ? 1 : 0.01)) ?? [];
 }
 
 function fromSizes(labels: readonly Dimensions[], totals: readonly Proposal[]): ScaleReading | undefined {

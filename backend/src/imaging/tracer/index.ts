@@ -100,7 +100,7 @@ export async function tracePlan(upload: Pixels): Promise<Traced> {
   const labels = labelsOf(await readText(tones));
   const { trace, printed } = atPrintedScale(guessed, (mmPerDetailPx) =>
     labels.map(({ lines, centre }) => ({
-      lines: lines.map(({ text }) => text),
+      lines: lines.flatMap(({ text, otherText }) => (otherText ? [text, otherText] : text)),
       at: times(minus(centre, detail.origin), detail.zoom * mmPerDetailPx),
     })),
   );
