@@ -4,12 +4,13 @@ import { DesignUnavailable } from '@/components/designs/DesignUnavailable';
 import { Page } from '@/components/ui';
 import { HomeView } from '@/components/viewer/HomeView';
 import { openEditors, turnToFloor } from '@/editor/openEditors';
-import { useDesign } from '@/stores/library';
+import { useDesign, useOriginal } from '@/stores/library';
 import type { ScreenProps } from '@/config/routes';
 
 export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): ReactElement {
   const { designId, floorId, mode } = route.params;
   const { design, error } = useDesign(designId);
+  const original = useOriginal(design?.variantOf);
   const onLeave = useCallback(
     (lastFloorId: string) => {
       const editor = openEditors.get(designId);
@@ -30,5 +31,5 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
       </Page>
     );
   }
-  return <HomeView key={`${designId}/${floorId}`} {...{ design, floorId, mode, onLeave }} onBack={goBack} />;
+  return <HomeView key={`${designId}/${floorId}`} {...{ design, original, floorId, mode, onLeave }} onBack={goBack} />;
 }

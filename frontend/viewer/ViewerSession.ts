@@ -50,6 +50,11 @@ export class ViewerSession {
   private readonly controller: WalkController;
   private readonly rig: CameraRig;
   private world: World;
+  /** In a design that tries a change, the version that is not on show, once both have been. */
+  private hiddenWorld?: World;
+  private showsOriginal = false;
+  /** A flip leaves the walker where it stood, which may be inside a wall, until its next step. */
+  private needsFreeFloor = false;
   private renderer?: SceneRenderer;
   /** Where the walker was when Walk was last left. Absent until the user has moved it. */
   private parked?: walking.RememberedPose;
@@ -106,8 +111,9 @@ export class ViewerSession {
     return { world: this.world, camera: this.camera, viewport: this.viewport, eye: this.aim() };
   }
 
-  /** Follows a change to the design, made here or on another device. */
-  show(storeys: readonly Storey[]): void {
+  /** Follows a change to the design, made here or on another device, or a flip to or from its original. */
+  show(storeys: readonly Storey[], isOriginal = false): void {
+    if (isOriginal !== this.showsOriginal) this.flip(storeys);
     const contentOf = (all: readonly Storey[]): unknown => all.map(({ floor, ceilingMm }) => [floor, ceilingMm]);
     if (dequal(contentOf(storeys), contentOf(this.world.storeys))) return;
     this.hasWalked ||= this.mode === 'walk';
@@ -129,6 +135,7 @@ export class ViewerSession {
   /** Lets go of the surface that it was drawing on, and takes the next if there is one. */
   setRenderer(createRenderer?: () => SceneRenderer): void {
     this.world.home.dispose();
+    this.hiddenWorld?.home.dispose();
     this.renderer?.dispose();
     this.renderer = undefined;
     this.renderer = createRenderer?.();
@@ -196,7 +203,7 @@ export class ViewerSession {
   }
 
   pinch(factor: number, slidePt: Point): void {
-    if (this.mode === 'orbit') this.rig.pinch(this.world, this.storey, factor, slidePt);
+    if (this.mode === 'orbit') this.rig.pinch(...this.framed, factor, slidePt);
     this.loop.wake();
   }
 
@@ -234,6 +241,19 @@ export class ViewerSession {
 
   private get obstacles(): walking.HomeObstacles {
     return this.world.obstaclesFor(this.readings.getState().walker);
+  }
+
+  /** Orbit frames the changed design also while its original is on show, so that a flip does not move the camera. */
+  private get framed(): [World, Storey] {
+    const world = this.showsOriginal ? this.hiddenWorld! : this.world;
+    return [world, storeyIn(world, this.readings.getState().floorId)];
+  }
+
+  private flip(storeys: readonly Storey[]): void {
+    [this.world, this.hiddenWorld] = [this.hiddenWorld ?? worldOf(storeys), this.world];
+    this.showsOriginal = !this.showsOriginal;
+    this.needsFreeFloor = true;
+    this.setTaping(this.readings.getState().tape !== null);
   }
 
   private startGlide(): void {
@@ -279,12 +299,16 @@ export class ViewerSession {
     world.home.setView({ lowest, highest, footMm: isInside ? pose.footMm : storey.elevationMm, showsRoofs: isInside });
     const view =
       mode === 'orbit'
-        ? rig.viewOver(world, storey)
+        ? rig.viewOver(...this.framed)
         : { ...pose, heightMm: pose.footMm + walker.eyeMm, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
     return rig.aim(view, world, world.storeys[highest]);
   }
 
   private advance(seconds: number): void {
+    if (this.needsFreeFloor && this.controller.isStepping) {
+      this.controller.pose = walking.resumePose(this.obstacles, walking.rememberedPose(this.obstacles, this.pose));
+      this.needsFreeFloor = false;
+    }
     if (this.mode === 'walk' && this.controller.isMoving) this.controller.advance(this.obstacles, seconds);
     this.sinceReadingsS += seconds;
     this.rig.advance(seconds);

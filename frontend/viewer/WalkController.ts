@@ -34,9 +34,12 @@ export class WalkController {
     private readonly onBump: () => void,
   ) {}
 
+  get isStepping(): boolean {
+    return Boolean(this.pendingStepMm || magnitude(this.stick) || magnitude(this.keys));
+  }
+
   get isMoving(): boolean {
-    const pending = this.pendingTurnDeg || this.pendingPitchDeg || this.pendingStepMm;
-    return Boolean(pending || this.keys.turn || magnitude(this.stick) || magnitude(this.keys));
+    return this.isStepping || Boolean(this.pendingTurnDeg || this.pendingPitchDeg || this.keys.turn);
   }
 
   look(rightDeg: number, upDeg: number): void {

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -24,12 +24,14 @@ interface Props extends ReadoutProps {
   storeys: readonly Storey[];
   viewport: ScreenSize;
   showsSteps: boolean;
+  /** Before and after, in a design that tries a change. */
+  flip?: ReactNode;
   onMenu: () => void;
   onBack: () => void;
 }
 
 /** Everything that floats over the picture. Touches between the controls fall through to it. */
-export function Controls({ storeys, viewport, showsSteps, onMenu, onBack, ...readout }: Props): ReactElement {
+export function Controls({ storeys, viewport, showsSteps, flip, onMenu, onBack, ...readout }: Props): ReactElement {
   const { session, storey, units } = readout;
   const isLandscape = viewport.widthPt > viewport.heightPt;
   const hasFloors = storeys.length > 1;
@@ -81,6 +83,7 @@ export function Controls({ storeys, viewport, showsSteps, onMenu, onBack, ...rea
           {mode === 'orbit' && !isTaping && <Pill>Double-tap a floor to walk from there</Pill>}
         </View>
         <View style={[styles.stack, isLandscape && styles.rightwards]}>
+          {flip}
           <RoundButton label="More" icon="ellipsis-horizontal" look="floating" onPress={onMenu} />
           {mode === 'walk' && <Distances session={session} units={units} />}
         </View>

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Design } from '@planner/plan/model';
 import { storeysOf } from '@planner/plan/storeys';
+import { FlipButton } from '@/components/comparison/FlipButton';
 import { PALETTES } from '@/config/theme';
 import { openEditors } from '@/editor/openEditors';
 import { useIsShown } from '@/hooks/useIsShown';
@@ -25,6 +26,8 @@ import { ViewMenu } from './ViewMenu';
 interface Props {
   /** It need not be in the library. Its furniture can be moved only if it is open in an Editor. */
   design: Pick<Design, 'id' | 'name' | 'floors' | 'ceilingHeightMm' | 'units'>;
+  /** The design that this one tries a change to. */
+  original?: Pick<Design, 'id' | 'floors' | 'ceilingHeightMm'>;
   /** The floor to open on. */
   floorId: string;
   viewport: ScreenSize;
@@ -35,8 +38,22 @@ interface Props {
   onNoGraphics: () => void;
 }
 
-export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraphics, ...start }: Props): ReactElement {
-  const { id: key, floors, ceilingHeightMm, units } = design;
+export function Walkthrough({
+  design,
+  original,
+  viewport: size,
+  onBack,
+  onLeave,
+  onNoGraphics,
+  ...start
+}: Props): ReactElement {
+  const [wantsOriginal, setWantsOriginal] = useState(false);
+  const showsOriginal = wantsOriginal && original !== undefined;
+  const { floors, ceilingHeightMm } = showsOriginal ? original : design;
+  const hiddenFloors = showsOriginal ? design.floors : original?.floors;
+  const { units } = design;
+  // A change opens where its original was left, and the other way round.
+  const key = original?.id ?? design.id;
   const storeys = useMemo(() => storeysOf({ floors, ceilingHeightMm }), [floors, ceilingHeightMm]);
   const isShown = useIsShown();
   const reducesMotion = useReducedMotion();
@@ -45,7 +62,7 @@ export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraph
   const [session] = useState(
     () => new ViewerSession({ ...start, key, storeys, units, viewport: size, reducesMotion, onBump: tick }),
   );
-  const editor = openEditors.get(key);
+  const editor = showsOriginal ? undefined : openEditors.get(design.id);
   const mover = useMemo(() => new ItemMover(session, editor && editsThrough(editor), tick), [session, editor]);
   const isHolding = useStore(mover.state, ({ held }) => held !== undefined);
   const floorId = useStore(session.readings, (readings) => readings.floorId);
@@ -55,9 +72,9 @@ export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraph
   if (isShown && size !== viewport) setViewport(size);
 
   useEffect(() => {
-    session.show(storeys);
+    session.show(storeys, showsOriginal);
     mover.follow();
-  }, [session, mover, storeys]);
+  }, [session, mover, storeys, showsOriginal]);
   useEffect(() => session.resize(viewport), [session, viewport]);
   // Before the other effects, so that letting go of the stick does not count the time away as walking.
   useLayoutEffect(() => {
@@ -86,6 +103,15 @@ export function Walkthrough({ design, viewport: size, onBack, onLeave, onNoGraph
         <Controls
           {...{ session, storeys, storey, units, viewport, showsSteps, onBack }}
           onMenu={() => setShowsMenu(true)}
+          flip={
+            hiddenFloors && (
+              <FlipButton
+                showsOriginal={showsOriginal}
+                disabled={!hiddenFloors.some(({ id }) => id === floorId)}
+                onPress={() => setWantsOriginal(!showsOriginal)}
+              />
+            )
+          }
         />
       )}
       <TapeFigure session={session} units={units} />
