@@ -181,7 +181,8 @@ export class DesignService {
     before: WithBody<DesignRow> | undefined,
     after: Design,
   ): Promise<void> {
-    if (isPro(caller.user, this.context.now())) return;
+    // Most designs hold nothing that needs Pro, and then the stored one is not parsed.
+    if (isPro(caller.user, this.context.now()) || !proRefusal(undefined, migrate(after))) return;
     const held = (before ?? (await this.sourceOf(caller, after)))?.proUsage;
     throwIfRefused('pro_required', proRefusal(storedDesign(before), migrate(after), held));
   }
