@@ -1,6 +1,6 @@
 import { type Design, newId } from '@planner/plan/model';
 import { floorOf, wallBetween } from '../../plan/tests/floors';
-import { amend } from '../src/db/rowWork';
+import { updateRow } from '../src/db/queries';
 import { aDesign, DAY_MS, describeApi, refusal } from './support/client';
 
 const renamed = (design: Design, name: string): Design => ({ ...design, name });
@@ -132,7 +132,7 @@ describeApi('Designs', (scene) => {
     const saved = await scene.ann.save();
     const tangled = { ...saved, floors: [floorOf(walls)] };
     expect(await scene.ann.put(tangled)).toMatchObject(refusal(413, 'too_large', expect.stringContaining('cross')));
-    await amend(scene.server.store.designs, saved.id, (row) => row, JSON.stringify(tangled));
+    await updateRow(scene.server.store.designs, saved.id, (row) => row, JSON.stringify(tangled));
     await scene.ann.save(renamed(tangled, 'Maze'));
     await scene.ann.save(aDesign({ floors: tangled.floors, copyOf: saved.id }));
     await (await scene.guest.register()).put(aDesign({ floors: tangled.floors, copyOf: saved.id })).expect(413);

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { newId } from '@planner/plan/model';
-import { allOwnedBy, amend } from '../src/db/rowWork';
+import { allOwnedBy, updateRow } from '../src/db/queries';
 import { TABLE_NAMES } from '../src/models/rows';
 import { describeOnEachStore, MONGO_URI } from './support/stores';
 
@@ -46,9 +46,9 @@ describeOnEachStore('The storage contract', (store) => {
   test('a replacement drops the fields that it lacks, and keeps the body unless it has one', async () => {
     const row = rowOf();
     await table().insert({ ...row, dueAt: 5, extra: 1 } as typeof row, 'body');
-    await amend(table(), row.id, () => row);
+    await updateRow(table(), row.id, () => row);
     expect(await table().getWithBody(row.id)).toEqual({ ...row, body: 'body', revision: expect.any(String) });
-    await amend(table(), row.id, () => row, '');
+    await updateRow(table(), row.id, () => row, '');
     expect((await table().getWithBody(row.id))?.body).toBe('');
   });
 
@@ -64,7 +64,7 @@ describeOnEachStore('The storage contract', (store) => {
   test('amendments that race are all kept', async () => {
     const row = rowOf({ value: '' });
     await table().insert(row);
-    await twenty(() => amend(table(), row.id, (now) => ({ ...now, value: `${now.value}x` })));
+    await twenty(() => updateRow(table(), row.id, (now) => ({ ...now, value: `${now.value}x` })));
     expect((await table().get(row.id))?.value).toHaveLength(20);
   });
 

@@ -4,7 +4,7 @@ import { requests } from '@planner/plan/schema';
 import { millisecondsInDay } from 'date-fns/constants';
 import jwt from 'jsonwebtoken';
 import { accountDeleted, ApiError, input, signedOut } from '@/ApiError';
-import { amend } from '@/db/rowWork';
+import { updateRow } from '@/db/queries';
 import type { TokenRow, UserRow } from '@/models/rows';
 import { publicUser } from '@/models/users';
 import type { Caller, Context } from './context';
@@ -22,12 +22,12 @@ export const tokenRowFor = ({ id: email, ownerId, passwordStamp }: UserRow, id: 
 });
 
 /** Changes the caller's row atomically. If they were deleted meanwhile, their email may now be another account's. */
-export async function amendUser(
+export async function updateUser(
   { store }: Context,
   caller: Caller,
   change: (user: UserRow) => UserRow | undefined,
 ): Promise<UserRow> {
-  const user = await amend(store.users, caller.user.id, (row) =>
+  const user = await updateRow(store.users, caller.user.id, (row) =>
     row.ownerId === caller.userId ? change(row) : undefined,
   );
   if (user?.ownerId !== caller.userId) throw signedOut();
@@ -94,7 +94,7 @@ export class AccountService {
 
   async setPreferences(caller: Caller, body: unknown): Promise<User> {
     const preferences = input(requests.preferences, body);
-    const user = await amendUser(this.context, caller, (row) => ({ ...row, ...preferences }));
+    const user = await updateUser(this.context, caller, (row) => ({ ...row, ...preferences }));
     return publicUser(user, this.context.now());
   }
 

@@ -2,7 +2,7 @@ import { TEST_RECEIPT_PREFIX, type User } from '@planner/plan/api';
 import { requests } from '@planner/plan/schema';
 import { ApiError, input } from '@/ApiError';
 import { publicUser } from '@/models/users';
-import { amendUser } from './AccountService';
+import { updateUser } from './AccountService';
 import type { Caller, Context } from './context';
 
 export class BillingService {
@@ -27,7 +27,7 @@ export class BillingService {
     if ((await store.purchases.get(purchaseId))?.ownerId !== caller.userId) {
       throw new ApiError('receipt_taken', 'This purchase belongs to another account.');
     }
-    const user = await amendUser(this.context, caller, (row) => {
+    const user = await updateUser(this.context, caller, (row) => {
       // News of the same purchase always counts, since it may be a refund. Another must last longer.
       const held = row.subscription;
       const isOutlasted = held && held.purchaseId !== purchaseId && held.expiresAt >= purchase.expiresAt;

@@ -13,7 +13,7 @@ import {
   sizeRefusal,
 } from '@planner/plan/schema';
 import { accepted, ApiError, input, notFound, throwIfRefused } from '@/ApiError';
-import { swap } from '@/db/rowWork';
+import { insertOrReplace } from '@/db/queries';
 import type { WithBody } from '@/db/store';
 import { designOf, mediaUrlsIn, summaryOf } from '@/models/designs';
 import type { DesignRow, RecentSave } from '@/models/rows';
@@ -125,7 +125,7 @@ export class DesignService {
         recentSaves: digest ? remember(recentSaves, { digest, signInId: caller.signInId }) : recentSaves,
       };
       const addedBytes = bytes + (before ? -(before.bytes ?? Buffer.byteLength(before.body)) : ROW_BYTES);
-      const write = (): Promise<boolean> => swap(this.context.store.designs, before, row, json);
+      const write = (): Promise<boolean> => insertOrReplace(this.context.store.designs, before, row, json);
       if (await this.storage.writeDesign(caller.userId, bytes, addedBytes, write)) return designOf(content, row);
     }
   }

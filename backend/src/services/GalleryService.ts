@@ -1,7 +1,7 @@
 import type { Redesign } from '@planner/plan/api';
 import { requests } from '@planner/plan/schema';
 import { input, notFound } from '@/ApiError';
-import { amend } from '@/db/rowWork';
+import { updateRow } from '@/db/queries';
 import type { RunRow } from '@/models/rows';
 import type { Caller, Context } from './context';
 import type { DesignService } from './DesignService';
@@ -30,7 +30,7 @@ export class GalleryService {
     await this.get(caller, id);
     const { designId } = input(requests.galleryChoice, body);
     await this.designs.liveRow(caller, designId);
-    await amend(this.context.store.runs, id, (run) =>
+    await updateRow(this.context.store.runs, id, (run) =>
       run.status === 'ok' ? { ...run, designId, dueAt: undefined } : undefined,
     );
     return this.get(caller, id);
@@ -41,7 +41,7 @@ export class GalleryService {
     const { resultUrl } = await this.get(caller, id);
     // The row stays a while: without it, the same key would run again uncounted.
     const removed = { status: 'removed', designId: undefined, mediaUrls: [], dueAt: now() + 2 * KEEP_MS } as const;
-    await amend<RunRow>(store.runs, id, (run) => ({ ...run, ...removed }), '');
+    await updateRow<RunRow>(store.runs, id, (run) => ({ ...run, ...removed }), '');
     // The photo and mask are kept for now, as the user may be about to try again with them.
     await releaseMedia(this.context, caller.userId, resultUrl ? [resultUrl] : []);
   }

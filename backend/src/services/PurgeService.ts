@@ -1,7 +1,7 @@
 import { requests } from '@planner/plan/schema';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { ApiError, input } from '@/ApiError';
-import { allOwnedBy, amend } from '@/db/rowWork';
+import { allOwnedBy, updateRow } from '@/db/queries';
 import type { Table } from '@/db/store';
 import { mediaOf } from '@/models/designs';
 import { type DesignRow, type MediaRow, SERVER_OWNER_ID, type Row, type RunRow } from '@/models/rows';
@@ -83,7 +83,7 @@ export class PurgeService {
       recentSaves: [],
       dueAt: undefined,
     };
-    await amend(this.context.store.designs, design.id, (row) => ({ ...row, ...emptied }), '');
+    await updateRow(this.context.store.designs, design.id, (row) => ({ ...row, ...emptied }), '');
   }
 
   private async purgeRun({ id, ownerId, designId, mediaUrls }: RunRow): Promise<void> {
@@ -97,7 +97,7 @@ export class PurgeService {
     for (const ownerId of new Set(batch.map((picture) => picture.ownerId))) {
       const inUse = await mediaIdsInUse(store, ownerId);
       for (const { id } of batch.filter((picture) => picture.ownerId === ownerId)) {
-        await (inUse.has(id) ? amend(store.media, id, lookAgainLater) : this.destroyMedia(id));
+        await (inUse.has(id) ? updateRow(store.media, id, lookAgainLater) : this.destroyMedia(id));
       }
     }
   }

@@ -2,7 +2,7 @@ import { FREE_AI_RUNS_PER_MONTH } from '@planner/plan/model';
 import { ApiError } from '@/ApiError';
 import type { QuotaEntry } from '@/models/rows';
 import { periodStartAt } from '@/models/users';
-import { amendUser } from './AccountService';
+import { updateUser } from './AccountService';
 import type { Caller, Context } from './context';
 
 /** Time to store a result after the time limit. */
@@ -37,14 +37,14 @@ export class QuotaService {
   }
 
   async release(caller: Caller, runId: string): Promise<void> {
-    await amendUser(this.context, caller, (user) => ({
+    await updateUser(this.context, caller, (user) => ({
       ...user,
       quota: user.quota.filter((entry) => entry.runId !== runId || !entry.reservedAt),
     }));
   }
 
   private async take(caller: Caller, entry: QuotaEntry): Promise<void> {
-    await amendUser(this.context, caller, (user) => {
+    await updateUser(this.context, caller, (user) => {
       if (user.quota.some(({ runId, reservedAt }) => runId === entry.runId && !reservedAt)) return undefined;
       const others = user.quota.filter(
         ({ runId, periodStart, reservedAt }) =>

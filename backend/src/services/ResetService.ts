@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { requests } from '@planner/plan/schema';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { ApiError, input } from '@/ApiError';
-import { amend } from '@/db/rowWork';
+import { updateRow } from '@/db/queries';
 import type { TokenRow } from '@/models/rows';
 import { tokenRowFor } from './AccountService';
 import type { Context } from './context';
@@ -41,7 +41,7 @@ export class ResetService {
     const { token, password } = input(requests.resetConfirmation, body);
     const reset = await this.liveReset(token);
     const fresh = { passwordHash: await hashPassword(password, passwordCost), passwordStamp: randomUUID() };
-    const user = await amend(store.users, reset.email, (row) =>
+    const user = await updateRow(store.users, reset.email, (row) =>
       row.passwordStamp === reset.passwordStamp ? { ...row, ...fresh } : undefined,
     );
     await store.resets.remove(reset.id);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Unsaved } from '@planner/plan/api';
 import { ApiError, notFound } from '@/ApiError';
-import { allOwnedBy, amend, swap } from '@/db/rowWork';
+import { allOwnedBy, updateRow, insertOrReplace } from '@/db/queries';
 import { mediaUrlsIn } from '@/models/designs';
 import type { RunRow } from '@/models/rows';
 import { isPro } from '@/models/users';
@@ -58,7 +58,7 @@ export class RunService {
       }
       const times = { startedAt: now(), dueAt: now() + KEEP_MS };
       const run: RunRow = { id, ownerId: caller.userId, kind, status: 'running', mediaUrls: [], ...times };
-      if (await swap(store.runs, earlier, run)) return this.pending.add(this.perform(caller, run, job));
+      if (await insertOrReplace(store.runs, earlier, run)) return this.pending.add(this.perform(caller, run, job));
     }
     throw restarting();
   }
@@ -95,7 +95,7 @@ export class RunService {
       if (counts) await this.quota.count(caller, run.id, run.startedAt);
       const json = JSON.stringify(answer);
       const gallery = job.designId && { designId: job.designId, dueAt: undefined };
-      await amend<RunRow>(
+      await updateRow<RunRow>(
         runs,
         run.id,
         () => ({ ...run, ...gallery, status: 'ok', mediaUrls: mediaUrlsIn(json) }),
@@ -104,7 +104,9 @@ export class RunService {
       return answer;
     } catch (error) {
       if (counts) await this.quota.release(caller, run.id);
-      await amend<RunRow>(runs, run.id, (row) => (row.status === 'running' ? { ...row, status: 'failed' } : undefined));
+      await updateRow<RunRow>(runs, run.id, (row) =>
+        row.status === 'running' ? { ...row, status: 'failed' } : undefined,
+      );
       throw error;
     }
   }

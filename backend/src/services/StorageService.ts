@@ -1,6 +1,6 @@
 import { ApiError } from '@/ApiError';
 import { COUNTER_WINDOW_S } from '@/db/counters';
-import { allOwnedBy, amend } from '@/db/rowWork';
+import { allOwnedBy, updateRow } from '@/db/queries';
 import type { Table } from '@/db/store';
 import type { SizedRow } from '@/models/rows';
 import type { Context } from './context';
@@ -113,7 +113,7 @@ async function sizesById(
   const sizes = new Map<string, number>();
   for (const { id, bytes: known } of await allOwnedBy(table, ownerId)) {
     const bytes = known ?? Buffer.byteLength((await contentOf(id)) ?? '');
-    if (known === undefined) await amend(table, id, (row) => ({ bytes, ...row }));
+    if (known === undefined) await updateRow(table, id, (row) => ({ bytes, ...row }));
     sizes.set(id, bytes);
   }
   return sizes;

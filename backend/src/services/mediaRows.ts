@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { allOwnedBy, amend } from '@/db/rowWork';
+import { allOwnedBy, updateRow } from '@/db/queries';
 import type { Store } from '@/db/store';
 import { mediaOf } from '@/models/designs';
 import type { RunRow } from '@/models/rows';
@@ -21,7 +21,9 @@ export async function mediaIdsInUse({ designs, runs }: Store, ownerId: string): 
 /** Has the next sweep remove these pictures, unless something else refers to them. */
 export async function releaseMedia({ store, now }: Context, ownerId: string, urls: readonly string[]): Promise<void> {
   for (const url of urls) {
-    await amend(store.media, mediaIdOf(url), (row) => (row.ownerId === ownerId ? { ...row, dueAt: now() } : undefined));
+    await updateRow(store.media, mediaIdOf(url), (row) =>
+      row.ownerId === ownerId ? { ...row, dueAt: now() } : undefined,
+    );
   }
 }
 

@@ -5,7 +5,7 @@ import type { Stored, Table } from './store';
 const BATCH_ROWS = 500;
 
 /** Stores `change(row)` atomically, starting again if another write came first. Gives the row as it then stands. */
-export async function amend<T extends Row>(
+export async function updateRow<T extends Row>(
   table: Table<T>,
   id: string,
   change: (row: T) => T | undefined,
@@ -20,7 +20,7 @@ export async function amend<T extends Row>(
 }
 
 /** Writes the row in place of `before`, or as new if there was none. False if another write came first. */
-export const swap = <T extends Row>(
+export const insertOrReplace = <T extends Row>(
   table: Table<T>,
   before: Stored<T> | undefined,
   row: T,
