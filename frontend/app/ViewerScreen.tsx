@@ -31,5 +31,12 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
       </Page>
     );
   }
-  return <HomeView key={`${designId}/${floorId}`} {...{ design, original, floorId, mode, onLeave }} onBack={goBack} />;
+  return (
+    <HomeView
+      key={`${designId}/${floorId}`}
+      {...{ design, original, floorId, mode, onLeave }}
+      isEditable
+      onBack={goBack}
+    />
+  );
 }

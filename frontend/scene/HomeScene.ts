@@ -9,14 +9,13 @@ import {
   type Texture,
   Vector2,
 } from 'three';
-import { type Box, boxAround, centreOfBox, rounded } from '@planner/plan/geometry';
+import { type Box, boxAround, centreOfBox, rounded, outlineOfBox } from '@planner/plan/geometry';
 import { boundsOf, memoize } from '@planner/plan/layout';
 import type { PlacedItem } from '@planner/plan/model';
 import { fullHeightOf, roomFinishesOf, type Storey } from '@planner/plan/storeys';
 import { extentOf, groundStoreyOf, type Hit, type Point3 } from '@planner/plan/walking';
 import { toPoint3, toWorld } from './coordinates';
 import { daylightOf } from './daylight';
-import { ringOfBox } from './facets';
 import { FURNISHINGS, type Layer, LAYERS, mergedGeometry, perLayer } from './layers';
 import { materialsFor, noiseTexture } from './materials';
 import { METRES_PER_MM } from './MeshBuilder';
@@ -38,7 +37,7 @@ const STOREY_OVERLAP_MM = 1_500;
 function stackOf(storeys: readonly Storey[]): Stack {
   const corners = storeys.flatMap(({ layout, staircases }) => {
     const bounds = boundsOf(layout);
-    return [...(bounds ? ringOfBox(bounds) : []), ...staircases.flatMap(({ outline }) => outline.flat())];
+    return [...(bounds ? outlineOfBox(bounds) : []), ...staircases.flatMap(({ outline }) => outline.flat())];
   });
   const extent = corners.length > 0 ? boxAround(corners) : extentOf(storeys[0].layout);
   return {

@@ -1,6 +1,5 @@
 import {
   advance,
-  type Box,
   boxAround,
   directionTo,
   distance,
@@ -11,6 +10,7 @@ import {
   type Ring,
   type Segment,
   type Stretch,
+  outlineOfBox,
 } from '@planner/plan/geometry';
 import { intersect, memoize, ROUNDING_MM, subtract } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
@@ -42,18 +42,11 @@ export const levelPlane = (heightMm: number): CeilingPlane => ({
 
 export const isLevel = ({ gradient }: CeilingPlane): boolean => gradient.x === 0 && gradient.y === 0;
 
-export const ringOfBox = ({ minX, minY, maxX, maxY }: Box): Ring => [
-  { x: minX, y: minY },
-  { x: maxX, y: minY },
-  { x: maxX, y: maxY },
-  { x: minX, y: maxY },
-];
-
 /** The part of a region over which one plane is lower than another. */
 export function whereLower(rings: readonly Ring[], plane: CeilingPlane, than: CeilingPlane): Ring[] {
   if (rings.length === 0) return [];
   const half = partWhereNegative(
-    ringOfBox(boxAround(rings.flat(), PROBE_MM)),
+    outlineOfBox(boxAround(rings.flat(), PROBE_MM)),
     (point) => planeHeightAt(plane, point) - planeHeightAt(than, point) + LEVEL_MM,
   );
   return half.length === 0 ? [] : intersect(rings, [half]);

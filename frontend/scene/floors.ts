@@ -1,7 +1,7 @@
-import { boxAround, edgesOf, midpoint, type Ring, type WallFrame } from '@planner/plan/geometry';
+import { boxAround, edgesOf, midpoint, type Ring, type WallFrame, outlineOfBox } from '@planner/plan/geometry';
 import { intersect, type Layout, memoize, reversed, ringsOf, spaceAt, subtract, unite } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { besideLine, faceBetween, facetsAlong, levelPlane, PROBE_MM, ringOfBox } from './facets';
+import { besideLine, faceBetween, facetsAlong, levelPlane, PROBE_MM } from './facets';
 import { CEILING, finishOf, FLOOR_COLOURS, FLOORING, type Flooring } from './finishes';
 import { footprintOf, heightsOf, OVERRUN_MM } from './heights';
 import { METRES_PER_MM } from './MeshBuilder';
@@ -91,7 +91,7 @@ export function addFloors(context: SceneContext): void {
   for (const space of layout.spaces) addFloor(context, ringsOf(space).map(reversed), finishOf(layout, space).flooring);
   const flooring = layout.spaces.length > 0 ? 'paving' : 'boards';
   if (storeyIndex <= stack.groundIndex && (storeyIndex === stack.groundIndex || layout.spaces.length === 0)) {
-    const terrace = ringOfBox(boxAround(ringOfBox(stack.extent), TERRACE_MM));
+    const terrace = outlineOfBox(boxAround(outlineOfBox(stack.extent), TERRACE_MM));
     addFloor(context, [terrace, ...layout.outsides.map(reversed)], flooring);
   }
   if (storeyIndex === 0) return;

@@ -20,8 +20,15 @@ const QUAD = [
 /** A convex four-sided ring that runs clockwise. */
 export const patchOfQuad = (corners: Ring): Patch => ({ corners, triangles: QUAD });
 
+const turnsRight = (a: Point, b: Point, c: Point): boolean => (b.x - a.x) * (c.y - b.y) > (b.y - a.y) * (c.x - b.x);
+
+/** Whether a ring has four corners and a diagonal from the first that lies inside it, as most rooms have. */
+const splitsInTwo = (ring: Ring): boolean =>
+  ring.length === 4 && turnsRight(ring[0], ring[1], ring[2]) && turnsRight(ring[2], ring[3], ring[0]);
+
 /** A floor's triangles. They meet corner to corner, so that no seam shows even right under the eye. */
 function patchOf(outline: Ring, holes: readonly Ring[]): Patch {
+  if (holes.length === 0 && splitsInTwo(outline)) return patchOfQuad(outline);
   return {
     corners: holes.length > 0 ? [outline, ...holes].flat() : outline,
     triangles: ShapeUtils.triangulateShape(toVectors(outline), holes.map(toVectors)),

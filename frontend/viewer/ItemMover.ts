@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { clashOf, gapsOf, snappedFlush, turnedInPlace } from '@planner/plan/fit';
+import { gapsOf, snappedFlush, storeyClashOf, turnedInPlace } from '@planner/plan/fit';
 import { type Dimension, minus, plus, rounded } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import type { Storey } from '@planner/plan/storeys';
@@ -160,7 +160,7 @@ export class ItemMover {
     const { layout, floor, elevationMm } = storey;
     world.home.hold(world.storeys.indexOf(storey), item);
     const baseMm = elevationMm + liftOf(storey, item);
-    const clashes = Boolean(clashOf(layout, item));
+    const clashes = Boolean(storeyClashOf(storey, item));
     this.state.setState({ held: { floorId: floor.id, item, baseMm, gaps: gapsOf(layout, item), clashes } });
     this.session.redraw();
   }

@@ -17,7 +17,8 @@ import { WalkController } from './WalkController';
 import { storeyIn, type World, worldOf } from './world';
 
 export interface SceneRenderer {
-  render(scene: Scene, camera: PerspectiveCamera): void;
+  /** False if it is not ready yet, and should be asked again. */
+  render(scene: Scene, camera: PerspectiveCamera): boolean;
   /** Draws a frame for a picture file, in place of the screen. */
   snapshot(scene: Scene, camera: PerspectiveCamera): Promise<GLSnapshot>;
   dispose(): void;
@@ -318,9 +319,9 @@ export class ViewerSession {
     const isMoving = this.controller.isMoving || this.rig.isGliding;
     if (!isMoving || this.sinceReadingsS >= READINGS_EVERY_S) this.publishReadings();
     this.aim();
-    this.renderer?.render(this.world.home.scene, this.camera);
+    const isWaiting = this.renderer?.render(this.world.home.scene, this.camera) === false;
     this.frameListeners.forEach((listener) => listener());
-    return isMoving;
+    return isMoving || isWaiting;
   }
 
   private publishReadings(): void {

@@ -24,7 +24,7 @@ import { TouchPad } from './TouchPad';
 import { ViewMenu } from './ViewMenu';
 
 interface Props {
-  /** It need not be in the library. Its furniture can be moved only if it is open in an Editor. */
+  /** It need not be in the library. */
   design: Pick<Design, 'id' | 'name' | 'floors' | 'ceilingHeightMm' | 'units'>;
   /** The design that this one tries a change to. */
   original?: Pick<Design, 'id' | 'floors' | 'ceilingHeightMm'>;
@@ -32,6 +32,8 @@ interface Props {
   floorId: string;
   viewport: ScreenSize;
   mode?: ViewMode;
+  /** Lets furniture be moved, through the Editor that has the design open. */
+  isEditable?: boolean;
   onBack: () => void;
   /** Told the floor that one was on, however the view is left. */
   onLeave?: (floorId: string) => void;
@@ -42,6 +44,7 @@ export function Walkthrough({
   design,
   original,
   viewport: size,
+  isEditable,
   onBack,
   onLeave,
   onNoGraphics,
@@ -62,7 +65,7 @@ export function Walkthrough({
   const [session] = useState(
     () => new ViewerSession({ ...start, key, storeys, units, viewport: size, reducesMotion, onBump: tick }),
   );
-  const editor = showsOriginal ? undefined : openEditors.get(design.id);
+  const editor = isEditable && !showsOriginal ? openEditors.get(design.id) : undefined;
   const mover = useMemo(() => new ItemMover(session, editor && editsThrough(editor), tick), [session, editor]);
   const isHolding = useStore(mover.state, ({ held }) => held !== undefined);
   const floorId = useStore(session.readings, (readings) => readings.floorId);

@@ -80,6 +80,12 @@ function roomsOf(layout: Layout, stored = layout.floor.rooms): ReadonlyMap<Space
 /** Every space of the layout has one. Its `id` is the room's identity. */
 export const roomOf = (layout: Layout, space: Space): Room | undefined => roomsOf(layout).get(space);
 
+const anyHasSettings = memoize((stored: readonly Room[]) => stored.some(hasSettings));
+
+/** What was chosen for a room. On a floor where nothing was, this is known without matching any room. */
+export const roomSettingsOf = (layout: Layout, space: Space): RoomSettings | undefined =>
+  anyHasSettings(layout.floor.rooms) ? roomOf(layout, space) : undefined;
+
 export const tintOf = (layout: Layout, space: Space): number => roomOf(layout, space)?.tint ?? 0;
 
 const spacesById = memoize(

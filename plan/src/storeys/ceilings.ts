@@ -7,7 +7,7 @@ import {
   memoize,
   reversed,
   ringsOf,
-  roomOf,
+  roomSettingsOf,
   type Space,
   spaceAt,
   subtract,
@@ -31,7 +31,7 @@ export const planeHeightAt = ({ origin, heightMm, gradient }: CeilingPlane, { x,
 
 /** The height of the level part of a room's ceiling. */
 export const fullHeightOf = ({ layout, ceilingMm }: Storey, space: Space | undefined): number =>
-  Math.min(ceilingMm, (space && roomOf(layout, space)?.ceilingHeightMm) ?? Infinity);
+  Math.min(ceilingMm, (space && roomSettingsOf(layout, space)?.ceilingHeightMm) ?? Infinity);
 
 const floorAreaOf = (space: Space): Ring[] => ringsOf(space).map(reversed);
 

@@ -1,4 +1,4 @@
-import { type Layout, memoize, roomOf, type Space, spaceAt } from '../layout';
+import { type Layout, memoize, roomSettingsOf, type Space, spaceAt } from '../layout';
 import type { FloorFinish, WallColour } from '../model';
 
 export interface RoomFinishes {
@@ -46,7 +46,7 @@ const spacesWithBathroomItems = memoize(
 
 /** What was chosen for a room. The rest is guessed from its name, or else from what stands in it. */
 export function roomFinishesOf(layout: Layout, space: Space): RoomFinishes {
-  const room = roomOf(layout, space);
+  const room = roomSettingsOf(layout, space);
   const named = room && BY_NAME.find(([words]) => words.test(room.name ?? ''));
   const guess = named?.[1] ?? (spacesWithBathroomItems(layout).has(space) ? BATHROOM : LIVING_ROOM);
   return {
