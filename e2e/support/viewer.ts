@@ -96,7 +96,13 @@ export async function faceTowards(page: Page, fingers: Fingers, target: Point): 
 
 /** Faces a point of the plan and walks to it with the joystick. It ends within 150 mm, or where something stops it. */
 export async function walkTowards(page: Page, fingers: Fingers, target: Point): Promise<Camera> {
-  let camera = await faceTowards(page, fingers, target);
+  await faceTowards(page, fingers, target);
+  return steerTowards(page, fingers, target);
+}
+
+/** As `walkTowards`, with the joystick alone and so without turning. */
+export async function steerTowards(page: Page, fingers: Fingers, target: Point): Promise<Camera> {
+  let camera = await cameraOf(page);
   const { left } = thumbSpots(page);
   let turnaroundS = 0.5;
   let stalls = 0;

@@ -18,7 +18,7 @@ import {
 } from '../geometry';
 import { type Layout, memoize } from '../layout';
 import type { PlacedItem } from '../model';
-import { staircaseOf } from '../storeys';
+import { stairOutlinesNear } from '../storeys';
 import { canCollide, itemsNear } from './clashes';
 
 /** A gap to something further off than this says nothing about the fit. */
@@ -58,7 +58,7 @@ export function clearance(side: Segment, obstacle: Obstacle): Dimension | undefi
 export function obstaclesRound(layout: Layout, item: PlacedItem, reachMm: number): Obstacle[] {
   const box = boxAround(itemOutline(item), reachMm);
   const neighbours = itemsNear(layout.floor.items)(box).filter((other) => canCollide(item, other));
-  const stairs = (layout.floor.stairs ?? []).flatMap((stair) => staircaseOf(stair, 0).outline).flatMap(edgesOf);
+  const stairs = layout.floor.stairs ? stairOutlinesNear(layout.floor.stairs)(box).flatMap(edgesOf) : [];
   return [
     ...wallEdgesNear(layout.solids)(box),
     ...stairs,

@@ -1,8 +1,8 @@
 import { hangsFromCeiling, liesUnderfoot } from '../catalogue';
-import { itemOutline, type Ring } from '../geometry';
+import { boxAround, itemOutline, type Ring } from '../geometry';
 import { intersect, memoize, spaceAt } from '../layout';
 import type { PlacedItem } from '../model';
-import { ceilingHeightAt, soffitHeightAt, type Staircase, type Storey } from '../storeys';
+import { ceilingHeightAt, soffitHeightAt, type Staircase, staircasesNear, type Storey, wellsNear } from '../storeys';
 import { type Clash, clashOf, overlap } from './clashes';
 
 export type StoreyClash = Clash | 'stair' | 'well' | 'slope';
@@ -21,11 +21,12 @@ function headroomClashOf(storey: Storey, item: PlacedItem): StoreyClash | undefi
   const { staircases, wells, floor, layout } = storey;
   if (staircases.length + wells.length + (floor.slopes?.length ?? 0) === 0 || hangsFromCeiling(item)) return undefined;
   const outline = itemOutline(item);
+  const box = boxAround(outline);
   const topMm = (item.elevationMm ?? 0) + item.heightMm;
-  const isOverWell = wells.some(({ treads }) => treads.some((tread) => overlap(outline, tread.outline)));
+  const isOverWell = wellsNear(storey)(box).some(({ treads }) => treads.some((tread) => overlap(outline, tread.outline)));
   if (isOverWell && !item.elevationMm) return 'well';
   if (liesUnderfoot(item)) return undefined;
-  if (staircases.some((staircase) => hitsStair(staircase, outline, topMm))) return 'stair';
+  if (staircasesNear(storey)(box).some((staircase) => hitsStair(staircase, outline, topMm))) return 'stair';
   const space = floor.slopes?.length ? spaceAt(layout, item) : undefined;
   const isTooTall = space && outline.some((corner) => ceilingHeightAt(storey, corner, space) < topMm - 1);
   return isTooTall ? 'slope' : undefined;

@@ -1,18 +1,21 @@
-import { advance, directionTo, leftOf, midpoint, type Ring, type Segment, signedAreaMm2 } from '../geometry';
+import { advance, boxAround, directionTo, leftOf, midpoint, type Ring, type Segment, signedAreaMm2 } from '../geometry';
 import { grow, intersect, memoize, spaceAt } from '../layout';
 import type { Floor, Units } from '../model';
 import {
   type Building,
   ceilingHeightAt,
   middleOfTread,
+  ringsNear,
+  staircasesNear,
   storeysFrom,
-  wallsInTheWayOf,
   soffitHeightAt,
   STAIR_HEADROOM_MM,
   type Staircase,
   type Storey,
   type Tread,
   treadAt,
+  wallsInTheWayOf,
+  wellsNear,
 } from '../storeys';
 import { formatLength } from '../units';
 
@@ -26,7 +29,7 @@ const TOUCHING_MM = 10;
 const FOOTHOLD_MM = 400;
 
 const overlaps = (a: readonly Ring[], b: readonly Ring[]): boolean =>
-  intersect(grow(a, -TOUCHING_MM), b).some((ring) => signedAreaMm2(ring) > 0);
+  intersect(grow(a, -TOUCHING_MM), ringsNear(b)(boxAround(a.flat()))).some((ring) => signedAreaMm2(ring) > 0);
 
 /** The square to the left of the middle of an edge. */
 export function footholdAt({ from, to }: Segment): Ring {
@@ -39,7 +42,7 @@ export function footholdAt({ from, to }: Segment): Ring {
 function headroomOver(storey: Storey, above: Storey, tread: Tread, isInWell: boolean): number {
   const point = middleOfTread(tread);
   if (!isInWell) return ceilingHeightAt(storey, point) - tread.heightMm;
-  const soffitsMm = above.staircases.flatMap((staircase) => {
+  const soffitsMm = staircasesNear(above)(boxAround([point])).flatMap((staircase) => {
     const over = treadAt(staircase, point);
     return over ? [Math.max(0, soffitHeightAt(staircase, over, point))] : [];
   });
@@ -48,7 +51,7 @@ function headroomOver(storey: Storey, above: Storey, tread: Tread, isInWell: boo
 }
 
 function faultAbove(storey: Storey, above: Storey, staircase: Staircase): StairFault | undefined {
-  const well = above.wells.find((each) => each.staircase.stair.id === staircase.stair.id);
+  const well = wellsNear(above)(boxAround(staircase.outline.flat())).find((each) => each.staircase.stair === staircase.stair);
   const foothold = footholdAt(staircase.exit);
   if (!well) return undefined;
   if (overlaps([foothold], wallsInTheWayOf(above.layout))) return { kind: 'exitBlocked' };
@@ -65,9 +68,8 @@ function faultAbove(storey: Storey, above: Storey, staircase: Staircase): StairF
 function stairFaultOf(storey: Storey, above: Storey | undefined, staircase: Staircase): StairFault | undefined {
   const { stair, outline, entry } = staircase;
   if (overlaps(outline, storey.layout.solids)) return { kind: 'wall' };
-  if (storey.staircases.some((other) => other.stair.id !== stair.id && overlaps(outline, other.outline))) {
-    return { kind: 'stair' };
-  }
+  const neighbours = staircasesNear(storey)(boxAround(outline.flat()));
+  if (neighbours.some((other) => other.stair !== stair && overlaps(outline, other.outline))) return { kind: 'stair' };
   if (!above) return undefined;
   const isShutIn = overlaps([footholdAt({ from: entry.to, to: entry.from })], wallsInTheWayOf(storey.layout));
   return isShutIn ? { kind: 'entryBlocked' } : faultAbove(storey, above, staircase);

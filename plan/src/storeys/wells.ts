@@ -1,6 +1,7 @@
-import { advance, directionTo, distance, edgesOf, type Ring, type Segment } from '../geometry';
+import { advance, boxAround, directionTo, distance, edgesOf, type Ring, type Segment } from '../geometry';
 import { cutsOf, grow, type Layout, memoize, ROUNDING_MM, solidsWithout, spaceAt } from '../layout';
 import { fullHeightOf } from './ceilings';
+import { ringsNear } from './search';
 import { stretchesClearOf, stripBeside } from './spans';
 import { middleOfTread } from './staircase';
 import type { Storey, Tread, Well } from './types';
@@ -38,7 +39,8 @@ export function wellsOver(below: Storey, above: Layout): Well[] {
     const outline = joined(treads);
     const { from, to } = staircase.exit;
     const way = stripBeside({ from, along: directionTo(from, to) }, { fromMm: 0, toMm: distance(from, to) }, 0, 10);
-    const rails = outline.flatMap(edgesOf).flatMap((edge) => railsAlong(edge, [...walls, way]));
+    const guards = [...ringsNear(walls)(boxAround(outline.flat(), GUARDED_MM)), way];
+    const rails = outline.flatMap(edgesOf).flatMap((edge) => railsAlong(edge, guards));
     return { staircase, treads, outline, rails };
   });
 }
