@@ -43,7 +43,7 @@ export function SampleHouseScreen({ navigation }: ScreenProps<'SampleHouse'>): R
   return (
     <Page title="Sample house" onBack={goBack}>
       <Txt color="softInk">
-        Two floors and a loft. Walk in at the front door and climb the stairs with the joystick. Nothing is saved.
+        Two floors and a loft. Find the stairs in the hall, and climb them with the joystick. Nothing is saved.
       </Txt>
       <Card>
         <View style={styles.floors} onLayout={({ nativeEvent }) => setRowPt(nativeEvent.layout.width)}>

@@ -33,7 +33,7 @@ describe('stairs', () => {
   });
 
   test('change shape, hand and turn, and keep their steps', () => {
-    const driver = withStair().pick('½ turn').pick('Turns left').pick('Landing');
+    const driver = withStair().pick('½ turn').pick('Mirror').pick('Landing');
     expect(driver.floor.stairs![0].pieces.map(({ kind, steps }) => `${kind} ${steps}`)).toEqual([
       'flight 6',
       'left 1',

@@ -20,6 +20,7 @@ import {
   stairTurnedInPlace,
 } from '@planner/plan/fit';
 import { boxAround } from '@planner/plan/geometry';
+import { otherSide } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Refusal, type Stair } from '@planner/plan/model';
 import { footprintOf, staircaseOf } from '@planner/plan/storeys';
 import { formatSmallLength } from '@planner/plan/units';
@@ -80,16 +81,16 @@ export function stairForm(editor: Editor, id: string): Form | undefined {
     value,
     apply: (mm) => respecify({ runsMm: spec.runsMm.map((was, i) => (i === index ? mm : was)) }),
   }));
-  const turnOptions = [
-    styleOptions('Hand', 'hand', [
-      ['left', 'Turns left'],
-      ['right', 'Turns right'],
-    ]),
-    styleOptions('In the turn', 'hasWinders', [
-      [true, 'Winders'],
-      [false, 'Landing'],
-    ]),
-  ];
+  const hasTurn = spec.turns.length > 0;
+  const inTheTurn = styleOptions('In the turn', 'hasWinders', [
+    [true, 'Winders'],
+    [false, 'Landing'],
+  ]);
+  const mirror: Action = {
+    label: 'Mirror',
+    icon: 'swap-horizontal',
+    run: () => editor.showRefusal(respecify(restyled(spec, { hand: otherSide(style.hand) }))),
+  };
   const turn: Action = {
     label: 'Turn 90°',
     icon: 'refresh',
@@ -126,8 +127,8 @@ export function stairForm(editor: Editor, id: string): Form | undefined {
     ],
     note: `Each step rises ${formatSmallLength(staircase.riseMm, units)}${going}.`,
     caution: fault && { message: stairFaultMessage(fault, units) },
-    choices: spec.turns.length > 0 && !state.entry.fieldKey ? turnOptions : [],
-    actions: storey.isTop ? [turn, addAbove] : [turn],
+    choices: hasTurn && !state.entry.fieldKey ? [inTheTurn] : [],
+    actions: [turn, ...(hasTurn ? [mirror] : []), ...(storey.isTop ? [addAbove] : [])],
     remove: () => editor.showRefusal(editor.editFloor(removeStair(storey.floor, id), NO_PANEL)),
     overlay: stairOverlay(state, stair),
     extent: boxAround(footprintOf(stair).flat()),

@@ -23,7 +23,9 @@ function headroomClashOf(storey: Storey, item: PlacedItem): StoreyClash | undefi
   const outline = itemOutline(item);
   const box = boxAround(outline);
   const topMm = (item.elevationMm ?? 0) + item.heightMm;
-  const isOverWell = wellsNear(storey)(box).some(({ treads }) => treads.some((tread) => overlap(outline, tread.outline)));
+  const isOverWell = wellsNear(storey)(box).some(({ treads }) =>
+    treads.some((tread) => overlap(outline, tread.outline)),
+  );
   if (isOverWell && !item.elevationMm) return 'well';
   if (liesUnderfoot(item)) return undefined;
   if (staircasesNear(storey)(box).some((staircase) => hitsStair(staircase, outline, topMm))) return 'stair';

@@ -51,7 +51,9 @@ function headroomOver(storey: Storey, above: Storey, tread: Tread, isInWell: boo
 }
 
 function faultAbove(storey: Storey, above: Storey, staircase: Staircase): StairFault | undefined {
-  const well = wellsNear(above)(boxAround(staircase.outline.flat())).find((each) => each.staircase.stair === staircase.stair);
+  const well = wellsNear(above)(boxAround(staircase.outline.flat())).find(
+    (each) => each.staircase.stair === staircase.stair,
+  );
   const foothold = footholdAt(staircase.exit);
   if (!well) return undefined;
   if (overlaps([foothold], wallsInTheWayOf(above.layout))) return { kind: 'exitBlocked' };

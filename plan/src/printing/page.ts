@@ -57,7 +57,12 @@ export function printedFloorOf(storey: Storey, originalFloors?: readonly Floor[]
   const swings = cutsOf(layout).flatMap(doorLeaves).flatMap(reachOfLeaf);
   return {
     storey,
-    bounds: boxAround([...corners, ...storey.staircases.flatMap(({ outline }) => outline.flat()), ...swings, ...(changes?.removed.flat() ?? [])]),
+    bounds: boxAround([
+      ...corners,
+      ...storey.staircases.flatMap(({ outline }) => outline.flat()),
+      ...swings,
+      ...(changes?.removed.flat() ?? []),
+    ]),
     changeShapes: changes ? wallChangeShapes(changes) : [],
   };
 }

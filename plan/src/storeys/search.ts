@@ -5,7 +5,9 @@ import { staircaseOf } from './staircase';
 import type { Staircase, Storey, Well } from './types';
 
 /** A ring whose box is clear of an area changes nothing in it, so clipping can leave that ring out. */
-export const ringsNear = memoize((rings: readonly Ring[]): BoxSearch<Ring> => indexByBox(rings, (ring) => boxAround(ring)));
+export const ringsNear = memoize((rings: readonly Ring[]): BoxSearch<Ring> =>
+  indexByBox(rings, (ring) => boxAround(ring)),
+);
 
 export const staircasesNear = memoize(({ staircases }: Storey): BoxSearch<Staircase> =>
   indexByBox(staircases, ({ outline }) => boxAround(outline.flat())),
