@@ -1,11 +1,21 @@
 import { labelPoint, type Layout, nameRoom, spaceAt } from '@planner/plan/layout';
 import { type Floor, isRefusal, type Point } from '@planner/plan/model';
+import type { GrayImage } from '../grayImage';
 import type { PrintedLabel } from './labels';
 import { roomNameFrom, titleFrom } from './names';
+import type { PrintedLine } from './readText';
+import { withoutText } from './textLines';
 
 export { labelsOf } from './labels';
 export { readText } from './readText';
 export { countSizes, type PlacedText, readScale } from './scale';
+
+/** Bold words pass for walls. Bare numbers are left, since a sketch's dimension lines are known by them. */
+export const withoutWords = (tones: GrayImage, lines: readonly PrintedLine[]): GrayImage =>
+  withoutText(
+    tones,
+    lines.filter(({ text, confidence }) => confidence > 50 && /[a-z]{4}|\d.* ?x ?\d/i.test(text)),
+  );
 
 /** Names each room from the labels in it, and the plan from those outside. `placeOf` puts a label on the plan. */
 export function namesFrom(

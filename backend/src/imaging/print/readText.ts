@@ -22,7 +22,7 @@ async function readLine(lettering: GrayImage, line: TextLine): Promise<PrintedLi
   const isWorthAnotherTry = line.isVertical || /\d.*\d|[a-z]{5}/i.test(first.text);
   if (first.confidence >= SURE || !isWorthAnotherTry) return { ...line, ...first };
   // Text up the page may run either way, and small print often reads better at another size.
-  const readsDown = line.isVertical && first.confidence < 60;
+  const readsDown = line.isVertical;
   const second = await recogniseLine(
     readsDown ? rotatedClockwise(rotatedClockwise(image)) : imageOfLine(lettering, line, SMALLER_LINE_PX),
   );

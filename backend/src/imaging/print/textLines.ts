@@ -56,16 +56,34 @@ function rowsOf(glyphs: readonly Box[], isVertical: boolean, strokes: GrayImage)
   return rows.map((row) => ({ box: boxOver(row), isVertical, glyphs: row }));
 }
 
+const longStrokesIn = (tones: GrayImage): GrayImage =>
+  longRunsIn(
+    mapImage(tones, (value) => value < 120),
+    LONGEST_STROKE_PX,
+  );
+
+/** The sheet with these lines painted over in the tone of the floor round them. Walls that cross them stay. */
+export function withoutText(tones: GrayImage, lines: readonly TextLine[]): GrayImage {
+  const [ground, walls] = [closed(tones, STROKE_PX), dilated(longStrokesIn(tones), 3)];
+  const data = tones.data.slice();
+  for (const { box } of lines) {
+    for (let y = Math.max(0, box.minY - 2); y < Math.min(tones.height, box.maxY + 2); y++) {
+      for (let x = Math.max(0, box.minX - 2); x < Math.min(tones.width, box.maxX + 2); x++) {
+        const i = y * tones.width + x;
+        if (!walls.data[i]) data[i] = ground.data[i];
+      }
+    }
+  }
+  return { ...tones, data };
+}
+
 /** How dark each pixel is against its surroundings, without walls and long lines. */
 export function separateLettering(tones: GrayImage): { lettering: GrayImage; lines: TextLine[] } {
   const relief = combine(closed(tones, STROKE_PX), tones, (ground, value) =>
     clamp((255 * (ground - value)) / Math.max(ground, 96), 0, 255),
   );
   const inked = mapImage(relief, (depth) => depth > 80);
-  const strokes = longRunsIn(
-    mapImage(tones, (value) => value < 120),
-    LONGEST_STROKE_PX,
-  );
+  const strokes = longStrokesIn(tones);
   const drawing = dilated(strokes, 3);
   const glyphs = connectedComponents(without(inked, drawing))
     .components.filter((glyph) => longSideOf(glyph) >= SHORTEST_LETTER_PX)

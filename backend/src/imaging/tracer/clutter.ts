@@ -13,7 +13,7 @@ import {
   touch,
   TOUCH_PX,
 } from './bar';
-import { type BarEnd, endsOf, partitionThicknessPx } from './GapFinder';
+import { type BarEnd, endsOf, type Gap, partitionThicknessPx } from './GapFinder';
 import type { Linework } from './linework';
 import { marksBesides, sweepsArc } from './symbols';
 
@@ -61,7 +61,7 @@ export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Linework)
 /** Keeps the buildings, and the free-standing walls inside them. Compass roses and titles go. */
 export function withoutStrays(
   solids: readonly Bar[],
-  gaps: readonly Bar[],
+  gaps: readonly Gap[],
   isOutdoors: (bar: Bar) => boolean,
   doorPx: number,
 ): Bar[] {
@@ -76,7 +76,7 @@ export function withoutStrays(
   };
   const kept = groups.filter((group) => group.some(isInUse) || isWing(group)).flat();
   const spans = (gap: Bar): boolean => [gap.from, gap.to].every((end) => kept.some((bar) => holds(bar, end, TOUCH_PX)));
-  return [...kept, ...gaps.filter((gap) => isAdrift(gap) && spans(gap))];
+  return [...kept, ...gaps.filter((gap) => isAdrift(gap) && spans(gap) && (gap.swing || gap.lines > 0))];
 }
 
 /** Arrowheads, hinges and letters that touch a wall leave stubs on it. One that links two walls is needed. */

@@ -4,7 +4,7 @@ import { emptyFloor, type Point, type Wall } from '@planner/plan/model';
 import { longestFace } from '@planner/plan/photoDraft';
 import { areaOf, bestBy, countOf, type GrayImage, levelAt, sum } from '../grayImage';
 import { ImagingError, type Pixels, type Tracing } from '../types';
-import { labelsOf, namesFrom, readText } from '../print';
+import { labelsOf, namesFrom, readText, withoutWords } from '../print';
 import { openCvReady } from '../openCv';
 import { type Detail, detailOf } from './detail';
 import { type Linework, lineworkOf } from './linework';
@@ -65,13 +65,11 @@ function bestTrace(ink: Linework): WallTrace | undefined {
 
 /** A chart, a form or a calendar has boxes too, but no way into them. */
 function hasWaysIn({ layout, openings }: WallTrace): boolean {
-  return openings.length > layout.spaces.length / 3;
+  return openings.length >= layout.spaces.length / 3;
 }
 
 /** The walls on a sheet at a guessed scale, or else the reason that it is not a plan. */
 function firstTrace(tones: GrayImage): { detail: Detail; trace: WallTrace } {
-  if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
-  if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
   const detail = detailOf(tones);
   const ink = detail && lineworkOf(detail.tones);
   const trace = ink && bestTrace(ink);
@@ -95,9 +93,12 @@ const shifted = (wall: Wall, { x, y }: Point): Wall => ({
 export async function tracePlan(upload: Pixels): Promise<Traced> {
   await openCvReady;
   const { photo, tones } = straightened(upload);
-  const { detail, trace: guessed } = firstTrace(tones);
+  if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
+  if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
+  const text = await readText(tones);
+  const { detail, trace: guessed } = firstTrace(withoutWords(tones, text));
 
-  const labels = labelsOf(await readText(tones));
+  const labels = labelsOf(text);
   const { trace, printed } = atPrintedScale(guessed, (mmPerDetailPx) =>
     labels.map(({ lines, centre }) => ({
       lines: lines.flatMap(({ text, otherText }) => (otherText ? [text, otherText] : text)),
