@@ -15,7 +15,7 @@ const LAYERS = {
     ['printing', 'photoDraft', 'checks', 'sample'],
     ['fit'],
     ['drawing', 'snapping', 'walking', 'edits'],
-    ['measuring', 'reshape', 'storeys'],
+    ['measuring', 'storeys'],
     ['layout', 'schema'],
     ['api', 'catalogue'],
     ['geometry', 'units'],

@@ -39,6 +39,7 @@ describe('reading a length', () => {
     ['3 m 5', /cm or mm/],
     ['1,250 cm', /two ways/],
     ['1/0"', /fraction/],
+    [`12' 6¾5`, /not a length/],
   ])('%s is refused with its reason', (text, reason) => expect(parseLength(text, 'm').refused).toMatch(reason));
 });
 

@@ -1,8 +1,9 @@
 import { cameraFitting, frameOfSize, labelsOf, letteringOf, pictureOf } from '@planner/plan/drawing';
 import { storeyAlone } from '@planner/plan/storeys';
+import { distance } from '@planner/plan/geometry';
 import { facesOf, layoutOf, settled } from '@planner/plan/layout';
 import { type Floor, isRefusal, newDesign, type Outcome } from '@planner/plan/model';
-import { moveWall, resizeWall, setThickness } from '@planner/plan/reshape';
+import { measure, moveWall, type Reading } from '@planner/plan/measuring';
 import { sampleFloor } from '@planner/plan/sample';
 import { parseDesign } from '@planner/plan/schema';
 import { formatArea, formatLength, parseLength } from '@planner/plan/units';
@@ -39,10 +40,27 @@ for (const [name, drawn] of Object.entries(FLOORS)) {
     `${name} lengths`,
     facesOf(layout).map(({ lengthMm }) => lengthMm),
   );
-  say(
-    `${name} edits`,
-    [resizeWall(floor, id, 5103, 'end'), setThickness(floor, id, 300, 'right'), moveWall(floor, id, 150)].map(areas),
-  );
+  const dragged = moveWall(floor, id, 150, 'metric');
+  say(`${name} drag`, areas(isRefusal(dragged) ? dragged : dragged.finish()));
+  // Opposite lengths that differ make the solver tilt walls.
+  const faces = facesOf(layout).slice(0, 4);
+  const readings: Reading[][] = [
+    [{ kind: 'length', face: faces[0], mm: 5103 }],
+    [{ kind: 'thickness', wallId: id, mm: 300, keep: 'right' }],
+    faces.map((face, i) => ({ kind: 'length', face, mm: face.lengthMm + 9 * i })),
+    [
+      {
+        kind: 'diagonal',
+        from: faces[0].from,
+        to: faces[1].to,
+        mm: Math.round(distance(faces[0].from, faces[1].to)) + 40,
+      },
+    ],
+  ];
+  for (const typed of readings) {
+    const solution = measure(floor, typed, 'metric');
+    say(`${name} solve`, isRefusal(solution) ? solution : [areas(solution.floor), solution.gaveWay.length]);
+  }
   say(`${name} is valid`, !isRefusal(parseDesign(newDesign({ ownerId: id, name, units: 'metric', floors: [floor] }))));
 
   const frame = frameOfSize(390, 700, 30);

@@ -2,14 +2,25 @@
 import { createInterface } from 'node:readline';
 import { medianMs } from '../bench/measure';
 import { carry, route, turning } from './checks';
-import { length, resize, rooms } from './plan';
+import { length, measure, resize, rooms } from './plan';
 import { sceneOf, sight } from './sight';
 import { trace } from './trace';
 import { walk } from './walk';
 
 type Op = (question: never) => object | Promise<object>;
 
-const OPS: Record<string, Op | undefined> = { carry, route, turning, length, resize, rooms, sight, trace, walk };
+const OPS: Record<string, Op | undefined> = {
+  carry,
+  route,
+  turning,
+  length,
+  measure,
+  resize,
+  rooms,
+  sight,
+  trace,
+  walk,
+};
 /** Where only a part of an op's work is to be timed. */
 const TIMED_PARTS: Record<string, Op | undefined> = { sight: sceneOf };
 

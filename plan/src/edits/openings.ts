@@ -18,7 +18,7 @@ import {
   type Units,
   type WallEnd,
 } from '../model';
-import { openingRefusal } from '../reshape';
+import { openingRefusal } from '../measuring';
 import { ceilingOverOpening, storeyAlone } from '../storeys';
 import { formatLength } from '../units';
 import { withoutPart, withPart } from './parts';

@@ -1,16 +1,35 @@
 // The equations of one solve. They are gathered wall by wall as the change spreads, so a large plan costs little more
 // than a small one.
-import { distance, dot, faceLineMm, mmAlong, pointOnWall, type WallFrame } from '../geometry';
-import { type Face, facesOfWall, type Layout, type Space } from '../layout';
+import {
+  cross,
+  directionTo,
+  distance,
+  dot,
+  minus,
+  faceLineMm,
+  mmAlong,
+  pointOnWall,
+  type WallFrame,
+} from '../geometry';
+import { type Face, facesOfWall, JOIN_MM, type Layout, type Space } from '../layout';
 import type { Measurement, Opening, Point } from '../model';
 import { continuationsOf, isAcross, neighboursOf } from './contacts';
 import { cornersOfFace, type FaceCorner, isJutting } from './corners';
-import { clearanceLimits, faceLimit, lengthOfFace, type Limit, voidsBeside, wallLimits } from './limits';
+import {
+  clearanceLimits,
+  enclosureOf,
+  faceLimit,
+  facesOfSpace,
+  lengthOfFace,
+  type Limit,
+  voidsBeside,
+  wallLimits,
+} from './limits';
 import { type Line, Lines, type Preset } from './lines';
 import { locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
 import { type Hemmed, openingLimits, openingsOfRun, type Run, spareMmAt } from './openingPlaces';
 import { type Joint, ownJointsOf, pieceAt, piecesOf, tipsOf } from './pieces';
-import { gapTo, type Quantity, type Vertex, vertexOfTip } from './quantities';
+import { gapTo, type Quantity, type Vertex, vertexOf, vertexOfTip } from './quantities';
 
 /** What is to be solved. */
 export interface Problem {
@@ -22,6 +41,8 @@ export interface Problem {
   /** A corner that stays where it is, and one that should rather move than any other. */
   readonly still?: FaceCorner;
   readonly moving?: FaceCorner;
+  /** Steps are put, and measurements give way, as near to here as they can be. It is the moving corner if absent. */
+  readonly focus?: Point;
   readonly presets?: ReadonlyMap<WallFrame, Preset>;
   /** Whether a room keeps its size though it is not measured. */
   readonly keepsSize?: (space: Space) => boolean;
@@ -60,6 +81,7 @@ export class System {
   readonly lines: Lines;
   /** The walls whose equations have been gathered, each as the walls that it will become. */
   readonly runs = new Map<WallFrame, { run: Run; openings: Hemmed[] }[]>();
+  /** The enclosures that those walls bound. */
   readonly spaces = new Set<Space | null>();
   /** Every measurement on those walls, whether or not it has an equation. */
   readonly located: Located[] = [];
@@ -69,6 +91,8 @@ export class System {
   readonly joins: Equation[] = [];
   readonly parted: JointEquation[] = [];
   readonly keptSizes: Equation[] = [];
+  /** The faces on either hand of a bay or a chimney breast stay in one plane. */
+  readonly planes: Equation[] = [];
   readonly features: Equation[] = [];
   /** The faces on either hand of a bay, which keep it from sliding along its side. */
   readonly flanks: Equation[] = [];
@@ -181,7 +205,7 @@ export class System {
     if (this.seen.has(face)) return;
     this.seen.add(face);
     const { layout, keepsSize } = this.problem;
-    const { space } = face;
+    const space = enclosureOf(face);
     if (!this.spaces.has(space)) this.limits.push(...clearanceLimits(this.lines, space));
     this.spaces.add(space);
 
@@ -191,6 +215,8 @@ export class System {
     const length = lengthOfFace(this.lines, face);
     this.limits.push(faceLimit(length, face));
     if (space && keepsSize?.(space)) this.keptSizes.push(unchanged(length));
+    const beyond = space && faceBeyondFeature(layout, face, space);
+    if (beyond) this.planes.push(unchanged(gapTo(vertexOf(this.lines, to).along, vertexOf(this.lines, beyond))));
     const juts = [from, to].filter(isJutting).length;
     const isShort = face.lengthMm <= DEEPEST_FEATURE_MM;
     const endsFree = [from, to].some(
@@ -204,6 +230,22 @@ export class System {
       this.flanks.push(unchanged(length));
     }
   }
+}
+
+/** The start of the face that carries on in this one's plane, beyond a bay or a chimney breast. */
+function faceBeyondFeature(layout: Layout, face: Face, space: Space): FaceCorner | undefined {
+  const faces = facesOfSpace(layout, space);
+  if (faces.length <= 4) return undefined;
+  const way = directionTo(face.from, face.to);
+  const start = faces.indexOf(face);
+  for (let i = 1; i < faces.length; i++) {
+    const next = faces[(start + i) % faces.length];
+    const [fromMm, toMm] = [next.from, next.to].map((end) => Math.abs(cross(way, minus(end, face.to))));
+    if (toMm > DEEPEST_FEATURE_MM) return undefined;
+    const carriesOn = Math.max(fromMm, toMm) <= JOIN_MM && dot(minus(next.from, face.to), way) > 0;
+    if (carriesOn) return cornersOfFace(layout, next).from;
+  }
+  return undefined;
 }
 
 /** Whether a corner is well off square. */

@@ -2,9 +2,8 @@
 import { boxAround, frameOf, mmLeftOf, type WallFrame } from '../geometry';
 import { framesNear, JOIN_MM, type Layout, spaceAfter } from '../layout';
 import type { Refusal, Units } from '../model';
-import { contactsOf } from './contacts';
+import { contactsOf, openingsIn } from './contacts';
 import { MOST_OVERRUN_MM } from './openingPlaces';
-import { openingsIn } from './pieces';
 import type { Rebuilt } from './rebuild';
 import { fitRefusal, openingRefusal, wallRefusal } from './rules';
 import type { System } from './System';
@@ -18,14 +17,14 @@ export function wallsRefusal({ changed }: Rebuilt, units: Units): Refusal | unde
   return undefined;
 }
 
-function roomsRefusal({ problem: { layout }, spaces, runs }: System, after: Layout, units: Units): Refusal | undefined {
+function roomsRefusal({ problem: { layout }, runs }: System, after: Layout, units: Units): Refusal | undefined {
   // A wall that bounded nothing may well be lengthened until it closes a room.
   const mayClose = [...runs.keys()].some(({ wall }) => !wall.body);
   const gained = after.spaces.length - layout.spaces.length;
   if (gained === 0 || (gained > 0 && mayClose)) return undefined;
   return lostRoomRefusal(
     layout,
-    [...spaces].find((space) => space && !spaceAfter(layout, after, space)) ?? undefined,
+    layout.spaces.find((space) => !spaceAfter(layout, after, space)),
     units,
   );
 }

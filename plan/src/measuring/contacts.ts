@@ -1,10 +1,7 @@
 // Which walls touch which. Each answer is worked out when it is first needed, so an edit pays only for what it reaches.
 import { boxAround, cross, distance, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
-import { framesNear, JOIN_MM, type Layout, memoize } from '../layout';
-import type { Point } from '../model';
-
-/** Walls within 10° of each other run on from one another. Their lines meet too far away to make a corner. */
-export const ACROSS_SINE = 0.17;
+import { ACROSS_SINE, framesNear, JOIN_MM, type Layout, memoize } from '../layout';
+import type { Opening, Point } from '../model';
 
 export const sineBetween = (a: WallFrame, b: WallFrame): number => Math.abs(cross(a.along, b.along));
 export const isAcross = (a: WallFrame, b: WallFrame): boolean => sineBetween(a, b) > ACROSS_SINE;
@@ -117,3 +114,14 @@ export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): rea
     );
   }),
 );
+
+const openingsByWall = memoize((openings: readonly Opening[]) => {
+  const byWall = new Map<string, Opening[]>();
+  for (const opening of openings) if (!byWall.get(opening.wallId)?.push(opening)) byWall.set(opening.wallId, [opening]);
+  for (const inWall of byWall.values()) inWall.sort((a, b) => a.offsetMm - b.offsetMm);
+  return byWall;
+});
+
+/** In order from the wall's start. */
+export const openingsIn = ({ floor }: Layout, { wall }: WallFrame): readonly Opening[] =>
+  openingsByWall(floor.openings).get(wall.id) ?? [];

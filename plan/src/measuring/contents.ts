@@ -13,7 +13,7 @@ import {
   rounded,
 } from '../geometry';
 import { type Face, type Space, spaceAt } from '../layout';
-import type { Divider, Floor, PlacedItem, Point, Room } from '../model';
+import { type Divider, type Floor, type PlacedItem, type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { cornersOfFace } from './corners';
 import { facesOfSpace, isOutline } from './limits';
 import { sharedMoveMm } from './openingPlaces';
@@ -52,9 +52,11 @@ function movesOf({ lines, spaces }: System): Map<Space, RoomMove> {
 /** How far a point goes that moves with its room, and stays on any face that it touches. */
 function fixedMove({ by, faces }: RoomMove, at: Point): Point {
   return faces.reduce((move, { face, from, to }) => {
-    if (distanceToSegment(at, face) > FIXED_WITHIN_MM) return move;
     const air = leftOf(directionTo(from, to));
     const outMm = dot(minus(at, face.from), leftOf(directionTo(face.from, face.to)));
+    // A divider may end inside the wall.
+    const awayMm = distanceToSegment(at, face);
+    if (awayMm > FIXED_WITHIN_MM && (awayMm > WALL_THICKNESS_MM.max || awayMm > 1 - outMm)) return move;
     return advance(move, air, outMm - dot(minus(plus(at, move), from), air));
   }, by);
 }
@@ -80,7 +82,7 @@ export function withContentsMoved(system: System, floor: Floor): Floor {
   const moveAt = (at: Point): RoomMove | undefined => {
     const isNear = at.x >= box.minX && at.x <= box.maxX && at.y >= box.minY && at.y <= box.maxY;
     const space = isNear && spaceAt(system.problem.layout, at);
-    return space ? moves.get(space) : undefined;
+    return space ? moves.get(space.whole ?? space) : undefined;
   };
   const shifted = <Part extends Point>(part: Part, by?: Point): Part => {
     const { x, y } = by ? rounded(plus(part, by)) : part;

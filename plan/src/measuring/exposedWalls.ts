@@ -15,7 +15,7 @@ import { isRefusal, type Units, type WallSide } from '../model';
 import type { Solution } from './solution';
 import { solve } from './solve';
 import { splitByMarks } from './split';
-import { carryMeasurements } from './stored';
+import { layoutAfterSplit } from './stored';
 
 /** The thinner of the walls at an outdoor face's two corners. */
 function thicknessBesideMm({ frames }: Layout, { meets }: Face): number {
@@ -50,7 +50,8 @@ export function withExposedWallsThickened(before: Layout, solution: Solution, un
     const outdoors = faces.find(({ face }) => !face.space);
     return faces.flatMap((shown) => (shown.side === outdoors?.side ? { ...shown, isMarked: !shown.face.space } : []));
   });
-  const layout = layoutOf(carryMeasurements(whole.floor, split));
+  const layout = layoutAfterSplit(whole, split);
+  if (!layout) return solution;
   const presets = new Map(
     [...exposedIn(before, layout)].flatMap(([frame, mm]) => {
       const [indoors, ...other] = sidesIndoors(layout, frame);

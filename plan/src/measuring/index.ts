@@ -1,8 +1,8 @@
-export { ACROSS_SINE, contactsOf, isAcross, joins } from './contacts';
+export { contactsOf, isAcross, joins } from './contacts';
 export * from './drag';
 export * from './likelyEnd';
 export * from './measure';
-export { fitRefusal, lengthRefusal, openingRefusal, wallRefusal } from './rules';
+export { lengthRefusal, openingRefusal, wallRefusal } from './rules';
 export type { GaveWay, OutOfSquare, Solution } from './solution';
 export { inPieces } from './split';
 export { outOfSquareMm } from './squareness';

@@ -1,13 +1,13 @@
 // How far each line may tilt and thicken, and how readily.
-import { clamp, cross, dot, toRadians, type WallFrame } from '../geometry';
-import { type Layout, memoize, sidesIndoors, type Space } from '../layout';
+import { clamp, cross, dot, sharedMm, stretchOf, toRadians, type WallFrame } from '../geometry';
+import { type Face, JOIN_MM, type Layout, memoize, sidesIndoors, type Space } from '../layout';
 import { type Range, WALL_THICKNESS_MM } from '../model';
 import { contactsOf } from './contacts';
 import { cornersOfFace } from './corners';
-import { facesOfSpace } from './limits';
+import { enclosureOf, facesOfSpace } from './limits';
 import type { Line } from './lines';
 import { measurementsOfWall } from './located';
-import { tiltOf } from './pieces';
+import { type Piece, piecesOf, tiltOf } from './pieces';
 import type { System } from './System';
 
 /** One unknown of a line. It costs `weight × (value − bestAt)²`. */
@@ -41,43 +41,42 @@ export function isOblique(layout: Layout, frame: WallFrame): boolean {
   return !contactsOf(layout, frame).some((other) => Math.abs(dot(frame.along, other.along)) <= SQUARE_SINE);
 }
 
-/** The walls that may turn freely, and the one in each such room that is left as it is for the others to turn from. */
-export function freedWalls(
-  { problem: { layout }, measured }: System,
-  rooms: readonly Space[],
-): Map<WallFrame, 'free' | 'base'> {
-  const freed = new Map<WallFrame, 'free' | 'base'>();
-  const spaces = new Set(rooms);
-  for (const { located } of measured) {
-    if (located.measurement.kind !== 'angle' && located.measurement.kind !== 'diagonal') continue;
-    for (const { face, frame, met } of located.corners) {
-      if (face.space) spaces.add(face.space);
-      else for (const each of [frame, met?.frame ?? frame]) freed.set(each, 'free');
-    }
-  }
-  for (const space of spaces) {
-    const faces = facesOfSpace(layout, space);
-    for (const { wallId } of faces.flatMap(({ walls }) => walls)) {
-      const frame = layout.frames.get(wallId);
-      if (frame && !freed.has(frame)) freed.set(frame, 'free');
-    }
-    const rankOf = (frame: WallFrame): number =>
-      frame.lengthMm *
-      (sidesIndoors(layout, frame).length + Math.abs(frame.along.x) / 100) *
-      (1 - 20 * Math.abs(tiltOf(frame)));
-    const frames = faces.map((face) => cornersOfFace(layout, face).from.frame);
-    freed.set(
-      frames.reduce((best, frame) => (rankOf(frame) > rankOf(best) ? frame : best)),
-      'base',
-    );
-  }
-  return freed;
+/** The pieces that may turn freely, and in each such room a base, which is left as it is for the others to turn from. */
+export interface Freed {
+  readonly pieces: ReadonlySet<Piece>;
+  readonly bases: ReadonlySet<Piece>;
+}
+
+const piecesOnFace = (layout: Layout, face: Face): Piece[] =>
+  face.walls.flatMap(({ wallId }) => {
+    const frame = layout.frames.get(wallId);
+    return frame ? piecesOf(layout, frame).filter((piece) => sharedMm(piece, stretchOf(frame, face)) > JOIN_MM) : [];
+  });
+
+/** Those of the given rooms, and of each room with a typed diagonal or angle. */
+export function freedPieces({ problem: { layout }, measured }: System, rooms: readonly Space[]): Freed {
+  const shaped = measured.flatMap(({ located: { measurement, corners } }) =>
+    measurement.kind === 'angle' || measurement.kind === 'diagonal' ? corners : [],
+  );
+  const spaces = new Set([...rooms, ...shaped.flatMap(({ face }) => enclosureOf(face) ?? [])]);
+  const faces = [...shaped.map(({ face }) => face), ...[...spaces].flatMap((space) => facesOfSpace(layout, space))];
+  // Best a wall that another room shares, that is long, and that is still as it was drawn.
+  const rankOf = (face: Face): number => {
+    const { frame } = cornersOfFace(layout, face).from;
+    const rooms = sidesIndoors(layout, frame).length;
+    return face.lengthMm * (rooms ** 3 + Math.abs(frame.along.x) / 100) * (1 - 20 * Math.abs(tiltOf(frame)));
+  };
+  const bases = [...spaces].map((space) =>
+    facesOfSpace(layout, space).reduce((best, face) => (rankOf(face) > rankOf(best) ? face : best)),
+  );
+  const piecesOn = (shown: readonly Face[]): Set<Piece> => new Set(shown.flatMap((face) => piecesOnFace(layout, face)));
+  return { pieces: piecesOn(faces), bases: piecesOn(bases) };
 }
 
 export function tiltLeeway(
   { problem: { layout } }: System,
   line: Line,
-  freed: ReadonlyMap<WallFrame, 'free' | 'base'>,
+  freed: Freed,
   missMm: number,
 ): Leeway | undefined {
   if (line.pieces.length === 0) return undefined;
@@ -87,14 +86,18 @@ export function tiltLeeway(
     // It takes a large miss before any square wall does, but is not swung about for a small one.
     return {
       bestAt: 0,
-      weight: weight / clamp((missMm / 10) ** 2, 1, 1_000),
+      weight: weight / clamp((missMm / 3) ** 2, 1, 100_000),
       min: -MOST_FREE_TILT,
       max: MOST_FREE_TILT,
     };
   }
   const bestAt = -tiltOf(frames.reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)));
-  const most = frames.some((frame) => freed.has(frame)) ? MOST_FREE_TILT : MOST_TILT;
-  const isBase = frames.some((frame) => freed.get(frame) === 'base');
+  // A line that runs on past a freed room would skew the next one too.
+  const isFree =
+    line.pieces.some((piece) => freed.pieces.has(piece)) &&
+    line.pieces.every((piece) => freed.pieces.has(piece) || piece.toMm - piece.fromMm <= WALL_THICKNESS_MM.max);
+  const most = isFree ? MOST_FREE_TILT : MOST_TILT;
+  const isBase = line.pieces.some((piece) => freed.bases.has(piece));
   // A wall that is further out already, because both of two lengths were kept, may stay so.
   return {
     bestAt,

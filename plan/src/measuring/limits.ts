@@ -60,9 +60,16 @@ export function lengthOfFace(lines: Lines, face: Face): Quantity {
 }
 
 export const faceLimit = (quantity: Quantity, face: Face): Limit =>
-  limitOn(quantity, face.space?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM, face);
+  limitOn(
+    quantity,
+    enclosureOf(face)?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM,
+    face,
+  );
 
-export const isOutline = ({ space, from }: Face): boolean => Boolean(space?.outline.includes(from));
+/** The space within walls that a face looks into, whatever dividers cut it into. Null outdoors. */
+export const enclosureOf = ({ space }: Face): Space | null => space?.whole ?? space;
+
+export const isOutline = (face: Face): boolean => Boolean(enclosureOf(face)?.outline.includes(face.from));
 
 /** A wall that another carries on from needs no limit: if it shrinks away, that one takes its place. */
 export function wallLimits(lines: Lines, frame: WallFrame): Limit[] {
@@ -75,11 +82,16 @@ export function wallLimits(lines: Lines, frame: WallFrame): Limit[] {
 
 const facesBySpace = memoize((faces: readonly Face[]) => {
   const bySpace = new Map<Space | null, Face[]>();
-  for (const face of faces) if (!bySpace.get(face.space)?.push(face)) bySpace.set(face.space, [face]);
+  const add = (space: Space | null, face: Face): unknown =>
+    bySpace.get(space)?.push(face) ?? bySpace.set(space, [face]);
+  for (const face of faces) {
+    add(face.space, face);
+    if (face.space?.whole) add(face.space.whole, face);
+  }
   return bySpace;
 });
 
-/** With null, those that look outdoors. */
+/** Those of a room, or of a whole enclosure. With null, those that look outdoors. */
 export const facesOfSpace = (layout: Layout, space: Space | null): readonly Face[] =>
   facesBySpace(facesOf(layout)).get(space) ?? [];
 

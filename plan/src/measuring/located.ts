@@ -15,10 +15,9 @@ import {
 } from '../geometry';
 import { type Face, type Layout, memoize } from '../layout';
 import type { CornerKey, Measurement, Opening, Point } from '../model';
-import { memoizeIn } from './contacts';
+import { memoizeIn, openingsIn } from './contacts';
 import { cornerNear, cornerOpposite, cornersOfFace, cornerWithKey, type FaceCorner, isSameKey } from './corners';
 import type { Lines } from './lines';
-import { openingsIn } from './pieces';
 import { arcBetween, clearanceTo, type Quantity, spanAlong, spanBetween, sumOf, vertexOf } from './quantities';
 
 /** A measurement holds while the plan is within this of it. */

@@ -120,7 +120,9 @@ function replaces(newer: Located, older: Located): boolean {
   if (older.corners.length < 2) return false;
   if (!isBetweenFaces(newer.measurement)) {
     const ends = { from: a.at, to: b.at };
-    return isBetweenFaces(older.measurement) ? oldKind === 'size' && spans(older, ends) : hasEnds(older, ends);
+    return isBetweenFaces(older.measurement)
+      ? kind === 'length' && oldKind === 'size' && spans(older, ends)
+      : hasEnds(older, ends);
   }
   return isBetweenFaces(older.measurement) && older.corners.every(({ face }) => face === a.face || face === b.face);
 }
@@ -165,8 +167,11 @@ function solveReadings(floor: Floor, readings: readonly SolvedReading[], units: 
     ...(floor.measurements ?? []).filter((measurement) => !replaced.has(measurement)),
     ...fresh.map(({ measurement }) => measurement),
   ];
-  // Of several readings none chooses an end, so the oldest walls stay and the newest give.
-  const ends = readings.length === 1 ? { still: newest?.still, moving: newest?.moving } : {};
+  // With several readings and no end chosen, the oldest walls stay and the newest give.
+  const ends =
+    readings.length === 1 || readings.some((reading) => 'moving' in reading)
+      ? { still: newest?.still, moving: newest?.moving }
+      : {};
   const solution = solve({ layout, measurements, fresh, ...ends }, units);
   return isRefusal(solution) ? solution : withExposedWallsThickened(layout, solution, units);
 }

@@ -12,11 +12,12 @@ import {
 } from '../geometry';
 import { facesOfWall, JOIN_MM } from '../layout';
 import { type Measurement, type Opening, OPENING_CLEARANCE_MM, type WallEnd } from '../model';
+import { openingsIn } from './contacts';
 import { cornersOfFace } from './corners';
 import type { Limit } from './limits';
 import type { Lines } from './lines';
 import { locate } from './located';
-import { openingsIn, type Tip } from './pieces';
+import type { Tip } from './pieces';
 import { pointOf, spanAlong, type Vertex, vertexOf } from './quantities';
 
 /** Something that an opening's edge must keep so far from. */

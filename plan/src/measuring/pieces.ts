@@ -12,9 +12,18 @@ import {
   turnDeg,
   type WallFrame,
 } from '../geometry';
-import { type Face, facesOfWall, JOIN_MM, type Layout, memoize, PARALLEL_SINE, ROUNDING_MM } from '../layout';
-import { type Opening, OPENING_CLEARANCE_MM, type Point, type Side, type WallEnd } from '../model';
-import { alongside, contactsOf, continuationsOf, isAcross, joins, memoizeIn, sineBetween } from './contacts';
+import { type Face, type FaceEnd, facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '../layout';
+import { OPENING_CLEARANCE_MM, type Point, type Side, type WallEnd } from '../model';
+import {
+  alongside,
+  contactsOf,
+  continuationsOf,
+  isAcross,
+  joins,
+  memoizeIn,
+  openingsIn,
+  sineBetween,
+} from './contacts';
 import { SHORTEST_MM } from './split';
 
 /** Two measured rooms that differ by this much put a step in the wall along them. No room's face gets a smaller one. */
@@ -35,18 +44,9 @@ export interface Joint {
   readonly junction?: WallFrame;
   /** The face that runs on past the joint, a room's before the outdoors', and the side of `a` that shows on it. */
   readonly through?: { readonly face: Face; readonly side: Side };
+  /** The face of a room in which a step here would show. It may bend at the joint, and so not run through. */
+  readonly shownOn?: Face;
 }
-
-const openingsByWall = memoize((openings: readonly Opening[]) => {
-  const byWall = new Map<string, Opening[]>();
-  for (const opening of openings) if (!byWall.get(opening.wallId)?.push(opening)) byWall.set(opening.wallId, [opening]);
-  for (const inWall of byWall.values()) inWall.sort((a, b) => a.offsetMm - b.offsetMm);
-  return byWall;
-});
-
-/** In order from the wall's start. */
-export const openingsIn = ({ floor }: Layout, { wall }: WallFrame): readonly Opening[] =>
-  openingsByWall(floor.openings).get(wall.id) ?? [];
 
 /** How far measurements have turned a wall from the way it was drawn, in radians. */
 export function tiltOf({ wall, along }: WallFrame): number {
@@ -103,6 +103,15 @@ function faceThrough(layout: Layout, frame: WallFrame, at: Point): Joint['throug
   return undefined;
 }
 
+function faceShowing(layout: Layout, frame: WallFrame, at: Point): Face | undefined {
+  const atMm = mmAlong(frame, at);
+  const runsOn = (face: Face, end: FaceEnd): boolean => {
+    const next = face.meets[end].length > 0 && layout.frames.get(face.meets[end][0].wallId);
+    return Math.abs(mmAlong(frame, face[end]) - atMm) <= JOIN_MM && !(next && isAcross(frame, next));
+  };
+  return facesOfWall(layout, frame.wall.id).find((face) => face.space && (runsOn(face, 'from') || runsOn(face, 'to')));
+}
+
 function jointWith(layout: Layout, frame: WallFrame, other: WallFrame): Joint[] {
   const { alongMm, sharedMm, leftStepMm, rightStepMm } = alongside(frame, other);
   const at = pointOnWall(frame, clamp(alongMm, 0, frame.lengthMm));
@@ -119,9 +128,10 @@ function jointWith(layout: Layout, frame: WallFrame, other: WallFrame): Joint[] 
   const roundingTilt = ROUNDING_MM / Math.min(frame.lengthMm, other.lengthMm);
   const hasKink = !through && Math.abs(tiltOf(frame) - tiltOf(other)) > roundingTilt;
   const isStraight = sineBetween(frame, other) <= PARALLEL_SINE && !hasKink;
+  const shownOn = through?.face.space ? through.face : faceShowing(layout, frame, at);
   const canPart = frame.wall.body && other.wall.body;
   const [a, b] = [pieceAt(layout, frame, at), pieceAt(layout, other, at)];
-  return [{ a, b, at, isStraight, junction: canPart && junction, through }];
+  return [{ a, b, at, isStraight, junction: canPart && junction, through, shownOn }];
 }
 
 /** The joints within a wall, and those that it shares with a wall of a later id. */
@@ -129,14 +139,9 @@ export const ownJointsOf = memoizeIn((layout: Layout, frame: WallFrame): readonl
   const pieces = piecesOf(layout, frame);
   const joints = junctionsOf(layout, frame).map(({ atMm, other }, i): Joint => {
     const at = pointOnWall(frame, atMm);
-    return {
-      a: pieces[i],
-      b: pieces[i + 1],
-      at,
-      isStraight: true,
-      junction: other,
-      through: faceThrough(layout, frame, at),
-    };
+    const through = faceThrough(layout, frame, at);
+    const shownOn = through?.face.space ? through.face : undefined;
+    return { a: pieces[i], b: pieces[i + 1], at, isStraight: true, junction: other, through, shownOn };
   });
   for (const other of continuationsOf(layout, frame)) {
     if (frame.wall.id < other.wall.id) joints.push(...jointWith(layout, frame, other));
@@ -165,7 +170,12 @@ export const tipsOf = memoizeIn((layout: Layout, frame: WallFrame): Readonly<Rec
     const landsHere = (end: Point, other: WallFrame): boolean =>
       Math.abs(mmAlong(frame, end) - mmAlong(frame, at)) <=
         Math.min(other.wall.thicknessMm + JOIN_MM, frame.lengthMm / 2) && joins(end, other, frame);
-    const met = crossing.filter((other) => joins(at, frame, other));
+    const joined = crossing.filter((other) => joins(at, frame, other));
+    // One that it only brushes, past that wall's end, counts if there is no other.
+    const squarely = joined.filter(
+      (other) => Math.abs(mmAlong(other, at) - other.lengthMm / 2) <= other.lengthMm / 2 + JOIN_MM,
+    );
+    const met = squarely.length > 0 ? squarely : joined;
     const across =
       met.length > 0 ? met : crossing.filter((other) => landsHere(other.from, other) || landsHere(other.to, other));
     // The wall that it was drawn to has its line through the end. The id makes two ends that meet choose alike.

@@ -99,7 +99,8 @@ function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
       !across.includes(other) &&
       [other.from, other.to].some((end) => joins(end, other, frame));
     const point = lands && meetingPoint(frame.from, frame.along, other.from, other.along);
-    if (point && dot(minus(point, at), outward) < 0) guides.push(lines.surfaceOn(pieceAt(layout, other, point), point));
+    if (point && dot(minus(point, at), outward) < JOIN_MM)
+      guides.push(lines.surfaceOn(pieceAt(layout, other, point), point));
   }
   return guides
     .map((guide) => pointOf({ ...vertex, across: guide }))
@@ -150,6 +151,20 @@ function rejoined(drafts: readonly Draft[]): Draft[] {
 
 const lengthOf = ({ from, to, along }: Draft): number => dot(minus(to, from), along);
 
+/** The walls that ended on one that is gone now end on its heir's line. */
+function endOnHeir(layout: Layout, gone: WallFrame, heir: Draft, drafts: ReadonlyMap<WallFrame, Draft[]>): void {
+  for (const other of contactsOf(layout, gone)) {
+    const { start, end } = tipsOf(layout, other);
+    for (const [tip, draft, key] of [
+      [start, drafts.get(other)?.at(0), 'from'],
+      [end, drafts.get(other)?.at(-1), 'to'],
+    ] as const) {
+      if (draft && tip.across[0] === gone)
+        draft[key] = meetingPoint(draft[key], draft.along, heir.from, heir.along) ?? draft[key];
+    }
+  }
+}
+
 /** A wall that has shrunk too far gives its place to the one that carries on from it, or else reaches into its junctions. */
 function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>): void {
   const { frame } = draft.run;
@@ -163,7 +178,9 @@ function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>):
   if (
     heir &&
     draft.openings.length === 0 &&
-    (lengthMm < STEP_MM || heir.run.frame.wall.thicknessMm === frame.wall.thicknessMm)
+    (lengthMm < STEP_MM ||
+      (heir.run.frame.wall.thicknessMm === frame.wall.thicknessMm &&
+        heir.run.frame.wall.heightMm === frame.wall.heightMm))
   ) {
     const key = isLeading ? 'from' : 'to';
     heir[key] = advance(heir[key], heir.along, dot(minus(before ? draft.to : draft.from, heir[key]), heir.along));
@@ -171,6 +188,7 @@ function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>):
       frame,
       (drafts.get(frame) ?? []).filter((each) => each !== draft),
     );
+    endOnHeir(lines.layout, frame, heir, drafts);
     return;
   }
   const lackMm = SHORTEST_MM - lengthMm;

@@ -37,7 +37,7 @@ export interface Unmet {
 const placesOf = memoize((list: readonly (Wall | Measurement)[]) => new Map(list.map(({ id }, i) => [id, i])));
 
 /** Lines are asked to stay in this order: the oldest first, and the one that was chosen to move last. */
-function inStayingOrder({ lines, problem }: System): Line[] {
+export function inStayingOrder({ lines, problem }: System): Line[] {
   const ages = placesOf(problem.layout.floor.walls);
   const moving = problem.moving && vertexOf(lines, problem.moving).across.member.line;
   const rankOf = (line: Line): number => {
@@ -96,7 +96,7 @@ function anchorsOf({ lines, problem, runs }: System): Surface[] {
 export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions = {}): Unmet {
   const { lines, problem } = system;
   const ages = placesOf(problem.measurements);
-  const focus = problem.moving?.at ?? problem.fresh.at(-1)?.corners[0]?.at ?? { x: 0, y: 0 };
+  const focus = problem.focus ?? problem.moving?.at ?? problem.fresh.at(-1)?.corners[0]?.at ?? { x: 0, y: 0 };
   const fresh = new Set(problem.fresh);
   const newest = problem.fresh.at(-1);
 
@@ -123,6 +123,7 @@ export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions 
     ...system.joins,
     ...system.parted,
     ...system.keptSizes,
+    ...system.planes,
     ...system.features,
     ...system.flanks,
   ];
@@ -143,8 +144,7 @@ export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions 
     ];
     const wishes = [
       ...[...cramped.values()].reverse(),
-      ...system.features.filter(isActive),
-      ...system.flanks.filter(isActive),
+      ...[...system.planes, ...system.features, ...system.flanks].filter(isActive),
     ];
     lines.reset();
     const anchors = anchorsOf(system);

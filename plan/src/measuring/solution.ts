@@ -5,6 +5,7 @@ import { type Floor, type Measurement, newId, type Outcome, type Units } from '.
 import { floorRefusal, wallsRefusal } from './checks';
 import { withContentsMoved } from './contents';
 import { cornerNear, cornersOfFace, type FaceCorner } from './corners';
+import { facesOfSpace } from './limits';
 import { actualOf, type CornerPlace, holds, type Located, relocate, typedOf } from './located';
 import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
@@ -141,7 +142,8 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
 
 function newlyOutOfSquare({ problem: { layout }, spaces, lines }: System, after: Layout, units: Units): OutOfSquare[] {
   if (lines.all.every(({ tilt }) => tilt === 0)) return [];
-  return [...spaces].flatMap((old) => {
+  return [...spaces].flatMap((whole) => {
+    const old = whole && facesOfSpace(layout, whole)[0].space;
     const space = old && spaceAfter(layout, after, old);
     const mm = space ? outOfSquareMm(after, space) : 0;
     if (!old || !space || mm < STEP_MM || mm <= outOfSquareMm(layout, old) + 5) return [];

@@ -1,6 +1,6 @@
 // Tries the rules in order, and takes the first floor that passes its checks.
 import { boxAround, boxesTouch, distanceToSegment, dot, mmLeftOf } from '../geometry';
-import { facesOf, type Layout, layoutOf, ROUNDING_MM, type Space } from '../layout';
+import { type Layout, layoutOf, ROUNDING_MM, type Space } from '../layout';
 import {
   isRefusal,
   type Measurement,
@@ -11,10 +11,12 @@ import {
   WALL_THICKNESS_MM,
 } from '../model';
 import { contactsOf, isAcross } from './contacts';
+import { enclosureOf } from './limits';
 import { HOLDS_WITHIN_MM, type Located } from './located';
 import { type Joint, STEP_MM } from './pieces';
 import { shiftLines, type ShiftOptions, type Unmet } from './shift';
 import { type Solution, solutionOf } from './solution';
+import { indoorFaceCount, measurementOn } from './stored';
 import { type Freedoms, missMm, type Problem, System } from './System';
 import { tiltLines } from './tilt';
 import { cannotHold, limitRefusal } from './wording';
@@ -33,7 +35,10 @@ function attempt(problem: Problem, freedoms: Freedoms, options?: ShiftOptions): 
   return { system, unmet: shiftLines(system, options) };
 }
 
-const isHiddenFromRooms = ({ junction, through }: Joint): boolean => Boolean(junction) && !through?.face.space;
+const isHiddenFromRooms = ({ junction, shownOn }: Joint): boolean => Boolean(junction) && !shownOn;
+
+/** Rooms move whole for a new thickness, however little that is. */
+const leastStepMm = ({ keepsSize }: Problem): number => (keepsSize ? 2 : STEP_MM - 0.5);
 
 /** The attempt with a step wherever a wall that was free to part has parted by enough. */
 function withSteps(
@@ -42,12 +47,14 @@ function withSteps(
   mayStep: (joint: Joint) => boolean,
 ): Attempt | undefined {
   const { unmet } = attempt(problem, { dropped, isParted: mayStep });
-  const steps = new Set(unmet.parted.filter((equation) => missMm(equation) >= STEP_MM - 0.5).map(({ joint }) => joint));
+  const steps = new Set(
+    unmet.parted.filter((equation) => missMm(equation) >= leastStepMm(problem)).map(({ joint }) => joint),
+  );
   return steps.size > 0 ? attempt(problem, { dropped, steps }) : undefined;
 }
 
 const roomsOf = (measurements: readonly Located[]): Space[] => [
-  ...new Set(measurements.flatMap(({ corners }) => corners.flatMap(({ face }) => face.space ?? []))),
+  ...new Set(measurements.flatMap(({ corners }) => corners.flatMap(({ face }) => enclosureOf(face) ?? []))),
 ];
 
 /** Two walls that only happen to meet a joint from either side may slide apart later, and show a step in it. */
@@ -80,7 +87,7 @@ function inStretches({ system: { problem, freedoms, measured }, unmet }: Attempt
 class Search {
   /** What shifting alone leaves unmet, with any steps that help. */
   readonly first: Attempt;
-  private readonly plain: Attempt;
+  readonly plain: Attempt;
 
   constructor(
     private readonly problem: Problem,
@@ -88,7 +95,7 @@ class Search {
     private readonly freedRooms: readonly Space[] = [],
   ) {
     this.plain = attempt(problem, { dropped });
-    const mayStep = this.plain.unmet.worstMm >= STEP_MM - 0.5 || this.plain.unmet.broken;
+    const mayStep = this.plain.unmet.worstMm >= leastStepMm(problem) || this.plain.unmet.broken;
     this.first = (mayStep && withSteps(problem, dropped, isHiddenFromRooms)) || this.plain;
   }
 
@@ -107,9 +114,12 @@ class Search {
     }
     for (const { system } of shared.sort((a, b) => a.mm - b.mm)) yield system;
 
-    // Last, a step that shows in the room behind the wall.
-    const shown =
-      first.unmet.worstMm >= STEP_MM - 0.5 && withSteps(problem, dropped, ({ junction }) => Boolean(junction));
+    // Last, a step that shows in a room behind the wall, as long as that room is no party to the disagreement.
+    const parties = roomsOf([...problem.fresh, ...first.unmet.measured.map(({ equation }) => equation.located)]);
+    const mayShow = ({ junction, shownOn }: Joint): boolean =>
+      Boolean(junction) &&
+      (!shownOn || (!parties.some((room) => room === enclosureOf(shownOn)) && !measurementOn(problem.layout, shownOn)));
+    const shown = first.unmet.worstMm >= STEP_MM && withSteps(problem, dropped, mayShow);
     if (shown && !shown.unmet.broken && tiltLines(shown.system, this.freedRooms) <= HOLDS_WITHIN_MM) yield shown.system;
   }
 }
@@ -139,8 +149,6 @@ interface Ranked {
   readonly faults: number;
 }
 
-const indoorFaceCount = (layout: Layout): number => facesOf(layout).filter(({ space }) => space).length;
-
 function ranked({ problem, freedoms }: System, solution: Solution): Ranked {
   // A door's typed distance gives way when the door must slide, which is no fault.
   const lost = solution.gaveWay.filter(
@@ -167,7 +175,7 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
 
     const { broken } = search.first.unmet;
     if (broken) return limitRefusal(problem.layout, broken, units);
-    const more = inTheWay(search.first);
+    const more = inTheWay(search.first.unmet.measured.length > 0 ? search.first : search.plain);
     if (more.length === 0) break;
     given.push(...more);
   }

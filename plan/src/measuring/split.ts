@@ -1,7 +1,7 @@
 import { clamp, meetingPoint, mmAlong, pointOnWall, rounded, type Stretch, type WallFrame } from '../geometry';
 import type { Layout } from '../layout';
-import { type Floor, newId, type Wall, WALL_LENGTH_MM } from '../model';
-import { contactsOf, isAcross } from './contacts';
+import { type Floor, newId, OPENING_CLEARANCE_MM, type Wall, WALL_LENGTH_MM } from '../model';
+import { contactsOf, isAcross, openingsIn } from './contacts';
 
 /** One more than the limit, for the rounding of slanted ends. */
 export const SHORTEST_MM = WALL_LENGTH_MM.min + 1;
@@ -62,7 +62,12 @@ export function splitByMarks(
       if (last?.isMarked !== next.isMarked || next.toMm > last.toMm) last = next;
     }
     const pieces = startsMm.map((fromMm, i) => ({ fromMm, toMm: startsMm[i + 1] ?? frame.lengthMm }));
-    if (pieces.length > 1) floor = inPieces(floor, frame, pieces);
+    const crampsOpening = openingsIn(layout, frame).some(({ offsetMm, widthMm }) =>
+      startsMm
+        .slice(1)
+        .some((mm) => mm > offsetMm - OPENING_CLEARANCE_MM - 1 && mm < offsetMm + widthMm + OPENING_CLEARANCE_MM + 1),
+    );
+    if (pieces.length > 1 && !crampsOpening) floor = inPieces(floor, frame, pieces);
   }
   return floor;
 }

@@ -10,14 +10,15 @@ import { tiltOf } from './pieces';
  * or angle, whose shape is meant.
  */
 export function outOfSquareMm(layout: Layout, space: Space): number {
-  const faces = facesOfSpace(layout, space);
+  const faces = facesOfSpace(layout, space.whole ?? space);
   const corners = faces.map((face) => cornersOfFace(layout, face).from);
   if (corners.every(({ frame }) => frame.wall.drawnDeg === undefined)) return 0;
   const isShaped = faces
     .flatMap(({ walls }) => walls.flatMap(({ wallId }) => measurementsOfWall(layout.floor.measurements, wallId)))
     .some(
       (each) =>
-        (each.kind === 'angle' || each.kind === 'diagonal') && locate(layout, each)?.corners[0].face.space === space,
+        (each.kind === 'angle' || each.kind === 'diagonal') &&
+        locate(layout, each)?.corners.some(({ face }) => faces.includes(face)),
     );
   if (isShaped) return 0;
   let mostMm = 0;

@@ -1,6 +1,6 @@
 // What the floor's measurements say, and how they follow edits that solve nothing.
 import { boxAround, directionTo, distance, distanceToSegment, dot, midpoint, type Segment } from '../geometry';
-import { type Face, facesOfWall, framesNear, JOIN_MM, type Layout, layoutOf, memoize } from '../layout';
+import { type Face, facesOf, facesOfWall, framesNear, JOIN_MM, type Layout, layoutOf, memoize } from '../layout';
 import {
   type Floor,
   type Measurement,
@@ -141,4 +141,14 @@ export function carryMeasurements(before: Floor, after: Floor): Floor {
   });
   const isSame = kept.length === measurements.length && kept.every((measurement, i) => measurement === measurements[i]);
   return isSame ? after : { ...after, measurements: kept };
+}
+
+export const indoorFaceCount = memoize((layout: Layout): number => facesOf(layout).filter(({ space }) => space).length);
+
+/** Undefined where walls meet so untidily that merely splitting one has altered a corner. */
+export function layoutAfterSplit(whole: Layout, split: Floor): Layout | undefined {
+  const layout = layoutOf(carryMeasurements(whole.floor, split));
+  const ids = new Set(layout.floor.measurements?.map(({ id }) => id));
+  const keepsAll = (whole.floor.measurements ?? []).every(({ id }) => ids.has(id));
+  return keepsAll && indoorFaceCount(layout) === indoorFaceCount(whole) ? layout : undefined;
 }

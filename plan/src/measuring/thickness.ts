@@ -1,5 +1,5 @@
 // A new thickness changes no room's size: an outside wall grows outward, and any other moves the rooms beyond it.
-import { bodyOutline, boxAround, dot, faceLineMm, mmLeftOf, type WallFrame } from '../geometry';
+import { bodyOutline, boxAround, dot, faceLineMm, mmLeftOf, pointOnWall, type WallFrame } from '../geometry';
 import {
   facesAlong,
   facesOnSide,
@@ -25,15 +25,16 @@ import {
   refuse,
   type Side,
   type Units,
+  WALL_LENGTH_MM,
   type WallBody,
 } from '../model';
 import type { Preset } from './lines';
-import { NO_SUCH_WALL, thicknessRefusal } from './rules';
+import { NO_SUCH_WALL, openingRefusal, thicknessRefusal } from './rules';
 import { inTurn, type Solution, unsolved } from './solution';
 import { solve } from './solve';
 import { splitByMarks } from './split';
-import { carryMeasurements } from './stored';
-import { lostRoomRefusal, roomCalled } from './wording';
+import { layoutAfterSplit } from './stored';
+import { lostRoomRefusal, noRoomFor, roomCalled } from './wording';
 
 /** Whether the wall has rooms on one side only. */
 export const isOutsideWall = (layout: Layout, frame: WallFrame): boolean =>
@@ -89,7 +90,8 @@ function growBetweenRooms(layout: Layout, frame: WallFrame, mm: number, keep: Si
   const keepsSize = ({ outline }: Space): boolean =>
     outline.every((corner) => mmLeftOf(frame, corner) >= frame.leftMm - JOIN_MM) ||
     outline.every((corner) => mmLeftOf(frame, corner) <= JOIN_MM - frame.rightMm);
-  return solve({ layout, measurements, fresh: [], presets, keepsSize }, units);
+  const focus = pointOnWall(frame, frame.lengthMm / 2, faceLineMm(frame, otherSide(keep), WALL_LENGTH_MM.max));
+  return solve({ layout, measurements, fresh: [], presets, keepsSize, focus }, units);
 }
 
 export function setThickness(
@@ -155,7 +157,7 @@ export function setOutsideThickness(floor: Floor, mm: number, units: Units): Out
       .filter((shown) => outdoors.some(({ side }) => side === shown.side))
       .map((shown) => ({ ...shown, isMarked: outdoors.includes(shown) }));
   });
-  const layout = layoutOf(carryMeasurements(whole.floor, split));
+  const layout = layoutAfterSplit(whole, split) ?? whole;
   const outside = [...layout.frames.values()].filter(
     (frame) => isOutsideWall(layout, frame) && hasSpaceBehind(layout, frame, mm),
   );
@@ -175,5 +177,10 @@ export function setWallBody(floor: Floor, wallId: string, body: WallBody, units:
   const layout = layoutOf({ ...floor, walls });
   if (layout.spaces.length < layoutOf(floor).spaces.length) return lostRoomRefusal(layout, undefined, units);
   const presets = new Map([[layout.frames.get(wallId) ?? frame, { growthMm: 0, shiftMm: 0 }]]);
-  return solve({ layout, measurements: floor.measurements ?? [], fresh: [], presets }, units);
+  const solution = solve({ layout, measurements: floor.measurements ?? [], fresh: [], presets }, units);
+  if (isRefusal(solution)) return solution;
+  const buried = floor.openings.find(
+    (old, i) => openingRefusal(solution.floor, solution.floor.openings[i], units) && !openingRefusal(floor, old, units),
+  );
+  return buried ? noRoomFor(layoutOf(floor), buried, units) : solution;
 }

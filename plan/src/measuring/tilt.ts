@@ -1,17 +1,19 @@
 // The second and third rules: walls tilt and thicken a little, and whatever disagreement is left is shared.
-import { clamp } from '../geometry';
+import { clamp, cross } from '../geometry';
 import type { Space } from '../layout';
 import { leastSquares, type Residual } from './leastSquares';
-import { freedWalls, growthLeeway, type Leeway, tiltLeeway } from './leeway';
+import { freedPieces, growthLeeway, type Leeway, tiltLeeway } from './leeway';
 import type { Limit } from './limits';
 import type { Line, Member } from './lines';
 import { HOLDS_WITHIN_MM } from './located';
-import { arcBetween, perOffset, perTilt, type Quantity } from './quantities';
+import { arcBetween, perOffset, perTilt, type Quantity, vertexOf } from './quantities';
+import { inStayingOrder } from './shift';
 import { type Equation, type MeasuredEquation, missMm, type System } from './System';
 
-const WEIGHTS = { joint: 100_000, measurement: 2_000, loose: 2, movement: 0.05 };
+const WEIGHTS = { joint: 100_000, measurement: 2_000, anchor: 100, loose: 2, movement: 0.05 };
 /** A disagreement is spread over no more than this many pieces of wall, the nearest first. */
 const MOST_PIECES = 260;
+const MOST_PASSES = 3;
 const MOST_STEPS = 24;
 /** A wall is not made thicker or thinner by less than this. */
 const LEAST_GROWTH_MM = 1.5;
@@ -95,6 +97,14 @@ function tiedTo(
     }
   }
   return { free, equations };
+}
+
+/** One line in each direction stays, so that the plan as a whole cannot drift. */
+function anchorsAmong(system: System, free: ReadonlySet<Line>): Line[] {
+  const still = system.problem.still && vertexOf(system.lines, system.problem.still).across.member.line;
+  const [first, ...others] = [...(still ? [still] : []), ...inStayingOrder(system)].filter((line) => free.has(line));
+  const across = others.find(({ left }) => Math.abs(cross(left, first.left)) > Math.SQRT1_2);
+  return across ? [first, across] : [first];
 }
 
 /** One step of Gauss–Newton. Answers with the furthest that anything moved, in millimetres. */
@@ -186,20 +196,38 @@ function worstMadeMm(system: System): number {
  * far as they need to. Answers with the largest miss that this leaves.
  */
 export function tiltLines(system: System, freedRooms: readonly Space[] = []): number {
+  // A wall that turns far also changes the lengths across it, which were not tied to it while it was square.
+  const met = new Set<Quantity>();
+  for (let pass = 0; pass < MOST_PASSES; pass++) if (!tiltTiedLines(system, freedRooms, met)) break;
+  return worstMadeMm(system);
+}
+
+/** False if no equation is missed but those that an earlier pass has `met` as well as it could. */
+function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<Quantity>): boolean {
   const isMissed = (equation: Equation): boolean =>
+    !met.has(equation.quantity) &&
     missMm(equation) > ROUNDED_MM &&
     (isFresh(system, equation) || Math.abs(equation.quantity.valueMm() - equation.quantity.restMm) > 0.2);
   const { free, equations } = tiedTo(system, isMissed);
-  if (free.size === 0) return 0;
+  if (free.size === 0) return false;
+  for (const { quantity } of equations) met.add(quantity);
 
   const measured = equations.filter(({ isMeasured }) => isMeasured);
   const worstMm = (): number => measured.reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
   const startMm = worstMm();
-  const freed = freedWalls(system, freedRooms);
+  // Where a wall must swing far, its neighbours follow it sooner than tilt.
+  const movementWeight = WEIGHTS.movement / Math.max(1, startMm / (3 * HOLDS_WITHIN_MM)) ** 2;
+  const anchors = anchorsAmong(system, free);
+  const freed = freedPieces(system, freedRooms);
   const stretches = new Set(system.parted.flatMap(({ joint: { a, b } }) => [a, b]));
   const unknowns = [...free].flatMap((line): Unknown[] => {
     const leeways = {
-      offset: { bestAt: line.offsetMm, weight: WEIGHTS.movement, min: -Infinity, max: Infinity },
+      offset: {
+        bestAt: line.offsetMm,
+        weight: anchors.includes(line) ? WEIGHTS.anchor : movementWeight,
+        min: -Infinity,
+        max: Infinity,
+      },
       tilt: tiltLeeway(system, line, freed, startMm),
       growth: growthLeeway(
         system,
@@ -219,7 +247,7 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
       unknowns.filter(({ kind }) => kind === 'offset'),
       equations,
     );
-    if (worstMm() <= ROUNDED_MM) return worstMadeMm(system);
+    if (worstMm() <= ROUNDED_MM) return true;
   }
 
   const pressed = new Set<Limit>();
@@ -247,10 +275,10 @@ export function tiltLines(system: System, freedRooms: readonly Space[] = []): nu
     const movedMm = gaussNewtonStep(unknowns, equations);
     if (holdOverruns(unknowns, step > MOST_STEPS / 2)) continue;
     // Holding more can only make it worse.
-    if (step > 2 && movedMm < 50 && worstMm() > 4 * HOLDS_WITHIN_MM) break;
+    if (step > 2 && movedMm < 50 && worstMm() > 4 * HOLDS_WITHIN_MM) return false;
     if (movedMm > 30 || pressLimit() || (evenings++ < 5 && evenOut()) || roundGrowths(unknowns)) continue;
     if (movedMm < 3) break;
   }
 
-  return worstMadeMm(system);
+  return true;
 }

@@ -26,6 +26,7 @@ export const MAX_FLOORS = 10;
 export const MAX_PARTS_PER_FLOOR = 2_000;
 /** Places where the walls of one floor pass through each other. A home has a few at most. */
 export const MAX_CROSSINGS = 1_000;
+export const MAX_MEASUREMENTS_PER_FLOOR = 8_000;
 export const MAX_DESIGN_BYTES = 1_500_000;
 
 export const MIN_PASSWORD_CHARS = 8;

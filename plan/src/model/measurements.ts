@@ -50,17 +50,3 @@ export interface OpeningMeasurement {
 
 /** A number that the user typed. The walls are solved to agree with it. */
 export type Measurement = SpanMeasurement | AngleMeasurement | ThicknessMeasurement | OpeningMeasurement;
-
-export const MAX_MEASUREMENTS_PER_FLOOR = 8_000;
-
-declare module './types' {
-  interface Wall {
-    /** The heading and the thickness that it was drawn with, kept while measurements hold it away from them. */
-    readonly drawnDeg?: number;
-    readonly drawnThicknessMm?: number;
-  }
-  interface Floor {
-    /** The oldest first. */
-    readonly measurements?: readonly Measurement[];
-  }
-}

@@ -1,4 +1,5 @@
 // Integer millimetres; x runs right, y down, and rotation is clockwise. Times are ISO 8601 in UTC.
+import type { Measurement } from './measurements';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
@@ -33,6 +34,9 @@ export interface Wall {
   readonly body?: WallBody;
   /** Only a low wall has this. Any other reaches the ceiling. */
   readonly heightMm?: number;
+  /** The heading and the thickness that it was drawn with, kept while measurements hold it away from them. */
+  readonly drawnDeg?: number;
+  readonly drawnThicknessMm?: number;
   /** It is a side of a pier or a chimney breast, so the hollow behind its body is solid and no room. */
   readonly isPier?: boolean;
 }
@@ -147,6 +151,8 @@ export interface Floor {
   readonly stairs?: readonly Stair[];
   readonly dividers?: readonly Divider[];
   readonly slopes?: readonly Slope[];
+  /** The oldest first. */
+  readonly measurements?: readonly Measurement[];
   /** In place of the design's. */
   readonly ceilingHeightMm?: number;
   /** The structure above this floor. */

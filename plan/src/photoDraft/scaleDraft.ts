@@ -1,7 +1,7 @@
 import { ringContains, rounded, times } from '../geometry';
 import { type Face, labelPoint, type Layout, layoutOf, ROUNDING_MM, settled, spaceAt } from '../layout';
 import { type Design, type Draft, type Floor, isRefusal, type Outcome, refuse, type Units, type Wall } from '../model';
-import { lengthRefusal, resizeFace, wallRefusal } from '../reshape';
+import { lengthRefusal, measure, wallRefusal } from '../measuring';
 import { parseDesign } from '../schema';
 import { formatLength } from '../units';
 import { faceAfter, keptFlush } from './measuredFace';
@@ -30,6 +30,9 @@ const CORRECTIONS = [1, 1, 1, 0.6, 0.3, 0.8, 0.45, 0.2, 0.7, 0.35, 0.55, 0.1];
 const CANNOT_SCALE = refuse('That wall cannot be scaled to that length. Check it, or tap another wall.');
 const OPENS_ROOM = refuse('That length would pull walls apart and open a room. Check it, or join those walls first.');
 
+/** No measurement outlasts a change of scale. */
+const asSketch = ({ measurements: _, ...floor }: Floor): Floor => floor;
+
 function floorAround(
   layout: Layout,
   walls: readonly Wall[],
@@ -42,7 +45,7 @@ function floorAround(
     areaMm2: Math.round(room.areaMm2 * factor ** 2),
   }));
   const items = layout.floor.items.map((item) => ({ ...item, ...rounded(times(item, factor)) }));
-  return { ...counts, floor: { ...layout.floor, walls, openings, rooms, items } };
+  return { ...counts, floor: { ...asSketch(layout.floor), walls, openings, rooms, items } };
 }
 
 function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {
@@ -59,11 +62,13 @@ function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boo
 /** Takes up the last millimetre or two, which rounding can put out of any factor's reach. */
 function trimmed(attempt: Attempt, lengthMm: number): Attempt | undefined {
   if (Math.abs(attempt.face.lengthMm - lengthMm) > 2 * ROUNDING_MM) return undefined;
-  for (const moving of ['to', 'from'] as const) {
-    const floor = resizeFace(attempt.floor, attempt.face, lengthMm, moving);
-    if (isRefusal(floor)) continue;
-    const face = faceAfter(attempt.floor, attempt.face, floor, 1);
-    if (face?.lengthMm === lengthMm) return { ...attempt, floor, face };
+  for (const mm of [lengthMm, lengthMm + 1, lengthMm - 1]) {
+    for (const moving of ['to', 'from'] as const) {
+      const solution = measure(attempt.floor, [{ kind: 'length', face: attempt.face, mm, moving }], 'metric');
+      if (isRefusal(solution)) continue;
+      const face = solution.faceAfter(attempt.face);
+      if (face?.lengthMm === lengthMm) return { ...attempt, floor: asSketch(solution.floor), face };
+    }
   }
   return undefined;
 }

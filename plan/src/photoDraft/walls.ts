@@ -14,7 +14,7 @@ import {
 } from '../geometry';
 import { cornersOf, JOIN_MM, type Layout, ROUNDING_MM, type Spoke } from '../layout';
 import { type Point, type Wall, WALL_LENGTH_MM, WALL_THICKNESS_MM } from '../model';
-import { contactsOf, isAcross, joins } from '../reshape/contacts';
+import { contactsOf, isAcross, joins } from '../measuring';
 
 export interface ScaledWalls {
   readonly walls: readonly Wall[];

@@ -32,7 +32,7 @@ export const smallUnit = (units: Units): LengthUnit => (units === 'metric' ? 'mm
 
 function tidy(text: string): string {
   return text
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/[¼-¾⅐-⅞]/g, ' $& ')
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]|''/g, '"')
     .normalize('NFKC')

@@ -8,7 +8,7 @@ import {
   type OpeningType,
   type Wall,
 } from '@planner/plan/model';
-import { openingRefusal } from '@planner/plan/reshape';
+import { openingRefusal } from '@planner/plan/measuring';
 import { areParallel, type Bar, holds, middleOf, passageThrough, pointOn, pxAlong, spanOn, touch } from './bar';
 import type { Gap } from './GapFinder';
 
