@@ -1,5 +1,5 @@
 import { distance, edgesOf, type Ring, type Segment } from '../geometry';
-import { cutsOf, grow, layoutOf, memoize, solidsWithout, subtract } from '../layout';
+import { cutsOf, grow, type Layout, layoutOf, memoize, reversed, solidsWithout, unite } from '../layout';
 import { emptyFloor, type Floor, type Point } from '../model';
 import { linesPath, ringsPath, type Shape } from './shapes';
 
@@ -16,9 +16,19 @@ const HATCH_SPACING_MM = 110;
 const MOST_HATCH_LINES = 10_000;
 const NOT_BUILT = emptyFloor();
 
-const builtOf = memoize((floor: Floor): readonly Ring[] => solidsWithout(layoutOf(floor), cutsOf(layoutOf(floor))));
+/** The outlines of a floor's walls, less their openings, each under its own path. */
+const outlinesOf = memoize(
+  (layout: Layout) => new Map(solidsWithout(layout, cutsOf(layout)).map((ring) => [ringsPath([ring]), ring])),
+);
 
-const withoutSlivers = (rings: readonly Ring[]): Ring[] => grow(grow(rings, -LEAST_CHANGE_MM / 2), LEAST_CHANGE_MM / 2);
+const onlyIn = (outlines: ReadonlyMap<string, Ring>, others: ReadonlyMap<string, Ring>): Ring[] =>
+  [...outlines].flatMap(([path, ring]) => (others.has(path) ? [] : [ring]));
+
+/** A reversed outline takes its area away. So one that both floors have would cancel itself, and is left out. */
+function difference(outlines: readonly Ring[], taken: readonly Ring[]): Ring[] {
+  const rings = unite([...outlines, ...taken.map(reversed)]);
+  return grow(grow(rings, -LEAST_CHANGE_MM / 2), LEAST_CHANGE_MM / 2);
+}
 
 /** The floor of the original that this one is compared with. It is empty for a storey that is new. */
 export const counterpartOf = (floor: Floor, originalFloors: readonly Floor[]): Floor =>
@@ -28,8 +38,9 @@ export const counterpartOf = (floor: Floor, originalFloors: readonly Floor[]): F
 
 /** By what the walls cover, not by their ids, so a wall that is split or drawn again in its place is no change. */
 export function wallChanges(before: Floor, after: Floor): WallChanges {
-  const [was, is] = [builtOf(before), builtOf(after)];
-  return { removed: withoutSlivers(subtract(was, is)), added: withoutSlivers(subtract(is, was)) };
+  const [was, is] = [before, after].map((floor) => outlinesOf(layoutOf(floor)));
+  const [gone, come] = [onlyIn(was, is), onlyIn(is, was)];
+  return { removed: difference(gone, come), added: difference(come, gone) };
 }
 
 /** The parts inside the rings of the diagonals on which x + y is a multiple of the spacing. */
