@@ -95,6 +95,9 @@ export class CanvasGestures {
     const state = this.editor.getState();
     if (this.isScaling()) pickWallToScaleBy(this.editor, point);
     else if (!readOnlyReason(state) && leaveField(this.editor)) {
+      // If the value that was just used made others give way, the tap does nothing that would hide that.
+      const { notice } = this.editor.getState();
+      if (notice && notice !== state.notice) return;
       const onTap = formOf(this.editor)?.onTap;
       if (onTap) onTap(point);
       else TOOLS[state.tool].tap(this.editor, point);

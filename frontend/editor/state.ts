@@ -127,9 +127,11 @@ export interface UndoStep {
   readonly selection: Selection | null;
 }
 
-/** What the last measurement did besides what was asked. */
+/** What a measurement did besides what was asked. It stays until the next edit, or until it is dismissed. */
 export interface SideEffects extends Pick<Solution, 'keepBoth'> {
   readonly messages: readonly string[];
+  /** Whether undo would take the first of them back. */
+  readonly isOfLastEdit: boolean;
 }
 
 export interface EditorState extends UndoStep {

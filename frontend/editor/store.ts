@@ -36,8 +36,8 @@ import { createViewport, fitView } from './viewport';
 
 export const UNDO_STEPS = 200;
 
-/** Cleared whenever the plan changes. */
-const TRANSIENT = { preview: null, changed: [], notice: null, showsLooseEnds: false } as const;
+/** Cleared whenever the plan or the selection changes. */
+const TRANSIENT = { preview: null, changed: [], showsLooseEnds: false } as const;
 const IDLE = { ...TRANSIENT, ...NO_PANEL, pen: null } as const;
 
 /** What is shown once an edit has been accepted. A refused edit changes none of it. */
@@ -60,6 +60,7 @@ export class Editor {
   ) {
     const store = createStore<EditorState>(() => ({
       ...IDLE,
+      notice: null,
       design,
       floorId: design.floors[0].id,
       past: [],
@@ -97,12 +98,12 @@ export class Editor {
   }
 
   closePanel(): void {
-    this.set({ ...NO_PANEL, notice: null });
+    this.set(NO_PANEL);
   }
 
   /** Closes the panel, and also ends the run of walls. */
   cancel(): void {
-    this.set(IDLE);
+    this.set({ ...IDLE, notice: null });
   }
 
   setEntry(change: Partial<KeypadEntry>): void {
@@ -150,7 +151,7 @@ export class Editor {
   }
 
   showFloor(floorId: string): void {
-    this.set({ ...IDLE, floorId });
+    this.set({ ...IDLE, notice: null, floorId });
   }
 
   /** Makes one undo step of a changed design, or hands back the refusal and changes nothing. */
@@ -191,8 +192,11 @@ export class Editor {
   /** As `reshapeFloor`, and tells of each measurement that gave way and each room that is now out of square. */
   applySolution(solution: Outcome<Solution>, after: AfterEdit = {}): Refusal | undefined {
     if (isRefusal(solution)) return solution;
-    const messages = [...solution.gaveWay, ...solution.outOfSquare].map(({ message }) => message);
-    const notice = messages.length > 0 ? { messages, keepBoth: solution.keepBoth } : null;
+    const fresh = [...solution.gaveWay, ...solution.outOfSquare].map(({ message }) => message);
+    // While a room is measured the eye is on the tape, so what an earlier wall caused stays up.
+    const { notice: last, selection } = this.getState();
+    const messages = [...fresh, ...(selection?.kind === 'measureRoom' ? (last?.messages ?? []) : [])];
+    const notice = messages.length > 0 ? { messages, isOfLastEdit: fresh.length > 0, keepBoth: solution.keepBoth } : null;
     return this.reshapeFloor(solution.floor, { ...after, notice });
   }
 
@@ -233,7 +237,7 @@ export class Editor {
       design,
       units: design.units === known.units ? units : design.units,
       floorId: floorIn({ design, floorId }).id,
-      ...(design.floors === known.floors ? {} : { ...IDLE, past: [], future: [] }),
+      ...(design.floors === known.floors ? {} : { ...IDLE, notice: null, past: [], future: [] }),
     });
   }
 
@@ -255,7 +259,7 @@ export class Editor {
   private save(next: Design, change: Partial<EditorState>): Refusal | undefined {
     const { design, units } = this.getState();
     if (isNewerFormat(design)) return refuse(NEWER_FORMAT);
-    this.set({ ...TRANSIENT, design: this.ports.save({ ...next, units }), ...change });
+    this.set({ ...TRANSIENT, notice: null, design: this.ports.save({ ...next, units }), ...change });
     return undefined;
   }
 

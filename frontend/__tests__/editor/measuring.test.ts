@@ -1,6 +1,6 @@
 import { nameRoom } from '@planner/plan/layout';
 import type { Floor, Units } from '@planner/plan/model';
-import { addTerm, finishWithUnit, typeText } from '@/editor/entry';
+import { addTerm, finishPanel, finishWithUnit, typeText } from '@/editor/entry';
 import { visibleLabels } from '@/editor/labels';
 import { floorOf, LIVING_ROOM, loop, rectangle, wallBetween } from '../../../plan/tests/floors';
 import { EditorDriver } from './driver';
@@ -86,8 +86,7 @@ describe('a typed length', () => {
 
   test('keeps the panel on its own face of a shared wall', () => {
     const driver = new EditorDriver().tap([0, 0]).walls('Right 4', 'Down 3.8', 'Left 4', 'Up 3.8').use('room');
-    driver.tap([-50, 600]).type('2.7').use('select');
-    driver.tap([4020, 1900]).set('Length', '3.8').tap([-120, 1900]);
+    driver.tap([-50, 600]).type('2.7').use('select').tap([-120, 1900]);
     for (const typed of ['3.5', '3.45']) {
       driver.set('Length', typed);
       expect(driver.form?.face?.space?.areaMm2).toBeCloseTo(2700 * 1000 * Number(typed), -4);
@@ -104,6 +103,20 @@ describe('when measurements cannot all hold', () => {
     expect(driver.notice).toBe('The top wall of Lounge was 4.20 m and is now 4.50 m.');
     driver.editor.undo();
     expect([driver.notice, driver.firmLabels]).toEqual([undefined, ['3.40 m', '4.20 m']]);
+  });
+
+  test('it stays up through the next wall, though undo would no longer take it back', () => {
+    expect(misread().type('3.4').state.notice).toMatchObject({ messages: [expect.stringContaining('4.20 m')], isOfLastEdit: false });
+  });
+
+  test.each([
+    ['Done', (driver: EditorDriver) => finishPanel(driver.editor)],
+    ['a tap elsewhere', (driver: EditorDriver) => driver.tap([5500, 2000])],
+    ['another tool', (driver: EditorDriver) => driver.use('door')],
+  ])('it is named also when the value is left by %s', (_, leave) => {
+    const driver = sketch().tap([2000, 20]).set('Length', '4').tap([2000, 2980]).open('Length').press('5');
+    leave(driver);
+    expect(driver.notice).toBe('The top wall of Lounge was 4.00 m and is now 5.00 m.');
   });
 
   test('Keep both holds them in a room that is out of square, in the same undo step', () => {

@@ -45,9 +45,10 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const form = useOpenForm();
-  const { lock, isBlank, isTyping } = useEditorState((state) => ({
+  const { lock, isBlank, isTyping, hasNotice } = useEditorState((state) => ({
     lock: readOnlyReason(state),
     isTyping: state.entry.fieldKey !== null,
+    hasNotice: state.notice !== null,
     isBlank:
       !state.preview &&
       !state.design.draft &&
@@ -86,11 +87,13 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const isAside = form ? isWide : isLandscape;
   const isShort = height < SHORT_PT;
   const notesApart = form !== undefined && isAside && isLandscape && isTyping;
+  // A short screen has no room for the notice and the keypad in one panel.
+  const noticeOnTop = hasNotice && isShort && !isAside && form !== undefined;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
       <View style={styles.open}>
         <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
-          <CanvasControls>{buttons}</CanvasControls>
+          {noticeOnTop ? <SolveNotice /> : <CanvasControls>{buttons}</CanvasControls>}
           <SaveProblem />
           {lock ? <Callout mood="caution" message={lock} /> : null}
           {banner}
@@ -121,7 +124,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
             },
         ]}
       >
-        {!isAside && <SolveNotice />}
+        {!isAside && !noticeOnTop && <SolveNotice />}
         {form ? (
           <Inspector form={form} isShort={isShort} notesApart={notesApart} />
         ) : (

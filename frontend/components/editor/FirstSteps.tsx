@@ -11,7 +11,7 @@ export function FirstSteps(): ReactElement {
         Start at any corner
       </Txt>
       <Txt color="softInk" centred>
-        Measure from corner to corner inside the room. Tap the grid and type each length, or drag to draw.
+        Tap the grid and type each length, from corner to corner inside the room. Or drag a rough sketch, and measure it afterwards.
       </Txt>
     </View>
   );

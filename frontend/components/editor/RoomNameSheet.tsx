@@ -5,6 +5,7 @@ import type { Point } from '@planner/plan/model';
 import { formatArea } from '@planner/plan/units';
 import { Button, Field, Sheet } from '@/components/ui';
 import { GAP } from '@/config/theme';
+import { measureRoom } from '@/editor/forms/measureRoomForm';
 import { floorIn } from '@/editor/state';
 import { useEditor, useEditorState } from './useEditor';
 
@@ -28,6 +29,11 @@ export function RoomNameSheet({ point, onClose }: { point: Point; onClose: () =>
     if (name.trim() !== '') editor.showRefusal(editor.editFloor(nameRoom(floorIn(editor.getState()), point, name)));
     onClose();
   }
+  function measure(): void {
+    dismiss();
+    const named = spaceAt(layoutOf(floorIn(editor.getState())), point);
+    if (named) measureRoom(editor, named);
+  }
 
   return (
     <Sheet title={space ? `Room of ${formatArea(space.areaMm2, units)}` : 'Room'} onClose={dismiss} keepsText>
@@ -45,6 +51,7 @@ export function RoomNameSheet({ point, onClose }: { point: Point; onClose: () =>
         returnKeyType="done"
       />
       <Button label="Save name" onPress={() => save(name)} />
+      <Button label="Measure this room" look="plain" compact onPress={measure} />
     </Sheet>
   );
 }

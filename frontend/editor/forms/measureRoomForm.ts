@@ -26,7 +26,7 @@ export function measureRoom(editor: Editor, space: Space, passedIds: readonly st
   const [first] = wallsToMeasure(layout, space);
   if (!first) return;
   const face = keyOfFace(layout, first);
-  editor.setPen(null);
+  editor.cancel();
   editor.select({ kind: 'measureRoom', face, first: face, passedIds }, 'length');
 }
 
