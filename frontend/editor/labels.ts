@@ -9,7 +9,8 @@ import {
   toPixels,
 } from '@planner/plan/drawing';
 import { distanceToRing, nearest } from '@planner/plan/geometry';
-import type { Face } from '@planner/plan/layout';
+import { type Face, layoutOf } from '@planner/plan/layout';
+import { measurementOn } from '@planner/plan/measuring';
 import type { Point } from '@planner/plan/model';
 import type { Form } from './forms/form';
 import { floorIn, storeyIn } from './state';
@@ -24,7 +25,9 @@ export function labelView(editor: Editor): LabelView {
 function layOutLabels(editor: Editor, form: Form | undefined): Labels {
   const state = editor.getState();
   const tones = new Map<Face, Tone>(form?.face ? [[form.face, 'selected']] : []);
-  for (const face of state.changed) if (!tones.has(face)) tones.set(face, 'changed');
+  const layout = layoutOf(floorIn(state));
+  // A measured face may shift by a hair, but goes on showing what was typed.
+  for (const face of state.changed) if (!tones.has(face) && !measurementOn(layout, face)) tones.set(face, 'changed');
   const hidesPlain = ['item', 'stair', 'opening'].includes(state.selection?.kind ?? '');
   const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,

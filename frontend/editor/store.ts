@@ -192,11 +192,14 @@ export class Editor {
   /** As `reshapeFloor`, and tells of each measurement that gave way and each room that is now out of square. */
   applySolution(solution: Outcome<Solution>, after: AfterEdit = {}): Refusal | undefined {
     if (isRefusal(solution)) return solution;
-    const fresh = [...solution.gaveWay, ...solution.outOfSquare].map(({ message }) => message);
+    // The rooms beside a skewed one lean with it, so only the worst is named.
+    const skewed = [...solution.outOfSquare].sort((a, b) => b.mm - a.mm).slice(0, 1);
+    const fresh = [...solution.gaveWay, ...skewed].map(({ message }) => message);
     // While a room is measured the eye is on the tape, so what an earlier wall caused stays up.
     const { notice: last, selection } = this.getState();
     const messages = [...fresh, ...(selection?.kind === 'measureRoom' ? (last?.messages ?? []) : [])];
-    const notice = messages.length > 0 ? { messages, isOfLastEdit: fresh.length > 0, keepBoth: solution.keepBoth } : null;
+    const notice =
+      messages.length > 0 ? { messages, isOfLastEdit: fresh.length > 0, keepBoth: solution.keepBoth } : null;
     return this.reshapeFloor(solution.floor, { ...after, notice });
   }
 

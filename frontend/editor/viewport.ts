@@ -136,10 +136,10 @@ export function reveal(viewport: Viewport, box: Box, isCloseUp = false): void {
 }
 
 /** Puts the view back where it was before a panel opened, as far as that keeps the panel's subject in sight. */
-export function undoReveal(viewport: Viewport, subject: Box): void {
+export function undoReveal(viewport: Viewport, subject: Box, isCloseUp = false): void {
   const { beforePanel: camera } = viewport.getState();
-  if (!camera) return;
-  viewport.setState({ camera, drawn: camera, animates: true });
-  reveal(viewport, subject);
-  viewport.setState({ beforePanel: undefined });
+  if (camera) viewport.setState({ camera, drawn: camera, animates: true });
+  reveal(viewport, subject, isCloseUp);
 }
+
+export const forgetReveal = (viewport: Viewport): void => viewport.setState({ beforePanel: undefined });

@@ -3,7 +3,7 @@ import { frameOf, headingDeg } from '@planner/plan/geometry';
 import { NOT_CLOSED } from '@planner/plan/layout';
 import { warningsOf } from '@/editor/overlay';
 import { clearFrame, moveView, redrawView, reveal, undoReveal } from '@/editor/viewport';
-import { floorOf, wallBetween } from '../../../plan/tests/floors';
+import { floorOf, rectangle, wallBetween } from '../../../plan/tests/floors';
 import { EditorDriver, driverWithRoom } from './driver';
 
 describe('fingers', () => {
@@ -184,7 +184,7 @@ describe('changing walls', () => {
   });
 
   test('a value that is typed and left is used; one that is refused holds the panel once', () => {
-    const driver = driverWithRoom().use('select').tapLength('4.00 m').press('5').tap([9000, 9000]);
+    const driver = new EditorDriver(floorOf(rectangle(4000, 3000))).tapLength('4.00 m').press('5').tap([9000, 9000]);
     expect([driver.areas, driver.form]).toEqual([['15.0 m²'], undefined]);
     driver.tapLength('5.00 m').press('0').tap([9000, 9000]);
     expect(driver.problem).toBeDefined();

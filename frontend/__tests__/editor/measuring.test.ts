@@ -106,7 +106,10 @@ describe('when measurements cannot all hold', () => {
   });
 
   test('it stays up through the next wall, though undo would no longer take it back', () => {
-    expect(misread().type('3.4').state.notice).toMatchObject({ messages: [expect.stringContaining('4.20 m')], isOfLastEdit: false });
+    expect(misread().type('3.4').state.notice).toMatchObject({
+      messages: [expect.stringContaining('4.20 m')],
+      isOfLastEdit: false,
+    });
   });
 
   test.each([

@@ -1,13 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Box } from '@planner/plan/geometry';
 import { DraftBar } from '@/components/draft/DraftBar';
 import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
-import { formOf } from '@/editor/forms';
 import { floorIn, readOnlyReason } from '@/editor/state';
-import { type CoveredEdges, reveal, undoReveal } from '@/editor/viewport';
+import type { CoveredEdges } from '@/editor/viewport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { useSaveState } from '@/stores/library';
@@ -16,7 +14,8 @@ import { FirstSteps } from './FirstSteps';
 import { Inspector, InspectorNotes } from './Inspector';
 import { SolveNotice } from './SolveNotice';
 import { ToolDock } from './ToolDock';
-import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
+import { useEditor, useEditorState, useOpenForm } from './useEditor';
+import { useKeepInView } from './useKeepInView';
 
 const SIDE_PANEL_PT = 360;
 /** The panel leaves at least this much of the canvas, for its round buttons. */
@@ -58,20 +57,7 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const isWide = width > height * WIDE_SHARE;
   const isLandscape = useIsLandscape();
 
-  const cover = useViewport((state) => state.cover);
-  const extent = form && JSON.stringify([form.extent]);
-  const last = useRef<{ extent?: Box; cover: CoveredEdges }>({ cover });
-  useEffect(() => {
-    const open = formOf(editor);
-    if (open) {
-      last.current = { extent: open.extent ?? last.current.extent, cover };
-      if (open.extent) reveal(editor.viewport, open.extent, open.isCloseUp);
-    } else if (last.current.extent && last.current.cover !== cover) {
-      // The dock has now taken the panel's place, and has been measured.
-      undoReveal(editor.viewport, last.current.extent);
-      last.current = { cover };
-    }
-  }, [editor, extent, cover]);
+  useKeepInView(form);
 
   const measure =
     (coverOf: (layout: LayoutRectangle) => Partial<CoveredEdges>) =>

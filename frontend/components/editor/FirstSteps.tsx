@@ -11,7 +11,8 @@ export function FirstSteps(): ReactElement {
         Start at any corner
       </Txt>
       <Txt color="softInk" centred>
-        Tap the grid and type each length, from corner to corner inside the room. Or drag a rough sketch, and measure it afterwards.
+        Tap the grid and type each length, from corner to corner inside the room. Or drag a rough sketch, and measure it
+        afterwards.
       </Txt>
     </View>
   );

@@ -22,7 +22,9 @@ export function SolveNotice(): ReactElement | null {
         </Txt>
       </ScrollView>
       <View style={styles.row}>
-        {notice.isOfLastEdit && <Button label="Undo" aria-label="Undo that" look="plain" compact onPress={() => editor.undo()} />}
+        {notice.isOfLastEdit && (
+          <Button label="Undo" aria-label="Undo that" look="plain" compact onPress={() => editor.undo()} />
+        )}
         {notice.keepBoth && <Button label="Keep both" look="plain" compact onPress={() => editor.keepBoth()} />}
         <View style={styles.gap} />
         <RoundButton

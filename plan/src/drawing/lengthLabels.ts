@@ -5,6 +5,7 @@ import {
   boxesTouch,
   type Dimension,
   directionTo,
+  distance,
   doorLeaves,
   headingDeg,
   indexByBox,
@@ -73,7 +74,7 @@ export function dimensionLabel(measure: Dimension, view: LabelView, tone: Tone =
 /** The label at each place along its line, the middle first. One that is too long for it can overhang one end. */
 export function slidAlong(label: LengthLabel): LengthLabel[] {
   const [{ from, to }] = label.lines;
-  const sparePx = (Math.hypot(to.x - from.x, to.y - from.y) - label.widthPx) / 2;
+  const sparePx = (distance(from, to) - label.widthPx) / 2;
   const reachPx = sparePx > END_MARK_PX ? sparePx - END_MARK_PX / 2 : Math.max(0, -sparePx) + END_MARK_PX;
   const along = directionTo(from, to);
   return SLIDES.map((share) =>
@@ -88,9 +89,11 @@ export function overallLabels({ outsides }: Layout, view: LabelView): LengthLabe
   return [
     { from: corner, to: { x: maxX, y: minY }, lengthMm: maxX - minX },
     { from: { x: minX, y: maxY }, to: corner, lengthMm: maxY - minY },
-  ].map((side) =>
-    lengthLabel(side, view, 'plain', OVERALL_OFFSET_PX, `${formatLength(side.lengthMm, view.units)} overall`),
-  );
+  ]
+    .map((side) =>
+      lengthLabel(side, view, 'plain', OVERALL_OFFSET_PX, `${formatLength(side.lengthMm, view.units)} overall`),
+    )
+    .filter(({ widthPx, lines: [{ from, to }] }) => distance(from, to) >= widthPx);
 }
 
 interface DoorBoxes {
