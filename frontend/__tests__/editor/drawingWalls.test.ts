@@ -168,9 +168,11 @@ describe('a room that is typed beside the hall', () => {
                 .type(`${mm} mm`, `${between(0, 2)} mm`);
             else if (driver.form) driver.walls(`${ways[i]} ${mm} mm`);
           });
+          const stepsBefore = driver.state.past.length;
+          if (driver.form?.caution?.remedy) driver.pick('That was the last wall');
           expect([driver.problem, driver.form?.caution, driver.areas.length]).toEqual([undefined, undefined, 2]);
           // A room that closes square on its third wall asks for no fourth.
-          const asked = driver.state.past.length === 9 ? sides : [...sides.slice(0, 3), 0];
+          const asked = stepsBefore === 9 ? sides : [...sides.slice(0, 3), 0];
           expect(typedAt(driver, 2500, 1200)).toEqual(ascending(asked));
           expect(typedAt(driver, 500, 500)).toEqual([1100, 1100, 4200, 4200]);
           expect(roomsJoined(driver.use('door').tap([1130, 1200]))).toHaveLength(2);

@@ -83,7 +83,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
 
   const length =
     face &&
-    lengthField(editor, face, face.space ? 'Length, inside' : 'Length', (mm) =>
+    lengthField(editor, face, face.space && !frame.wall.heightMm ? 'Length, inside' : 'Length', (mm) =>
       apply(measure(floor, [{ kind: 'length', face, mm, moving: selection.moving }], units)),
     );
   const thickness: Field = {
@@ -131,7 +131,10 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
     fields: [...(length ? [length] : []), thickness, ...heightFields(editor, frame)],
     note: typed === drawn ? undefined : `Drawn at ${drawn}, to share a small difference with other measurements.`,
     choices: choices(),
-    actions: face && [...knockThroughs(editor, frame, face), ...slopeActions(editor, face, wallId)],
+    actions: face && [
+      ...knockThroughs(editor, frame, face),
+      ...(frame.wall.heightMm ? [] : slopeActions(editor, face, wallId)),
+    ],
     actionsInColumn: true,
     remove: () => takeOut(editor, removeWall(floor, wallId)),
     face,

@@ -41,11 +41,17 @@ function isUndisturbed(hole: Ring, { minY, maxY }: Box, others: readonly { ring:
   return layers === 1;
 }
 
+const found = new WeakSet<Ring>();
+
+/** Whether `clearHoles` has found this very ring to be one. */
+export const isClearHole = (ring: Ring): boolean => found.has(ring);
+
 /** The holes that a union would give back unchanged. Most rooms are such, and the union's sweep is the costly step. */
 export function clearHoles(rings: readonly Ring[]): Set<Ring> {
   const boxed = rings.map((ring) => ({ ring, box: boxAround(ring) }));
   const near = indexByBox(boxed, ({ box }) => box);
-  return new Set(
-    boxed.flatMap(({ ring, box }) => (isConvexHole(ring) && isUndisturbed(ring, box, near(box)) ? [ring] : [])),
-  );
+  for (const { ring, box } of boxed) {
+    if (!found.has(ring) && isConvexHole(ring) && isUndisturbed(ring, box, near(box))) found.add(ring);
+  }
+  return new Set(rings.filter(isClearHole));
 }

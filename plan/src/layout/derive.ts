@@ -15,6 +15,8 @@ type Shell = Omit<Layout, 'floor'> & {
 /** A hole too narrow for this circle is drawn solid. The half lets one of exactly 380 mm count. */
 const STANDING_ROOM_MM = 379.5;
 
+const isStandingRoom = memoize((space: Space) => fitsCircle(space, STANDING_ROOM_MM));
+
 /** A chimney breast that is made deeper than this has become a room. */
 const DEEPEST_PIER_MM = 900;
 
@@ -27,11 +29,11 @@ function isInsidePier(space: Space, piers: readonly WallFrame[]): boolean {
   });
 }
 
-function deriveShell(drawn: readonly Wall[]): Shell {
-  const { walls, frames } = settleWalls(drawn);
-  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames));
+function deriveShell(drawn: readonly Wall[], earlier?: Shell): Shell {
+  const { walls, frames } = settleWalls(drawn, earlier);
+  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames, earlier));
   const piers = frames.filter(({ wall }) => wall.isPier);
-  const spaces = enclosed.filter((space) => fitsCircle(space, STANDING_ROOM_MM) && !isInsidePier(space, piers));
+  const spaces = enclosed.filter((space) => isStandingRoom(space) && !isInsidePier(space, piers));
   const dividedBy = memoize((dividers: readonly Divider[]) => dividedSpaces(spaces, dividers));
   const solids = [...outsides, ...spaces.flatMap(ringsOf)];
   return { walls, frames: new Map(frames.map((frame) => [frame.wall.id, frame])), solids, outsides, spaces, dividedBy };
@@ -49,12 +51,12 @@ export const deriveLayout = (floor: Floor): Layout => layoutFrom(floor, deriveSh
 const SHELLS_KEPT = 12;
 const recentShells: { drawn: readonly Wall[]; shell: Shell; layoutOfFloor: (floor: Floor) => Layout }[] = [];
 
-/** The floor's layout. An edit that leaves the walls alone derives nothing again. */
+/** The floor's layout. An edit that leaves the walls alone derives nothing again, and any other keeps the rooms far from it. */
 export function layoutOf(floor: Floor): Layout {
   const place = recentShells.findIndex(({ drawn, shell }) => drawn === floor.walls || shell.walls === floor.walls);
   let [recent] = place < 0 ? [] : recentShells.splice(place, 1);
   if (!recent) {
-    const shell = deriveShell(floor.walls);
+    const shell = deriveShell(floor.walls, recentShells.at(0)?.shell);
     recent = { drawn: floor.walls, shell, layoutOfFloor: memoize((each: Floor) => layoutFrom(each, shell)) };
   }
   recentShells.unshift(recent);

@@ -16,6 +16,8 @@ import {
   signedAreaMm2,
 } from '../geometry';
 import type { Point } from '../model';
+import { isClearHole } from './clearHoles';
+import { memoize } from './memoize';
 import { grow, reversed } from './polygons';
 import { JOIN_MM, ROUNDING_MM } from './tolerances';
 import type { Space } from './types';
@@ -90,12 +92,20 @@ function isPinched(space: Space): boolean {
   );
 }
 
-const grownAir = (space: Space, byMm: number): Space[] => nest(grow(ringsOf(space).map(reversed), byMm).map(reversed));
+const grownSpace = (space: Space, byMm: number): Space[] =>
+  nest(grow(ringsOf(space).map(reversed), byMm).map(reversed));
 
-/** Shrinking the air parts it at every small gap. That is costly, so only a space that has such a gap is shrunk. */
+/** Shrinking a space parts it at every small gap. That is costly, so only a space that has such a gap is shrunk. */
 function withGapsClosed(space: Space): Space[] {
-  return isPinched(space) ? grownAir(space, -HALF_GAP_MM).flatMap((part) => grownAir(part, HALF_GAP_MM)) : [space];
+  return isPinched(space) ? grownSpace(space, -HALF_GAP_MM).flatMap((part) => grownSpace(part, HALF_GAP_MM)) : [space];
 }
+
+/** It is convex and empty, so it has no islands and no gaps to close. */
+const spaceInClearHole = memoize((outline: Ring): Space => ({
+  outline,
+  islands: [],
+  areaMm2: -signedAreaMm2(outline),
+}));
 
 export function enclosureOf(masonry: readonly Ring[]): Enclosure {
   if (masonry.length === 0) return { outsides: [], enclosed: [] };
@@ -107,7 +117,8 @@ export function enclosureOf(masonry: readonly Ring[]): Enclosure {
     { x: maxX, y: maxY },
     { x: maxX, y: minY },
   ];
-  const spaces = nest([horizon, ...masonry]).flatMap(withGapsClosed);
+  const spaces = nest([horizon, ...masonry.filter((ring) => !isClearHole(ring))]).flatMap(withGapsClosed);
+  for (const ring of masonry) if (isClearHole(ring)) spaces.push(spaceInClearHole(ring));
   const isOutdoors = ({ outline: [{ x }] }: Space): boolean => x < minX + HORIZON_MM / 2 || x > maxX - HORIZON_MM / 2;
   return { outsides: spaces.find(isOutdoors)?.islands ?? [], enclosed: spaces.filter((space) => !isOutdoors(space)) };
 }

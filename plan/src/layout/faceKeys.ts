@@ -65,7 +65,9 @@ export const measuredFaces = memoize((layout: Layout): readonly Face[] => {
 /** The lengths that an edit has altered. One that has only moved, or is new, does not count. */
 export function changedFaces(before: Layout, after: Layout): Face[] {
   const changed = new Set<Face>();
+  const untouched = new Set(facesOf(after));
   for (const was of measuredFaces(before)) {
+    if (untouched.has(was)) continue;
     const key = keyOfFace(before, was);
     const face = faceWithKey(after, key);
     if (face && face.lengthMm !== was.lengthMm && Boolean(face.space) === Boolean(was.space)) changed.add(face);

@@ -69,15 +69,25 @@ function lineAsFace(layout: Layout, frame: WallFrame): Face {
   };
 }
 
+// A space that an edit did not touch is the same object afterwards, and keeps its faces.
+const knownBySpace = new WeakMap<Space, Face[]>();
+
+/** The faces round a room that no divider cuts. */
+export function facesRoundSpace(layout: Layout, space: Space): Face[] {
+  const faces = knownBySpace.get(space) ?? ringsOf(space).flatMap((ring) => facesRound(layout, ring, () => space));
+  knownBySpace.set(space, faces);
+  return faces;
+}
+
 function facesIndoors(layout: Layout): Face[] {
   const done = new Set<Space>();
   return layout.spaces.flatMap((space) => {
-    const { whole = space } = space;
+    const { whole } = space;
+    if (!whole) return facesRoundSpace(layout, space);
     if (done.has(whole)) return [];
     done.add(whole);
     const partBefore = ({ from, to }: Segment): Space =>
-      (space.whole && spaceAt(layout, advance(midpoint(from, to), leftOf(directionTo(from, to)), JOIN_MM + 1))) ||
-      space;
+      spaceAt(layout, advance(midpoint(from, to), leftOf(directionTo(from, to)), JOIN_MM + 1)) ?? space;
     return ringsOf(whole).flatMap((ring) => facesRound(layout, ring, partBefore));
   });
 }

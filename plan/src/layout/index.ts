@@ -5,7 +5,7 @@ export * from './cuts';
 export * from './derive';
 export { lineOfDivider } from './dividers';
 export * from './faceKeys';
-export * from './faces';
+export { facesOf, facesOfWall, facesOnSide, straightened } from './faces';
 export * from './frameSearch';
 export * from './rooms';
 export * from './polygons';

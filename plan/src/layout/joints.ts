@@ -3,7 +3,7 @@ import type { Point } from '../model';
 import type { Spoke } from './corners';
 import { JOIN_MM } from './tolerances';
 
-const MITRE_THICKNESSES = 4;
+export const MITRE_THICKNESSES = 4;
 /** An end is sunk this far into the wall that it meets, so that rounding leaves no hairline between them. */
 const SINK_MM = 1;
 

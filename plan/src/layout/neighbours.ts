@@ -1,10 +1,11 @@
-import { edgesOf, frameOf, type Ring, type WallFrame } from '../geometry';
+import { boxAround, edgesOf, frameOf, type Ring, type WallFrame } from '../geometry';
 import type { Wall } from '../model';
 import { enclosureOf, fitsCircle, ringsOf } from './enclosedSpaces';
 import { type Exposure, exposuresOn } from './exposure';
 import { indexFrames } from './frameSearch';
 import { wallOutlinesOf } from './wallOutlines';
 import type { Space } from './types';
+import type { Derived } from './untouchedHoles';
 
 /** What lies beside a stretch of a wall. A pier is too narrow to have been measured from inside. */
 export interface Neighbour extends Exposure {
@@ -16,7 +17,7 @@ const WIDEST_PIER_MM = 450;
 const HAIRLINE_MM = 0.25;
 
 /** What is on either side of each undecided wall, while those walls are still only lines. */
-export function neighboursOfUndecided(walls: readonly Wall[]): Map<WallFrame, Neighbour[]> {
+export function neighboursOfUndecided(walls: readonly Wall[], earlier?: Derived): Map<WallFrame, Neighbour[]> {
   const frames = walls.map((wall) =>
     wall.body ? frameOf(wall) : { ...frameOf(wall), leftMm: HAIRLINE_MM, rightMm: HAIRLINE_MM },
   );
@@ -30,8 +31,8 @@ export function neighboursOfUndecided(walls: readonly Wall[]): Map<WallFrame, Ne
     for (const exposure of exposures) neighbours.get(exposure.frame)?.push({ ...exposure, kind, space });
   };
 
-  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames));
+  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames, earlier));
   note(outsides, null);
-  for (const space of enclosed) note(ringsOf(space), space);
+  for (const space of enclosed) if (search(boxAround(space.outline)).length > 0) note(ringsOf(space), space);
   return neighbours;
 }

@@ -2,34 +2,32 @@ import { boxAround, distanceToSegment, edgesOf, nearest } from '../geometry';
 import { type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { ringsOf, spaceContains } from './enclosedSpaces';
 import { exposuresOn } from './exposure';
-import { facesOf } from './faces';
+import { facesRoundSpace } from './faces';
 import { memoize } from './memoize';
 import { framesNear, isIndoors, spaceAt, spacesNear } from './queries';
-import type { Face, Layout, Space } from './types';
+import type { Layout, Space } from './types';
 
 /** A room that has lost its anchor is still known by this share of the walls that it had and has. */
 const LEAST_SHARE_OF_WALLS = 0.5;
 
-const wallIdsBySpace = memoize((faces: readonly Face[]) => {
-  const ids = new Map<Space, Set<string>>();
-  for (const { space, walls } of faces) {
-    if (!space) continue;
-    const known = ids.get(space) ?? new Set();
-    for (const { wallId } of walls) known.add(wallId);
-    ids.set(space, known);
-  }
-  return new Map([...ids].map(([space, known]) => [space, [...known].sort()]));
-});
+const knownWallIds = new WeakMap<Space, string[]>();
+
+function wallIdsRound(layout: Layout, space: Space): string[] {
+  if (!space.whole) return facesRoundSpace(layout, space).flatMap(({ walls }) => walls.map(({ wallId }) => wallId));
+  // A face runs on past a divider, and is listed under only one of the parts.
+  return ringsOf(space)
+    .flatMap(edgesOf)
+    .flatMap((edge) => exposuresOn(edge, framesNear(layout)).map(({ frame }) => frame.wall.id));
+}
 
 /** In sorted order. */
 export function wallIdsOf(layout: Layout, space: Space): string[] {
-  if (!space.whole) return wallIdsBySpace(facesOf(layout)).get(space) ?? [];
-  // A face runs on past a divider, and is listed under only one of the parts.
-  const shown = ringsOf(space)
-    .flatMap(edgesOf)
-    .flatMap((edge) => exposuresOn(edge, framesNear(layout)));
-  return [...new Set(shown.map(({ frame }) => frame.wall.id))].sort();
+  const wallIds = knownWallIds.get(space) ?? [...new Set(wallIdsRound(layout, space))].sort();
+  knownWallIds.set(space, wallIds);
+  return wallIds;
 }
+
+const keyOfWalls = memoize((wallIds: readonly string[]) => [...wallIds].sort().join());
 
 /** Where a new wall stands on the anchor, the nearest room counts. */
 function spaceOfAnchor(layout: Layout, anchor: Point): Space | undefined {
@@ -54,12 +52,12 @@ export function matchRooms(layout: Layout, rooms: readonly Room[]): Map<Space, R
   if (rooms.length === 0) return matched;
   const byWalls = new Map<string, Space[]>();
   for (const space of layout.spaces) {
-    const key = wallIdsOf(layout, space).join();
+    const key = keyOfWalls(wallIdsOf(layout, space));
     if (!byWalls.get(key)?.push(space)) byWalls.set(key, [space]);
   }
 
   const withSameWalls = ({ wallIds, anchor }: Room): Space | undefined => {
-    const spaces = (wallIds.length > 0 && byWalls.get([...wallIds].sort().join())) || [];
+    const spaces = (wallIds.length > 0 && byWalls.get(keyOfWalls(wallIds))) || [];
     return spaces.length === 1 ? spaces[0] : spaces.find((space) => !anchor || spaceContains(space, anchor));
   };
   const roundAnchor = ({ anchor }: Room): Space | undefined => anchor && spaceOfAnchor(layout, anchor);

@@ -50,6 +50,15 @@ function idAt({ x, y }: Point, taken: ReadonlySet<string>, attempt = 0): string 
   return taken.has(id) ? idAt({ x, y }, taken, attempt + 1) : id;
 }
 
+/** Finding a room's walls is costly, so it waits until the record is stored or has to be matched. */
+function withWallIds(layout: Layout, space: Space, room: Room): Room {
+  const wallIds = wallIdsOf(layout, space);
+  return room.wallIds === wallIds || room.wallIds.join() === wallIds.join() ? room : { ...room, wallIds };
+}
+
+const recordsById = (layout: Layout, rooms: ReadonlyMap<Space, Room>): Map<string, Room> =>
+  new Map([...rooms].map(([space, room]) => [room.id, withWallIds(layout, space, room)]));
+
 /** A record for every space: its stored one brought up to date, or a new one. */
 function roomsFor(layout: Layout, stored: readonly Room[]): ReadonlyMap<Space, Room> {
   const rooms = matchRooms(layout, stored);
@@ -57,13 +66,11 @@ function roomsFor(layout: Layout, stored: readonly Room[]): ReadonlyMap<Space, R
   layout.spaces.forEach((space, i) => {
     const old = rooms.get(space);
     const anchor = anchorIn(space, old?.anchor);
-    const wallIds = wallIdsOf(layout, space);
     const areaMm2 = Math.round(space.areaMm2);
     const tint = old?.tint ?? freeTint(layout, space, rooms, i);
-    const isCurrent = old?.anchor === anchor && old.tint === tint && old.areaMm2 === areaMm2;
-    if (isCurrent && old.wallIds.join() === wallIds.join()) return;
+    if (old?.anchor === anchor && old.tint === tint && old.areaMm2 === areaMm2) return;
     const id = old?.id ?? idAt(anchor, ids);
-    rooms.set(space, { ...old, id, tint, wallIds, areaMm2, anchor });
+    rooms.set(space, { wallIds: [], ...old, id, tint, areaMm2, anchor });
   });
   return rooms;
 }
@@ -99,7 +106,7 @@ export const spaceOfRoom = (layout: Layout, roomId: string): Space | undefined =
 const recordsAfter = memoize((before: Layout) =>
   memoize((stored: readonly Room[]): readonly Room[] => {
     const storedBefore = new Set(before.floor.rooms.map(({ id, tint }) => tint !== undefined && id));
-    const derived = new Map([...roomsOf(before).values()].map((room) => [room.id, room]));
+    const derived = recordsById(before, roomsOf(before));
     if ([...derived.keys()].every((id) => storedBefore.has(id))) return stored;
     const records = new Map([...derived].filter(([id]) => !storedBefore.has(id)));
     for (const room of stored) records.set(room.id, { tint: derived.get(room.id)?.tint, ...room });
@@ -120,7 +127,7 @@ export function spaceAfter(before: Layout, after: Layout, space: Space): Space |
 export function settled(floor: Floor, before?: Floor): Floor {
   const stored = before ? recordsAfter(layoutOf(before))(floor.rooms) : floor.rooms;
   const layout = layoutOf(floor);
-  const current = new Map([...roomsOf(layout, stored).values()].map((room) => [room.id, room]));
+  const current = recordsById(layout, roomsOf(layout, stored));
   const kept = stored.flatMap((old) => {
     const room = current.get(old.id);
     current.delete(old.id);
@@ -139,7 +146,11 @@ export function updateRoom(floor: Floor, point: Point, settings: RoomSettings): 
   if (!old) return refuse(NOT_CLOSED);
   const changes = Object.entries(settings) as [keyof RoomSettings, unknown][];
   if (changes.every(([key, value]) => old[key] === value)) return floor;
-  const room = { ...old, ...settings, anchor: hasSettings(old) ? old.anchor : anchorIn(space, rounded(point)) };
+  const room = {
+    ...withWallIds(layout, space, old),
+    ...settings,
+    anchor: hasSettings(old) ? old.anchor : anchorIn(space, rounded(point)),
+  };
   for (const [key, value] of changes) if (value === undefined) delete room[key];
   return { ...floor, rooms: [...floor.rooms.filter(({ id }) => id !== room.id), room] };
 }

@@ -6,6 +6,7 @@ import { edgeBeside } from './exposure';
 import { type Neighbour, neighboursOfUndecided } from './neighbours';
 import { JOIN_MM, PARALLEL_SINE } from './tolerances';
 import type { Space } from './types';
+import type { Derived } from './untouchedHoles';
 
 export interface Settlement {
   /** To be stored: the walls that bound a room now have a side. */
@@ -117,10 +118,10 @@ function continueSides(walls: readonly Wall[], bodies: Map<Wall, WallBody>): voi
 }
 
 /** Decides on which side of its line each undecided wall lies, so that the line drawn is the face measured. */
-export function settleWalls(walls: readonly Wall[]): Settlement {
+export function settleWalls(walls: readonly Wall[], earlier?: Derived): Settlement {
   if (walls.every((wall) => wall.body)) return { walls, frames: walls.map(frameOf) };
 
-  const undecided = [...neighboursOfUndecided(walls)].map(([frame, neighbours]) => ({
+  const undecided = [...neighboursOfUndecided(walls, earlier)].map(([frame, neighbours]) => ({
     frame,
     neighbours,
     divides: dividesOf(neighbours),
@@ -149,6 +150,7 @@ export function settleWalls(walls: readonly Wall[]): Settlement {
   }
 
   const settled = decided.size === 0 ? walls : walls.map((wall) => decided.get(wall) ?? wall);
+  if (settled.every((wall) => wall.body)) return { walls: settled, frames: settled.map(frameOf) };
   for (const wall of settled) if (wall.body) bodies.set(wall, wall.body);
   continueSides(settled, bodies);
   return {

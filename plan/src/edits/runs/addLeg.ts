@@ -35,12 +35,14 @@ function solved(run: WallRun, units: Units, keeps: (reading: Reading) => boolean
   return isWhole(solution) ? { ...solution, gaveWay: drawn.gaveWay } : undefined;
 }
 
+const isPartition = (floor: Floor, { from, to }: Leg): boolean =>
+  spaceAt(layoutOf(floor), midpoint(from, to)) !== undefined;
+
 /** A partition that is off by more than a tape could be must not bend the measured room that it stands in. */
 function bendsRoomToFit(before: Floor, leg: Leg, { gapMm }: ClosingError, { floor }: Solution): boolean {
   const countBent = ({ walls }: Floor): number =>
     walls.filter((wall) => (wall.drawnDeg ?? wall.drawnThicknessMm) !== undefined).length;
-  const isPartition = spaceAt(layoutOf(before), midpoint(leg.from, leg.to)) !== undefined;
-  return isPartition && gapMm > TAPE_ERROR_MM && countBent(floor) > countBent(before);
+  return isPartition(before, leg) && gapMm > TAPE_ERROR_MM && countBent(floor) > countBent(before);
 }
 
 /** A room that closed on an old wall has a last side along that wall. If the room is not square, that side matters. */
@@ -61,11 +63,14 @@ export function addLeg(before: WallRun, next: Leg, units: Units, mustClose = fal
   if (miss && closed && !bendsRoomToFit(before.floor, leg, miss, closed))
     return { run: fitted, solution: closed, miss: null, isDone: isDone(fitted, true) };
 
-  const run = (leg.typed && overrunRefusal(before, leg, units)) || extended(before, leg, units);
+  // The last side may yet explain the gap, so the room is closed for now with the gap on show.
+  const awaits = fitted && !isDone(fitted, true) && !isPartition(before.floor, leg);
+  const run = awaits ? fitted : (leg.typed && overrunRefusal(before, leg, units)) || extended(before, leg, units);
   if (isRefusal(run)) return run;
   const agrees = (reading: Reading): boolean =>
     reading.kind === 'length' && Math.abs(lengthOf(reading.face) - reading.mm) <= EXACT_ENOUGH_MM;
-  const solution = solved(run, units) ?? solved(run, units, agrees) ?? carriedOver(floorBefore(run), run.floor, units);
+  const solution =
+    (!awaits && solved(run, units)) || (solved(run, units, agrees) ?? carriedOver(floorBefore(run), run.floor, units));
   return { run, solution, miss, isDone: !miss && isDone(run, false) };
 }
 

@@ -9,6 +9,8 @@ import {
   endOf,
   midpoint,
   minus,
+  mmAlong,
+  rounded,
   type Segment,
   times,
 } from '../../geometry';
@@ -22,10 +24,20 @@ import {
   layoutOf,
   spaceAt,
 } from '../../layout';
-import { type Floor, isRefusal, type Outcome, type Point, type Units, type Wall, WALL_LENGTH_MM } from '../../model';
+import {
+  type Floor,
+  isRefusal,
+  type Outcome,
+  type Point,
+  type Units,
+  type Wall,
+  WALL_LENGTH_MM,
+  WALL_THICKNESS_MM,
+} from '../../model';
 import { withFacesOn } from '../oneWall';
 import { onFaceMeasured, wallsBeyondShared, withEndsCarriedOn } from '../sharedWalls';
-import { carriedToLine, roundedKeepingDistance } from '../typedWalls';
+import { carriedToLine, crossingsOf, EXACT_ENOUGH_MM, roundedKeepingDistance } from '../typedWalls';
+import { cornerBlockMm, lengthened } from '../wallEnds';
 import { addWalls, newWall, WALL_IS_THERE } from '../walls';
 import { bayFrom, bayLeg, closesBay, withBayOpened } from './bays';
 import type { Leg, TypedWall, WallRun } from './types';
@@ -69,6 +81,21 @@ export const hasTypedCorner = (typed: TypedWall | undefined): boolean =>
 
 export const withHeight = (wall: Wall, heightMm: number | undefined): Wall => (heightMm ? { ...wall, heightMm } : wall);
 
+/** A leg that ends on the block of an outside corner joins the wall there, which is carried on through the block. */
+function joinedAtBlock(floor: Floor, leg: Leg): { prepared: Floor; wall: Wall } {
+  const layout = layoutOf(floor);
+  const way = headingOf(leg);
+  for (const { frame, nearFaceMm, lineMm, beyondEndMm } of crossingsOf(layout, leg.to, way, WALL_THICKNESS_MM.max)) {
+    const end = mmAlong(frame, leg.to) < frame.lengthMm / 2 ? 'start' : 'end';
+    if (Math.abs(nearFaceMm) > EXACT_ENOUGH_MM || beyondEndMm <= JOIN_MM || !frame.wall.body) continue;
+    const blockMm = cornerBlockMm(layout, frame, end);
+    if (beyondEndMm > blockMm + JOIN_MM) continue;
+    const { x, y } = rounded(advance(leg.to, way, lineMm));
+    return { prepared: lengthened(floor, frame.wall.id, end, blockMm), wall: { ...leg.wall, x2: x, y2: y } };
+  }
+  return { prepared: floor, wall: leg.wall };
+}
+
 /** The floor with its faces brought to the leg, and the walls that are then lacking if the leg runs along any. */
 export function sharingOf(floor: Floor, leg: Leg): { prepared: Floor; lacking?: Wall[] } {
   if (leg.bay) return { prepared: floor };
@@ -96,15 +123,17 @@ function breastWalls(run: WallRun, legs: readonly Leg[]): Wall[] | undefined {
 
 /** Adds the leg's wall, or only what is lacking of it where it runs along walls that are there. */
 export function extended(run: WallRun, next: Leg, units: Units): Outcome<WallRun> {
-  const { prepared, lacking } = sharingOf(run.floor, next);
+  const { lacking, ...sharing } = sharingOf(run.floor, next);
+  const { prepared, wall } =
+    lacking || next.bay ? { ...sharing, wall: next.wall } : joinedAtBlock(sharing.prepared, next);
   const reachesOn = wallsBeyondShared(layoutOf(run.floor), next)?.length !== 0;
   if (lacking?.length === 0 && ((!next.typed && !reachesOn) || doublesBack(run, next))) return WALL_IS_THERE;
-  const leg = { ...next, isShared: lacking !== undefined };
+  const leg = { ...next, wall, isShared: lacking !== undefined };
   const legs = [...run.legs, leg];
 
   const breast = breastWalls(run, legs);
-  const walls = breast ?? lacking?.map((wall) => withHeight(wall, next.wall.heightMm)) ?? [leg.wall];
-  const others = breast && prepared.walls.filter(({ id }) => breast.every((wall) => wall.id !== id));
+  const walls = breast ?? lacking?.map((each) => withHeight(each, wall.heightMm)) ?? [leg.wall];
+  const others = breast && prepared.walls.filter(({ id }) => breast.every((side) => side.id !== id));
   const added = others
     ? addWalls({ ...run.floor, walls: others }, walls, units)
     : addWalls(run.floor, walls, units, prepared);
