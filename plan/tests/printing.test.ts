@@ -5,6 +5,7 @@ import { type Box, boxesTouch } from '../src/geometry';
 import { nameRoom } from '../src/layout';
 import { emptyFloor, type Floor, isRefusal, MAX_COORDINATE_MM, type Outcome, type Units } from '../src/model';
 import { documentOf, imageOf, NOTHING_TO_EXPORT, type Printout, PX_PER_PT, svgOf } from '../src/printing';
+import { sampleHouseFloors } from '../src/sample';
 import { floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
 
 const ODD_NAME = "<b>Tom & Jo's</b> 家";
@@ -145,4 +146,13 @@ test('a draft with no scale yet is printed and pictured as not to scale, with no
   expect(textsOf(sure(documentOf({ ...design, draft: { ...draft, scaleSet: true } })).pages[0]).join()).toContain(
     'Scale 1:',
   );
+});
+
+test('a house is printed from its lowest floor up, with its well and its headroom', () => {
+  const [ground, first, loft] = sampleHouseFloors();
+  const { pages } = printed([first, loft, ground]);
+  expect(pages.map((page) => textsOf(page)[1])).toEqual(['Ground floor', 'First floor', 'Loft']);
+  expect(textsOf(pages[2])).toEqual(expect.arrayContaining(['33.7 m² above 1.50 m', '1.50 m high', '2.00 m high']));
+  const hasWell = ({ layers }: Printout) => layers[0].shapes.some(({ fill }) => fill === 'line');
+  expect(pages.map(hasWell)).toEqual([false, true, true]);
 });

@@ -1,7 +1,9 @@
 import { doorSymbolOf, pictureOf } from '@planner/plan/drawing';
+import { setFloorHeights } from '@planner/plan/edits';
 import { stairFaultsOf } from '@planner/plan/fit';
 import { boxAround } from '@planner/plan/geometry';
 import { cutsOf } from '@planner/plan/layout';
+import { inPieces } from '@planner/plan/measuring';
 import { ceilingHeightAt, footprintOf, lowZonesOf } from '@planner/plan/storeys';
 import { placeStair } from '@/editor/commands';
 import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
@@ -125,12 +127,35 @@ describe('a slope', () => {
     expect(driver.floor.openings).toHaveLength(1);
   });
 
+  test('stays on both stretches of a wall that is split', () => {
+    const driver = loft().type('900', '1600').use('wall').drag([2000, 0], [2000, 3000], [2000, 7000]);
+    const frame = driver.layout.frames.get(WALLS[0].id)!;
+    const stretches = [
+      { fromMm: 0, toMm: 2000 },
+      { fromMm: 2000, toMm: 5000 },
+    ];
+    driver.editor.editFloor(inPieces(driver.floor, frame, stretches));
+    expect([1000, 4000].map((x) => ceilingHeightAt(storeyIn(driver.state), { x, y: 800 }))).toEqual([1700, 1700]);
+    expect(driver.floor.slopes).toHaveLength(2);
+  });
+
   test('goes with its wall, in one undo', () => {
     const driver = loft().type('900', '1600').tap([1000, 0]).press('Delete');
     expect(driver.floor.slopes).toEqual([]);
     driver.editor.undo();
     expect([driver.floor.walls.length, driver.floor.slopes?.length]).toEqual([4, 1]);
   });
+});
+
+test("a room's ceiling is no higher than its floor's, and a floor's does not make its stair too steep", () => {
+  const driver = withStair().press('Escape').tap([2500, 2000]);
+  expect(driver.set('Ceiling', '2.6').problem).toMatch(/no higher than its floor's ceiling, 2.50 m/);
+  driver.type('2.2');
+  expect(ceilingHeightAt(storeyIn(driver.state), { x: 2500, y: 2000 })).toBe(2200);
+  const withCeiling = (ceilingMm: number) =>
+    setFloorHeights(driver.state.design, driver.floor.id, { ceilingMm, slabMm: 300 }, 'metric');
+  expect(withCeiling(3900)).toMatchObject({ floors: [{ ceilingHeightMm: 3900, slabMm: 300 }] });
+  expect(withCeiling(4000)).toEqual({ refused: expect.stringContaining('would rise 308 mm') });
 });
 
 test('a basement leaves the original floor editable without Pro', () => {
