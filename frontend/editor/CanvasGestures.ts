@@ -1,7 +1,6 @@
 import { toPlan } from '@planner/plan/drawing';
 import { distance, midpoint } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { pickWallToScaleBy } from './draft';
 import { leaveField } from './entry';
 import { formOf } from './forms';
 import { type Drag, TOOLS } from './tools';
@@ -85,16 +84,10 @@ export class CanvasGestures {
     return toPlan(this.editor.viewport.getState().camera, pixel);
   }
 
-  /** The scale step takes every tap in place of the tool, and one finger pans. */
-  private isScaling(): boolean {
-    return this.editor.getState().selection?.kind === 'scale' && formOf(this.editor) !== undefined;
-  }
-
   private tap(point: Point): void {
     if (this.options.isViewOnly) return;
     const state = this.editor.getState();
-    if (this.isScaling()) pickWallToScaleBy(this.editor, point);
-    else if (!readOnlyReason(state) && leaveField(this.editor)) {
+    if (!readOnlyReason(state) && leaveField(this.editor)) {
       // If the value that was just used made others give way, the tap does nothing that would hide that.
       const { notice } = this.editor.getState();
       if (notice && notice !== state.notice) return;
@@ -106,8 +99,7 @@ export class CanvasGestures {
 
   private startDrag(pixel: Point): void {
     const state = this.editor.getState();
-    const mayEdit =
-      !this.options.isViewOnly && !this.isScaling() && !readOnlyReason(state) && !formOf(this.editor)?.onTap;
+    const mayEdit = !this.options.isViewOnly && !readOnlyReason(state) && !formOf(this.editor)?.onTap;
     const drag = mayEdit ? TOOLS[state.tool].drag?.(this.editor, this.onPlan(pixel)) : undefined;
     this.enter(drag ? { name: 'dragging', drag, planAtStart: state.design.floors } : { name: 'viewing' });
   }

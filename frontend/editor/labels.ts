@@ -37,10 +37,8 @@ function layOutLabels(editor: Editor, form: Form | undefined): Labels {
     hidesPlain: form && hidesPlain,
     showsOverall: state.design.draft?.scaleSet !== false,
   });
-  // An area means nothing until the scale is set, and would cover the sizes that are printed on the photo.
-  return form && state.selection?.kind === 'scale'
-    ? { ...labels, rooms: labels.rooms.filter(({ name }) => name) }
-    : labels;
+  // While the scale is set, labels would cover the sizes that are printed on the photo.
+  return form && state.selection?.kind === 'scale' ? { ...labels, lengths: [], rooms: [] } : labels;
 }
 
 const latest = new WeakMap<Editor, { readonly inputs: readonly unknown[]; readonly labels: Labels }>();

@@ -48,7 +48,12 @@ export interface NewRoomSelection {
 
 export interface ScaleSelection {
   readonly kind: 'scale';
-  readonly face: FaceKey;
+  /** The face to scale by. If absent, it is the longest. */
+  readonly face?: FaceKey;
+  /** In place of a face: up to two points that have been tapped. */
+  readonly points?: readonly Point[];
+  /** A typed length that has been questioned once. */
+  readonly doubtedMm?: number;
   /** What the step had to adjust to make these floors. */
   readonly report?: { readonly floors: Design['floors']; readonly message: string };
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { frameOf } from '../src/geometry';
 import { type Face, facesOf, layoutOf, nameRoom, roomOf, settled } from '../src/layout';
 import { type Design, type Floor, isRefusal, newDesign, type Outcome } from '../src/model';
-import { byHandStart, longestFace, scaleDraft } from '../src/photoDraft';
+import { byHandStart, longestFace, scaleDraft, scaleDraftBetween } from '../src/photoDraft';
 import { parseDesign } from '../src/schema';
 import { floorOf, insideLengthsOf, loop, openingIn, rectangle, turnedBy, wallBetween } from './floors';
 
@@ -179,4 +179,29 @@ test('any wall of any draft then shows exactly what was typed, every room stays 
     }),
     { seed: 7, numRuns: 300 },
   );
+});
+
+test('dividers and stairs keep their places on the photo, and earlier measurements are reported as released', () => {
+  const stair = {
+    id: 'stair',
+    x: 500,
+    y: 1400,
+    rotationDeg: 0,
+    widthMm: 800,
+    pieces: [{ kind: 'flight', runMm: 1000, steps: 13 }],
+  };
+  const dividers = [{ id: 'divider', x1: 1200, y1: 0, x2: 1200, y2: 1500 }];
+  const measured = accepted(scaledTo(draftOf(floorOf(rectangle(2000, 1500))), 2000)).design.floors[0];
+  const line = { from: { x: 0, y: 700 }, to: { x: 2000, y: 700 } };
+  const { design, adjustments } = accepted(
+    scaleDraftBetween(draftOf({ ...measured, stairs: [stair], dividers }), line, 4000, 'metric'),
+  );
+  expect(design.floors[0]).toMatchObject({
+    stairs: [{ x: 1000, y: 2800, widthMm: 800 }],
+    dividers: [{ x1: 2400, y2: 3000 }],
+  });
+  expect([design.floors[0].measurements, adjustments]).toEqual([
+    undefined,
+    ['1 measurement was released, and can be typed again.'],
+  ]);
 });

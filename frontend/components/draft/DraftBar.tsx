@@ -1,3 +1,4 @@
+import { isScaleRead } from '@planner/plan/photoDraft';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
@@ -5,7 +6,7 @@ import { useAiUsage } from '@/components/photo/AiUsage';
 import { Button, RoundButton, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
-import { draftIn, floorIn, readOnlyReason } from '@/editor/state';
+import { draftIn, readOnlyReason } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
 /** On a shorter screen, the keypad and this bar together would leave no room for the plan. */
@@ -17,10 +18,10 @@ export function DraftBar(): ReactElement | null {
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const usage = useAiUsage();
-  const { draft, isTraced, hasWalls, isScaling, isTyping } = useEditorState((state) => ({
+  const { draft, isTraced, isByPoints, isScaling, isTyping } = useEditorState((state) => ({
     draft: readOnlyReason(state) ? undefined : draftIn(state),
     isTraced: state.design.source === 'photo',
-    hasWalls: floorIn(state).walls.length > 0,
+    isByPoints: state.selection?.kind === 'scale' && state.selection.points !== undefined,
     isTyping: state.entry.fieldKey !== null,
     isScaling: state.selection?.kind === 'scale',
   }));
@@ -29,10 +30,12 @@ export function DraftBar(): ReactElement | null {
 
   const scale = (): void => startScaling(editor);
   const title = isTraced ? 'AI draft' : 'Tracing a photo';
-  const advice = !hasWalls
-    ? 'Draw a wall whose length you know, then set the scale.'
-    : isScaling
-      ? 'Tap any wall to highlight it.'
+  const advice = isScaling
+    ? isByPoints
+      ? 'Pinch to zoom in on each point.'
+      : 'Tap any wall to highlight it.'
+    : isScaleRead(draft)
+      ? 'The scale was read from the print.'
       : 'Lengths are only guesses.';
   return (
     <View style={styles.row}>
@@ -51,12 +54,10 @@ export function DraftBar(): ReactElement | null {
               </Txt>
             )}
           </View>
-          {hasWalls && !isScaling && <Button label="Set scale" compact onPress={scale} />}
+          {!isScaling && <Button label={isScaleRead(draft) ? 'Check it' : 'Set scale'} compact onPress={scale} />}
         </View>
       )}
-      {draft.scaleSet && hasWalls && (
-        <RoundButton label="Set scale again" icon="resize-outline" look="floating" onPress={scale} />
-      )}
+      {draft.scaleSet && <RoundButton label="Set scale again" icon="resize-outline" look="floating" onPress={scale} />}
       <RoundButton
         label="Photo"
         icon="image-outline"

@@ -13,12 +13,13 @@ const WIDTH_PT = 1024;
 export function DraftPhoto(): ReactElement | null {
   const palette = usePalette();
   const photo = useEditorState(visiblePhoto);
+  const isScaling = useEditorState(({ selection }) => selection?.kind === 'scale');
   const drawn = useViewport((state) => state.drawn);
   if (!photo) return null;
   const { x, y } = toPixels(drawn, photo);
   const placing = {
-    // Faint enough that the plan's words keep their contrast over white paper.
-    opacity: 0.4,
+    // Faint enough that the plan's words keep their contrast, but for the scale step, when its own print is to be read.
+    opacity: isScaling ? 0.9 : 0.4,
     height: (WIDTH_PT * photo.heightMm) / photo.widthMm,
     transform: [{ translateX: x }, { translateY: y }, { scale: (photo.widthMm * drawn.pxPerMm) / WIDTH_PT }],
   };

@@ -1,60 +1,105 @@
-import { boxAround } from '@planner/plan/geometry';
-import { type Face, faceWithKey, keyOfFace, layoutOf } from '@planner/plan/layout';
-import { isRefusal, type Refusal } from '@planner/plan/model';
-import { longestFace, scaleDraft } from '@planner/plan/photoDraft';
+import { boxAround, distance, type Segment } from '@planner/plan/geometry';
+import { type Face, faceWithKey, layoutOf } from '@planner/plan/layout';
+import { isRefusal, type Outcome, type Refusal, refuse } from '@planner/plan/model';
+import {
+  confirmScale,
+  describePrintedScale,
+  isScaleRead,
+  longestFace,
+  type Scaled,
+  scaleDoubt,
+  scaleDraft,
+  scaleDraftBetween,
+  scalePreview,
+} from '@planner/plan/photoDraft';
+import { pickToScaleBy } from '../draft';
 import { facesShape } from '../overlay';
-import { floorIn, NO_ENTRY, type ScaleSelection } from '../state';
+import { type EditorState, floorIn, NO_ENTRY, type ScaleSelection } from '../state';
 import type { Editor } from '../store';
-import type { Form } from './form';
+import { type Field, type Form, optionsOf, valuesSoFar } from './form';
 
-const PROMPT = 'Enter the real length of a highlighted wall.';
+const MODES = [
+  ['wall', 'A wall'],
+  ['points', 'Two points'],
+] as const;
 
-function setScale(editor: Editor, face: Face, lengthMm: number): Refusal | undefined {
-  const { design, units } = editor.getState();
-  const scaled = scaleDraft(design, face, lengthMm, units);
+function applyScale(editor: Editor, scaled: Outcome<Pick<Scaled, 'design' | 'adjustments'>>): Refusal | undefined {
   if (isRefusal(scaled)) return scaled;
-  const { floors } = scaled.design;
+  const { design, adjustments } = scaled;
   // What was adjusted stays on show until the user has read it.
-  const report = { floors, message: ['The scale is set.', ...scaled.adjustments].join(' ') };
-  const selection = { kind: 'scale', face: keyOfFace(layoutOf(floors[0]), scaled.face), report } as const;
-  const refusal = editor.editDesign(scaled.design, {
+  const report = { floors: design.floors, message: ['The scale is set.', ...adjustments].join(' ') };
+  const refusal = editor.editDesign(design, {
     entry: NO_ENTRY,
-    selection: scaled.adjustments.length > 0 ? selection : null,
+    selection: adjustments.length > 0 ? { kind: 'scale', report } : null,
   });
-  if (refusal) return refusal;
-  editor.zoomToFit(false);
-  return undefined;
+  if (!refusal) editor.zoomToFit(false);
+  return refusal;
 }
 
-export function scaleForm(editor: Editor, { face: key, report }: ScaleSelection): Form | undefined {
+function promptFor({ design: { draft, source } }: EditorState, { points }: ScaleSelection): string {
+  if (points)
+    return points.length < 2 ? 'Tap both ends of a length that you know.' : 'Enter the real length between them.';
+  const prompt = 'Enter the real length of a highlighted wall.';
+  if (source !== 'photo' || draft?.scaleSet) return prompt;
+  const found = describePrintedScale(draft?.printedScale);
+  return `${found} ${isScaleRead(draft) ? `Confirm, or ${prompt.toLowerCase()}` : prompt}`;
+}
+
+export function scaleForm(editor: Editor, selection: ScaleSelection): Form {
   const state = editor.getState();
+  const { design, units, entry } = state;
+  const { points, report, doubtedMm } = selection;
   const layout = layoutOf(floorIn(state));
-  const face = faceWithKey(layout, key) ?? longestFace(layout);
-  if (!face) return undefined;
-  const isReporting = report?.floors === state.design.floors;
+  const face: Face | undefined = points
+    ? undefined
+    : ((selection.face && faceWithKey(layout, selection.face)) ?? longestFace(layout));
+  const line: Segment | undefined = points?.length === 2 ? { from: points[0], to: points[1] } : face;
+  const drawnMm = face?.lengthMm ?? (line && Math.round(distance(line.from, line.to)));
+  const isUnconfirmed = isScaleRead(design.draft) && !design.draft?.scaleSet;
+
+  const field: Field = {
+    key: 'scale',
+    label: face?.space ? 'Real length, inside' : 'Real length',
+    quantity: 'length',
+    // A guess is not offered, so that it cannot be confirmed by accident.
+    value: design.draft?.scaleSet || isUnconfirmed ? drawnMm : undefined,
+  };
+  const [realMm] = valuesSoFar([field], state) ?? [];
+  const doubt = drawnMm && realMm ? scaleDoubt(design, drawnMm, realMm, units) : undefined;
+  const isQuestioned = doubt !== undefined && doubtedMm === realMm;
+
+  const confirm = (): Refusal | undefined => applyScale(editor, { design: confirmScale(design), adjustments: [] });
+  function submit(lengthMm: number): Refusal | undefined {
+    if (!line) return refuse(points ? 'Tap two points first.' : 'Draw a wall first, or scale by two points.');
+    if (!entry.texts.scale?.trim()) return confirm();
+    const scaled = face ? scaleDraft(design, face, lengthMm, units) : scaleDraftBetween(design, line, lengthMm, units);
+    if (isRefusal(scaled) || !doubt || isQuestioned) return applyScale(editor, scaled);
+    return void editor.updateSelection({ ...selection, doubtedMm: lengthMm });
+  }
+
+  const isReporting = report?.floors === design.floors;
+  const shortcut = isUnconfirmed
+    ? { label: 'Confirm', run: () => editor.showRefusal(confirm()) }
+    : { label: 'Enter length', run: () => editor.setEntry({ fieldKey: 'scale' }) };
   return {
     title: 'Scale',
-    caution: { message: isReporting ? report.message : PROMPT },
-    fields: [
-      {
-        key: 'scale',
-        label: face.space ? 'Real length, inside' : 'Real length',
-        quantity: 'length',
-        // A guess is not offered, so that it cannot be confirmed by accident.
-        value: state.design.draft?.scaleSet ? face.lengthMm : undefined,
-      },
-    ],
-    shortcut:
-      state.entry.fieldKey || isReporting
-        ? undefined
-        : { label: 'Enter length', run: () => editor.setEntry({ fieldKey: 'scale' }) },
-    submit: { label: 'Set', run: ([lengthMm]) => setScale(editor, face, lengthMm) },
+    modes: optionsOf('Scale by', MODES, points ? 'points' : 'wall', (mode) =>
+      editor.select({ kind: 'scale', points: mode === 'points' ? [] : undefined }),
+    ),
+    caution: isQuestioned
+      ? { message: doubt, remedy: { label: 'Yes, use it', run: () => editor.showRefusal(submit(realMm)) } }
+      : { message: isReporting ? report.message : promptFor(state, selection) },
+    fields: [field],
+    note: drawnMm && realMm ? scalePreview(design, realMm / drawnMm, units) : undefined,
+    shortcut: entry.fieldKey || isReporting || !line ? undefined : shortcut,
+    submit: { label: 'Set', run: ([lengthMm]) => submit(lengthMm) },
+    onTap: (point) => pickToScaleBy(editor, selection, point),
     face,
-    overlay: {
-      shapes: [facesShape([face])],
-      anchors: [face.from, face.to],
-    },
+    overlay: { shapes: line && [facesShape([line])], anchors: points ?? (face && [face.from, face.to]) },
     // Until the keypad needs the room, every wall stays in view, since any of them may be picked.
-    extent: boxAround([face.from, face.to, ...(state.entry.fieldKey ? [] : layout.outsides.flat())]),
+    extent:
+      line && (entry.fieldKey || face)
+        ? boxAround([line.from, line.to, ...(entry.fieldKey ? [] : layout.outsides.flat())])
+        : undefined,
   };
 }

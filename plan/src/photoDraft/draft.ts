@@ -1,7 +1,7 @@
 import type { TracedPlan } from '../api';
 import type { Box } from '../geometry';
 import { settled } from '../layout';
-import { type DesignStart, type Draft, emptyFloor } from '../model';
+import { type Design, type DesignStart, type Draft, emptyFloor } from '../model';
 
 type DraftStart = Pick<DesignStart, 'source' | 'floors' | 'draft'> & { readonly name?: string };
 
@@ -43,3 +43,9 @@ export const boxOfDraft = ({ x, y, widthMm, heightMm }: Draft): Box => ({
 /** Whether the draft arrived at a scale that was read from its print. */
 export const isScaleRead = (draft?: Draft): boolean =>
   draft?.printedScale !== undefined && draft.printedScale.from !== 'disagreement';
+
+/** Accepts the scale that the draft has. */
+export const confirmScale = (design: Design): Design => ({
+  ...design,
+  draft: design.draft && { ...design.draft, scaleSet: true },
+});

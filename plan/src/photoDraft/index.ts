@@ -1,3 +1,5 @@
 export * from './draft';
 export { longestFace } from './measuredFace';
 export * from './scaleDraft';
+export * from './scaleCheck';
+export * from './scalePoints';

@@ -11,7 +11,8 @@ import {
   times,
 } from '../geometry';
 import { type Face, facesOnSide, JOIN_MM, type Layout, layoutOf, measuredFaces } from '../layout';
-import { type Floor, type Wall, WALL_LENGTH_MM } from '../model';
+import { measure } from '../measuring';
+import { type Floor, isRefusal, type Wall, WALL_LENGTH_MM } from '../model';
 
 /** The wall to offer first: a pixel's error matters least on the longest. */
 export const longestFace = (layout: Layout): Face | undefined =>
@@ -47,4 +48,10 @@ export function faceAfter(before: Floor, face: Face, after: Floor, factor: numbe
   );
   const slackMm = WALL_LENGTH_MM.min / 2 + 2 * Math.max(...unscaledMm);
   return found && distance(found.from, from) <= slackMm && distance(found.to, to) <= slackMm ? found : undefined;
+}
+
+/** Keeps the length that a face already has as the floor's one measurement. No wall moves. */
+export function withMeasuredFace(sketch: Floor, face: Face): Floor {
+  const solution = measure(sketch, [{ kind: 'length', face, mm: face.lengthMm }], 'metric');
+  return isRefusal(solution) ? sketch : { ...sketch, measurements: solution.floor.measurements };
 }

@@ -8,6 +8,7 @@ export interface Adjusted {
   readonly refitted: number;
   readonly removed: number;
   readonly roomsFilled: number;
+  readonly released: number;
 }
 
 /** A sentence for each kind of adjustment that was made. */
@@ -20,6 +21,7 @@ export function reportOn(adjusted: Adjusted, units: Units): string[] {
     [adjusted.refitted, 'opening', 'moved or resized to fit'],
     [adjusted.removed, 'opening', `removed, with less than ${size(OPENING_SIZE_MM.min)} of wall left to stand in`],
     [adjusted.roomsFilled, 'room', 'left too narrow to stand in, and drawn solid'],
+    [adjusted.released, 'measurement', 'released, and can be typed again'],
   ];
   return lines
     .filter(([count]) => count > 0)

@@ -1,12 +1,13 @@
-import { ringContains, rounded, times } from '../geometry';
+import { distance, ringContains, type Segment, times } from '../geometry';
 import { type Face, labelPoint, type Layout, layoutOf, ROUNDING_MM, settled, spaceAt } from '../layout';
 import { type Design, type Draft, type Floor, isRefusal, type Outcome, refuse, type Units, type Wall } from '../model';
 import { lengthRefusal, measure, wallRefusal } from '../measuring';
 import { parseDesign } from '../schema';
 import { formatLength } from '../units';
-import { faceAfter, keptFlush } from './measuredFace';
+import { faceAfter, keptFlush, withMeasuredFace } from './measuredFace';
 import { type ScaledOpenings, scaleOpenings } from './openings';
 import { type Adjusted, reportOn } from './report';
+import { scaleParts } from './parts';
 import { scaleWalls } from './walls';
 
 export interface Scaled {
@@ -21,7 +22,7 @@ interface Attempt {
   readonly floor: Floor;
   readonly face: Face;
   readonly factor: number;
-  readonly adjusted: Omit<Adjusted, 'roomsFilled'>;
+  readonly adjusted: Omit<Adjusted, 'roomsFilled' | 'released'>;
 }
 
 /** Each try corrects the factor by this share of its miss. The uneven ones get it out of a rut of rounding. */
@@ -39,13 +40,7 @@ function floorAround(
   factor: number,
 ): Omit<ScaledOpenings, 'openings'> & { floor: Floor } {
   const { openings, ...counts } = scaleOpenings(layout, walls, factor);
-  const rooms = layout.floor.rooms.map((room) => ({
-    ...room,
-    ...(room.anchor && { anchor: rounded(times(room.anchor, factor)) }),
-    areaMm2: Math.round(room.areaMm2 * factor ** 2),
-  }));
-  const items = layout.floor.items.map((item) => ({ ...item, ...rounded(times(item, factor)) }));
-  return { ...counts, floor: { ...asSketch(layout.floor), walls, openings, rooms, items } };
+  return { ...counts, floor: { ...scaleParts(asSketch(layout.floor), factor), walls, openings } };
 }
 
 function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {
@@ -96,7 +91,7 @@ function exactAttempt(layout: Layout, face: Face, lengthMm: number, isTraced: bo
 }
 
 /** How many rooms have shrunk to solid wall. Refuses if any now lies open to another or to the outdoors. */
-function roomsFilled(before: Layout, { floor, factor }: Attempt): Outcome<number> {
+function roomsFilled(before: Layout, { floor, factor }: Omit<Attempt, 'face'>): Outcome<number> {
   const after = layoutOf(floor);
   const middles = before.spaces.map((space) => times(labelPoint(space), factor));
   const kept = new Set(middles.flatMap((middle) => spaceAt(after, middle) ?? []));
@@ -114,24 +109,51 @@ const scaledPhoto = (draft: Draft, factor: number): Draft => ({
   scaleSet: true,
 });
 
-/** Scales the first floor and the photo under it so that one face has its real length. Heights stay. */
-export function scaleDraft(design: Design, face: Face, lengthMm: number, units: Units): Outcome<Scaled> {
-  const unfit = lengthRefusal(lengthMm, units);
-  if (unfit) return unfit;
+function finished(
+  design: Design,
+  attempt: Omit<Attempt, 'face'>,
+  lengthMm: number,
+  units: Units,
+): Outcome<Omit<Scaled, 'face'>> {
   const [first, ...others] = design.floors;
-  const layout = layoutOf(first);
-  const attempt = exactAttempt(layout, face, lengthMm, design.source === 'photo');
-  if (!attempt) return CANNOT_SCALE;
-
   const broken = attempt.floor.walls.map((wall) => wallRefusal(wall, units)).find(Boolean);
   if (broken) return refuse(`At ${formatLength(lengthMm, units)}, the plan would be too large. ${broken.refused}`);
-  const filled = roomsFilled(layout, attempt);
+  const filled = roomsFilled(layoutOf(first), attempt);
   if (isRefusal(filled)) return filled;
 
   const draft = design.draft && scaledPhoto(design.draft, attempt.factor);
   const scaled = { ...design, floors: [settled(attempt.floor), ...others], draft };
   const checked = parseDesign(scaled);
   if (isRefusal(checked)) return checked;
-  const adjustments = reportOn({ ...attempt.adjusted, roomsFilled: filled }, units);
-  return { design: scaled, face: attempt.face, adjustments };
+  // The length that set the scale before is expected to go.
+  const released = Math.max(0, (first.measurements?.length ?? 0) - (design.draft?.scaleSet ? 1 : 0));
+  return { design: scaled, adjustments: reportOn({ ...attempt.adjusted, roomsFilled: filled, released }, units) };
+}
+
+/** Scales the first floor and the photo under it so that one face has its real length, which is kept. Heights stay. */
+export function scaleDraft(design: Design, face: Face, lengthMm: number, units: Units): Outcome<Scaled> {
+  const unfit = lengthRefusal(lengthMm, units);
+  if (unfit) return unfit;
+  const attempt = exactAttempt(layoutOf(design.floors[0]), face, lengthMm, design.source === 'photo');
+  const scaled = attempt && finished(design, attempt, lengthMm, units);
+  if (!scaled || isRefusal(scaled)) return scaled ?? CANNOT_SCALE;
+  const [first, ...others] = scaled.design.floors;
+  const floors = [withMeasuredFace(first, attempt.face), ...others];
+  return { ...scaled, design: { ...scaled.design, floors }, face: attempt.face };
+}
+
+/** The same, for the real distance between any two points. */
+export function scaleDraftBetween(
+  design: Design,
+  { from, to }: Segment,
+  lengthMm: number,
+  units: Units,
+): Outcome<Omit<Scaled, 'face'>> {
+  const unfit = lengthRefusal(lengthMm, units);
+  if (unfit) return unfit;
+  const layout = layoutOf(design.floors[0]);
+  const factor = lengthMm / distance(from, to);
+  const { walls, ...ofWalls } = scaleWalls(layout, factor, design.source === 'photo' ? factor : 1);
+  const { floor, ...ofOpenings } = floorAround(layout, walls, factor);
+  return finished(design, { floor, factor, adjusted: { ...ofWalls, ...ofOpenings } }, lengthMm, units);
 }

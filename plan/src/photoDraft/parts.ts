@@ -1,0 +1,22 @@
+import { rounded, times } from '../geometry';
+import type { Floor } from '../model';
+
+/** Dividers scale with the walls. Furniture and stairs move with them and keep their sizes. */
+export function scaleParts(floor: Floor, factor: number): Floor {
+  const mm = (value: number): number => Math.round(value * factor) + 0;
+  const dividers = floor.dividers?.map((line) => ({
+    ...line,
+    x1: mm(line.x1),
+    y1: mm(line.y1),
+    x2: mm(line.x2),
+    y2: mm(line.y2),
+  }));
+  const stairs = floor.stairs?.map((stair) => ({ ...stair, ...rounded(times(stair, factor)) }));
+  const items = floor.items.map((item) => ({ ...item, ...rounded(times(item, factor)) }));
+  const rooms = floor.rooms.map((room) => ({
+    ...room,
+    ...(room.anchor && { anchor: rounded(times(room.anchor, factor)) }),
+    areaMm2: Math.round(room.areaMm2 * factor ** 2),
+  }));
+  return { ...floor, rooms, items, ...(dividers && { dividers }), ...(stairs && { stairs }) };
+}
