@@ -96,29 +96,24 @@ export class MeshBuilder {
     this.colour = shown | ((this.placement.storeyIndex * 2 + (glows ? 1 : 0)) << 24);
   }
 
-  /** Adds a vertex at a plan point and gives its index. */
-  vertex(x: number, y: number, heightMm: number): number {
+  /** Adds a vertex at a plan point and gives its index. The last four numbers are for a patterned mesh. */
+  vertex(x: number, y: number, heightMm: number, a?: number, b?: number, c?: number, d?: number): number {
     const index = this.vertexCount++;
     if (index === this.capacity) this.makeRoomForVertices();
-    const { positions } = this;
-    const { origin, elevationMm } = this.placement;
-    const at = index * 3;
-    positions[at] = (x - origin.x) * METRES_PER_MM;
-    positions[at + 1] = (elevationMm + heightMm) * METRES_PER_MM;
-    positions[at + 2] = (y - origin.y) * METRES_PER_MM;
+    const { positions, placement } = this;
+    let at = index * 3;
+    positions[at] = (x - placement.origin.x) * METRES_PER_MM;
+    positions[at + 1] = (placement.elevationMm + heightMm) * METRES_PER_MM;
+    positions[at + 2] = (y - placement.origin.y) * METRES_PER_MM;
     this.normals[index] = this.normal;
     this.paints[index] = this.colour;
-    return index;
-  }
-
-  patternedVertex(x: number, y: number, heightMm: number, a: number, b: number, c: number, d = 0): number {
-    const index = this.vertex(x, y, heightMm);
+    if (a === undefined) return index;
     const { surfaces } = this;
-    const at = index * 4;
+    at += index;
     surfaces[at] = a;
-    surfaces[at + 1] = b;
-    surfaces[at + 2] = c;
-    surfaces[at + 3] = d;
+    surfaces[at + 1] = b ?? 0;
+    surfaces[at + 2] = c ?? 0;
+    surfaces[at + 3] = d ?? 0;
     return index;
   }
 

@@ -180,10 +180,10 @@ function addFace(mesh: MeshBuilder, leaf: Leaf, hinge: Point, tip: Point, normal
   const widthM = leaf.widthMm * METRES_PER_MM;
   const heightM = (topMm - bottomMm) * METRES_PER_MM;
   mesh.facing(normal.x, normal.y, 0);
-  const hingeFoot = mesh.patternedVertex(hinge.x, hinge.y, bottomMm, 0, 0, widthM, heightM);
-  const hingeTop = mesh.patternedVertex(hinge.x, hinge.y, topMm, 0, heightM, widthM, heightM);
-  const tipFoot = mesh.patternedVertex(tip.x, tip.y, bottomMm, widthM, 0, widthM, heightM);
-  const tipTop = mesh.patternedVertex(tip.x, tip.y, topMm, widthM, heightM, widthM, heightM);
+  const hingeFoot = mesh.vertex(hinge.x, hinge.y, bottomMm, 0, 0, widthM, heightM);
+  const hingeTop = mesh.vertex(hinge.x, hinge.y, topMm, 0, heightM, widthM, heightM);
+  const tipFoot = mesh.vertex(tip.x, tip.y, bottomMm, widthM, 0, widthM, heightM);
+  const tipTop = mesh.vertex(tip.x, tip.y, topMm, widthM, heightM, widthM, heightM);
   if (cross(leaf.open, normal) < 0) mesh.quad(tipFoot, hingeFoot, hingeTop, tipTop);
   else mesh.quad(hingeFoot, tipFoot, tipTop, hingeTop);
 }

@@ -1,4 +1,4 @@
-import type { Layout, Space } from '@planner/plan/layout';
+import { type Layout, memoize, type Space } from '@planner/plan/layout';
 import { roomFinishesOf, WALL_PAINTS } from '@planner/plan/storeys';
 import { type Rgb, rgb } from './MeshBuilder';
 
@@ -28,8 +28,11 @@ export const SLATE = rgb('#77808D');
 
 export const OUTDOORS: Finish = { flooring: 'paving', wall: rgb('#F6F2EB') };
 
-export function finishOf(layout: Layout, space: Space | undefined): Finish {
-  if (!space) return OUTDOORS;
-  const { floorFinish, wallColour, hasTiledWalls } = roomFinishesOf(layout, space);
-  return { flooring: floorFinish, wall: rgb(WALL_PAINTS[wallColour]), tiledWalls: hasTiledWalls };
-}
+const finishesIn = memoize((layout: Layout) =>
+  memoize((space: Space): Finish => {
+    const { floorFinish, wallColour, hasTiledWalls } = roomFinishesOf(layout, space);
+    return { flooring: floorFinish, wall: rgb(WALL_PAINTS[wallColour]), tiledWalls: hasTiledWalls };
+  }),
+);
+
+export const finishOf = (layout: Layout, space: Space | undefined): Finish => (space ? finishesIn(layout)(space) : OUTDOORS);

@@ -28,12 +28,17 @@ export function addFloorPatch({ layout, meshes, placement }: SceneContext, patch
     const eastM = (x - origin.x) * METRES_PER_MM;
     const southM = (y - origin.y) * METRES_PER_MM;
     const alongM = eastM * grain.x + southM * grain.y;
-    return meshes.floors.patternedVertex(x, y, 0, alongM, southM * grain.x - eastM * grain.y, FLOORING[flooring]);
+    return meshes.floors.vertex(x, y, 0, alongM, southM * grain.x - eastM * grain.y, FLOORING[flooring]);
   });
 }
 
+const isAllBoards = memoize((layout: Layout) =>
+  layout.spaces.every((space) => finishOf(layout, space).flooring === 'boards'),
+);
+
 /** A threshold is laid as the rooms on both sides are, if they agree. */
 export function flooringBetween({ layout }: SceneContext, sides: readonly Point[]): Flooring {
+  if (isAllBoards(layout)) return 'boards';
   const [one, other] = sides.map((point) => finishOf(layout, spaceAt(layout, point)).flooring);
   return one === other && one !== 'paving' ? one : 'boards';
 }

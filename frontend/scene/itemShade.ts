@@ -17,10 +17,10 @@ export function addShadeUnder(shade: MeshBuilder, item: PlacedItem): void {
   const [wide, deep] = [widthMm / blurMm, depthMm / blurMm];
   shade.paint(strength);
   shade.quad(
-    shade.patternedVertex(frontLeft.x, frontLeft.y, 0, 0, wide, deep, 0),
-    shade.patternedVertex(frontRight.x, frontRight.y, 0, wide, 0, deep, 0),
-    shade.patternedVertex(backRight.x, backRight.y, 0, wide, 0, 0, deep),
-    shade.patternedVertex(backLeft.x, backLeft.y, 0, 0, wide, 0, deep),
+    shade.vertex(frontLeft.x, frontLeft.y, 0, 0, wide, deep, 0),
+    shade.vertex(frontRight.x, frontRight.y, 0, wide, 0, deep, 0),
+    shade.vertex(backRight.x, backRight.y, 0, wide, 0, 0, deep),
+    shade.vertex(backLeft.x, backLeft.y, 0, 0, wide, 0, deep),
   );
 }
 
@@ -51,7 +51,7 @@ export function addShadeBehind(
     const vertexAt = (alongMm: number, heightMm: number): number => {
       const { x, y } = offWallFace(face, alongMm, offWallMm);
       const fade = (insideMm: number): number => (insideMm + spreadMm) / blurMm;
-      return shade.patternedVertex(
+      return shade.vertex(
         x,
         y,
         heightMm,

@@ -33,14 +33,14 @@ function addStrip(
   const run = 0.5 + (toMm - fromMm) / DOORWAY_FADE_MM;
   const fadeIn = fromMm > 0 ? 0 : 1;
   const fadeOut = toMm < face.lengthMm ? 0 : 1;
-  const nearStart = offWallFace(face, fromMm, 0);
-  const nearEnd = offWallFace(face, toMm, 0);
+  const nearStart = fadeIn ? face.from : offWallFace(face, fromMm, 0);
+  const nearEnd = fadeOut ? face.to : offWallFace(face, toMm, 0);
   const farStart = mitredOff(face, fromMm, widthMm);
   const farEnd = mitredOff(face, toMm, widthMm);
-  const a = mesh.patternedVertex(nearStart.x, nearStart.y, heightMm, 1, 1, fadeIn, fadeOut + run);
-  const b = mesh.patternedVertex(nearEnd.x, nearEnd.y, heightMm, 1, 1, fadeIn + run, fadeOut);
-  const c = mesh.patternedVertex(farEnd.x, farEnd.y, heightMm, 0, 1, fadeIn + run, fadeOut);
-  const d = mesh.patternedVertex(farStart.x, farStart.y, heightMm, 0, 1, fadeIn, fadeOut + run);
+  const a = mesh.vertex(nearStart.x, nearStart.y, heightMm, 1, 1, fadeIn, fadeOut + run);
+  const b = mesh.vertex(nearEnd.x, nearEnd.y, heightMm, 1, 1, fadeIn + run, fadeOut);
+  const c = mesh.vertex(farEnd.x, farEnd.y, heightMm, 0, 1, fadeIn + run, fadeOut);
+  const d = mesh.vertex(farStart.x, farStart.y, heightMm, 0, 1, fadeIn, fadeOut + run);
   if (heightMm === 0) mesh.quad(a, b, c, d);
   else mesh.quad(b, a, d, c);
 }
@@ -89,6 +89,6 @@ export function addWindowLight(
     const [left, right, near, far] = [halfMm + sideMm, halfMm - sideMm, inMm - nearMm, (farMm - inMm) / 4].map(
       (mm) => mm / blurMm,
     );
-    return shade.patternedVertex(corner.x, corner.y, 0, left, right, near, far);
+    return shade.vertex(corner.x, corner.y, 0, left, right, near, far);
   });
 }

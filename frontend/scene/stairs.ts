@@ -49,7 +49,7 @@ function addTreadTop({ meshes: { floors } }: SceneContext, tread: Tread, topMm: 
     floors.paint(FLOOR_COLOURS[flooring], brightness);
     const alongM = (dot(minus(point, front.from), across) + 7 * topMm) * METRES_PER_MM;
     const acrossM = (depthOf(point) + heightMm) * METRES_PER_MM;
-    return floors.patternedVertex(point.x, point.y, heightMm, alongM, acrossM, FLOORING[flooring]);
+    return floors.vertex(point.x, point.y, heightMm, alongM, acrossM, FLOORING[flooring]);
   };
   const onTop = (point: Point): number =>
     vertexAt(

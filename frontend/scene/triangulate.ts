@@ -51,7 +51,6 @@ interface PatchEdge {
   readonly top: Point;
   readonly bottomY: number;
   readonly slope: number;
-  x: number;
   /** The side that closes the band to its right, and where that band began. */
   partner: PatchEdge | null;
   sinceY: number;
@@ -64,13 +63,25 @@ function sidesOf(rings: readonly Ring[]): PatchEdge[] {
       const b = ring[i];
       if (a.y === b.y) continue;
       const slope = (b.x - a.x) / (b.y - a.y);
-      sides.push({ top: a.y < b.y ? a : b, bottomY: Math.max(a.y, b.y), slope, x: 0, partner: null, sinceY: 0 });
+      sides.push({ top: a.y < b.y ? a : b, bottomY: Math.max(a.y, b.y), slope, partner: null, sinceY: 0 });
     }
   }
   return sides.sort((a, b) => a.top.y - b.top.y);
 }
 
 const xAt = ({ top, slope }: PatchEdge, y: number): number => top.x + (y - top.y) * slope;
+
+/** Where a side belongs among those that a line crosses. */
+function placeAmong(crossed: readonly PatchEdge[], side: PatchEdge, y: number): number {
+  const x = xAt(side, y);
+  let [low, high] = [0, crossed.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (xAt(crossed[middle], y) > x) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
 
 /**
  * Fills rings that do not cross, holes and all, with bands, in one sweep down the plan. `patchOf` slows with the square
@@ -88,37 +99,40 @@ export function bandsOf(rings: readonly Ring[]): Patch {
     triangles.push([first, first + 1, first + 2], [first, first + 2, first + 3]);
   };
 
-  const sides = sidesOf(rings);
-  // Spread first: on Hermes, a typed array made from a Set is empty.
-  const stops = new Float64Array([...new Set(sides.flatMap(({ top, bottomY }) => [top.y, bottomY]))]).sort();
+  const starting = sidesOf(rings);
+  const ending = [...starting].sort((a, b) => a.bottomY - b.bottomY);
+  // The sides that the sweep line crosses, from left to right. They never swap, so only their neighbours change.
   const crossed: PatchEdge[] = [];
-  let next = 0;
-  stops.forEach((y, stop) => {
-    const middleY = (y + stops[stop + 1]) / 2;
-    while (next < sides.length && sides[next].top.y === y) crossed.push(sides[next++]);
-    // Drops the sides that end here, and sorts the rest by insertion, since all but the new ones are in order.
-    let count = 0;
-    for (let i = 0; i < crossed.length; i++) {
-      const side = crossed[i];
-      if (side.bottomY === y) {
-        closeBand(side, y);
-        continue;
-      }
-      side.x = side.top.x + (middleY - side.top.y) * side.slope;
-      let place = count++;
-      for (; place > 0 && crossed[place - 1].x > side.x; place--) crossed[place] = crossed[place - 1];
-      crossed[place] = side;
+  let [started, ended] = [0, 0];
+  const nextY = (): number => Math.min(starting[started]?.top.y ?? Infinity, ending[ended].bottomY);
+  while (ended < ending.length) {
+    const y = nextY();
+    const changed: (PatchEdge | undefined)[] = [];
+    while (ending[ended]?.bottomY === y) {
+      const side = ending[ended++];
+      const place = crossed.indexOf(side);
+      closeBand(side, y);
+      crossed.splice(place, 1);
+      changed.push(crossed[place - 1], crossed[place]);
     }
-    crossed.length = count;
-    for (let i = 0; i < count; i++) {
-      const side = crossed[i];
-      const partner = i % 2 === 0 ? crossed[i + 1] : null;
+    const first = started;
+    while (starting[started]?.top.y === y) started++;
+    const middleY = first < started ? (y + nextY()) / 2 : y;
+    for (let i = first; i < started; i++) {
+      const place = placeAmong(crossed, starting[i], middleY);
+      crossed.splice(place, 0, starting[i]);
+      changed.push(crossed[place - 1], starting[i], crossed[place + 1]);
+    }
+    for (const side of changed) {
+      if (!side || side.bottomY === y) continue;
+      const place = crossed.indexOf(side);
+      const partner = place % 2 === 0 ? crossed[place + 1] : null;
       if (side.partner === partner) continue;
       closeBand(side, y);
       side.partner = partner;
       side.sinceY = y;
     }
-  });
+  }
   return { corners, triangles };
 }
 

@@ -14,10 +14,10 @@ const CASING = { widthMm: 70, setBackMm: 5, proudMm: 20 };
 const SILL = { thicknessMm: 32, proudMm: 48, hornMm: 90 };
 
 /** The stretches of a face that come down to the floor, round these gaps. */
-export const footingsOf = ({ lengthMm }: WallFace, gaps: readonly Panel[]): Panel[] =>
-  panelsAround({ fromMm: 0, toMm: lengthMm, bottomMm: 0, topMm: SKIRTING.heightMm }, gaps).filter(
-    ({ bottomMm }) => bottomMm === 0,
-  );
+export function footingsOf({ lengthMm }: WallFace, gaps: readonly Panel[]): Panel[] {
+  const whole = { fromMm: 0, toMm: lengthMm, bottomMm: 0, topMm: SKIRTING.heightMm };
+  return gaps.length === 0 ? [whole] : panelsAround(whole, gaps).filter(({ bottomMm }) => bottomMm === 0);
+}
 
 /** The part of a face that a door leaf covers, and how far off it the leaf's face is. */
 export interface CoveredStretch extends Panel {

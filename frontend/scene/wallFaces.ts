@@ -109,7 +109,8 @@ export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Se
 /** A face that meets no other, such as the side of an opening. */
 export function loneWallFace({ from, to }: Segment, style: WallStyle, holes: readonly Hole[] = []): WallFace {
   const along = directionTo(from, to);
-  return { ...style, from, to, along, lit: along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes };
+  const { finish, floorMm, ceilingMm } = style;
+  return { finish, floorMm, ceilingMm, from, to, along, lit: along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes };
 }
 
 /** From outside, the storeys make one wall, which is shaded only at the ground. */

@@ -52,7 +52,7 @@ function beginFace(mesh: MeshBuilder, face: WallFace): AddVertex {
   mesh.facing(lit.y, -lit.x, 0);
   mesh.paint(finish.wall, 1, finish.tiledWalls);
   return (alongMm, heightMm, ceilingMm = face.ceilingMm) =>
-    mesh.patternedVertex(
+    mesh.vertex(
       from.x + along.x * alongMm,
       from.y + along.y * alongMm,
       heightMm,
@@ -69,6 +69,9 @@ export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Pa
   for (const panel of panels) {
     let atStart = vertexAt(panel.fromMm, panel.bottomMm);
     let atEnd = vertexAt(panel.toMm, panel.bottomMm);
+    if (panels.length === 1) {
+      return mesh.quad(atEnd, atStart, vertexAt(panel.fromMm, panel.topMm), vertexAt(panel.toMm, panel.topMm));
+    }
     for (const heightMm of stopsUpSide(panels, panel, panel.fromMm)) {
       mesh.triangle(atEnd, atStart, (atStart = vertexAt(panel.fromMm, heightMm)));
     }
