@@ -1,6 +1,5 @@
 import { advance, directionTo } from '@planner/plan/geometry';
-import { subtract } from '@planner/plan/layout';
-import { type Facet, isLevel, levelPlane, stepsUpFrom } from './facets';
+import { type Facet, facetsLess, isLevel, levelPlane, stepsUpFrom } from './facets';
 import { CEILING, SLATE } from './finishes';
 import type { SceneContext } from './sceneContext';
 import { addOnPlane, patchesOf } from './triangulate';
@@ -20,12 +19,7 @@ function addSteps({ meshes, voids, storey }: SceneContext, ceilings: readonly Fa
 /** Ceilings face down, so from above the rooms lie open. A slope on the top floor is also a roof, seen from outdoors. */
 export function addCeilings(context: SceneContext): void {
   const { meshes, storey, holesInCeiling } = context;
-  const ceilings =
-    holesInCeiling.length === 0
-      ? context.ceilings
-      : context.ceilings
-          .map(({ rings, plane }) => ({ rings: subtract(rings, holesInCeiling), plane }))
-          .filter(({ rings }) => rings.length > 0);
+  const ceilings = facetsLess(context.ceilings, holesInCeiling);
   meshes.ceilings.paint(CEILING);
   meshes.roofs.paint(SLATE);
   for (const { rings, plane } of ceilings) {

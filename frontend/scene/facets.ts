@@ -42,6 +42,24 @@ export const levelPlane = (heightMm: number): CeilingPlane => ({
 
 export const isLevel = ({ gradient }: CeilingPlane): boolean => gradient.x === 0 && gradient.y === 0;
 
+const ringSearchOf = memoize((rings: readonly Ring[]) => indexByBox(rings, (ring) => boxAround(ring)));
+const facetSearchOf = memoize((facets: readonly Facet[]) => indexByBox(facets, ({ rings }) => boxAround(rings.flat())));
+
+export const ringsIn = (facets: readonly Facet[]): Ring[] => facets.flatMap(({ rings }) => rings);
+
+const withArea = (facets: readonly Facet[]): Facet[] => facets.filter(({ rings }) => rings.length > 0);
+
+/** The facets with holes cut in them. */
+export function facetsLess(facets: readonly Facet[], holes: readonly Ring[]): readonly Facet[] {
+  if (holes.length === 0) return facets;
+  return withArea(
+    facets.map((facet) => {
+      const near = ringSearchOf(holes)(boxAround(facet.rings.flat()));
+      return near.length === 0 ? facet : { rings: subtract(facet.rings, near), plane: facet.plane };
+    }),
+  );
+}
+
 /** The part of a region over which one plane is lower than another. */
 export function whereLower(rings: readonly Ring[], plane: CeilingPlane, than: CeilingPlane): Ring[] {
   if (rings.length === 0) return [];
@@ -52,15 +70,30 @@ export function whereLower(rings: readonly Ring[], plane: CeilingPlane, than: Ce
   return half.length === 0 ? [] : intersect(rings, [half]);
 }
 
-/** The facets, brought down to a plane wherever they are higher within its region. */
-export const loweredTo = (facets: readonly Facet[], { rings, plane }: Facet): Facet[] =>
-  facets.flatMap((facet) => {
-    const taken = whereLower(rings, plane, facet.plane);
-    const part = taken.length > 0 ? intersect(facet.rings, taken) : [];
-    if (part.length === 0) return [facet];
-    const rest = subtract(facet.rings, taken);
-    return [...(rest.length > 0 ? [{ rings: rest, plane: facet.plane }] : []), { rings: part, plane }];
+/** What lies in both. Of a large region, only the rings near the small one are clipped. */
+export const partOf = (large: readonly Ring[], small: readonly Ring[]): Ring[] =>
+  small.length === 0 ? [] : intersect(ringSearchOf(large)(boxAround(small.flat())), small);
+
+export const facetsNear = (facets: readonly Facet[], rings: readonly Ring[], marginMm = 0): Facet[] =>
+  facetSearchOf(facets)(boxAround(rings.flat(), marginMm));
+
+/** A facet cut into parts that cover it once, each on the lowest of the planes over it. */
+export function loweredBy(whole: Facet, others: readonly Facet[]): Facet[] {
+  const lower: Facet[] = others
+    .map(({ rings, plane }) => ({ rings: whereLower(rings, plane, whole.plane), plane }))
+    .filter(({ rings }) => rings.length > 0);
+  if (lower.length === 0) return [whole];
+  const order = new Map(lower.map((facet, i) => [facet, i]));
+  const parts = lower.map((own, i) => {
+    // Where two are equally high, the earlier takes it.
+    const raised = { ...own.plane, heightMm: own.plane.heightMm + 2 * LEVEL_MM };
+    const beaten = facetsNear(lower, own.rings).flatMap((other) =>
+      other === own ? [] : whereLower(other.rings, other.plane, order.get(other)! < i ? raised : own.plane),
+    );
+    return { rings: subtract(partOf(whole.rings, own.rings), beaten), plane: own.plane };
   });
+  return withArea([{ rings: subtract(whole.rings, ringsIn(lower)), plane: whole.plane }, ...parts]);
+}
 
 /** A line moved to its left. */
 export function besideLine({ from, to }: Segment, leftMm: number): Segment {
@@ -83,11 +116,10 @@ export function stretchesWithin(shapes: EdgeIndex, { from, to }: Segment): Stret
 }
 
 const indexOfFacet = memoize((facet: Facet) => indexEdges(facet.rings));
-const searchOf = memoize((facets: readonly Facet[]) => indexByBox(facets, ({ rings }) => boxAround(rings.flat())));
 
 /** Which facet a line runs over, stretch by stretch. */
 export const facetsAlong = (facets: readonly Facet[], line: Segment): FacetStretch[] =>
-  searchOf(facets)(boxAround([line.from, line.to])).flatMap((facet) =>
+  facetsNear(facets, [[line.from, line.to]]).flatMap((facet) =>
     stretchesWithin(indexOfFacet(facet), line).map((stretch) => ({ ...stretch, plane: facet.plane })),
   );
 

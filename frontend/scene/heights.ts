@@ -12,13 +12,11 @@ import {
 } from '@planner/plan/layout';
 import { DEFAULT_WALL_THICKNESS_MM, WALL_THICKNESS_MM } from '@planner/plan/model';
 import { ceilingPatchesOf, type Storey } from '@planner/plan/storeys';
-import { type Facet, isLevel, levelPlane, loweredTo, whereLower } from './facets';
+import { type Facet, facetsNear, isLevel, levelPlane, loweredBy, partOf, ringsIn, whereLower } from './facets';
 
 /** Walls run this far past the floor and the ceiling, so that no sky shows through the seam. */
 export const OVERRUN_MM = 1;
 const THROUGH_ANY_WALL_MM = WALL_THICKNESS_MM.max + ROUNDING_MM;
-
-export const ringsIn = (facets: readonly Facet[]): Ring[] => facets.flatMap(({ rings }) => rings);
 
 /** The top of each height of low wall. Where it meets a taller wall, that one has the corner. */
 function lowWallTops(layout: Layout, ceilingMm: number): Facet[] {
@@ -30,11 +28,13 @@ function lowWallTops(layout: Layout, ceilingMm: number): Facet[] {
     const taller = framesNear(layout)(boxAround(reach, THROUGH_ANY_WALL_MM)).filter(
       ({ wall }) => (wall.heightMm ?? Infinity) > heightMm,
     );
-    byHeight.set(heightMm, [...(byHeight.get(heightMm) ?? []), ...subtract([reach], unite(wallOutlinesOf(taller)))]);
+    const rings = byHeight.get(heightMm) ?? [];
+    rings.push(...subtract([reach], unite(wallOutlinesOf(taller))));
+    byHeight.set(heightMm, rings);
   }
   return [...byHeight].map(([heightMm, rings]) => ({
     // Shrinking and growing drops the hairlines that rounding leaves along the faces of taller walls.
-    rings: grow(grow(intersect(layout.solids, rings), -ROUNDING_MM), ROUNDING_MM),
+    rings: grow(grow(partOf(layout.solids, rings), -ROUNDING_MM), ROUNDING_MM),
     plane: levelPlane(heightMm),
   }));
 }
@@ -43,7 +43,7 @@ function lowWallTops(layout: Layout, ceilingMm: number): Facet[] {
 function topsUnderSlope(slope: Facet, ceilings: readonly Facet[]): Facet[] {
   const { plane } = slope;
   const around = grow(slope.rings, THROUGH_ANY_WALL_MM);
-  const higher = ceilings.flatMap((other) => (other === slope ? [] : whereLower(other.rings, plane, other.plane)));
+  const higher = facetsNear(ceilings, around, DEFAULT_WALL_THICKNESS_MM).flatMap((other) => (other === slope ? [] : whereLower(other.rings, plane, other.plane)));
   const rings = subtract(around, grow(higher, DEFAULT_WALL_THICKNESS_MM));
   const knee = levelPlane(plane.heightMm);
   const behind = whereLower(rings, plane, knee);
@@ -76,12 +76,11 @@ export const heightsOf = memoize((storey: Storey): Heights => {
   if (lowWalls.length > 0) {
     const lower = overRooms.filter(({ plane }) => !isLevel(plane) || plane.heightMm < ceilingMm);
     const rings = intersect(lowWalls, grow(unite(ringsIn(overRooms)), THROUGH_ANY_WALL_MM));
-    overLowWalls = lower
-      .map(({ plane, rings: own }) => ({ plane, rings: grow(own, THROUGH_ANY_WALL_MM) }))
-      .reduce(loweredTo, rings.length > 0 ? [{ rings, plane: levelPlane(ceilingMm) }] : []);
+    const reaching = lower.map(({ plane, rings: own }) => ({ plane, rings: grow(own, THROUGH_ANY_WALL_MM) }));
+    if (rings.length > 0) overLowWalls = loweredBy({ rings, plane: levelPlane(ceilingMm) }, reaching);
   }
   return {
-    wallTops: [...lowTops, ...slopedTops].reduce(loweredTo, [whole]),
+    wallTops: loweredBy(whole, [...lowTops, ...slopedTops]),
     lowWalls,
     ceilings: [...overRooms, ...overLowWalls],
   };

@@ -159,7 +159,7 @@ export function wallFacesOf(context: SceneContext): WallFace[] {
 
 /** The top of the masonry behind a face. Undefined on a plain floor, where every wall reaches the ceiling. */
 export const topsBehind = ({ wallTops, layout }: SceneContext, face: Segment): FacetStretch[] | undefined =>
-  wallTops[0].rings === layout.solids ? undefined : facetsAlong(wallTops, besideLine(face, -PROBE_MM));
+  wallTops[0]?.rings === layout.solids ? undefined : facetsAlong(wallTops, besideLine(face, -PROBE_MM));
 
 /** The stretches of a face that have some of a region within reach in front of them, as gaps of its whole height. */
 export function gapsBeside(face: WallFace, rings: readonly Ring[], reachMm: number): Panel[] {

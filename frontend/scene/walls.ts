@@ -7,9 +7,9 @@ import {
   type Ring,
   type Segment,
 } from '@planner/plan/geometry';
-import { ROUNDING_MM, spaceAt, subtract } from '@planner/plan/layout';
+import { ROUNDING_MM, spaceAt } from '@planner/plan/layout';
 import { partWhereNegative, planeHeightAt } from '@planner/plan/storeys';
-import { type Facet, isLevel, stepsUpFrom } from './facets';
+import { type Facet, facetsLess, isLevel, stepsUpFrom } from './facets';
 import { JOINERY, WALL_TOP } from './finishes';
 import { OVERRUN_MM } from './heights';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
@@ -148,17 +148,11 @@ export function addWallTops(context: SceneContext): void {
   const gaps = voids
     .filter(({ topMm }) => topMm > storey.ceilingMm)
     .map(({ frame, opening }) => openingOutline(frame, opening, ROUNDING_MM));
-  const tops =
-    gaps.length > 0 ? wallTops.map(({ rings, plane }) => ({ rings: subtract(rings, gaps), plane })) : wallTops;
+  const tops = facetsLess(wallTops, gaps);
   const lowHeightsMm = new Set(layout.floor.walls.map(({ heightMm }) => heightMm));
   for (const top of tops) {
     meshes.wallTops.paint(isLevel(top.plane) && lowHeightsMm.has(top.plane.heightMm) ? JOINERY : WALL_TOP);
     addOnPlane(meshes.wallTops, bandsOf(top.rings), top.plane, 1);
-    if (!isLevel(top.plane) || top.plane.heightMm <= storey.ceilingMm)
-      addSteps(
-        context,
-        top,
-        tops.filter(({ rings }) => rings.length > 0),
-      );
+    if (!isLevel(top.plane) || top.plane.heightMm <= storey.ceilingMm) addSteps(context, top, tops);
   }
 }
