@@ -215,6 +215,16 @@ describe('a visit', () => {
     expect([tape[0].heightMm, spanMm(...tape)]).toEqual([2750, 2500]);
   });
 
+  test('draws the top of a tall house first, and adds the rest while nothing moves', () => {
+    const tower = [0, 1, 2, 3, 4, 5].map((level) => ({ ...floorOf(rectangle(5000, 7000)), level }));
+    const { session } = visit(tower, { mode: 'orbit', floorId: tower[5].id });
+    const lowestWallM = ({ scene }) => scene.getObjectByName('walls').geometry.getAttribute('position').array.reduce((low, value, i) => (i % 3 === 1 ? Math.min(low, value) : low), Infinity);
+    const first = new HomeScene(storeysFor(...tower), { lazily: true });
+    first.setView({ lowest: 0, highest: 5, focus: 5, footMm: 0, showsRoofs: false });
+    wait(1);
+    expect([first, session.viewpoint.world.home].map(lowestWallM)).toEqual([expect.closeTo(8), expect.closeTo(0)]);
+  });
+
   test('shows the headroom only where it is low', () => {
     const { session, standAt } = visit(HOUSE);
     const headroomAt = (x, y) => (standAt(x, y), session.readings.getState().headroomMm);

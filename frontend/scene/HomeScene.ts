@@ -6,16 +6,15 @@ import {
   Ray,
   Scene,
   type ShaderMaterial,
-  type Texture,
   Vector2,
 } from 'three';
-import { type Box, boxAround, centreOfBox, rounded, outlineOfBox } from '@planner/plan/geometry';
+import { type Box, boxAround, centreOfBox, nearest, rounded, outlineOfBox } from '@planner/plan/geometry';
 import { boundsOf, memoize } from '@planner/plan/layout';
 import type { PlacedItem } from '@planner/plan/model';
 import { fullHeightOf, roomFinishesOf, type Storey } from '@planner/plan/storeys';
 import { extentOf, groundStoreyOf, type Hit, type Point3 } from '@planner/plan/walking';
 import { toPoint3, toWorld } from './coordinates';
-import { daylightOf } from './daylight';
+import { type Daylight, daylightOf } from './daylight';
 import { FURNISHINGS, type Layer, LAYERS, mergedGeometry, perLayer } from './layers';
 import { materialsFor, noiseTexture } from './materials';
 import { METRES_PER_MM } from './MeshBuilder';
@@ -27,10 +26,14 @@ import { buildStorey, refurnished, type StoreyMeshes } from './storeyMeshes';
 export interface SceneView {
   readonly lowest: number;
   readonly highest: number;
+  /** The storey that the viewer is on, or looks down on. It and its neighbours are built at once. */
+  readonly focus: number;
   readonly footMm: number;
   readonly showsRoofs: boolean;
 }
 
+/** How many storeys are built before the first picture. */
+const FIRST_STOREYS = 3;
 /** A stair's railings reach this far into the storey above, and a storey's slab this far below it. */
 const STOREY_OVERLAP_MM = 1_500;
 
@@ -68,7 +71,9 @@ const skyGeometry = (): BufferGeometry =>
 export class HomeScene {
   readonly scene = new Scene();
   private stack: Stack;
-  private built: StoreyMeshes[];
+  private readonly built: (StoreyMeshes | undefined)[];
+  /** The storeys that the meshes hold at present. */
+  private merged: readonly (StoreyMeshes | undefined)[] = [];
   private view: SceneView;
   /** The item that is being moved. It is drawn by itself, so that the rest is not built again as it moves. */
   private held?: {
@@ -79,23 +84,20 @@ export class HomeScene {
   };
   private readonly meshes: Record<Layer, Mesh>;
   private readonly materials: Record<Layer | 'sky', ShaderMaterial>;
-  private readonly textures: readonly Texture[];
+  private readonly daylight: Daylight;
+  private readonly noise = noiseTexture();
   private readonly levels = new Vector2();
 
-  constructor(storeys: readonly Storey[]) {
-    const stack = (this.stack = stackOf(storeys));
-    this.built = storeys.map((_, index) => buildStorey(stack, index));
-    const daylight = daylightOf(
-      stack,
-      this.built.map((each) => each.daylight),
-    );
-    const noise = noiseTexture();
-    this.textures = [daylight.texture, noise];
-    this.materials = materialsFor(stack, daylight, noise, this.levels);
-    this.meshes = perLayer((layer) => this.addMesh(layer, this.geometryOf(layer)));
+  /** Built `lazily`, it holds only what `setView` has needed and `buildNext` has added. */
+  constructor(storeys: readonly Storey[], { lazily = false } = {}) {
+    this.stack = stackOf(storeys);
+    this.built = storeys.map(() => undefined);
+    this.daylight = daylightOf(this.stack);
+    this.materials = materialsFor(this.stack, this.daylight, this.noise, this.levels);
+    this.meshes = perLayer((layer) => this.addMesh(layer, new BufferGeometry()));
     this.addMesh('sky', skyGeometry()).frustumCulled = false;
-    this.view = { lowest: 0, highest: storeys.length - 1, footMm: 0, showsRoofs: false };
-    this.setDrawRanges();
+    this.view = { lowest: 0, highest: storeys.length - 1, focus: 0, footMm: 0, showsRoofs: false };
+    if (!lazily) this.buildAll();
   }
 
   /** The box round every floor. */
@@ -108,11 +110,31 @@ export class HomeScene {
   }
 
   setView(view: SceneView): void {
-    const { lowest, highest, showsRoofs } = this.view;
+    const { lowest, highest, focus, showsRoofs } = this.view;
     const groundMm = Math.min(view.footMm, this.stack.storeys[this.groundIndex].elevationMm);
     this.levels.set(groundMm, view.footMm).multiplyScalar(METRES_PER_MM);
     this.view = view;
-    if (lowest !== view.lowest || highest !== view.highest || showsRoofs !== view.showsRoofs) this.setDrawRanges();
+    const isSame = lowest === view.lowest && highest === view.highest && showsRoofs === view.showsRoofs;
+    if (isSame && focus === view.focus && this.merged.length > 0) return;
+    const top = Math.min(view.highest, view.focus + 1);
+    for (let index = top; index > top - FIRST_STOREYS && index >= 0; index--) this.builtAt(index);
+    this.updateMeshes();
+  }
+
+  /** Builds the nearest storey that is not built yet, and says whether it is on show. Undefined if there is none. */
+  buildNext(): { isOnShow: boolean } | undefined {
+    const { focus, highest } = this.view;
+    const index = nearest(this.built.keys(), (each) => (this.built[each] ? Infinity : Math.abs(each - focus)), this.built.length);
+    if (index === undefined) return undefined;
+    this.builtAt(index);
+    this.updateMeshes();
+    return { isOnShow: index <= highest };
+  }
+
+  buildAll(): void {
+    if (this.built.every(Boolean)) return;
+    this.built.forEach((_, index) => this.builtAt(index));
+    this.updateMeshes();
   }
 
   /** Follows a change to the furniture alone. After any other change it answers false, and a new scene is needed. */
@@ -131,7 +153,7 @@ export class HomeScene {
     const isNew = this.held?.id !== item.id;
     if (isNew) this.release();
     this.removeHeldMeshes();
-    const built = refurnished(this.built[storeyIndex], this.stack, storeyIndex, [item]);
+    const built = refurnished(this.builtAt(storeyIndex), this.stack, storeyIndex, [item]);
     const meshes = FURNISHINGS.map((layer) => this.addMesh(layer, mergedGeometry([built.layers[layer]])));
     this.held = { storeyIndex, id: item.id, built, meshes };
     if (isNew) this.rebuildFurniture(storeyIndex);
@@ -162,7 +184,8 @@ export class HomeScene {
     for (const storey of storeys.slice(this.view.lowest, this.view.highest + 1).sort((a, b) => offMm(a) - offMm(b))) {
       const climbMm = hit ? Math.abs(hit.distanceM * ray.direction.y) / METRES_PER_MM : Infinity;
       if (offMm(storey) > climbMm + storey.ceilingMm / 2 + STOREY_OVERLAP_MM) break;
-      search(this.built[storeys.indexOf(storey)], layers);
+      const built = this.merged[storeys.indexOf(storey)];
+      if (built) search(built, layers);
     }
     return hit && { distanceMm: hit.distanceM / METRES_PER_MM, normal: toPoint3(hit.normal, 1), item: hit.item };
   };
@@ -170,7 +193,7 @@ export class HomeScene {
   /** Frees what a renderer holds of it. It can be drawn again afterwards. */
   dispose(): void {
     const geometries = this.scene.children.map((mesh) => (mesh as Mesh).geometry);
-    for (const part of [...geometries, ...Object.values(this.materials), ...this.textures]) part.dispose();
+    for (const part of [...geometries, ...Object.values(this.materials), this.daylight.texture, this.noise]) part.dispose();
   }
 
   private addMesh(name: Layer | 'sky', geometry: BufferGeometry): Mesh {
@@ -187,32 +210,43 @@ export class HomeScene {
     return mesh;
   }
 
-  private geometryOf(layer: Layer): BufferGeometry {
-    return mergedGeometry(this.built.map(({ layers }) => layers[layer]).reverse());
+  private builtAt(index: number): StoreyMeshes {
+    const known = this.built[index];
+    if (known) return known;
+    const built = (this.built[index] = buildStorey(this.stack, index));
+    this.daylight.setTile(index, built.daylight);
+    return built;
   }
 
   private rebuildFurniture(index: number): void {
+    const built = this.built[index];
+    if (!built) return;
     const items = this.stack.storeys[index].floor.items.filter(({ id }) => id !== this.held?.id);
-    this.built[index] = refurnished(this.built[index], this.stack, index, items);
-    for (const layer of FURNISHINGS) {
-      this.meshes[layer].geometry.dispose();
-      this.meshes[layer].geometry = this.geometryOf(layer);
-    }
-    this.setDrawRanges();
+    this.built[index] = refurnished(built, this.stack, index, items);
+    this.updateMeshes();
   }
 
   private removeHeldMeshes(): void {
     for (const mesh of this.held?.meshes ?? []) mesh.removeFromParent().geometry.dispose();
   }
 
-  private setDrawRanges(): void {
+  /** Merges each layer again if it has changed on a storey that is on show, and sets how much of it is drawn. */
+  private updateMeshes(): void {
     const { lowest, highest, showsRoofs } = this.view;
+    const before = this.merged;
+    if (this.built.some((built, index) => index <= highest && built !== before[index])) this.merged = [...this.built];
     for (const layer of LAYERS) {
+      const mesh = this.meshes[layer];
+      const parts = this.merged.map((built) => built?.layers[layer]);
+      if (parts.some((part, index) => part !== before[index]?.layers[layer])) {
+        mesh.geometry.dispose();
+        mesh.geometry = mergedGeometry(parts.flatMap((part) => part ?? []).reverse());
+      }
       const countFrom = (index: number): number =>
-        this.built.slice(index).reduce((count, { layers }) => count + layers[layer].indices.length, 0);
+        parts.slice(index).reduce((count, part) => count + (part?.indices.length ?? 0), 0);
       const [start, end] = [countFrom(highest + 1), countFrom(lowest)];
-      this.meshes[layer].geometry.setDrawRange(start, end - start);
-      this.meshes[layer].visible = end > start && (showsRoofs || layer !== 'roofs');
+      mesh.geometry.setDrawRange(start, end - start);
+      mesh.visible = end > start && (showsRoofs || layer !== 'roofs');
     }
   }
 }

@@ -1,4 +1,5 @@
-import { type Box3, Triangle, Vector3 } from 'three';
+import type { Box3 } from 'three';
+import { cross, minus } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import type { Point3 } from '@planner/plan/walking';
 
@@ -159,10 +160,15 @@ export class MeshBuilder {
 
   /** A flat convex face at any slant, whose corners run anticlockwise as seen from the front. */
   polygon(corners: readonly Point3[]): void {
-    const [a, b, c, d = c] = corners.map(({ x, y, heightMm }) => new Vector3(x, heightMm, y));
-    // Taken from the diagonals, so that two corners may coincide.
-    const normal = Triangle.getNormal(new Vector3(), c.clone().sub(a), d.clone().sub(b), new Vector3());
-    this.facing(normal.x, normal.z, normal.y);
+    // The normal is taken from the diagonals, so that two corners may coincide.
+    const [a, b, c, d = c] = corners;
+    const [first, second] = [minus(c, a), minus(d, b)];
+    const [firstUp, secondUp] = [c.heightMm - a.heightMm, d.heightMm - b.heightMm];
+    const x = firstUp * second.y - first.y * secondUp;
+    const y = first.x * secondUp - firstUp * second.x;
+    const up = cross(second, first);
+    const length = Math.hypot(x, y, up) || 1;
+    this.facing(x / length, y / length, up / length);
     this.fan(corners.map(({ x, y, heightMm }) => this.vertex(x, y, heightMm)));
   }
 

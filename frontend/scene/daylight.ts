@@ -10,6 +10,7 @@ export interface Daylight {
   readonly texture: DataTexture;
   /** Takes a mesh's x and z to a tile: times xy, plus zw. */
   readonly placement: Vector4;
+  readonly setTile: (storeyIndex: number, tile: Uint8Array) => void;
 }
 
 /** A window from the outdoors into a room. */
@@ -105,12 +106,11 @@ export function bakeDaylight(context: SceneContext, sources: readonly WindowLigh
   return bytes;
 }
 
-export function daylightOf(stack: Stack, tiles: readonly Uint8Array[]): Daylight {
-  const { origin } = stack;
+export function daylightOf(stack: Stack): Daylight {
+  const { origin, storeys } = stack;
   const { corner, texelMm, columns, rows } = gridOver(stack);
-  const bytes = new Uint8Array(tiles.length * tiles[0].length);
-  tiles.forEach((tile, i) => bytes.set(tile, i * tile.length));
-  const texture = new DataTexture(bytes, columns, rows * tiles.length);
+  const bytes = new Uint8Array(storeys.length * columns * rows * 4);
+  const texture = new DataTexture(bytes, columns, rows * storeys.length);
   texture.magFilter = texture.minFilter = LinearFilter;
   texture.needsUpdate = true;
   const [widthMm, depthMm] = [columns * texelMm, rows * texelMm];
@@ -120,5 +120,9 @@ export function daylightOf(stack: Stack, tiles: readonly Uint8Array[]): Daylight
     (origin.x - corner.x) / widthMm,
     (origin.y - corner.y) / depthMm,
   );
-  return { texture, placement };
+  const setTile = (storeyIndex: number, tile: Uint8Array): void => {
+    bytes.set(tile, storeyIndex * tile.length);
+    texture.needsUpdate = true;
+  };
+  return { texture, placement, setTile };
 }

@@ -46,7 +46,7 @@ const FRAMES_FOR_NEW_SURFACE = 3;
 /** One visit to a home in 3D: the scene, the camera in both modes, and the tape. It knows nothing of React. */
 export class ViewerSession {
   readonly readings: StoreApi<Readings>;
-  private readonly loop = new FrameLoop({ advance: (seconds) => this.advance(seconds), draw: () => this.draw() });
+  private readonly loop = new FrameLoop({ advance: (seconds) => this.advance(seconds), draw: () => this.draw(), idle: () => this.buildAhead() });
   private readonly frameListeners = new Set<() => void>();
   private readonly controller: WalkController;
   private readonly rig: CameraRig;
@@ -191,6 +191,8 @@ export class ViewerSession {
   /** Gives the walker an order, from now on. */
   steer(order: (controller: WalkController) => void): void {
     if (this.mode !== 'walk') return;
+    // Before the first stride, so that none has to wait for the floor that it leads to.
+    this.world.home.buildAll();
     this.loop.wake();
     order(this.controller);
     this.hasWalked ||= this.controller.isMoving;
@@ -297,7 +299,7 @@ export class ViewerSession {
     const highest = isInside ? world.storeys.length - 1 : index;
     // The lawn is only a backdrop, and would not hide a basement from someone outdoors.
     const lowest = isInside && !space && !isOnStair ? Math.min(index, world.home.groundIndex) : 0;
-    world.home.setView({ lowest, highest, footMm: isInside ? pose.footMm : storey.elevationMm, showsRoofs: isInside });
+    world.home.setView({ lowest, highest, focus: index, footMm: isInside ? pose.footMm : storey.elevationMm, showsRoofs: isInside });
     const view =
       mode === 'orbit'
         ? rig.viewOver(...this.framed)
@@ -313,6 +315,12 @@ export class ViewerSession {
     if (this.mode === 'walk' && this.controller.isMoving) this.controller.advance(this.obstacles, seconds);
     this.sinceReadingsS += seconds;
     this.rig.advance(seconds);
+  }
+
+  private buildAhead(): boolean {
+    const built = this.world.home.buildNext();
+    if (built?.isOnShow) this.loop.wake();
+    return built !== undefined;
   }
 
   private draw(): boolean {

@@ -18,7 +18,7 @@ export function worldOf(storeys: readonly Storey[], before?: World): World {
   if (!kept) before?.home.dispose();
   return {
     storeys,
-    home: kept ?? new HomeScene(storeys),
+    home: kept ?? new HomeScene(storeys, { lazily: true }),
     obstaclesFor: memoize((walker: Walker) => homeObstaclesOf(storeys, walker)),
   };
 }
