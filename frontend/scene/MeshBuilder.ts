@@ -21,7 +21,7 @@ function enlarged<T extends Float32Array | Uint32Array>(values: T, larger: T): T
 }
 
 /** Where a storey's triangles go in the scene. */
-export interface Placement {
+export interface MeshPlacement {
   /** Positions are stored from here, since a 32-bit float cannot hold a millimetre kilometres from zero. */
   readonly origin: Point;
   readonly elevationMm: number;
@@ -74,7 +74,7 @@ export class MeshBuilder {
 
   /** A patterned mesh keeps four more numbers for each vertex, whose meaning is up to its shader. */
   constructor(
-    private readonly placement: Placement,
+    private readonly placement: MeshPlacement,
     private readonly isPatterned: boolean,
   ) {}
 

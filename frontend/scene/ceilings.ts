@@ -1,11 +1,11 @@
 import { advance, directionTo } from '@planner/plan/geometry';
-import { type Facet, facetsLess, isLevel, levelPlane, stepsUpFrom } from './facets';
+import { type HeightFacet, facetsLess, isLevel, levelPlane, stepsUpFrom } from './facets';
 import { CEILING, SLATE } from './finishes';
 import type { SceneContext } from './sceneContext';
 import { addOnPlane, patchesOf } from './triangulate';
 
 /** The upright faces where a ceiling steps up to a higher one, or to the head of an opening: a dormer's cheeks, say. */
-function addSteps({ meshes, voids, storey }: SceneContext, ceilings: readonly Facet[]): void {
+function addSteps({ meshes, voids, storey }: SceneContext, ceilings: readonly HeightFacet[]): void {
   const lowered = ceilings.filter(({ plane }) => !isLevel(plane) || plane.heightMm < storey.ceilingMm);
   if (lowered.length === 0) return;
   const heads = voids.map(({ outline, topMm }) => ({ rings: [outline], plane: levelPlane(topMm) }));

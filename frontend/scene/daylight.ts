@@ -26,7 +26,7 @@ const FINEST_TEXEL_MM = 160;
 const MOST_TEXELS_ACROSS = 160;
 const RAYS = 24;
 const REACH_MM = 7_000;
-/** A window is no point: within about this distance its light hardly grows. */
+/** A window has a size, so its light stops growing within about this distance. */
 const SOFTNESS_MM = 1_500;
 
 export function windowLightsOf({ layout, voids }: SceneContext): WindowLight[] {

@@ -20,7 +20,7 @@ import { otherSide, spaceAt } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
 import { JOINERY, STEEL } from './finishes';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
-import type { SceneContext, Void } from './sceneContext';
+import type { SceneContext, OpeningVoid } from './sceneContext';
 
 const THICKNESS_MM = 40;
 /** A side wall further off than this matters neither to a leaf nor to the trim behind it. */
@@ -52,7 +52,7 @@ export interface Leaf extends Segment {
  * Open at a right angle as on the plan, and wholly behind its jamb. Beside a wall it is as thin as it must be to fit
  * there, and it stops short of a wall that it would swing into.
  */
-function leafOf(context: SceneContext, { opening, topMm, wallMm }: Void, hung: DoorLeaf): Leaf {
+function leafOf(context: SceneContext, { opening, topMm, wallMm }: OpeningVoid, hung: DoorLeaf): Leaf {
   const { hinge: jamb, shut, open } = hung;
   const halfMm = hung.widthMm / 2;
   const middle = advance(jamb, shut, halfMm);
@@ -97,7 +97,7 @@ function foldedBack(leaf: Leaf): Leaf[] {
 }
 
 /** Slid back along the wall, as far as there is wall to hang on. With none, it is taken to be in a pocket. */
-function slidingLeaf(context: SceneContext, { frame, opening, topMm, wallMm }: Void): Leaf {
+function slidingLeaf(context: SceneContext, { frame, opening, topMm, wallMm }: OpeningVoid): Leaf {
   const { hinge: jamb, shut, open: outwards } = doorSwing(frame, opening);
   const back = times(shut, -1);
   const reachAt = (offMm: number): number => context.masonry().reachMm(advance(jamb, outwards, offMm), back);
@@ -117,7 +117,7 @@ function slidingLeaf(context: SceneContext, { frame, opening, topMm, wallMm }: V
   };
 }
 
-function leavesIn(context: SceneContext, cut: Void): Leaf[] {
+function leavesIn(context: SceneContext, cut: OpeningVoid): Leaf[] {
   const kind = doorKindOf(cut.opening);
   if (kind === 'sliding') return [slidingLeaf(context, cut)];
   const leaves = doorLeaves(cut).map((hung) => leafOf(context, cut, hung));
@@ -130,7 +130,7 @@ export const leavesOf = (context: SceneContext): Leaf[] =>
     .filter(({ widthMm, bottomMm, topMm }) => Math.min(widthMm, topMm - bottomMm) >= SMALLEST_MM);
 
 /** A sliding door's track, or a garage door, which lies open on its tracks under the ceiling. */
-export function addDoorGear(context: SceneContext, cut: Void): void {
+export function addDoorGear(context: SceneContext, cut: OpeningVoid): void {
   const { trim } = context.meshes;
   const { frame, opening, topMm, wallMm } = cut;
   const kind = doorKindOf(opening);

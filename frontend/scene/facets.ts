@@ -18,7 +18,7 @@ import { type CeilingPlane, partWhereNegative, planeHeightAt } from '@planner/pl
 import { type EdgeIndex, indexEdges } from '@planner/plan/walking';
 
 /** A region of the plan that lies in one plane: a part of a ceiling, or of the top of the walls. */
-export interface Facet {
+export interface HeightFacet {
   /** Clockwise rings are filled, and the others are holes. */
   readonly rings: readonly Ring[];
   readonly plane: CeilingPlane;
@@ -43,14 +43,14 @@ export const levelPlane = (heightMm: number): CeilingPlane => ({
 export const isLevel = ({ gradient }: CeilingPlane): boolean => gradient.x === 0 && gradient.y === 0;
 
 const ringSearchOf = memoize((rings: readonly Ring[]) => indexByBox(rings, (ring) => boxAround(ring)));
-const facetSearchOf = memoize((facets: readonly Facet[]) => indexByBox(facets, ({ rings }) => boxAround(rings.flat())));
+const facetSearchOf = memoize((facets: readonly HeightFacet[]) => indexByBox(facets, ({ rings }) => boxAround(rings.flat())));
 
-export const ringsIn = (facets: readonly Facet[]): Ring[] => facets.flatMap(({ rings }) => rings);
+export const ringsIn = (facets: readonly HeightFacet[]): Ring[] => facets.flatMap(({ rings }) => rings);
 
-const withArea = (facets: readonly Facet[]): Facet[] => facets.filter(({ rings }) => rings.length > 0);
+const withArea = (facets: readonly HeightFacet[]): HeightFacet[] => facets.filter(({ rings }) => rings.length > 0);
 
 /** The facets with holes cut in them. */
-export function facetsLess(facets: readonly Facet[], holes: readonly Ring[]): readonly Facet[] {
+export function facetsLess(facets: readonly HeightFacet[], holes: readonly Ring[]): readonly HeightFacet[] {
   if (holes.length === 0) return facets;
   return withArea(
     facets.map((facet) => {
@@ -74,12 +74,12 @@ export function whereLower(rings: readonly Ring[], plane: CeilingPlane, than: Ce
 export const partOf = (large: readonly Ring[], small: readonly Ring[]): Ring[] =>
   small.length === 0 ? [] : intersect(ringSearchOf(large)(boxAround(small.flat())), small);
 
-export const facetsNear = (facets: readonly Facet[], rings: readonly Ring[], marginMm = 0): Facet[] =>
+export const facetsNear = (facets: readonly HeightFacet[], rings: readonly Ring[], marginMm = 0): HeightFacet[] =>
   facetSearchOf(facets)(boxAround(rings.flat(), marginMm));
 
 /** A facet cut into parts that cover it once, each on the lowest of the planes over it. */
-export function loweredBy(whole: Facet, others: readonly Facet[]): Facet[] {
-  const lower: Facet[] = others
+export function loweredBy(whole: HeightFacet, others: readonly HeightFacet[]): HeightFacet[] {
+  const lower: HeightFacet[] = others
     .map(({ rings, plane }) => ({ rings: whereLower(rings, plane, whole.plane), plane }))
     .filter(({ rings }) => rings.length > 0);
   if (lower.length === 0) return [whole];
@@ -115,10 +115,10 @@ export function stretchesWithin(shapes: EdgeIndex, { from, to }: Segment): Stret
     .filter(({ fromMm, toMm }) => shapes.covers(advance(from, along, (fromMm + toMm) / 2)));
 }
 
-const indexOfFacet = memoize((facet: Facet) => indexEdges(facet.rings));
+const indexOfFacet = memoize((facet: HeightFacet) => indexEdges(facet.rings));
 
 /** Which facet a line runs over, stretch by stretch. */
-export const facetsAlong = (facets: readonly Facet[], line: Segment): FacetStretch[] =>
+export const facetsAlong = (facets: readonly HeightFacet[], line: Segment): FacetStretch[] =>
   facetsNear(facets, [[line.from, line.to]]).flatMap((facet) =>
     stretchesWithin(indexOfFacet(facet), line).map((stretch) => ({ ...stretch, plane: facet.plane })),
   );
@@ -149,7 +149,7 @@ export interface FacetStep {
   readonly face: Ring;
 }
 
-export const stepsUpFrom = ({ rings, plane }: Facet, neighbours: readonly Facet[]): FacetStep[] =>
+export const stepsUpFrom = ({ rings, plane }: HeightFacet, neighbours: readonly HeightFacet[]): FacetStep[] =>
   rings.flatMap(edgesOf).flatMap((edge) =>
     facetsAlong(neighbours, besideLine(edge, PROBE_MM))
       .map((next) => ({ edge, face: faceBetween(edge, next, plane, next.plane) }))

@@ -5,7 +5,7 @@ import type { PlacedItem, Point } from '@planner/plan/model';
 import { ceilingHeightAt, type Storey } from '@planner/plan/storeys';
 import { addShadeBehind, addShadeUnder, type Backdrop } from './itemShade';
 import type { Layer } from './layers';
-import { type MeshBuilder, METRES_PER_MM, type Placement, rgb } from './MeshBuilder';
+import { type MeshBuilder, METRES_PER_MM, type MeshPlacement, rgb } from './MeshBuilder';
 
 /** With more items than this, cushions lose their round edges, so that a full floor still fits a phone's memory. */
 const MOST_FINE_ITEMS = 120;
@@ -109,7 +109,7 @@ function addItem(mesh: MeshBuilder, item: PlacedItem, parts: readonly Part[], li
   });
 }
 
-function boundsOf({ origin, elevationMm: floorMm }: Placement, item: PlacedItem, liftMm: number): Box3 {
+function boundsOf({ origin, elevationMm: floorMm }: MeshPlacement, item: PlacedItem, liftMm: number): Box3 {
   const { minX, minY, maxX, maxY } = boxAround(itemOutline(item), 1);
   const cornerAt = (x: number, y: number, heightMm: number): Vector3 =>
     new Vector3(x - origin.x, floorMm + liftMm + heightMm, y - origin.y).multiplyScalar(METRES_PER_MM);
@@ -119,7 +119,7 @@ function boundsOf({ origin, elevationMm: floorMm }: Placement, item: PlacedItem,
 /** Where furniture is put. */
 export interface FurnitureContext {
   readonly storey: Storey;
-  readonly placement: Placement;
+  readonly placement: MeshPlacement;
   readonly backdropsNear: BoxSearch<Backdrop>;
   readonly meshes: Readonly<Record<Layer, MeshBuilder>>;
 }

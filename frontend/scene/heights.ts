@@ -12,14 +12,14 @@ import {
 } from '@planner/plan/layout';
 import { DEFAULT_WALL_THICKNESS_MM, WALL_THICKNESS_MM } from '@planner/plan/model';
 import { ceilingPatchesOf, type Storey } from '@planner/plan/storeys';
-import { type Facet, facetsNear, isLevel, levelPlane, loweredBy, partOf, ringsIn, whereLower } from './facets';
+import { type HeightFacet, facetsNear, isLevel, levelPlane, loweredBy, partOf, ringsIn, whereLower } from './facets';
 
 /** Walls run this far past the floor and the ceiling, so that no sky shows through the seam. */
 export const OVERRUN_MM = 1;
 const THROUGH_ANY_WALL_MM = WALL_THICKNESS_MM.max + ROUNDING_MM;
 
 /** The top of each height of low wall. Where it meets a taller wall, that one has the corner. */
-function lowWallTops(layout: Layout, ceilingMm: number): Facet[] {
+function lowWallTops(layout: Layout, ceilingMm: number): HeightFacet[] {
   const byHeight = new Map<number, Ring[]>();
   for (const frame of layout.frames.values()) {
     const { heightMm = Infinity } = frame.wall;
@@ -40,7 +40,7 @@ function lowWallTops(layout: Layout, ceilingMm: number): Facet[] {
 }
 
 /** The walls round a sloped ceiling follow it, but stay whole beside any ceiling that is higher. */
-function topsUnderSlope(slope: Facet, ceilings: readonly Facet[]): Facet[] {
+function topsUnderSlope(slope: HeightFacet, ceilings: readonly HeightFacet[]): HeightFacet[] {
   const { plane } = slope;
   const around = grow(slope.rings, THROUGH_ANY_WALL_MM);
   const higher = facetsNear(ceilings, around, DEFAULT_WALL_THICKNESS_MM).flatMap((other) => (other === slope ? [] : whereLower(other.rings, plane, other.plane)));
@@ -54,15 +54,15 @@ function topsUnderSlope(slope: Facet, ceilings: readonly Facet[]): Facet[] {
 }
 
 /** How high a storey's walls and ceilings are, as planes. */
-export interface Heights {
+export interface StoreyHeights {
   /** They cover the masonry once. A plain floor has just one. */
-  readonly wallTops: readonly Facet[];
+  readonly wallTops: readonly HeightFacet[];
   readonly lowWalls: readonly Ring[];
   /** They cover the rooms, and the low walls beside them. */
-  readonly ceilings: readonly Facet[];
+  readonly ceilings: readonly HeightFacet[];
 }
 
-export const heightsOf = memoize((storey: Storey): Heights => {
+export const heightsOf = memoize((storey: Storey): StoreyHeights => {
   const { layout, ceilingMm, isTop } = storey;
   const overRooms = layout.spaces.flatMap((space) => ceilingPatchesOf(storey, space));
   const slopes = overRooms.filter(({ plane }) => !isLevel(plane));
@@ -70,9 +70,9 @@ export const heightsOf = memoize((storey: Storey): Heights => {
   const lowWalls = unite(ringsIn(lowTops));
   // Under another floor the walls must carry it, so a slope there shows only from inside.
   const slopedTops = isTop ? slopes.flatMap((slope) => topsUnderSlope(slope, overRooms)) : [];
-  const whole: Facet = { rings: layout.solids, plane: levelPlane(ceilingMm + OVERRUN_MM) };
+  const whole: HeightFacet = { rings: layout.solids, plane: levelPlane(ceilingMm + OVERRUN_MM) };
 
-  let overLowWalls: Facet[] = [];
+  let overLowWalls: HeightFacet[] = [];
   if (lowWalls.length > 0) {
     const lower = overRooms.filter(({ plane }) => !isLevel(plane) || plane.heightMm < ceilingMm);
     const rings = intersect(lowWalls, grow(unite(ringsIn(overRooms)), THROUGH_ANY_WALL_MM));

@@ -3,7 +3,7 @@ import { boxAround, type BoxSearch, dot, itemOutline, leftOf, minus } from '@pla
 import type { PlacedItem, Point } from '@planner/plan/model';
 import type { MeshBuilder } from './MeshBuilder';
 import { panelsAround } from './panels';
-import { offWallFace, type WallFace } from './wallFaces';
+import { offWallFace, type WallSurface } from './wallFaces';
 
 const UNDER_ITEM = { blurMm: 230, spreadMm: 130, strength: [0.42, 0, 0] } as const;
 const BEHIND_ITEM = { withinMm: 220, offWallMm: 3, blurMm: 300, spreadMm: 170, strength: [0.24, 0, 0] } as const;
@@ -26,7 +26,7 @@ export function addShadeUnder(shade: MeshBuilder, item: PlacedItem): void {
 
 /** A face, and the least height of its wall. */
 export interface Backdrop {
-  readonly face: WallFace;
+  readonly face: WallSurface;
   readonly topMm: number;
 }
 

@@ -1,5 +1,5 @@
 import { BufferAttribute, BufferGeometry, Sphere, Vector3 } from 'three';
-import { MeshBuilder, type MeshData, type Placement } from './MeshBuilder';
+import { MeshBuilder, type MeshData, type MeshPlacement } from './MeshBuilder';
 
 /** One draw call each for the whole home, in the order of drawing. */
 export const LAYERS = [
@@ -28,7 +28,7 @@ const PATTERNED: readonly Layer[] = ['floors', 'shade', 'walls', 'itemShade', 'l
 export const perLayer = <Value>(valueOf: (layer: Layer) => Value): Record<Layer, Value> =>
   Object.fromEntries(LAYERS.map((layer) => [layer, valueOf(layer)])) as Record<Layer, Value>;
 
-export const meshBuildersAt = (placement: Placement): Record<Layer, MeshBuilder> =>
+export const meshBuildersAt = (placement: MeshPlacement): Record<Layer, MeshBuilder> =>
   perLayer((layer) => new MeshBuilder(placement, PATTERNED.includes(layer)));
 
 function joined<Values extends Float32Array | Uint32Array>(

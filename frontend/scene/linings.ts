@@ -12,21 +12,21 @@ import { besideLine, PROBE_MM, stretchesWithin } from './facets';
 import { CEILING, type Finish, JOINERY } from './finishes';
 import { addFloorPatch, flooringBetween } from './floors';
 import { type Hole, holesIn } from './panels';
-import type { SceneContext, Void } from './sceneContext';
+import type { SceneContext, OpeningVoid } from './sceneContext';
 import { addLevel, bandsOf, type Patch, patchOfQuad } from './triangulate';
-import { loneWallFace, type WallFace } from './wallFaces';
+import { loneWallFace, type WallSurface } from './wallFaces';
 import { addWallFace } from './walls';
 
 const REVEAL: Finish = { flooring: 'boards', wall: JOINERY };
 
-function addReveal(context: SceneContext, cut: Void, line: Segment, holes: readonly Hole[], stretch?: Stretch): void {
+function addReveal(context: SceneContext, cut: OpeningVoid, line: Segment, holes: readonly Hole[], stretch?: Stretch): void {
   const face = loneWallFace(line, { finish: REVEAL, floorMm: 0, ceilingMm: context.storey.ceilingMm }, holes);
   const { fromMm, toMm } = stretch ?? { fromMm: 0, toMm: face.lengthMm };
   addWallFace(context, face, { fromMm, toMm, bottomMm: cut.bottomMm, topMm: cut.topMm });
 }
 
-/** The masonry that an opening lays bare at its sides: its jambs, and any wall that runs on behind it. */
-function addReveals(context: SceneContext, cut: Void): void {
+/** The masonry that an opening exposes at its sides: its jambs, and any wall that runs on behind it. */
+function addReveals(context: SceneContext, cut: OpeningVoid): void {
   for (const { from: to, to: from } of edgesOf(cut.outline)) {
     const behind = besideLine({ from, to }, -PROBE_MM);
     const stretches = stretchesWithin(context.masonry(), behind);
@@ -41,11 +41,11 @@ function addReveals(context: SceneContext, cut: Void): void {
 }
 
 /** An opening's head and sill, less what its neighbours have taken of them or have drawn already. */
-function addHeadAndSill(context: SceneContext, cut: Void, neighbours: readonly Void[]): void {
+function addHeadAndSill(context: SceneContext, cut: OpeningVoid, neighbours: readonly OpeningVoid[]): void {
   const { meshes, storey } = context;
-  const outlineOf = ({ frame, opening }: Void): Ring => openingOutline(frame, opening, ROUNDING_MM);
+  const outlineOf = ({ frame, opening }: OpeningVoid): Ring => openingOutline(frame, opening, ROUNDING_MM);
   const whole = outlineOf(cut);
-  const less = (takes: (other: Void) => boolean): Patch => {
+  const less = (takes: (other: OpeningVoid) => boolean): Patch => {
     const taken = neighbours.filter(takes);
     return taken.length > 0 ? bandsOf(subtract([whole], taken.map(outlineOf))) : patchOfQuad(whole);
   };
@@ -69,7 +69,7 @@ function addHeadAndSill(context: SceneContext, cut: Void, neighbours: readonly V
 }
 
 /** For each opening, how many faces it shows on at its whole width, with wall to spare on both sides. */
-function countClearFaces({ voids }: SceneContext, faces: readonly WallFace[]): Uint8Array {
+function countClearFaces({ voids }: SceneContext, faces: readonly WallSurface[]): Uint8Array {
   const counts = new Uint8Array(voids.length);
   for (const { holes, lengthMm } of faces) {
     for (const { fromMm, toMm, cut } of holes) {
@@ -80,8 +80,8 @@ function countClearFaces({ voids }: SceneContext, faces: readonly WallFace[]): U
   return counts;
 }
 
-/** The inside of every opening. Most go straight from air to air and touch no other, which leaves nothing to look up. */
-export function addLinings(context: SceneContext, faces: readonly WallFace[]): void {
+/** The inside of every opening. Most pass cleanly through one wall and touch no other opening, and need no search. */
+export function addLinings(context: SceneContext, faces: readonly WallSurface[]): void {
   const clearFaces = countClearFaces(context, faces);
   for (const cut of context.voids) {
     const { outline } = cut;

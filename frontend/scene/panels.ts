@@ -1,6 +1,6 @@
 import { boxAround, distance, mmAlong, mmLeftOf, type Segment, type Stretch } from '@planner/plan/geometry';
 import { ROUNDING_MM } from '@planner/plan/layout';
-import type { SceneContext, Void } from './sceneContext';
+import type { SceneContext, OpeningVoid } from './sceneContext';
 
 /** An upright rectangle on a line: from and to are measured along it. */
 export interface Panel extends Stretch {
@@ -9,7 +9,7 @@ export interface Panel extends Stretch {
 }
 
 export interface Hole extends Panel {
-  readonly cut: Void;
+  readonly cut: OpeningVoid;
 }
 
 const SLIVER_MM = 0.01;
@@ -32,7 +32,7 @@ function narrow(shares: Shares, start: number, end: number, low: number, high: n
   shares.to = Math.min(shares.to, Math.max(atLow, atHigh));
 }
 
-/** Where openings empty the upright plane on a line, whichever walls they belong to. */
+/** The holes that openings, of any wall, cut in the upright plane through a line. */
 export function holesIn({ voids, voidsNear }: SceneContext, { from, to }: Segment): Hole[] {
   const holes: Hole[] = [];
   if (voids.length === 0) return holes;
@@ -41,7 +41,7 @@ export function holesIn({ voids, voidsNear }: SceneContext, { from, to }: Segmen
     const { frame, opening, bottomMm, topMm } = cut;
     const startMm = mmAlong(frame, from) - opening.offsetMm;
     const endMm = mmAlong(frame, to) - opening.offsetMm;
-    // A line that lies in a jamb, give or take rounding, is emptied too. One that crosses a jamb is cut exactly there.
+    // A line that lies in a jamb, give or take rounding, is cut away too. One that crosses a jamb is cut exactly there.
     const slackMm = Math.abs(endMm - startMm) < 2 * ROUNDING_MM ? ROUNDING_MM : 0;
     const shares = { from: 0, to: 1 };
     narrow(shares, startMm, endMm, -slackMm, opening.widthMm + slackMm);

@@ -3,12 +3,12 @@ import { type Cut, cutsOf, type Layout, ROUNDING_MM } from '@planner/plan/layout
 import type { Point } from '@planner/plan/model';
 import type { Storey } from '@planner/plan/storeys';
 import { type EdgeIndex, indexEdges } from '@planner/plan/walking';
-import { type Heights, heightsOf, holesBetween, OVERRUN_MM } from './heights';
+import { type StoreyHeights, heightsOf, holesBetween, OVERRUN_MM } from './heights';
 import { type Layer, meshBuildersAt } from './layers';
-import type { MeshBuilder, Placement } from './MeshBuilder';
+import type { MeshBuilder, MeshPlacement } from './MeshBuilder';
 
-/** An opening as the space that it empties. */
-export interface Void extends Cut {
+/** The volume that an opening cuts out of the walls. */
+export interface OpeningVoid extends Cut {
   readonly order: number;
   readonly bottomMm: number;
   readonly topMm: number;
@@ -27,20 +27,20 @@ export interface Stack {
 }
 
 /** What one storey's part of the scene is built from, and into. */
-export interface SceneContext extends Heights {
+export interface SceneContext extends StoreyHeights {
   readonly stack: Stack;
   readonly storey: Storey;
   readonly layout: Layout;
-  readonly placement: Placement;
+  readonly placement: MeshPlacement;
   readonly holesInFloor: readonly Ring[];
   readonly holesInCeiling: readonly Ring[];
-  readonly voids: readonly Void[];
-  readonly voidsNear: BoxSearch<Void>;
+  readonly voids: readonly OpeningVoid[];
+  readonly voidsNear: BoxSearch<OpeningVoid>;
   readonly masonry: () => EdgeIndex;
   readonly meshes: Readonly<Record<Layer, MeshBuilder>>;
 }
 
-function voidsOf({ layout, ceilingMm }: Storey): Void[] {
+function voidsOf({ layout, ceilingMm }: Storey): OpeningVoid[] {
   const wallMmOf = ({ frame }: Cut): number => Math.min(ceilingMm, frame.wall.heightMm ?? Infinity);
   return cutsOf(layout)
     .filter((cut) => cut.opening.sillMm < wallMmOf(cut))
@@ -53,7 +53,7 @@ function voidsOf({ layout, ceilingMm }: Storey): Void[] {
     });
 }
 
-export const placementOf = ({ storeys, origin }: Stack, storeyIndex: number): Placement => ({
+export const placementOf = ({ storeys, origin }: Stack, storeyIndex: number): MeshPlacement => ({
   origin,
   elevationMm: storeys[storeyIndex].elevationMm,
   storeyIndex,

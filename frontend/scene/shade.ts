@@ -9,7 +9,7 @@ import type { Panel } from './panels';
 import type { SceneContext } from './sceneContext';
 import { addPatch, bandsOf } from './triangulate';
 import { footingsOf } from './trim';
-import { FAR_MM, gapsBeside, mitredOff, offWallFace, topsBehind, type WallFace } from './wallFaces';
+import { FAR_MM, gapsBeside, mitredOff, offWallFace, topsBehind, type WallSurface } from './wallFaces';
 
 // The shade shader reads a colour's red as the strength, and a green of 1 as light in place of shade. A vertex's four
 // numbers are fades, each from 0 at an edge to 1 at full strength.
@@ -24,7 +24,7 @@ const DOORWAY_FADE_MM = 200;
 /** A strip that fades away from a face, and towards any end that stops short of the face's own. */
 function addStrip(
   mesh: MeshBuilder,
-  face: WallFace,
+  face: WallSurface,
   { fromMm, toMm }: Stretch,
   widthMm: number,
   heightMm: number,
@@ -46,7 +46,7 @@ function addStrip(
 }
 
 /** The soft shade where a wall meets the floor, and a level ceiling. */
-export function addWallShade(context: SceneContext, face: WallFace, footings: readonly Panel[]): void {
+export function addWallShade(context: SceneContext, face: WallSurface, footings: readonly Panel[]): void {
   const { meshes, holesInFloor, holesInCeiling } = context;
   const { shade } = meshes;
   const isOutdoors = face.finish === OUTDOORS;

@@ -213,7 +213,7 @@ float billows(vec2 at) { return 0.57 * speckle(at) + 0.28 * speckle(at * 2.0 + 1
 void main() {
   vec3 ray = normalize(vRay);
   float steepness = max(abs(ray.y), 0.002);
-  // From the air the land fades away, and leaves the home like a model on a table.
+  // Seen from high up, the lawn fades out with distance, so that Orbit has a plain background.
   float aloft = smoothstep(1.7, 4.0, vEye.y - levels.y);
   vec3 colour;
   if (ray.y < 0.0) {

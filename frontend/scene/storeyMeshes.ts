@@ -14,7 +14,7 @@ import { placementOf, type SceneContext, sceneContextOf, type Stack } from './sc
 import { addWallShade, addWindowLight } from './shade';
 import { addStairs } from './stairs';
 import { addCasing, addGlass, addSkirting, coversOn, footingsOf } from './trim';
-import { offWallFace, topsBehind, type WallFace, wallFacesOf } from './wallFaces';
+import { offWallFace, topsBehind, type WallSurface, wallFacesOf } from './wallFaces';
 import { addWallFace, addWallTops } from './walls';
 
 /** One storey's triangles. */
@@ -24,7 +24,7 @@ export interface StoreyMeshes {
   readonly backdropsNear: BoxSearch<Backdrop>;
 }
 
-function addWalls(context: SceneContext, faces: readonly WallFace[]): void {
+function addWalls(context: SceneContext, faces: readonly WallSurface[]): void {
   const leaves = leavesOf(context);
   const coversOf = coversOn(leaves);
   addWallTops(context);
@@ -41,7 +41,7 @@ function addWalls(context: SceneContext, faces: readonly WallFace[]): void {
   for (const cut of context.voids) (cut.opening.type === 'window' ? addGlass : addDoorGear)(context, cut);
 }
 
-function backdropOf(context: SceneContext, face: WallFace): Backdrop {
+function backdropOf(context: SceneContext, face: WallSurface): Backdrop {
   const topsMm = (topsBehind(context, face) ?? []).flatMap(({ plane, fromMm, toMm }) =>
     [fromMm, toMm].map((mm) => planeHeightAt(plane, offWallFace(face, mm, 0))),
   );

@@ -1,12 +1,12 @@
 import { advance, boxAround, cross, dot, indexByBox, leftOf, minus, pointOnWall } from '@planner/plan/geometry';
 import { PARALLEL_SINE } from '@planner/plan/layout';
 import type { Point } from '@planner/plan/model';
-import { gapsBeside, type WallFace, mitredOff, offWallFace } from './wallFaces';
+import { gapsBeside, type WallSurface, mitredOff, offWallFace } from './wallFaces';
 import { JOINERY, OUTDOORS } from './finishes';
 import type { Leaf } from './doors';
 import type { MeshBuilder } from './MeshBuilder';
 import { type Hole, holesIn, type Panel, panelsAround } from './panels';
-import type { SceneContext, Void } from './sceneContext';
+import type { SceneContext, OpeningVoid } from './sceneContext';
 
 // All trim lies beside an opening and never in it, so that the opening keeps the size that was measured.
 const SKIRTING = { heightMm: 90, proudMm: 12 };
@@ -14,7 +14,7 @@ const CASING = { widthMm: 70, setBackMm: 5, proudMm: 20 };
 const SILL = { thicknessMm: 32, proudMm: 48, hornMm: 90 };
 
 /** The stretches of a face that come down to the floor, round these gaps. */
-export function footingsOf({ lengthMm }: WallFace, gaps: readonly Panel[]): Panel[] {
+export function footingsOf({ lengthMm }: WallSurface, gaps: readonly Panel[]): Panel[] {
   const whole = { fromMm: 0, toMm: lengthMm, bottomMm: 0, topMm: SKIRTING.heightMm };
   return gaps.length === 0 ? [whole] : panelsAround(whole, gaps).filter(({ bottomMm }) => bottomMm === 0);
 }
@@ -25,7 +25,7 @@ export interface CoveredStretch extends Panel {
 }
 
 /** Finds where door leaves lie so close to a face that its trim could come through them. */
-export function coversOn(leaves: readonly Leaf[]): (face: WallFace) => CoveredStretch[] {
+export function coversOn(leaves: readonly Leaf[]): (face: WallSurface) => CoveredStretch[] {
   const close = leaves.filter(({ spareMm }) => spareMm <= SILL.proudMm);
   if (close.length === 0) return () => [];
   const near = indexByBox(close, ({ from, to }) => boxAround([from, to], SILL.proudMm));
@@ -40,11 +40,11 @@ export function coversOn(leaves: readonly Leaf[]): (face: WallFace) => CoveredSt
     });
 }
 
-const isParallel = ({ along }: WallFace, { frame }: Void): boolean =>
+const isParallel = ({ along }: WallSurface, { frame }: OpeningVoid): boolean =>
   Math.abs(cross(along, frame.along)) <= PARALLEL_SINE;
 
 /** Where a face slants into another wall, trim that stands so far proud of it may reach an opening in that wall. */
-function gapsAtFront(context: SceneContext, face: WallFace, proudMm: number): Panel[] {
+function gapsAtFront(context: SceneContext, face: WallSurface, proudMm: number): Panel[] {
   const { start, end, holes, lengthMm } = face;
   if (!start.isAcute && !end.isAcute && holes.every(({ cut }) => isParallel(face, cut))) return [];
   return [0.25, 0.5, 0.75, 1].flatMap((share) => {
@@ -55,7 +55,7 @@ function gapsAtFront(context: SceneContext, face: WallFace, proudMm: number): Pa
 
 export function addSkirting(
   context: SceneContext,
-  face: WallFace,
+  face: WallSurface,
   footings: readonly Panel[],
   covers: readonly CoveredStretch[],
 ): void {
@@ -88,7 +88,7 @@ const bareEnds = (board: Panel, atMm: number, boards: readonly Panel[]): Panel[]
       .map(({ bottomMm, topMm }) => ({ ...board, bottomMm, topMm })),
   );
 
-function addBoards(trim: MeshBuilder, face: WallFace, boards: readonly Panel[], proudMm: number): void {
+function addBoards(trim: MeshBuilder, face: WallSurface, boards: readonly Panel[], proudMm: number): void {
   for (const board of boards) {
     const { fromMm, toMm, bottomMm, topMm } = board;
     const outline = [
@@ -107,7 +107,7 @@ function addBoards(trim: MeshBuilder, face: WallFace, boards: readonly Panel[], 
 }
 
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
-export function addCasing(context: SceneContext, face: WallFace, hole: Hole, covers: readonly CoveredStretch[]): void {
+export function addCasing(context: SceneContext, face: WallSurface, hole: Hole, covers: readonly CoveredStretch[]): void {
   const { ceilingMm } = context.storey;
   const { trim } = context.meshes;
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;
@@ -154,7 +154,7 @@ export function addCasing(context: SceneContext, face: WallFace, hole: Hole, cov
 }
 
 /** One clear pane halfway through the wall. A door that overlaps the window takes its share away. */
-export function addGlass(context: SceneContext, { frame, opening, topMm, wallMm }: Void): void {
+export function addGlass(context: SceneContext, { frame, opening, topMm, wallMm }: OpeningVoid): void {
   const { glass } = context.meshes;
   const { widthMm, sillMm } = opening;
   const from = pointOnWall(frame, opening.offsetMm, (frame.leftMm - frame.rightMm) / 2);

@@ -26,7 +26,7 @@ export interface WallFaceCorner {
   readonly depth: number;
   /** Where lines that run 1 mm off the two faces meet, from the corner. */
   readonly mitre: Point;
-  /** Whether the air ends here in a wedge. */
+  /** Whether it is an inside corner sharper than a right angle. */
   readonly isAcute: boolean;
 }
 
@@ -38,8 +38,8 @@ export interface WallStyle {
   readonly ceilingMm: number;
 }
 
-/** One flat side of the masonry, with air to its left. */
-export interface WallFace extends Segment, WallStyle {
+/** One flat side of the masonry, with the open side to its left. */
+export interface WallSurface extends Segment, WallStyle {
   readonly along: Point;
   /** The direction that it is lit as: its own, but for a hairline step between two walls, which takes theirs. */
   readonly lit: Point;
@@ -73,7 +73,7 @@ function cornerBetween(before: Point, after: Point, shorterMm: number): WallFace
 }
 
 /** `holesOn` gives null for an edge that has no wall behind it, such as a divider. */
-export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Segment) => Hole[] | null): WallFace[] {
+export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Segment) => Hole[] | null): WallSurface[] {
   const count = ring.length;
   const before = (i: number): number => (i + count - 1) % count;
   const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
@@ -86,7 +86,7 @@ export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Se
     return { ...FLAT, mitre: leftOf(holes[i] ? after : directions[before(i)]) };
   });
   const { finish, floorMm, ceilingMm } = style;
-  const faces: WallFace[] = [];
+  const faces: WallSurface[] = [];
   holes.forEach((own, i) => {
     if (!own) return;
     faces.push({
@@ -107,7 +107,7 @@ export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Se
 }
 
 /** A face that meets no other, such as the side of an opening. */
-export function loneWallFace({ from, to }: Segment, style: WallStyle, holes: readonly Hole[] = []): WallFace {
+export function loneWallFace({ from, to }: Segment, style: WallStyle, holes: readonly Hole[] = []): WallSurface {
   const along = directionTo(from, to);
   const { finish, floorMm, ceilingMm } = style;
   return { finish, floorMm, ceilingMm, from, to, along, lit: along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes };
@@ -127,7 +127,7 @@ export const roomStyle = ({ layout, storey }: SceneContext, space: Space): WallS
 });
 
 /** The faces round a room that dividers have cut out of a larger one. An edge can be part wall and part divider. */
-function dividedFaces(context: SceneContext, ring: Ring, style: WallStyle): WallFace[] {
+function dividedFaces(context: SceneContext, ring: Ring, style: WallStyle): WallSurface[] {
   const walled = (edge: Segment): Stretch[] => stretchesWithin(context.masonry(), besideLine(edge, -PROBE_MM));
   const split = edgesOf(ring).flatMap(({ from, to }) => {
     const breaksMm = walled({ from, to }).flatMap(({ fromMm, toMm }) => [fromMm, toMm]);
@@ -137,7 +137,7 @@ function dividedFaces(context: SceneContext, ring: Ring, style: WallStyle): Wall
   return wallFacesOfRing(split, style, (edge) => (walled(edge).length > 0 ? holesIn(context, edge) : null));
 }
 
-export function wallFacesOf(context: SceneContext): WallFace[] {
+export function wallFacesOf(context: SceneContext): WallSurface[] {
   const { layout } = context;
   const holesOn = (edge: Segment): Hole[] => holesIn(context, edge);
   const faces = [
@@ -162,7 +162,7 @@ export const topsBehind = ({ wallTops, layout }: SceneContext, face: Segment): F
   wallTops[0]?.rings === layout.solids ? undefined : facetsAlong(wallTops, besideLine(face, -PROBE_MM));
 
 /** The stretches of a face that have some of a region within reach in front of them, as gaps of its whole height. */
-export function gapsBeside(face: WallFace, rings: readonly Ring[], reachMm: number): Panel[] {
+export function gapsBeside(face: WallSurface, rings: readonly Ring[], reachMm: number): Panel[] {
   if (rings.length === 0) return [];
   const strip = stripBeside(face, { fromMm: 0, toMm: face.lengthMm }, PROBE_MM, reachMm);
   if (!rings.some((ring) => boxesTouch(boxAround(ring), boxAround(strip)))) return [];
@@ -170,13 +170,13 @@ export function gapsBeside(face: WallFace, rings: readonly Ring[], reachMm: numb
 }
 
 /** The point so far along a face and so far off it. */
-export const offWallFace = ({ from, along }: WallFace, alongMm: number, offMm: number): Point => ({
+export const offWallFace = ({ from, along }: WallSurface, alongMm: number, offMm: number): Point => ({
   x: from.x + along.x * alongMm + along.y * offMm,
   y: from.y + along.y * alongMm - along.x * offMm,
 });
 
 /** The same, but at either end on the mitre, so that strips along neighbouring faces meet. */
-export function mitredOff(face: WallFace, alongMm: number, offMm: number): Point {
+export function mitredOff(face: WallSurface, alongMm: number, offMm: number): Point {
   if (alongMm <= 0) return advance(face.from, face.start.mitre, offMm);
   if (alongMm >= face.lengthMm) return advance(face.to, face.end.mitre, offMm);
   return offWallFace(face, alongMm, offMm);

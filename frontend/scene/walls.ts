@@ -9,7 +9,7 @@ import {
 } from '@planner/plan/geometry';
 import { ROUNDING_MM, spaceAt } from '@planner/plan/layout';
 import { partWhereNegative, planeHeightAt } from '@planner/plan/storeys';
-import { type Facet, facetsLess, isLevel, stepsUpFrom } from './facets';
+import { type HeightFacet, facetsLess, isLevel, stepsUpFrom } from './facets';
 import { JOINERY, WALL_TOP } from './finishes';
 import { OVERRUN_MM } from './heights';
 import { type MeshBuilder, METRES_PER_MM } from './MeshBuilder';
@@ -22,7 +22,7 @@ import {
   outdoorStyle,
   roomStyle,
   topsBehind,
-  type WallFace,
+  type WallSurface,
   type WallStyle,
 } from './wallFaces';
 
@@ -44,7 +44,7 @@ function stopsUpSide(panels: readonly Panel[], { bottomMm, topMm }: Panel, along
 type AddVertex = (alongMm: number, heightMm: number, ceilingMm?: number) => number;
 
 /** Sets a mesh up for a face, and gives the function that adds a vertex on it. */
-function beginFace(mesh: MeshBuilder, face: WallFace): AddVertex {
+function beginFace(mesh: MeshBuilder, face: WallSurface): AddVertex {
   const { from, along, lit, lengthMm, start, end, finish } = face;
   const startM = UNSHADED_M * (1 - start.depth) ** 3;
   const endM = UNSHADED_M * (1 - end.depth) ** 3;
@@ -64,7 +64,7 @@ function beginFace(mesh: MeshBuilder, face: WallFace): AddVertex {
 }
 
 /** Each side of a panel has a vertex wherever a neighbour's edge meets it, or the seam between them would sparkle. */
-export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Panel[]): void {
+export function addPanels(mesh: MeshBuilder, face: WallSurface, panels: readonly Panel[]): void {
   const vertexAt = beginFace(mesh, face);
   for (const panel of panels) {
     let atStart = vertexAt(panel.fromMm, panel.bottomMm);
@@ -82,13 +82,13 @@ export function addPanels(mesh: MeshBuilder, face: WallFace, panels: readonly Pa
 }
 
 /** A convex part of a face, in the form that `faceBetween` gives. */
-export function addWallPolygon(mesh: MeshBuilder, face: WallFace, corners: Ring): void {
+export function addWallPolygon(mesh: MeshBuilder, face: WallSurface, corners: Ring): void {
   const vertexAt = beginFace(mesh, face);
   mesh.fan(corners.map(({ x, y }) => vertexAt(x, y)));
 }
 
 /** A part of a face, less its holes and all that is above the top of its wall. */
-export function addWallFace(context: SceneContext, face: WallFace, part?: Panel): void {
+export function addWallFace(context: SceneContext, face: WallSurface, part?: Panel): void {
   const { walls } = context.meshes;
   const topMm = context.storey.ceilingMm + OVERRUN_MM;
   const whole = part ?? { fromMm: 0, toMm: face.lengthMm, bottomMm: -OVERRUN_MM, topMm };
@@ -134,7 +134,7 @@ export function styleBefore(context: SceneContext, { from, to }: Segment): WallS
 }
 
 /** The side of a wall that shows above a lower one. */
-function addSteps(context: SceneContext, top: Facet, tops: readonly Facet[]): void {
+function addSteps(context: SceneContext, top: HeightFacet, tops: readonly HeightFacet[]): void {
   for (const { edge, face: corners } of stepsUpFrom(top, tops)) {
     const facingBack = { from: edge.to, to: edge.from };
     const face = loneWallFace(facingBack, styleBefore(context, facingBack));

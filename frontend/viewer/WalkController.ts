@@ -17,7 +17,7 @@ const KEY_TURN_DEG_PER_S = 100;
 const LOOK_LAG_S = 0.045;
 const SETTLED_DEG = 0.005;
 
-/** The person in Walk: the walker, with a head that turns and a stick that is relative to it. */
+/** Turns the joystick, keys and look input into the walker's pose. The stick is relative to its heading. */
 export class WalkController {
   pitchDeg = RESTING_PITCH_DEG;
   /** As on the screen: x is to the right and y is backwards. */

@@ -23,7 +23,7 @@ const PORTRAIT_ACROSS_FOV_DEG = 55;
 /** The near plane's corners then stay inside the walker's circle, so that a wall at the shoulder is never cut open. */
 const NEAREST_MM = 100;
 
-/** The upright angle of a lens that spans this angle across the screen. */
+/** The vertical field of view that gives this horizontal one. */
 export const verticalFovFor = (acrossDeg: number, { widthPt, heightPt }: ScreenSize): number =>
   2 * toDegrees(Math.atan((Math.tan(toRadians(acrossDeg / 2)) * heightPt) / widthPt));
 

@@ -31,7 +31,7 @@ export function TouchPad({ session, mover, heightPt, isShown, showsJoystick }: P
   );
   useEffect(() => () => input.cancelAll(), [input, isShown, mode, rest]);
 
-  // The pan is there to claim the touches. Its own figures blend all the fingers, so each is read by itself.
+  // The pan is there to claim the touches. Its translation averages all the fingers, so each is read by itself.
   // It has no `minDistance`: with one, iOS would want 20 fingers once the second thumb lands.
   const gesture = useMemo(
     () =>
