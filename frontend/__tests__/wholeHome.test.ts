@@ -218,7 +218,11 @@ describe('a visit', () => {
   test('draws the top of a tall house first, and adds the rest while nothing moves', () => {
     const tower = [0, 1, 2, 3, 4, 5].map((level) => ({ ...floorOf(rectangle(5000, 7000)), level }));
     const { session } = visit(tower, { mode: 'orbit', floorId: tower[5].id });
-    const lowestWallM = ({ scene }) => scene.getObjectByName('walls').geometry.getAttribute('position').array.reduce((low, value, i) => (i % 3 === 1 ? Math.min(low, value) : low), Infinity);
+    const lowestWallM = ({ scene }) =>
+      scene
+        .getObjectByName('walls')
+        .geometry.getAttribute('position')
+        .array.reduce((low, value, i) => (i % 3 === 1 ? Math.min(low, value) : low), Infinity);
     const first = new HomeScene(storeysFor(...tower), { lazily: true });
     first.setView({ lowest: 0, highest: 5, focus: 5, footMm: 0, showsRoofs: false });
     wait(1);

@@ -1,13 +1,5 @@
 import { dequal } from 'dequal';
-import {
-  BufferGeometry,
-  Float32BufferAttribute,
-  Mesh,
-  Ray,
-  Scene,
-  type ShaderMaterial,
-  Vector2,
-} from 'three';
+import { BufferGeometry, Float32BufferAttribute, Mesh, Ray, Scene, type ShaderMaterial, Vector2 } from 'three';
 import { type Box, boxAround, centreOfBox, nearest, rounded, outlineOfBox } from '@planner/plan/geometry';
 import { boundsOf, memoize } from '@planner/plan/layout';
 import type { PlacedItem } from '@planner/plan/model';
@@ -124,7 +116,11 @@ export class HomeScene {
   /** Builds the nearest storey that is not built yet, and says whether it is on show. Undefined if there is none. */
   buildNext(): { isOnShow: boolean } | undefined {
     const { focus, highest } = this.view;
-    const index = nearest(this.built.keys(), (each) => (this.built[each] ? Infinity : Math.abs(each - focus)), this.built.length);
+    const index = nearest(
+      this.built.keys(),
+      (each) => (this.built[each] ? Infinity : Math.abs(each - focus)),
+      this.built.length,
+    );
     if (index === undefined) return undefined;
     this.builtAt(index);
     this.updateMeshes();
@@ -193,7 +189,8 @@ export class HomeScene {
   /** Frees what a renderer holds of it. It can be drawn again afterwards. */
   dispose(): void {
     const geometries = this.scene.children.map((mesh) => (mesh as Mesh).geometry);
-    for (const part of [...geometries, ...Object.values(this.materials), this.daylight.texture, this.noise]) part.dispose();
+    for (const part of [...geometries, ...Object.values(this.materials), this.daylight.texture, this.noise])
+      part.dispose();
   }
 
   private addMesh(name: Layer | 'sky', geometry: BufferGeometry): Mesh {

@@ -43,7 +43,9 @@ export const levelPlane = (heightMm: number): CeilingPlane => ({
 export const isLevel = ({ gradient }: CeilingPlane): boolean => gradient.x === 0 && gradient.y === 0;
 
 const ringSearchOf = memoize((rings: readonly Ring[]) => indexByBox(rings, (ring) => boxAround(ring)));
-const facetSearchOf = memoize((facets: readonly HeightFacet[]) => indexByBox(facets, ({ rings }) => boxAround(rings.flat())));
+const facetSearchOf = memoize((facets: readonly HeightFacet[]) =>
+  indexByBox(facets, ({ rings }) => boxAround(rings.flat())),
+);
 
 export const ringsIn = (facets: readonly HeightFacet[]): Ring[] => facets.flatMap(({ rings }) => rings);
 

@@ -35,4 +35,5 @@ const finishesIn = memoize((layout: Layout) =>
   }),
 );
 
-export const finishOf = (layout: Layout, space: Space | undefined): Finish => (space ? finishesIn(layout)(space) : OUTDOORS);
+export const finishOf = (layout: Layout, space: Space | undefined): Finish =>
+  space ? finishesIn(layout)(space) : OUTDOORS;

@@ -43,7 +43,9 @@ function lowWallTops(layout: Layout, ceilingMm: number): HeightFacet[] {
 function topsUnderSlope(slope: HeightFacet, ceilings: readonly HeightFacet[]): HeightFacet[] {
   const { plane } = slope;
   const around = grow(slope.rings, THROUGH_ANY_WALL_MM);
-  const higher = facetsNear(ceilings, around, DEFAULT_WALL_THICKNESS_MM).flatMap((other) => (other === slope ? [] : whereLower(other.rings, plane, other.plane)));
+  const higher = facetsNear(ceilings, around, DEFAULT_WALL_THICKNESS_MM).flatMap((other) =>
+    other === slope ? [] : whereLower(other.rings, plane, other.plane),
+  );
   const rings = subtract(around, grow(higher, DEFAULT_WALL_THICKNESS_MM));
   const knee = levelPlane(plane.heightMm);
   const behind = whereLower(rings, plane, knee);

@@ -19,7 +19,13 @@ import { addWallFace } from './walls';
 
 const REVEAL: Finish = { flooring: 'boards', wall: JOINERY };
 
-function addReveal(context: SceneContext, cut: OpeningVoid, line: Segment, holes: readonly Hole[], stretch?: Stretch): void {
+function addReveal(
+  context: SceneContext,
+  cut: OpeningVoid,
+  line: Segment,
+  holes: readonly Hole[],
+  stretch?: Stretch,
+): void {
   const face = loneWallFace(line, { finish: REVEAL, floorMm: 0, ceilingMm: context.storey.ceilingMm }, holes);
   const { fromMm, toMm } = stretch ?? { fromMm: 0, toMm: face.lengthMm };
   addWallFace(context, face, { fromMm, toMm, bottomMm: cut.bottomMm, topMm: cut.topMm });

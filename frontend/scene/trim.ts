@@ -107,7 +107,12 @@ function addBoards(trim: MeshBuilder, face: WallSurface, boards: readonly Panel[
 }
 
 /** The frame round an opening on one face of its wall, with a sill board under one that is off the floor. */
-export function addCasing(context: SceneContext, face: WallSurface, hole: Hole, covers: readonly CoveredStretch[]): void {
+export function addCasing(
+  context: SceneContext,
+  face: WallSurface,
+  hole: Hole,
+  covers: readonly CoveredStretch[],
+): void {
   const { ceilingMm } = context.storey;
   const { trim } = context.meshes;
   const { fromMm, toMm, bottomMm, topMm, cut } = hole;

@@ -73,7 +73,11 @@ function cornerBetween(before: Point, after: Point, shorterMm: number): WallFace
 }
 
 /** `holesOn` gives null for an edge that has no wall behind it, such as a divider. */
-export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Segment) => Hole[] | null): WallSurface[] {
+export function wallFacesOfRing(
+  ring: Ring,
+  style: WallStyle,
+  holesOn: (edge: Segment) => Hole[] | null,
+): WallSurface[] {
   const count = ring.length;
   const before = (i: number): number => (i + count - 1) % count;
   const directions = ring.map((from, i) => directionTo(from, ring[(i + 1) % count]));
@@ -110,7 +114,19 @@ export function wallFacesOfRing(ring: Ring, style: WallStyle, holesOn: (edge: Se
 export function loneWallFace({ from, to }: Segment, style: WallStyle, holes: readonly Hole[] = []): WallSurface {
   const along = directionTo(from, to);
   const { finish, floorMm, ceilingMm } = style;
-  return { finish, floorMm, ceilingMm, from, to, along, lit: along, lengthMm: distance(from, to), start: FLAT, end: FLAT, holes };
+  return {
+    finish,
+    floorMm,
+    ceilingMm,
+    from,
+    to,
+    along,
+    lit: along,
+    lengthMm: distance(from, to),
+    start: FLAT,
+    end: FLAT,
+    holes,
+  };
 }
 
 /** From outside, the storeys make one wall, which is shaded only at the ground. */

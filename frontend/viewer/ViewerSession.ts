@@ -46,7 +46,11 @@ const FRAMES_FOR_NEW_SURFACE = 3;
 /** One visit to a home in 3D: the scene, the camera in both modes, and the tape. It knows nothing of React. */
 export class ViewerSession {
   readonly readings: StoreApi<Readings>;
-  private readonly loop = new FrameLoop({ advance: (seconds) => this.advance(seconds), draw: () => this.draw(), idle: () => this.buildAhead() });
+  private readonly loop = new FrameLoop({
+    advance: (seconds) => this.advance(seconds),
+    draw: () => this.draw(),
+    idle: () => this.buildAhead(),
+  });
   private readonly frameListeners = new Set<() => void>();
   private readonly controller: WalkController;
   private readonly rig: CameraRig;
@@ -299,7 +303,13 @@ export class ViewerSession {
     const highest = isInside ? world.storeys.length - 1 : index;
     // The lawn is only a backdrop, and would not hide a basement from someone outdoors.
     const lowest = isInside && !space && !isOnStair ? Math.min(index, world.home.groundIndex) : 0;
-    world.home.setView({ lowest, highest, focus: index, footMm: isInside ? pose.footMm : storey.elevationMm, showsRoofs: isInside });
+    world.home.setView({
+      lowest,
+      highest,
+      focus: index,
+      footMm: isInside ? pose.footMm : storey.elevationMm,
+      showsRoofs: isInside,
+    });
     const view =
       mode === 'orbit'
         ? rig.viewOver(...this.framed)
