@@ -11,6 +11,7 @@ import { ContentsSheet } from '@/components/editor/ContentsSheet';
 import { EditorControls } from '@/components/editor/EditorControls';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { HardwareKeys } from '@/components/editor/HardwareKeys';
+import { ItemNameSheet } from '@/components/editor/ItemNameSheet';
 import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
 import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
@@ -151,6 +152,8 @@ function OpenSheet(): ReactElement | null {
       return <CatalogueSheet onClose={close} />;
     case 'contents':
       return <ContentsSheet onClose={close} />;
+    case 'itemName':
+      return <ItemNameSheet id={sheet.id} onClose={close} />;
     case 'roomName':
       return <RoomNameSheet point={sheet.point} onClose={close} />;
     case 'finishes':

@@ -8,7 +8,7 @@ import { useDesign, useOriginal } from '@/stores/library';
 import type { ScreenProps } from '@/config/routes';
 
 export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): ReactElement {
-  const { designId, floorId, mode } = route.params;
+  const { designId, floorId, mode, standAt } = route.params;
   const { design, error } = useDesign(designId);
   const original = useOriginal(design?.variantOf);
   const onLeave = useCallback(
@@ -34,7 +34,7 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>): Reac
   return (
     <HomeView
       key={`${designId}/${floorId}`}
-      {...{ design, original, floorId, mode, onLeave }}
+      {...{ design, original, floorId, mode, standAt, onLeave }}
       isEditable
       onBack={goBack}
     />

@@ -1,4 +1,5 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StandingPoint } from '@planner/plan/checks';
 
 export type Routes = {
   SignIn: undefined;
@@ -7,7 +8,7 @@ export type Routes = {
   SharedViewer: { floorId: string; mode: 'orbit' | 'walk' };
   Home: undefined;
   Editor: { designId: string };
-  Viewer: { designId: string; floorId: string; mode?: 'orbit' | 'walk' };
+  Viewer: { designId: string; floorId: string; mode?: 'orbit' | 'walk'; standAt?: StandingPoint };
   SampleHouse: undefined;
   FromPhoto: undefined;
   Redesign: { designId?: string } | undefined;

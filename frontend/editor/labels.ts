@@ -28,7 +28,7 @@ function layOutLabels(editor: Editor, form: Form | undefined): Labels {
   const layout = layoutOf(floorIn(state));
   // A measured face may shift by a hair, but goes on showing what was typed.
   for (const face of state.changed) if (!tones.has(face) && !measurementOn(layout, face)) tones.set(face, 'changed');
-  const hidesPlain = ['item', 'stair', 'opening'].includes(state.selection?.kind ?? '');
+  const hidesPlain = ['item', 'stair', 'opening', 'check', 'carry'].includes(state.selection?.kind ?? '');
   const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,
     storey: storeyIn(state),

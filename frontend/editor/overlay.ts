@@ -1,10 +1,10 @@
+import { itemFootprint } from '@planner/plan/catalogue';
 import { circlesPath, linesPath, ringsPath, type Shape } from '@planner/plan/drawing';
 import { clashingItems, stairFaultsOf } from '@planner/plan/fit';
 import {
   advance,
   bodyOutline,
   type Dimension,
-  itemOutline,
   leftOf,
   type Ring,
   type Segment,
@@ -68,7 +68,7 @@ export function warningsOf(building: Building, floor: Floor, showsLooseEnds: boo
   const faults = stairFaultsOf(building, floor);
   const stairs = (floor.stairs ?? []).filter(({ id }) => faults.has(id)).flatMap(footprintOf);
   return {
-    shapes: [highlightShape([...clashingItems(storeyOf(building, floor)).map(itemOutline), ...stairs], 'caution')],
+    shapes: [highlightShape([...clashingItems(storeyOf(building, floor)).map(itemFootprint), ...stairs], 'caution')],
     cautions: showsLooseEnds ? looseEnds(layout) : [],
   };
 }

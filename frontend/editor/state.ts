@@ -1,3 +1,4 @@
+import type { CarriedSize, CarryAnswer, Entrance, Finding } from '@planner/plan/checks';
 import type { ClosingError, OpeningContext, OpeningHeights, WallRun } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey } from '@planner/plan/layout';
@@ -97,9 +98,28 @@ export interface SpanSelection {
   readonly to?: TapeEndKey;
 }
 
+export interface CheckSelection {
+  readonly kind: 'check';
+  readonly finding?: Finding;
+}
+
+/** Whether an item gets in. The answer holds for as long as the design has these floors. */
+export interface CarrySelection {
+  readonly kind: 'carry';
+  readonly itemId: string;
+  readonly floors: Design['floors'];
+  readonly size: CarriedSize;
+  readonly entrance?: Entrance;
+  /** How much of the search is done, from 0 to 1. */
+  readonly share: number;
+  readonly answer?: CarryAnswer;
+}
+
 /** What the panel under the plan is about. Each kind has a panel in `forms/index.ts`. */
 export type Selection =
   | WallSelection
+  | CheckSelection
+  | CarrySelection
   | OpeningSelection
   | NewRoomSelection
   | ScaleSelection
@@ -121,6 +141,7 @@ export interface KeypadEntry {
 }
 
 export type OpenSheet =
+  | { kind: 'itemName'; id: string }
   | { kind: 'catalogue' }
   | { kind: 'contents' | 'settings' | 'floors' | 'export' | 'wallKind' }
   | { kind: 'roomName' | 'finishes'; point: Point };

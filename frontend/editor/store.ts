@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { guideFloorOf, withSlopesCarried } from '@planner/plan/edits';
+import { withFittingsCarried } from '@planner/plan/fit';
 import { boundsOf, changedFaces, layoutOf, settled } from '@planner/plan/layout';
 import {
   type Design,
@@ -177,7 +178,9 @@ export class Editor {
     const before = floorIn(state);
     if (next === before) return undefined;
     const floors = state.design.floors.map((floor) =>
-      floor === before ? settled(withSlopesCarried(before, carryMeasurements(before, next)), before) : floor,
+      floor === before
+        ? settled(withFittingsCarried(before, withSlopesCarried(before, carryMeasurements(before, next))), before)
+        : floor,
     );
     return this.editDesign({ ...state.design, floors }, after);
   }

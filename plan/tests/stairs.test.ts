@@ -133,7 +133,7 @@ test('furniture fits under a stair or a slope only as far as it is low enough, a
   const box = (x: number, y: number, heightMm: number) =>
     ({ id: 'box', catalogId: 'block', x, y, rotationDeg: 0, widthMm: 600, depthMm: 600, heightMm }) as const;
   expect([2700, 4800].map((y) => storeyClashOf(ground, box(450, y, 1800)))).toEqual([undefined, 'stair']);
-  expect([850, 1000].map((mm) => storeyClashOf(loft, box(3700, 3000, mm)))).toEqual([undefined, 'slope']);
+  expect([850, 1000].map((mm) => storeyClashOf(loft, box(3700, 3000, mm)))).toEqual([undefined, 'ceiling']);
   expect([1200, 1100].map((x) => storeyClashOf(loft, box(x, 3000, 500)))).toEqual([undefined, 'well']);
 });
 

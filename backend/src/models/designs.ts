@@ -3,8 +3,8 @@ import type { Design } from '@planner/plan/model';
 import type { DesignRow } from './rows';
 
 export function summaryOf(row: DesignRow): DesignSummary {
-  const { id, name, thumbnail, version, updatedAt, deletedAt, conflictOf, variantOf } = row;
-  return { id, name, thumbnailUrl: thumbnail?.url, version, updatedAt, deletedAt, conflictOf, variantOf };
+  const { id, name, thumbnail, version, updatedAt, deletedAt, conflictOf, variantOf, namedItems } = row;
+  return { id, name, thumbnailUrl: thumbnail?.url, version, updatedAt, deletedAt, conflictOf, variantOf, namedItems };
 }
 
 /** Fills in the fields that the server owns. */

@@ -1,5 +1,5 @@
 import type { Purchase, Subscription } from '@planner/plan/api';
-import type { Units } from '@planner/plan/model';
+import type { NamedItem, Units } from '@planner/plan/model';
 import type { ProUsage } from '@planner/plan/schema';
 
 /** The three fields that a store can search by. */
@@ -58,6 +58,7 @@ export interface DesignRow extends SizedRow {
   readonly deletedAt?: string;
   readonly conflictOf?: string;
   readonly variantOf?: string;
+  readonly namedItems?: readonly NamedItem[];
   /** Kept as it is, since the owner may ask for their link again. */
   readonly linkSecret?: string;
   readonly thumbnail?: { readonly url: string; readonly version: number };

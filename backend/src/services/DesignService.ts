@@ -1,4 +1,5 @@
 import type { DesignPage, DesignSummary } from '@planner/plan/api';
+import { namedItemsOf } from '@planner/plan/catalogue';
 import type { Design } from '@planner/plan/model';
 import {
   crossingsRefusal,
@@ -118,6 +119,7 @@ export class DesignService {
         updatedAt: content.updatedAt,
         conflictOf: content.conflictOf,
         variantOf: content.variantOf,
+        namedItems: namedItemsOf(content),
         linkSecret: before?.linkSecret,
         thumbnail: before?.thumbnail,
         mediaUrls: mediaUrlsIn(json),

@@ -1,11 +1,12 @@
 import { catalogItem } from '@planner/plan/catalogue';
+import { newItem } from '@planner/plan/edits';
 import { floorOf, rectangle } from '../../../plan/tests/floors';
 import { placeItem } from '@/editor/commands';
 import { turnHandle } from '@/editor/forms/itemForm';
 import { EditorDriver, driverWithRoom, type Pair } from './driver';
 
 function place(driver: EditorDriver, catalogId: string): EditorDriver {
-  placeItem(driver.editor, catalogItem(catalogId)!);
+  placeItem(driver.editor, newItem(catalogItem(catalogId)!, { x: 0, y: 0 }));
   return driver;
 }
 const centreOf = (driver: EditorDriver): Pair => [driver.floor.items[0].x, driver.floor.items[0].y];

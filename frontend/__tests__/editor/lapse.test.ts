@@ -1,4 +1,5 @@
 import { catalogItem } from '@planner/plan/catalogue';
+import { newItem } from '@planner/plan/edits';
 import { proRefusal } from '@planner/plan/schema';
 import { placeItem } from '@/editor/commands';
 import { addFloor, deleteFloor } from '@/editor/floors';
@@ -33,7 +34,7 @@ describe('once Pro has ended', () => {
 
   test('deleting a Pro item can be undone, and so can all that came before', () => {
     const driver = driverWithRoom({ isPro: true });
-    placeItem(driver.editor, catalogItem('piano')!);
+    placeItem(driver.editor, newItem(catalogItem('piano')!, { x: 0, y: 0 }));
     driver.editor.setPro(false);
     driver.press('Delete').editor.undo();
     expect(driver.floor.items).toHaveLength(1);

@@ -1,5 +1,6 @@
 // Faults that people met in other planners.
 import { catalogItem } from '@planner/plan/catalogue';
+import { newItem } from '@planner/plan/edits';
 import { cross, distance, doorSwing, frameOf } from '@planner/plan/geometry';
 import { looseEnds, nameRoom } from '@planner/plan/layout';
 import { isRefusal } from '@planner/plan/model';
@@ -143,7 +144,7 @@ test('a door dragged past the end of its wall stops 50 from it, and the wall can
 
 test('a sofa stays put when its room is widened, and can then be dragged into the new space', () => {
   const driver = driverWithRoom();
-  placeItem(driver.editor, catalogItem('sofa-2')!);
+  placeItem(driver.editor, newItem(catalogItem('sofa-2')!, { x: 0, y: 0 }));
   const [sofa] = driver.floor.items;
   driver.press('Escape').tapLength('4.00 m').type('7');
   expect(driver.floor.items).toEqual([sofa]);

@@ -1,4 +1,5 @@
 import { CATALOGUE } from '@planner/plan/catalogue';
+import { newItem } from '@planner/plan/edits';
 import { cutsOf, layoutOf, nameRoom } from '@planner/plan/layout';
 import { emptyFloor, FORMAT_VERSION, isRefusal, MAX_PARTS_PER_FLOOR } from '@planner/plan/model';
 import { openingRefusal } from '@planner/plan/measuring';
@@ -155,7 +156,7 @@ describe('random edits', () => {
       driver.use(tool).tap(at(driver)),
     ),
     move('furnish', fc.tuple(fc.nat(CATALOGUE.length - 1), fc.nat(), mm(0, 3000)), (driver, item, index, value) => {
-      placeItem(driver.editor, CATALOGUE[item]);
+      placeItem(driver.editor, newItem(CATALOGUE[item], { x: 0, y: 0 }));
       fiddle(driver, index, value);
     }),
     move('drag', fc.tuple(onWall, nudge), (driver, at, step) =>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { CheckResults } from '@/components/checks/CheckResults';
 import { Button, Callout, RoundButton, Segmented, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
 import { finishPanel, fieldAfter } from '@/editor/entry';
@@ -89,6 +90,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
               {form.title}
             </Txt>
           )}
+          {form.rename && <RoundButton label="Name it" icon="text-outline" onPress={form.rename} />}
           {form.remove && <RoundButton label="Delete" icon="trash-outline" color="badInk" onPress={form.remove} />}
           {done}
         </View>
@@ -96,13 +98,14 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
 
       <ScrollView keyboardShouldPersistTaps="always" style={styles.scroller} contentContainerStyle={styles.body}>
         {form.caution && !notesApart && <Caution {...form.caution} />}
+        {form.report && !active && <CheckResults {...form.report} />}
         {rows.map((row) => (
           <View key={row[0].key} style={styles.body}>
             <View style={styles.row}>
               {row.map((field) => (
                 <ValueField key={field.key} field={field} />
               ))}
-              {shortcut && (
+              {shortcut && row === rows.at(-1) && (
                 <Button label={shortcut.label} look="tinted" compact onPress={shortcut.run} style={styles.shortcut} />
               )}
               {notesApart && done}

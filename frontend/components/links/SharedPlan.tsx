@@ -34,7 +34,7 @@ export function SharedPlan({ design, floorId }: { design: Design; floorId: strin
         <PlanCanvas gestures={gestures} />
         <SafeAreaView edges={['left']} style={styles.controls}>
           <View>
-            <TotalArea prefix="Total " />
+            <TotalArea />
           </View>
           <RoundButton label="Zoom to fit" icon="scan-outline" look="floating" onPress={() => editor.zoomToFit()} />
         </SafeAreaView>

@@ -26,12 +26,22 @@ interface Props extends ReadoutProps {
   showsSteps: boolean;
   /** Before and after, in a design that tries a change. */
   flip?: ReactNode;
+  checkButton: ReactNode;
   onMenu: () => void;
   onBack: () => void;
 }
 
 /** Everything that floats over the picture. Touches between the controls fall through to it. */
-export function Controls({ storeys, viewport, showsSteps, flip, onMenu, onBack, ...readout }: Props): ReactElement {
+export function Controls({
+  storeys,
+  viewport,
+  showsSteps,
+  flip,
+  checkButton,
+  onMenu,
+  onBack,
+  ...readout
+}: Props): ReactElement {
   const { session, storey, units } = readout;
   const isLandscape = viewport.widthPt > viewport.heightPt;
   const hasFloors = storeys.length > 1;
@@ -84,6 +94,7 @@ export function Controls({ storeys, viewport, showsSteps, flip, onMenu, onBack, 
         </View>
         <View style={[styles.stack, isLandscape && styles.rightwards]}>
           {flip}
+          {checkButton}
           <RoundButton label="More" icon="ellipsis-horizontal" look="floating" onPress={onMenu} />
           {mode === 'walk' && <Distances session={session} units={units} />}
         </View>

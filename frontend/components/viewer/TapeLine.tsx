@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Units } from '@planner/plan/model';
 import { formatLength } from '@planner/plan/units';
-import { spanMm } from '@planner/plan/walking';
-import { Txt } from '@/components/ui';
+import { spanMm, tapeCaption } from '@planner/plan/walking';
+import { Pill, Txt } from '@/components/ui';
 import { GAP, PALETTES, RADIUS, SHADOW } from '@/config/theme';
 import type { ViewerSession } from '@/viewer/ViewerSession';
 import { LineBar, LineEnd, LineLabel, OVER_SCENE, useSceneLine } from './SceneLine';
@@ -37,12 +37,16 @@ export function TapeFigure({ session, units }: { session: ViewerSession; units: 
         <Txt kind="strong" role="status" testID="tape-length" style={styles.figure}>
           {formatLength(spanMm(tape[0], tape[1]), units)}
         </Txt>
+        <Pill testID="tape-caption" style={styles.caption}>
+          {tapeCaption(tape)}
+        </Pill>
       </LineLabel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  caption: { marginTop: 2, paddingVertical: 2, paddingHorizontal: GAP.s },
   figure: {
     paddingHorizontal: GAP.m,
     paddingVertical: 6,

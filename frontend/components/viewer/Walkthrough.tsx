@@ -2,14 +2,17 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import type { StandingPoint } from '@planner/plan/checks';
 import type { Design } from '@planner/plan/model';
 import { storeysOf } from '@planner/plan/storeys';
 import { FlipButton } from '@/components/comparison/FlipButton';
+import { CheckIn3d } from '@/components/checks/CheckIn3d';
 import { PALETTES } from '@/config/theme';
 import { openEditors } from '@/editor/openEditors';
 import { useIsShown } from '@/hooks/useIsShown';
 import { PaletteContext } from '@/hooks/usePalette';
 import { tick } from '@/services/device/haptics';
+import { useCheckChoice } from '@/stores/checkChoices';
 import { listenToBrowser } from '@/viewer/browserInput';
 import { ItemMover } from '@/viewer/ItemMover';
 import type { ViewMode } from '@/viewer/lastVisit';
@@ -32,6 +35,7 @@ interface Props {
   floorId: string;
   viewport: ScreenSize;
   mode?: ViewMode;
+  standAt?: StandingPoint;
   /** Lets furniture be moved, through the Editor that has the design open. */
   isEditable?: boolean;
   onBack: () => void;
@@ -48,6 +52,7 @@ export function Walkthrough({
   onBack,
   onLeave,
   onNoGraphics,
+  standAt,
   ...start
 }: Props): ReactElement {
   const [wantsOriginal, setWantsOriginal] = useState(false);
@@ -78,6 +83,11 @@ export function Walkthrough({
     session.show(storeys, showsOriginal);
     mover.follow();
   }, [session, mover, storeys, showsOriginal]);
+  const { walker } = useCheckChoice(key);
+  useEffect(() => {
+    if (walker !== session.readings.getState().walker) session.setWalker(walker);
+  }, [session, walker]);
+  useEffect(() => standAt && session.goTo(standAt, standAt.floorId, standAt.headingDeg), [session, standAt]);
   useEffect(() => session.resize(viewport), [session, viewport]);
   // Before the other effects, so that letting go of the stick does not count the time away as walking.
   useLayoutEffect(() => {
@@ -105,6 +115,7 @@ export function Walkthrough({
       ) : (
         <Controls
           {...{ session, storeys, storey, units, viewport, showsSteps, onBack }}
+          checkButton={<CheckIn3d {...{ session, design }} />}
           onMenu={() => setShowsMenu(true)}
           flip={
             hiddenFloors && (

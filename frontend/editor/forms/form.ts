@@ -1,3 +1,4 @@
+import type { StandingPoint } from '@planner/plan/checks';
 import type { Box } from '@planner/plan/geometry';
 import type { Face, Space } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Point, type Refusal, refuse, type Units } from '@planner/plan/model';
@@ -40,13 +41,34 @@ export interface Arrow {
   readonly choose: () => void;
 }
 
+export interface FindingRows {
+  readonly rows: readonly {
+    readonly message: string;
+    readonly detail?: string;
+    readonly chosen?: boolean;
+    readonly choose: () => void;
+  }[];
+  readonly ifNone?: string;
+}
+
+/** What a check has found, or how far it has got. */
+export interface CheckReport {
+  readonly findings?: FindingRows;
+  readonly answer?: string;
+  /** From 0 to 1. */
+  readonly progress?: number;
+  /** Where to stand in Walk to see what is shown on the plan. */
+  readonly viewpoint?: () => StandingPoint;
+}
+
 /** Everything that the panel shows for the thing in selection, and how that thing is marked on the plan. */
 export interface Form {
   readonly title: string;
   /** Shown in place of the title. */
   readonly modes?: OptionGroup;
+  readonly report?: CheckReport;
   readonly fields: readonly Field[];
-  /** A button in the row of fields. */
+  /** A button in the last row of fields. */
   readonly shortcut?: Action;
   /** A line under the fields, such as a figure that follows from them. */
   readonly note?: string;
@@ -64,6 +86,7 @@ export interface Form {
   readonly onEnter?: () => void;
   /** Takes every tap on the plan in place of the tool. One finger then pans. */
   readonly onTap?: (point: Point) => void;
+  readonly rename?: () => void;
   readonly remove?: () => void;
   readonly overlay: Overlay;
   readonly face?: Face;

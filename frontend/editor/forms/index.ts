@@ -1,3 +1,5 @@
+import { carryForm } from '../checks/carryForm';
+import { checkForm } from '../checks/checkForm';
 import type { Selection } from '../state';
 import type { Editor } from '../store';
 import { dividerForm } from './dividerForm';
@@ -18,6 +20,8 @@ type FormBuilder<Selected> = (editor: Editor, selection: Selected) => Form | und
 
 /** The panel for each kind of selection. */
 const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder<Selected> } = {
+  carry: carryForm,
+  check: checkForm,
   divider: (editor, { id }) => dividerForm(editor, id),
   item: (editor, { id }) => itemForm(editor, id),
   measureRoom: measureRoomForm,

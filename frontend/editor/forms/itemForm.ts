@@ -1,7 +1,7 @@
-import { catalogItem, itemSymbol } from '@planner/plan/catalogue';
+import { hangsFromCeiling, itemFootprint, itemName, itemSymbol } from '@planner/plan/catalogue';
 import { pathPoint, ringsPath, type Shape } from '@planner/plan/drawing';
-import { copyBeside, putItem, removeItem } from '@planner/plan/edits';
-import { gapsOf, resizedInPlace, type StoreyClash, storeyClashOf, turnedInPlace } from '@planner/plan/fit';
+import { copyBeside, mirrored, putItem, raisedTo, removeItem } from '@planner/plan/edits';
+import { clashMessage, gapsOf, resizedInPlace, storeyClashOf, turnedInPlace, withGap } from '@planner/plan/fit';
 import {
   advance,
   boxAround,
@@ -12,8 +12,9 @@ import {
   minus,
   toDegrees,
 } from '@planner/plan/geometry';
-import type { PlacedItem, Point, Refusal } from '@planner/plan/model';
-import type { Storey } from '@planner/plan/storeys';
+import { isRefusal, type Outcome, type PlacedItem, type Point, type Refusal } from '@planner/plan/model';
+import { ceilingHeightAt, type Storey } from '@planner/plan/storeys';
+import { askIfItGetsIn } from '../checks/carrying';
 import { highlightShape, type Overlay } from '../overlay';
 import { floorIn, NO_PANEL, storeyIn } from '../state';
 import type { Editor } from '../store';
@@ -21,15 +22,6 @@ import type { Field, Form } from './form';
 
 const TURN_HANDLE_PX = 18;
 const TURN_ARC_PX = 22;
-
-const CLASH_MESSAGES: Record<StoreyClash, string> = {
-  wall: 'It is partly inside a wall.',
-  item: 'It overlaps another item.',
-  door: 'It is in the way of a door.',
-  stair: 'It runs into the stairs.',
-  well: 'It stands over the stairwell.',
-  slope: 'It is too tall for the ceiling here.',
-};
 
 const SIZES = [
   ['widthMm', 'Width'],
@@ -56,7 +48,7 @@ function withTurnHandle(overlay: Overlay, item: PlacedItem, pxPerMm: number): Ov
 export function itemOverlay(storey: Storey, item: PlacedItem): Overlay {
   const ink = storeyClashOf(storey, item) ? 'caution' : 'blue';
   return {
-    shapes: [{ path: ringsPath(itemSymbol(item)), stroke: ink }, highlightShape([itemOutline(item)], ink)],
+    shapes: [{ path: ringsPath(itemSymbol(item)), stroke: ink }, highlightShape([itemFootprint(item)], ink)],
     measures: gapsOf(storey.layout, item),
   };
 }
@@ -68,8 +60,10 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
   if (!item) return undefined;
   const storey = storeyIn(state);
   const { layout } = storey;
-  const put = (next: PlacedItem): Refusal | undefined =>
-    editor.editFloor(putItem(floor, next, state.units), { selection: { kind: 'item', id: next.id } });
+  const put = (next: Outcome<PlacedItem>): Refusal | undefined =>
+    isRefusal(next)
+      ? next
+      : editor.editFloor(putItem(floor, next, state.units), { selection: { kind: 'item', id: next.id } });
   const clash = storeyClashOf(storey, item);
   const sizes = SIZES.map(([key, label]): Field => ({
     key,
@@ -79,25 +73,44 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
     apply: (mm) => put(resizedInPlace(layout, item, { [key]: mm })),
   }));
 
+  const rotation: Field = {
+    key: 'rotation',
+    label: 'Rotation',
+    quantity: 'angle',
+    value: item.rotationDeg,
+    apply: (deg) => put(turnedInPlace(layout, item, deg)),
+  };
+  const raised: Field = {
+    key: 'elevation',
+    label: 'Raised',
+    quantity: 'size',
+    value: item.elevationMm ?? 0,
+    apply: (mm) => put(raisedTo(item, mm, ceilingHeightAt(storey, item), state.units)),
+  };
+  // A gap is a field only while it is being typed, after a tap on its figure.
+  const gaps = gapsOf(layout, item)
+    .filter(({ fieldKey }) => fieldKey === state.entry.fieldKey)
+    .map((gap): Field => ({
+      key: gap.fieldKey,
+      label: 'Gap',
+      quantity: 'length',
+      value: gap.lengthMm,
+      apply: (mm) => put(withGap(item, gap, mm)),
+    }));
+
   return {
-    title: catalogItem(item.catalogId)?.name ?? 'Item',
-    fields: [
-      ...sizes,
-      {
-        key: 'rotation',
-        label: 'Rotation',
-        quantity: 'angle',
-        value: item.rotationDeg,
-        apply: (deg) => put(turnedInPlace(layout, item, deg)),
-      },
-    ],
-    caution: clash && { message: CLASH_MESSAGES[clash] },
+    title: itemName(item),
+    rename: () => editor.openSheet({ kind: 'itemName', id }),
+    fields: gaps.length > 0 ? gaps : [...sizes, rotation, ...(hangsFromCeiling(item) ? [] : [raised])],
+    shortcut: state.entry.fieldKey ? undefined : { label: 'Will it get in?', run: () => askIfItGetsIn(editor, item) },
+    caution: clash && { message: clashMessage(clash) },
     actions: [
       {
         label: 'Turn 90°',
         icon: 'refresh',
         run: () => editor.showRefusal(put(turnedInPlace(layout, item, item.rotationDeg + 90))),
       },
+      { label: 'Mirror', icon: 'swap-horizontal', run: () => editor.showRefusal(put(mirrored(item))) },
       { label: 'Duplicate', icon: 'copy-outline', run: () => editor.showRefusal(put(copyBeside(item))) },
     ],
     remove: () => editor.showRefusal(editor.editFloor(removeItem(floor, id), NO_PANEL)),

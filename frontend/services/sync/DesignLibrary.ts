@@ -1,4 +1,5 @@
 import type { DesignSummary } from '@planner/plan/api';
+import { namedItemsOf } from '@planner/plan/catalogue';
 import { type Design, type Outcome, refuse } from '@planner/plan/model';
 import { formatRefusal, isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
 import type { SyncContext } from './context';
@@ -224,7 +225,7 @@ export class DesignLibrary {
     const { listing, store } = this.context;
     if (!this.edits.waiting.has(id) && !store.peek(id)) return listing.get(id);
     const design = this.onDevice(id);
-    return design && summaryOf(design);
+    return design && summaryOf({ ...design, namedItems: namedItemsOf(design) });
   }
 
   private async afterEdit(stored: Promise<void>, uploadDelayMs: number): Promise<void> {

@@ -10,8 +10,8 @@ export const newestFirst = (a: DesignSummary, b: DesignSummary): number =>
   (a.updatedAt === b.updatedAt ? a.id < b.id : a.updatedAt > b.updatedAt) ? -1 : 1;
 
 export function summaryOf(design: DesignSummary): DesignSummary {
-  const { id, name, thumbnailUrl, version, updatedAt, conflictOf, variantOf } = design;
-  return { id, name, thumbnailUrl, version, updatedAt, conflictOf, variantOf };
+  const { id, name, thumbnailUrl, version, updatedAt, conflictOf, variantOf, namedItems } = design;
+  return { id, name, thumbnailUrl, version, updatedAt, conflictOf, variantOf, namedItems };
 }
 
 /** The designs that the server is known to have. It is only a cache: losing it loses nothing. */

@@ -1,4 +1,4 @@
-import type { Design, Opening, PrintedScale, Room, Units, Wall } from '../model';
+import type { Design, NamedItem, Opening, PrintedScale, Room, Units, Wall } from '../model';
 
 export interface User {
   readonly id: string;
@@ -72,7 +72,7 @@ export interface ErrorBody {
 export type DesignSummary = Pick<
   Design,
   'id' | 'name' | 'thumbnailUrl' | 'version' | 'updatedAt' | 'deletedAt' | 'conflictOf' | 'variantOf'
->;
+> & { readonly namedItems?: readonly NamedItem[] };
 
 export interface DesignPage {
   readonly designs: readonly DesignSummary[];

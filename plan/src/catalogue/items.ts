@@ -1,6 +1,6 @@
 import type { PlacedItem } from '../model';
 
-export const CATEGORIES = ['sofas', 'beds', 'tables', 'storage', 'lighting', 'decor', 'fittings'] as const;
+export const CATEGORIES = ['sofas', 'beds', 'tables', 'storage', 'lighting', 'decor', 'kitchen', 'fittings'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
 export const CATEGORY_NAMES: Record<Category, string> = {
@@ -10,6 +10,7 @@ export const CATEGORY_NAMES: Record<Category, string> = {
   storage: 'Storage',
   lighting: 'Lighting',
   decor: 'Décor',
+  kitchen: 'Kitchen',
   fittings: 'Fittings',
 };
 
@@ -17,10 +18,12 @@ export interface CatalogItem {
   readonly id: string;
   readonly name: string;
   readonly category: Category;
-  readonly defaults: { readonly widthMm: number; readonly depthMm: number; readonly heightMm: number };
+  /** What else people search for it by. */
+  readonly otherNames?: string;
+  readonly defaults: Pick<PlacedItem, 'widthMm' | 'depthMm' | 'heightMm' | 'elevationMm'>;
   readonly pro: boolean;
-  /** What sets it apart when walking or checking the fit: a seat tucks under a table, a hanging light is overhead. */
-  readonly role?: 'seat' | 'table' | 'hanging';
+  /** What sets it apart when walking or checking the fit: a seat tucks under a table, a hanging light is overhead, and a corner is an L. */
+  readonly role?: 'seat' | 'table' | 'hanging' | 'corner' | 'onWall';
 }
 
 type CatalogRow = [
@@ -30,12 +33,14 @@ type CatalogRow = [
   depthMm: number,
   heightMm: number,
   extra?: Partial<CatalogItem>,
+  elevationMm?: number,
 ];
 
 const ROWS: Record<Category, CatalogRow[]> = {
   sofas: [
-    ['sofa-2', 'Two-seat sofa', 1600, 900, 820],
-    ['sofa-3', 'Three-seat sofa', 2100, 900, 820],
+    ['sofa-2', 'Two-seat sofa', 1600, 900, 820, { otherNames: 'couch settee loveseat' }],
+    ['sofa-3', 'Three-seat sofa', 2100, 900, 820, { otherNames: 'couch settee' }],
+    ['sofa-corner', 'Corner sofa', 2500, 1900, 820, { role: 'corner', otherNames: 'couch sectional L-shaped' }],
     ['armchair', 'Armchair', 850, 850, 820],
     ['chaise', 'Chaise longue', 800, 1600, 820, { pro: true }],
     ['footstool', 'Footstool', 600, 600, 420, { pro: true }],
@@ -56,11 +61,12 @@ const ROWS: Record<Category, CatalogRow[]> = {
     ['office-chair', 'Office chair', 620, 620, 1050, { role: 'seat', pro: true }],
   ],
   storage: [
-    ['wardrobe', 'Wardrobe', 1200, 600, 2000],
-    ['drawers', 'Chest of drawers', 900, 450, 850],
+    ['wardrobe', 'Wardrobe', 1200, 600, 2000, { otherNames: 'closet' }],
+    ['drawers', 'Chest of drawers', 900, 450, 850, { otherNames: 'dresser' }],
     ['bookcase', 'Bookcase', 800, 300, 1900],
-    ['bedside-table', 'Bedside table', 450, 400, 520],
+    ['bedside-table', 'Bedside table', 450, 400, 520, { otherNames: 'nightstand' }],
     ['tv-stand', 'TV and stand', 1400, 400, 1200],
+    ['shelf', 'Shelf', 900, 250, 60, { role: 'onWall', otherNames: 'shelves' }, 1500],
     ['sideboard', 'Sideboard', 1600, 450, 780, { pro: true }],
   ],
   lighting: [
@@ -74,24 +80,35 @@ const ROWS: Record<Category, CatalogRow[]> = {
     ['mirror', 'Standing mirror', 550, 350, 1700, { pro: true }],
     ['piano', 'Upright piano', 1500, 600, 1250, { pro: true }],
   ],
-  fittings: [
+  kitchen: [
     ['kitchen-unit', 'Kitchen unit', 600, 600, 900],
     ['kitchen-sink', 'Sink unit', 800, 600, 900],
-    ['cooker', 'Cooker', 600, 600, 900],
-    ['fridge', 'Fridge', 600, 650, 1850],
-    ['bath', 'Bath', 1700, 750, 560],
-    ['wc', 'WC', 400, 680, 780],
-    ['basin', 'Basin', 550, 430, 850],
+    ['cooker', 'Cooker', 600, 600, 900, { otherNames: 'oven stove range hob' }],
+    ['fridge', 'Fridge', 600, 650, 1850, { otherNames: 'refrigerator freezer' }],
+    ['dishwasher', 'Dishwasher', 600, 580, 850],
+    ['washing-machine', 'Washing machine', 600, 580, 850, { otherNames: 'washer dryer' }],
+    ['worktop', 'Worktop', 1800, 600, 35, { role: 'onWall', otherNames: 'countertop' }, 865],
+    ['wall-cupboard', 'Wall cupboard', 600, 320, 720, { role: 'onWall', otherNames: 'cabinet' }, 1400],
+  ],
+  fittings: [
+    ['bath', 'Bath', 1700, 750, 560, { otherNames: 'bathtub' }],
+    ['shower', 'Shower', 900, 900, 2000],
+    ['wc', 'WC', 400, 680, 780, { otherNames: 'toilet loo' }],
+    ['basin', 'Basin', 550, 430, 850, { otherNames: 'sink' }],
+    ['grab-rail', 'Grab rail', 600, 90, 75, { role: 'onWall', otherNames: 'bar handrail' }, 800],
+    ['radiator', 'Radiator', 1000, 100, 600, { role: 'onWall', otherNames: 'heater' }, 150],
+    ['socket', 'Socket', 146, 12, 86, { role: 'onWall', otherNames: 'outlet plug' }, 450],
+    ['fireplace', 'Fireplace', 1200, 350, 1100, { role: 'onWall' }],
     ['block', 'Plain block', 600, 600, 600],
   ],
 };
 
 export const CATALOGUE: readonly CatalogItem[] = CATEGORIES.flatMap((category) =>
-  ROWS[category].map(([id, name, widthMm, depthMm, heightMm, extra]) => ({
+  ROWS[category].map(([id, name, widthMm, depthMm, heightMm, extra, elevationMm]) => ({
     id,
     name,
     category,
-    defaults: { widthMm, depthMm, heightMm },
+    defaults: { widthMm, depthMm, heightMm, ...(elevationMm && { elevationMm }) },
     pro: false,
     ...extra,
   })),

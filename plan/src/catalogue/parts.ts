@@ -7,21 +7,29 @@ import { FITTINGS, plainBlock } from './models/fittings';
 import { SEATING } from './models/seating';
 import { STORAGE } from './models/storage';
 import { TABLES } from './models/tables';
+import { WALL_FITTINGS } from './models/wallFittings';
 import { type Part, slicesOf } from './solids';
 
 export type SizedItem = Pick<PlacedItem, 'catalogId' | 'widthMm' | 'depthMm' | 'heightMm' | 'elevationMm' | 'mirrored'>;
 
-const MODELS = new Map(Object.entries({ ...SEATING, ...BEDS, ...TABLES, ...STORAGE, ...DECOR, ...FITTINGS }));
+const MODELS = new Map(
+  Object.entries({ ...SEATING, ...BEDS, ...TABLES, ...STORAGE, ...DECOR, ...FITTINGS, ...WALL_FITTINGS }),
+);
 
 /** Down to this share of its usual size an item keeps the size of its arms, legs and handles; below, all shrinks. */
 const SMALLEST_SHARE = 0.8;
 
-/** The solids that make up an item, centred on the origin and standing on 0. Together they fill its size exactly. */
-export function partsOf(item: SizedItem): Part[] {
+/** The width, depth and height at which an item's model is made, before it is scaled to its own. */
+export function modelSizeOf(item: SizedItem): number[] {
   const usual = catalogItem(item.catalogId)?.defaults ?? item;
-  const [w, d, h] = (['widthMm', 'depthMm', 'heightMm'] as const).map((side) =>
+  return (['widthMm', 'depthMm', 'heightMm'] as const).map((side) =>
     Math.max(item[side], usual[side] * SMALLEST_SHARE),
   );
+}
+
+/** The solids that make up an item, centred on the origin and standing on 0. Together they fill its size exactly. */
+export function partsOf(item: SizedItem): Part[] {
+  const [w, d, h] = modelSizeOf(item);
   return (MODELS.get(item.catalogId) ?? plainBlock)(w, d, h).map((part) => ({
     ...part,
     minX: (item.mirrored ? 0.5 - part.maxX / w : part.minX / w - 0.5) * item.widthMm,
@@ -34,6 +42,8 @@ export function partsOf(item: SizedItem): Part[] {
 }
 
 export const hangsFromCeiling = (item: SizedItem): boolean => catalogItem(item.catalogId)?.role === 'hanging';
+
+export const belongsOnWall = (item: SizedItem): boolean => catalogItem(item.catalogId)?.role === 'onWall';
 
 /** How far an item's underside is above the floor. */
 export const elevationMm = (item: SizedItem, ceilingHeightMm: number): number =>
@@ -75,6 +85,7 @@ function outlinesFromAbove(part: Part): Ring[] {
 
 /** An item as a plan shows it: its parts from above, in plan coordinates. Fill and stroke each in turn, lowest first. */
 export function itemSymbol(item: PlacedItem): Ring[] {
+  if (item.depthMm < SMALLEST_DRAWN_MM) return [itemOutline(item)];
   const parts = partsOf(item)
     .filter((part) => Math.max(part.maxX - part.minX, part.maxY - part.minY) >= SMALLEST_DRAWN_MM)
     .sort((a, b) => a.topMm - b.topMm);

@@ -28,6 +28,9 @@ export interface HomeCheck {
   /** Worst first. */
   readonly findings: readonly Finding[];
   readonly floors: readonly FloorCheck[];
+  readonly onFloor: (floorId: string) => FloorCheck;
+  /** The ground floor has no front door, and no start was chosen on it. */
+  readonly needsStart: boolean;
 }
 
 const LOOSE_END_MM = 150;
@@ -98,5 +101,12 @@ export function checkHome(building: Building, walker: Walker, units: Units, star
       ...unclosedFindings(storey),
     ];
   });
-  return { floors, findings: FINDING_KINDS.flatMap((kind) => findings.filter((finding) => finding.kind === kind)) };
+  const onFloor = (floorId: string): FloorCheck =>
+    floors.find(({ obstacles }) => obstacles === home.onFloor(floorId)) ?? floors[0];
+  return {
+    floors,
+    onFloor,
+    needsStart: !onFloor(groundStoreyOf(storeys).floor.id).entrance,
+    findings: FINDING_KINDS.flatMap((kind) => findings.filter((finding) => finding.kind === kind)),
+  };
 }

@@ -1,5 +1,5 @@
-import { elevationMm, hangsFromCeiling, itemNoun } from '../catalogue';
-import { clashingItems, itemsNear, type StoreyClash, storeyClashOf } from '../fit';
+import { elevationMm, hangsFromCeiling, itemFootprint, itemNoun } from '../catalogue';
+import { clashingItems, clashMessage, itemInTheWayOf, itemsNear, storeyClashOf } from '../fit';
 import { boxAround, directionTo, distance, edgesOf, itemOutline, midpoint, type Segment } from '../geometry';
 import { cutsOf, intersect, spaceAt } from '../layout';
 import { roomCalled } from '../measuring';
@@ -52,7 +52,8 @@ function coverOf({ floor, ceilingMm }: Storey, surface: Surface): PlacedItem | u
   const widthMm = distance(from, to);
   const strip = stripBeside(axis, { fromMm: 0, toMm: widthMm }, 0, withinMm);
   return itemsNear(floor.items)(boxAround(strip)).find((item) => {
-    const [part] = item.id === surface.itemId || hangsFromCeiling(item) ? [] : intersect([strip], [itemOutline(item)]);
+    const [part] =
+      item.id === surface.itemId || hangsFromCeiling(item) ? [] : intersect([strip], [itemFootprint(item)]);
     if (!part) return false;
     const { fromMm, toMm } = extentAlong(axis, part);
     const lowMm = elevationMm(item, ceilingMm);
@@ -64,7 +65,7 @@ function coverOf({ floor, ceilingMm }: Storey, surface: Surface): PlacedItem | u
 const about = ({ floor }: Storey, item: PlacedItem): Pick<Finding, 'floorId' | 'at' | 'outlines'> => ({
   floorId: floor.id,
   at: { x: item.x, y: item.y },
-  outlines: [itemOutline(item)],
+  outlines: [itemFootprint(item)],
 });
 
 export const coveredFindings = (storey: Storey, units: Units): Finding[] =>
@@ -75,18 +76,19 @@ export const coveredFindings = (storey: Storey, units: Units): Finding[] =>
     return { ...about(storey, item), kind: 'covered', message, at: midpoint(surface.from, surface.to) };
   });
 
-const CLASH_WORDS: Record<Exclude<StoreyClash, 'door'>, string> = {
-  wall: 'runs into a wall',
-  item: 'runs into another item',
-  stair: 'runs into the stairs',
-  well: 'stands over the stairwell',
-  slope: 'is too tall for the sloped ceiling',
-};
-
-export const clashFindings = (storey: Storey, units: Units): Finding[] =>
-  clashingItems(storey).map((item) => {
+export function clashFindings(storey: Storey, units: Units): Finding[] {
+  const named = new Set<PlacedItem>();
+  return clashingItems(storey).flatMap((item) => {
     const clash = storeyClashOf(storey, item)!;
+    const other = clash === 'item' ? itemInTheWayOf(storey.layout, item) : undefined;
+    if (other && named.has(item) && named.has(other)) return [];
+    if (other) named.add(item).add(other);
     const subject = `the ${itemNoun(item)}${inRoom(storey, item, units)}`;
-    const message = clash === 'door' ? `A door hits ${subject}.` : `${capitalised(subject)} ${CLASH_WORDS[clash]}.`;
+    const message = other
+      ? `${capitalised(subject)} overlaps the ${itemNoun(other)}.`
+      : clash === 'door'
+        ? `A door hits ${subject}.`
+        : clashMessage(clash, capitalised(subject));
     return { ...about(storey, item), kind: clash === 'door' ? 'door' : 'clash', message };
   });
+}

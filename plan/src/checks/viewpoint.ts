@@ -1,17 +1,44 @@
-import { advance, directionAt, directionTo, distance, distanceToSegment, headingDeg, nearest } from '../geometry';
+import {
+  advance,
+  directionAt,
+  directionTo,
+  distance,
+  distanceToSegment,
+  dot,
+  edgesOf,
+  headingDeg,
+  leftOf,
+  midpoint,
+  minus,
+  nearest,
+  type Segment,
+} from '../geometry';
 import { spaceAt } from '../layout';
 import type { Point } from '../model';
 import { isFreePoint, type Obstacles } from '../walking';
 import type { Finding } from './finding';
 
+export interface StandingPoint extends Point {
+  readonly floorId: string;
+  readonly headingDeg: number;
+}
+
 const VIEWING_MM = 1_800;
-const DISTANCES_MM = [2_400, 1_800, 1_400, 1_000, 700];
+const DISTANCES_MM = [2_400, 1_800, 1_400, 1_000, 800, 600];
 /** The thing itself may be in a wall, or be a window. */
 const SHORT_OF_MM = 150;
 
+/** Square before a gap, on the side that a path comes from. */
+function approachTo({ from, to }: Segment, path: readonly Point[]): Point {
+  const middle = midpoint(from, to);
+  const across = leftOf(directionTo(from, to));
+  const leg = nearest(edgesOf(path).slice(0, -1), (each) => distanceToSegment(middle, each))!;
+  return advance(middle, across, dot(minus(leg.to, leg.from), across) > 0 ? -VIEWING_MM : VIEWING_MM);
+}
+
 /** Where to stand to see a finding: indoors, with no wall between, and on the side that one comes from. */
-export function viewpointOf(obstacles: Obstacles, { at, path }: Finding): Point & { readonly headingDeg: number } {
-  const approach = path && approachOn(path, at);
+export function viewpointOf(obstacles: Obstacles, { at, path, dimension, floorId }: Finding): StandingPoint {
+  const approach = path && dimension && approachTo(dimension, path);
   const places = DISTANCES_MM.flatMap((mm) =>
     Array.from({ length: 24 }, (_, i) => advance(at, directionAt(15 * i), mm)),
   ).filter(
@@ -28,13 +55,5 @@ export function viewpointOf(obstacles: Obstacles, { at, path }: Finding): Point 
         (here && spaceAt(obstacles.layout, place) !== here ? VIEWING_MM : 0) -
         obstacles.solids.gapMm(place, VIEWING_MM) / 4;
   const { x, y } = nearest(places, costOf) ?? at;
-  return { x, y, headingDeg: headingDeg(directionTo({ x, y }, at)) };
-}
-
-/** The point of a path that comes a viewing distance before another. */
-function approachOn(path: readonly Point[], at: Point): Point {
-  const legs = path.slice(1).map((to, i) => ({ from: path[i], to }));
-  let index = legs.indexOf(nearest(legs, (leg) => distanceToSegment(at, leg))!);
-  while (index > 0 && distance(legs[index].from, at) < VIEWING_MM) index--;
-  return advance(at, directionTo(at, legs[index].from), VIEWING_MM);
+  return { x, y, floorId, headingDeg: headingDeg(directionTo({ x, y }, at)) };
 }

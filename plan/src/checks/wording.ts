@@ -1,13 +1,5 @@
-import { itemNoun } from '../catalogue';
-import {
-  boxAround,
-  type Dimension,
-  distanceToRing,
-  distanceToSegment,
-  itemOutline,
-  midpoint,
-  nearest,
-} from '../geometry';
+import { itemFootprint, itemNoun } from '../catalogue';
+import { boxAround, type Dimension, distanceToRing, distanceToSegment, midpoint, nearest } from '../geometry';
 import { itemsNear, wallEdgesNear } from '../fit';
 import { type Cut, cutsOf, type Layout, type Space } from '../layout';
 import { roomCalled } from '../measuring';
@@ -41,7 +33,7 @@ function thingAt({ layout, floor, staircases, wells }: Storey, point: Point): st
   const box = boxAround([point], ON_MM);
   const item = nearest(
     itemsNear(floor.items)(box).filter(blocksTheWay),
-    (each) => distanceToRing(point, itemOutline(each)),
+    (each) => distanceToRing(point, itemFootprint(each)),
     ON_MM,
   );
   if (item) return `the ${itemNoun(item)}`;

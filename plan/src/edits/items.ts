@@ -4,6 +4,7 @@ import {
   type Floor,
   isWithin,
   ITEM_SIZE_MM,
+  MAX_NAME_CHARS,
   newId,
   type Outcome,
   type PlacedItem,
@@ -12,7 +13,7 @@ import {
   refuse,
   type Units,
 } from '../model';
-import { formatLength } from '../units';
+import { formatLength, formatSmallLength } from '../units';
 import { withoutPart, withPart } from './parts';
 
 export const newItem = ({ id, defaults }: CatalogItem, centre: Point): PlacedItem => ({
@@ -44,6 +45,25 @@ export const itemSizeRefusal = (mm: number, units: Units): Refusal | undefined =
 export function putItem(floor: Floor, item: PlacedItem, units: Units): Outcome<Floor> {
   const refusal = [item.widthMm, item.depthMm, item.heightMm].map((mm) => itemSizeRefusal(mm, units)).find(Boolean);
   return refusal ?? { ...floor, items: withPart(floor.items, item) };
+}
+
+/** Its underside at a height, as long as its top stays under the ceiling. */
+export function raisedTo(item: PlacedItem, elevationMm: number, ceilingMm: number, units: Units): Outcome<PlacedItem> {
+  const mostMm = Math.max(0, ceilingMm - item.heightMm);
+  if (elevationMm > mostMm)
+    return refuse(`It would pass the ceiling. It can be raised by up to ${formatSmallLength(mostMm, units)}.`);
+  return { ...item, elevationMm: elevationMm || undefined };
+}
+
+export const mirrored = (item: PlacedItem): PlacedItem => ({ ...item, mirrored: item.mirrored ? undefined : true });
+
+/** A blank takes its name away. */
+export function nameItem(floor: Floor, id: string, typedName: string): Outcome<Floor> {
+  const item = floor.items.find((each) => each.id === id);
+  const name = typedName.trim() || undefined;
+  if (!item || name === item.name) return floor;
+  if ([...(name ?? '')].length > MAX_NAME_CHARS) return refuse(`A name can have up to ${MAX_NAME_CHARS} characters.`);
+  return { ...floor, items: withPart(floor.items, { ...item, name }) };
 }
 
 export const removeItem = (floor: Floor, id: string): Floor => ({ ...floor, items: withoutPart(floor.items, id) });

@@ -1,3 +1,4 @@
+import { itemFootprint } from '../catalogue';
 import { turnedTo } from '../edits';
 import {
   advance,
@@ -13,6 +14,8 @@ import {
   itemOutline,
   leftOf,
   minus,
+  nearestOnSegment,
+  type Ring,
   rounded,
   type Segment,
 } from '../geometry';
@@ -23,6 +26,7 @@ import { canCollide, itemsNear } from './clashes';
 
 /** A gap to something further off than this says nothing about the fit. */
 export const FARTHEST_GAP_MM = 8000;
+const WIDEST_CORNER_GAP_MM = 1200;
 /** What only grazes the corner of an item is beside it, not in front of it. */
 const GRAZE_MM = 3;
 /** A face that slants away more steeply than this belongs to the next side round. */
@@ -62,14 +66,13 @@ export function obstaclesRound(layout: Layout, item: PlacedItem, reachMm: number
   return [
     ...wallEdgesNear(layout.solids)(box),
     ...stairs,
-    ...neighbours.flatMap((other) => edgesOf(itemOutline(other))),
+    ...neighbours.flatMap((other) => edgesOf(itemFootprint(other))),
   ];
 }
 
-/** The nearest wall or neighbour to each side of an item: back, right, front and left. */
-function clearancesOf(layout: Layout, item: PlacedItem): (Dimension | undefined)[] {
-  const obstacles = obstaclesRound(layout, item, FARTHEST_GAP_MM);
-  const sides = edgesOf(itemOutline(item));
+/** The nearest wall or neighbour to each side of an outline. */
+function clearancesOf(obstacles: readonly Obstacle[], outline: Ring): (Dimension | undefined)[] {
+  const sides = edgesOf(outline);
   return sides.map((side, index) => {
     const { from, to } = sides[(index + 1) % sides.length];
     return obstacles
@@ -80,11 +83,43 @@ function clearancesOf(layout: Layout, item: PlacedItem): (Dimension | undefined)
   });
 }
 
-/** From each side of an item to the nearest wall or neighbour. A side that stands flush has no gap. */
-export const gapsOf = (layout: Layout, item: PlacedItem): Dimension[] =>
-  clearancesOf(layout, item).flatMap((least) =>
-    least && least.lengthMm >= 1 ? [{ ...least, lengthMm: Math.round(least.lengthMm) }] : [],
+/** From each corner to a corner that lies off it diagonally, where that is tighter than the gaps at both its sides. */
+function cornerGapsOf(
+  obstacles: readonly Obstacle[],
+  outline: Ring,
+  sideGaps: readonly (Dimension | undefined)[],
+): (Dimension | undefined)[] {
+  return outline.map((corner, i) => {
+    const outwards = [outline.at(i - 1)!, outline[(i + 1) % outline.length]].map((other) => directionTo(other, corner));
+    const withinMm = Math.min(
+      WIDEST_CORNER_GAP_MM,
+      ...[sideGaps.at(i - 1), sideGaps[i]].map((gap) => gap?.lengthMm ?? Infinity),
+    );
+    const closest = obstacles
+      .map((obstacle) => nearestOnSegment(corner, obstacle))
+      .filter((point) => distance(corner, point) < withinMm)
+      .sort((a, b) => distance(corner, a) - distance(corner, b))
+      .at(0);
+    const isDiagonal = closest && outwards.every((way) => dot(minus(closest, corner), way) > GRAZE_MM);
+    return isDiagonal ? { from: corner, to: closest, lengthMm: distance(corner, closest) } : undefined;
+  });
+}
+
+/** From each side and corner of an item to what is nearest. One that stands flush has no gap. Each keeps its key as the item moves. */
+export function gapsOf(layout: Layout, item: PlacedItem): (Dimension & { readonly fieldKey: string })[] {
+  const obstacles = obstaclesRound(layout, item, FARTHEST_GAP_MM);
+  const outline = itemFootprint(item);
+  const sideGaps = clearancesOf(obstacles, outline);
+  return [...sideGaps, ...cornerGapsOf(obstacles, outline, sideGaps)].flatMap((gap, i) =>
+    gap && gap.lengthMm >= 1 ? [{ ...gap, lengthMm: Math.round(gap.lengthMm), fieldKey: `gap${i}` }] : [],
   );
+}
+
+/** The item moved along one of its gaps, until that is so wide. */
+export const withGap = (item: PlacedItem, { from, to }: Segment, gapMm: number): PlacedItem => ({
+  ...item,
+  ...rounded(advance(item, directionTo(to, from), gapMm - distance(from, to))),
+});
 
 /** An item with a new size. A side that stands flush stays so, and it grows into a wall only if it has no other way. */
 export function resizedInPlace(
@@ -93,7 +128,9 @@ export function resizedInPlace(
   size: Partial<Pick<PlacedItem, 'widthMm' | 'depthMm' | 'heightMm'>>,
 ): PlacedItem {
   const resized = { ...item, ...size };
-  const [back, right, front, left] = clearancesOf(layout, item).map((least) => least?.lengthMm ?? Infinity);
+  const [back, right, front, left] = clearancesOf(obstaclesRound(layout, item, FARTHEST_GAP_MM), itemOutline(item)).map(
+    (least) => least?.lengthMm ?? Infinity,
+  );
   function shiftMm(growthMm: number, behindMm: number, aheadMm: number): number {
     const nearerMm = Math.min(behindMm, aheadMm);
     const awayMm = Math.abs(nearerMm) < 1 ? growthMm / 2 : Math.max(0, growthMm / 2 - Math.max(0, nearerMm));

@@ -1,5 +1,7 @@
 export * from './clashes';
 export * from './flush';
+export * from './newItem';
+export { withFittingsCarried } from './onWalls';
 export * from './gaps';
 export * from './headroomClashes';
 export * from './newStair';

@@ -23,11 +23,12 @@ import {
   ringContains,
   rounded,
   type Segment,
+  overlap,
 } from '../geometry';
 import { cutsOf, labelPoint, roomOf, type Space, spaceAt } from '../layout';
 import { type Point, type Side, SIDES, type Stair } from '../model';
 import { footprintOf, staircaseOf, type Storey } from '../storeys';
-import { clashOf, overlap } from './clashes';
+import { clashOf } from './clashes';
 import { footholdAt } from './stairFaults';
 import { blockOf, stairIn } from './stairPlacing';
 

@@ -1,10 +1,10 @@
+import { itemFootprint } from '../catalogue';
 import {
   distance,
   distanceToRing,
   distanceToSegment,
   doorLeaves,
   dot,
-  itemOutline,
   minus,
   mmAlong,
   mmLeftOf,
@@ -77,6 +77,6 @@ export function doorSweeping(layout: Layout, openings: readonly Opening[], point
 
 /** Of the items under a point the smallest is meant, so that a chair can be picked off its rug. */
 export function itemNear(items: readonly PlacedItem[], point: Point, reachMm: number): PlacedItem | undefined {
-  const touched = items.filter((item) => distanceToRing(point, itemOutline(item)) <= reachMm);
+  const touched = items.filter((item) => distanceToRing(point, itemFootprint(item)) <= reachMm);
   return nearest(touched, (item) => item.widthMm * item.depthMm);
 }

@@ -1,5 +1,5 @@
-import { elevationMm, hangsFromCeiling } from '../catalogue';
-import { boxAround, itemOutline, midpoint, outlineOfBox, type Ring } from '../geometry';
+import { elevationMm, hangsFromCeiling, itemFootprint } from '../catalogue';
+import { boxAround, midpoint, outlineOfBox, type Ring } from '../geometry';
 import { grow, reversed, ringsOf, subtract, unite } from '../layout';
 import type { Opening, PlacedItem } from '../model';
 import { partsUnder, soffitHeightAt, type Staircase, type Storey, type Tread } from '../storeys';
@@ -22,7 +22,7 @@ export const itemPrismsOf = ({ floor, ceilingMm }: Storey): Prism[] =>
     .filter((item) => !hangsFromCeiling(item))
     .map((item) => {
       const bottomMm = elevationMm(item, ceilingMm);
-      return { outline: itemOutline(item), bottomMm, topMm: bottomMm + item.heightMm };
+      return { outline: itemFootprint(item), bottomMm, topMm: bottomMm + item.heightMm };
     });
 
 export const standsInTheWay = ({ bottomMm, topMm }: Omit<Prism, 'outline'>, { highestItemMm }: Walker): boolean =>

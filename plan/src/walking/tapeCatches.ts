@@ -1,6 +1,6 @@
 // A fingertip covers several surfaces and edges. All are gathered here, and the second tap decides which were meant.
-import { elevationMm, liesUnderfoot } from '../catalogue';
-import { advance, clamp, directionAt, directionTo, edgesOf, itemOutline, leftOf } from '../geometry';
+import { elevationMm, itemFootprint, liesUnderfoot } from '../catalogue';
+import { advance, clamp, directionAt, directionTo, distanceToSegment, edgesOf, leftOf } from '../geometry';
 import type { PlacedItem } from '../model';
 import { ceilingHeightAt, type Storey } from '../storeys';
 import { atHeight, dot3, DOWN, offsetBetween, type Point3, pointAlongRay, spanMm, unitTowards, UP } from './point3';
@@ -105,14 +105,17 @@ function catchesOnEdges(aim: Aim, storey: Storey, surfaceMm: number): Catch[] {
 function catchesOnItem(storey: Storey, item: PlacedItem, at: Point3, facing: Point3, miss: number): Catch[] {
   const bottomMm = storey.elevationMm + elevationMm(item, storey.ceilingMm);
   const sides = [
-    ...edgesOf(itemOutline(item)).map((edge) => ({ side: sideAlong(edge), onIt: atHeight(edge.from, 0) })),
+    ...edgesOf(itemFootprint(item)).map((edge) => ({ side: sideAlong(edge), onIt: atHeight(edge.from, 0) })),
     { side: { normal: UP }, onIt: atHeight(item, bottomMm + item.heightMm) },
     ...(bottomMm > storey.elevationMm ? [{ side: { normal: DOWN }, onIt: atHeight(item, bottomMm) }] : []),
   ];
   const common = { thing: thingOfItem(item), miss, on: 'surface' } as const;
   const onSides = sides
     .map(({ side, onIt }) => ({ side, depthMm: dot3(offsetBetween(at, onIt), side.normal) }))
-    .filter(({ depthMm }) => depthMm <= ITEM_SKIN_MM)
+    .filter(
+      ({ side, depthMm }) =>
+        ('extent' in side && side.extent ? distanceToSegment(at, side.extent) : depthMm) <= ITEM_SKIN_MM,
+    )
     .sort((a, b) => dot3(b.side.normal, facing) - dot3(a.side.normal, facing))
     .map(({ side, depthMm }) => ({ ...common, point: pointAlongRay(at, side.normal, depthMm), sides: [side] }));
   return onSides.length > 0 ? onSides : [{ ...common, point: at, sides: [] }];

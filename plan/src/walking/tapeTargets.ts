@@ -1,4 +1,4 @@
-import { elevationMm, itemName, itemNoun, liesUnderfoot } from '../catalogue';
+import { elevationMm, itemName, itemNoun, itemFootprint, liesUnderfoot } from '../catalogue';
 import {
   boxAround,
   cross,
@@ -6,7 +6,6 @@ import {
   dot,
   edgesOf,
   indexByBox,
-  itemOutline,
   leftOf,
   ringContains,
   type Segment,
@@ -104,7 +103,7 @@ function openingEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, { opening, 
 /** Only the corners. Where a model does not fill its size, as above a sofa's seat, a level edge would hang in the air. */
 function itemEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, item: PlacedItem): TapeEdge[] {
   const bottomMm = floorMm + elevationMm(item, ceilingMm);
-  const sides = edgesOf(itemOutline(item)).map(sideAlong);
+  const sides = edgesOf(itemFootprint(item)).map(sideAlong);
   return sides.map((side, i) => ({
     ...upright(side.extent!.from, bottomMm, bottomMm + item.heightMm),
     thing: thingOfItem(item),

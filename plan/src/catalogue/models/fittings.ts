@@ -1,5 +1,5 @@
 import type { Part } from '../solids';
-import { around, bothEnds, bowl, box, inset, type Model, PAINT, round, soft, type Span, tub } from './kit';
+import { around, ball, bothEnds, bowl, box, inset, type Model, PAINT, round, soft, type Span, tub } from './kit';
 import { cupboard } from './storage';
 
 const WORKTOP_MM = 35;
@@ -12,6 +12,12 @@ const baseUnit = (w: number, d: number, topMm: number): Part[] => [
 const tap = (xMm: number, [bottomMm, topMm]: Span): Part[] => [
   round(PAINT.steel, around(xMm, 34), [22, 56], [bottomMm, topMm - 14]),
   box(PAINT.steel, around(xMm, 26), [26, 170], [topMm - 16, topMm]),
+];
+
+const appliance = (w: number, d: number, h: number): Part[] => [
+  box(PAINT.shadow, [0, w], [0, d - 70], [0, 80]),
+  box(PAINT.china, [0, w], [0, d - 20], [80, h]),
+  box(PAINT.charcoal, inset(w, w * 0.3), [d - 20, d - 17], around(h * 0.92, 36)),
 ];
 
 export const plainBlock: Model = (w, d, h) => [box('#CFC9BF', [0, w], [0, d], [0, h])];
@@ -57,6 +63,24 @@ export const FITTINGS: Record<string, Model> = {
     box('#D9DEE3', inset(w, 4), [d - 85, d - 30], [h * 0.37 + 14, h - 6]),
     box(PAINT.charcoal, [45, 65], [d - 30, d], [h * 0.22, h * 0.34]),
     box(PAINT.charcoal, [45, 65], [d - 30, d], [h * 0.42, h * 0.62]),
+  ],
+  dishwasher: (w, d, h) => [...appliance(w, d, h), box(PAINT.steel, inset(w, 70), [d - 20, d], around(h * 0.78, 22))],
+  'washing-machine': (w, d, h) => [
+    ...appliance(w, d, h),
+    ball(PAINT.steel, around(w / 2, w * 0.72), [d - 46, d - 4], around(h * 0.48, w * 0.72 * Math.min(1, h / w / 1.2))),
+    ball(PAINT.charcoal, around(w / 2, w * 0.54), [d - 40, d], around(h * 0.48, w * 0.54 * Math.min(1, h / w / 1.2))),
+  ],
+  // Its screens are drawn as their frames, so that one sees through them.
+  shower: (w, d, h) => [
+    tub(PAINT.china, [0, w], [0, d], [0, 90]),
+    ...bothEnds([0, w], 28).flatMap((x) => [
+      ...bothEnds([0, d], 28).map((y) => box(PAINT.steel, x, y, [90, h - 28])),
+      box(PAINT.steel, x, [0, d - 28], [h - 28, h]),
+    ]),
+    box(PAINT.steel, [0, w], [d - 28, d], [h - 28, h]),
+    box(PAINT.steel, around(w / 2, 20), [d - 24, d - 4], [90, h - 28]),
+    round(PAINT.steel, around(w / 2, 26), [10, 36], [h * 0.5, h * 0.96]),
+    round(PAINT.steel, around(w / 2, 220), [30, 250], [h * 0.95, h * 0.96]),
   ],
   bath: (w, d, h) => [tub(PAINT.china, [0, w], [0, d], [0, h - 40]), ...tap(w / 2, [h - 40, h])],
   wc: (w, d, h) => [

@@ -1,4 +1,4 @@
-import { around, bothEnds, box, divided, inset, legs, type Model, PAINT, round, soft } from './kit';
+import { around, bothEnds, box, divided, inset, legs, type Model, PAINT, round, soft, type Span } from './kit';
 
 const ARM_MM = 150;
 const FOOT_MM = 110;
@@ -23,9 +23,41 @@ const upholstered =
 
 const sofa = upholstered(PAINT.blue, PAINT.paleBlue, PAINT.linen);
 
+/** From the back of a corner sofa to the front of its seats, on both legs of the L. */
+export const CORNER_SOFA_SEAT_MM = 900;
+
+/** Its backs run along the back and the left side. */
+const cornerSofa: Model = (w, d, h) => {
+  const [deep, seatMm] = [CORNER_SOFA_SEAT_MM, Math.min(450, h * 0.55)];
+  const [base, back, arm, seat]: Span[] = [
+    [FOOT_MM, seatMm - 120],
+    [FOOT_MM + 8, h * 0.9],
+    [FOOT_MM - 8, h * 0.74],
+    [seatMm - 130, seatMm],
+  ];
+  const [along, down] = [divided([deep, w - ARM_MM], 700), divided([deep, d - ARM_MM], 700)];
+  return [
+    ...legs(PAINT.walnut, inset(w, 50), [60, deep - 60], FOOT_MM + 10),
+    ...legs(PAINT.walnut, [60, deep - 60], [deep, d - 50], FOOT_MM + 10),
+    soft(PAINT.blue, inset(w, 30), [20, deep - 25], base),
+    soft(PAINT.blue, [20, deep - 25], [deep - 100, d - 30], [base[0] + 2, base[1] - 2]),
+    soft(PAINT.blue, [10, w - 20], [0, 160], back),
+    soft(PAINT.blue, [0, 160], [20, d - 20], [back[0] + 2, back[1] - 4]),
+    soft(PAINT.blue, [w - ARM_MM, w], [10, deep - 10], arm),
+    soft(PAINT.blue, [10, deep - 10], [d - ARM_MM, d], arm),
+    ...[[170, deep] as const, ...along].flatMap((x) => [
+      soft(PAINT.paleBlue, x, [170, deep], seat),
+      soft(PAINT.paleBlue, x, [120, 310], [seatMm - 15, h]),
+    ]),
+    ...down.map((y) => soft(PAINT.paleBlue, [170, deep], y, seat)),
+    ...[[310, deep] as const, ...down].map((y) => soft(PAINT.paleBlue, [120, 310], y, [seatMm - 15, h])),
+  ];
+};
+
 export const SEATING: Record<string, Model> = {
   'sofa-2': sofa,
   'sofa-3': sofa,
+  'sofa-corner': cornerSofa,
   armchair: upholstered('#C9953D', PAINT.ochre),
   chaise: (w, d, h) => [
     ...legs(PAINT.walnut, inset(w, 50), inset(d, 60), FOOT_MM + 10),

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useEditor } from '@/components/editor/useEditor';
+import { Button, Txt } from '@/components/ui';
+import type { Navigation } from '@/config/routes';
+import { GAP } from '@/config/theme';
+import type { CheckReport } from '@/editor/forms/form';
+import { usePalette } from '@/hooks/usePalette';
+import { FindingList } from './FindingList';
+
+/** Two rows and a half show that there are more, and leave the plan most of the screen. */
+const LIST_PT = 116;
+
+function SeeInWalk({ viewpoint }: Required<Pick<CheckReport, 'viewpoint'>>): ReactElement {
+  const editor = useEditor();
+  const navigation = useNavigation<Navigation>();
+  function walk(): void {
+    const standAt = viewpoint();
+    editor.saveUnits();
+    navigation.navigate('Viewer', {
+      designId: editor.getState().design.id,
+      floorId: standAt.floorId,
+      mode: 'walk',
+      standAt,
+    });
+  }
+  return <Button label="See it in Walk" look="tinted" compact onPress={walk} />;
+}
+
+/** What a check has found, in the Editor's panel. */
+export function CheckResults({ findings, answer, progress, viewpoint }: CheckReport): ReactElement {
+  const palette = usePalette();
+  return (
+    <>
+      {progress !== undefined && (
+        <Bar
+          progress={progress}
+          width={null}
+          color={palette.blue}
+          unfilledColor={palette.line}
+          borderWidth={0}
+          accessibilityLabel="Looking for a way"
+          style={styles.bar}
+        />
+      )}
+      {answer ? (
+        <Txt kind="caption" role="status" style={styles.answer}>
+          {answer}
+        </Txt>
+      ) : null}
+      {findings && (
+        <ScrollView nestedScrollEnabled style={styles.list}>
+          <FindingList {...findings} />
+        </ScrollView>
+      )}
+      {viewpoint && <SeeInWalk viewpoint={viewpoint} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { margin: GAP.xs },
+  answer: { paddingHorizontal: GAP.xs },
+  list: { maxHeight: LIST_PT },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tappable, Txt } from '@/components/ui';
+import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
+import type { FindingRows } from '@/editor/forms/form';
+import { usePalette } from '@/hooks/usePalette';
+
+/** A plan far larger than a home can have thousands. The worst come first. */
+const MOST_ROWS = 50;
+
+export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null {
+  const palette = usePalette();
+  if (rows.length === 0) {
+    return ifNone ? (
+      <View style={styles.row}>
+        <Icon name="checkmark-circle" color="goodInk" />
+        <Txt role="status" style={styles.words}>
+          {ifNone}
+        </Txt>
+      </View>
+    ) : null;
+  }
+  return (
+    <View testID="findings">
+      {rows.slice(0, MOST_ROWS).map(({ message, detail, chosen, choose }, index) => (
+        <Tappable
+          key={index}
+          aria-label={detail ? `${detail}: ${message}` : message}
+          onPress={choose}
+          style={[styles.row, chosen && { backgroundColor: palette.cautionTint }]}
+        >
+          <Icon name="alert-circle-outline" color="cautionInk" sizePt={20} />
+          <View style={styles.words}>
+            <Txt kind="caption">{message}</Txt>
+            {detail ? (
+              <Txt kind="caption" color="softInk">
+                {detail}
+              </Txt>
+            ) : null}
+          </View>
+        </Tappable>
+      ))}
+      {rows.length > MOST_ROWS && (
+        <Txt kind="caption" color="softInk" centred>{`And ${rows.length - MOST_ROWS} more`}</Txt>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET_PT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.s,
+    paddingHorizontal: GAP.s,
+    paddingVertical: GAP.xs,
+    borderRadius: RADIUS.m,
+  },
+  words: { flex: 1 },
+});
