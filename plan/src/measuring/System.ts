@@ -118,6 +118,17 @@ export class System {
     return true;
   }
 
+  /** The limits that the lines have moved far enough to break. */
+  limitsAtRisk(): Limit[] {
+    let movedMm = 0;
+    for (const { offsetMm, growthMm, tilt, lengthMm } of this.lines.all) {
+      movedMm = Math.max(movedMm, Math.abs(offsetMm) + Math.abs(growthMm) + Math.abs(tilt) * lengthMm);
+    }
+    // Each end of a span moves with two lines, and at the shallowest corner six times as far as they do.
+    const reachMm = this.lines.presets.size > 0 ? Infinity : 24 * movedMm;
+    return this.limits.filter(({ quantity, crampedMm }) => quantity.restMm - crampedMm <= reachMm);
+  }
+
   addAround(frame: WallFrame): void {
     this.addWall(frame);
     for (const other of neighboursOf(this.problem.layout, frame)) this.addWall(other);
@@ -191,7 +202,7 @@ export class System {
     (this.lines.isParted(joint) ? this.parted : this.joins).push(equation);
   }
 
-  private addMeasurement(measurement: Measurement): void {
+  addMeasurement(measurement: Measurement): void {
     if (this.seen.has(measurement)) return;
     this.seen.add(measurement);
     const located = locate(this.problem.layout, measurement);

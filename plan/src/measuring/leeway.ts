@@ -16,7 +16,7 @@ export interface Leeway extends Range {
   readonly weight: number;
 }
 
-const MOST_TILT = toRadians(1);
+export const MOST_TILT = toRadians(1);
 /** In a room with a typed diagonal or angle, and for a wall that was drawn at no particular angle. */
 const MOST_FREE_TILT = toRadians(40);
 const MOST_GROWTH_MM = 30;

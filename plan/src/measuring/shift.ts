@@ -22,6 +22,8 @@ export interface ShiftOptions {
   readonly lead?: Equation;
   /** Which of two old measurements that disagree is met: the newer, or else the one further from the change. */
   readonly prefersNewer?: boolean;
+  /** Only the equations that the system has already are asked. */
+  readonly staysLocal?: boolean;
 }
 
 /** The equations that no shifting could meet. */
@@ -93,7 +95,7 @@ function anchorsOf({ lines, problem, runs }: System): Surface[] {
  * Shifts lines until the equations hold, taking them in order of priority. Only an equation that has been broken at
  * some point is taken at all, since the others hold without being asked.
  */
-export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions = {}): Unmet {
+export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: ShiftOptions = {}): Unmet {
   const { lines, problem } = system;
   const ages = placesOf(problem.measurements);
   const focus = problem.focus ?? problem.moving?.at ?? problem.fresh.at(-1)?.corners[0]?.at ?? { x: 0, y: 0 };
@@ -152,7 +154,7 @@ export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions 
   }
 
   function takeBrokenEquations(takesAll: boolean): boolean {
-    for (const line of lines.all) if (line.hasMoved) system.reach(line);
+    for (const line of lines.all) if (line.hasMoved && !staysLocal) system.reach(line);
     const idle = equations().filter((equation) => !active.has(equation));
     const broken = idle.filter((equation) => missMm(equation) > EXACT_MM);
     if (broken.length > 0) for (const equation of takesAll ? idle : broken) active.add(equation);
@@ -160,7 +162,7 @@ export function shiftLines(system: System, { lead, prefersNewer }: ShiftOptions 
   }
 
   function takeBrokenLimits(): boolean {
-    const short = system.limits
+    const short = system.limitsAtRisk()
       .map((limit) => ({ limit, mm: pressed.has(limit) ? Infinity : limit.quantity.valueMm() }))
       .filter(
         ({ limit, mm }) =>

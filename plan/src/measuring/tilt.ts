@@ -11,8 +11,8 @@ import { inStayingOrder } from './shift';
 import { type Equation, type MeasuredEquation, missMm, type System } from './System';
 
 const WEIGHTS = { joint: 100_000, measurement: 2_000, anchor: 100, loose: 2, movement: 0.05 };
-/** A disagreement is spread over no more than this many pieces of wall, the nearest first. */
-const MOST_PIECES = 260;
+/** In a plan larger than any home, a disagreement is spread over only so many pieces of wall, the nearest first. */
+const LARGE_PLAN = { walls: 250, pieces: 40 };
 const MOST_PASSES = 3;
 const MOST_STEPS = 24;
 /** A wall is not made thicker or thinner by less than this. */
@@ -86,7 +86,7 @@ function tiedTo(
       waiting.delete(equation);
       equations.push(...weighted);
       for (const member of members) {
-        if (pieces >= MOST_PIECES && !isFirst) break;
+        if (lines.layout.frames.size > LARGE_PLAN.walls && pieces >= LARGE_PLAN.pieces && !isFirst) break;
         const line = lines.lineOf(member);
         if (free.has(line)) continue;
         free.add(line);
@@ -253,7 +253,7 @@ function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<Qu
   const pressed = new Set<Limit>();
   function pressLimit(): boolean {
     const shortMm = (limit: Limit): number => (pressed.has(limit) ? 0 : limit.leastMm - limit.quantity.valueMm());
-    const [worst] = system.limits
+    const [worst] = system.limitsAtRisk()
       .filter((limit) => shortMm(limit) > 0.5 && (limit.applies?.() ?? true))
       .sort((a, b) => shortMm(b) - shortMm(a));
     if (!worst) return false;
