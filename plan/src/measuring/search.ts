@@ -143,7 +143,8 @@ export interface OwnRoom {
 export function checkOwnRoom(problem: Problem): OwnRoom {
   const { layout, fresh, measurements } = problem;
   const [room, ...others] = roomsOf(fresh);
-  if (!room || others.length > 0 || fresh.length > 1 || fresh[0].measurement.kind !== 'length') return { needsTilt: false, hopeless: [] };
+  if (!room || others.length > 0 || fresh.length > 1 || fresh[0].measurement.kind !== 'length')
+    return { needsTilt: false, hopeless: [] };
   const faces = facesOfSpace(layout, room);
   const system = new System(problem, { isParted: isHiddenFromRooms });
   for (const { wallId } of faces.flatMap(({ walls }) => walls)) {
@@ -156,9 +157,14 @@ export function checkOwnRoom(problem: Problem): OwnRoom {
   const corners = faces.map((face) => cornersOfFace(layout, face).from);
   const turnsFreely =
     corners.some(({ frame }) => isOblique(layout, frame)) ||
-    system.measured.some(({ located: { measurement } }) => measurement.kind === 'angle' || measurement.kind === 'diagonal');
+    system.measured.some(
+      ({ located: { measurement } }) => measurement.kind === 'angle' || measurement.kind === 'diagonal',
+    );
   const leewayMm = corners.reduce(
-    (mm, corner) => mm + HOLDS_WITHIN_MM + corner.face.lengthMm * Math.abs(cross(corner.inward, inward)) * (MOST_TILT + Math.abs(tiltOf(corner.frame))),
+    (mm, corner) =>
+      mm +
+      HOLDS_WITHIN_MM +
+      corner.face.lengthMm * Math.abs(cross(corner.inward, inward)) * (MOST_TILT + Math.abs(tiltOf(corner.frame))),
     0,
   );
   const older = measured.filter(({ equation }) => equation.located !== fresh[0]);

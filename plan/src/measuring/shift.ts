@@ -162,7 +162,8 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
   }
 
   function takeBrokenLimits(): boolean {
-    const short = system.limitsAtRisk()
+    const short = system
+      .limitsAtRisk()
       .map((limit) => ({ limit, mm: pressed.has(limit) ? Infinity : limit.quantity.valueMm() }))
       .filter(
         ({ limit, mm }) =>

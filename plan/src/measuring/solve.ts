@@ -39,9 +39,9 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
       if (best?.faults === 0) break;
     }
     if (best) {
- const both = holdingBoth(problem, given);
- return { ...best, solution: { ...best.solution, keepBoth: both && (() => solutionOf(both, units)) } };
-}
+      const both = holdingBoth(problem, given);
+      return { ...best, solution: { ...best.solution, keepBoth: both && (() => solutionOf(both, units)) } };
+    }
 
     const shifted = search.shifted();
     const { broken } = shifted[0].unmet;

@@ -253,7 +253,8 @@ function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<Qu
   const pressed = new Set<Limit>();
   function pressLimit(): boolean {
     const shortMm = (limit: Limit): number => (pressed.has(limit) ? 0 : limit.leastMm - limit.quantity.valueMm());
-    const [worst] = system.limitsAtRisk()
+    const [worst] = system
+      .limitsAtRisk()
       .filter((limit) => shortMm(limit) > 0.5 && (limit.applies?.() ?? true))
       .sort((a, b) => shortMm(b) - shortMm(a));
     if (!worst) return false;

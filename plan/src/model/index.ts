@@ -4,4 +4,5 @@ export * from './measurements';
 export * from './namedItem';
 export * from './names';
 export * from './outcome';
+export * from './sides';
 export * from './types';

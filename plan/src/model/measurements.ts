@@ -1,4 +1,4 @@
-import type { Side, WallEnd } from './types';
+import type { Side, WallEnd } from './sides';
 
 /** Names a corner by the face that ends there, so that the name holds however the walls move. */
 export interface CornerKey {

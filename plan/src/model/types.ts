@@ -1,13 +1,10 @@
 // Integer millimetres; x runs right, y down, and rotation is clockwise. Times are ISO 8601 in UTC.
 import type { Measurement } from './measurements';
+import type { Side, WallEnd } from './sides';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
 
-/** Seen from the wall's start. The left normal is (dy, -dx). */
-export const SIDES = ['left', 'right'] as const;
-export type Side = (typeof SIDES)[number];
-export type WallEnd = 'start' | 'end';
 export type WallBody = Side | 'centre';
 export type OpeningType = 'door' | 'window' | 'doorway';
 
