@@ -3,18 +3,13 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/stores/account';
 import { useResetLink } from '@/stores/resetLink';
 import { useSharedLink } from '@/stores/sharedLink';
+import { deferred } from './deferredScreens';
 import { EditorScreen } from './EditorScreen';
-import { FromPhotoScreen } from './FromPhotoScreen';
-import { GalleryScreen } from './GalleryScreen';
 import { HomeTabs } from './HomeTabs';
 import { NewPasswordScreen } from './NewPasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
-import { RedesignScreen } from './RedesignScreen';
 import type { Routes } from '@/config/routes';
-import { SharedScreen, SharedViewerScreen } from './SharedScreen';
-import { SampleHouseScreen } from './SampleHouseScreen';
 import { SignInScreen } from './SignInScreen';
-import { ViewerScreen } from './ViewerScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -27,8 +22,8 @@ export function Navigator(): ReactElement | null {
   if (isShowingLink) {
     return (
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Shared" component={SharedScreen} />
-        <Stack.Screen name="SharedViewer" component={SharedViewerScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Shared" getComponent={deferred.Shared} />
+        <Stack.Screen name="SharedViewer" getComponent={deferred.SharedViewer} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     );
   }
@@ -40,12 +35,12 @@ export function Navigator(): ReactElement | null {
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="FromPhoto" component={FromPhotoScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="Redesign" component={RedesignScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="Gallery" component={GalleryScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="FromPhoto" getComponent={deferred.FromPhoto} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Redesign" getComponent={deferred.Redesign} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Gallery" getComponent={deferred.Gallery} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
-          <Stack.Screen name="SampleHouse" component={SampleHouseScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="Viewer" component={ViewerScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="SampleHouse" getComponent={deferred.SampleHouse} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Viewer" getComponent={deferred.Viewer} options={{ gestureEnabled: false }} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -1,7 +1,7 @@
 import type { DesignSummary } from '@planner/plan/api';
 import { type Design, idFrom, MAX_NAME_CHARS } from '@planner/plan/model';
-import { contentText } from '@planner/plan/schema';
-import { checksumOf } from './merge';
+import { contentOf } from '@planner/plan/schema';
+import { checksumOf } from './checksum';
 
 type CopyKind = 'copy' | 'change' | 'conflict copy';
 
@@ -38,7 +38,7 @@ export function copyOf(design: Design, id: string, kind: CopyKind, others: reado
 export const conflictCopyOf = (design: Design, others: readonly DesignSummary[]): Design =>
   copyOf(
     design,
-    idFrom(`${design.id} ${design.updatedAt} ${checksumOf(contentText(design))}`),
+    idFrom(`${design.id} ${design.updatedAt} ${checksumOf(contentOf(design))}`),
     'conflict copy',
     others,
   );

@@ -1,37 +1,26 @@
 import type { Design } from '@planner/plan/model';
-import { contentText, isNewerFormat } from '@planner/plan/schema';
+import { contentOf, isNewerFormat } from '@planner/plan/schema';
 import { dequal } from 'dequal';
+import { checksumOf } from './checksum';
 import type { Baseline, DesignLabels } from './types';
 
 const labelsOf = ({ name, units, conflictOf }: DesignLabels): DesignLabels => ({ name, units, conflictOf });
 
 /** All of a design's content but its labels. */
-const drawingText = (design: Design): string =>
-  contentText({ ...design, name: '', units: 'metric', conflictOf: undefined });
-
-/** Two unrelated 32-bit hashes, in a fraction of the time that SHA-1 takes without a JIT. */
-export function checksumOf(text: string): string {
-  let [polynomial, fnv] = [0, 0x811c9dc5];
-  for (let i = 0; i < text.length; i++) {
-    const code = text.charCodeAt(i);
-    polynomial = (Math.imul(polynomial, 31) + code) | 0;
-    fnv = Math.imul(fnv ^ code, 0x01000193);
-  }
-  return `${polynomial} ${fnv}`;
-}
+const drawingChecksumOf = (design: Design): string => checksumOf({ ...contentOf(design), name: '', units: '' });
 
 export const baselineOf = (design: Design): Baseline => ({
   ...labelsOf(design),
-  drawingChecksum: checksumOf(drawingText(design)),
+  drawingChecksum: drawingChecksumOf(design),
 });
 
 /** The side whose drawing holds all the work of both, if one does. */
 function fullerSide(mine: Design, theirs: Design, baseline?: Baseline): Design | undefined {
-  const [myText, theirText] = [drawingText(mine), drawingText(theirs)];
-  if (myText === theirText) return theirs;
-  if (checksumOf(theirText) === baseline?.drawingChecksum) return mine;
+  const [myDrawing, theirDrawing] = [drawingChecksumOf(mine), drawingChecksumOf(theirs)];
+  if (myDrawing === theirDrawing) return theirs;
+  if (theirDrawing === baseline?.drawingChecksum) return mine;
   // A server that was restored from a backup also differs from the baseline, by having less.
-  return checksumOf(myText) === baseline?.drawingChecksum && theirs.version > mine.version ? theirs : undefined;
+  return myDrawing === baseline?.drawingChecksum && theirs.version > mine.version ? theirs : undefined;
 }
 
 function mergedLabels(mine: Design, theirs: Design, baseline?: Baseline): DesignLabels {
@@ -60,4 +49,4 @@ export function merge(mine: Design, theirs: Design, baseline?: Baseline): Design
 
 /** The Editor clears its undo history when it is given other `floors`, so equal ones are not swapped. */
 export const keepingFloorsOf = (known: Design, design: Design): Design =>
-  drawingText(known) === drawingText(design) ? { ...design, floors: known.floors } : design;
+  drawingChecksumOf(known) === drawingChecksumOf(design) ? { ...design, floors: known.floors } : design;
