@@ -21,5 +21,10 @@ const textOf = (value: unknown): string =>
 export const checksumOf: (data: object) => string = memoize((data: object) => {
   if (Array.isArray(data)) return hashOf(`[${data.map(textOf).join()}]`);
   const fields = Object.entries(data).filter(([, value]) => value !== undefined);
-  return hashOf(fields.map(([key, value]) => `${key}:${textOf(value)}`).sort().join());
+  return hashOf(
+    fields
+      .map(([key, value]) => `${key}:${textOf(value)}`)
+      .sort()
+      .join(),
+  );
 });

@@ -36,9 +36,4 @@ export function copyOf(design: Design, id: string, kind: CopyKind, others: reado
 
 /** The id depends only on the edit that is kept, so a retry or a second device makes the same copy, not another. */
 export const conflictCopyOf = (design: Design, others: readonly DesignSummary[]): Design =>
-  copyOf(
-    design,
-    idFrom(`${design.id} ${design.updatedAt} ${checksumOf(contentOf(design))}`),
-    'conflict copy',
-    others,
-  );
+  copyOf(design, idFrom(`${design.id} ${design.updatedAt} ${checksumOf(contentOf(design))}`), 'conflict copy', others);
