@@ -1,5 +1,16 @@
-import type { Part } from '@planner/plan/catalogue';
-import { boxAround, type BoxSearch, dot, itemOutline, leftOf, minus } from '@planner/plan/geometry';
+import { itemRectangles, type Part } from '@planner/plan/catalogue';
+import {
+  boxAround,
+  type BoxSearch,
+  distance,
+  dot,
+  headingDeg,
+  itemOutline,
+  leftOf,
+  midpoint,
+  minus,
+  type Ring,
+} from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import type { MeshBuilder } from './MeshBuilder';
 import { panelsAround } from './panels';
@@ -10,10 +21,20 @@ const BEHIND_ITEM = { withinMm: 220, offWallMm: 3, blurMm: 300, spreadMm: 170, s
 
 /** The soft shadow that sets an item on the floor. */
 export function addShadeUnder(shade: MeshBuilder, item: PlacedItem): void {
+  for (const rectangle of itemRectangles(item)) addShadeOver(shade, rectangle);
+}
+
+function addShadeOver(shade: MeshBuilder, [first, second, third]: Ring): void {
   const { blurMm, spreadMm, strength } = UNDER_ITEM;
-  const widthMm = item.widthMm + 2 * spreadMm;
-  const depthMm = item.depthMm + 2 * spreadMm;
-  const [backLeft, backRight, frontRight, frontLeft] = itemOutline({ ...item, widthMm, depthMm });
+  const widthMm = distance(first, second) + 2 * spreadMm;
+  const depthMm = distance(second, third) + 2 * spreadMm;
+  const rotationDeg = headingDeg(minus(second, first));
+  const [backLeft, backRight, frontRight, frontLeft] = itemOutline({
+    ...midpoint(first, third),
+    rotationDeg,
+    widthMm,
+    depthMm,
+  });
   const [wide, deep] = [widthMm / blurMm, depthMm / blurMm];
   shade.paint(strength);
   shade.quad(
