@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { dimensionLabel, svgTransform } from '@planner/plan/drawing';
@@ -9,31 +9,45 @@ import { Pill } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { labelView } from '@/editor/labels';
 import { shapesOfOverlay } from '@/editor/overlay';
-import { useEditor, useEditorState } from './useEditor';
+import { useEditor, useEditorState, useViewport } from './useEditor';
 
 const READOUT_WIDTH_PX = 220;
 const READOUT_HEIGHT_PX = 96;
 /** From the middle of a fingertip to clear of it. */
 const FINGER_PX = 48;
 
+function PreviewShapes(): ReactElement | null {
+  const preview = useEditorState((state) => state.preview);
+  const pxPerMm = useViewport(({ drawn }) => drawn.pxPerMm);
+  return preview && <ShapeLayer shapes={shapesOfOverlay(preview, pxPerMm)} pxPerMm={pxPerMm} />;
+}
+
+function PreviewLengths(): ReactElement | null {
+  const editor = useEditor();
+  const measures = useEditorState(({ preview }) => preview?.measures);
+  if (!measures) return null;
+  const view = labelView(editor);
+  return <LabelLayer labels={{ lengths: measures.map((measure) => dimensionLabel(measure, view)), rooms: [] }} />;
+}
+
 /** The only part of the plan that is drawn again for each frame of a drag. */
 export function DragPreview({ widthPx, heightPx }: { widthPx: number; heightPx: number }): ReactElement | null {
-  const editor = useEditor();
-  const preview = useEditorState((state) => state.preview);
-  if (!preview) return null;
-  const view = labelView(editor);
-  const lengths = (preview.measures ?? []).map((measure) => dimensionLabel(measure, view));
+  const isDragging = useEditorState(({ preview }) => preview !== null);
+  const camera = useViewport(({ drawn }) => drawn);
+  if (!isDragging) return null;
   return (
     <View style={styles.preview}>
       <Svg width={widthPx} height={heightPx}>
-        <G transform={svgTransform(view.camera)}>
-          <ShapeLayer shapes={shapesOfOverlay(preview, view.camera.pxPerMm)} pxPerMm={view.camera.pxPerMm} />
+        <G transform={svgTransform(camera)}>
+          <PreviewShapes />
         </G>
-        <LabelLayer labels={{ lengths, rooms: [] }} />
+        <PreviewLengths />
       </Svg>
     </View>
   );
 }
+
+const ReadoutPill = memo(Pill);
 
 /** Above the finger, or beside it where the top of the canvas leaves no room. */
 export function DragReadout({ widthPx }: { widthPx: number }): ReactElement | null {
@@ -45,7 +59,7 @@ export function DragReadout({ widthPx }: { widthPx: number }): ReactElement | nu
   const left = clamp(finger.x + asidePx - READOUT_WIDTH_PX / 2, GAP.xs, widthPx - READOUT_WIDTH_PX - GAP.xs);
   return (
     <View style={[styles.readout, { left, top: Math.max(0, finger.y - FINGER_PX - READOUT_HEIGHT_PX) }]}>
-      <Pill testID="readout">{[readout, releases].filter(Boolean).join('\n')}</Pill>
+      <ReadoutPill testID="readout">{[readout, releases].filter(Boolean).join('\n')}</ReadoutPill>
     </View>
   );
 }

@@ -10,6 +10,7 @@ interface Props {
   isOverPhoto?: boolean;
 }
 
+/** A line that an edit has left alone is not rendered again. */
 const Line = memo(Text);
 
 /** Lines that are set alike share a group, so that each carries only its place and its words. */
@@ -39,11 +40,10 @@ export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Prop
             fontSize={sizePx}
             fill={palette[ink]}
           >
-            {lines.map(({ text, at, angleDeg }) => {
+            {lines.map(({ text, at, angleDeg }, index) => {
               const transform = `translate(${at.x.toFixed(1)} ${at.y.toFixed(1)}) rotate(${angleDeg.toFixed(1)})`;
-              // Keyed by its place, a label that an edit has left alone is not rendered again.
               return (
-                <Line key={transform} transform={transform}>
+                <Line key={index} transform={transform}>
                   {text}
                 </Line>
               );

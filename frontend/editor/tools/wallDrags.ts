@@ -70,24 +70,31 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
       return [{ from, to, lengthMm: distance(from, to), alongWall: true }];
     });
 
-  return {
-    preview(point): Overlay {
-      const { leftMm, guides } = shiftTo(point);
-      const moved = moveWall(floor, frame.wall.id, leftMm, state.units);
-      if (isRefusal(moved)) {
-        return {
-          shapes: [wallsShape([{ ...frame, from: advance(frame.from, frame.left, leftMm) }], true)],
-          readout: moved.refused,
-        };
-      }
+  // A wall moves in steps, so most frames of a slow drag show what the last one did.
+  let last: { leftMm: number; overlay: Overlay } | undefined;
+  function overlayAt({ leftMm, guides }: SnappedMove): Overlay {
+    const moved = moveWall(floor, frame.wall.id, leftMm, state.units);
+    if (isRefusal(moved)) {
       return {
-        shapes: [wallsShape(touchedWalls(layout, moved.floor))],
-        releases: releasesText(layout, moved.released, state.units),
-        guides,
-        measures: lengthsAt(leftMm),
-        readout: `Moved ${formatLength(Math.abs(leftMm), state.units)}`,
-        snappedTo: guides.length > 0 ? `line ${leftMm}` : undefined,
+        shapes: [wallsShape([{ ...frame, from: advance(frame.from, frame.left, leftMm) }], true)],
+        readout: moved.refused,
       };
+    }
+    return {
+      shapes: [wallsShape(touchedWalls(layout, moved.floor))],
+      releases: releasesText(layout, moved.released, state.units),
+      guides,
+      measures: lengthsAt(leftMm),
+      readout: `Moved ${formatLength(Math.abs(leftMm), state.units)}`,
+      snappedTo: guides.length > 0 ? `line ${leftMm}` : undefined,
+    };
+  }
+
+  return {
+    preview(point) {
+      const shift = shiftTo(point);
+      if (last?.leftMm !== shift.leftMm) last = { leftMm: shift.leftMm, overlay: overlayAt(shift) };
+      return last.overlay;
     },
     drop: (point) => drop(editor, moveWall(floor, frame.wall.id, shiftTo(point).leftMm, state.units)),
   };
