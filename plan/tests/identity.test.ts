@@ -12,7 +12,8 @@ import {
   spaceAfter,
   spaceAt,
 } from '../src/layout';
-import { floorOf, rectangle, wallBetween } from './floors';
+import { MAX_PARTS_PER_FLOOR } from '../src/model';
+import { floorOf, lattice, rectangle, wallBetween } from './floors';
 
 const roomAt = (floor, x, y) => roomOf(layoutOf(floor), spaceAt(layoutOf(floor), { x, y }));
 const withWalls = (floor, walls) => settled({ ...floor, walls }, floor);
@@ -65,6 +66,12 @@ describe('rooms', () => {
       expect([roomAt(moved, 600, 500).name, roomAt(moved, 5000, 500).name]).toEqual(['Pantry', 'Kitchen']);
       expect(moved.rooms).toHaveLength(2);
     }
+  });
+
+  test('past the limit on records can still be edited and named', () => {
+    const stored = lattice(47);
+    const named = settled(nameRoom(stored, { x: 22_300, y: 22_300 }, 'Last'), stored);
+    expect([named.rooms.length, roomAt(named, 22_300, 22_300).name]).toEqual([MAX_PARTS_PER_FLOOR, 'Last']);
   });
 
   test('keep their name while they stand open', () => {

@@ -68,14 +68,17 @@ export function withFacesOn(floor: Floor, line: Segment, hasRoomOnRight = false)
       const stretch = { fromMm: Math.max(beside.fromMm, shown.fromMm), toMm: Math.min(beside.toMm, shown.toMm) };
       const outward = leftOf(directionTo(shown.face.from, shown.face.to));
       const facesRoom = dot(outward, leftOf(along)) < 0;
-      if (stretch.toMm - stretch.fromMm <= WALL_LENGTH_MM.min || (hasRoomOnRight && !facesRoom)) continue;
+      if (stretch.toMm - stretch.fromMm <= ROUNDING_MM || (hasRoomOnRight && !facesRoom)) continue;
 
       const middle = pointOnWall(frame, (stretch.fromMm + stretch.toMm) / 2, faceLineMm(frame, shown.side));
       const gapMm = Math.round(dot(minus(line.from, middle), leftOf(along)) * (facesRoom ? -1 : 1));
       const reachMm = hasRoomOnRight ? WALL_THICKNESS_MM.max : SAME_FACE_MM;
       const isNear = gapMm <= reachMm && -gapMm <= Math.min(SAME_FACE_MM, frame.wall.thicknessMm / 2);
       if (!isNear || Math.abs(gapMm) < ROUNDING_MM) continue;
-      grown = withStretchGrown(grown, frame, stretch, shown.side, gapMm);
+      // So small a step would show in the next room along, so the whole face moves.
+      const isSmall = Math.abs(gapMm) <= SAME_FACE_MM;
+      if (!isSmall && stretch.toMm - stretch.fromMm <= WALL_LENGTH_MM.min) continue;
+      grown = withStretchGrown(grown, frame, isSmall ? shown : stretch, shown.side, gapMm);
       break;
     }
   }

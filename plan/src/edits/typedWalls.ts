@@ -1,6 +1,7 @@
-import { advance, distance, dot, mmAlong, mmLeftOf, type Segment, times, type WallFrame } from '../geometry';
+import { advance, distance, dot, mmAlong, mmLeftOf, nearest, type Segment, times, type WallFrame } from '../geometry';
 import { ACROSS_SINE, buriedMm, JOIN_MM, type Layout } from '../layout';
 import type { Point } from '../model';
+import { SAME_FACE_MM } from './oneWall';
 
 /** Lengths that were each rounded to a millimetre can add up to this much. */
 export const EXACT_ENOUGH_MM = 2;
@@ -38,7 +39,10 @@ export function clearStretch(layout: Layout, { from, to }: Segment, direction: P
 
 /** An end that lies on another wall's face is carried on to that wall's line, so that removing it leaves no hole. */
 export function carriedToLine(layout: Layout, end: Point, direction: Point, reachMm = EXACT_ENOUGH_MM): Point {
-  const met = crossingsOf(layout, end, direction).find(({ nearFaceMm }) => Math.abs(nearFaceMm) <= reachMm);
+  const near = crossingsOf(layout, end, direction).filter(({ nearFaceMm }) => Math.abs(nearFaceMm) <= SAME_FACE_MM);
+  const isOnFace = near.some(({ nearFaceMm }) => Math.abs(nearFaceMm) <= reachMm);
+  // Of two walls that meet there, the deeper line may lie in the room behind the other.
+  const met = isOnFace && nearest(near, ({ lineMm }) => lineMm);
   return met ? advance(end, direction, met.lineMm) : end;
 }
 

@@ -33,7 +33,7 @@ export interface Enclosure {
 const HALF_GAP_MM = JOIN_MM / 2 + 0.125;
 /** Square corners that face each other diagonally close from further apart. */
 const PINCH_MM = 2 * HALF_GAP_MM * Math.SQRT2;
-const HORIZON_MM = 1000;
+const BORDER_MM = 1000;
 
 export const ringsOf = ({ outline, islands }: Space): Ring[] => [outline, ...islands];
 
@@ -109,17 +109,17 @@ const spaceInClearHole = memoize((outline: Ring): Space => ({
 
 export function enclosureOf(masonry: readonly Ring[]): Enclosure {
   if (masonry.length === 0) return { outsides: [], enclosed: [] };
-  // Inside a horizon, the outdoors is a space like any other.
-  const { minX, minY, maxX, maxY } = boxAround(masonry.flat(), HORIZON_MM);
-  const horizon = [
+  // Inside a border round the whole plan, the outdoors is a space like any other.
+  const { minX, minY, maxX, maxY } = boxAround(masonry.flat(), BORDER_MM);
+  const border = [
     { x: minX, y: minY },
     { x: minX, y: maxY },
     { x: maxX, y: maxY },
     { x: maxX, y: minY },
   ];
-  const spaces = nest([horizon, ...masonry.filter((ring) => !isClearHole(ring))]).flatMap(withGapsClosed);
+  const spaces = nest([border, ...masonry.filter((ring) => !isClearHole(ring))]).flatMap(withGapsClosed);
   for (const ring of masonry) if (isClearHole(ring)) spaces.push(spaceInClearHole(ring));
-  const isOutdoors = ({ outline: [{ x }] }: Space): boolean => x < minX + HORIZON_MM / 2 || x > maxX - HORIZON_MM / 2;
+  const isOutdoors = ({ outline: [{ x }] }: Space): boolean => x < minX + BORDER_MM / 2 || x > maxX - BORDER_MM / 2;
   return { outsides: spaces.find(isOutdoors)?.islands ?? [], enclosed: spaces.filter((space) => !isOutdoors(space)) };
 }
 

@@ -4,7 +4,7 @@ import { facesOf, facesOnSide } from './faces';
 import { memoize } from './memoize';
 import type { Face, FaceEnd, Layout } from './types';
 
-export const isSameWallSide = (a: WallSide, b: WallSide): boolean => a.wallId === b.wallId && a.side === b.side;
+const isSameWallSide = (a: WallSide, b: WallSide): boolean => a.wallId === b.wallId && a.side === b.side;
 
 function nearestWallSide(layout: Layout, sides: readonly WallSide[], point: Point): WallSide | undefined {
   return nearest(sides, ({ wallId }) => {

@@ -133,7 +133,10 @@ export function settled(floor: Floor, before?: Floor): Floor {
     current.delete(old.id);
     return room ?? (hasSettings(old) && !(old.anchor && isIndoors(layout, old.anchor)) ? old : []);
   });
-  const rooms = [...kept, ...[...current.values()].slice(0, Math.max(0, MAX_PARTS_PER_FLOOR - kept.length))];
+  const all = [...kept, ...current.values()];
+  // Past the limit, a room that holds nothing of the user's goes without a record.
+  let spare = MAX_PARTS_PER_FLOOR - all.filter(hasSettings).length;
+  const rooms = all.filter((room) => hasSettings(room) || spare-- > 0);
   const isSame = rooms.length === floor.rooms.length && rooms.every((room, i) => room === floor.rooms[i]);
   return isSame ? layout.floor : { ...layout.floor, rooms };
 }

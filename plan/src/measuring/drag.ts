@@ -4,6 +4,7 @@ import { framesNear, type Layout, layoutOf } from '../layout';
 import { type Floor, isRefusal, type Measurement, type Outcome, type Point, type Units } from '../model';
 import { wallsRefusal } from './checks';
 import { endsAt, memoizeIn } from './contacts';
+import { withExposedWallsThickened } from './exposedWalls';
 import { HOLDS_WITHIN_MM } from './located';
 import { type Joint, piecesOf, type Tip, tipsOf } from './pieces';
 import { gapTo } from './quantities';
@@ -49,9 +50,10 @@ function frameOfDrag(
     if (isRefusal(solution)) return solution;
     const ids = new Set(released.map(({ id }) => id));
     const { measurements } = solution.floor;
-    return measurements
+    const floor = measurements
       ? { ...solution.floor, measurements: measurements.filter(({ id }) => !ids.has(id)) }
       : solution.floor;
+    return withExposedWallsThickened(system.problem.layout, { ...solution, floor }, units).floor;
   };
   return { floor: rebuilt.floor, released, finish };
 }

@@ -35,14 +35,14 @@ function solved(run: WallRun, units: Units, keeps: (reading: Reading) => boolean
   return isWhole(solution) ? { ...solution, gaveWay: drawn.gaveWay } : undefined;
 }
 
-const isPartition = (floor: Floor, { from, to }: Leg): boolean =>
-  spaceAt(layoutOf(floor), midpoint(from, to)) !== undefined;
+const isInsideRoom = (run: WallRun): boolean =>
+  run.legs.some(({ from, to, isShared }) => !isShared && spaceAt(layoutOf(floorBefore(run)), midpoint(from, to)));
 
 /** A partition that is off by more than a tape could be must not bend the measured room that it stands in. */
-function bendsRoomToFit(before: Floor, leg: Leg, { gapMm }: ClosingError, { floor }: Solution): boolean {
+function bendsRoomToFit(fitted: WallRun, { gapMm }: ClosingError, { floor }: Solution): boolean {
   const countBent = ({ walls }: Floor): number =>
     walls.filter((wall) => (wall.drawnDeg ?? wall.drawnThicknessMm) !== undefined).length;
-  return isPartition(before, leg) && gapMm > TAPE_ERROR_MM && countBent(floor) > countBent(before);
+  return isInsideRoom(fitted) && gapMm > TAPE_ERROR_MM && countBent(floor) > countBent(fitted.floor);
 }
 
 /** A room that closed on an old wall has a last side along that wall. If the room is not square, that side matters. */
@@ -56,15 +56,15 @@ function awaitsLastSide({ legs }: WallRun, wasFitted: boolean): boolean {
  * every typed length holds. `mustClose` says that a doubtful gap is not walls that are still to come.
  */
 export function addLeg(before: WallRun, next: Leg, units: Units, mustClose = false): Outcome<RunProgress> {
-  const leg = { ...next, isShared: sharingOf(before.floor, next).lacking !== undefined };
+  const leg = { ...next, isShared: sharingOf(before, next).lacking !== undefined };
   const miss = leg.typed ? closingError(before, leg) : null;
   const fitted = miss && (mustClose || !miss.isDoubtful) ? fittedRun(before, leg, miss, units) : undefined;
   const closed = fitted && solved(fitted, units);
-  if (miss && closed && !bendsRoomToFit(before.floor, leg, miss, closed))
+  if (miss && closed && !bendsRoomToFit(fitted, miss, closed))
     return { run: fitted, solution: closed, miss: null, isDone: isDone(fitted, true) };
 
   // The last side may yet explain the gap, so the room is closed for now with the gap on show.
-  const awaits = fitted && !isDone(fitted, true) && !isPartition(before.floor, leg);
+  const awaits = fitted && !isDone(fitted, true) && !isInsideRoom(fitted);
   const run = awaits ? fitted : (leg.typed && overrunRefusal(before, leg, units)) || extended(before, leg, units);
   if (isRefusal(run)) return run;
   const agrees = (reading: Reading): boolean =>

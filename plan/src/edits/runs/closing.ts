@@ -32,9 +32,10 @@ import {
   WALL_THICKNESS_MM,
 } from '../../model';
 import { formatLength } from '../../units';
+import { SAME_FACE_MM } from '../oneWall';
 import { clearStretch, crossingsOf, EXACT_ENOUGH_MM } from '../typedWalls';
 import { newWall } from '../walls';
-import { extended, hasTypedCorner, headingOf, lengthOf, tapesOf, typedLeg, withHeight } from './legs';
+import { extended, hasTypedCorner, headingOf, lengthOf, startFaceAheadMm, tapesOf, typedLeg, withHeight } from './legs';
 import type { ClosingError, Leg, WallRun } from './types';
 
 /** A run that comes back to within this share of its length was meant to close. */
@@ -91,7 +92,10 @@ export function closingError(run: WallRun, last: Leg): ClosingError | null {
   const legs = [...run.legs, last];
   const runMm = legs.reduce((sumMm, leg) => sumMm + lengthOf(leg), 0);
   const reachMm = Math.min(Math.max(NEAR_MISS_MM, legs.length >= 3 ? runMm * SKEW_SHARE : 0), lengthOf(last) / 2);
-  const aheadMm = last.isShared ? undefined : nearest(facesAheadMm(layout, last), Math.abs, reachMm);
+  const nearestMm = last.isShared ? undefined : nearest(facesAheadMm(layout, last), Math.abs, reachMm);
+  // Where two faces are nearly in line, the run closes on the one that it began on.
+  const startFaceMm = startFaceAheadMm(run, last) ?? Infinity;
+  const aheadMm = Math.abs(startFaceMm - (nearestMm ?? NaN)) <= SAME_FACE_MM ? startFaceMm : nearestMm;
 
   const tapes = tapesOf(legs);
   const [start, end] = [tapes[0].from, tapes[tapes.length - 1].to];

@@ -7,6 +7,7 @@ import {
   distanceToSegment,
   dot,
   endOf,
+  meetingPoint,
   midpoint,
   minus,
   mmAlong,
@@ -15,6 +16,7 @@ import {
   times,
 } from '../../geometry';
 import {
+  ACROSS_SINE,
   ALONGSIDE_SINE,
   buriedMm,
   framesNear,
@@ -93,12 +95,28 @@ function joinedAtBlock(floor: Floor, leg: Leg): { prepared: Floor; wall: Wall } 
     const { x, y } = rounded(advance(leg.to, way, lineMm));
     return { prepared: lengthened(floor, frame.wall.id, end, blockMm), wall: { ...leg.wall, x2: x, y2: y } };
   }
-  return { prepared: floor, wall: leg.wall };
+  const end = rounded(carriedToLine(layout, leg.to, way));
+  const isShort = leg.typed && distance(endOf(leg.wall, 'end'), leg.to) <= 1;
+  return { prepared: floor, wall: isShort ? { ...leg.wall, x2: end.x, y2: end.y } : leg.wall };
+}
+
+/** How far past a leg's end lies the face that its run began on, taken as an endless line. */
+export function startFaceAheadMm(run: WallRun, leg: Leg): number | undefined {
+  const [first] = run.legs;
+  if (run.legs.length < 2 || first.isShared || first.bay) return undefined;
+  const host = framesThrough(framesNear(layoutOf(floorBefore(run))), endOf(first.wall, 'start')).find(
+    ({ wall, along }) => wall.body && Math.abs(cross(along, headingOf(first))) > ACROSS_SINE,
+  );
+  const met = host && meetingPoint(leg.to, headingOf(leg), first.from, host.along);
+  return met ? dot(minus(met, leg.to), headingOf(leg)) : undefined;
 }
 
 /** The floor with its faces brought to the leg, and the walls that are then lacking if the leg runs along any. */
-export function sharingOf(floor: Floor, leg: Leg): { prepared: Floor; lacking?: Wall[] } {
-  if (leg.bay) return { prepared: floor };
+export function sharingOf(run: WallRun, leg: Leg): { prepared: Floor; lacking?: Wall[] } {
+  if (leg.bay) return { prepared: run.floor };
+  // A leg that comes back to the wall where the run began closes a room, whose last side lies along that wall.
+  const isBack = Math.abs(startFaceAheadMm(run, leg) ?? Infinity) <= EXACT_ENOUGH_MM;
+  const floor = isBack ? withFacesOn(run.floor, { from: leg.to, to: run.legs[0].from }) : run.floor;
   const prepared = withEndsCarriedOn(withFacesOn(floor, leg), leg);
   return { prepared, lacking: wallsBeyondShared(layoutOf(prepared), leg) };
 }
@@ -123,7 +141,7 @@ function breastWalls(run: WallRun, legs: readonly Leg[]): Wall[] | undefined {
 
 /** Adds the leg's wall, or only what is lacking of it where it runs along walls that are there. */
 export function extended(run: WallRun, next: Leg, units: Units): Outcome<WallRun> {
-  const { lacking, ...sharing } = sharingOf(run.floor, next);
+  const { lacking, ...sharing } = sharingOf(run, next);
   const { prepared, wall } =
     lacking || next.bay ? { ...sharing, wall: next.wall } : joinedAtBlock(sharing.prepared, next);
   const reachesOn = wallsBeyondShared(layoutOf(run.floor), next)?.length !== 0;
