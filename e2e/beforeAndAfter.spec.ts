@@ -50,6 +50,10 @@ test('What the knock-through looks like from the sofa is five taps from the Edit
   expect(await cameraAtRest(page)).toEqual(camera);
   await button(page, 'Before. Show after').tap();
   await expect.poll(() => sceneId(page)).toBe(afterId);
+  await button(page, 'Check').last().tap();
+  await page.getByRole('radio', { name: 'Wheelchair' }).tap();
+  await button(page, 'Close').tap();
+  await expect(page.getByLabel('Eye 1.20 m')).toBeVisible();
 
   await backToEditor(page);
   await expect(page.getByTestId('wall-changes').locator('[stroke-dasharray]')).toHaveCount(1);

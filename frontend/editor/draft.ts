@@ -1,13 +1,6 @@
-import { distanceToSegment, nearest } from '@planner/plan/geometry';
-import { keyOfFace, layoutOf, measuredFaces } from '@planner/plan/layout';
-import type { Point } from '@planner/plan/model';
-import { withScalePoint } from '@planner/plan/photoDraft';
 import { leaveField } from './entry';
-import { draftIn, floorIn, readOnlyReason, type ScaleSelection } from './state';
+import { draftIn, floorIn, readOnlyReason } from './state';
 import type { Editor } from './store';
-
-const PICK_REACH_PX = 44;
-const SNAP_REACH_PX = 18;
 
 /** Opens the scale step on the longest wall. The keypad waits, so that any wall can be seen and picked first. */
 export function startScaling(editor: Editor): void {
@@ -21,20 +14,6 @@ export function startScaling(editor: Editor): void {
 export function askForScale(editor: Editor): void {
   const state = editor.getState();
   if (draftIn(state)?.scaleSet === false && !readOnlyReason(state)) startScaling(editor);
-}
-
-export function pickToScaleBy(editor: Editor, { points }: ScaleSelection, point: Point): void {
-  const state = editor.getState();
-  const layout = layoutOf(floorIn(state));
-  const { pxPerMm } = editor.viewport.getState().camera;
-  if (points) {
-    return editor.updateSelection({
-      kind: 'scale',
-      points: withScalePoint(layout, points, point, SNAP_REACH_PX / pxPerMm),
-    });
-  }
-  const face = nearest(measuredFaces(layout), (each) => distanceToSegment(point, each), PICK_REACH_PX / pxPerMm);
-  if (face) editor.select({ kind: 'scale', face: keyOfFace(layout, face) }, state.entry.fieldKey);
 }
 
 /** It is stored with the design, but changes only the view, so it is no undo step. */

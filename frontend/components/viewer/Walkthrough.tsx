@@ -61,14 +61,14 @@ export function Walkthrough({
   const hiddenFloors = showsOriginal ? design.floors : original?.floors;
   const { units } = design;
   // A change opens where its original was left, and the other way round.
-  const key = original?.id ?? design.id;
+  const placeKey = original?.id ?? design.id;
   const storeys = useMemo(() => storeysOf({ floors, ceilingHeightMm }), [floors, ceilingHeightMm]);
   const isShown = useIsShown();
   const reducesMotion = useReducedMotion();
   const [showsSteps, setShowsSteps] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
   const [session] = useState(
-    () => new ViewerSession({ ...start, key, storeys, units, viewport: size, reducesMotion, onBump: tick }),
+    () => new ViewerSession({ ...start, key: placeKey, storeys, units, viewport: size, reducesMotion, onBump: tick }),
   );
   const editor = isEditable && !showsOriginal ? openEditors.get(design.id) : undefined;
   const mover = useMemo(() => new ItemMover(session, editor && editsThrough(editor), tick), [session, editor]);
@@ -83,7 +83,7 @@ export function Walkthrough({
     session.show(storeys, showsOriginal);
     mover.follow();
   }, [session, mover, storeys, showsOriginal]);
-  const { walker } = useCheckChoice(key);
+  const { walker } = useCheckChoice(design.id);
   useEffect(() => {
     if (walker !== session.readings.getState().walker) session.setWalker(walker);
   }, [session, walker]);
@@ -115,7 +115,7 @@ export function Walkthrough({
       ) : (
         <Controls
           {...{ session, storeys, storey, units, viewport, showsSteps, onBack }}
-          checkButton={<CheckIn3d {...{ session, design }} />}
+          checkButton={<CheckIn3d session={session} design={{ ...design, floors, ceilingHeightMm }} />}
           onMenu={() => setShowsMenu(true)}
           flip={
             hiddenFloors && (

@@ -1,6 +1,6 @@
-import { boxAround, distance, type Segment } from '@planner/plan/geometry';
-import { type Face, faceWithKey, layoutOf } from '@planner/plan/layout';
-import { isRefusal, type Outcome, type Refusal, refuse } from '@planner/plan/model';
+import { boxAround, distance, distanceToSegment, nearest, type Segment } from '@planner/plan/geometry';
+import { type Face, faceWithKey, keyOfFace, layoutOf, measuredFaces } from '@planner/plan/layout';
+import { isRefusal, type Outcome, type Point, type Refusal, refuse } from '@planner/plan/model';
 import {
   confirmScale,
   describePrintedScale,
@@ -11,8 +11,8 @@ import {
   scaleDraft,
   scaleDraftBetween,
   scalePreview,
+  withScalePoint,
 } from '@planner/plan/photoDraft';
-import { pickToScaleBy } from '../draft';
 import { facesShape } from '../overlay';
 import { type EditorState, floorIn, NO_ENTRY, type ScaleSelection } from '../state';
 import type { Editor } from '../store';
@@ -22,6 +22,23 @@ const MODES = [
   ['wall', 'A wall'],
   ['points', 'Two points'],
 ] as const;
+
+const PICK_REACH_PX = 44;
+const SNAP_REACH_PX = 18;
+
+function pickToScaleBy(editor: Editor, { points }: ScaleSelection, point: Point): void {
+  const state = editor.getState();
+  const layout = layoutOf(floorIn(state));
+  const { pxPerMm } = editor.viewport.getState().camera;
+  if (points) {
+    return editor.updateSelection({
+      kind: 'scale',
+      points: withScalePoint(layout, points, point, SNAP_REACH_PX / pxPerMm),
+    });
+  }
+  const face = nearest(measuredFaces(layout), (each) => distanceToSegment(point, each), PICK_REACH_PX / pxPerMm);
+  if (face) editor.select({ kind: 'scale', face: keyOfFace(layout, face) }, state.entry.fieldKey);
+}
 
 function applyScale(editor: Editor, scaled: Outcome<Pick<Scaled, 'design' | 'adjustments'>>): Refusal | undefined {
   if (isRefusal(scaled)) return scaled;
