@@ -149,6 +149,14 @@ describe('while corners can stay as drawn', () => {
     expect(floor.walls.filter((wall, i) => wall !== start.walls[i])).toHaveLength(3);
   });
 
+  test('in a sharp wedge, the face that was typed is the one that changes', () => {
+    const start = closed(loop([[0, 0], [6000, 0], [6000, 1400]]));
+    for (const [x, y] of [[3000, 0], [3000, 700]]) {
+      const face = faceAt(start, x, y);
+      expect([accepted(typing(start, { kind: 'length', face, mm: 5000 })).faceAfter(face).lengthMm]).toEqual(about([5000]));
+    }
+  });
+
   test('a door slides when its wall shortens, and only as far as it must', () => {
     const walls = rectangle(5030, 2560);
     const start = closed(walls, { openings: [openingIn(walls[3], 80, { widthMm: 900 })] });

@@ -80,6 +80,8 @@ export function cornerWithKey(layout: Layout, key: CornerKey): FaceCorner | unde
 
 /** Faces this near to parallel may be the same one, turned. */
 const SAME_WAY_COSINE = 0.9;
+/** In a sharp wedge both faces lead off nearly the same way, so the nearer direction must decide. */
+const TURN_COST_MM = 300;
 
 /** The nearest corner within reach. Given a direction, only one whose face leads off that way. */
 export function cornerNear(layout: Layout, at: Point, reachMm = JOIN_MM, inward?: Point): FaceCorner | undefined {
@@ -91,10 +93,12 @@ export function cornerNear(layout: Layout, at: Point, reachMm = JOIN_MM, inward?
       for (const end of ['from', 'to'] as const) {
         if (distance(face[end], at) > reachMm) continue;
         const corner = cornersOfFace(layout, face)[end];
-        if (inward && dot(corner.inward, inward) < SAME_WAY_COSINE) continue;
+        const cosine = inward ? dot(corner.inward, inward) : 1;
+        if (cosine < SAME_WAY_COSINE) continue;
         // Ties go to a room's face, and then to the same side of a wall at both ends of a length.
         const way = directionTo(face.from, face.to);
-        const awayMm = distance(corner.at, at) + (face.space ? 0 : 0.5) + cross(way, { x: 0.07, y: 0.03 }) + 0.1;
+        const tieBreak = (face.space ? 0 : 0.5) + cross(way, { x: 0.07, y: 0.03 });
+        const awayMm = distance(corner.at, at) + (1 - cosine) * TURN_COST_MM + tieBreak;
         if (awayMm < bestMm) [best, bestMm] = [corner, awayMm];
       }
     }
