@@ -150,10 +150,21 @@ describe('while corners can stay as drawn', () => {
   });
 
   test('in a sharp wedge, the face that was typed is the one that changes', () => {
-    const start = closed(loop([[0, 0], [6000, 0], [6000, 1400]]));
-    for (const [x, y] of [[3000, 0], [3000, 700]]) {
+    const start = closed(
+      loop([
+        [0, 0],
+        [6000, 0],
+        [6000, 1400],
+      ]),
+    );
+    for (const [x, y] of [
+      [3000, 0],
+      [3000, 700],
+    ]) {
       const face = faceAt(start, x, y);
-      expect([accepted(typing(start, { kind: 'length', face, mm: 5000 })).faceAfter(face).lengthMm]).toEqual(about([5000]));
+      expect([accepted(typing(start, { kind: 'length', face, mm: 5000 })).faceAfter(face).lengthMm]).toEqual(
+        about([5000]),
+      );
     }
   });
 

@@ -3,10 +3,11 @@ import { distance, dot, midpoint, times } from '../geometry';
 import { type Face, type Layout, layoutOf, settled, type Space, spaceAfter } from '../layout';
 import { type Floor, type Measurement, newId, type Outcome, type Units } from '../model';
 import { floorRefusal, wallsRefusal } from './checks';
+import { neighboursOf } from './contacts';
 import { withContentsMoved } from './contents';
 import { cornerNear, cornersOfFace, type FaceCorner } from './corners';
 import { facesOfSpace } from './limits';
-import { actualOf, type CornerPlace, holds, type Located, relocate, typedOf } from './located';
+import { actualOf, type CornerPlace, holds, type Located, measurementsOfWall, relocate, typedOf } from './located';
 import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
 import { rebuild, type Rebuilt } from './rebuild';
@@ -105,6 +106,12 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
     floorRefusal(system, rebuilt, shell, units);
   if (refusal) return refusal;
 
+  // A wall that was only lengthened can still alter an untidy corner at its other end.
+  for (const frame of rebuilt.changed.keys()) {
+    for (const { wall } of neighboursOf(before, frame)) {
+      for (const measurement of measurementsOfWall(measurements, wall.id)) system.addMeasurement(measurement);
+    }
+  }
   const renamed = new Map<Measurement, Measurement[]>();
   const lost: { old: Located; now?: Located }[] = [];
   for (const old of system.located) {
