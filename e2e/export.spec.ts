@@ -2,7 +2,7 @@ import { button } from './support/accounts';
 import { boxAround } from '@planner/plan/geometry';
 import { nameRoom, settled } from '@planner/plan/layout';
 import type { Floor } from '@planner/plan/model';
-import { documentOf, htmlOf, type PlanDocument } from '@planner/plan/printing';
+import { documentOf, htmlOf, PAPERS, type PlanDocument } from '@planner/plan/printing';
 import sharp from 'sharp';
 import { PALETTES } from '../frontend/config/theme';
 import { floorOf, rectangle } from '../plan/tests/floors';
@@ -12,9 +12,11 @@ import { download, subscribe } from './support/pro';
 import { expect, test } from './support/test';
 
 const ODD_NAME = "<b>Tom & Jo's</b> 家";
+const NOTE = '“Tap” <i>水</i> 🚰';
+const notes = [{ id: 'tap', x: 1000, y: 2300, text: NOTE }];
 
 const house = () => [
-  settled(nameRoom(floorOf(rectangle(4000, 3000)), { x: 2000, y: 1500 }, ODD_NAME) as Floor),
+  settled(nameRoom(floorOf(rectangle(4000, 3000), { notes }), { x: 2000, y: 1500 }, ODD_NAME) as Floor),
   settled(floorOf(rectangle(3000, 2000), { name: 'Attic', level: 1 })),
 ];
 
@@ -26,39 +28,54 @@ const missMm = ({ outlines }: PrintedPage, widthMm: number, heightMm: number) =>
       .map(({ minX, minY, maxX, maxY }) => Math.max(Math.abs(maxX - minX - widthMm), Math.abs(maxY - minY - heightMm))),
   );
 
+/** On A3 at 1:20, where the schedules fit under each plan. */
 function expectTrueScale(pages: PrintedPage[], withinMm: number) {
   expect(pages.map(({ widthMm, heightMm }) => [widthMm, heightMm].map(Math.round))).toEqual([
-    [210, 297],
-    [210, 297],
+    [297, 420],
+    [297, 420],
   ]);
-  expect(missMm(pages[0], 80, 60)).toBeLessThan(withinMm);
-  expect(missMm(pages[0], 84, 64)).toBeLessThan(withinMm);
-  expect(missMm(pages[1], 60, 40)).toBeLessThan(withinMm);
+  expect(missMm(pages[0], 200, 150)).toBeLessThan(withinMm);
+  expect(missMm(pages[0], 210, 160)).toBeLessThan(withinMm);
+  expect(missMm(pages[1], 150, 100)).toBeLessThan(withinMm);
 }
 
 test.use({ colorScheme: 'dark' });
 
-test('a 4,000 mm wall is 80 mm on the 1:50 PDF, with one floor to a page and names as typed', async ({
+test('a 4,000 mm wall is 200 mm on the paper that is picked, at 1:20, with names and notes as typed', async ({
   page,
   account,
 }) => {
   await subscribe(account);
   await account.openEditor(page, { floors: house() });
   await button(page, 'Export').tap();
+  await expect(page.getByText('on A4 at 1:25')).toBeVisible();
+  await page.getByRole('radio', { name: 'A3' }).tap();
+  await expect(page.getByText('on A3 at 1:20')).toBeVisible();
   const { name, bytes } = await download(page, 'PDF');
   const pages = await readPdf(bytes);
   expect(name).toBe('Flat.pdf');
   expectTrueScale(pages, 0.001);
   expect(pages[0].texts).toEqual(
-    expect.arrayContaining([ODD_NAME, '12.0 m²', '4.00 m', '3.00 m', '2 m', 'Scale 1:50 on A4. Print at 100%.']),
+    expect.arrayContaining([
+      ODD_NAME,
+      '12.0 m²',
+      '4.00 m',
+      '3.00 m',
+      '4.20 m overall',
+      NOTE,
+      'Scale 1:20 on A3. Print at 100%.',
+    ]),
   );
-  expect(pages[1].texts).toEqual(expect.arrayContaining(['Attic', '6.0 m²']));
+  expect(pages[1].texts).toEqual(expect.arrayContaining(['Attic, ceiling 2.50 m unless marked', '6.0 m²']));
 });
 
 test("the page that a phone prints is at the same scale in Chromium, which is Android's web view", async ({ page }) => {
-  const plan = documentOf({ name: ODD_NAME, units: 'metric', floors: house() }) as PlanDocument;
+  const plan = documentOf(
+    { name: ODD_NAME, units: 'metric', ceilingHeightMm: 2500, floors: house() },
+    PAPERS.metric[1],
+  ) as PlanDocument;
   await page.setContent(htmlOf(plan, PALETTES.light));
-  await expect(page.getByText(ODD_NAME, { exact: true })).toHaveCount(3);
+  await expect(page.getByText(ODD_NAME, { exact: true })).toHaveCount(5);
   const [width, height] = [plan.paper.widthPt, plan.paper.heightPt].map((pt) => `${pt / 72}in`);
   // Chromium rounds the paper's width up to a whole CSS pixel.
   expectTrueScale(await readPdf(await page.pdf({ width, height })), 0.1);

@@ -32,9 +32,9 @@ const design = newDesign({ ownerId: 'owner', name: 'Flat', units: 'metric', floo
 test('the PDF is printed on its paper in whole points, and shared under the name of the design', async () => {
   await exportPdf(design);
   expect(printToFileAsync).toHaveBeenCalledWith({
-    html: expect.stringContaining('Scale 1:50 on A4'),
-    width: 595,
-    height: 842,
+    html: expect.stringContaining('Scale 1:25 on A4'),
+    width: 842,
+    height: 595,
     textZoom: 100,
   });
   expect(mockMoves.pop()).toEqual(['file:///cache/Print/1.pdf', 'file:///cache/Flat.pdf']);
@@ -45,14 +45,14 @@ test('the PDF is printed on its paper in whole points, and shared under the name
 });
 
 test('the PNG is captured from a white view that holds the exact text, and is gone afterwards', async () => {
-  const easels: OffscreenRenderer[] = [];
-  function Studio() {
-    const { easel, stage } = useOffscreenRenderer();
-    easels.push(easel);
-    return stage;
+  const renderers: OffscreenRenderer[] = [];
+  function Host() {
+    const { renderOffscreen, offscreenView } = useOffscreenRenderer();
+    renderers.push(renderOffscreen);
+    return offscreenView;
   }
-  render(<Studio />);
-  act(() => void exportPng(design, floor, easels[0]));
+  render(<Host />);
+  act(() => void exportPng(design, floor, renderers[0]));
 
   const paper = screen.UNSAFE_getByProps({ collapsable: false });
   expect(StyleSheet.flatten(paper.props.style).backgroundColor).toBe('#FFFFFF');

@@ -12,6 +12,7 @@ import { EditorControls } from '@/components/editor/EditorControls';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { HardwareKeys } from '@/components/editor/HardwareKeys';
 import { ItemNameSheet } from '@/components/editor/ItemNameSheet';
+import { NoteSheet } from '@/components/editor/NoteSheet';
 import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { PlanSettingsSheet } from '@/components/editor/PlanSettingsSheet';
 import { RoomNameSheet } from '@/components/editor/RoomNameSheet';
@@ -156,6 +157,8 @@ function OpenSheet(): ReactElement | null {
       return <ItemNameSheet id={sheet.id} onClose={close} />;
     case 'roomName':
       return <RoomNameSheet point={sheet.point} onClose={close} />;
+    case 'note':
+      return <NoteSheet note={sheet.note} onClose={close} />;
     case 'finishes':
       return <FinishesSheet point={sheet.point} onClose={close} />;
     case 'wallKind':

@@ -16,13 +16,14 @@ import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units
 import { selectFace } from './selection';
 import { screenSideOf } from './forms/form';
 import { measureRoom } from './forms/measureRoomForm';
+import { startNote } from './forms/noteForm';
 import { spaceBeside, TYPE_NAMES } from './forms/openingForm';
 import { floorIn } from './state';
 import type { Editor } from './store';
 
 /** Something on the plan, in words, for those who cannot see or hit it on the canvas. */
 export interface ContentsRow {
-  readonly kind: 'name' | 'measure' | 'wall' | 'opening' | 'item';
+  readonly kind: 'name' | 'measure' | 'wall' | 'opening' | 'item' | 'note';
   readonly label: string;
   readonly select: () => void;
 }
@@ -82,6 +83,14 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
       label: 'Divider',
       select: () => editor.select({ kind: 'divider', id }),
     }));
+  const notes = (floor.notes ?? [])
+    .filter((note) => (spaceAt(layout, note) ?? null) === space)
+    .map(({ id, text }): ContentsRow => ({
+      kind: 'note',
+      label: `Note: ${text}`,
+      select: () => editor.select({ kind: 'note', id }),
+    }));
+  if (space) notes.push({ kind: 'note', label: 'Add a note', select: () => startNote(editor, labelPoint(space)) });
   const measuring = (room: Space): ContentsRow => ({
     kind: 'measure',
     label: 'Measure this room',
@@ -92,7 +101,15 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
     label: 'Name this room',
     select: () => editor.openSheet({ kind: 'roomName', point: labelPoint(room) }),
   });
-  return [...(space ? [naming(space), measuring(space)] : []), ...walls, ...dividers, ...openings, ...stairs, ...items];
+  return [
+    ...(space ? [naming(space), measuring(space)] : []),
+    ...walls,
+    ...dividers,
+    ...openings,
+    ...stairs,
+    ...items,
+    ...notes,
+  ];
 }
 
 /** The rooms, and then the outdoors if anything is there. */

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import {
   frameOfSize,
+  type LabelBox,
   type Labels,
   labelsOf,
   type LabelView,
@@ -58,7 +59,7 @@ export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
   return labels;
 }
 
-export function labelNear<T extends Labels['lengths' | 'rooms'][number]>(
+export function labelNear<T extends LabelBox>(
   editor: Editor,
   labels: readonly T[],
   point: Point,

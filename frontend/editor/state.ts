@@ -3,7 +3,7 @@ import type { ClosingError, OpeningContext, OpeningHeights, WallRun } from '@pla
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey } from '@planner/plan/layout';
 import type { Solution } from '@planner/plan/measuring';
-import type { Design, Draft, Floor, Point, Side, Units } from '@planner/plan/model';
+import type { Design, Draft, Floor, Note, Point, Side, Units } from '@planner/plan/model';
 import { isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
 import { type Storey, storeyOf } from '@planner/plan/storeys';
 import type { Overlay } from './overlay';
@@ -130,6 +130,7 @@ export type Selection =
   | SlopeSelection
   | { readonly kind: 'item'; readonly id: string }
   | { readonly kind: 'divider'; readonly id: string }
+  | { readonly kind: 'note'; readonly id: string }
   | { readonly kind: 'stair'; readonly id: string }
   | { readonly kind: 'pen'; readonly mode: PenMode };
 
@@ -144,6 +145,7 @@ export type OpenSheet =
   | { kind: 'itemName'; id: string }
   | { kind: 'catalogue' }
   | { kind: 'contents' | 'settings' | 'floors' | 'export' | 'wallKind' }
+  | { kind: 'note'; note: Note }
   | { kind: 'roomName' | 'finishes'; point: Point };
 
 export interface UndoStep {

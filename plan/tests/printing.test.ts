@@ -4,7 +4,7 @@ import { TakenBoxes } from '../src/drawing/TakenBoxes';
 import { type Box, boxesTouch } from '../src/geometry';
 import { nameRoom } from '../src/layout';
 import { emptyFloor, type Floor, isRefusal, MAX_COORDINATE_MM, type Outcome, type Units } from '../src/model';
-import { documentOf, imageOf, NOTHING_TO_EXPORT, type Printout, PX_PER_PT, svgOf } from '../src/printing';
+import { documentOf, imageOf, NOTHING_TO_EXPORT, PAPERS, type Printout, PX_PER_PT, svgOf } from '../src/printing';
 import { sampleHouseFloors } from '../src/sample';
 import { floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
 
@@ -22,6 +22,7 @@ const pictured = (floor: Floor) => sure(imageOf(FLAT, floor));
 const room = (widthMm: number, depthMm: number, name = 'Kitchen') =>
   sure(nameRoom(floorOf(rectangle(widthMm, depthMm)), { x: widthMm / 2, y: depthMm / 2 }, name));
 const textsOf = ({ words }: Printout) => words.map(({ text }) => text);
+const textsOn = ({ words }: Printout) => words.flatMap(({ text, anchor }) => (anchor === 'middle' ? text : []));
 const paperMm = (px: number) => (px / PX_PER_PT / 72) * 25.4;
 
 function isOnPage(page: Printout, x: number, y: number) {
@@ -29,21 +30,54 @@ function isOnPage(page: Printout, x: number, y: number) {
   return pixel.x > 0 && pixel.x < page.widthPx && pixel.y > 0 && pixel.y < page.heightPx;
 }
 
-test('a page holds the titles, every length, the name, the area, a scale bar and its scale', () => {
-  const lengths = ['4.00 m', '4.00 m', '3.00 m', '3.00 m'];
-  const around = ['Flat', 'Ground floor', '0', '2 m', 'Scale 1:50 on A4. Print at 100%.'];
-  const [page] = printed([room(4000, 3000)]).pages;
-  expect(textsOf(page).sort()).toEqual([...around, ...lengths, 'Kitchen', '12.0 m²'].sort());
+test('a page holds the titles, the date, every length, the name, the area, a scale bar and its scale', () => {
+  const { pages } = sure(documentOf({ ...FLAT, floors: [room(4000, 3000)] }, undefined, new Date(2027, 0, 6)));
+  expect(textsOn(pages[0]).sort()).toEqual(
+    ['4.00 m', '4.00 m', '3.00 m', '3.00 m', '4.20 m overall', '3.20 m overall']
+      .concat('100 mm wall', 'Kitchen', '12.0 m²', '0', '1 m')
+      .sort(),
+  );
+  expect(textsOf(pages[0])).toEqual(
+    expect.arrayContaining([
+      'Flat',
+      'Ground floor, ceiling 2.50 m unless marked',
+      `6 January 2027, page 1 of ${pages.length}`,
+      'Scale 1:25 on A4. Print at 100%.',
+    ]),
+  );
 });
 
 test.each([
-  [4000, 3000, 'metric', 'A4', 595, 50],
-  [12_000, 5000, 'metric', 'A4', 842, 50],
-  [12_000, 15_000, 'metric', 'A4', 595, 100],
+  [3000, 2500, 'metric', 'A4', 595, 20],
+  [4000, 3000, 'metric', 'A4', 842, 25],
+  [11_000, 5000, 'metric', 'A4', 842, 50],
+  [11_000, 15_000, 'metric', 'A4', 595, 75],
+  [14_000, 15_000, 'metric', 'A4', 595, 100],
   [22_000, 30_000, 'metric', 'A3', 842, 100],
-  [4000, 3000, 'imperial', 'Letter', 612, 48],
+  [4000, 3000, 'imperial', 'Letter', 792, 24],
+  [7000, 9000, 'imperial', 'Letter', 612, 48],
 ] as const)('%i by %i in %s goes on %s, %i pt wide, at 1:%i', (widthMm, depthMm, units, name, widthPt, scale) => {
   expect(printed([room(widthMm, depthMm)], units)).toMatchObject({ paper: { name, widthPt }, scale });
+});
+
+test('the paper that is picked is kept, at the largest scale that fits it', () => {
+  const design = { ...FLAT, floors: [room(22_000, 30_000)] };
+  const setups = PAPERS.metric.map((paper) => sure(documentOf(design, paper)));
+  expect(setups.map(({ paper, scale }) => `${paper.name} ${scale}`)).toEqual([
+    'A4 200',
+    'A3 100',
+    'A2 75',
+    'A1 50',
+    'A0 50',
+  ]);
+  const far = floorOf([
+    wallBetween([0, 0], [1000, 0]),
+    wallBetween([-1e7, 1e7], [1e3 - 1e7, 1e7]),
+    wallBetween([1e7, -1e7], [1e7, 1e3 - 1e7]),
+  ]);
+  expect(documentOf({ ...FLAT, floors: [far] }, PAPERS.metric[0])).toEqual({
+    refused: 'This plan is too large for A4 paper.',
+  });
 });
 
 test('any plan lies wholly on its page at the stated scale, and the scale bar is as long as it says', () => {
@@ -84,7 +118,7 @@ test('each floor with something on it has a page, all at the scale that the larg
   const upper = { ...room(3000, 3000), name: 'Attic' };
   const { pages, scale } = printed([room(12_000, 15_000), emptyFloor('Bare'), upper]);
   expect(scale).toBe(100);
-  expect(pages.map((page) => textsOf(page)[1])).toEqual(['Ground floor', 'Attic']);
+  expect(pages.map((page) => textsOf(page)[1].split(',')[0])).toEqual(['Ground floor', 'Attic']);
   expect(pages[1].layers[0].camera.pxPerMm).toBe(pages[0].layers[0].camera.pxPerMm);
 });
 
@@ -96,7 +130,7 @@ test('an empty plan has nothing to export', () => {
 });
 
 test('a large plan has every area and length, beyond what one screen would show', () => {
-  const texts = textsOf(printed([gridOfRooms(14, 14)]).pages[0]);
+  const texts = textsOn(sure(documentOf({ ...FLAT, floors: [gridOfRooms(14, 14)] }, PAPERS.metric[4])).pages[0]);
   expect(texts.filter((text) => text.endsWith('m²'))).toHaveLength(196);
   expect(texts.filter((text) => /\.\d+ m$/.test(text))).toHaveLength(4 * 196);
 });
@@ -105,13 +139,11 @@ test.each([
   [1500, 1500, '2.3 m²'],
   [500, 500, '0.3 m²'],
 ])('a name too long for a room of %i by %i is given whole in a key', (widthMm, depthMm, area) => {
-  const floor = room(widthMm, depthMm, ODD_NAME);
-  for (const page of [printed([floor]).pages[0], pictured(room(widthMm, depthMm, ODD_NAME.repeat(3)))]) {
-    expect(textsOf(page)).toContain('(1)');
-    expect(textsOf(page).find((text) => text.startsWith('(1) '))).toMatch(
-      new RegExp(`^\\(1\\) (${ODD_NAME})+, ${area}$`),
-    );
-  }
+  const floor = room(widthMm, depthMm, ODD_NAME.repeat(3));
+  expect(textsOf(pictured(floor))).toEqual(expect.arrayContaining(['(1)', `(1) ${ODD_NAME.repeat(3)}, ${area}`]));
+  const { pages } = printed([floor, room(9000, 9000)]);
+  expect(textsOn(pages[0])).toContain('(1)');
+  expect(textsOf(pages[0]).join('').replace(/ /g, '')).toContain(`(1)${ODD_NAME.repeat(3)}${area}`.replace(/ /g, ''));
 });
 
 test('names are text in the markup, never tags, and what XML cannot hold is left out', () => {
@@ -150,8 +182,8 @@ test('a draft with no scale yet is printed and pictured as not to scale, with no
 
 test('a house is printed from its lowest floor up, with its well and its headroom', () => {
   const [ground, first, loft] = sampleHouseFloors();
-  const { pages } = printed([first, loft, ground]);
-  expect(pages.map((page) => textsOf(page)[1])).toEqual(['Ground floor', 'First floor', 'Loft']);
+  const pages = printed([first, loft, ground]).pages.filter(({ layers }) => layers.length > 1);
+  expect(pages.map((page) => textsOf(page)[1].split(',')[0])).toEqual(['Ground floor', 'First floor', 'Loft']);
   expect(textsOf(pages[2])).toEqual(expect.arrayContaining(['33.7 m² above 1.50 m', '1.50 m high', '2.00 m high']));
   const hasWell = ({ layers }: Printout) => layers[0].shapes.some(({ fill }) => fill === 'line');
   expect(pages.map(hasWell)).toEqual([false, true, true]);

@@ -11,6 +11,7 @@ const ICONS: Record<ContentsRow['kind'], IconName> = {
   wall: 'remove-outline',
   opening: 'enter-outline',
   item: 'bed-outline',
+  note: 'chatbox-outline',
 };
 
 /** The plan as a list, room by room: the way to select with a screen reader, and to reach a very short wall. */

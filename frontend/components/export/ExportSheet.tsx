@@ -1,5 +1,6 @@
-import { hasSomethingToPrint, NOTHING_TO_EXPORT } from '@planner/plan/printing';
-import type { ReactElement, ReactNode } from 'react';
+import { isRefusal } from '@planner/plan/model';
+import { formatScale, hasSomethingToPrint, NOTHING_TO_EXPORT, pageSetupOf, type Paper } from '@planner/plan/printing';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { Callout, MenuRow, ProBadge, Sheet } from '@/components/ui';
@@ -7,6 +8,7 @@ import { floorIn } from '@/editor/state';
 import { useTask } from '@/hooks/useTask';
 import { exportPdf, exportPng } from '@/services/export';
 import { useOriginal } from '@/stores/library';
+import { PaperPicker } from './PaperPicker';
 import { useOffscreenRenderer } from './useOffscreenRenderer';
 
 type Format = 'pdf' | 'png';
@@ -21,12 +23,18 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
   }));
   const originalFloors = useOriginal(design.variantOf)?.floors;
   const { running, failure, run } = useTask<Format>();
-  const { easel, stage } = useOffscreenRenderer();
+  const { renderOffscreen, offscreenView } = useOffscreenRenderer();
+  const [paper, setPaper] = useState<Paper>();
+  const shown = useMemo(() => ({ ...design, units, originalFloors }), [design, units, originalFloors]);
+  const setup = useMemo(() => pageSetupOf(shown, paper), [shown, paper]);
+  const scaleText = (scale: number): string =>
+    design.draft?.scaleSet === false ? 'not to scale' : `at ${formatScale(scale)}`;
 
   function start(format: Format): void {
     if (!isPro) return editor.ports.offerPro('Exporting a plan needs Pro.');
-    const shown = { ...design, units, originalFloors };
-    run(format, () => (format === 'pdf' ? exportPdf(shown) : exportPng(shown, floor, easel)).then(onClose));
+    run(format, () =>
+      (format === 'pdf' ? exportPdf(shown, paper) : exportPng(shown, floor, renderOffscreen)).then(onClose),
+    );
   }
 
   const markOf = (format: Format): ReactNode =>
@@ -34,13 +42,18 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   return (
     <Sheet title="Export" onClose={onClose}>
-      {stage}
+      {offscreenView}
       {design.floors.some(hasSomethingToPrint) ? (
         <>
+          <PaperPicker units={units} name={isRefusal(setup) ? paper?.name : setup.paper.name} onChange={setPaper} />
           <MenuRow
             label="PDF"
             icon="document-outline"
-            detail="To print at true scale, one floor to a page"
+            detail={
+              isRefusal(setup)
+                ? setup.refused
+                : `The builder’s drawing, on ${setup.paper.name} ${scaleText(setup.scale)}`
+            }
             onPress={() => start('pdf')}
           >
             {markOf('pdf')}

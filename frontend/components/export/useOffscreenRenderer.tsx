@@ -5,27 +5,27 @@ import { PALETTES } from '@/config/theme';
 import type { OffscreenRenderer } from '@/services/export/offscreenRenderer';
 import { PrintoutView } from './PrintoutView';
 
-/** A phone can capture only a view that is mounted. `stage` holds it unseen, and must be rendered somewhere. */
-export function useOffscreenRenderer(): { easel: OffscreenRenderer; stage: ReactNode } {
+/** A phone can capture only a view that is mounted. `offscreenView` holds it unseen, and must be rendered somewhere. */
+export function useOffscreenRenderer(): { renderOffscreen: OffscreenRenderer; offscreenView: ReactNode } {
   const paper = useRef<View>(null);
-  const [sitting, setSitting] = useState<{ printout: Printout; onReady(view: View): void }>();
+  const [request, setRequest] = useState<{ printout: Printout; onReady(view: View): void }>();
 
-  const easel: OffscreenRenderer = (printout, capture) =>
-    new Promise<View>((onReady) => setSitting({ printout, onReady }))
+  const renderOffscreen: OffscreenRenderer = (printout, capture) =>
+    new Promise<View>((onReady) => setRequest({ printout, onReady }))
       .then(capture)
-      .finally(() => setSitting(undefined));
+      .finally(() => setRequest(undefined));
 
   // Layout is reported before the native views exist.
-  const onLayout = (): void => void requestAnimationFrame(() => paper.current && sitting?.onReady(paper.current));
+  const onLayout = (): void => void requestAnimationFrame(() => paper.current && request?.onReady(paper.current));
 
-  const stage = sitting && (
+  const offscreenView = request && (
     <View aria-hidden style={styles.unseen}>
       <View ref={paper} collapsable={false} onLayout={onLayout} style={styles.paper}>
-        <PrintoutView printout={sitting.printout} />
+        <PrintoutView printout={request.printout} />
       </View>
     </View>
   );
-  return { easel, stage };
+  return { renderOffscreen, offscreenView };
 }
 
 const styles = StyleSheet.create({

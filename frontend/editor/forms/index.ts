@@ -7,6 +7,7 @@ import type { Form } from './form';
 import { itemForm } from './itemForm';
 import { measureRoomForm, nextRoomForm } from './measureRoomForm';
 import { newRoomForm } from './newRoomForm';
+import { noteForm } from './noteForm';
 import { openingForm } from './openingForm';
 import { penForm } from './penForm';
 import { roomForm } from './roomForm';
@@ -27,6 +28,7 @@ const FORMS: { readonly [Selected in Selection as Selected['kind']]: FormBuilder
   measureRoom: measureRoomForm,
   newRoom: newRoomForm,
   nextRoom: nextRoomForm,
+  note: (editor, { id }) => noteForm(editor, id),
   opening: openingForm,
   pen: (editor, { mode }) => {
     const { pen } = editor.getState();

@@ -6,6 +6,7 @@ import { floorIn, type RoomSelection } from '../state';
 import type { Editor } from '../store';
 import type { Form, RoomSection } from './form';
 import { measureRoom } from './measureRoomForm';
+import { startNote } from './noteForm';
 import { ceilingAndFinishes } from './roomFinishes';
 
 const naming: RoomSection = (editor, space) => ({
@@ -26,7 +27,10 @@ export function roomForm(editor: Editor, { point }: RoomSelection): Form | undef
     fields: sections.flatMap(({ fields = [] }) => fields),
     note: sections.find(({ note }) => note)?.note,
     choices: sections.flatMap(({ choices = [] }) => choices),
-    actions: sections.flatMap(({ actions = [] }) => actions),
+    actions: [
+      ...sections.flatMap(({ actions = [] }) => actions),
+      { label: 'Note', run: () => startNote(editor, point) },
+    ],
     primary: { label: 'Measure', run: () => measureRoom(editor, space) },
     overlay: { shapes: [highlightShape(ringsOf(space))] },
     extent: boxAround(space.outline),

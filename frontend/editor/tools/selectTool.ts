@@ -7,6 +7,7 @@ import { labelNear, visibleLabels } from '../labels';
 import { floorIn } from '../state';
 import type { Editor } from '../store';
 import { selectableDividers } from './dividerTool';
+import { selectableNotes } from './noteDrag';
 import { dragOpening } from './openingDrag';
 import { selectableItems } from './itemDrags';
 import { selectableStairs } from './stairDrag';
@@ -14,10 +15,10 @@ import { type Drag, mmIn, REACH_PX, type Selectable, SNAP_PX, type Tool } from '
 import { dragCorner, dragWall } from './wallDrags';
 
 /** Topmost first. Walls and their openings are tried apart from these. */
-const SELECTABLES: readonly Selectable[] = [selectableItems, selectableStairs, selectableDividers];
+const SELECTABLES: readonly Selectable[] = [selectableNotes, selectableItems, selectableStairs, selectableDividers];
 
-const firstOf = <T>(find: (part: Selectable) => T | undefined): T | undefined =>
-  SELECTABLES.reduce<T | undefined>((found, part) => found ?? find(part), undefined);
+const firstOf = <T>(find: (part: Selectable) => T | undefined, parts = SELECTABLES): T | undefined =>
+  parts.reduce<T | undefined>((found, part) => found ?? find(part), undefined);
 
 /** Whatever is right under the finger comes first, and then whatever is within a thumb's reach. */
 function tap(editor: Editor, point: Point): void {
@@ -35,8 +36,8 @@ function tap(editor: Editor, point: Point): void {
     if (frame) selectWall(editor, frame.wall.id, point);
     return Boolean(frame);
   }
-  function pickPart(reachPx: number): boolean {
-    const picked = firstOf((part) => part.pick(editor, point, mmIn(editor, reachPx)));
+  function pickPart(reachPx: number, parts = SELECTABLES): boolean {
+    const picked = firstOf((part) => part.pick(editor, point, mmIn(editor, reachPx)), parts);
     if (picked) editor.select(picked);
     return Boolean(picked);
   }
@@ -48,6 +49,7 @@ function tap(editor: Editor, point: Point): void {
 
   const isPicked =
     editLengthAt(editor, point, 0) ||
+    pickPart(0, [selectableNotes]) ||
     pickWall(SNAP_PX / 2) ||
     pickPart(0) ||
     editLengthAt(editor, point, LABEL_REACH_PX) ||

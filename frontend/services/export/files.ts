@@ -24,9 +24,13 @@ export async function deliverPdf(plan: PlanDocument, fileName: string): Promise<
   await shareAs(uri, fileName, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
-export async function deliverPng(printout: Printout, fileName: string, easel: OffscreenRenderer): Promise<void> {
+export async function deliverPng(
+  printout: Printout,
+  fileName: string,
+  renderOffscreen: OffscreenRenderer,
+): Promise<void> {
   // The usual way of capturing on iOS gives a blank picture of a view that is larger than the screen.
-  const uri = await easel(printout, (view) => captureRef(view, { format: 'png', useRenderInContext: true }));
+  const uri = await renderOffscreen(printout, (view) => captureRef(view, { format: 'png', useRenderInContext: true }));
   // iOS gives a bare path.
   await shareAs(uri.replace(/^\//, 'file:///'), fileName, { mimeType: 'image/png', UTI: 'public.png' });
 }

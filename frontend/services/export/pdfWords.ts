@@ -20,7 +20,7 @@ import { blankCanvas } from './canvas';
 
 const SHARE_BEFORE = { start: 0, middle: 0.5, end: 1 };
 /** Over 600 dots an inch for a room's name. */
-const PICTURED_EM_PX = 72;
+const IMAGE_EM_PX = 72;
 /** Room for accents above the baseline, and tails below it. */
 const ABOVE_EMS = 1.25;
 const BELOW_EMS = 0.5;
@@ -34,20 +34,20 @@ function placed({ at, angleDeg, anchor }: PrintedWords, widthPx: number, dropPx 
   return { x, y: -y, rotate: degrees(-angleDeg) };
 }
 
-function pictured({ text, bold, ink }: PrintedWords): HTMLCanvasElement {
-  const font = `${bold ? 'bold ' : ''}${PICTURED_EM_PX}px ${PRINT_FONTS}`;
-  const ruler = Object.assign(blankCanvas({ widthPx: 1, heightPx: 1 }), { font });
-  const widthPx = Math.ceil(ruler.measureText(text).width) + 1;
-  const context = blankCanvas({ widthPx, heightPx: (ABOVE_EMS + BELOW_EMS) * PICTURED_EM_PX });
-  Object.assign(context, { font, fillStyle: PALETTES.light[ink] }).fillText(text, 0, ABOVE_EMS * PICTURED_EM_PX);
+function textImage({ text, bold, ink }: PrintedWords): HTMLCanvasElement {
+  const font = `${bold ? 'bold ' : ''}${IMAGE_EM_PX}px ${PRINT_FONTS}`;
+  const measurer = Object.assign(blankCanvas({ widthPx: 1, heightPx: 1 }), { font });
+  const widthPx = Math.ceil(measurer.measureText(text).width) + 1;
+  const context = blankCanvas({ widthPx, heightPx: (ABOVE_EMS + BELOW_EMS) * IMAGE_EM_PX });
+  Object.assign(context, { font, fillStyle: PALETTES.light[ink] }).fillText(text, 0, ABOVE_EMS * IMAGE_EM_PX);
   return context.canvas;
 }
 
-/** An unseen stand-in lies over the picture and carries the real text, so that it can be searched and copied. */
-async function drawPictured(page: PDFPage, words: PrintedWords): Promise<void> {
+/** Invisible text over the image carries the real characters, so that it can be searched and copied. */
+async function drawAsImage(page: PDFPage, words: PrintedWords): Promise<void> {
   const { text, sizePx } = words;
-  const image = await page.doc.embedPng(pictured(words).toDataURL());
-  const { width, height } = image.scale(sizePx / PICTURED_EM_PX);
+  const image = await page.doc.embedPng(textImage(words).toDataURL());
+  const { width, height } = image.scale(sizePx / IMAGE_EM_PX);
   page.drawImage(image, { ...placed(words, width, BELOW_EMS * sizePx), width, height });
 
   const span = `<</ActualText ${PDFHexString.fromText(text)}>>`;
@@ -57,7 +57,7 @@ async function drawPictured(page: PDFPage, words: PrintedWords): Promise<void> {
 }
 
 /** A PDF's own fonts hold Western letters only. Any other text is drawn by the browser, which has fonts for it. */
-export function typesetter(pdf: PDFDocument): (page: PDFPage, words: readonly PrintedWords[]) => Promise<void> {
+export function textWriter(pdf: PDFDocument): (page: PDFPage, words: readonly PrintedWords[]) => Promise<void> {
   const weights = [
     { bold: true, font: pdf.embedStandardFont(StandardFonts.HelveticaBold) },
     { bold: false, font: pdf.embedStandardFont(StandardFonts.Helvetica) },
@@ -69,7 +69,7 @@ export function typesetter(pdf: PDFDocument): (page: PDFPage, words: readonly Pr
       page.setFont(font);
       for (const words of allWords.filter((each) => each.bold === bold)) {
         const { text, sizePx: size, ink } = words;
-        if ([...text].some((letter) => !known.has(letter))) await drawPictured(page, words);
+        if ([...text].some((letter) => !known.has(letter))) await drawAsImage(page, words);
         else page.drawText(text, { ...placed(words, font.widthOfTextAtSize(text, size)), size, color: pdfColor(ink) });
       }
     }

@@ -9,7 +9,7 @@ import {
 import { pathAttributes } from '@planner/plan/drawing';
 import { type PrintLayer, type PlanDocument, PX_PER_PT } from '@planner/plan/printing';
 import { PALETTES } from '@/config/theme';
-import { pdfColor, typesetter } from './pdfWords';
+import { pdfColor, textWriter } from './pdfWords';
 
 function drawLayer(page: PDFPage, { camera, shapes }: PrintLayer): void {
   for (const shape of shapes) {
@@ -32,7 +32,7 @@ export async function writePdf({ title, paper, pages }: PlanDocument): Promise<U
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(title);
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  const setWords = typesetter(pdf);
+  const writeWords = textWriter(pdf);
   for (const { layers, words } of pages) {
     const page = pdf.addPage([paper.widthPt, paper.heightPt]);
     // From here on the unit is the printout's pixel, from the top left corner. A PDF's y runs up, so it is negated.
@@ -41,7 +41,7 @@ export async function writePdf({ title, paper, pages }: PlanDocument): Promise<U
       setLineJoin(LineJoinStyle.Round),
     );
     for (const layer of layers) drawLayer(page, layer);
-    await setWords(page, words);
+    await writeWords(page, words);
   }
   return new Uint8Array(await pdf.save());
 }

@@ -20,11 +20,14 @@ export class TakenBoxes {
   count = 0;
   private readonly byCell = new Map<number, Box[]>();
 
+  isFree(box: Box): boolean {
+    return !cellsUnder(box).some((cell) => this.byCell.get(cell)?.some((other) => boxesTouch(box, other)));
+  }
+
   /** False if the box touches one that is taken. */
   take(box: Box): boolean {
-    const cells = cellsUnder(box);
-    if (cells.some((cell) => this.byCell.get(cell)?.some((other) => boxesTouch(box, other)))) return false;
-    for (const cell of cells) this.byCell.set(cell, [...(this.byCell.get(cell) ?? []), box]);
+    if (!this.isFree(box)) return false;
+    for (const cell of cellsUnder(box)) this.byCell.set(cell, [...(this.byCell.get(cell) ?? []), box]);
     this.count++;
     return true;
   }

@@ -1,11 +1,26 @@
+export { calloutAt, leaderOf, placesAround } from './callouts';
 export * from './camera';
 export * from './doorSymbols';
 export * from './grid';
 export * from './labels';
-export { type Labels, type LabelView, type LengthLabel, outlineOfLabel, type RoomLabel, type Tone } from './labelTypes';
-export { dimensionLabel } from './lengthLabels';
+export {
+  type Callout,
+  type LabelBox,
+  type Labels,
+  LENGTH_FONT_PX,
+  type Lettering,
+  type Words,
+  type LabelView,
+  type LengthLabel,
+  outlineOfLabel,
+  type RoomLabel,
+  type Tone,
+} from './labelTypes';
+export { dimensionLabel, doorsIn } from './lengthLabels';
 export * from './lettering';
 export * from './picture';
 export * from './shapes';
 export * from './stairSymbols';
+export * from './TakenBoxes';
+export * from './text';
 export * from './wallChanges';

@@ -2,6 +2,7 @@ import { advance, type Box, directionAt, leftOf, type Ring, type Segment } from 
 import type { Face, Space } from '../layout';
 import type { Measurement, Point, Units } from '../model';
 import type { Camera } from './camera';
+import type { Ink, Shape } from './shapes';
 
 export type Tone = 'plain' | 'selected' | 'changed';
 
@@ -33,7 +34,17 @@ export interface RoomLabel extends LabelBox {
   readonly space: Space;
 }
 
+/** A box of text with a leader line to what it is about. */
+export interface Callout extends LabelBox {
+  readonly target: Point;
+  /** The text, wrapped. */
+  readonly rows: readonly string[];
+  readonly style: 'plain' | 'measured' | 'mark' | 'note';
+  readonly noteId?: string;
+}
+
 export interface Labels {
+  readonly callouts?: readonly Callout[];
   readonly lengths: readonly LengthLabel[];
   readonly rooms: readonly RoomLabel[];
 }
@@ -60,4 +71,20 @@ export function outlineOfLabel({ centre, angleDeg, widthPx, heightPx }: LabelBox
   const corner = (x: number, y: number): Point =>
     advance(advance(centre, along, x * (widthPx / 2 + marginPx)), left, y * (heightPx / 2 + marginPx));
   return [corner(-1, 1), corner(1, 1), corner(1, -1), corner(-1, -1)];
+}
+
+/** One line of text, centred on its baseline at `at` and turned about that point. */
+export interface Words {
+  readonly text: string;
+  readonly at: Point;
+  readonly angleDeg: number;
+  readonly sizePx: number;
+  readonly ink: Ink;
+  readonly bold: boolean;
+}
+
+/** Labels, ready to draw in pixels: the shapes first, then the words. */
+export interface Lettering {
+  readonly shapes: readonly Shape[];
+  readonly words: readonly Words[];
 }

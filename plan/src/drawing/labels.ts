@@ -3,7 +3,8 @@ import { type Face, layoutOf, measuredFaces, spacesNear } from '../layout';
 import { dimensionsOf, measurementOn } from '../measuring';
 import type { Floor } from '../model';
 import type { Storey } from '../storeys';
-import { boxSeen } from './camera';
+import { notePin, placesOfNote } from './callouts';
+import { boxSeen, toPixels } from './camera';
 import { headroomLabelPlaces } from './headroomLabels';
 import { type LabelBox, type Labels, type LabelView, type LengthLabel, outlineOfLabel, type Tone } from './labelTypes';
 import { dimensionLabel, overallLabels, placesOnFace, slidAlong } from './lengthLabels';
@@ -21,9 +22,12 @@ export interface Emphasis {
   readonly showsOverall?: boolean;
   /** The floor in its building, to label its headroom. */
   readonly storey?: Storey;
+  /** The pixels that other labels hold. These labels are added to it. */
+  readonly taken?: TakenBoxes;
 }
 
 const SHORTEST_LABELLED_PX = 20;
+const PIN_CLEARANCE_PX = 4;
 /** More than this on one screen would be neither readable nor quick to draw. */
 const MOST_LABELS = 160;
 
@@ -32,7 +36,7 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   const { tones, measures = [], hidesPlain, openMeasurementId, showsOverall, storey } = emphasis;
   const layout = layoutOf(floor);
   const seen = boxSeen(view.camera, view.frame);
-  const taken = new TakenBoxes();
+  const taken = emphasis.taken ?? new TakenBoxes();
   function place<T extends LabelBox>(places: Iterable<T>): T[] {
     if (taken.count >= (view.mostLabels ?? MOST_LABELS)) return [];
     for (const label of places) {
@@ -48,7 +52,10 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
 
   const stressed = [...(tones ?? [])].flatMap(([face, tone]) => onFace(face, tone));
   const asked = measures.flatMap((measure) => place([dimensionLabel(measure, view)]));
+  const notes = (floor.notes ?? []).filter((note) => boxesTouch(boxAround([note]), seen));
+  for (const note of notes) taken.take(boxAround([toPixels(view.camera, note)], PIN_CLEARANCE_PX));
   const rooms = spacesNear(layout)(seen).flatMap((space) => place(placesInRoom(layout, space, view)));
+  const callouts = notes.map((note) => place(placesOfNote(note, view)).at(0) ?? notePin(note, view));
   const overall = showsOverall && !hidesPlain && layout.spaces.length > 0 ? overallLabels(layout, view) : [];
   const across = dimensionsOf(layout)
     .filter((span) => span.measurement.id !== openMeasurementId && isLegible(span, span.measurement.mm))
@@ -63,5 +70,5 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   const typed = new Set(faces.filter((face) => measurementOn(layout, face)));
   const plain = [...typed, ...faces.filter((face) => !typed.has(face))].flatMap((face) => onFace(face, 'plain'));
   const headroom = storey && !hidesPlain ? headroomLabelPlaces(storey, rooms, view).flatMap(place) : [];
-  return { lengths: [...headroom, ...plain, ...free, ...asked, ...stressed], rooms };
+  return { lengths: [...headroom, ...plain, ...free, ...asked, ...stressed], rooms, callouts };
 }

@@ -1,23 +1,17 @@
 import { advance, directionAt, leftOf } from '../geometry';
 import type { Point } from '../model';
-import { type Labels, LENGTH_FONT_PX, type LengthLabel, NAME_FONT_PX, type RoomLabel, type Tone } from './labelTypes';
+import { calloutLettering } from './callouts';
+import {
+  type Labels,
+  type Lettering,
+  type Words,
+  LENGTH_FONT_PX,
+  type LengthLabel,
+  NAME_FONT_PX,
+  type RoomLabel,
+  type Tone,
+} from './labelTypes';
 import { type Ink, linesPath, pathPoint, type Shape } from './shapes';
-
-/** One line of text, centred on its baseline at `at` and turned about that point. */
-export interface Words {
-  readonly text: string;
-  readonly at: Point;
-  readonly angleDeg: number;
-  readonly sizePx: number;
-  readonly ink: Ink;
-  readonly bold: boolean;
-}
-
-/** Labels, ready to draw in pixels: the shapes first, then the words. */
-export interface Lettering {
-  readonly shapes: readonly Shape[];
-  readonly words: readonly Words[];
-}
 
 interface Inks {
   readonly line: Ink;
@@ -74,7 +68,8 @@ function roomWords({ name, namePx = NAME_FONT_PX, text, centre, angleDeg }: Room
 }
 
 /** Over a photo, which has words of its own, a room's label needs a ground. */
-export function letteringOf({ lengths, rooms }: Labels, isOverPhoto = false): Lettering {
+export function letteringOf({ lengths, rooms, callouts = [] }: Labels, isOverPhoto = false): Lettering {
+  const boxed = calloutLettering(callouts);
   const grounds: Shape[] = isOverPhoto
     ? [
         {
@@ -101,7 +96,8 @@ export function letteringOf({ lengths, rooms }: Labels, isOverPhoto = false): Le
         fill: inks.fill,
         stroke: inks.edge,
       })),
+      ...boxed.shapes,
     ],
-    words: [...rooms.flatMap(roomWords), ...lengths.map(lengthWords)],
+    words: [...rooms.flatMap(roomWords), ...lengths.map(lengthWords), ...boxed.words],
   };
 }

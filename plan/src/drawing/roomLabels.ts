@@ -10,6 +10,7 @@ import {
   magnitude,
   plus,
   ringContains,
+  times,
 } from '../geometry';
 import { labelPoint, type Layout, memoize, ringsOf, roomOf, type Space } from '../layout';
 import type { Floor, Point } from '../model';
@@ -55,6 +56,9 @@ const ASIDE_STEPS_PX = [0, 7, 14, 21, 28, 35, 42, 49, 56]
   .flatMap((y) => [0, -20, 20, -40, 40].map((x) => ({ x, y })))
   .sort((a, b) => magnitude(a) - magnitude(b));
 
+/** On paper a room can be far larger than on a phone. */
+const PAPER_STEPS_PX = [1, 2, 4].flatMap((factor) => ASIDE_STEPS_PX.map((step) => times(step, factor)));
+
 type Wording = Pick<RoomLabel, 'name' | 'namePx' | 'text' | 'widthPx' | 'heightPx'>;
 
 /** Fullest first. The area goes before the name does. */
@@ -88,7 +92,9 @@ function wordingsOf(name: string | undefined, area: string): Wording[] {
 }
 
 /** The name and the area, or as much of them as the room can hold. In a deep room they may run along it. */
-export function* placesInRoom(layout: Layout, space: Space, { camera, units }: LabelView): Generator<RoomLabel> {
+export function* placesInRoom(layout: Layout, space: Space, view: LabelView): Generator<RoomLabel> {
+  const { camera, units } = view;
+  const steps = view.mostLabels === undefined ? ASIDE_STEPS_PX : PAPER_STEPS_PX;
   const name = roomOf(layout, space)?.name;
   if (Math.sqrt(space.areaMm2) * camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX)) return;
   const box = boxAround(space.outline);
@@ -110,7 +116,7 @@ export function* placesInRoom(layout: Layout, space: Space, { camera, units }: L
       const stepped = (step: Point): RoomLabel => ({ ...label, centre: plus(label.centre, step) });
       const isClear = (step: Point): boolean =>
         isInside(stepped(step)) && !hidesAnything(layout, space, boxAround(onPlan(stepped(step))));
-      const clearStep = isBest && ASIDE_STEPS_PX.find(isClear);
+      const clearStep = isBest && steps.find(isClear);
       if (clearStep) yield stepped(clearStep);
       yield label;
       // Another label may have taken the middle.

@@ -4,6 +4,7 @@ export * from './floors';
 export * from './headings';
 export * from './items';
 export * from './knockThrough';
+export * from './notes';
 export * from './openings';
 export * from './parts';
 export * from './runs';

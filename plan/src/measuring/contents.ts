@@ -108,12 +108,13 @@ export function withContentsMoved(system: System, floor: Floor): Floor {
     const [from, to] = ends.map((end) => rounded(plus(end, fixedMove(move, end))));
     return { ...old, x1: from.x, y1: from.y, x2: to.x, y2: to.y };
   };
-  const { stairs, dividers } = floor;
+  const { stairs, dividers, notes } = floor;
   return {
     ...floor,
     items: mapped(floor.items, item),
     rooms: mapped(floor.rooms, room),
     ...(stairs && { stairs: mapped(stairs, (stair) => shifted(stair, moveAt(stair)?.by)) }),
+    ...(notes && { notes: mapped(notes, (note) => shifted(note, moveAt(note)?.by)) }),
     ...(dividers && { dividers: mapped(dividers, divider) }),
   };
 }

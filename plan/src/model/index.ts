@@ -3,6 +3,7 @@ export * from './limits';
 export * from './measurements';
 export * from './namedItem';
 export * from './names';
+export * from './notes';
 export * from './outcome';
 export * from './sides';
 export * from './types';

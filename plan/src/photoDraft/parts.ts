@@ -18,5 +18,6 @@ export function scaleParts(floor: Floor, factor: number): Floor {
     ...(room.anchor && { anchor: rounded(times(room.anchor, factor)) }),
     areaMm2: Math.round(room.areaMm2 * factor ** 2),
   }));
-  return { ...floor, rooms, items, ...(dividers && { dividers }), ...(stairs && { stairs }) };
+  const notes = floor.notes?.map((note) => ({ ...note, ...rounded(times(note, factor)) }));
+  return { ...floor, rooms, items, ...(dividers && { dividers }), ...(stairs && { stairs }), ...(notes && { notes }) };
 }

@@ -1,4 +1,5 @@
-export * from './outputs';
+export * from './document';
+export * from './image';
 export * from './markup';
-export { type Paper, PX_PER_PT } from './papers';
+export { formatScale, type Paper, PAPERS, PX_PER_PT } from './papers';
 export type { PrintLayer, PrintedWords, Printout, PageSize } from './printout';

@@ -1,5 +1,5 @@
 import { type Ink, pathAttributes, svgTransform } from '../drawing';
-import type { PlanDocument } from './outputs';
+import type { PlanDocument } from './document';
 import type { PrintLayer, PrintedWords, Printout } from './printout';
 
 export type Inks = Readonly<Record<Ink, string>>;

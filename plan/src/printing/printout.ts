@@ -16,14 +16,14 @@ export interface PrintLayer {
   readonly shapes: readonly Shape[];
 }
 
-/** One floor on a white page, ready to draw in pixels: the layers in order, then the words. */
+/** A white page, ready to draw in pixels: the layers in order, then the words. */
 export interface Printout extends PageSize {
   readonly layers: readonly PrintLayer[];
   readonly words: readonly PrintedWords[];
 }
 
-/** What stands round the plan, in the page's pixels. */
-export interface Marks {
+/** A part of the page outside the plan, such as the scale bar, in the page's pixels. */
+export interface PagePart {
   readonly shapes: readonly Shape[];
   readonly words: readonly PrintedWords[];
 }
@@ -40,7 +40,3 @@ export const caption = (text: string, at: Point, style: Partial<PrintedWords> = 
   anchor: 'start',
   ...style,
 });
-
-/** No narrower than the text, in whichever sans-serif font draws it. */
-export const generousEms = (text: string): number =>
-  [...text].reduce((ems, letter) => ems + (/[ -?[-ln-vx-z]/.test(letter) ? 0.64 : 1), 0);

@@ -1,32 +1,41 @@
-import { type LabelView, type RoomLabel, toPixels } from '../drawing';
-import { labelPoint, type Layout, roomOf } from '../layout';
-import type { Point } from '../model';
+import { type LabelView, type RoomLabel, toPixels, widthEms } from '../drawing';
+import { labelPoint, type Layout, roomOf, type Space } from '../layout';
+import type { Point, Units } from '../model';
 import { formatArea } from '../units';
-import { caption, generousEms, type PrintedWords, type PageSize, SMALL_PRINT_PX } from './printout';
+import { caption, type PrintedWords, type PageSize, SMALL_PRINT_PX } from './printout';
 
 const LINE_EMS = 1.6;
 const GUTTER_EMS = 2;
 
-/** Paper cannot be zoomed, so a room that is too small for its whole label gets a number, and a line in a key. */
-export function keyRooms(
+/** The numbers that stand on the plan for rooms that are too small for their labels. */
+export type RoomNumbers = ReadonlyMap<Space, string>;
+
+/** Paper cannot be zoomed, so a room that is too small for its whole label gets a number. */
+export function numberSmallRooms(
   layout: Layout,
   fitted: readonly RoomLabel[],
-  { camera, units }: LabelView,
-): { rooms: RoomLabel[]; keyLines: string[] } {
+  { camera }: LabelView,
+): { rooms: RoomLabel[]; numbers: RoomNumbers } {
   const labelOfSpace = new Map(fitted.map((label) => [label.space, label]));
-  const keyLines: string[] = [];
+  const numbers = new Map<Space, string>();
   const rooms = layout.spaces.map((space): RoomLabel => {
     const label = labelOfSpace.get(space);
-    const name = roomOf(layout, space)?.name;
-    if (label?.text && label.name === name) return label;
+    if (label?.text && label.name === roomOf(layout, space)?.name) return label;
 
-    const number = `(${keyLines.length + 1})`;
-    keyLines.push(`${number} ${name ? `${name}, ` : ''}${formatArea(space.areaMm2, units)}`);
+    const number = `(${numbers.size + 1})`;
+    numbers.set(space, number);
     if (label?.name) return { ...label, name: number };
-    return { space, text: number, centre: toPixels(camera, labelPoint(space)), angleDeg: 0, widthPx: 0, heightPx: 0 };
+    const centre = label?.centre ?? toPixels(camera, labelPoint(space));
+    return { space, text: number, centre, angleDeg: 0, widthPx: 0, heightPx: 0 };
   });
-  return { rooms, keyLines };
+  return { rooms, numbers };
 }
+
+export const keyLinesOf = (layout: Layout, numbers: RoomNumbers, units: Units): string[] =>
+  [...numbers].map(([space, number]) => {
+    const name = roomOf(layout, space)?.name;
+    return `${number} ${name ? `${name}, ` : ''}${formatArea(space.areaMm2, units)}`;
+  });
 
 export interface KeyBlock {
   readonly heightPx: number;
@@ -35,7 +44,7 @@ export interface KeyBlock {
 
 /** Sets the lines in columns, in smaller print if that is what it takes to stay within `room`. */
 export function keyBlock(lines: readonly string[], room: PageSize, sizePx = SMALL_PRINT_PX): KeyBlock {
-  const columnPx = (Math.max(0, ...lines.map(generousEms)) + GUTTER_EMS) * sizePx;
+  const columnPx = (Math.max(0, ...lines.map(widthEms)) + GUTTER_EMS) * sizePx;
   const rowCount = Math.ceil(lines.length / Math.floor(room.widthPx / columnPx));
   const rowPx = sizePx * LINE_EMS;
   if (rowCount * rowPx > room.heightPx) return keyBlock(lines, room, sizePx * 0.9);

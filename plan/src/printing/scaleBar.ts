@@ -2,14 +2,14 @@ import { ringsPath } from '../drawing';
 import type { Ring } from '../geometry';
 import type { Point, Units } from '../model';
 import { MM_PER_FOOT } from '../units';
-import { caption, type Marks } from './printout';
+import { caption, type PagePart } from './printout';
 
 const LONGEST_PX = 240;
 const THICKNESS_PX = 6;
 const UNITS = { metric: { mm: 1000, sign: 'm' }, imperial: { mm: MM_PER_FOOT, sign: 'ft' } };
 
 /** A chequered bar of 1, 2 or 5 times a power of ten in metres or feet, standing on `corner`. */
-export function scaleBar(corner: Point, pxPerMm: number, units: Units): Marks {
+export function scaleBar(corner: Point, pxPerMm: number, units: Units): PagePart {
   const { mm, sign } = UNITS[units];
   const most = LONGEST_PX / (pxPerMm * mm);
   const power = 10 ** Math.floor(Math.log10(most));

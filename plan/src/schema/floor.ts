@@ -4,6 +4,8 @@ import {
   type Floor,
   FLOOR_FINISHES,
   ITEM_SIZE_MM,
+  MAX_NOTE_CHARS,
+  type Note,
   type PlacedItem,
   type Point,
   type Room,
@@ -17,7 +19,7 @@ import { measurement } from './measurements';
 import { stair } from './stairs';
 import { opening, openingsProblem, wall } from './walls';
 import { checked, flag, listOf, numberIn, oneOf, optional, recordOf, wholeIn } from './readers';
-import { PLANE_MM, SPAN_MM, aboveFloor, coordinate, name, partId, partsOf, rotation } from './values';
+import { PLANE_MM, SPAN_MM, aboveFloor, coordinate, name, partId, partsOf, rotation, trimmedText } from './values';
 
 const room = recordOf<Room>({
   id: partId,
@@ -55,6 +57,8 @@ const slope = recordOf<Slope>({
   reachMm: wholeIn(SLOPE_REACH_MM),
 });
 
+const note = recordOf<Note>({ id: partId, x: coordinate, y: coordinate, text: trimmedText(MAX_NOTE_CHARS) });
+
 const floorFields = recordOf<Floor>({
   id: partId,
   name,
@@ -66,6 +70,7 @@ const floorFields = recordOf<Floor>({
   stairs: optional(partsOf(stair)),
   dividers: optional(partsOf(divider)),
   slopes: optional(partsOf(slope)),
+  notes: optional(partsOf(note)),
   measurements: optional(partsOf(measurement)),
   ceilingHeightMm: optional(wholeIn(CEILING_HEIGHT_MM)),
   slabMm: optional(wholeIn(SLAB_MM)),

@@ -16,6 +16,7 @@ const PART_NAMES = {
   stairs: 'stairs',
   dividers: 'dividers',
   slopes: 'slopes',
+  notes: 'notes',
   measurements: 'measurements',
 } as const;
 

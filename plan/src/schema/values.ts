@@ -23,10 +23,13 @@ export const isoTime: Reader<string> = (value) => {
   return Number.isNaN(ms) ? reject('must be a real date and time') : isoText(new Date(ms).toISOString());
 };
 
-export const name: Reader<string> = (value) => {
-  const text = anyText(value).trim();
-  return text && fitsChars(text, MAX_NAME_CHARS) ? text : reject(`must have 1 to ${MAX_NAME_CHARS} characters`);
-};
+export const trimmedText =
+  (maxChars: number): Reader<string> =>
+  (value) => {
+    const text = anyText(value).trim();
+    return text && fitsChars(text, maxChars) ? text : reject(`must have 1 to ${maxChars} characters`);
+  };
+export const name = trimmedText(MAX_NAME_CHARS);
 
 export const partsOf = <T extends { readonly id: string }>(part: Reader<T>): Reader<T[]> =>
   checked(listOf(part), (parts) =>
