@@ -260,8 +260,8 @@ test('an item among others like it has the same shape as when it stands alone', 
   const isAlike = ({ id, defaults }, rotationDeg, stretchMm, rays) => {
     const item = { id: 'a', catalogId: id, x: 0, y: 0, rotationDeg, ...defaults };
     const before = [
-      { ...item, id: 'b', x: 9000, rotationDeg: rotationDeg + 30 },
-      { ...item, id: 'c', y: 9000, widthMm: item.widthMm + stretchMm },
+      { ...item, id: 'b', x: 15_000, rotationDeg: rotationDeg + 30 },
+      { ...item, id: 'c', y: 15_000, widthMm: item.widthMm + stretchMm },
     ];
     const [alone, among] = [[item], [...before, item]].map((items) => sceneOf(floorOf([], { items })));
     for (const [degrees, up] of rays) {
