@@ -18,7 +18,7 @@ export function ValueField({ field }: { field: Field }): ReactElement {
   const text = typed || standing;
   const isBare = text === typed && /^[\d.,+⅛-⅞¼-¾]*$/.test(typed);
   const unit = isBare
-    ? `${field.quantity === 'angle' || field.quantity === 'count' ? '' : ' '}${bareUnit(field.quantity, units)}`
+    ? `${field.quantity === 'angle' || field.quantity === 'count' ? '' : ' '}${bareUnit(field.quantity, typed, units)}`
     : '';
   const borderColor = !isActive ? palette.strongLine : entry.problem ? palette.bad : palette.blue;
 

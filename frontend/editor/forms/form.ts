@@ -116,8 +116,16 @@ export function optionsOf<T>(
   };
 }
 
-export const bareUnit = (quantity: Quantity, units: Units): string =>
-  ({ length: largeUnit(units), size: smallUnit(units), angle: '°', count: '' })[quantity];
+/** No wall is 1,000 m long, so whole numbers of four digits or more are a tape's millimetres. */
+const isInMillimetres = (text: string, units: Units): boolean =>
+  units === 'metric' && /^\s*[1-9]\d{3,}(\s*\+\s*[1-9]\d{2,})*[\s+]*$/.test(text);
+
+const lengthUnit = (quantity: 'length' | 'size', text: string, units: Units): ReturnType<typeof largeUnit | typeof smallUnit> =>
+  quantity === 'size' || isInMillimetres(text, units) ? smallUnit(units) : largeUnit(units);
+
+/** What the typed text is read in, if it has no unit of its own. */
+export const bareUnit = (quantity: Quantity, text: string, units: Units): string =>
+  quantity === 'angle' ? '°' : quantity === 'count' ? '' : lengthUnit(quantity, text, units);
 
 export function shownValue(quantity: Quantity, value: number, units: Units): string {
   if (quantity === 'count') return String(value);
@@ -136,7 +144,7 @@ export function readField(field: Field, { entry, units }: Pick<EditorState, 'ent
   if (text.trim() === '' && field.value !== undefined) return field.value;
   if (field.quantity === 'count') return /^\s*\d+\s*$/.test(text) ? Number(text) : refuse('Type a whole number.');
   if (field.quantity === 'angle') return parseAngle(text);
-  return parseLength(text, (field.quantity === 'length' ? largeUnit : smallUnit)(units));
+  return parseLength(text, lengthUnit(field.quantity, text, units));
 }
 
 /** Every field's value, once all can be read. */

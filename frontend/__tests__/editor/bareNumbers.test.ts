@@ -1,0 +1,16 @@
+import { NO_ENTRY } from '@/editor/state';
+import { bareUnit, readField } from '@/editor/forms/form';
+
+test.each([
+  ['3.62', 'metric', 'm', 3620],
+  ['3620', 'metric', 'mm', 3620],
+  ['5000+430', 'metric', 'mm', 5430],
+  ['5+0.43', 'metric', 'm', 5430],
+  // Centimetres or millimetres? It stays in metres, and is then refused as too long.
+  ['362', 'metric', 'm', 362_000],
+  ['12', 'imperial', 'ft', 3658],
+] as const)('a length typed as %s in %s is shown and read in %s', (text, units, unit, mm) => {
+  const entry = { ...NO_ENTRY, texts: { length: text } };
+  expect(bareUnit('length', text, units)).toBe(unit);
+  expect(readField({ key: 'length', label: 'Length', quantity: 'length' }, { entry, units })).toBe(mm);
+});
