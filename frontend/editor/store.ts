@@ -53,6 +53,8 @@ export class Editor {
   readonly getInitialState: () => EditorState;
   readonly subscribe: StoreApi<EditorState>['subscribe'];
   private readonly set: (change: Partial<EditorState>) => void;
+  /** The Paywall gives this reason itself, and a notice would cover it. */
+  private shownOnPaywall?: Refusal;
 
   constructor(
     design: Design,
@@ -163,6 +165,7 @@ export class Editor {
     const needsPro = state.isPro || isNewerFormat(state.design) ? undefined : proRefusal(state.design, next);
     if (needsPro) {
       this.ports.offerPro(needsPro.refused);
+      this.shownOnPaywall = needsPro;
       return needsPro;
     }
     const past = [...state.past, stepOf(state, state.floorId)].slice(-UNDO_STEPS);
@@ -249,7 +252,7 @@ export class Editor {
 
   /** Shows a refusal that has no field to appear beside. */
   showRefusal(refusal: Refusal | undefined): void {
-    if (refusal) this.ports.notify(refusal.refused, 'error');
+    if (refusal && refusal !== this.shownOnPaywall) this.ports.notify(refusal.refused, 'error');
   }
 
   /** An empty floor is fitted to the one below, which shows through it. */

@@ -60,6 +60,7 @@ describe('stairs', () => {
     const driver = withStair({ isPro: false });
     expect([stairFaultsOf(driver.state.design, driver.floor).size, driver.offers]).toEqual([0, []]);
     expect(driver.pick('Add floor above').offers).toEqual(['More than one floor needs Pro.']);
+    expect(driver.notices).toEqual([]);
   });
 });
 
