@@ -20,8 +20,12 @@ function detailOf(storey: Storey, answer: CarryAnswer, units: Units): string {
   if (answer.verdict === 'sticks') return `Carried ${name}, it sticks where shown. ${NOT_TILTED}`;
   const { pinch } = answer;
   const gap = `${formatSmallLength(pinch.lengthMm, units)} ${placeOfGap(storey, pinch)}`;
-  if (answer.verdict === 'tooWide')
-    return `Carried ${name} it needs ${formatSmallLength(widthMm, units)}, and there is ${gap}. ${NOT_TILTED}`;
+  if (answer.verdict === 'tooWide') {
+    const needed = formatSmallLength(widthMm, units);
+    // Rounded, the two can read the same.
+    const isClose = needed === formatSmallLength(pinch.lengthMm, units);
+    return `Carried ${name} it needs ${isClose ? 'just over ' : ''}${needed}, and there is ${gap}. ${NOT_TILTED}`;
+  }
   const spare = formatSmallLength(pinch.lengthMm - widthMm, units);
   return `Carry it ${name}. ${answer.tightTurn ? `The tightest place is the turn shown. The narrowest is ${gap}.` : `The tightest place is ${gap}, with ${spare} to spare.`}`;
 }
