@@ -86,6 +86,7 @@ export function CatalogueSheet({ onClose }: { onClose: () => void }): ReactEleme
           choices={sections.map((value) => ({ value, label: SECTION_NAMES[value] }))}
           value={section}
           onChange={setSection}
+          tight
           style={styles.categories}
         />
       )}
