@@ -89,7 +89,7 @@ test('a wide doorway joins two rooms that keep their names and areas, and the ta
   expect(await tapeBetween(page, fingers, { x: 3950, y: 300 }, { x: 3950, y: 2700 })).toBe('2.40 m');
   await walkTowards(page, fingers, { x: 5000, y: 1500 });
   await expect(page.getByText('Study · 8.9 m²')).toBeVisible();
-  await expect(page.getByText('Drag here to walk')).toBeHidden();
+  await expect(page.getByText('Left thumb walks')).toBeHidden();
 
   await faceTowards(page, fingers, { x: 0, y: 0 });
   await page.getByRole('radio', { name: 'Orbit' }).tap();
@@ -233,5 +233,5 @@ test('a new user is one tap from walking in the sample flat', async ({ app }) =>
   await app.getByRole('button', { name: 'Walk through a sample flat' }).tap();
   expect((await cameraAtRest(app)).heightMm).toBeCloseTo(1600);
   await expect(app.getByText('Living room · 32.6 m²').last()).toBeVisible();
-  await expect(app.getByText('Drag here to walk')).toBeVisible();
+  await expect(app.getByText('Left thumb walks')).toBeVisible();
 });

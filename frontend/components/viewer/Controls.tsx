@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Storey } from '@planner/plan/storeys';
-import { Pill, RoundButton, Segmented } from '@/components/ui';
+import { RoundButton, Segmented } from '@/components/ui';
 import { GAP, SHADOW } from '@/config/theme';
 import type { ScreenSize } from '@/viewer/camera';
 import { FirstHint } from './FirstHint';
@@ -76,26 +76,24 @@ export function Controls({
       </View>
       <View style={[styles.row, styles.middle]}>
         <View style={styles.names}>
-          {hasFloors && <Pill aria-live="polite">{storey.floor.name}</Pill>}
-          <PlaceName {...readout} />
+          <PlaceName {...readout} namesFloor={hasFloors} />
           <StoppedBy session={session} />
           <TapePrompt session={session} />
+          {!isTaping && !showsSteps && <FirstHint session={session} mode={mode} />}
         </View>
         <View style={[styles.stack, isLandscape && styles.leftwards]}>
           {mode === 'walk' && <Minimap {...{ session, storey, viewport }} />}
           {hasFloors && <FloorSwitch {...{ session, storeys, storey }} />}
         </View>
       </View>
-      {mode === 'walk' && !showsSteps && <FirstHint session={session} isLandscape={isLandscape} />}
       <View style={[styles.row, styles.foot]}>
         {mode === 'walk' && showsSteps && <StepPad {...readout} />}
-        <View style={styles.tip}>
-          {mode === 'orbit' && !isTaping && <Pill>Double-tap a floor to walk from there</Pill>}
-        </View>
-        <View style={[styles.stack, isLandscape && styles.rightwards]}>
+        <View style={[styles.stack, styles.corner, isLandscape && styles.rightwards]}>
           {flip}
-          {checkButton}
-          <RoundButton label="More" icon="ellipsis-horizontal" look="floating" onPress={onMenu} />
+          <View style={styles.row}>
+            {checkButton}
+            <RoundButton label="More" icon="ellipsis-horizontal" look="floating" onPress={onMenu} />
+          </View>
           {mode === 'walk' && <Distances session={session} units={units} />}
         </View>
       </View>
@@ -115,7 +113,7 @@ const styles = StyleSheet.create({
   modes: { minWidth: 152, boxShadow: SHADOW.floating },
   middle: { flex: 1 },
   names: { flexShrink: 1, alignItems: 'flex-start', gap: GAP.s, pointerEvents: 'none' },
-  tip: { flex: 1, alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
+  corner: { marginLeft: 'auto' },
   foot: { alignItems: 'flex-end' },
   stack: { alignItems: 'flex-end', gap: GAP.s, pointerEvents: 'box-none' },
   // On its side a phone has no height to spare, so what is stacked goes side by side.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Units } from '@planner/plan/model';
 import type { Storey } from '@planner/plan/storeys';
@@ -17,11 +17,21 @@ export interface ReadoutProps {
 }
 
 /** The room that you are in; in Orbit, the whole floor. */
-export function PlaceName({ session, storey: { layout }, units }: ReadoutProps): ReactElement {
+export function PlaceName({
+  session,
+  storey: { floor, layout },
+  units,
+  namesFloor,
+}: ReadoutProps & { namesFloor: boolean }): ReactElement {
   const text = useStore(session.readings, ({ mode, space }) =>
     mode === 'walk' ? placeText(layout, space, units) : summaryText(layout, units),
   );
-  return <Pill aria-live="polite">{text}</Pill>;
+  return (
+    <Pill aria-live="polite">
+      {namesFloor && <Txt kind="caption" color="line">{`${floor.name}\n`}</Txt>}
+      <Text>{text}</Text>
+    </Pill>
+  );
 }
 
 /** Says what has stopped the walker, for as long as it stands against it. */

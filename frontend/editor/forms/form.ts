@@ -120,7 +120,11 @@ export function optionsOf<T>(
 const isInMillimetres = (text: string, units: Units): boolean =>
   units === 'metric' && /^\s*[1-9]\d{3,}(\s*\+\s*[1-9]\d{2,})*[\s+]*$/.test(text);
 
-const lengthUnit = (quantity: 'length' | 'size', text: string, units: Units): ReturnType<typeof largeUnit | typeof smallUnit> =>
+const lengthUnit = (
+  quantity: 'length' | 'size',
+  text: string,
+  units: Units,
+): ReturnType<typeof largeUnit | typeof smallUnit> =>
   quantity === 'size' || isInMillimetres(text, units) ? smallUnit(units) : largeUnit(units);
 
 /** What the typed text is read in, if it has no unit of its own. */
