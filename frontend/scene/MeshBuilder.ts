@@ -98,7 +98,7 @@ export class MeshBuilder {
   }
 
   /** Adds a vertex at a plan point and gives its index. The last four numbers are for a patterned mesh. */
-  vertex(x: number, y: number, heightMm: number, a?: number, b?: number, c?: number, d?: number): number {
+  vertex(x: number, y: number, heightMm: number, a = 0, b = 0, c = 0, d = 0): number {
     const index = this.vertexCount++;
     if (index === this.capacity) this.makeRoomForVertices();
     const { positions, placement } = this;
@@ -108,13 +108,13 @@ export class MeshBuilder {
     positions[at + 2] = (y - placement.origin.y) * METRES_PER_MM;
     this.normals[index] = this.normal;
     this.paints[index] = this.colour;
-    if (a === undefined) return index;
+    if (!this.isPatterned) return index;
     const { surfaces } = this;
     at += index;
     surfaces[at] = a;
-    surfaces[at + 1] = b ?? 0;
-    surfaces[at + 2] = c ?? 0;
-    surfaces[at + 3] = d ?? 0;
+    surfaces[at + 1] = b;
+    surfaces[at + 2] = c;
+    surfaces[at + 3] = d;
     return index;
   }
 

@@ -64,9 +64,12 @@ export function sceneContextOf(stack: Stack, index: number): SceneContext {
   const storey = storeys[index];
   const placement = placementOf(stack, index);
   const voids = voidsOf(storey);
+  const { wallTops, lowWalls, ceilings } = heightsOf(storey);
   let masonry: EdgeIndex | undefined;
   return {
-    ...heightsOf(storey),
+    wallTops,
+    lowWalls,
+    ceilings,
     stack,
     storey,
     layout: storey.layout,

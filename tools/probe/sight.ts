@@ -1,3 +1,4 @@
+import { deriveLayout } from '@planner/plan/layout';
 import type { Point3 } from '@planner/plan/walking';
 import { HomeScene } from '@/scene/HomeScene';
 import { SHELL } from '@/scene/layers';
@@ -11,11 +12,9 @@ interface SightQuestion extends HomeQuestion {
 
 const spotOf = ([x, y, heightMm]: Triple): Point3 => ({ x, y, heightMm });
 
-/** From copies of the floors, so that a repeat finds nothing derived already. */
-export function sceneOf({ floor, floors = [floor], ceilingHeightMm }: HomeQuestion): HomeScene {
-  const copies = floors.map((each) => ({ ...each, walls: each.walls.map((wall) => ({ ...wall })) }));
-  return new HomeScene(storeysIn({ floor, floors: copies, ceilingHeightMm }));
-}
+/** The layouts are derived anew, so that a repeat finds none in the cache. */
+export const sceneOf = (question: HomeQuestion): HomeScene =>
+  new HomeScene(storeysIn(question).map((storey) => Object.assign({}, storey, { layout: deriveLayout(storey.floor) })));
 
 export function sight(question: SightQuestion): object {
   const { scene, look } = sceneOf(question);
