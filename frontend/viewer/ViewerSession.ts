@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import type { GLSnapshot } from 'expo-gl';
-import type { PerspectiveCamera, Scene } from 'three';
+import type { PerspectiveCamera } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { advance } from '@planner/plan/geometry';
 import type { Point, Units } from '@planner/plan/model';
@@ -13,16 +13,10 @@ import { lastVisits, type ViewMode } from './lastVisit';
 import { openingOrbit } from './orbit';
 import { pick, tapeAfterTapAt, type Viewpoint } from './picking';
 import { type Readings, walkReadings } from './readings';
+import type { SceneRenderer } from './renderer';
 import { WalkController } from './WalkController';
+import { WalkerPlace } from './WalkerPlace';
 import { storeyIn, type World, worldOf } from './world';
-
-export interface SceneRenderer {
-  /** False if it is not ready yet, and should be asked again. */
-  render(scene: Scene, camera: PerspectiveCamera): boolean;
-  /** Draws a frame for a picture file, in place of the screen. */
-  snapshot(scene: Scene, camera: PerspectiveCamera): Promise<GLSnapshot>;
-  dispose(): void;
-}
 
 export interface SessionStart {
   /** Names the design, for remembering the place in it. */
@@ -61,9 +55,7 @@ export class ViewerSession {
   /** A flip leaves the walker where it stood, which may be inside a wall, until its next step. */
   private needsFreeFloor = false;
   private renderer?: SceneRenderer;
-  /** Where the walker was when Walk was last left. Absent until the user has moved it. */
-  private parked?: walking.RememberedPose;
-  private hasWalked = false;
+  private readonly place: WalkerPlace;
   private sinceReadingsS = 0;
 
   constructor(private readonly start: SessionStart) {
@@ -76,7 +68,7 @@ export class ViewerSession {
     );
     this.controller = new WalkController(NOWHERE, start.onBump);
     this.controller.pitchDeg = last?.pitchDeg ?? this.controller.pitchDeg;
-    this.parked = last?.pose;
+    this.place = new WalkerPlace(last?.pose);
     this.readings = createStore<Readings>(() => ({
       mode: start.mode ?? last?.mode ?? 'orbit',
       floorId: storeyIn(this.world, start.floorId).floor.id,
@@ -121,8 +113,8 @@ export class ViewerSession {
     if (isOriginal !== this.showsOriginal) this.flip(storeys);
     const contentOf = (all: readonly Storey[]): unknown => all.map(({ floor, ceilingMm }) => [floor, ceilingMm]);
     if (dequal(contentOf(storeys), contentOf(this.world.storeys))) return;
-    this.hasWalked ||= this.mode === 'walk';
-    this.park();
+    this.place.isChosen ||= this.mode === 'walk';
+    this.rememberPlace();
     this.world = worldOf(storeys, this.world);
     this.readings.setState(({ tape }) => ({ floorId: this.storey.floor.id, tape: tape && [] }));
     this.placeWalker();
@@ -158,10 +150,15 @@ export class ViewerSession {
   setShown(isShown: boolean): void {
     this.controller.halt();
     this.loop.setShown(isShown);
-    this.park();
+    this.rememberPlace();
     const { headingDeg, tiltDeg } = this.rig.orbit;
     const { pitchDeg } = this.controller;
-    lastVisits.set(this.start.key, { mode: this.mode, pose: this.parked, pitchDeg, orbit: { headingDeg, tiltDeg } });
+    lastVisits.set(this.start.key, {
+      mode: this.mode,
+      pose: this.place.remembered,
+      pitchDeg,
+      orbit: { headingDeg, tiltDeg },
+    });
   }
 
   onFrame(listener: () => void): () => void {
@@ -174,13 +171,13 @@ export class ViewerSession {
     if (mode === this.mode) return;
     this.startGlide();
     this.controller.halt();
-    this.park();
+    this.rememberPlace();
     this.readings.setState({ mode, isMoving: this.rig.isGliding });
     this.placeWalker();
   }
 
   setWalker(walker: walking.Walker): void {
-    this.park();
+    this.rememberPlace();
     this.readings.setState({ walker });
     this.placeWalker();
   }
@@ -199,7 +196,7 @@ export class ViewerSession {
     this.world.home.buildAll();
     this.loop.wake();
     order(this.controller);
-    this.hasWalked ||= this.controller.isMoving;
+    this.place.isChosen ||= this.controller.isMoving;
   }
 
   /** One finger, or the mouse, dragged: it turns the head or the model. */
@@ -220,7 +217,7 @@ export class ViewerSession {
     if (this.mode === 'orbit') this.startGlide();
     this.readings.setState({ mode: 'walk' });
     this.controller.landAt({ ...landed, headingDeg: headingDeg ?? landed.headingDeg });
-    this.hasWalked = true;
+    this.place.isChosen = true;
     this.publishReadings();
     this.loop.wake();
   }
@@ -268,26 +265,12 @@ export class ViewerSession {
     this.rig.glideFrom(this.aim());
   }
 
-  /** Notes the walker's room while the plan is still as it was walked in. */
-  private park(): void {
-    if (this.mode !== 'walk' || !this.hasWalked) return;
-    const pose = walking.rememberedPose(this.obstacles, this.pose);
-    // Someone who walked round their first loose walls should not be shut out of the finished room.
-    this.parked = {
-      ...pose,
-      isOutdoors: pose.isOutdoors && storeyIn(this.world, pose.floorId).layout.spaces.length > 0,
-    };
+  private rememberPlace(): void {
+    if (this.mode === 'walk') this.place.remember(this.obstacles, this.pose);
   }
 
-  /** In Walk, puts the walker on free floor: where it was, or at the best start if it has not been on this floor. */
   private placeWalker(): void {
-    if (this.mode !== 'walk') return this.loop.wake();
-    const { id } = this.storey.floor;
-    const parked = this.parked?.floorId === id ? this.parked : undefined;
-    this.hasWalked = parked !== undefined;
-    this.controller.pose = parked
-      ? walking.resumePose(this.obstacles, parked)
-      : walking.startPose(this.obstacles.onFloor(id));
+    if (this.mode === 'walk') this.controller.pose = this.place.resume(this.obstacles, this.storey.floor.id);
     this.publishReadings();
     this.loop.wake();
   }

@@ -5,7 +5,6 @@ export type ViewMode = 'orbit' | 'walk';
 
 interface LastVisit {
   readonly mode: ViewMode;
-  /** Absent until the user has moved, so that a plan that was only glanced at still gets its best start. */
   readonly pose?: RememberedPose;
   readonly pitchDeg: number;
   readonly orbit: Pick<Orbit, 'headingDeg' | 'tiltDeg'>;

@@ -1,8 +1,15 @@
-import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
+import { type ExpoWebGLRenderingContext, type GLSnapshot, GLView } from 'expo-gl';
 import Renderer from 'expo-three/build/Renderer';
 import { Platform } from 'react-native';
 import type { Camera, Scene } from 'three';
-import type { SceneRenderer } from './ViewerSession';
+
+export interface SceneRenderer {
+  /** False if it is not ready yet, and should be asked again. */
+  render(scene: Scene, camera: Camera): boolean;
+  /** Draws a frame for a picture file, in place of the screen. */
+  snapshot(scene: Scene, camera: Camera): Promise<GLSnapshot>;
+  dispose(): void;
+}
 
 /** three's types leave this out. Where a driver cannot tell, it answers true and the first frame waits. */
 interface CompilingProgram {
