@@ -15,7 +15,7 @@ import { LeaveGuard } from '@/components/redesign/LeaveGuard';
 import { MaskPainter } from '@/components/redesign/MaskPainter';
 import { REDESIGNERS } from '@/components/redesign/redesigners';
 import { captionOf, RedesignView } from '@/components/redesign/RedesignView';
-import type { Stroke } from '@/components/redesign/strokes';
+import type { BrushStroke } from '@/components/redesign/strokes';
 import { RedesignForm } from '@/components/redesign/RedesignForm';
 import { Button, Callout, Page, Txt } from '@/components/ui';
 import { useAiRun } from '@/hooks/useAiRun';
@@ -48,7 +48,7 @@ export function RedesignScreen({ navigation, route }: ScreenProps<'Redesign'>): 
   const unsaved = useUnsaved<Redesign>('redesign');
   const { checkAllowance, ...run } = useAiRun();
   const [session, setSession] = useState<RedesignSession>();
-  const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
+  const [strokes, setStrokes] = useState<readonly BrushStroke[]>([]);
   const [choice, setChoice] = useState(NO_CHOICE);
   const [missing, setMissing] = useState<string>();
   const [result, setResult] = useState<Result>();

@@ -67,6 +67,10 @@ describe('the scale of a plan that was traced too small by a quarter', () => {
     });
   });
 
+  test('feet that have lost their marks are not taken for centimetres', () => {
+    expect(read([first, '166 x 141'], [second, '166 x 133']).factor).toEqual(RIGHT);
+  });
+
   test('a misread figure is outvoted', () => {
     expect(read([first, '4.28m x 8.03m'], [second, '5.03m x 4.03m'])).toMatchObject({
       factor: RIGHT,
@@ -77,7 +81,7 @@ describe('the scale of a plan that was traced too small by a quarter', () => {
   test('figures that disagree set nothing', () => {
     const disagreement = { factor: 1, printed: { from: 'disagreement' } };
     expect(read([first, '4.28m x 8.03m'])).toEqual(disagreement);
-    expect(read([first, '4.28m x 5.03m'], [second, '6.50m x 5.20m'])).toEqual(disagreement);
+    expect(read([first, '4.28m x 5.03m'], [second, '7.25m x 5.80m'])).toEqual(disagreement);
     expect(read([below, 'Total 101 sq m / 787 sq ft'])).toEqual(disagreement);
   });
 

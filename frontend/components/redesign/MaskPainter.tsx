@@ -9,7 +9,7 @@ import { Button, RoundButton, Segmented } from '@/components/ui';
 import { GAP } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import type { Photo } from '@/services/photos/pickPhoto';
-import { BRUSH_WIDTHS, SHEET_WIDTH, type Stroke, strokeAt, withLastExtended } from './strokes';
+import { BRUSH_WIDTHS, SHEET_WIDTH, type BrushStroke, strokeAt, withLastExtended } from './strokes';
 
 const BRUSHES = [
   { value: BRUSH_WIDTHS.small, label: 'S', spoken: 'Small brush' },
@@ -19,8 +19,8 @@ const BRUSHES = [
 
 interface Props {
   photo: Photo;
-  strokes: readonly Stroke[];
-  onChange: Dispatch<SetStateAction<readonly Stroke[]>>;
+  strokes: readonly BrushStroke[];
+  onChange: Dispatch<SetStateAction<readonly BrushStroke[]>>;
   onAnotherPhoto: () => void;
   isLocked: boolean;
   /** The mask as the server takes it: white strokes on black. */

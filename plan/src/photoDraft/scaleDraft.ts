@@ -18,7 +18,7 @@ export interface Scaled {
   readonly adjustments: readonly string[];
 }
 
-interface Attempt {
+interface ScaleAttempt {
   readonly floor: Floor;
   readonly face: Face;
   readonly factor: number;
@@ -43,7 +43,7 @@ function floorAround(
   return { ...counts, floor: { ...scaleParts(asSketch(layout.floor), factor), walls, openings } };
 }
 
-function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): Attempt | undefined {
+function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boolean): ScaleAttempt | undefined {
   // A wall drawn by hand has the thickness that its owner gave it, not one read from the photo.
   const { walls, ...ofWalls } = scaleWalls(layout, factor, isTraced ? factor : 1);
   for (const candidate of [walls, keptFlush(walls, measured)]) {
@@ -55,7 +55,7 @@ function attemptAt(layout: Layout, measured: Face, factor: number, isTraced: boo
 }
 
 /** Takes up the last millimetre or two, which rounding can put out of any factor's reach. */
-function trimmed(attempt: Attempt, lengthMm: number): Attempt | undefined {
+function trimmed(attempt: ScaleAttempt, lengthMm: number): ScaleAttempt | undefined {
   if (Math.abs(attempt.face.lengthMm - lengthMm) > 2 * ROUNDING_MM) return undefined;
   for (const mm of [lengthMm, lengthMm + 1, lengthMm - 1]) {
     for (const moving of ['to', 'from'] as const) {
@@ -69,8 +69,8 @@ function trimmed(attempt: Attempt, lengthMm: number): Attempt | undefined {
 }
 
 /** Real length ÷ drawn length, corrected where rounding or a limited thickness moves the face's corners. */
-function exactAttempt(layout: Layout, face: Face, lengthMm: number, isTraced: boolean): Attempt | undefined {
-  const misses: Attempt[] = [];
+function exactAttempt(layout: Layout, face: Face, lengthMm: number, isTraced: boolean): ScaleAttempt | undefined {
+  const misses: ScaleAttempt[] = [];
   let factor = lengthMm / face.lengthMm;
   for (const share of CORRECTIONS) {
     const attempt = factor > 0 ? attemptAt(layout, face, factor, isTraced) : undefined;
@@ -91,7 +91,7 @@ function exactAttempt(layout: Layout, face: Face, lengthMm: number, isTraced: bo
 }
 
 /** How many rooms have shrunk to solid wall. Refuses if any now lies open to another or to the outdoors. */
-function roomsFilled(before: Layout, { floor, factor }: Omit<Attempt, 'face'>): Outcome<number> {
+function roomsFilled(before: Layout, { floor, factor }: Omit<ScaleAttempt, 'face'>): Outcome<number> {
   const after = layoutOf(floor);
   const middles = before.spaces.map((space) => times(labelPoint(space), factor));
   const kept = new Set(middles.flatMap((middle) => spaceAt(after, middle) ?? []));
@@ -111,7 +111,7 @@ const scaledPhoto = (draft: Draft, factor: number): Draft => ({
 
 function finished(
   design: Design,
-  attempt: Omit<Attempt, 'face'>,
+  attempt: Omit<ScaleAttempt, 'face'>,
   lengthMm: number,
   units: Units,
 ): Outcome<Omit<Scaled, 'face'>> {

@@ -12,6 +12,7 @@ const ROOM_WORDS =
   conservatory balcony terrace patio garden cellar loft attic master principal guest double nursery playroom snug den gym`.split(
     /\s+/,
   );
+const RUN_TOGETHER = new RegExp(`^(${ROOM_WORDS.join('|')})[il]?(${ROOM_WORDS.join('|')})$`, 'i');
 /** What plans print inside a room that is not its name. */
 const REMARK =
   /\b(max(imum)?|min|into|bay|approx|up|down|dn|in|out|fitted|reduced|restricted|head ?room|height|eaves|sky ?light|velux|fire ?place|fridge|freezer|boiler|oven|void|sloping|below|above|floor)\b/i;
@@ -53,7 +54,9 @@ function nameWordsIn({ text, confidence }: PrintedLine): string[] {
     const isPlain = /^([1-9/&]|one|two)$/i.test(word)
       ? confidence > 50
       : isSure && /^(?=.*[aeiou])[a-z]{3,}$/i.test(word);
-    return roomWordLike(word) ?? (isPlain ? word : []);
+    // Small print loses its spaces, as in "RECEPTIONROOM".
+    const joined = RUN_TOGETHER.exec(word)?.slice(1);
+    return roomWordLike(word) ?? joined ?? (isPlain ? word : []);
   });
 }
 
@@ -62,7 +65,10 @@ export function roomNameFrom(labels: readonly PrintedLabel[]): string | undefine
   const names = labels
     .map(({ lines }) =>
       lines
-        .flatMap(nameWordsIn)
+        .flatMap((line) => {
+          const words = nameWordsIn(line);
+          return words.length > 0 ? words : nameWordsIn({ ...line, text: line.otherText ?? '', confidence: 0 });
+        })
         .map(capitalised)
         .join(' ')
         // An arrowhead can read as a digit, so only rooms that are commonly numbered keep one.

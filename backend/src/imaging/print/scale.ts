@@ -122,15 +122,20 @@ function fromSizes(labels: readonly Dimensions[], totals: readonly Proposal[]): 
     const ofTotal = Math.max(0, ...totals.map((total) => (apart(total.factor, factor) < 0.06 ? total.weight : 0)));
     return { factor, matches, ofTotal, score: sum(matches.map((match) => supportOf(match, factor))) + ofTotal };
   });
-  const best = bestBy(candidates, ({ score }) => score);
+  // Feet that have lost their marks agree just as well as centimetres, so the guess from the doors breaks the tie.
+  const likelihoodOf = ({ factor, score }: { factor: number; score: number }): number =>
+    score * Math.exp(-(Math.log(factor) ** 2));
+  const best = bestBy(candidates, likelihoodOf);
   if (!best || best.matches.length < 2) return undefined;
-  const rivalScore = Math.max(
-    0,
-    ...candidates.map(({ factor, score }) => (apart(factor, best.factor) > 0.09 ? score : 0)),
-  );
+  const rivals = candidates.filter(({ factor }) => apart(factor, best.factor) > 0.09);
+  // The doors may choose between two meanings of the same figures, but not between figures that contradict each other.
+  const isBeaten = (rival: typeof best): boolean =>
+    rival.matches.some(({ figure }) => best.matches.some((match) => match.figure === figure))
+      ? likelihoodOf(best) > 1.25 * likelihoodOf(rival)
+      : best.score > 1.25 * rival.score;
   const printedCount = labels.flat().length;
   const isConvincing =
-    best.score > 1.2 && best.score > 1.25 * rivalScore && best.matches.length + best.ofTotal > 0.4 * printedCount;
+    best.score > 1.2 && rivals.every(isBeaten) && best.matches.length + best.ofTotal > 0.4 * printedCount;
   if (!isConvincing) return undefined;
 
   const weights = best.matches.map((match) => supportOf(match, best.factor));

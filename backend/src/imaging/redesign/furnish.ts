@@ -5,7 +5,7 @@ import type { Pixels } from '../types';
 import { blurred, resized } from '../openCv';
 import type { RgbColour } from './colours';
 import { fillConvex, type Projected } from './raster';
-import { type Facet, staged, type Vertex } from './stage';
+import { type ItemFacet, staged, type StageVertex } from './stage';
 
 /** Room photos are mostly taken level and standing, with a wide lens, which puts the horizon about here. */
 const HORIZON_SHARE = 0.42;
@@ -16,10 +16,10 @@ const LIGHT = { x: -0.42, y: 0.46, z: 0.78 };
 const FINE = 2;
 const SHADOW_SHRINK = 4;
 
-type Camera = (vertex: Vertex) => Projected;
+type Camera = (vertex: StageVertex) => Projected;
 
 /** Sees the facets from where the photo's camera would, if they stood in this area and just filled it. */
-function cameraFor(facets: readonly Facet[], area: Box, { width, height }: Pixels, isHanging: boolean): Camera {
+function cameraFor(facets: readonly ItemFacet[], area: Box, { width, height }: Pixels, isHanging: boolean): Camera {
   const vertices = facets.flatMap(({ corners }) => corners);
   const focalPx = FOCAL_SHARE * Math.max(width, height);
   const middleX = (area.minX + area.maxX) / 2;
@@ -32,7 +32,7 @@ function cameraFor(facets: readonly Facet[], area: Box, { width, height }: Pixel
   );
   const { minY, maxY } = boxAround(vertices);
   const distanceMm = Math.max(focalPx / pxPerMm, 2 * (maxY - minY));
-  const seen = ({ x, y, z }: Vertex): Projected => {
+  const seen = ({ x, y, z }: StageVertex): Projected => {
     const nearness = 1 / (distanceMm + maxY - y);
     return {
       x: (x + slope.x * distanceMm) * nearness,
@@ -59,7 +59,7 @@ const scaled =
     return { x: x * factor, y: y * factor, nearness };
   };
 
-function brightnessOf({ corners, glows }: Facet): number {
+function brightnessOf({ corners, glows }: ItemFacet): number {
   if (glows) return 1.1;
   // Newell's sum gives the normal even where corners coincide.
   const normal = { x: 0, y: 0, z: 0 };
@@ -75,7 +75,7 @@ function brightnessOf({ corners, glows }: Facet): number {
 }
 
 /** A wide, faint shadow away from the light, and a tight, dark one under whatever is near the floor. */
-function castShadows(photo: Pixels, facets: readonly Facet[], camera: Camera, area: Box): void {
+function castShadows(photo: Pixels, facets: readonly ItemFacet[], camera: Camera, area: Box): void {
   const coarse = {
     ...photo,
     width: Math.ceil(photo.width / SHADOW_SHRINK),
@@ -104,7 +104,7 @@ function castShadows(photo: Pixels, facets: readonly Facet[], camera: Camera, ar
   }
 }
 
-function drawFacets(photo: Pixels, facets: readonly Facet[], camera: Camera, light: RgbColour): void {
+function drawFacets(photo: Pixels, facets: readonly ItemFacet[], camera: Camera, light: RgbColour): void {
   const fine = { width: FINE * photo.width, height: FINE * photo.height };
   const nearest = new Float32Array(fine.width * fine.height);
   const shown = new Uint32Array(nearest.length);

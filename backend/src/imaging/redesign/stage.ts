@@ -4,13 +4,13 @@ import { bestBy, sum } from '../grayImage';
 import { mixed, type RgbColour, rgbOfHex } from './colours';
 
 /** x runs right, y towards the camera and z up, in millimetres from the middle of the group's floor. */
-export interface Vertex extends Point {
+export interface StageVertex extends Point {
   readonly z: number;
 }
 
 /** A flat, convex piece of an item's surface. */
-export interface Facet {
-  readonly corners: readonly Vertex[];
+export interface ItemFacet {
+  readonly corners: readonly StageVertex[];
   readonly colour: RgbColour;
   readonly glows: boolean;
   readonly isRug: boolean;
@@ -28,7 +28,7 @@ function takesColour(part: Part, parts: readonly Part[]): boolean {
   return parts.some(isSoft) ? isSoft(part) : part.colour === bestBy(parts, volumeOf)?.colour;
 }
 
-function facetsOf({ id, defaults }: CatalogItem, centre: Point, rotationDeg: number, colour?: RgbColour): Facet[] {
+function facetsOf({ id, defaults }: CatalogItem, centre: Point, rotationDeg: number, colour?: RgbColour): ItemFacet[] {
   const item = { id, catalogId: id, ...defaults, ...centre, rotationDeg };
   const place = placing(item);
   const liftMm = elevationMm(item, DEFAULT_CEILING_HEIGHT_MM);
@@ -54,7 +54,7 @@ function facetsOf({ id, defaults }: CatalogItem, centre: Point, rotationDeg: num
 }
 
 /** Items stand in a row, over any rug and under any hanging light, and the whole group is turned. */
-export function staged(items: readonly CatalogItem[], turnDeg: number, colour?: RgbColour): Facet[] {
+export function staged(items: readonly CatalogItem[], turnDeg: number, colour?: RgbColour): ItemFacet[] {
   const levelOf = ({ role, defaults }: CatalogItem): number =>
     role === 'hanging' ? 2 : +(defaults.heightMm > RUG_HEIGHT_MM);
   const turned = placing({

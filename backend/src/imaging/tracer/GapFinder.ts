@@ -18,11 +18,11 @@ import {
 } from './bar';
 import type { Linework } from './linework';
 import type { GrayImage } from '../grayImage';
-import { linesAcross, marksBesides, type Swing, swingIn } from './symbols';
+import { linesAcross, marksBesides, type DoorSymbol, swingIn } from './symbols';
 
 /** A break in a wall, and what is drawn in it. */
 export interface Gap extends Bar {
-  readonly swing?: Swing;
+  readonly swing?: DoorSymbol;
   readonly lines: number;
 }
 

@@ -10,7 +10,7 @@ export interface Linework {
   readonly tones: GrayImage;
   /** The tone of the darkest strokes. */
   readonly black: number;
-  /** Frames and bars that are no part of the drawing. */
+  /** Frames, bars and logos that are no part of the drawing. */
   readonly borders?: GrayImage;
   /** Round all the marks, and so at least the extent. */
   readonly bounds: Box;
@@ -56,6 +56,9 @@ export function lineworkOf(tones: GrayImage): Linework | undefined {
     const isBar = outer.areaPx > 0.45 * areaOf(outer) && longSideOf(outer) > 0.3 * Math.min(all.width, all.height);
     const isFrame = (): boolean => areaOf(outer) > 0.6 * all.data.length && keepsToEdge(outer, labels, all.width);
     if (isAtEdge && (isBar || (others.some(isDrawing) && isFrame()))) return true;
+    // An agent's logo is a solid block, thicker than any wall.
+    const isBlock = darkPx[outer.label] > 0.7 * areaOf(outer) && areaOf(outer) / longSideOf(outer) > all.width / 14;
+    if (isBlock && others.some(isDrawing)) return true;
     if (areaOf(outer) < 0.8 * all.data.length || !keepsToEdge(outer, labels, all.width)) return false;
     // A border round the sheet holds a drawing. The outer wall of a one-room plan holds little more than its name.
     const othersPx = sum(others.map(({ areaPx }) => areaPx));

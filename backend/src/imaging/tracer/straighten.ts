@@ -34,7 +34,7 @@ export interface Sheet {
 }
 
 /** A stretch of edge, placed from the picture's centre. */
-interface Line {
+interface ImageEdge {
   readonly middle: Point;
   readonly along: Point;
   readonly lengthPx: number;
@@ -45,18 +45,18 @@ interface VanishingPoint extends Point {
   readonly w: number;
 }
 
-const linesTowards = (lines: readonly Line[], { x, y, w }: VanishingPoint): Line[] =>
+const linesTowards = (lines: readonly ImageEdge[], { x, y, w }: VanishingPoint): ImageEdge[] =>
   lines.filter(({ middle, along }) => {
     const expected = { x: x - w * middle.x, y: y - w * middle.y };
     return Math.abs(cross(along, expected)) < PARALLEL_SINE * magnitude(expected);
   });
 
-const totalPx = (lines: readonly Line[]): number => sum(lines.map(({ lengthPx }) => lengthPx));
+const totalPx = (lines: readonly ImageEdge[]): number => sum(lines.map(({ lengthPx }) => lengthPx));
 const quarterTurned = ({ x, y }: Point): Point => ({ x: -y, y: x });
 
 /** The direction, within 45° of the x axis, that most edges follow or are square to. */
-function mainAxis(lines: readonly Line[]): Point {
-  const squareTo = (axis: Point): Line[] =>
+function mainAxis(lines: readonly ImageEdge[]): Point {
+  const squareTo = (axis: Point): ImageEdge[] =>
     [axis, quarterTurned(axis)].flatMap((way) => linesTowards(lines, { ...way, w: 0 }));
   const upright = squareTo(directionAt(0));
   const most = squareTo(bestBy(lines, ({ along }) => totalPx(squareTo(along)))?.along ?? directionAt(0));
@@ -70,10 +70,10 @@ function mainAxis(lines: readonly Line[]): Point {
 }
 
 /** A vanishing point, if it explains the lines near an axis far better than the axis itself. */
-function vanishingPointNear(lines: readonly Line[], axis: Point): VanishingPoint {
+function vanishingPointNear(lines: readonly ImageEdge[], axis: Point): VanishingPoint {
   const family = lines.filter(({ along }) => Math.abs(dot(along, axis)) > FAMILY_COSINE);
   const longest = family.slice(0, 24);
-  const through = (a: Line, b: Line): VanishingPoint => {
+  const through = (a: ImageEdge, b: ImageEdge): VanishingPoint => {
     const [ca, cb] = [cross(a.along, a.middle), cross(b.along, b.middle)];
     const meeting = { x: ca * b.along.x - cb * a.along.x, y: ca * b.along.y - cb * a.along.y };
     const scale = Math.sign(dot(meeting, axis)) / magnitude(meeting);
@@ -100,7 +100,7 @@ const trueLength = ({ x, y, w }: VanishingPoint): number => Math.hypot(x, y, FOC
 /** Undoes the turn and the tilt that the drawing's own lines show. */
 function squared({ photo, tones }: Sheet): Sheet {
   const centre = { x: tones.width / 2, y: tones.height / 2 };
-  const toLine = ({ from, to }: Segment): Line => ({
+  const toLine = ({ from, to }: Segment): ImageEdge => ({
     middle: minus(midpoint(from, to), centre),
     along: directionTo(from, to),
     lengthPx: distance(from, to),
