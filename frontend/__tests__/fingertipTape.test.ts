@@ -4,7 +4,7 @@ import { sampleFloor } from '@planner/plan/sample';
 import { spanMm, tapeCaption } from '@planner/plan/walking';
 import { toWorld } from '@/scene/coordinates';
 import { ViewerSession } from '@/viewer/ViewerSession';
-import { floorOf, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
+import { floorOf, loop, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 import { storeysFor } from './scenes';
 
 const VIEWPORT = { widthPt: 390, heightPt: 844 };
@@ -269,6 +269,22 @@ test.each([
 ])('taps scattered over a fingertip give %s exactly, 19 times in 20', (_, floor, standing, ends, mm) => {
   const wrong = readings(floor, standing, ends).filter((reading) => reading.mm !== mm);
   expect(wrong.slice(TRIES / 20)).toEqual([]);
+});
+
+test('from corner to corner, a room that is out of square gives its wall’s length', () => {
+  const floor = floorOf(
+    loop(
+      [
+        [0, 0],
+        [3000, 0],
+        [3160, 2700],
+        [-160, 2700],
+      ],
+      { body: 'left' },
+    ),
+  );
+  const ends = [[[3000, 0, 1300]], [[3160, 2700, 1400]]];
+  expect(new Set(readings(floor, [900, 1300], ends).map(({ mm }) => mm))).toEqual(new Set([2705]));
 });
 
 test('the tape says what each end caught', () => {

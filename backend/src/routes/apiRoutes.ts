@@ -5,7 +5,7 @@ import { requireSignIn } from '@/middleware/requireSignIn';
 import type { Services } from '@/services/createServices';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-export type Routes = Record<`${Method} /${string}`, (RequestHandler | RequestHandler[])[]>;
+export type RouteTable = Record<`${Method} /${string}`, (RequestHandler | RequestHandler[])[]>;
 
 /** Never from the Host header, which would let a stranger choose where a link leads. */
 const appUrlFrom =
@@ -13,7 +13,7 @@ const appUrlFrom =
   ({ socket }: Request): string =>
     publicUrl ?? `http://localhost:${socket.localPort}`;
 
-export function openRoutes({ health, limits, accounts, resets, links }: Services, publicUrl?: string): Routes {
+export function openRoutes({ health, limits, accounts, resets, links }: Services, publicUrl?: string): RouteTable {
   const appUrl = appUrlFrom(publicUrl);
   return {
     'GET /health': [answer(200, () => health.check())],
@@ -29,7 +29,7 @@ export function openRoutes({ health, limits, accounts, resets, links }: Services
   };
 }
 
-export function signedInRoutes(services: Services, publicUrl?: string): Routes {
+export function signedInRoutes(services: Services, publicUrl?: string): RouteTable {
   const { limits, accounts, purge, designs, links, media, billing, ai, gallery } = services;
   const appUrl = appUrlFrom(publicUrl);
   return {
@@ -77,7 +77,7 @@ const uncached: RequestHandler = (_request, response, next) => {
 
 export function apiRouter(services: Services, publicUrl?: string): Router {
   const router = Router();
-  const mount = (routes: Routes, ...first: RequestHandler[]): void => {
+  const mount = (routes: RouteTable, ...first: RequestHandler[]): void => {
     for (const [route, handlers] of Object.entries(routes)) {
       const [method, path] = route.split(' ');
       router[method.toLowerCase() as Lowercase<Method>](path, ...first, ...handlers.flat());

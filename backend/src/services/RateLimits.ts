@@ -13,16 +13,16 @@ const PER_ADDRESS = 300;
 const NETWORK_BYTES = 7;
 
 /** Who is asking, and what they sent, before it has been checked. */
-export interface Attempt {
+export interface CountedAttempt {
   readonly ip?: string;
   readonly body: unknown;
 }
 
-type Work<T> = () => Promise<T>;
+type LimitedWork<T> = () => Promise<T>;
 
-const addressOf = ({ ip = '' }: Attempt): string =>
+const addressOf = ({ ip = '' }: CountedAttempt): string =>
   ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, NETWORK_BYTES).join('.') : ip;
-const emailOf = ({ body }: Attempt): string =>
+const emailOf = ({ body }: CountedAttempt): string =>
   isRecord(body) && typeof body.email === 'string' ? body.email.trim().toLowerCase().slice(0, 254) : '';
 
 /** A malformed request guesses nothing, and a fault of the server's is not the caller's. */
@@ -34,11 +34,11 @@ export class RateLimits {
 
   constructor(private readonly context: Context) {}
 
-  registration<T>(attempt: Attempt, work: Work<T>): Promise<T> {
+  registration<T>(attempt: CountedAttempt, work: LimitedWork<T>): Promise<T> {
     return this.countIfWrong(['register', addressOf(attempt)], PER_ADDRESS, work);
   }
 
-  signIn<T>(attempt: Attempt, work: Work<T>): Promise<T> {
+  signIn<T>(attempt: CountedAttempt, work: LimitedWork<T>): Promise<T> {
     const [address, email] = [addressOf(attempt), emailOf(attempt)];
     // An attempt counts as wrong until it is answered, so those for one account wait for each other.
     const inTurn = (): Promise<T> =>
@@ -50,18 +50,18 @@ export class RateLimits {
     return this.countIfWrong(['sign-in', address], PER_ADDRESS, inTurn);
   }
 
-  async resetMail<T>(attempt: Attempt, work: () => T): Promise<T> {
+  async resetMail<T>(attempt: CountedAttempt, work: () => T): Promise<T> {
     await this.count(['reset', addressOf(attempt)], PER_ADDRESS);
     await this.count(['mail', emailOf(attempt)], RESET_MAILS_PER_ACCOUNT);
     return work();
   }
 
-  async resetLink<T>(attempt: Attempt, work: Work<T>): Promise<T> {
+  async resetLink<T>(attempt: CountedAttempt, work: LimitedWork<T>): Promise<T> {
     await this.count(['reset link', addressOf(attempt)], PER_ADDRESS);
     return work();
   }
 
-  accountDeletion<T>({ userId }: Caller, work: Work<T>): Promise<T> {
+  accountDeletion<T>({ userId }: Caller, work: LimitedWork<T>): Promise<T> {
     return this.countIfWrong(['deletion', userId], MISTAKES_PER_ACCOUNT, work);
   }
 
@@ -75,7 +75,7 @@ export class RateLimits {
   }
 
   /** Counts first and gives back afterwards, so that attempts made at once cannot pass the limit together. */
-  private async countIfWrong<T>(key: readonly string[], limit: number, work: Work<T>): Promise<T> {
+  private async countIfWrong<T>(key: readonly string[], limit: number, work: LimitedWork<T>): Promise<T> {
     await this.count(key, limit);
     let isWrong = false;
     try {

@@ -26,10 +26,10 @@ const HINTS: Record<Exclude<ToolName, 'wall'>, string> = {
   select: 'Tap to change, drag to move',
 };
 
-type Shape = 'twoRows' | 'oneRow' | 'column';
+type DockShape = 'twoRows' | 'oneRow' | 'column';
 
 interface Props {
-  shape: Shape;
+  shape: DockShape;
 }
 
 /** The six tools, with a line that says what the current one does. */
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   },
 });
 
-const SHAPES: Record<Shape, Partial<Record<'dock' | 'hintRow' | 'tools' | 'tool', ViewStyle>>> = {
+const SHAPES: Record<DockShape, Partial<Record<'dock' | 'hintRow' | 'tools' | 'tool', ViewStyle>>> = {
   twoRows: { dock: { width: '100%', maxWidth: 440, paddingTop: 0 } },
   oneRow: { dock: { width: '100%', maxWidth: 760, flexDirection: 'row' }, hintRow: { flex: 1 }, tools: { flex: 1 } },
   column: {

@@ -20,14 +20,14 @@ export interface Credentials {
   readonly password: string;
 }
 
-type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+type Endpoint = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 /**
  * A Wi-Fi login page answers 200 to anything. So each call names what marks our server's reply: a field of its body, or
  * its status if it has no body. Any other reply is a network failure.
  */
 async function call<Reply = void>(
-  route: Route,
+  route: Endpoint,
   mark: keyof Reply | 202 | 204,
   config?: AxiosRequestConfig,
 ): Promise<Reply> {

@@ -42,7 +42,7 @@ export function merge(mine: Design, theirs: Design, baseline?: Baseline): Design
   const labels = mergedLabels(mine, theirs, baseline);
   if (fuller === mine) return { ...mine, ...labels };
   if (dequal(labels, labelsOf(theirs))) return theirs;
-  // A time names one state. With mine, an edit still under way on my old drawing would pass for one made on theirs.
+  // It needs a new `updatedAt`, or an edit that is based on my old drawing would seem to be based on theirs.
   const updatedAt = new Date(Math.max(Date.parse(mine.updatedAt), Date.parse(theirs.updatedAt)) + 1).toISOString();
   return { ...theirs, ...labels, updatedAt };
 }

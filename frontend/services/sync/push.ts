@@ -96,6 +96,7 @@ async function storeMerged({ store, newId }: SyncContext, sent: DesignEntry, the
 async function resolveConflict(context: SyncContext, sent: DesignEntry, theirs: Design): Promise<void> {
   const mine = sent.design;
   context.listing.set(theirs);
+  // The server holds an earlier upload of ours, whose answer was lost.
   if (theirs.updatedAt !== mine.updatedAt && sent.unanswered?.includes(theirs.updatedAt)) {
     return rebase(context, sent, theirs);
   }

@@ -21,19 +21,19 @@ import type { Finding } from './finding';
 /** A leaf that only brushes something with its tip, or stops just short of square, still does its job. */
 const BRUSH_MM = 40;
 
-interface Swing {
+interface DoorSweep {
   readonly cut: Cut;
   readonly middle: Point;
   readonly sweep: Ring;
 }
 
-function swingOf(cut: Cut, leaf: DoorLeaf): Swing {
+function swingOf(cut: Cut, leaf: DoorLeaf): DoorSweep {
   const outward = plus(leaf.shut, leaf.open);
   const inner = { ...leaf, hinge: advance(leaf.hinge, outward, BRUSH_MM), widthMm: leaf.widthMm - 3 * BRUSH_MM };
   return { cut, middle: plus(leaf.hinge, times(outward, leaf.widthMm / 3)), sweep: sweepOf(inner) };
 }
 
-function doorCalled(layout: Layout, { middle }: Swing, units: Units): string {
+function doorCalled(layout: Layout, { middle }: DoorSweep, units: Units): string {
   const space = spaceAt(layout, middle);
   return space ? `A door in ${roomCalled(layout, space, units)}` : 'An outside door';
 }

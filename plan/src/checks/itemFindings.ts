@@ -9,7 +9,7 @@ import type { Finding } from './finding';
 import { capitalised } from './wording';
 
 /** An upright surface that should be left clear, with the room to its left. */
-interface Surface extends Segment {
+interface CoverableFace extends Segment {
   readonly noun: 'window' | 'radiator';
   readonly bottomMm: number;
   readonly topMm: number;
@@ -24,15 +24,15 @@ function inRoom({ layout }: Storey, point: Point, units: Units): string {
   return space ? ` in ${roomCalled(layout, space, units)}` : '';
 }
 
-function surfacesOf({ layout, floor, ceilingMm }: Storey): Surface[] {
+function surfacesOf({ layout, floor, ceilingMm }: Storey): CoverableFace[] {
   const windows = cutsOf(layout).flatMap(({ opening: { type, sillMm, heightMm }, outline }) =>
     edgesOf(outline)
       .filter((_, i) => type === 'window' && i % 2 === 0)
-      .map((face): Surface => ({ ...face, noun: 'window', bottomMm: sillMm, topMm: sillMm + heightMm })),
+      .map((face): CoverableFace => ({ ...face, noun: 'window', bottomMm: sillMm, topMm: sillMm + heightMm })),
   );
   const radiators = floor.items
     .filter(({ catalogId }) => catalogId === 'radiator')
-    .map((item): Surface => {
+    .map((item): CoverableFace => {
       const bottomMm = elevationMm(item, ceilingMm);
       return {
         ...edgesOf(itemOutline(item))[2],
@@ -45,7 +45,7 @@ function surfacesOf({ layout, floor, ceilingMm }: Storey): Surface[] {
   return [...windows, ...radiators];
 }
 
-function coverOf({ floor, ceilingMm }: Storey, surface: Surface): PlacedItem | undefined {
+function coverOf({ floor, ceilingMm }: Storey, surface: CoverableFace): PlacedItem | undefined {
   const { from, to, bottomMm, topMm } = surface;
   const { withinMm, share } = COVERING[surface.noun];
   const axis = { from, along: directionTo(from, to) };

@@ -10,7 +10,7 @@ import {
   toRadians,
 } from '../geometry';
 import type { Point } from '../model';
-import { allowedMove, type EdgeIndex, type Limit } from '../walking';
+import { allowedMove, type EdgeIndex, type Contact } from '../walking';
 
 /** The box's centre, and the way that its length points. */
 export interface BoxPose extends Point {
@@ -65,9 +65,9 @@ export function movingBoxOf(solids: EdgeIndex, lengthMm: number, widthMm: number
   }
 
   /** For each edge nearer than `nearMm`, the axis along which it is furthest from the box or least far into it. */
-  function limitsAt(pose: BoxPose, marginMm: number, nearMm: number): Limit[] {
+  function limitsAt(pose: BoxPose, marginMm: number, nearMm: number): Contact[] {
     const { x: cos, y: sin } = directionAt(pose.headingDeg);
-    const limits: Limit[] = [];
+    const limits: Contact[] = [];
     const edges = edgesNear(pose);
     for (let i = 0; i < edges.length; i++) {
       const { from, to, normal } = edges[i];

@@ -104,7 +104,7 @@ function typedOf(layout: Layout, reading: SolvedReading, units: Units): Outcome<
     cornerNear(layout, face.from, JOIN_MM, directionTo(face.from, face.to)),
   );
   if (!from || !to) return NO_SUCH_WALL;
-  // Seen from the next face round the corner, each of the two is the wall that stands across an end.
+  // `still` and `moving` name the same two corners, but from the faces that adjoin these.
   return {
     measurement: { id: newId(), kind, from: from.key, to: to.key, mm },
     still: cornerOpposite(layout, from),

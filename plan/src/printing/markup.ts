@@ -2,7 +2,7 @@ import { type Ink, pathAttributes, svgTransform } from '../drawing';
 import type { PlanDocument } from './document';
 import type { PrintLayer, PrintedWords, Printout } from './printout';
 
-export type Inks = Readonly<Record<Ink, string>>;
+export type PrintColours = Readonly<Record<Ink, string>>;
 
 export const PRINT_FONTS = 'Helvetica, Arial, sans-serif';
 
@@ -19,7 +19,7 @@ function element(tag: string, attributes: object, content = ''): string {
   return `<${tag}${given.map(([name, value]) => ` ${dashed(name)}="${value}"`).join('')}>${content}</${tag}>`;
 }
 
-function layerMarkup({ camera, shapes }: PrintLayer, inks: Inks): string {
+function layerMarkup({ camera, shapes }: PrintLayer, inks: PrintColours): string {
   const paths = shapes.map((shape) => element('path', pathAttributes(shape, inks, camera.pxPerMm)));
   return element('g', { transform: svgTransform(camera) }, paths.join(''));
 }
@@ -32,19 +32,22 @@ export interface TextAttributes {
 }
 
 /** What an SVG `text` needs, besides its font. */
-export const textAttributes = ({ at, angleDeg, anchor, sizePx, ink }: PrintedWords, inks: Inks): TextAttributes => ({
+export const textAttributes = (
+  { at, angleDeg, anchor, sizePx, ink }: PrintedWords,
+  inks: PrintColours,
+): TextAttributes => ({
   transform: `translate(${at.x} ${at.y}) rotate(${angleDeg})`,
   textAnchor: anchor,
   fontSize: sizePx,
   fill: inks[ink],
 });
 
-function wordsMarkup(words: PrintedWords, inks: Inks): string {
+function wordsMarkup(words: PrintedWords, inks: PrintColours): string {
   const weight = words.bold ? 'bold' : undefined;
   return element('text', { ...textAttributes(words, inks), fontWeight: weight }, escaped(words.text));
 }
 
-export function svgOf({ widthPx, heightPx, layers, words }: Printout, inks: Inks): string {
+export function svgOf({ widthPx, heightPx, layers, words }: Printout, inks: PrintColours): string {
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${widthPx}" height="${heightPx}" viewBox="0 0 ${widthPx} ${heightPx}"`,
     ` font-family="${PRINT_FONTS}" text-rendering="geometricPrecision" xml:space="preserve">`,
@@ -62,7 +65,7 @@ const SPARE_FOOT_PX = 16;
  * For a web view to print with no margins. Each page takes its size from the paper's width and not from a CSS length,
  * because iOS prints a CSS millimetre a fifteenth too long and Android prints it true.
  */
-export function htmlOf({ title, pages }: PlanDocument, inks: Inks): string {
+export function htmlOf({ title, pages }: PlanDocument, inks: PrintColours): string {
   const style = [
     '@page{margin:0}',
     'body{margin:0}',

@@ -16,13 +16,13 @@ const FREE_AT_A_CORNER = 8;
 /** Counting stops here, so that a refusal is quick however tangled the floor is. */
 const MOST_COUNTED = 20 * MAX_CROSSINGS;
 
-interface Stroke extends Segment {
+interface DrawnLine extends Segment {
   readonly key: string;
   readonly along: Point;
   readonly halfMm: number;
 }
 
-function strokeOf(line: Divider & Partial<Wall>): Stroke {
+function strokeOf(line: Divider & Partial<Wall>): DrawnLine {
   const { x1, y1, x2, y2, thicknessMm = 0 } = line;
   const key = `${line.id} ${x1} ${y1} ${x2} ${y2} ${thicknessMm}`;
   const [from, to] = [
@@ -35,14 +35,14 @@ function strokeOf(line: Divider & Partial<Wall>): Stroke {
 const linesOf = ({ walls, dividers = [] }: Floor): Divider[] => [...walls, ...dividers];
 
 /** Whether a stroke's two ends lie on the same side of a line, and both further from it than this. */
-function isClearOf({ from, along }: Stroke, other: Stroke, byMm: number): boolean {
+function isClearOf({ from, along }: DrawnLine, other: DrawnLine, byMm: number): boolean {
   const startMm = along.x * (other.from.y - from.y) - along.y * (other.from.x - from.x);
   const endMm = along.x * (other.to.y - from.y) - along.y * (other.to.x - from.x);
   return Math.min(startMm, endMm) > byMm || Math.max(startMm, endMm) < -byMm;
 }
 
 /** How many others each of these strokes crosses, added up until the sum passes `most`. */
-function countCrossings(some: readonly Stroke[], all: readonly Stroke[], most: number): number {
+function countCrossings(some: readonly DrawnLine[], all: readonly DrawnLine[], most: number): number {
   if (some.length === 0) return 0;
   const near = indexByBox(all, ({ from, to, halfMm }) => boxAround([from, to], halfMm));
   let count = 0;
@@ -82,7 +82,7 @@ function addsCrossings(before: Floor | undefined, after: Floor): boolean {
   const isNear = ({ x1, y1, x2, y2 }: Divider): boolean =>
     Math.max(x1, x2) >= minX && Math.min(x1, x2) <= maxX && Math.max(y1, y2) >= minY && Math.min(y1, y2) <= maxY;
   const [old, now] = [was, is].map((lines) => [...lines].filter(isNear).map(strokeOf));
-  const missingFrom = (others: readonly Stroke[], strokes: readonly Stroke[]): Stroke[] => {
+  const missingFrom = (others: readonly DrawnLine[], strokes: readonly DrawnLine[]): DrawnLine[] => {
     const keys = new Set(others.map(({ key }) => key));
     return strokes.filter(({ key }) => !keys.has(key));
   };

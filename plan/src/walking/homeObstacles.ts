@@ -18,7 +18,7 @@ export const groundStoreyOf = (storeys: readonly Storey[]): Storey =>
   storeys.find(({ floor }) => floor.level >= 0) ?? storeys[storeys.length - 1];
 
 /** A basement has only its own floor. Above ground there is also the roof of the storey below. */
-function carrying(storeys: readonly Storey[], storey: Storey): Ring[] {
+function supportsOf(storeys: readonly Storey[], storey: Storey): Ring[] {
   const ground = groundStoreyOf(storeys);
   if (storey === ground) return [];
   const index = storeys.indexOf(storey);
@@ -32,7 +32,7 @@ export function homeObstaclesOf(storeys: readonly Storey[], walker = ON_FOOT): H
     const known = built.get(floorId);
     if (known) return known;
     const storey = storeys.find(({ floor }) => floor.id === floorId) ?? groundStoreyOf(storeys);
-    return built.set(floorId, obstaclesOf(storey, walker, carrying(storeys, storey))).get(floorId)!;
+    return built.set(floorId, obstaclesOf(storey, walker, supportsOf(storeys, storey))).get(floorId)!;
   }
   const stairways = storeys.flatMap((storey, i) =>
     (canClimb(walker, storey) ? storey.staircases : []).map((staircase) =>

@@ -3,7 +3,7 @@ export * from './edges';
 export { isFreePoint, nearestFreePoint } from './freePoints';
 export * from './headroom';
 export * from './homeObstacles';
-export * from './limits';
+export * from './slide';
 export * from './obstacles';
 export { type Point3, pointAlongRay, spanMm } from './point3';
 export * from './poses';

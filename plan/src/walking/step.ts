@@ -14,7 +14,7 @@ import {
 import type { Point } from '../model';
 import { rampHeightAt } from '../storeys';
 import type { HomeObstacles } from './homeObstacles';
-import { allowedMove, type Limit } from './limits';
+import { allowedMove, type Contact } from './slide';
 import type { Barriers, Obstacles } from './obstacles';
 import { type Position, positionOn } from './position';
 import type { Stairway } from './stairways';
@@ -78,8 +78,8 @@ function footingAfter({ stairways }: HomeObstacles, footing: Footing, point: Poi
   return next in treads ? { stairway, index: next } : { floor: next < 0 ? stairway.below : stairway.above };
 }
 
-function limitsAt(barriers: Barriers, point: Point, radiusMm: number): Limit[] {
-  const limits: Limit[] = [];
+function limitsAt(barriers: Barriers, point: Point, radiusMm: number): Contact[] {
+  const limits: Contact[] = [];
   for (const edge of barriers.edgesNear(point)) {
     const nearest = nearestOnSegment(point, edge);
     const freeMm = distance(point, nearest) - radiusMm;

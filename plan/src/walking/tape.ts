@@ -21,7 +21,7 @@ export interface TapeEnd extends Point3 {
 }
 
 /** One way to read two taps: square between a side under each. */
-interface Reading {
+interface Pairing {
   readonly ends: readonly [Point3, Point3];
   readonly things: readonly [TapedThing, TapedThing];
   readonly doubt: number;
@@ -34,6 +34,7 @@ const MOST_SLANT = { corners: 0.25, alike: 0.35, facing: 1, things: 6 } as const
 const PARALLEL = 0.99;
 /** Two items that are turned by up to about 45° still face each other. */
 const FACING = 0.7;
+const OUT_OF_SQUARE = 0.005;
 const LONG_MM = 100_000;
 /** An edge of a door or an item under the finger is meant sooner than the wall or floor behind it. */
 const DOUBT = { opening: 0, item: 0.05, wall: 0.7, floor: 0.7, ceiling: 0.7 } as const;
@@ -72,7 +73,7 @@ function mostSlantOf(a: Catch, b: Catch, isFacing: boolean, areCorners: boolean)
   return hasEdges ? MOST_SLANT.things : areCorners ? MOST_SLANT.corners : MOST_SLANT.facing;
 }
 
-function readingOf(a: Catch, aSide: TapedSide, b: Catch, bSide: TapedSide, areCorners: boolean): Reading[] {
+function pairingOf(a: Catch, aSide: TapedSide, b: Catch, bSide: TapedSide, areCorners: boolean): Pairing[] {
   const likeness = dot3(aSide.normal, bSide.normal);
   const isPlumb = [aSide, bSide].every(({ normal }) => Math.abs(normal.heightMm) > MEANT_STRAIGHT);
   const mayBeTurned = isPlumb
@@ -143,14 +144,21 @@ export function tapeAfterTap(aim: Aim, storey: Storey, ends: readonly TapeEnd[])
   if (ends.length !== 1) return [{ ...caught.point, thing: caught.thing, catches }];
   const [first] = ends;
   const areCorners = isOnWallCorner(first.catches) && isOnWallCorner(catches);
-  const readings = first.catches.flatMap((a) =>
+  const pairings = first.catches.flatMap((a) =>
     catches.flatMap((b) =>
-      a.sides.flatMap((aSide) => b.sides.flatMap((bSide) => readingOf(a, aSide, b, bSide, areCorners))),
+      a.sides.flatMap((aSide) => b.sides.flatMap((bSide) => pairingOf(a, aSide, b, bSide, areCorners))),
     ),
   );
-  const best = nearest(readings, ({ doubt }) => doubt);
-  if (best) return best.ends.map((point, i) => ({ ...point, thing: best.things[i], catches: [] }));
-  return [first, { ...pulledStraight(first, caught), thing: caught.thing, catches: [] }];
+  const best = nearest(pairings, ({ doubt }) => doubt);
+  const direct = [first, { ...pulledStraight(first, caught), thing: caught.thing, catches: [] }];
+  // In a room that is out of square, a wall's length from corner to corner is a hair over the distance square across.
+  const isAlongWall =
+    best?.things.every(({ kind }) => kind === 'wall') &&
+    areCorners &&
+    Math.abs(spanMm(direct[0], direct[1]) / spanMm(...best.ends) - 1) < OUT_OF_SQUARE;
+  return best && !isAlongWall
+    ? best.ends.map((point, i) => ({ ...point, thing: best.things[i], catches: [] }))
+    : direct;
 }
 
 /** What the two ends caught: "Sofa to coffee table", or just "Door" across one thing. */

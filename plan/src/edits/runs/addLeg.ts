@@ -46,14 +46,14 @@ function bendsRoomToFit(fitted: WallRun, { gapMm }: ClosingError, { floor }: Sol
 }
 
 /** A room that closed on an old wall has a last side along that wall. If the room is not square, that side matters. */
-function awaitsLastSide({ legs }: WallRun, wasFitted: boolean): boolean {
+function isWaitingForLastSideLastSide({ legs }: WallRun, wasFitted: boolean): boolean {
   const isSkewed = wasFitted || legs.some(({ typed }) => hasTypedCorner(typed));
   return isSkewed && legs.length >= 3 && !legs[0].isShared && !legs[0].bay && !isLoop(legs);
 }
 
 /**
  * Adds the next wall of a run, or moves along one that is there. A run that nearly meets is closed, and solved so that
- * every typed length holds. `mustClose` says that a doubtful gap is not walls that are still to come.
+ * every typed length holds. With `mustClose`, the user has called this the last wall, so even a wide gap is closed.
  */
 export function addLeg(before: WallRun, next: Leg, units: Units, mustClose = false): Outcome<RunProgress> {
   const leg = { ...next, isShared: sharingOf(before, next).lacking !== undefined };
@@ -64,17 +64,20 @@ export function addLeg(before: WallRun, next: Leg, units: Units, mustClose = fal
     return { run: fitted, solution: closed, miss: null, isDone: isDone(fitted, true) };
 
   // The last side may yet explain the gap, so the room is closed for now with the gap on show.
-  const awaits = fitted && !isDone(fitted, true) && !isInsideRoom(fitted);
-  const run = awaits ? fitted : (leg.typed && overrunRefusal(before, leg, units)) || extended(before, leg, units);
+  const isWaitingForLastSide = fitted && !isDone(fitted, true) && !isInsideRoom(fitted);
+  const run = isWaitingForLastSide
+    ? fitted
+    : (leg.typed && overrunRefusal(before, leg, units)) || extended(before, leg, units);
   if (isRefusal(run)) return run;
   const agrees = (reading: Reading): boolean =>
     reading.kind === 'length' && Math.abs(lengthOf(reading.face) - reading.mm) <= EXACT_ENOUGH_MM;
   const solution =
-    (!awaits && solved(run, units)) || (solved(run, units, agrees) ?? carriedOver(floorBefore(run), run.floor, units));
+    (!isWaitingForLastSide && solved(run, units)) ||
+    (solved(run, units, agrees) ?? carriedOver(floorBefore(run), run.floor, units));
   return { run, solution, miss, isDone: !miss && isDone(run, false) };
 }
 
 function isDone(run: WallRun, wasFitted: boolean): boolean {
   const hasNewRoom = layoutOf(run.floor).spaces.length > layoutOf(floorBefore(run)).spaces.length;
-  return Boolean(run.isClosed) && !(hasNewRoom && awaitsLastSide(run, wasFitted));
+  return Boolean(run.isClosed) && !(hasNewRoom && isWaitingForLastSideLastSide(run, wasFitted));
 }

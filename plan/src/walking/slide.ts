@@ -4,7 +4,7 @@ import type { Point } from '../model';
 const ROUNDING_MM = 1e-6;
 
 /** An edge within reach: the unit direction towards it, and how far a body may still go that way. */
-export interface Limit {
+export interface Contact {
   readonly towards: Point;
   readonly freeMm: number;
 }
@@ -14,7 +14,7 @@ export interface Limit {
  * two; none if they leave no room. Solving for all limits at once is what keeps a sharp corner from pushing a body to
  * and fro.
  */
-export function allowedMove(wanted: Point, limits: readonly Limit[]): Point | undefined {
+export function allowedMove(wanted: Point, limits: readonly Contact[]): Point | undefined {
   const isAllowed = (move: Point): boolean =>
     limits.every(({ towards, freeMm }) => dot(move, towards) <= freeMm + ROUNDING_MM);
   if (isAllowed(wanted)) return wanted;
