@@ -21,15 +21,15 @@ import {
   faceLimit,
   facesOfSpace,
   lengthOfFace,
-  type Limit,
+  type SpanLimit,
   voidsBeside,
   wallLimits,
 } from './limits';
-import { type Line, Lines, type Preset } from './lines';
+import { type WallLine, Lines, type Preset } from './lines';
 import { locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
 import { type Hemmed, openingLimits, openingsOfRun, type Run, spareMmAt } from './openingPlaces';
 import { type Joint, ownJointsOf, pieceAt, piecesOf, tipsOf } from './pieces';
-import { gapTo, type Quantity, type Vertex, vertexOf, vertexOfTip } from './quantities';
+import { gapTo, type LineFunction, type Intersection, vertexOf, vertexOfTip } from './quantities';
 
 /** What is to be solved. */
 export interface Problem {
@@ -58,7 +58,7 @@ export interface Freedoms {
 }
 
 export interface Equation {
-  readonly quantity: Quantity;
+  readonly quantity: LineFunction;
   readonly targetMm: number;
 }
 
@@ -72,7 +72,7 @@ export interface JointEquation extends Equation {
 
 export const missMm = ({ quantity, targetMm }: Equation): number => Math.abs(quantity.valueMm() - targetMm);
 
-const unchanged = (quantity: Quantity): Equation => ({ quantity, targetMm: quantity.restMm });
+const unchanged = (quantity: LineFunction): Equation => ({ quantity, targetMm: quantity.restMm });
 
 /** A bay or a chimney breast that stands out no further than this keeps its shape, and moves with its side. */
 const DEEPEST_FEATURE_MM = 900;
@@ -96,9 +96,9 @@ export class System {
   readonly features: Equation[] = [];
   /** The faces on either hand of a bay, which keep it from sliding along its side. */
   readonly flanks: Equation[] = [];
-  readonly limits: Limit[] = [];
+  readonly limits: SpanLimit[] = [];
 
-  private readonly seen = new Set<Measurement | Face | Line>();
+  private readonly seen = new Set<Measurement | Face | WallLine>();
 
   constructor(
     readonly problem: Problem,
@@ -111,7 +111,7 @@ export class System {
   }
 
   /** Gathers all that moving this line can affect. False if that was done before. */
-  reach(line: Line): boolean {
+  reach(line: WallLine): boolean {
     if (this.seen.has(line)) return false;
     this.seen.add(line);
     for (const { frame } of line.tip ? [line.tip] : line.pieces) this.addAround(frame);
@@ -119,7 +119,7 @@ export class System {
   }
 
   /** The limits that the lines have moved far enough to break. */
-  limitsAtRisk(): Limit[] {
+  limitsAtRisk(): SpanLimit[] {
     let movedMm = 0;
     for (const { offsetMm, growthMm, tilt, lengthMm } of this.lines.all) {
       movedMm = Math.max(movedMm, Math.abs(offsetMm) + Math.abs(growthMm) + Math.abs(tilt) * lengthMm);
@@ -181,7 +181,7 @@ export class System {
   }
 
   /** A point at a joint, on its first piece. */
-  private vertexAt({ a, at, junction }: Joint, point: Point): Vertex {
+  private vertexAt({ a, at, junction }: Joint, point: Point): Intersection {
     const { layout } = this.problem;
     const { start, end } = tipsOf(layout, a.frame);
     const across = junction

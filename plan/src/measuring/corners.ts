@@ -1,6 +1,6 @@
 // The corners that measurements name, and how to find them by name or by place.
-import { boxAround, cross, directionTo, distance, distanceToSegment, dot, minus, type WallFrame } from '../geometry';
-import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout } from '../layout';
+import { bodyOutline, boxAround, cross, directionTo, distance, distanceToRing, distanceToSegment, dot, minus, type WallFrame } from '../geometry';
+import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
 import type { CornerKey, Point, Side } from '../model';
 import { continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
 import { type Tip, tipsOf } from './pieces';
@@ -70,12 +70,13 @@ export const isSameKey = (a: CornerKey, b: CornerKey): boolean =>
 
 export function cornerWithKey(layout: Layout, key: CornerKey): FaceCorner | undefined {
   const end = (key.end === 'end') === (key.side === 'left') ? 'to' : 'from';
-  for (const face of facesOfWall(layout, key.wallId)) {
-    if (!face.walls.some(({ wallId, side }) => wallId === key.wallId && side === key.side)) continue;
-    const corner = cornersOfFace(layout, face)[end];
-    if (isSameKey(corner.key, key)) return corner;
-  }
-  return undefined;
+  const corners = facesOfWall(layout, key.wallId)
+    .filter(({ walls }) => walls.some(({ wallId, side }) => wallId === key.wallId && side === key.side))
+    .map((face) => cornersOfFace(layout, face)[end]);
+  // Where two walls overlap, which of them shows at a corner can change with an edit elsewhere.
+  const met = key.meetsId && layout.frames.get(key.meetsId);
+  const isOnMet = ({ at }: FaceCorner): boolean => Boolean(met && distanceToRing(at, bodyOutline(met)) <= 2 * ROUNDING_MM);
+  return corners.find((corner) => isSameKey(corner.key, key)) ?? corners.find(isOnMet);
 }
 
 /** Faces this near to parallel may be the same one, turned. */

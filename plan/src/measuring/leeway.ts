@@ -5,7 +5,7 @@ import { type Range, WALL_THICKNESS_MM } from '../model';
 import { contactsOf } from './contacts';
 import { cornersOfFace } from './corners';
 import { enclosureOf, facesOfSpace } from './limits';
-import type { Line } from './lines';
+import type { WallLine } from './lines';
 import { measurementsOfWall } from './located';
 import { type Piece, piecesOf, tiltOf } from './pieces';
 import type { System } from './System';
@@ -75,7 +75,7 @@ export function freedPieces({ problem: { layout }, measured }: System, rooms: re
 
 export function tiltLeeway(
   { problem: { layout } }: System,
-  line: Line,
+  line: WallLine,
   freed: Freed,
   missMm: number,
 ): Leeway | undefined {
@@ -107,7 +107,7 @@ export function tiltLeeway(
   };
 }
 
-export function growthLeeway({ problem, lines }: System, line: Line, isStretch: boolean): Leeway | undefined {
+export function growthLeeway({ problem, lines }: System, line: WallLine, isStretch: boolean): Leeway | undefined {
   const { layout, measurements } = problem;
   const frames = line.pieces.map(({ frame }) => frame);
   const isFixed = (frame: WallFrame): boolean =>

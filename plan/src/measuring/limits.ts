@@ -20,16 +20,16 @@ import {
   clearanceTo,
   gapTo,
   pointOf,
-  type Quantity,
+  type LineFunction,
   spanAlong,
-  type Vertex,
+  type Intersection,
   vertexOf,
   vertexOfTip,
 } from './quantities';
 import { SHORTEST_MM } from './split';
 
-export interface Limit {
-  readonly quantity: Quantity;
+export interface SpanLimit {
+  readonly quantity: LineFunction;
   /** Below this it is kept as it was, if whatever lies beyond it can be pushed along instead. */
   readonly crampedMm: number;
   /** Below this the floor is not valid. */
@@ -40,26 +40,26 @@ export interface Limit {
   readonly applies?: () => boolean;
 }
 
-/** An unmeasured length gives up to this share of itself before it starts to push. */
-const GIVING_SHARE = 0.6;
+/** An unmeasured length gives up to this share of itself. A sketch is seldom further out, so beyond that it is pushed. */
+const GIVING_SHARE = 1 / 3;
 const NARROWEST_ROOM_MM = SOLID_GAP_MM + 2;
 const SHORTEST_FACE_MM = 5;
 /** Faces further apart than this are taken not to meet in one edit. The solved floor is checked in any case. */
 const WITHIN_REACH_MM = 4_000;
 
 /** A stored plan may break a limit already. It may then stay as it is. */
-function limitOn(quantity: Quantity, leastMm: number, obstacle: Limit['obstacle'], applies?: () => boolean): Limit {
+function limitOn(quantity: LineFunction, leastMm: number, obstacle: SpanLimit['obstacle'], applies?: () => boolean): SpanLimit {
   const { restMm } = quantity;
   const crampedMm = Math.min(restMm, Math.max(leastMm + 100, restMm * (1 - GIVING_SHARE)));
   return { quantity, crampedMm, leastMm: Math.min(restMm, leastMm), obstacle, applies };
 }
 
-export function lengthOfFace(lines: Lines, face: Face): Quantity {
+export function lengthOfFace(lines: Lines, face: Face): LineFunction {
   const { from, to } = cornersOfFace(lines.layout, face);
   return spanAlong(vertexOf(lines, from), vertexOf(lines, to), from.inward);
 }
 
-export const faceLimit = (quantity: Quantity, face: Face): Limit =>
+export const faceLimit = (quantity: LineFunction, face: Face): SpanLimit =>
   limitOn(
     quantity,
     enclosureOf(face)?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM,
@@ -72,7 +72,7 @@ export const enclosureOf = ({ space }: Face): Space | null => space?.whole ?? sp
 export const isOutline = (face: Face): boolean => Boolean(enclosureOf(face)?.outline.includes(face.from));
 
 /** A wall that another carries on from needs no limit: if it shrinks away, that one takes its place. */
-export function wallLimits(lines: Lines, frame: WallFrame): Limit[] {
+export function wallLimits(lines: Lines, frame: WallFrame): SpanLimit[] {
   const { start, end } = tipsOf(lines.layout, frame);
   if (tipBeyond(lines.layout, start) ?? tipBeyond(lines.layout, end)) return [];
   const quantity = spanAlong(vertexOfTip(lines, start), vertexOfTip(lines, end), frame.along);
@@ -95,14 +95,14 @@ const facesBySpace = memoize((faces: readonly Face[]) => {
 export const facesOfSpace = (layout: Layout, space: Space | null): readonly Face[] =>
   facesBySpace(facesOf(layout)).get(space) ?? [];
 
-function isInFrontOf(corner: Vertex, from: Vertex, to: Vertex): boolean {
+function isInFrontOf(corner: Intersection, from: Intersection, to: Intersection): boolean {
   const [at, start, end] = [pointOf(corner), pointOf(from), pointOf(to)];
   const alongMm = dot(minus(at, start), directionTo(start, end));
   return alongMm > SHORTEST_FACE_MM && alongMm < distance(start, end) - SHORTEST_FACE_MM;
 }
 
 /** Keeps whatever juts into a room, or outdoors, clear of the faces opposite. */
-export function clearanceLimits(lines: Lines, space: Space | null): Limit[] {
+export function clearanceLimits(lines: Lines, space: Space | null): SpanLimit[] {
   const { layout } = lines;
   const faces = facesOfSpace(layout, space).filter(({ walls }) => layout.frames.get(walls[0].wallId)?.wall.body);
   if (faces.length <= 4) return [];
@@ -132,8 +132,8 @@ export function clearanceLimits(lines: Lines, space: Space | null): Limit[] {
 
 /** A void between two walls that is drawn solid, such as a duct. It must neither close nor open into a room. */
 export interface Void {
-  readonly width: Quantity;
-  readonly limits: readonly Limit[];
+  readonly width: LineFunction;
+  readonly limits: readonly SpanLimit[];
 }
 
 export function voidsBeside(lines: Lines, frame: WallFrame): Void[] {

@@ -4,7 +4,7 @@ import type { Layout } from '../layout';
 import type { Point } from '../model';
 import { type Joint, jointsOf, type Piece, pieceAt, type Tip, tipBeyond } from './pieces';
 
-export class Line {
+export class WallLine {
   /** To its left. */
   offsetMm = 0;
   /** Added to the thickness, half on each side. */
@@ -43,11 +43,11 @@ export interface Preset {
 /** A piece's place in a line. It has no line until the solve needs to move it, which most pieces never do. */
 export interface Member {
   readonly piece?: Piece;
-  line?: Line;
+  line?: WallLine;
 }
 
 /** A straight edge that moves with a piece, such as a face or a wall's own line. */
-export interface Surface {
+export interface LineSurface {
   readonly member: Member;
   /** Where it is before the solve: a point on it, and its normal. */
   readonly through: Point;
@@ -61,7 +61,7 @@ const NO_PRESETS: ReadonlyMap<WallFrame, Preset> = new Map();
 
 /** One way of grouping the pieces into lines, with the lines' present values. */
 export class Lines {
-  readonly all: Line[] = [];
+  readonly all: WallLine[] = [];
   private readonly members = new Map<Piece | Tip, Member>();
 
   constructor(
@@ -88,8 +88,8 @@ export class Lines {
     return member;
   }
 
-  lineOf({ piece, line }: Member): Line {
-    if (line || !piece) return line as Line;
+  lineOf({ piece, line }: Member): WallLine {
+    if (line || !piece) return line as WallLine;
     const run = new Set([piece]);
     for (const each of run) {
       for (const joint of jointsOf(this.layout, each)) if (this.isRigid(joint)) run.add(joint.a).add(joint.b);
@@ -102,14 +102,14 @@ export class Lines {
         if (dot(end, along) > dot(last, along)) last = end;
       }
     }
-    const made = new Line(midpoint(first, last), left, distance(first, last), [...run]);
+    const made = new WallLine(midpoint(first, last), left, distance(first, last), [...run]);
     for (const each of run) this.memberOf(each).line = made;
     this.all.push(made);
     return made;
   }
 
   /** The edge through a point that runs with a piece. `along` may correct the wall's direction for rounding. */
-  surfaceOn(piece: Piece, through: Point, along = piece.frame.along): Surface {
+  surfaceOn(piece: Piece, through: Point, along = piece.frame.along): LineSurface {
     const { frame } = piece;
     const normal = leftOf(along);
     const hand = dot(normal, frame.left) < 0 ? -1 : 1;
@@ -121,14 +121,14 @@ export class Lines {
   }
 
   /** The edge through a point that moves as a wall's end does: with the wall across it, or else by itself. */
-  surfaceAcross(tip: Tip, through: Point): Surface {
+  surfaceAcross(tip: Tip, through: Point): LineSurface {
     const beyond = tip.across.length === 0 ? tipBeyond(this.layout, tip) : undefined;
     const leader = beyond && (beyond.across.length > 0 || beyond.frame.wall.id < tip.frame.wall.id) ? beyond : tip;
     const [guide] = leader.across;
     if (guide) return this.surfaceOn(pieceAt(this.layout, guide, leader.at), through);
     let member = this.members.get(leader);
     if (!member) {
-      const line = new Line(leader.at, leader.outward, 0, [], leader);
+      const line = new WallLine(leader.at, leader.outward, 0, [], leader);
       this.members.set(leader, (member = { line }));
       this.all.push(line);
     }

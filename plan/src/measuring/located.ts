@@ -18,7 +18,7 @@ import type { CornerKey, Measurement, Opening, Point } from '../model';
 import { memoizeIn, openingsIn } from './contacts';
 import { cornerNear, cornerOpposite, cornersOfFace, cornerWithKey, type FaceCorner, isSameKey } from './corners';
 import type { Lines } from './lines';
-import { arcBetween, clearanceTo, type Quantity, spanAlong, spanBetween, sumOf, vertexOf } from './quantities';
+import { arcBetween, clearanceTo, type LineFunction, spanAlong, spanBetween, sumOf, vertexOf } from './quantities';
 
 /** A measurement holds while the plan is within this of it. */
 export const HOLDS_WITHIN_MM = 10;
@@ -29,7 +29,7 @@ export interface Located {
   readonly corners: readonly FaceCorner[];
 }
 
-export const keysOf = (measurement: Measurement): CornerKey[] =>
+const keysOf = (measurement: Measurement): CornerKey[] =>
   'from' in measurement ? [measurement.from, measurement.to] : 'corner' in measurement ? [measurement.corner] : [];
 
 const byWall = memoize((measurements: readonly Measurement[]) => {
@@ -56,23 +56,16 @@ const openingOf = (layout: Layout, { frame }: FaceCorner, openingId: string): Op
   openingsIn(layout, frame).find(({ id }) => id === openingId) ??
   layout.floor.openings.find(({ id }) => id === openingId);
 
-function withCorners(layout: Layout, measurement: Measurement, found: (FaceCorner | undefined)[]): Located | undefined {
+/** Undefined if something that it names is gone. */
+export const locate = memoizeIn((layout: Layout, measurement: Measurement): Located | undefined => {
+  const found = keysOf(measurement).map((key) => cornerWithKey(layout, key));
   const [first] = found;
   if (measurement.kind === 'angle' && first) found.push(cornerOpposite(layout, first));
   if (measurement.kind === 'thickness' && !layout.frames.has(measurement.wallId)) return undefined;
   if (measurement.kind === 'opening' && first && !openingOf(layout, first, measurement.openingId)) return undefined;
   const corners = found.filter((corner) => corner !== undefined);
   return corners.length === found.length ? { measurement, corners } : undefined;
-}
-
-/** Undefined if something that it names is gone. */
-export const locate = memoizeIn((layout: Layout, measurement: Measurement): Located | undefined =>
-  withCorners(
-    layout,
-    measurement,
-    keysOf(measurement).map((key) => cornerWithKey(layout, key)),
-  ),
-);
+});
 
 export const isBetweenFaces = ({ kind }: Measurement): boolean => kind === 'distance' || kind === 'size';
 
@@ -148,7 +141,7 @@ export const holds = (layout: Layout, located: Located): boolean =>
   Math.round(errorMmOf(layout, located)) <= HOLDS_WITHIN_MM;
 
 /** Thicknesses and openings have none: they are set, not solved for. */
-export function quantityOf(lines: Lines, { measurement, corners }: Located): Quantity | undefined {
+export function quantityOf(lines: Lines, { measurement, corners }: Located): LineFunction | undefined {
   const { kind } = measurement;
   if (kind === 'thickness' || kind === 'opening') return undefined;
   const [from, to] = corners.map((corner) => vertexOf(lines, corner));
@@ -199,5 +192,6 @@ export function relocate(
     ...measurement,
     ...(found.length === 1 ? { corner: first } : { from: first, to: second }),
   };
-  return withCorners(after, (renamed || measurement) as Measurement, found);
+  // Looked up by its names, as it will be from now on.
+  return found.includes(undefined) ? undefined : locate(after, (renamed || measurement) as Measurement);
 }

@@ -14,15 +14,15 @@ import { facesOfWall, JOIN_MM } from '../layout';
 import { type Measurement, type Opening, OPENING_CLEARANCE_MM, type WallEnd } from '../model';
 import { openingsIn } from './contacts';
 import { cornersOfFace } from './corners';
-import type { Limit } from './limits';
+import type { SpanLimit } from './limits';
 import type { Lines } from './lines';
 import { locate } from './located';
 import type { Tip } from './pieces';
-import { pointOf, spanAlong, type Vertex, vertexOf } from './quantities';
+import { pointOf, spanAlong, type Intersection, vertexOf } from './quantities';
 
 /** Something that an opening's edge must keep so far from. */
 interface Stop {
-  readonly vertex: Vertex;
+  readonly vertex: Intersection;
   readonly clearMm: number;
   /** How much nearer the edge may come sooner than have a length refused. */
   readonly giveMm: number;
@@ -35,14 +35,14 @@ export interface Hemmed {
   readonly before: readonly Stop[];
   readonly after: readonly Stop[];
   /** The two corners of each face that it is in. */
-  readonly faces: readonly { readonly ends: readonly Vertex[]; readonly isIndoors: boolean }[];
+  readonly faces: readonly { readonly ends: readonly Intersection[]; readonly isIndoors: boolean }[];
 }
 
 /** A stretch of a wall that moves as one, and so stays one wall. */
 export interface Run extends Stretch {
   readonly frame: WallFrame;
-  readonly start: Vertex;
-  readonly end: Vertex;
+  readonly start: Intersection;
+  readonly end: Intersection;
   /** How much further each end could reach into its junction and still make the same corner. */
   readonly spareMm: Readonly<Record<WallEnd, number>>;
 }
@@ -109,8 +109,8 @@ export const MOST_OVERRUN_MM = 60;
 const MOST_IN_A_ROW = 4;
 
 /** A typed distance pushes walls along where it can, but never makes a length impossible: it gives way instead. */
-export function openingLimits({ frame }: Run, row: readonly Hemmed[]): Limit[] {
-  const limits: Limit[] = [];
+export function openingLimits({ frame }: Run, row: readonly Hemmed[]): SpanLimit[] {
+  const limits: SpanLimit[] = [];
   row.forEach(({ before }, i) => {
     let leadMm = 0;
     for (let j = i; j < Math.min(row.length, i + MOST_IN_A_ROW); j++) {
@@ -134,7 +134,7 @@ export const sharedMoveMm = (moves: readonly number[]): number => clamp(0, Math.
 
 /** Each opening's offset in the wall as it now is. It goes with a room that has moved whole, and slides only if it must. */
 export function offsetsIn(was: WallFrame, now: WallFrame, row: readonly Hemmed[]): number[] {
-  const atMm = (vertex: Vertex): number => mmAlong(now, pointOf(vertex));
+  const atMm = (vertex: Intersection): number => mmAlong(now, pointOf(vertex));
   const offsets = row.map(({ opening, faces, before }) => {
     const typed = before.find(({ kind }) => kind === 'typed');
     if (typed) return atMm(typed.vertex) + typed.clearMm;

@@ -3,25 +3,25 @@ import { advance, cross, directionTo, distance, dot, minus } from '../geometry';
 import type { Point } from '../model';
 import { memoizeIn } from './contacts';
 import { type FaceCorner, isJutting } from './corners';
-import type { Line, Lines, Surface } from './lines';
+import type { WallLine, Lines, LineSurface } from './lines';
 import { pieceAt, type Tip } from './pieces';
 
 /**
  * Is told that a quantity grows by `weight` for each millimetre that a surface advances at a point. With no point, the
  * weight is for each radian that the surface turns.
  */
-export type Gradient = (surface: Surface, weight: number, at?: Point) => void;
+export type Gradient = (surface: LineSurface, weight: number, at?: Point) => void;
 
-export interface Quantity {
+export interface LineFunction {
   /** Its value before anything moved. */
   readonly restMm: number;
   valueMm(gradient?: Gradient): number;
 }
 
 /** Where two surfaces meet. */
-export interface Vertex {
-  readonly along: Surface;
-  readonly across: Surface;
+export interface Intersection {
+  readonly along: LineSurface;
+  readonly across: LineSurface;
   readonly rest: Point;
 }
 
@@ -31,25 +31,25 @@ export interface Vertex {
  */
 const LEAST_DERIVATIVE = 0.03;
 
-export function normalOf({ normal, member: { line } }: Surface): Point {
+export function normalOf({ normal, member: { line } }: LineSurface): Point {
   if (!line || line.sin === 0) return normal;
   return { x: line.cos * normal.x - line.sin * normal.y, y: line.sin * normal.x + line.cos * normal.y };
 }
 
 /** How far a surface advances for a millimetre of its line's offset. */
-export const perOffset = ({ normal }: Surface, line: Line): number => (dot(normal, line.left) < 0 ? -1 : 1);
+export const perOffset = ({ normal }: LineSurface, line: WallLine): number => (dot(normal, line.left) < 0 ? -1 : 1);
 
 /** How far a surface advances at a point for a radian of its line's tilt. */
-export const perTilt = (surface: Surface, line: Line, at: Point): number =>
+export const perTilt = (surface: LineSurface, line: WallLine, at: Point): number =>
   cross(minus(at, line.origin), normalOf(surface));
 
-export function directionOf(surface: Surface): Point {
+export function directionOf(surface: LineSurface): Point {
   const { x, y } = normalOf(surface);
   return { x: -y, y: x };
 }
 
 /** How far a point lies beyond a surface, along its normal. */
-function beyondMm(surface: Surface, normal: Point, x: number, y: number): number {
+function beyondMm(surface: LineSurface, normal: Point, x: number, y: number): number {
   const {
     through,
     member: { line },
@@ -61,7 +61,7 @@ function beyondMm(surface: Surface, normal: Point, x: number, y: number): number
   return normal.x * (x - origin.x) + normal.y * (y - origin.y) - restMm - movedMm;
 }
 
-export function pointOf({ along, across, rest }: Vertex): Point {
+export function pointOf({ along, across, rest }: Intersection): Point {
   const a = normalOf(along);
   const b = normalOf(across);
   const aMm = beyondMm(along, a, rest.x, rest.y);
@@ -71,12 +71,12 @@ export function pointOf({ along, across, rest }: Vertex): Point {
   return { x: rest.x - (aMm * b.y - bMm * a.y) / turn, y: rest.y - (bMm * a.x - aMm * b.x) / turn };
 }
 
-function pushSurface(gradient: Gradient, surface: Surface, at: Point, weight: number): void {
+function pushSurface(gradient: Gradient, surface: LineSurface, at: Point, weight: number): void {
   if (Math.abs(weight) >= LEAST_DERIVATIVE) gradient(surface, weight, at);
 }
 
 /** The derivatives of a vertex's position in one direction. */
-function pushVertex(gradient: Gradient, { along, across }: Vertex, at: Point, way: Point, sign: number): void {
+function pushVertex(gradient: Gradient, { along, across }: Intersection, at: Point, way: Point, sign: number): void {
   const a = normalOf(along);
   const b = normalOf(across);
   const scale = sign / cross(a, b);
@@ -87,7 +87,7 @@ function pushVertex(gradient: Gradient, { along, across }: Vertex, at: Point, wa
 /** Far enough into a face to be clear of the junction at its corner. */
 const INTO_FACE_MM = 25;
 
-export const vertexOf = memoizeIn((lines: Lines, corner: FaceCorner): Vertex => {
+export const vertexOf = memoizeIn((lines: Lines, corner: FaceCorner): Intersection => {
   const { layout } = lines;
   const { frame, side, face, at, inward, met, tip } = corner;
   // A long face gives its direction more exactly than a short wall on it does.
@@ -99,7 +99,7 @@ export const vertexOf = memoizeIn((lines: Lines, corner: FaceCorner): Vertex => 
 });
 
 /** How far one vertex lies from another along the first one's wall. It goes negative if they pass each other. */
-export function spanAlong(from: Vertex, to: Vertex, restWay: Point): Quantity {
+export function spanAlong(from: Intersection, to: Intersection, restWay: Point): LineFunction {
   const { normal } = from.along;
   const sign = cross(normal, restWay) < 0 ? -1 : 1;
   return {
@@ -117,7 +117,7 @@ export function spanAlong(from: Vertex, to: Vertex, restWay: Point): Quantity {
   };
 }
 
-export const spanBetween = (from: Vertex, to: Vertex): Quantity => ({
+export const spanBetween = (from: Intersection, to: Intersection): LineFunction => ({
   restMm: distance(from.rest, to.rest),
   valueMm(gradient) {
     const p = pointOf(from);
@@ -132,7 +132,7 @@ export const spanBetween = (from: Vertex, to: Vertex): Quantity => ({
 });
 
 /** How far a vertex lies beyond a surface, times a factor. */
-export const gapTo = (surface: Surface, vertex: Vertex, factor = 1): Quantity => ({
+export const gapTo = (surface: LineSurface, vertex: Intersection, factor = 1): LineFunction => ({
   restMm: factor * dot(surface.normal, minus(vertex.rest, surface.through)),
   valueMm(gradient) {
     const p = pointOf(vertex);
@@ -146,16 +146,16 @@ export const gapTo = (surface: Surface, vertex: Vertex, factor = 1): Quantity =>
 });
 
 /** As `gapTo`, signed so that it starts out positive. */
-export const clearanceTo = (surface: Surface, vertex: Vertex, factor = 1): Quantity =>
+export const clearanceTo = (surface: LineSurface, vertex: Intersection, factor = 1): LineFunction =>
   gapTo(surface, vertex, dot(surface.normal, minus(vertex.rest, surface.through)) < 0 ? -factor : factor);
 
-export const sumOf = (a: Quantity, b: Quantity): Quantity => ({
+export const sumOf = (a: LineFunction, b: LineFunction): LineFunction => ({
   restMm: a.restMm + b.restMm,
   valueMm: (gradient) => a.valueMm(gradient) + b.valueMm(gradient),
 });
 
 /** The clockwise angle from one surface to another, as the arc that it spans at this radius. */
-export const arcBetween = (a: Surface, b: Surface, restMm: number, radiusMm: number): Quantity => ({
+export const arcBetween = (a: LineSurface, b: LineSurface, restMm: number, radiusMm: number): LineFunction => ({
   restMm,
   valueMm(gradient) {
     gradient?.(a, -radiusMm);
@@ -165,7 +165,7 @@ export const arcBetween = (a: Surface, b: Surface, restMm: number, radiusMm: num
 });
 
 /** A wall's end. */
-export const vertexOfTip = (lines: Lines, tip: Tip): Vertex => ({
+export const vertexOfTip = (lines: Lines, tip: Tip): Intersection => ({
   along: lines.surfaceOn(pieceAt(lines.layout, tip.frame, tip.at), tip.at),
   across: lines.surfaceAcross(tip, tip.at),
   rest: tip.at,

@@ -22,18 +22,18 @@ import { facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '.
 import { type Floor, newId, type Opening, OPENING_CLEARANCE_MM, type Point, type Wall, WALL_LENGTH_MM } from '../model';
 import { alongside, contactsOf, isAcross, joins } from './contacts';
 import { isOblique } from './leeway';
-import type { Line, Lines, Surface } from './lines';
+import type { WallLine, Lines, LineSurface } from './lines';
 import { type Hemmed, offsetsIn, type Run } from './openingPlaces';
 import { piecesOf, pieceAt, STEP_MM, type Tip, tipBeyond, tipsOf } from './pieces';
-import { directionOf, pointOf, type Vertex, vertexOfTip } from './quantities';
+import { directionOf, pointOf, type Intersection, vertexOfTip } from './quantities';
 import { SHORTEST_MM } from './split';
 import type { System } from './System';
 
 /** A wall while its ends are being settled. */
-interface Draft {
+interface WallDraft {
   readonly run: Run;
   readonly openings: readonly Hemmed[];
-  readonly line?: Line;
+  readonly line?: WallLine;
   readonly along: Point;
   readonly isPlaced: boolean;
   from: Point;
@@ -47,7 +47,7 @@ export interface Rebuilt {
 }
 
 /** Rounding would kink a face of several walls a little more at every solve, so their ends are put back on that face. */
-function straightened(lines: Lines, { frame }: Run, vertex: Vertex): Vertex {
+function straightened(lines: Lines, { frame }: Run, vertex: Intersection): Intersection {
   const { piece, line } = vertex.along.member;
   // A wall along an axis that only shifts is rounded alike from end to end.
   const isAlongAxis = Math.abs(frame.along.x * frame.along.y) < PARALLEL_SINE;
@@ -77,7 +77,7 @@ function twinOf(lines: Lines, tip: Tip): Tip | undefined {
 }
 
 /** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */
-function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
+function endOf(lines: Lines, tip: Tip, vertex: Intersection): Point {
   const { layout } = lines;
   const { frame, at, outward, across } = tip;
   const nearMm = frame.wall.thicknessMm + JOIN_MM;
@@ -88,7 +88,7 @@ function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
         ({ fromMm, toMm }) => fromMm - nearMm <= mmAlong(other, at) && mmAlong(other, at) <= toMm + nearMm,
       ),
     )
-    .map((piece): Surface => lines.surfaceOn(piece, at));
+    .map((piece): LineSurface => lines.surfaceOn(piece, at));
   if (guides.length === 0) guides.push(vertex.across);
   // Two ends that meet must go to the same place.
   if (twinOf(lines, tip)) return pointOf(vertex);
@@ -107,7 +107,7 @@ function endOf(lines: Lines, tip: Tip, vertex: Vertex): Point {
     .reduce((best, point) => (dot(minus(point, best), outward) > 0.01 ? point : best));
 }
 
-function draftOf(lines: Lines, run: Run, openings: readonly Hemmed[], placed: ReadonlyMap<Tip, Point>): Draft {
+function draftOf(lines: Lines, run: Run, openings: readonly Hemmed[], placed: ReadonlyMap<Tip, Point>): WallDraft {
   const tips = tipsOf(lines.layout, run.frame);
   const [start, end] = [straightened(lines, run, run.start), straightened(lines, run, run.end)];
   return {
@@ -122,8 +122,8 @@ function draftOf(lines: Lines, run: Run, openings: readonly Hemmed[], placed: Re
 }
 
 /** Stretches that were free to part, and have not, stay one wall. */
-function rejoined(drafts: readonly Draft[]): Draft[] {
-  const growthOf = ({ line }: Draft): number => Math.round(line?.growthMm ?? 0);
+function rejoined(drafts: readonly WallDraft[]): WallDraft[] {
+  const growthOf = ({ line }: WallDraft): number => Math.round(line?.growthMm ?? 0);
   const joined = [drafts[0]];
   for (const next of drafts.slice(1)) {
     const last = joined[joined.length - 1];
@@ -149,10 +149,10 @@ function rejoined(drafts: readonly Draft[]): Draft[] {
   return joined;
 }
 
-const lengthOf = ({ from, to, along }: Draft): number => dot(minus(to, from), along);
+const lengthOf = ({ from, to, along }: WallDraft): number => dot(minus(to, from), along);
 
 /** The walls that ended on one that is gone now end on its heir's line. */
-function endOnHeir(layout: Layout, gone: WallFrame, heir: Draft, drafts: ReadonlyMap<WallFrame, Draft[]>): void {
+function endOnHeir(layout: Layout, gone: WallFrame, heir: WallDraft, drafts: ReadonlyMap<WallFrame, WallDraft[]>): void {
   for (const other of contactsOf(layout, gone)) {
     const { start, end } = tipsOf(layout, other);
     for (const [tip, draft, key] of [
@@ -166,7 +166,7 @@ function endOnHeir(layout: Layout, gone: WallFrame, heir: Draft, drafts: Readonl
 }
 
 /** A wall that has shrunk too far gives its place to the one that carries on from it, or else reaches into its junctions. */
-function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>): void {
+function mendShort(lines: Lines, draft: WallDraft, drafts: Map<WallFrame, WallDraft[]>): void {
   const { frame } = draft.run;
   const lengthMm = lengthOf(draft);
   const { start, end } = tipsOf(lines.layout, frame);
@@ -198,7 +198,7 @@ function mendShort(lines: Lines, draft: Draft, drafts: Map<WallFrame, Draft[]>):
 }
 
 /** The heading that a wall was drawn with, if it now has another. */
-function drawnDegOf(layout: Layout, { run: { frame }, line }: Draft, now: WallFrame): number | undefined {
+function drawnDegOf(layout: Layout, { run: { frame }, line }: WallDraft, now: WallFrame): number | undefined {
   if (!line?.tilt || isOblique(layout, frame)) return frame.wall.drawnDeg;
   const offMm = (degrees: number, { along, lengthMm }: WallFrame): number =>
     Math.abs(toRadians(turnDeg(degrees, headingDeg(along)))) * lengthMm;
@@ -209,7 +209,7 @@ function drawnDegOf(layout: Layout, { run: { frame }, line }: Draft, now: WallFr
   return offMm(drawnDeg, now) < 0.5 ? undefined : drawnDeg;
 }
 
-function wallOf(lines: Lines, draft: Draft, id: string): Wall {
+function wallOf(lines: Lines, draft: WallDraft, id: string): Wall {
   const { frame } = draft.run;
   const [from, to] = [rounded(draft.from), rounded(draft.to)];
   const typedMm = lines.presets.get(frame)?.growthMm ?? 0;
@@ -243,7 +243,7 @@ function withRoomFor(wall: Wall, { start, end }: Run['spareMm'], edgeMm: number)
 /** The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived. */
 export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Tip, Point> = new Map()): Rebuilt {
   const { floor } = problem.layout;
-  const drafts = new Map<WallFrame, Draft[]>();
+  const drafts = new Map<WallFrame, WallDraft[]>();
   for (const [frame, parts] of runs)
     drafts.set(frame, rejoined(parts.map(({ run, openings }) => draftOf(lines, run, openings, placed))));
   for (const draft of [...drafts.values()].flat()) {

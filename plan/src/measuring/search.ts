@@ -16,12 +16,12 @@ import { tiltLines } from './tilt';
 /** A tape is no better than this, so a miss this small is not worth cutting a wall for. */
 const AS_GOOD_AS_EXACT_MM = 7;
 
-interface Attempt {
+interface ShiftedSystem {
   readonly system: System;
   readonly unmet: Unmet;
 }
 
-function attempt(problem: Problem, freedoms: Freedoms, options?: ShiftOptions): Attempt {
+function attempt(problem: Problem, freedoms: Freedoms, options?: ShiftOptions): ShiftedSystem {
   const system = new System(problem, freedoms);
   return { system, unmet: shiftLines(system, options) };
 }
@@ -36,7 +36,7 @@ function withSteps(
   problem: Problem,
   dropped: Freedoms['dropped'],
   mayStep: (joint: Joint) => boolean,
-): Attempt | undefined {
+): ShiftedSystem | undefined {
   const { unmet } = attempt(problem, { dropped, isParted: mayStep });
   const steps = new Set(
     unmet.parted.filter((equation) => missMm(equation) >= leastStepMm(problem)).map(({ joint }) => joint),
@@ -67,7 +67,7 @@ function stretchesRound(layout: Layout, rooms: readonly Space[]): (joint: Joint)
   return (joint) => boxes.some((box) => boxesTouch(box, boxAround([joint.at]))) && staysCovered(layout, joint);
 }
 
-const unmetOf = ({ unmet }: Attempt): Located[] => unmet.measured.map(({ equation }) => equation.located);
+const unmetOf = ({ unmet }: ShiftedSystem): Located[] => unmet.measured.map(({ equation }) => equation.located);
 
 /** For a disagreement that no shifting can lessen. */
 const unshifted: typeof attempt = (problem, freedoms) => ({
@@ -76,9 +76,9 @@ const unshifted: typeof attempt = (problem, freedoms) => ({
 });
 
 /** Tilts an attempt's whole lines, and failing that their stretches. Those that only share a disagreement go to `shared`. */
-function* tilted(base: Attempt, make: typeof attempt, shared: Map<System, number>): Generator<System> {
+function* tilted(base: ShiftedSystem, make: typeof attempt, shared: Map<System, number>): Generator<System> {
   const { problem, freedoms, measured } = base.system;
-  const inStretches = (): Attempt => {
+  const inStretches = (): ShiftedSystem => {
     const missed = measured.filter((each) => missMm(each) > AS_GOOD_AS_EXACT_MM).map(({ located }) => located);
     const rooms = roomsOf([...problem.fresh, ...unmetOf(base), ...missed]);
     return make(problem, { ...freedoms, isParted: stretchesRound(problem.layout, rooms) });
@@ -101,7 +101,7 @@ export class Search {
   ) {}
 
   /** What shifting alone does, first with any steps that help and then without. */
-  readonly shifted = once((): Attempt[] => {
+  readonly shifted = once((): ShiftedSystem[] => {
     const { problem, dropped } = this;
     const plain = attempt(problem, { dropped });
     const mayStep = plain.unmet.worstMm >= leastStepMm(problem) || plain.unmet.broken;
@@ -175,7 +175,7 @@ export function checkOwnRoom(problem: Problem): OwnRoom {
 }
 
 /** The older measurements that stand in the newest one's way, in whichever order of preference makes them fewest. */
-export function inTheWay({ system: { problem, freedoms }, unmet }: Attempt): Located[] {
+export function inTheWay({ system: { problem, freedoms }, unmet }: ShiftedSystem): Located[] {
   const worstOf = ({ measured }: Unmet): Located[] => {
     const older = measured.filter(({ equation }) => equation.located !== problem.fresh.at(-1));
     const mostMm = Math.max(...older.map(({ mm }) => mm));

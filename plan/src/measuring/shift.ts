@@ -3,8 +3,8 @@ import { distance, dot, midpoint, minus } from '../geometry';
 import { memoize } from '../layout';
 import type { Measurement, Wall } from '../model';
 import { Elimination } from './elimination';
-import type { Limit } from './limits';
-import type { Line, Surface } from './lines';
+import type { SpanLimit } from './limits';
+import type { WallLine, LineSurface } from './lines';
 import { HOLDS_WITHIN_MM } from './located';
 import { perOffset, vertexOf } from './quantities';
 import { type Equation, type JointEquation, type MeasuredEquation, missMm, type System } from './System';
@@ -33,16 +33,16 @@ export interface Unmet {
   /** The largest miss of any kind. */
   readonly worstMm: number;
   /** The limit that the newest measurement breaks all by itself, if any. */
-  readonly broken?: Limit;
+  readonly broken?: SpanLimit;
 }
 
 const placesOf = memoize((list: readonly (Wall | Measurement)[]) => new Map(list.map(({ id }, i) => [id, i])));
 
 /** Lines are asked to stay in this order: the oldest first, and the one that was chosen to move last. */
-export function inStayingOrder({ lines, problem }: System): Line[] {
+export function inStayingOrder({ lines, problem }: System): WallLine[] {
   const ages = placesOf(problem.layout.floor.walls);
   const moving = problem.moving && vertexOf(lines, problem.moving).across.member.line;
-  const rankOf = (line: Line): number => {
+  const rankOf = (line: WallLine): number => {
     if (line === moving) return Infinity;
     return line.tip ? ages.size : Math.min(...line.pieces.map(({ frame }) => ages.get(frame.wall.id) ?? 0));
   };
@@ -56,13 +56,13 @@ export function inStayingOrder({ lines, problem }: System): Line[] {
 function newtonStep(
   system: System,
   needs: readonly Equation[],
-  anchors: readonly Surface[],
+  anchors: readonly LineSurface[],
   wishes: readonly Equation[],
 ): boolean {
   const { lines } = system;
-  const elimination = new Elimination<Line>();
+  const elimination = new Elimination<WallLine>();
   const add = ({ quantity, targetMm }: Equation, leastPivot: number): boolean => {
-    const terms = new Map<Line, number>();
+    const terms = new Map<WallLine, number>();
     const valueMm = quantity.valueMm((surface, weight, at) => {
       if (!at || !(surface.member.piece ?? surface.member.line)) return;
       const line = lines.lineOf(surface.member);
@@ -70,7 +70,7 @@ function newtonStep(
     });
     return elimination.add(terms, valueMm - targetMm, leastPivot);
   };
-  const stay = (line: Line | undefined): void => {
+  const stay = (line: WallLine | undefined): void => {
     if (line) elimination.add(new Map([[line, 1]]), line.offsetMm, LEAST_PIVOT.wish);
   };
 
@@ -83,7 +83,7 @@ function newtonStep(
 }
 
 /** The surfaces that hold still: those at the still corner, or the walls whose thickness was typed. */
-function anchorsOf({ lines, problem, runs }: System): Surface[] {
+function anchorsOf({ lines, problem, runs }: System): LineSurface[] {
   const still = problem.still && vertexOf(lines, problem.still);
   const thickened = [...(problem.presets ?? [])].flatMap(([frame, { growthMm }]) =>
     growthMm ? (runs.get(frame) ?? []) : [],
@@ -118,7 +118,7 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0);
 
   const active = new Set<Equation>();
-  const [cramped, pressed] = [new Map<Limit, Equation>(), new Map<Limit, Equation>()];
+  const [cramped, pressed] = [new Map<SpanLimit, Equation>(), new Map<SpanLimit, Equation>()];
   const isActive = (equation: Equation): boolean => active.has(equation);
   const equations = (): Equation[] => [
     ...(lead ? [] : system.measured.map(asMet)),

@@ -7,7 +7,7 @@ import { contactsOf, isAcross, openingsIn } from './contacts';
 export const SHORTEST_MM = WALL_LENGTH_MM.min + 1;
 
 /** The same wall over another stretch of its line. */
-export function wallOver(frame: WallFrame, { fromMm, toMm }: Stretch): Wall {
+function wallOver(frame: WallFrame, { fromMm, toMm }: Stretch): Wall {
   const [from, to] = [fromMm, toMm].map((mm) => rounded(pointOnWall(frame, mm)));
   return { ...frame.wall, x1: from.x, y1: from.y, x2: to.x, y2: to.y };
 }

@@ -3,10 +3,10 @@ import { clamp, cross } from '../geometry';
 import type { Space } from '../layout';
 import { leastSquares, type Residual } from './leastSquares';
 import { freedPieces, growthLeeway, type Leeway, tiltLeeway } from './leeway';
-import type { Limit } from './limits';
-import type { Line, Member } from './lines';
+import type { SpanLimit } from './limits';
+import type { WallLine, Member } from './lines';
 import { HOLDS_WITHIN_MM } from './located';
-import { arcBetween, perOffset, perTilt, type Quantity, vertexOf } from './quantities';
+import { arcBetween, perOffset, perTilt, type LineFunction, vertexOf } from './quantities';
 import { inStayingOrder } from './shift';
 import { type Equation, type MeasuredEquation, missMm, type System } from './System';
 
@@ -26,7 +26,7 @@ interface WeightedEquation extends Equation {
 }
 
 interface Unknown extends Leeway {
-  readonly line: Line;
+  readonly line: WallLine;
   readonly kind: 'offset' | 'tilt' | 'growth';
   /** It has come to the end of its range. */
   isHeld: boolean;
@@ -41,7 +41,7 @@ function assign({ line, kind }: Unknown, value: number): void {
   else line.growthMm = value;
 }
 
-function membersOf(quantity: Quantity): Member[] {
+function membersOf(quantity: LineFunction): Member[] {
   const members: Member[] = [];
   quantity.valueMm(({ member }) => void ((member.piece ?? member.line) && members.push(member)));
   return members;
@@ -51,9 +51,9 @@ function membersOf(quantity: Quantity): Member[] {
 function tiedTo(
   system: System,
   isMissed: (equation: Equation) => boolean,
-): { free: Set<Line>; equations: WeightedEquation[] } {
+): { free: Set<WallLine>; equations: WeightedEquation[] } {
   const { lines } = system;
-  const free = new Set<Line>();
+  const free = new Set<WallLine>();
   const equations: WeightedEquation[] = [];
   const waiting = new Map<Equation, { members: Member[]; weighted: WeightedEquation[] }>();
   const seen = new Set<Equation>();
@@ -100,7 +100,7 @@ function tiedTo(
 }
 
 /** One line in each direction stays, so that the plan as a whole cannot drift. */
-function anchorsAmong(system: System, free: ReadonlySet<Line>): Line[] {
+function anchorsAmong(system: System, free: ReadonlySet<WallLine>): WallLine[] {
   const still = system.problem.still && vertexOf(system.lines, system.problem.still).across.member.line;
   const [first, ...others] = [...(still ? [still] : []), ...inStayingOrder(system)].filter((line) => free.has(line));
   const across = others.find(({ left }) => Math.abs(cross(left, first.left)) > Math.SQRT1_2);
@@ -110,7 +110,7 @@ function anchorsAmong(system: System, free: ReadonlySet<Line>): Line[] {
 /** One step of Gauss–Newton. Answers with the furthest that anything moved, in millimetres. */
 function gaussNewtonStep(unknowns: readonly Unknown[], equations: readonly WeightedEquation[]): number {
   const open = unknowns.filter(({ isHeld }) => !isHeld);
-  const columnsOf = new Map<Line, Partial<Record<Unknown['kind'], number>>>();
+  const columnsOf = new Map<WallLine, Partial<Record<Unknown['kind'], number>>>();
   open.forEach(({ line, kind }, column) => columnsOf.set(line, { ...columnsOf.get(line), [kind]: column }));
   const residuals = equations.map(({ quantity, targetMm, weight }): Residual => {
     const columns: number[] = [];
@@ -197,13 +197,13 @@ function worstMadeMm(system: System): number {
  */
 export function tiltLines(system: System, freedRooms: readonly Space[] = []): number {
   // A wall that turns far also changes the lengths across it, which were not tied to it while it was square.
-  const met = new Set<Quantity>();
+  const met = new Set<LineFunction>();
   for (let pass = 0; pass < MOST_PASSES; pass++) if (!tiltTiedLines(system, freedRooms, met)) break;
   return worstMadeMm(system);
 }
 
 /** False if no equation is missed but those that an earlier pass has `met` as well as it could. */
-function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<Quantity>): boolean {
+function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<LineFunction>): boolean {
   const isMissed = (equation: Equation): boolean =>
     !met.has(equation.quantity) &&
     missMm(equation) > ROUNDED_MM &&
@@ -250,9 +250,9 @@ function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<Qu
     if (worstMm() <= ROUNDED_MM) return true;
   }
 
-  const pressed = new Set<Limit>();
+  const pressed = new Set<SpanLimit>();
   function pressLimit(): boolean {
-    const shortMm = (limit: Limit): number => (pressed.has(limit) ? 0 : limit.leastMm - limit.quantity.valueMm());
+    const shortMm = (limit: SpanLimit): number => (pressed.has(limit) ? 0 : limit.leastMm - limit.quantity.valueMm());
     const [worst] = system
       .limitsAtRisk()
       .filter((limit) => shortMm(limit) > 0.5 && (limit.applies?.() ?? true))

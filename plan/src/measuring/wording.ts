@@ -3,7 +3,7 @@ import { directionTo, leftOf, midpoint, type WallFrame } from '../geometry';
 import { type Face, facesOfWall, type Layout, roomOf, type Space, spaceAt } from '../layout';
 import { type Measurement, type Opening, type Refusal, refuse, type Units } from '../model';
 import { formatArea, formatLength, formatSmallLength } from '../units';
-import type { Limit } from './limits';
+import type { SpanLimit } from './limits';
 import { locate, type Located, typedOf } from './located';
 
 export const roomCalled = (layout: Layout, space: Space, units: Units): string =>
@@ -24,7 +24,7 @@ function wallCalled(layout: Layout, wallId: string, units: Units): string {
   return face?.space ? faceCalled(layout, face, units) : 'a wall';
 }
 
-export const openingCalled = (layout: Layout, { widthMm, type, wallId }: Opening, units: Units): string =>
+const openingCalled = (layout: Layout, { widthMm, type, wallId }: Opening, units: Units): string =>
   `the ${formatSmallLength(widthMm, units)} ${type} in ${wallCalled(layout, wallId, units)}`;
 
 function subjectOf(layout: Layout, { measurement, corners }: Located, units: Units): string {
@@ -73,7 +73,7 @@ export const noRoomFor = (layout: Layout, opening: Opening, units: Units): Refus
 
 const isWall = (obstacle: Face | WallFrame): obstacle is WallFrame => 'wall' in obstacle;
 
-export function limitRefusal(layout: Layout, { obstacle }: Limit, units: Units): Refusal {
+export function limitRefusal(layout: Layout, { obstacle }: SpanLimit, units: Units): Refusal {
   if ('offsetMm' in obstacle) return noRoomFor(layout, obstacle, units);
   if (isWall(obstacle)) return refuse(`That would leave no room for ${wallCalled(layout, obstacle.wall.id, units)}.`);
   if (obstacle.space?.outline.length === 4) {
