@@ -1,5 +1,16 @@
 // The corners that measurements name, and how to find them by name or by place.
-import { bodyOutline, boxAround, cross, directionTo, distance, distanceToRing, distanceToSegment, dot, minus, type WallFrame } from '../geometry';
+import {
+  bodyOutline,
+  boxAround,
+  cross,
+  directionTo,
+  distance,
+  distanceToRing,
+  distanceToSegment,
+  dot,
+  minus,
+  type WallFrame,
+} from '../geometry';
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
 import type { CornerKey, Point, Side } from '../model';
 import { continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
@@ -75,7 +86,8 @@ export function cornerWithKey(layout: Layout, key: CornerKey): FaceCorner | unde
     .map((face) => cornersOfFace(layout, face)[end]);
   // Where two walls overlap, which of them shows at a corner can change with an edit elsewhere.
   const met = key.meetsId && layout.frames.get(key.meetsId);
-  const isOnMet = ({ at }: FaceCorner): boolean => Boolean(met && distanceToRing(at, bodyOutline(met)) <= 2 * ROUNDING_MM);
+  const isOnMet = ({ at }: FaceCorner): boolean =>
+    Boolean(met && distanceToRing(at, bodyOutline(met)) <= 2 * ROUNDING_MM);
   return corners.find((corner) => isSameKey(corner.key, key)) ?? corners.find(isOnMet);
 }
 

@@ -48,7 +48,12 @@ const SHORTEST_FACE_MM = 5;
 const WITHIN_REACH_MM = 4_000;
 
 /** A stored plan may break a limit already. It may then stay as it is. */
-function limitOn(quantity: LineFunction, leastMm: number, obstacle: SpanLimit['obstacle'], applies?: () => boolean): SpanLimit {
+function limitOn(
+  quantity: LineFunction,
+  leastMm: number,
+  obstacle: SpanLimit['obstacle'],
+  applies?: () => boolean,
+): SpanLimit {
   const { restMm } = quantity;
   const crampedMm = Math.min(restMm, Math.max(leastMm + 100, restMm * (1 - GIVING_SHARE)));
   return { quantity, crampedMm, leastMm: Math.min(restMm, leastMm), obstacle, applies };

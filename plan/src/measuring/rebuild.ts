@@ -152,7 +152,12 @@ function rejoined(drafts: readonly WallDraft[]): WallDraft[] {
 const lengthOf = ({ from, to, along }: WallDraft): number => dot(minus(to, from), along);
 
 /** The walls that ended on one that is gone now end on its heir's line. */
-function endOnHeir(layout: Layout, gone: WallFrame, heir: WallDraft, drafts: ReadonlyMap<WallFrame, WallDraft[]>): void {
+function endOnHeir(
+  layout: Layout,
+  gone: WallFrame,
+  heir: WallDraft,
+  drafts: ReadonlyMap<WallFrame, WallDraft[]>,
+): void {
   for (const other of contactsOf(layout, gone)) {
     const { start, end } = tipsOf(layout, other);
     for (const [tip, draft, key] of [
