@@ -9,9 +9,9 @@ test('a kitchen-diner is divided with no wall, and gets a breakfast bar', async 
   const drafter = await Drafter.on(page);
   const tool = (name: string) => page.getByRole('toolbar').getByRole('radio', { name, exact: true });
   async function draw(kind: RegExp) {
-    await button(page, 'What to draw').tap();
+    await button(page, 'Wall options').tap();
     await page.getByRole('dialog').getByRole('radio', { name: kind }).tap();
-    await expect(page.getByText('What to draw')).toBeHidden();
+    await expect(page.getByText('Wall options')).toBeHidden();
   }
 
   await tool('Wall').tap();

@@ -21,9 +21,7 @@ import { WallKindSheet } from '@/components/editor/WallKindSheet';
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { FinishesSheet } from '@/components/floors/FinishesSheet';
 import { FloorBelow } from '@/components/floors/FloorBelow';
-import { FloorName } from '@/components/floors/FloorName';
 import { FloorsSheet } from '@/components/floors/FloorsSheet';
-import { PlanButtons } from '@/components/editor/PlanButtons';
 import { Page } from '@/components/ui';
 import { finishPanel, leaveField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
@@ -126,11 +124,9 @@ const EditorView = memo(function EditorView({ editor, designId, variantOf }: Pro
         <View style={styles.fill}>
           <PlanCanvas gestures={gestures} underlay={UNDERLAY} />
           <EditorControls
-            buttons={<PlanButtons />}
             banner={
               <>
                 <ConflictNotice designId={designId} onOpen={openOther} />
-                <FloorName />
                 {variantOf && <ChangeKey originalId={variantOf} />}
               </>
             }

@@ -59,7 +59,7 @@ export function CheckSheet({ design, session, onClose }: Props): ReactElement {
       />
       {walker.kind === 'wheelchair' && (
         <Field
-          label={`Its width (${smallUnit(units)})`}
+          label={`Wheelchair width (${smallUnit(units)})`}
           placeholder={formatSmallLength(walker.widthMm, units)}
           inputMode="decimal"
           value={text}

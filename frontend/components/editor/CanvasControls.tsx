@@ -1,45 +1,29 @@
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layoutOf, memoize, type Space } from '@planner/plan/layout';
-import { formatArea } from '@planner/plan/units';
-import { Pill, RoundButton } from '@/components/ui';
-import { floorIn } from '@/editor/state';
-import { useEditor, useEditorState } from './useEditor';
+import { FloorsButton } from '@/components/floors/FloorsButton';
+import { RoundButton } from '@/components/ui';
+import { openCheck } from '@/editor/checks/checkForm';
+import { leaveField } from '@/editor/entry';
+import { useEditor } from './useEditor';
 
-/** In a narrower row the area goes under the buttons. Beside a panel there is no room for it. */
-const ROOMY_PT = 370;
-const CRAMPED_PT = 296;
-
-const totalAreaMm2 = memoize((spaces: readonly Space[]) => spaces.reduce((sumMm2, { areaMm2 }) => sumMm2 + areaMm2, 0));
-
-export function TotalArea(): ReactElement | null {
-  const area = useEditorState((state) => {
-    const { spaces } = layoutOf(floorIn(state));
-    return spaces.length > 0 && formatArea(totalAreaMm2(spaces), state.units);
-  });
-  return area ? <Pill testID="total-area">{`Total ${area}`}</Pill> : null;
-}
-
-/** The row along the top of the canvas: the total area, the snap switch, zoom to fit, and any further buttons. */
-export const CanvasControls = memo(function CanvasControls({ children }: { children?: ReactNode }): ReactElement {
+/** The row along the top of the canvas. It fits 320 points without wrapping. */
+export const CanvasControls = memo(function CanvasControls(): ReactElement {
   const editor = useEditor();
-  const isSnapping = useEditorState((state) => state.isSnapping);
-  const [widthPt, setWidthPt] = useState(ROOMY_PT);
   return (
-    <View
-      onLayout={({ nativeEvent }) => setWidthPt(Math.min(ROOMY_PT, nativeEvent.layout.width || widthPt))}
-      style={styles.row}
-    >
-      <View style={[styles.total, widthPt >= CRAMPED_PT && widthPt < ROOMY_PT && styles.ownRow]}>
-        {widthPt >= CRAMPED_PT && <TotalArea />}
-      </View>
-      {children}
+    <View style={styles.row}>
+      <FloorsButton onPress={() => leaveField(editor) && editor.openSheet({ kind: 'floors' })} />
       <RoundButton
-        label="Snapping"
-        icon="magnet-outline"
+        label="Check"
+        icon="checkmark-done"
         look="floating"
-        on={isSnapping}
-        onPress={() => editor.toggleSnapping()}
+        onPress={() => leaveField(editor) && openCheck(editor)}
+        style={styles.firstOnRight}
+      />
+      <RoundButton
+        label="Export"
+        icon="share-outline"
+        look="floating"
+        onPress={() => leaveField(editor) && editor.openSheet({ kind: 'export' })}
       />
       <RoundButton label="Zoom to fit" icon="scan-outline" look="floating" onPress={() => editor.zoomToFit()} />
     </View>
@@ -47,14 +31,6 @@ export const CanvasControls = memo(function CanvasControls({ children }: { child
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    gap: 6,
-    pointerEvents: 'box-none',
-  },
-  ownRow: { flexBasis: '100%' },
-  total: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-start', pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
+  firstOnRight: { marginLeft: 'auto' },
 });

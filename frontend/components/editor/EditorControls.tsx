@@ -18,7 +18,7 @@ import { useEditor, useEditorState, useOpenForm } from './useEditor';
 import { useKeepInView } from './useKeepInView';
 
 const SIDE_PANEL_PT = 360;
-/** The panel leaves at least this much of the canvas, for its round buttons. */
+/** The panel leaves at least this much of the canvas. */
 const LEAST_CANVAS_PT = 224;
 /** On a screen that is wider than this share of its height, the panel stands at the side. */
 const WIDE_SHARE = 1.2;
@@ -26,8 +26,6 @@ const WIDE_SHARE = 1.2;
 const SHORT_PT = 700;
 
 interface Props {
-  /** Further round buttons for the top of the canvas. */
-  buttons?: ReactNode;
   /** Shown under the top row. The plan is kept clear of it. */
   banner?: ReactNode;
 }
@@ -38,7 +36,7 @@ function SaveProblem(): ReactElement | null {
 }
 
 /** Everything that lies over the canvas. It tells the viewport how much it covers, and keeps the selection in view. */
-export function EditorControls({ buttons, banner }: Props): ReactElement {
+export function EditorControls({ banner }: Props): ReactElement {
   const editor = useEditor();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -75,14 +73,17 @@ export function EditorControls({ buttons, banner }: Props): ReactElement {
   const notesApart = form !== undefined && isAside && isLandscape && isTyping;
   // A short screen has no room for the notice and the keypad in one panel.
   const noticeOnTop = hasNotice && isShort && !isAside && form !== undefined;
+  // What a panel leaves of a small screen is all needed for the plan.
+  const isCramped = form !== undefined && isShort;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
       <View style={styles.open}>
         <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
-          {noticeOnTop ? <SolveNotice /> : <CanvasControls>{buttons}</CanvasControls>}
+          {noticeOnTop && <SolveNotice />}
+{!isCramped && <CanvasControls />}
           <SaveProblem />
           {lock ? <Callout mood="caution" message={lock} /> : null}
-          {banner}
+{!isCramped && banner}
           <DraftBar />
         </View>
         {isBlank && !form && !lock && <FirstSteps />}

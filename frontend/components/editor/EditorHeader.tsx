@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, RoundButton, Segmented, Tappable, Txt } from '@/components/ui';
+import { Button, Icon, RoundButton, Segmented, Tappable, Txt } from '@/components/ui';
 import { type ColorName, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useSaveState } from '@/stores/library';
@@ -40,6 +40,7 @@ function PlanTitle(): ReactElement {
       <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {name}
       </Txt>
+<View style={styles.saveRow}>
       <Txt
         kind="caption"
         color={SAVE_INKS[save.status]}
@@ -49,6 +50,8 @@ function PlanTitle(): ReactElement {
       >
         {save.label}
       </Txt>
+<Icon name="chevron-down" color="softInk" sizePt={14} />
+</View>
     </Tappable>
   );
 }
@@ -106,6 +109,7 @@ export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAP.s, paddingVertical: 6 },
   title: { flex: 1, minHeight: TOUCH_TARGET_PT, justifyContent: 'center', paddingLeft: GAP.s, paddingRight: GAP.xs },
+  saveRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   units: {
     width: TOUCH_TARGET_PT,
     height: TOUCH_TARGET_PT,

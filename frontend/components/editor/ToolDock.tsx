@@ -38,12 +38,13 @@ export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
   const palette = usePalette();
   const tool = useEditorState((state) => state.tool);
   const wallKind = useEditorState((state) => state.wallKind);
+  const wallHint = useEditorState((state) => (state.isSnapping ? WALL_KINDS[state.wallKind].hint : 'Snapping is off'));
   const parts = SHAPES[shape];
   return (
     <View style={[styles.dock, parts.dock, floatingCard(palette)]}>
       <View style={[styles.hintRow, parts.hintRow]}>
         <Txt kind="caption" color="softInk" numberOfLines={2} centred={shape === 'column'} style={styles.hint}>
-          {tool === 'wall' ? WALL_KINDS[wallKind].hint : HINTS[tool]}
+          {tool === 'wall' ? wallHint : HINTS[tool]}
         </Txt>
         {tool === 'wall' && (
           <View style={styles.tools}>
@@ -51,7 +52,7 @@ export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
               <Button label="Type lengths" look="plain" compact onPress={() => startTyping(editor)} />
             )}
             <RoundButton
-              label="What to draw"
+              label="Wall options"
               icon="ellipsis-horizontal-circle-outline"
               look="bare"
               color="blueInk"

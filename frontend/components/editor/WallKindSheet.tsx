@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Icon, type IconName, MenuRow, Sheet } from '@/components/ui';
+import { Icon, type IconName, MenuRow, Sheet, Txt } from '@/components/ui';
 import type { WallKind } from '@/editor/state';
 import { useEditor, useEditorState } from './useEditor';
 
@@ -27,8 +27,9 @@ export const WALL_KINDS: Record<WallKind, { label: string; detail: string; hint:
 export function WallKindSheet({ onClose }: { onClose: () => void }): ReactElement {
   const editor = useEditor();
   const chosen = useEditorState((state) => state.wallKind);
+  const isSnapping = useEditorState((state) => state.isSnapping);
   return (
-    <Sheet title="What to draw" onClose={onClose}>
+    <Sheet title="Wall options" onClose={onClose}>
       {(Object.keys(WALL_KINDS) as WallKind[]).map((kind) => {
         const { label, detail, icon } = WALL_KINDS[kind];
         return (
@@ -43,6 +44,18 @@ export function WallKindSheet({ onClose }: { onClose: () => void }): ReactElemen
           </MenuRow>
         );
       })}
+      <MenuRow
+        label="Snapping"
+        detail="To 15° angles, round lengths and other walls"
+        icon="magnet-outline"
+        role="switch"
+        aria-checked={isSnapping}
+        onPress={() => editor.toggleSnapping()}
+      >
+        <Txt kind="strong" color={isSnapping ? 'blueInk' : 'softInk'}>
+          {isSnapping ? 'On' : 'Off'}
+        </Txt>
+      </MenuRow>
     </Sheet>
   );
 }

@@ -2,10 +2,10 @@ import type { Design } from '@planner/plan/model';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { TotalArea } from '@/components/editor/CanvasControls';
 import { PlanCanvas } from '@/components/editor/PlanCanvas';
 import { EditorContext } from '@/components/editor/useEditor';
-import { RoundButton } from '@/components/ui';
+import { useTotalArea } from '@/components/editor/useTotalArea';
+import { Pill, RoundButton } from '@/components/ui';
 import { GAP, TOUCH_TARGET_PT } from '@/config/theme';
 import { CanvasGestures } from '@/editor/CanvasGestures';
 import { switchFloor } from '@/editor/floors';
@@ -19,6 +19,11 @@ function viewOnlyEditor(design: Design): Editor {
   const editor = new Editor(design, true, NO_PORTS);
   editor.viewport.setState({ cover: { topPx: TOUCH_TARGET_PT + GAP.m, rightPx: 0, bottomPx: GAP.s } });
   return editor;
+}
+
+function TotalArea(): ReactElement | null {
+  const area = useTotalArea();
+  return area ? <Pill testID="total-area">{area}</Pill> : null;
 }
 
 /** One floor as the Editor draws it, to pan and zoom, with no tools. */

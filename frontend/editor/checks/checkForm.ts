@@ -42,7 +42,7 @@ export function checkForm(editor: Editor, selection: CheckSelection): Form {
   }
   const width: Field = {
     key: 'width',
-    label: 'Its width',
+    label: 'Wheelchair width',
     quantity: 'size',
     value: walker.widthMm,
     apply(mm) {
