@@ -57,7 +57,6 @@ export function DraftBar(): ReactElement | null {
           {!isScaling && <Button label={isScaleRead(draft) ? 'Check it' : 'Set scale'} compact onPress={scale} />}
         </View>
       )}
-      {draft.scaleSet && <RoundButton label="Set scale again" icon="resize-outline" look="floating" onPress={scale} />}
       <RoundButton
         label="Photo"
         icon="image-outline"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { object, string } from 'yup';
 import { setCeilingHeight } from '@planner/plan/edits';
 import { type Design, isRefusal, type Outcome } from '@planner/plan/model';
@@ -7,21 +7,22 @@ import { nameRule } from '@planner/plan/schema';
 import { formatLength } from '@planner/plan/units';
 import { TryChangeRow } from '@/components/comparison/TryChangeRow';
 import type { Navigation } from '@/config/routes';
-import { Button, Callout, Field, Sheet } from '@/components/ui';
+import { Button, Callout, Field, MenuRow, Sheet } from '@/components/ui';
+import { startScaling } from '@/editor/draft';
+import { draftIn, readOnlyReason } from '@/editor/state';
 import { useForm } from '@/hooks/useForm';
 import { readCeilingHeight } from '@/components/designs/newPlanRules';
 import { useEditor, useEditorState } from './useEditor';
 
 interface Props {
   onClose: () => void;
-  /** Further rows, under the form. */
-  children?: ReactNode;
 }
 
-export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
+export function PlanSettingsSheet({ onClose }: Props): ReactElement {
   const editor = useEditor();
   const navigation = useNavigation<Navigation>();
   const { design, units } = useEditorState(({ design, units }) => ({ design, units }));
+  const hasPhoto = useEditorState((state) => draftIn(state)?.scaleSet === true && !readOnlyReason(state));
   const shownCeiling = formatLength(design.ceilingHeightMm, units);
 
   /** A height that was left as shown is not read back, since feet and inches are shown rounded. */
@@ -44,6 +45,11 @@ export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
     onClose();
   });
 
+  function scaleAgain(): void {
+    onClose();
+    startScaling(editor);
+  }
+
   return (
     <Sheet title="Plan settings" onClose={onClose}>
       <Field {...form.field('name')} label="Name" onSubmitEditing={form.submit} />
@@ -62,7 +68,9 @@ export function PlanSettingsSheet({ onClose, children }: Props): ReactElement {
         onStart={() => editor.saveUnits()}
         onOpen={(designId) => navigation.navigate('Editor', { designId })}
       />
-      {children}
+      {hasPhoto && (
+        <MenuRow label="Set scale again" icon="resize-outline" detail="If the photo's lengths came out wrong" onPress={scaleAgain} />
+      )}
     </Sheet>
   );
 }
