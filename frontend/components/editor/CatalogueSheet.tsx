@@ -87,7 +87,6 @@ export function CatalogueSheet({ onClose }: { onClose: () => void }): ReactEleme
           value={section}
           onChange={setSection}
           tight
-          style={styles.categories}
         />
       )}
       <View style={styles.list}>
@@ -103,7 +102,6 @@ export function CatalogueSheet({ onClose }: { onClose: () => void }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  categories: { flexWrap: 'wrap' },
   // As tall for a short category, so that the categories stay under the thumb.
   list: { minHeight: ROWS_HIGH * (SYMBOL_PX + 6), gap: 6 },
 });

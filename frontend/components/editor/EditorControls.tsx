@@ -80,10 +80,10 @@ export function EditorControls({ banner }: Props): ReactElement {
       <View style={styles.open}>
         <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
           {noticeOnTop && <SolveNotice />}
-{!isCramped && <CanvasControls />}
+          {!isCramped && <CanvasControls />}
           <SaveProblem />
           {lock ? <Callout mood="caution" message={lock} /> : null}
-{!isCramped && banner}
+          {!isCramped && banner}
           <DraftBar />
         </View>
         {isBlank && !form && !lock && <FirstSteps />}

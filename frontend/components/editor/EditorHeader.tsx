@@ -40,18 +40,18 @@ function PlanTitle(): ReactElement {
       <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {name}
       </Txt>
-<View style={styles.saveRow}>
-      <Txt
-        kind="caption"
-        color={SAVE_INKS[save.status]}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        testID="save-state"
-      >
-        {save.label}
-      </Txt>
-<Icon name="chevron-down" color="softInk" sizePt={14} />
-</View>
+      <View style={styles.saveRow}>
+        <Txt
+          kind="caption"
+          color={SAVE_INKS[save.status]}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          testID="save-state"
+        >
+          {save.label}
+        </Txt>
+        <Icon name="chevron-down" color="softInk" sizePt={14} />
+      </View>
     </Tappable>
   );
 }

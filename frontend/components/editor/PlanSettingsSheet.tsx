@@ -69,7 +69,12 @@ export function PlanSettingsSheet({ onClose }: Props): ReactElement {
         onOpen={(designId) => navigation.navigate('Editor', { designId })}
       />
       {hasPhoto && (
-        <MenuRow label="Set scale again" icon="resize-outline" detail="If the photo's lengths came out wrong" onPress={scaleAgain} />
+        <MenuRow
+          label="Set scale again"
+          icon="resize-outline"
+          detail="If the photo's lengths came out wrong"
+          onPress={scaleAgain}
+        />
       )}
     </Sheet>
   );

@@ -27,7 +27,7 @@ export function ValueField({ field }: { field: Field }): ReactElement {
       <Tappable
         aria-label={`${field.label}: ${text === '' ? 'empty' : text + unit}`}
         onPress={() => chooseField(editor, field.key)}
-        style={[styles.words, field.release && styles.beforeLock]}
+        style={styles.words}
       >
         <Txt kind="tiny" color="softInk" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {field.label}
@@ -69,8 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.m - 2,
     borderWidth: 1.5,
   },
-  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: GAP.s + 2 },
-  beforeLock: { paddingRight: 0 },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: GAP.s + 2 },
   value: { fontFamily: FONT.bold },
   caret: { fontFamily: FONT.regular },
 });

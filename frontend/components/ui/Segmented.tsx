@@ -17,7 +17,7 @@ interface Props<T> {
   choices: readonly SegmentOption<T>[];
   value: T | undefined;
   onChange: (value: T) => void;
-  /** For a row that is short of room. */
+  /** For a row that is short of room. With large text it goes on to a second row, so that no word is split. */
   tight?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,7 +25,11 @@ interface Props<T> {
 export function Segmented<T>({ label, choices, value, onChange, tight, style }: Props<T>): ReactElement {
   const palette = usePalette();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.well }, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, tight && styles.wrapping, { backgroundColor: palette.well }, style]}
+    >
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
@@ -58,6 +62,7 @@ export function Segmented<T>({ label, choices, value, onChange, tight, style }: 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.m },
   target: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_PT, minHeight: TOUCH_TARGET_PT, padding: 3 },
+  wrapping: { flexWrap: 'wrap' },
   tight: { paddingHorizontal: 0 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP.s, borderRadius: RADIUS.m - 3 },
 });

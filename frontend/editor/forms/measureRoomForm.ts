@@ -80,7 +80,8 @@ export function measureRoomForm(editor: Editor, selection: MeasureRoomSelection)
     onTap,
     face,
     overlay: { shapes: [facesShape([face])], anchors: [face.from, face.to] },
-    extent: boxAround(space.outline),
+    // An outside wall's length lies beyond the wall's thickness.
+    extent: boxAround(space.outline, 400),
     isCloseUp: true,
   };
 }
