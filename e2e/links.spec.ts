@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 import { cameraAtRest, walkTowards } from './support/viewer';
 
 const NAME = '<b>Tom & Jo</b>';
-const ground = floorOf(rectangle(4000, 3000));
+const ground = floorOf(rectangle(4000, 3000), { notes: [{ id: 'note', x: 1200, y: 600, text: '<i>Piano</i>' }] });
 const upper = floorOf(rectangle(4000, 2000), { name: 'Upstairs', level: 1 });
 const totalArea = (page: Page) => page.getByTestId('total-area');
 
@@ -35,6 +35,8 @@ test('a link is made, walked with no account, switched off, and found dead', asy
   await guest.reload();
   await expect(guest.getByRole('heading', { name: NAME })).toBeVisible();
   await expect(totalArea(guest)).toContainText('12.0');
+
+  await expect(guest.getByTestId('plan').getByText('<i>Piano</i>')).toBeVisible();
 
   // A tap on a wall opens no panel, and a drag on one moves the view and not the wall.
   const drafter = await Drafter.on(guest);

@@ -1,6 +1,7 @@
 import { widthEms } from '../src/drawing';
 import { directionAt, overlap } from '../src/geometry';
 import { cutsOf, layoutOf, measuredFaces, nameRoom, settled, updateRoom } from '../src/layout';
+import { measure, type Solution } from '../src/measuring';
 import { type Floor, type Units } from '../src/model';
 import { documentOf, type Paper, PAPERS, type PlanDocument, type PrintedWords } from '../src/printing';
 import { sampleFloor, sampleHouseFloors } from '../src/sample';
@@ -85,6 +86,20 @@ test('the schedules give each door, window and room, and the marks are on the pl
   ]);
   expect(rowOf(plan, 'Hall')).toEqual(['Hall', '5.9 m²', '2.20 m', '1.95 m, 3.00 m, 1.95 m, 3.00 m']);
   expect(rowOf(print([kitchenAndHall()], 'imperial'), 'D1').slice(2, 4)).toEqual(['30"', '78"']);
+});
+
+test('a typed length is printed as typed and in bold, which the legend explains', () => {
+  const sketch = settled(floorOf(rectangle(4000, 3000)));
+  const face = measuredFaces(layoutOf(sketch)).find(({ lengthMm }) => lengthMm === 4000)!;
+  const { floor } = measure(sketch, [{ kind: 'length', face, mm: 3655, moving: 'to' }], 'metric') as Solution;
+  const words = wordsOf(print([floor]));
+  expect(
+    words
+      .filter(({ text }) => text === '3.655 m')
+      .map(({ bold }) => bold)
+      .sort(),
+  ).toEqual([false, true]);
+  expect(words.map(({ text }) => text).join(' ')).toContain('Those in bold were measured');
 });
 
 test('a building that lies askew is measured along its own walls', () => {

@@ -2,11 +2,12 @@ import { cameraPinning, frameOfSize, labelsOf, outlineOfLabel, wrapText } from '
 import { putNote, removeNote } from '../src/edits';
 import { boxAround } from '../src/geometry';
 import { facesOf, layoutOf, settled } from '../src/layout';
+import { measure, type Solution } from '../src/measuring';
 import { type Design, type Floor, newDesign, newId, type Note } from '../src/model';
 import { scaleDraft } from '../src/photoDraft';
 import { documentOf, imageOf, type PlanDocument, type Printout, svgOf } from '../src/printing';
 import { parseDesign } from '../src/schema';
-import { floorOf, rectangle } from './floors';
+import { floorOf, rectangle, wallBetween } from './floors';
 
 const INKS = new Proxy({}, { get: () => '#000' }) as never;
 const note = (text: string, x = 1000, y = 2200): Note => ({ id: 'note', x, y, text });
@@ -75,4 +76,29 @@ test('a note keeps its place when a draft is scaled', () => {
   expect(scaleDraft(design, top, 8000, 'metric')).toMatchObject({
     design: { floors: [{ notes: [note('Socket', 2000, 4400)] }] },
   });
+});
+
+test('a note goes with its room when a measurement moves that room', () => {
+  const walls = [...rectangle(4000, 3000), wallBetween([1700, 0], [1700, 3000])];
+  const notes = [{ ...note('Stays', 500), id: 'left' }, note('Moves', 3000)];
+  const floor = settled(floorOf(walls, { notes }));
+  const [left, right] = facesOf(layoutOf(floor))
+    .filter(({ space, from, to }) => space && from.y === 0 && to.y === 0)
+    .sort((a, b) => a.lengthMm - b.lengthMm);
+  const kept = measure(
+    floor,
+    [{ kind: 'length', face: right, mm: right.lengthMm, moving: 'from' }],
+    'metric',
+  ) as Solution;
+  const wider = { kind: 'length', face: kept.faceAfter(left)!, mm: left.lengthMm + 1000, moving: 'from' } as const;
+  expect((measure(kept.floor, [wider], 'metric') as Solution).floor.notes?.map(({ x }) => x)).toEqual([500, 4000]);
+});
+
+test('a note at the foot of a plan keeps off the schedule under it', () => {
+  const floor = settled(floorOf(rectangle(7000, 11_000), { notes: [note('水'.repeat(120), 3500, 10_950)] }));
+  const [{ words }] = (documentOf(designOf(floor)) as PlanDocument).pages;
+  const title = words.find(({ text }) => text === 'Rooms')!;
+  const rows = words.filter(({ text, anchor }) => text.startsWith('水') && anchor === 'middle');
+  expect(rows.map(({ text }) => text).join('')).toHaveLength(120);
+  expect(Math.max(...rows.map(({ at }) => at.y))).toBeLessThan(title.at.y - 14);
 });

@@ -1,4 +1,4 @@
-import { advance, boxAround, clamp, directionAt, type Segment } from '../geometry';
+import { advance, type Box, boxAround, clamp, directionAt, type Segment } from '../geometry';
 import type { Note, Point } from '../model';
 import { toPixels } from './camera';
 import { type Callout, type LabelView, LENGTH_FONT_PX, type Lettering, outlineOfLabel, type Words } from './labelTypes';
@@ -9,6 +9,7 @@ const LINE_PX = 13;
 const LINE_EMS = 15;
 const TURNS_DEG = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
 const NOTE_GAPS_PX = [9, 24, 44, 70];
+const PAPER_NOTE_GAPS_PX = [...NOTE_GAPS_PX, 110, 160, 220];
 /** When the plan is shown smaller than this, notes would hide it, so only their pins show. */
 const LEAST_NOTE_PX_PER_MM = 0.015;
 
@@ -64,10 +65,18 @@ export const notePin = (note: Note, { camera }: LabelView): Callout => ({
   noteId: note.id,
 });
 
-export function placesOfNote(note: Note, { camera, mostLabels }: LabelView): Iterable<Callout> {
-  if (mostLabels === undefined && camera.pxPerMm < LEAST_NOTE_PX_PER_MM) return [];
+export function isInFrame(callout: Callout, frame: Box): boolean {
+  const { minX, minY, maxX, maxY } = boxAround(outlineOfLabel(callout, 1));
+  return minX >= frame.minX && maxX <= frame.maxX && minY >= frame.minY && maxY <= frame.maxY;
+}
+
+/** Paper cannot be panned or zoomed, so there the whole text must be in the frame, however far from its pin. */
+export function placesOfNote(note: Note, { camera, frame, mostLabels }: LabelView): Iterable<Callout> {
   const callout = { ...calloutAt(toPixels(camera, note), note.text, 'note'), noteId: note.id };
-  return placesAround(callout, 90, NOTE_GAPS_PX);
+  if (mostLabels !== undefined) {
+    return [...placesAround(callout, 90, PAPER_NOTE_GAPS_PX)].filter((place) => isInFrame(place, frame));
+  }
+  return camera.pxPerMm < LEAST_NOTE_PX_PER_MM ? [] : placesAround(callout, 90, NOTE_GAPS_PX);
 }
 
 function wordsOf({ rows, centre, style }: Callout): Words[] {

@@ -1,4 +1,4 @@
-export { calloutAt, leaderOf, placesAround } from './callouts';
+export { calloutAt, isInFrame, leaderOf, placesAround } from './callouts';
 export * from './camera';
 export * from './doorSymbols';
 export * from './grid';

@@ -2,6 +2,7 @@ import {
   type Callout,
   calloutAt,
   doorsIn,
+  isInFrame,
   type LabelView,
   leaderOf,
   outlineOfLabel,
@@ -96,9 +97,11 @@ export class CalloutPlacer {
   }
 
   private isFree(callout: Callout, box: Box): boolean {
-    const { minX, minY, maxX, maxY } = this.view.frame;
-    const isInFrame = box.minX >= minX && box.maxX <= maxX && box.minY >= minY && box.maxY <= maxY;
-    return isInFrame && this.taken.isFree(box) && samplesOf(leaderOf(callout)).every((one) => this.taken.isFree(one));
+    return (
+      isInFrame(callout, this.view.frame) &&
+      this.taken.isFree(box) &&
+      samplesOf(leaderOf(callout)).every((one) => this.taken.isFree(one))
+    );
   }
 
   private coversWalls(callout: Callout): boolean {

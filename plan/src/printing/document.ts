@@ -10,6 +10,7 @@ import {
   FOOTER_PX,
   header,
   HEADER_PX,
+  isUnscaled,
   MARGIN_PX,
   type PageHeading,
   pageOf,
@@ -117,7 +118,12 @@ function floorPages(
     pageOf(size, parts, { subject, pxPerMm, lettering, centre }),
     ...schedulePages.map(({ partAt }) =>
       pageOf(size, [
-        header(name, `${storey.floor.name}, schedules`, size.widthPx, false),
+        header(
+          name,
+          `${storey.floor.name}, schedules${isUnscaled(design) ? ' of estimates from a photo' : ''}`,
+          size.widthPx,
+          false,
+        ),
         partAt({ x: MARGIN_PX, y: bodyTopPx }),
       ]),
     ),

@@ -52,7 +52,7 @@ export function header(name: string, subtitle: string, widthPx: number, showsCha
   };
 }
 
-const isUnscaled = ({ draft }: PageHeading): boolean => draft?.scaleSet === false;
+export const isUnscaled = ({ draft }: PageHeading): boolean => draft?.scaleSet === false;
 
 /** The scale bar, with `scaleNote` opposite it. An unscaled draft has a warning in place of both. */
 export function footer(heading: PageHeading, page: PageSize, pxPerMm: number, scaleNote?: string): PagePart {

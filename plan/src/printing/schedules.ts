@@ -92,8 +92,9 @@ export function schedulesOf(
   const length = (mm: number): string => unbroken(formatLength(mm, units));
   const size = (mm: number): string => formatSmallLength(mm, units);
   const nameOf = (space: Space): string => {
-    const name = roomOf(layout, space)?.name ?? `Room of ${formatArea(space.areaMm2, units)}`;
-    return numbers.has(space) ? `${numbers.get(space)} ${name}` : name;
+    const [name, number] = [roomOf(layout, space)?.name, numbers.get(space)];
+    if (number) return name ? `${number} ${name}` : `Room ${number}`;
+    return name ?? `Room of ${unbroken(formatArea(space.areaMm2, units))}`;
   };
   const placeAt = (point: Point): string | undefined => {
     const space = spaceAt(layout, point);
