@@ -1,9 +1,11 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { AxiosRequestConfig } from 'axios';
 import { type Clock, type DeviceStorage, DesignLibrary, transportOver } from '../../frontend/services/sync';
 import { type Design, isRefusal, newId } from '@planner/plan/model';
 
 export type Send = (request: AxiosRequestConfig) => Promise<{ status: number; data: unknown }>;
+
+/** By the global, since this file also runs on Hermes. */
+const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
 export class MemoryStorage implements DeviceStorage {
   readonly values = new Map<string, string>();

@@ -17,6 +17,10 @@ Array.prototype.at ??= function at(this: unknown[], index: number) {
   return this[index < 0 ? index + this.length : index];
 };
 
+// React Native's takes undefined, as a browser's does.
+const { clearTimeout: clearTimer } = globalThis;
+Object.assign(globalThis, { clearTimeout: (timer?: number) => timer !== undefined && clearTimer(timer) });
+
 // The same time on both engines, which passes only in `runFrames`.
 let nowMs = 0;
 let nextFrame: FrameRequestCallback | undefined;

@@ -7,8 +7,9 @@ const stored = new Map<string, Design>();
 let isOnline = true;
 
 /** Just enough of the server for saves and conflicts. */
-const send: Send = async ({ method, data }) => {
+const send: Send = async ({ method, url, data }) => {
   if (!isOnline) throw new Error('Offline');
+  if (url === '/designs') return { status: 200, data: { designs: [...stored.values()], next: null } };
   if (method !== 'PUT') return { status: 404, data: { error: { code: 'not_found', message: 'Not found.' } } };
   const current = stored.get(data.id);
   if (current && current.version !== data.version) {
