@@ -48,6 +48,8 @@ export function carryForm(editor: Editor, selection: CarrySelection): Form | und
     title: words?.verdict ?? 'Will it get in?',
     caution: entrance ? undefined : { message: ASK_FOR_START },
     report: { answer: words?.detail, progress: isSearching ? share : undefined },
+    // Agents draw doors as symbols, so the scale can be right while they are far out.
+    note: words && design.source === 'photo' ? 'Doors read from a photo are rough. Measure the tight ones.' : undefined,
     fields: SIZES.map(([key, label]): Field => ({
       key,
       label,
