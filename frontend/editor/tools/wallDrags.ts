@@ -19,7 +19,7 @@ import {
   layoutOf,
   measuredFaces,
 } from '@planner/plan/layout';
-import { type Floor, isRefusal, type Outcome, type Point } from '@planner/plan/model';
+import { isRefusal, type Outcome, type Point } from '@planner/plan/model';
 import { type Dragged, moveCorner, moveWall } from '@planner/plan/measuring';
 import { faceNear, type SnappedMove, type Snap, snapPoint, snapMove } from '@planner/plan/snapping';
 import { formatLength } from '@planner/plan/units';
@@ -27,10 +27,6 @@ import { type Overlay, releasesText, wallsShape } from '../overlay';
 import { floorIn } from '../state';
 import type { Editor } from '../store';
 import { type Drag, snapMarks, snapRules } from './tool';
-
-/** Only the walls that a drag has touched are drawn again. The rest keep their identity. */
-const touchedWalls = ({ frames }: Layout, after: Floor): WallFrame[] =>
-  after.walls.filter((wall) => frames.get(wall.id)?.wall !== wall).map(frameOf);
 
 function drop(editor: Editor, moved: Outcome<Dragged>): void {
   editor.showRefusal(isRefusal(moved) ? moved : editor.reshapeFloor(moved.finish()));
@@ -70,10 +66,7 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
       return [{ from, to, lengthMm: distance(from, to), alongWall: true }];
     });
 
-  // A wall moves in steps, so most frames of a slow drag show what the last one did.
-  let last: { leftMm: number; overlay: Overlay } | undefined;
-  function overlayAt({ leftMm, guides }: SnappedMove): Overlay {
-    const moved = moveWall(floor, frame.wall.id, leftMm, state.units);
+  function overlayOf(moved: Outcome<Dragged>, { leftMm, guides }: SnappedMove): Overlay {
     if (isRefusal(moved)) {
       return {
         shapes: [wallsShape([{ ...frame, from: advance(frame.from, frame.left, leftMm) }], true)],
@@ -81,7 +74,7 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
       };
     }
     return {
-      shapes: [wallsShape(touchedWalls(layout, moved.floor))],
+      shapes: [wallsShape(moved.touched.map(frameOf))],
       releases: releasesText(layout, moved.released, state.units),
       guides,
       measures: lengthsAt(leftMm),
@@ -90,14 +83,18 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
     };
   }
 
-  return {
-    preview(point) {
-      const shift = shiftTo(point);
-      if (last?.leftMm !== shift.leftMm) last = { leftMm: shift.leftMm, overlay: overlayAt(shift) };
-      return last.overlay;
-    },
-    drop: (point) => drop(editor, moveWall(floor, frame.wall.id, shiftTo(point).leftMm, state.units)),
-  };
+  // A wall moves in steps, so most frames of a slow drag, and its drop, are where the last frame was.
+  let last: { leftMm: number; moved: Outcome<Dragged>; overlay: Overlay } | undefined;
+  function frameAt(point: Point): NonNullable<typeof last> {
+    const shift = shiftTo(point);
+    if (last?.leftMm !== shift.leftMm) {
+      const moved = moveWall(floor, frame.wall.id, shift.leftMm, state.units);
+      last = { leftMm: shift.leftMm, moved, overlay: overlayOf(moved, shift) };
+    }
+    return last;
+  }
+
+  return { preview: (point) => frameAt(point).overlay, drop: (point) => drop(editor, frameAt(point).moved) };
 }
 
 export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
@@ -126,7 +123,7 @@ export function dragCorner(editor: Editor, corner: Point, start: Point): Drag {
       const snap = snapTo(point);
       const moved = moveCorner(floor, corner, snap.point, state.units);
       if (isRefusal(moved)) return { ...snapMarks(snap), readout: moved.refused };
-      const touched = touchedWalls(layout, moved.floor);
+      const touched = moved.touched.map(frameOf);
       return {
         ...snapMarks(snap),
         shapes: [wallsShape(touched)],

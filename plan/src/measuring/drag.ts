@@ -1,7 +1,7 @@
 // A drag is a sketch: it asks nothing of the measurements, and releases those that it contradicts.
 import { boxAround, cross, directionTo, distance, dot, minus, pointOnWall, type WallFrame } from '../geometry';
 import { framesNear, type Layout, layoutOf } from '../layout';
-import { type Floor, isRefusal, type Measurement, type Outcome, type Point, type Units } from '../model';
+import { type Floor, isRefusal, type Measurement, type Outcome, type Point, type Units, type Wall } from '../model';
 import { wallsRefusal } from './checks';
 import { endsAt, memoizeIn } from './contacts';
 import { withExposedWallsThickened } from './exposedWalls';
@@ -18,6 +18,8 @@ import { limitRefusal } from './wording';
 /** One frame of a drag. Nothing has been derived from its floor. */
 export interface Dragged {
   readonly floor: Floor;
+  /** The walls of that floor that have moved, stretched or are new. */
+  readonly touched: readonly Wall[];
   /** The measurements that letting go here would release. */
   readonly released: readonly Measurement[];
   /** The floor to keep when the finger lifts, checked in full. */
@@ -55,17 +57,19 @@ function frameOfDrag(
       : solution.floor;
     return withExposedWallsThickened(system.problem.layout, { ...solution, floor }, units).floor;
   };
-  return { floor: rebuilt.floor, released, finish };
+  const touched = [...rebuilt.changed].flatMap(([was, walls]) => walls.filter((wall) => wall !== was.wall));
+  return { floor: rebuilt.floor, touched, released, finish };
 }
 
 function releasedBy(system: System): Measurement[] {
   const changed = system.measured.filter(({ quantity }) => !(Math.abs(quantity.valueMm() - quantity.restMm) <= 1));
+  const placed = system.located.filter(({ measurement }) => measurement.kind === 'opening');
   const pressed = new Set(
-    system.limits.flatMap(({ obstacle, quantity, crampedMm }) =>
+    (placed.length > 0 ? system.limits : []).flatMap(({ obstacle, quantity, crampedMm }) =>
       'offsetMm' in obstacle && quantity.valueMm() < crampedMm - HOLDS_WITHIN_MM ? obstacle.id : [],
     ),
   );
-  const slid = system.located.filter(
+  const slid = placed.filter(
     ({ measurement }) => measurement.kind === 'opening' && pressed.has(measurement.openingId),
   );
   return [...changed.map(({ located }) => located), ...slid].map(({ measurement }) => measurement);

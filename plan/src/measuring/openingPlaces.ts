@@ -134,6 +134,7 @@ export const sharedMoveMm = (moves: readonly number[]): number => clamp(0, Math.
 
 /** Each opening's offset in the wall as it now is. It goes with a room that has moved whole, and slides only if it must. */
 export function offsetsIn(was: WallFrame, now: WallFrame, row: readonly Hemmed[]): number[] {
+  if (row.length === 0) return [];
   const atMm = (vertex: Intersection): number => mmAlong(now, pointOf(vertex));
   const offsets = row.map(({ opening, faces, before }) => {
     const typed = before.find(({ kind }) => kind === 'typed');

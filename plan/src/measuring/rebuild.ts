@@ -20,7 +20,7 @@ import {
 } from '../geometry';
 import { facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '../layout';
 import { type Floor, newId, type Opening, OPENING_CLEARANCE_MM, type Point, type Wall, WALL_LENGTH_MM } from '../model';
-import { alongside, contactsOf, isAcross, joins } from './contacts';
+import { alongside, contactsOf, isAcross, joins, memoizeIn } from './contacts';
 import { isOblique } from './leeway';
 import type { WallLine, Lines, LineSurface } from './lines';
 import { type Hemmed, offsetsIn, type Run } from './openingPlaces';
@@ -65,46 +65,59 @@ function straightened(lines: Lines, { frame }: Run, vertex: Intersection): Inter
   return vertex;
 }
 
-/** The end that carries straight on from this one, unless the two have parted in a step. */
-function twinOf(lines: Lines, tip: Tip): Tip | undefined {
-  const beyond = tipBeyond(lines.layout, tip);
-  if (!beyond) return undefined;
-  const [own, other] = [tip, beyond].map((each) => minus(pointOf(vertexOfTip(lines, each)), each.at));
-  const { leftStepMm, rightStepMm } = alongside(tip.frame, beyond.frame);
-  const movedMm = dot(minus(other, own), tip.frame.left);
-  const isStep = [leftStepMm, rightStepMm].every((mm) => Math.abs(mm + movedMm) >= STEP_MM - ROUNDING_MM);
-  return isStep ? undefined : beyond;
-}
+// What a wall's end is tied to does not change as the lines move, so a drag finds it once for all its frames.
 
-/** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */
-function endOf(lines: Lines, tip: Tip, vertex: Intersection): Point {
-  const { layout } = lines;
-  const { frame, at, outward, across } = tip;
+const seamAt = memoizeIn((lines: Lines, tip: Tip) => {
+  const beyond = tipBeyond(lines.layout, tip);
+  if (!beyond) return null;
+  const steps = alongside(tip.frame, beyond.frame);
+  return { beyond, steps, own: vertexOfTip(lines, tip), other: vertexOfTip(lines, beyond) };
+});
+
+const surfacesAcross = memoizeIn((lines: Lines, { frame, at, across }: Tip): readonly LineSurface[] => {
   const nearMm = frame.wall.thicknessMm + JOIN_MM;
-  const guides = across
+  return across
     .filter((other) => !isAcross(other, across[0]))
     .flatMap((other) =>
-      piecesOf(layout, other).filter(
+      piecesOf(lines.layout, other).filter(
         ({ fromMm, toMm }) => fromMm - nearMm <= mmAlong(other, at) && mmAlong(other, at) <= toMm + nearMm,
       ),
     )
-    .map((piece): LineSurface => lines.surfaceOn(piece, at));
-  if (guides.length === 0) guides.push(vertex.across);
-  // Two ends that meet must go to the same place.
-  if (twinOf(lines, tip)) return pointOf(vertex);
+    .map((piece) => lines.surfaceOn(piece, at));
+});
 
-  for (const other of tipBeyond(layout, tip) ? [] : contactsOf(layout, frame)) {
+/** The walls that end on this one, short of its end. */
+const surfacesBehind = memoizeIn((lines: Lines, tip: Tip): readonly LineSurface[] => {
+  const { layout } = lines;
+  const { frame, at, outward, across } = tip;
+  return (seamAt(lines, tip) ? [] : contactsOf(layout, frame)).flatMap((other) => {
     const lands =
       isAcross(frame, other) &&
       !across.includes(other) &&
       [other.from, other.to].some((end) => joins(end, other, frame));
     const point = lands && meetingPoint(frame.from, frame.along, other.from, other.along);
-    if (point && dot(minus(point, at), outward) < JOIN_MM)
-      guides.push(lines.surfaceOn(pieceAt(layout, other, point), point));
-  }
-  return guides
+    return point && dot(minus(point, at), outward) < JOIN_MM ? lines.surfaceOn(pieceAt(layout, other, point), point) : [];
+  });
+});
+
+/** The end that carries straight on from this one, unless the two have parted in a step. */
+function twinOf(lines: Lines, tip: Tip): Tip | undefined {
+  const seam = seamAt(lines, tip);
+  if (!seam) return undefined;
+  const { beyond, steps, own, other } = seam;
+  const movedMm = dot(minus(minus(pointOf(other), beyond.at), minus(pointOf(own), tip.at)), tip.frame.left);
+  const leastMm = Math.min(Math.abs(steps.leftStepMm + movedMm), Math.abs(steps.rightStepMm + movedMm));
+  return leastMm >= STEP_MM - ROUNDING_MM ? undefined : beyond;
+}
+
+/** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */
+function endOf(lines: Lines, tip: Tip, vertex: Intersection): Point {
+  // Two ends that meet must go to the same place.
+  if (twinOf(lines, tip)) return pointOf(vertex);
+  const across = surfacesAcross(lines, tip);
+  return [...(across.length > 0 ? across : [vertex.across]), ...surfacesBehind(lines, tip)]
     .map((guide) => pointOf({ ...vertex, across: guide }))
-    .reduce((best, point) => (dot(minus(point, best), outward) > 0.01 ? point : best));
+    .reduce((best, point) => (dot(minus(point, best), tip.outward) > 0.01 ? point : best));
 }
 
 function draftOf(lines: Lines, run: Run, openings: readonly Hemmed[], placed: ReadonlyMap<Tip, Point>): WallDraft {
