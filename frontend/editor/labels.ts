@@ -10,7 +10,7 @@ import {
   toPixels,
 } from '@planner/plan/drawing';
 import { distanceToRing, nearest } from '@planner/plan/geometry';
-import { type Face, layoutOf } from '@planner/plan/layout';
+import { type Face, layoutOf, memoize } from '@planner/plan/layout';
 import { measurementOn } from '@planner/plan/measuring';
 import type { Point } from '@planner/plan/model';
 import type { Form } from './forms/form';
@@ -42,21 +42,27 @@ function layOutLabels(editor: Editor, form: Form | undefined): Labels {
   return form && state.selection?.kind === 'scale' ? { ...labels, lengths: [], rooms: [] } : labels;
 }
 
-const latest = new WeakMap<Editor, { readonly inputs: readonly unknown[]; readonly labels: Labels }>();
+/** Enough for an undo, or the closing of a panel, to find the labels from before. */
+const LABELS_KEPT = 4;
+const recentLabels = memoize((_: Editor): { readonly inputs: readonly unknown[]; readonly labels: Labels }[] => []);
 
 /** The labels that are on the canvas while this form is open. A tap or a key that changes none finds the same ones. */
 export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
   const { design, floorId, units, changed, selection } = editor.getState();
   const { drawn, widthPx, heightPx } = editor.viewport.getState();
   const inputs = [
-    ...[design.floors, design.ceilingHeightMm, design.draft, floorId, units, changed, drawn, widthPx, heightPx],
+    ...design.floors,
+    ...[design.ceilingHeightMm, design.draft, floorId, units, changed],
+    ...[drawn.pxPerMm, drawn.xPx, drawn.yPx, widthPx, heightPx],
     ...[form && selection?.kind, form?.face, form?.measurementId, JSON.stringify(form?.overlay.measures)],
+    // Labels point to its faces, and an old floor may have been derived again since.
+    layoutOf(floorIn(editor.getState())),
   ];
-  const known = latest.get(editor);
-  if (known && shallow(known.inputs, inputs)) return known.labels;
-  const labels = layOutLabels(editor, form);
-  latest.set(editor, { inputs, labels });
-  return labels;
+  const recent = recentLabels(editor);
+  const place = recent.findIndex((known) => shallow(known.inputs, inputs));
+  recent.unshift(place < 0 ? { inputs, labels: layOutLabels(editor, form) } : recent.splice(place, 1)[0]);
+  recent.splice(LABELS_KEPT);
+  return recent[0].labels;
 }
 
 export function labelNear<T extends LabelBox>(

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { deriveLayout, facesOf, layoutOf, roomOf, settled } from '../src/layout';
+import { openingShapes, wallsShapeOf } from '../src/drawing';
+import { cutsOf, deriveLayout, facesOf, layoutOf, roomOf, settled } from '../src/layout';
 import { gridOfRooms, wallBetween } from './floors';
 import { anyThickness } from './randomHomes';
 
@@ -37,6 +38,23 @@ function edited(walls, { kind, index, x, y, dx, dy, thicknessMm }) {
     ];
   });
 }
+
+const subpaths = ({ path }) => path.split('M').sort();
+const drawn = (layout) => [wallsShapeOf(layout), ...openingShapes(cutsOf(layout))].map(subpaths);
+
+test('the walls and openings after any edits are drawn as those of a copy that was never drawn', () => {
+  fc.assert(
+    fc.property(fc.array(edit, { minLength: 3, maxLength: 8 }), (edits) => {
+      let floor = settled(gridOfRooms(3, 3));
+      for (const each of edits) {
+        drawn(layoutOf(floor));
+        floor = settled({ ...floor, walls: edited(floor.walls, each) }, floor);
+        expect(drawn(layoutOf(floor))).toEqual(drawn(deriveLayout(JSON.parse(JSON.stringify(floor)))));
+      }
+    }),
+    { seed: 7, numRuns: 15, endOnFailure: true },
+  );
+});
 
 test('the layout after any edits is the one that is derived from scratch, and keeps the rooms far from them', () => {
   let kept = 0;

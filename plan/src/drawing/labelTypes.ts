@@ -1,4 +1,4 @@
-import { advance, type Box, directionAt, leftOf, type Ring, type Segment } from '../geometry';
+import { type Box, directionAt, type Ring, type Segment } from '../geometry';
 import type { Face, Space } from '../layout';
 import type { Measurement, Point, Units } from '../model';
 import type { Camera } from './camera';
@@ -65,12 +65,19 @@ const EMS_PER_CHARACTER = 0.57;
 
 export const textWidthPx = (text: string, fontPx: number): number => text.length * fontPx * EMS_PER_CHARACTER;
 
-export function outlineOfLabel({ centre, angleDeg, widthPx, heightPx }: LabelBox, marginPx = 0): Ring {
+/** This runs for every place that a label tries, so it makes no point but its corners. */
+export function outlineOfLabel({ centre: { x, y }, angleDeg, widthPx, heightPx }: LabelBox, marginPx = 0): Ring {
   const along = directionAt(angleDeg);
-  const left = leftOf(along);
-  const corner = (x: number, y: number): Point =>
-    advance(advance(centre, along, x * (widthPx / 2 + marginPx)), left, y * (heightPx / 2 + marginPx));
-  return [corner(-1, 1), corner(1, 1), corner(1, -1), corner(-1, -1)];
+  const endX = along.x * (widthPx / 2 + marginPx);
+  const endY = along.y * (widthPx / 2 + marginPx);
+  const topX = along.y * (heightPx / 2 + marginPx);
+  const topY = -along.x * (heightPx / 2 + marginPx);
+  return [
+    { x: x - endX + topX, y: y - endY + topY },
+    { x: x + endX + topX, y: y + endY + topY },
+    { x: x + endX - topX, y: y + endY - topY },
+    { x: x - endX - topX, y: y - endY - topY },
+  ];
 }
 
 /** One line of text, centred on its baseline at `at` and turned about that point. */

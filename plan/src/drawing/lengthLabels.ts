@@ -18,7 +18,7 @@ import {
 import { type Cut, cutsOf, type Face, type Layout, memoize } from '../layout';
 import type { Point } from '../model';
 import { formatLength } from '../units';
-import { toPixels, toPlan } from './camera';
+import { type Camera, toPixels, toPlan } from './camera';
 import { type LabelView, LENGTH_FONT_PX, type LengthLabel, outlineOfLabel, textWidthPx, type Tone } from './labelTypes';
 
 const PILL_HEIGHT_PX = 18;
@@ -31,8 +31,13 @@ const END_MARK_PX = 4;
 const SMALLEST_SKETCHED_ROOM_PX = 96;
 const SMALLEST_MEASURED_ROOM_PX = 48;
 /** Where a label may slide to along its line, as shares of the way from the middle to an end. */
-const SLIDES = [0, 0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
+const SLIDES = [0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
 const ARC_DEGREES = [0, 22.5, 45, 67.5, 90];
+
+function lineBeside({ from, to }: Segment, camera: Camera, leftPx: number): Segment {
+  const left = leftOf(directionTo(from, to));
+  return { from: advance(toPixels(camera, from), left, leftPx), to: advance(toPixels(camera, to), left, leftPx) };
+}
 
 /** A length on a dimension line that lies so many pixels to the left of what is measured. */
 function lengthLabel(
@@ -44,7 +49,7 @@ function lengthLabel(
 ): LengthLabel {
   const along = directionTo(measure.from, measure.to);
   const left = leftOf(along);
-  const [from, to] = [measure.from, measure.to].map((end) => advance(toPixels(view.camera, end), left, leftPx));
+  const { from, to } = lineBeside(measure, view.camera, leftPx);
   const endMark = (end: Point): Segment => ({
     from: advance(end, left, -END_MARK_PX),
     to: advance(end, left, END_MARK_PX),
@@ -72,14 +77,13 @@ export function dimensionLabel(measure: Dimension, view: LabelView, tone: Tone =
 }
 
 /** The label at each place along its line, the middle first. One that is too long for it can overhang one end. */
-export function slidAlong(label: LengthLabel): LengthLabel[] {
+export function* slidAlong(label: LengthLabel): Generator<LengthLabel> {
+  yield label;
   const [{ from, to }] = label.lines;
   const sparePx = (distance(from, to) - label.widthPx) / 2;
   const reachPx = sparePx > END_MARK_PX ? sparePx - END_MARK_PX / 2 : Math.max(0, -sparePx) + END_MARK_PX;
   const along = directionTo(from, to);
-  return SLIDES.map((share) =>
-    share === 0 ? label : { ...label, centre: advance(label.centre, along, share * reachPx) },
-  );
+  for (const share of SLIDES) yield { ...label, centre: advance(label.centre, along, share * reachPx) };
 }
 
 /** The outside width along the top, and the outside depth down the left. */
@@ -147,35 +151,39 @@ export function* placesOnFace(
   const { from, to, space } = face;
   const measure = { from, to, lengthMm: typedMm ?? face.lengthMm, isMeasured: typedMm !== undefined };
   const labelAt = (leftPx: number): LengthLabel => ({ ...lengthLabel(measure, view, tone, leftPx), face });
-  const inside = labelAt(INSIDE_OFFSET_PX);
-  if (!space) return yield inside;
+  if (!space) return yield labelAt(INSIDE_OFFSET_PX);
 
   const thicknessMm = Math.max(...face.walls.map(({ wallId }) => layout.frames.get(wallId)?.wall.thicknessMm ?? 0));
-  const outside = labelAt(-thicknessMm * camera.pxPerMm - OUTSIDE_OFFSET_PX);
-  const [line] = outside.lines;
-  const rows: [LengthLabel, (point: Point) => boolean][] = [];
-  if ([line.from, line.to].every((end) => isOutdoors(layout, toPlan(camera, end)))) {
-    rows.push([outside, (point) => isOutdoors(layout, point)]);
+  const outsidePx = -thicknessMm * camera.pxPerMm - OUTSIDE_OFFSET_PX;
+  const line = lineBeside(face, camera, outsidePx);
+  const rows: { leftPx: number; isAllowed: (point: Point) => boolean }[] = [];
+  if (isOutdoors(layout, toPlan(camera, line.from)) && isOutdoors(layout, toPlan(camera, line.to))) {
+    rows.push({ leftPx: outsidePx, isAllowed: (point) => isOutdoors(layout, point) });
   }
   const smallestPx = measure.isMeasured ? SMALLEST_MEASURED_ROOM_PX : SMALLEST_SKETCHED_ROOM_PX;
   if (tone !== 'plain' || Math.sqrt(space.areaMm2) * camera.pxPerMm >= smallestPx) {
-    rows.push([inside, (point) => ringContains(space.outline, point)]);
+    rows.push({ leftPx: INSIDE_OFFSET_PX, isAllowed: (point) => ringContains(space.outline, point) });
   }
 
-  const inSwing: LengthLabel[] = [];
-  const onDoor: LengthLabel[] = [];
-  for (const [row, isAllowed] of rows) {
-    for (const label of slidAlong(row)) {
+  const blocked: { label: LengthLabel; box: Box }[] = [];
+  let doors: DoorBoxes[] = [];
+  for (const { leftPx, isAllowed } of rows) {
+    for (const label of slidAlong(labelAt(leftPx))) {
       const outline = outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
       if (!outline.every(isAllowed)) continue;
       const box = boxAround(outline);
-      const doors = doorsIn(layout, box);
+      // The door that was in the way of the last place is mostly in the way of this one.
+      if (!doors.some(({ whole }) => boxesTouch(whole, box))) doors = doorsIn(layout, box);
       if (doors.length === 0) yield label;
-      else (doors.some(({ lines }) => lines.some((one) => boxesTouch(one, box))) ? onDoor : inSwing).push(label);
+      else blocked.push({ label, box });
     }
   }
-  yield* inSwing;
+  const onDoor: LengthLabel[] = [];
+  for (const { label, box } of blocked) {
+    if (doorsIn(layout, box).some(({ lines }) => lines.some((one) => boxesTouch(one, box)))) onDoor.push(label);
+    else yield label;
+  }
   // Paper cannot be zoomed, so there a length on a door is better than none.
   if (view.mostLabels !== undefined) yield* onDoor;
-  if (tone !== 'plain') yield inside;
+  if (tone !== 'plain') yield labelAt(INSIDE_OFFSET_PX);
 }

@@ -1,9 +1,9 @@
 import { itemSymbol } from '../catalogue';
-import { openingOutline, pointOnWall, type Segment, signedAreaMm2 } from '../geometry';
+import { openingOutline, pointOnWall, type Ring, type Segment, signedAreaMm2, type WallFrame } from '../geometry';
 import { cutsOf, type Layout, memoize, ringsOf, tintOf } from '../layout';
-import type { PlacedItem } from '../model';
+import type { Opening, PlacedItem } from '../model';
 import { type LowZone, lowZonesOf, type Storey } from '../storeys';
-import { doorSymbolOf, type Placement } from './doorSymbols';
+import { type DoorSymbol, doorSymbolOf, type Placement } from './doorSymbols';
 import { dividersShape, lowWallsShape } from './partitionShapes';
 import { linesPath, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 import { railsShape, stairShapes, wellShapes } from './stairSymbols';
@@ -12,18 +12,50 @@ const LOW_ZONE_OPACITY = 0.07;
 /** Past this many, furniture is drawn as one path, and overlapping items show through each other. */
 const MOST_STACKED_ITEMS = 150;
 
+// Writing out the numbers is most of the cost of a picture, so the rooms and openings that an edit leaves keep their paths.
+
+const pathOfRing = memoize((ring: Ring): string => ringsPath([ring]));
+
+interface OpeningPaths extends DoorSymbol {
+  readonly frame: WallFrame;
+  readonly outline: string;
+  /** The outline, wound against the masonry. */
+  readonly gap: string;
+}
+
+const knownByOpening = new WeakMap<Opening, OpeningPaths>();
+
+function pathsOfOpening(placement: Placement): OpeningPaths {
+  const { frame, opening } = placement;
+  const known = knownByOpening.get(opening);
+  if (
+    known?.frame.wall === frame.wall &&
+    known.frame.leftMm === frame.leftMm &&
+    known.frame.rightMm === frame.rightMm
+  ) {
+    return known;
+  }
+  const ring = openingOutline(frame, opening);
+  const gap = ringsPath([signedAreaMm2(ring) > 0 ? [...ring].reverse() : ring]);
+  const paths = { ...doorSymbolOf(placement), frame, outline: ringsPath([ring]), gap };
+  knownByOpening.set(opening, paths);
+  return paths;
+}
+
 export const roomShapes = (layout: Layout): Shape[] =>
   ROOM_TINTS.map((fill, tint) => ({
-    path: ringsPath(
-      layout.spaces.filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint).flatMap(ringsOf),
-    ),
+    path: layout.spaces
+      .filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint)
+      .flatMap(ringsOf)
+      .map(pathOfRing)
+      .join(''),
     fill,
   }));
 
 /** Each opening is wound against the masonry, so the nonzero rule leaves it empty and nothing needs to be clipped. */
 export function wallsShapeOf(layout: Layout): Shape {
-  const gaps = cutsOf(layout).map(({ outline }) => (signedAreaMm2(outline) > 0 ? [...outline].reverse() : outline));
-  return { path: ringsPath([...layout.solids, ...gaps]), fill: 'masonry' };
+  const gaps = cutsOf(layout).map((cut) => pathsOfOpening(cut).gap);
+  return { path: [...layout.solids.map(pathOfRing), ...gaps].join(''), fill: 'masonry' };
 }
 
 function lineAcross({ frame, opening }: Placement, leftMm: number): Segment {
@@ -37,9 +69,8 @@ export function openingShapes(placements: readonly Placement[]): Shape[] {
   const [doors, doorways, windows] = ['door', 'doorway', 'window'].map((type) =>
     placements.filter(({ opening }) => opening.type === type),
   );
-  const outlines = (some: Placement[]): string =>
-    ringsPath(some.map(({ frame, opening }) => openingOutline(frame, opening)));
-  const symbols = doors.map(doorSymbolOf);
+  const outlines = (some: Placement[]): string => some.map((each) => pathsOfOpening(each).outline).join('');
+  const symbols = doors.map(pathsOfOpening);
   const glass = windows.map((window) => lineAcross(window, (window.frame.leftMm - window.frame.rightMm) / 2));
   const lintels = doorways.flatMap((way) => [lineAcross(way, way.frame.leftMm), lineAcross(way, -way.frame.rightMm)]);
   return [

@@ -120,7 +120,7 @@ export function* placesInRoom(layout: Layout, space: Space, view: LabelView): Ge
       if (clearStep) yield stepped(clearStep);
       yield label;
       // Another label may have taken the middle.
-      if (isBest) yield* ASIDE_STEPS_PX.map(stepped).filter(isInside);
+      for (const step of isBest ? ASIDE_STEPS_PX : []) if (isInside(stepped(step))) yield stepped(step);
       isBest = false;
     }
   }

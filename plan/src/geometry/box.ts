@@ -36,7 +36,8 @@ export function indexByBox<T>(things: readonly T[], boxOf: (thing: T) => Box): B
     tree.add(box.minX, box.minY, box.maxX, box.maxY);
   }
   tree.finish();
-  return (box) => tree.search(box.minX, box.minY, box.maxX, box.maxY).map((index) => things[index]);
+  return (box) =>
+    boxesTouch(box, tree) ? tree.search(box.minX, box.minY, box.maxX, box.maxY).map((index) => things[index]) : [];
 }
 
 export const boxesTouch = (a: Box, b: Box): boolean =>

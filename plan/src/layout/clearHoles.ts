@@ -1,4 +1,4 @@
-import { type Box, boxAround, indexByBox, type Ring } from '../geometry';
+import { type Box, boxAround, boxesTouch, indexByBox, type Ring } from '../geometry';
 import type { Point } from '../model';
 
 // These loops run for every room at every edit, so they allocate nothing.
@@ -48,10 +48,14 @@ export const isClearHole = (ring: Ring): boolean => found.has(ring);
 
 /** The holes that a union would give back unchanged. Most rooms are such, and the union's sweep is the costly step. */
 export function clearHoles(rings: readonly Ring[]): Set<Ring> {
-  const boxed = rings.map((ring) => ({ ring, box: boxAround(ring) }));
+  const unknown = rings.filter((ring) => !found.has(ring) && isConvexHole(ring));
+  // After an edit, those are the few rooms round it.
+  const reach = boxAround(unknown.flat());
+  const boxed = rings.map((ring) => ({ ring, box: boxAround(ring) })).filter(({ box }) => boxesTouch(box, reach));
   const near = indexByBox(boxed, ({ box }) => box);
-  for (const { ring, box } of boxed) {
-    if (!found.has(ring) && isConvexHole(ring) && isUndisturbed(ring, box, near(box))) found.add(ring);
+  for (const ring of unknown) {
+    const box = boxAround(ring);
+    if (isUndisturbed(ring, box, near(box))) found.add(ring);
   }
   return new Set(rings.filter(isClearHole));
 }

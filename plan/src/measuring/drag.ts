@@ -69,9 +69,7 @@ function releasedBy(system: System): Measurement[] {
       'offsetMm' in obstacle && quantity.valueMm() < crampedMm - HOLDS_WITHIN_MM ? obstacle.id : [],
     ),
   );
-  const slid = placed.filter(
-    ({ measurement }) => measurement.kind === 'opening' && pressed.has(measurement.openingId),
-  );
+  const slid = placed.filter(({ measurement }) => measurement.kind === 'opening' && pressed.has(measurement.openingId));
   return [...changed.map(({ located }) => located), ...slid].map(({ measurement }) => measurement);
 }
 

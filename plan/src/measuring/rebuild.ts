@@ -96,7 +96,9 @@ const surfacesBehind = memoizeIn((lines: Lines, tip: Tip): readonly LineSurface[
       !across.includes(other) &&
       [other.from, other.to].some((end) => joins(end, other, frame));
     const point = lands && meetingPoint(frame.from, frame.along, other.from, other.along);
-    return point && dot(minus(point, at), outward) < JOIN_MM ? lines.surfaceOn(pieceAt(layout, other, point), point) : [];
+    return point && dot(minus(point, at), outward) < JOIN_MM
+      ? lines.surfaceOn(pieceAt(layout, other, point), point)
+      : [];
   });
 });
 
