@@ -128,7 +128,7 @@ test('floors are added, renamed, switched and deleted, and 3D shows the chosen o
   }
 
   await drafter.press('Floors');
-  await drafter.press('Edit Floor 2');
+  await drafter.press('Edit First floor');
   await page.getByLabel('Name', { exact: true }).fill(' ');
   await drafter.press('Save');
   await expect(page.getByRole('alert')).toHaveText('Enter a name.');

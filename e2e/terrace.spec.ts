@@ -125,5 +125,5 @@ test('a terrace with a bay, two stairs and a loft', async ({ page, account }) =>
   expect(underSlope.y).toBeCloseTo(-3500 + 1275, -2);
 
   await backToEditor(page);
-  await expect(page.getByTestId('floor-name')).toHaveText('Floor 3');
+  await expect(page.getByTestId('floor-name')).toHaveText('Second floor');
 });

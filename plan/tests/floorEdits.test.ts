@@ -4,13 +4,13 @@ import { emptyFloor, newDesign } from '../src/model';
 import { sampleHouseFloors } from '../src/sample';
 import { areasOf, chain, floorOf, rectangle } from './floors';
 
-const [ground, middle, top] = [emptyFloor(), emptyFloor('Floor 2', 1), emptyFloor('Floor 3', 2)];
+const [ground, middle, top] = [emptyFloor(), emptyFloor('First floor', 1), emptyFloor('Second floor', 2)];
 const draft = { imageUrl: '/media/plan.png', x: 0, y: 0, widthMm: 9000, heightMm: 6000, scaleSet: true };
 const house = newDesign({ ownerId: 'owner', name: 'House', units: 'metric', floors: [ground, middle, top], draft });
 
 test('a new floor goes on top under a name that is not taken', () => {
-  expect(nextFloor({ floors: [ground] }, 'top', 'none')).toMatchObject({ name: 'Floor 2', level: 1, walls: [] });
-  expect(nextFloor({ floors: [ground, top] }, 'top', 'none')).toMatchObject({ name: 'Floor 4', level: 3 });
+  expect(nextFloor({ floors: [ground] }, 'top', 'none')).toMatchObject({ name: 'First floor', level: 1, walls: [] });
+  expect(nextFloor({ floors: [ground, top] }, 'top', 'none')).toMatchObject({ name: 'Third floor', level: 3 });
 });
 
 test('each floor but the lowest is guided by the one below it', () => {
@@ -39,7 +39,7 @@ test('a basement goes under the lowest floor, and the first floor stays first', 
   const floors = [...house.floors, basement];
   expect(guideFloorOf({ floors }, basement.id)).toBe(ground);
   expect(nextFloor({ floors }, 'basement', 'none')).toMatchObject({ name: 'Basement 2', level: -2 });
-  expect(nextFloor({ floors }, 'top', 'none')).toMatchObject({ name: 'Floor 4', level: 3 });
+  expect(nextFloor({ floors }, 'top', 'none')).toMatchObject({ name: 'Third floor', level: 3 });
 });
 
 test('a new floor copies the outside walls or all walls in place, and nothing that is in them', () => {

@@ -164,9 +164,9 @@ describe('the keypad', () => {
   });
 
   test('a bare number that was refused as metres can still be given its unit', () => {
-    const driver = new EditorDriver().tap([0, 0]).type('4200');
+    const driver = new EditorDriver().tap([0, 0]).type('420');
     expect(driver.problem).toBeDefined();
-    finishWithUnit(driver.editor, ' mm');
+    finishWithUnit(driver.editor, ' cm');
     expect(driver.lengthsMm).toEqual([4200]);
   });
 });

@@ -47,13 +47,12 @@ export function viewpointOf(obstacles: Obstacles, { at, path, dimension, floorId
       isFreePoint(obstacles, place) &&
       obstacles.walls.reachMm(place, directionTo(place, at)) >= distance(place, at) - SHORT_OF_MM,
   );
-  const here = spaceAt(obstacles.layout, at);
+  const room = spaceAt(obstacles.layout, approach ? advance(at, directionTo(at, approach), 3 * SHORT_OF_MM) : at);
   const costOf = (place: Point): number =>
-    approach
+    (room && spaceAt(obstacles.layout, place) !== room ? VIEWING_MM : 0) +
+    (approach
       ? distance(place, approach)
-      : Math.abs(distance(place, at) - VIEWING_MM) +
-        (here && spaceAt(obstacles.layout, place) !== here ? VIEWING_MM : 0) -
-        obstacles.solids.gapMm(place, VIEWING_MM) / 4;
+      : Math.abs(distance(place, at) - VIEWING_MM) - obstacles.solids.gapMm(place, VIEWING_MM) / 4);
   const { x, y } = nearest(places, costOf) ?? at;
   return { x, y, floorId, headingDeg: headingDeg(directionTo({ x, y }, at)) };
 }

@@ -20,10 +20,16 @@ export type WallsToCopy = 'outside' | 'all' | 'none';
 export const floorNextTo = (design: Floors, place: FloorPlace): Floor =>
   floorsByLevel(design)[place === 'top' ? design.floors.length - 1 : 0];
 
+const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth', 'Seventh', 'Eighth', 'Ninth'];
+
+/** Counted from the one above the ground floor. */
+const upperFloorName = (number: number): string =>
+  number <= ORDINALS.length ? `${ORDINALS[number - 1]} floor` : `Floor ${number}`;
+
 function freeName({ floors }: Floors, place: FloorPlace): string {
   const nameWith = (number: number): string =>
-    place === 'top' ? `Floor ${number}` : number === 1 ? 'Basement' : `Basement ${number}`;
-  let number = place === 'top' ? floors.filter(({ level }) => level >= floors[0].level).length + 1 : 1;
+    place === 'top' ? upperFloorName(number) : number === 1 ? 'Basement' : `Basement ${number}`;
+  let number = place === 'top' ? floors.filter(({ level }) => level >= floors[0].level).length : 1;
   while (floors.some(({ name }) => name === nameWith(number))) number++;
   return nameWith(number);
 }
