@@ -225,7 +225,7 @@ export class DesignLibrary {
     const { listing, store } = this.context;
     if (!this.edits.waiting.has(id) && !store.peek(id)) return listing.get(id);
     const design = this.onDevice(id);
-    return design && summaryOf({ ...design, namedItems: namedItemsOf(design) });
+    return design && summaryOf({ ...design, namedItems: formatRefusal(design) ? undefined : namedItemsOf(design) });
   }
 
   private async afterEdit(stored: Promise<void>, uploadDelayMs: number): Promise<void> {
