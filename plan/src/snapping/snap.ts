@@ -91,8 +91,16 @@ function alongLine(rules: SnapRules, origin: Point, direction: Point, point: Poi
   );
 }
 
-const wallUnder = ({ frames, radiusMm }: SnapRules, point: Point): WallFrame | undefined =>
-  nearest(frames, (frame) => distanceToBody(frame, point), radiusMm);
+/** A quick test that spares nearly every wall of a large floor the exact one. */
+const isLineNear = (frame: WallFrame, point: Point, reachMm: number): boolean =>
+  Math.abs(mmLeftOf(frame, point)) <= reachMm + frame.wall.thicknessMm;
+
+const wallUnder = ({ frames, radiusMm }: SnapRules, point: Point, except: readonly WallFrame[] = []): WallFrame | undefined =>
+  nearest(
+    frames.filter((frame) => isLineNear(frame, point, radiusMm) && !except.includes(frame)),
+    (frame) => distanceToBody(frame, point),
+    radiusMm,
+  );
 
 /** Where a touch lands when nothing is attached to it yet: a wall's start, or a dragged corner. */
 export function snapPoint(rules: SnapRules, point: Point): Snap {
@@ -130,10 +138,10 @@ export function snapWallEnd(rules: SnapRules, start: Point, point: Point): Snap 
   const corner = cornerNear(rules.frames, point, rules.radiusMm);
   if (corner && distance(corner, start) > JOIN_MM) return snapAt(corner, 'corner');
 
-  const leaving = rules.frames.filter((frame) => distanceToSegment(start, frame) <= JOIN_MM);
+  const leaving = rules.frames.filter((frame) => isLineNear(frame, start, JOIN_MM) && distanceToSegment(start, frame) <= JOIN_MM);
   const direction = rules.guided ? snappedDirection(start, point, leaving) : directionTo(start, point);
   const onRay = advance(start, direction, dot(minus(point, start), direction));
-  const wall = wallUnder({ ...rules, frames: rules.frames.filter((frame) => !leaving.includes(frame)) }, onRay);
+  const wall = wallUnder(rules, onRay, leaving);
   const met = wall && meetingPoint(start, direction, wall.from, wall.along);
   if (met && distance(met, onRay) <= 2 * rules.radiusMm + wall.wall.thicknessMm) return snapAt(met, 'wall');
   if (!rules.guided) return snapAt(point, 'free');
