@@ -20,6 +20,7 @@ import type { Point } from '../model';
 import { formatLength } from '../units';
 import { type Camera, toPixels, toPlan } from './camera';
 import { type LabelView, LENGTH_FONT_PX, type LengthLabel, outlineOfLabel, textWidthPx, type Tone } from './labelTypes';
+import { memoizePlaced } from './memoizePlaced';
 
 const PILL_HEIGHT_PX = 18;
 const INSIDE_OFFSET_PX = 13;
@@ -125,7 +126,7 @@ const doorsNear = memoize((layout: Layout) =>
     ({ outline, opening }) => boxAround(outline, opening.widthMm),
   ),
 );
-const boxesOfDoor = memoize(doorBoxes);
+const boxesOfDoor = memoizePlaced(doorBoxes);
 
 /** The doors whose swings touch a box. */
 export const doorsIn = (layout: Layout, box: Box): DoorBoxes[] =>

@@ -1,9 +1,10 @@
 import { itemSymbol } from '../catalogue';
-import { openingOutline, pointOnWall, type Ring, type Segment, signedAreaMm2, type WallFrame } from '../geometry';
+import { openingOutline, pointOnWall, type Ring, type Segment, signedAreaMm2 } from '../geometry';
 import { cutsOf, type Layout, memoize, ringsOf, tintOf } from '../layout';
-import type { Opening, PlacedItem } from '../model';
+import type { PlacedItem } from '../model';
 import { type LowZone, lowZonesOf, type Storey } from '../storeys';
-import { type DoorSymbol, doorSymbolOf, type Placement } from './doorSymbols';
+import { doorSymbolOf, type Placement } from './doorSymbols';
+import { memoizePlaced } from './memoizePlaced';
 import { dividersShape, lowWallsShape } from './partitionShapes';
 import { linesPath, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 import { railsShape, stairShapes, wellShapes } from './stairSymbols';
@@ -16,31 +17,11 @@ const MOST_STACKED_ITEMS = 150;
 
 const pathOfRing = memoize((ring: Ring): string => ringsPath([ring]));
 
-interface OpeningPaths extends DoorSymbol {
-  readonly frame: WallFrame;
-  readonly outline: string;
-  /** The outline, wound against the masonry. */
-  readonly gap: string;
-}
-
-const knownByOpening = new WeakMap<Opening, OpeningPaths>();
-
-function pathsOfOpening(placement: Placement): OpeningPaths {
-  const { frame, opening } = placement;
-  const known = knownByOpening.get(opening);
-  if (
-    known?.frame.wall === frame.wall &&
-    known.frame.leftMm === frame.leftMm &&
-    known.frame.rightMm === frame.rightMm
-  ) {
-    return known;
-  }
-  const ring = openingOutline(frame, opening);
+const pathsOfOpening = memoizePlaced((placement: Placement) => {
+  const ring = openingOutline(placement.frame, placement.opening);
   const gap = ringsPath([signedAreaMm2(ring) > 0 ? [...ring].reverse() : ring]);
-  const paths = { ...doorSymbolOf(placement), frame, outline: ringsPath([ring]), gap };
-  knownByOpening.set(opening, paths);
-  return paths;
-}
+  return { ...doorSymbolOf(placement), outline: ringsPath([ring]), gap };
+});
 
 export const roomShapes = (layout: Layout): Shape[] =>
   ROOM_TINTS.map((fill, tint) => ({

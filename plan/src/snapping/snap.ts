@@ -95,7 +95,11 @@ function alongLine(rules: SnapRules, origin: Point, direction: Point, point: Poi
 const isLineNear = (frame: WallFrame, point: Point, reachMm: number): boolean =>
   Math.abs(mmLeftOf(frame, point)) <= reachMm + frame.wall.thicknessMm;
 
-const wallUnder = ({ frames, radiusMm }: SnapRules, point: Point, except: readonly WallFrame[] = []): WallFrame | undefined =>
+const wallUnder = (
+  { frames, radiusMm }: SnapRules,
+  point: Point,
+  except: readonly WallFrame[] = [],
+): WallFrame | undefined =>
   nearest(
     frames.filter((frame) => isLineNear(frame, point, radiusMm) && !except.includes(frame)),
     (frame) => distanceToBody(frame, point),
@@ -138,7 +142,9 @@ export function snapWallEnd(rules: SnapRules, start: Point, point: Point): Snap 
   const corner = cornerNear(rules.frames, point, rules.radiusMm);
   if (corner && distance(corner, start) > JOIN_MM) return snapAt(corner, 'corner');
 
-  const leaving = rules.frames.filter((frame) => isLineNear(frame, start, JOIN_MM) && distanceToSegment(start, frame) <= JOIN_MM);
+  const leaving = rules.frames.filter(
+    (frame) => isLineNear(frame, start, JOIN_MM) && distanceToSegment(start, frame) <= JOIN_MM,
+  );
   const direction = rules.guided ? snappedDirection(start, point, leaving) : directionTo(start, point);
   const onRay = advance(start, direction, dot(minus(point, start), direction));
   const wall = wallUnder(rules, onRay, leaving);
