@@ -118,6 +118,12 @@ export class System {
     return true;
   }
 
+  /** Gathers four times as many walls, the nearest first, ahead of a change that is spreading. */
+  widen(): void {
+    const most = 4 * this.runs.size;
+    for (const frame of this.runs.keys()) if (this.runs.size < most) this.addAround(frame);
+  }
+
   /** The limits that the lines have moved far enough to break. */
   limitsAtRisk(): SpanLimit[] {
     let movedMm = 0;

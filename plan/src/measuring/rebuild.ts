@@ -229,9 +229,9 @@ function drawnDegOf(layout: Layout, { run: { frame }, line }: WallDraft, now: Wa
   return offMm(drawnDeg, now) < 0.5 ? undefined : drawnDeg;
 }
 
-function wallOf(lines: Lines, draft: WallDraft, id: string): Wall {
+function wallOf(lines: Lines, draft: WallDraft, id: string, biasMm: number): Wall {
   const { frame } = draft.run;
-  const [from, to] = [rounded(draft.from), rounded(draft.to)];
+  const [from, to] = [draft.from, draft.to].map(({ x, y }) => rounded({ x: x + biasMm, y: y + biasMm }));
   const typedMm = lines.presets.get(frame)?.growthMm ?? 0;
   const thicknessMm = frame.wall.thicknessMm + typedMm + Math.round(draft.line?.growthMm ?? 0);
   const isSame = distance(from, frame.from) + distance(to, frame.to) === 0 && thicknessMm === frame.wall.thicknessMm;
@@ -260,8 +260,11 @@ function withRoomFor(wall: Wall, { start, end }: Run['spareMm'], edgeMm: number)
   return { ...wall, x1: from.x, y1: from.y, x2: to.x, y2: to.y };
 }
 
-/** The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived. */
-export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Tip, Point> = new Map()): Rebuilt {
+/**
+ * The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived.
+ * `biasMm`, under half a millimetre, is added to each coordinate before it is rounded.
+ */
+export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Tip, Point> = new Map(), biasMm = 0): Rebuilt {
   const { floor } = problem.layout;
   const drafts = new Map<WallFrame, WallDraft[]>();
   for (const [frame, parts] of runs)
@@ -278,7 +281,7 @@ export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Ti
   const openings = new Map<Opening, Opening>();
   for (const [frame, parts] of drafts) {
     const walls = parts.map((draft, i) => {
-      const bare = wallOf(lines, draft, i === 0 ? frame.wall.id : newId());
+      const bare = wallOf(lines, draft, i === 0 ? frame.wall.id : newId(), biasMm);
       const offsets = offsetsIn(frame, frameOf(bare), draft.openings);
       const edgeMm = Math.max(0, ...draft.openings.map(({ opening }, j) => offsets[j] + opening.widthMm));
       const wall = withRoomFor(bare, draft.run.spareMm, edgeMm);

@@ -16,6 +16,8 @@ const NEWTON_STEPS = 8;
 const MOST_ROUNDS = 80;
 /** After this many rounds a change is spreading far, and it is quicker to take every equation than to wait for each. */
 const PATIENT_ROUNDS = 4;
+/** Past this many walls, each round is too dear to spend on one more ring of rooms. */
+const FAR_SPREAD_WALLS = 120;
 
 export interface ShiftOptions {
   /** The wall under a finger. It comes before all else, and neither measurements nor limits are asked. */
@@ -108,14 +110,14 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     const isMet = !fresh.has(equation.located) && Math.abs(restMm - equation.targetMm) <= HOLDS_WITHIN_MM + 1;
     return isMet ? { ...equation, targetMm: restMm } : equation;
   });
-  const measuredRank = ({ located }: MeasuredEquation): number => {
+  const measuredRank = memoize(({ located }: MeasuredEquation): number => {
     const [from, to] = located.corners;
     const age = ages.get(located.measurement.id) ?? 0;
     return fresh.has(located) ? 1e12 + age : prefersNewer ? age : distance(midpoint(from.at, to.at), focus);
-  };
+  });
   // The step goes in the wall that was chosen to move, as near to the change as it can.
-  const jointRank = ({ joint: { at } }: JointEquation): number =>
-    distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0);
+  const jointRank = memoize(({ joint: { at } }: JointEquation): number =>
+    distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0));
 
   const active = new Set<Equation>();
   const [cramped, pressed] = [new Map<SpanLimit, Equation>(), new Map<SpanLimit, Equation>()];
@@ -155,10 +157,11 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
 
   function takeBrokenEquations(takesAll: boolean): boolean {
     for (const line of lines.all) if (line.hasMoved && !staysLocal) system.reach(line);
-    const idle = equations().filter((equation) => !active.has(equation));
-    const broken = idle.filter((equation) => missMm(equation) > EXACT_MM);
-    if (broken.length > 0) for (const equation of takesAll ? idle : broken) active.add(equation);
-    return broken.length > 0;
+    const broken = equations().filter((equation) => !active.has(equation) && missMm(equation) > EXACT_MM);
+    if (broken.length === 0) return false;
+    if (takesAll && !staysLocal && system.runs.size > FAR_SPREAD_WALLS) system.widen();
+    for (const equation of takesAll ? equations() : broken) active.add(equation);
+    return true;
   }
 
   function takeBrokenLimits(): boolean {

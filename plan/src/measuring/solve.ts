@@ -2,12 +2,18 @@
 import { layoutOf } from '../layout';
 import { isRefusal, type Outcome, type Refusal, refuse, type Units } from '../model';
 import { checkOwnRoom, holdingBoth, inTheWay, Search } from './search';
-import { type Solution, solutionOf } from './solution';
+import { errorMmOf, type Located } from './located';
+import { rebuild } from './rebuild';
+import { hasBrokenFace, type Solution, solutionOf } from './solution';
 import { indoorFaceCount } from './stored';
-import type { Problem, System } from './System';
+import { type Problem, System } from './System';
 import { cannotHold, limitRefusal } from './wording';
 
 const MOST_GIVING_ROUNDS = 4;
+/** Two ends that have moved alike can fall either side of a half, and round apart. They cannot under all of these. */
+const ROUNDING_BIASES_MM = [0, 0.33, -0.33];
+/** A length this near is not worth spoiling a face for. */
+const NEAR_ENOUGH_MM = 2.5;
 
 /** A solution, and how far the floor itself has fallen short of what the lines promised. */
 interface Ranked {
@@ -15,14 +21,40 @@ interface Ranked {
   readonly faults: number;
 }
 
-function ranked({ problem, freedoms }: System, solution: Solution): Ranked {
+function ranked(system: System, solution: Solution): Ranked {
+  const { problem, freedoms } = system;
   // A door's typed distance gives way when the door must slide, which is no fault.
   const lost = solution.gaveWay.filter(
     ({ measurement }) => measurement.kind !== 'opening' && !freedoms.dropped?.has(measurement),
   );
-  const hasNewCorners = indoorFaceCount(layoutOf(solution.floor)) > indoorFaceCount(problem.layout);
-  return { solution, faults: 2 * lost.length + Number(hasNewCorners) };
+  const after = layoutOf(solution.floor);
+  const hasNewCorners = indoorFaceCount(after) > indoorFaceCount(problem.layout);
+  const showsStep = [...(freedoms.steps ?? [])].some(({ shownOn }) => shownOn);
+  const isBroken = problem.fresh.length > 0 && !showsStep && hasBrokenFace(system, after);
+  return { solution, faults: 4 * lost.length + 2 * Number(isBroken) + Number(hasNewCorners) };
 }
+
+const faultsOf = (outcome: Outcome<Ranked>): number => (isRefusal(outcome) ? Infinity : outcome.faults);
+
+/** The first outcome with the fewest faults. None is worked out once one has no more than `fewEnough`. */
+function leastFaulty(tries: readonly (() => Outcome<Ranked>)[], fewEnough: number): Outcome<Ranked> {
+  let best = tries[0]();
+  for (const next of tries.slice(1)) {
+    if (faultsOf(best) <= fewEnough) break;
+    const outcome = next();
+    if (faultsOf(outcome) < faultsOf(best)) best = outcome;
+  }
+  return best;
+}
+
+const built = (system: System, units: Units): Outcome<Ranked> =>
+  leastFaulty(
+    ROUNDING_BIASES_MM.map((biasMm) => () => {
+      const solution = solutionOf(system, units, rebuild(system, undefined, biasMm));
+      return isRefusal(solution) ? solution : ranked(system, solution);
+    }),
+    0,
+  );
 
 function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
   const { needsTilt, hopeless } = checkOwnRoom(problem);
@@ -32,10 +64,9 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
     const search = new Search(problem, new Set(given.map(({ measurement }) => measurement)), needsTilt && round === 0);
     let best: Ranked | undefined;
     for (const system of search.candidates()) {
-      const solution = solutionOf(system, units);
-      const next = isRefusal(solution) ? undefined : ranked(system, solution);
-      if (isRefusal(solution)) refusal ??= solution;
-      if (next && (!best || next.faults < best.faults)) best = next;
+      const next = built(system, units);
+      if (isRefusal(next)) refusal ??= next;
+      else if (!best || next.faults < best.faults) best = next;
       if (best?.faults === 0) break;
     }
     if (best) {
@@ -58,11 +89,11 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
 
 /** The end that was chosen moves, unless only moving the other gives a sound floor. */
 export function solve(problem: Problem, units: Units): Outcome<Solution> {
-  const first = bestOf(problem, units);
-  const faultsOf = (outcome: Outcome<Ranked>): number => (isRefusal(outcome) ? Infinity : outcome.faults);
-  const { still, moving } = problem;
-  const second =
-    faultsOf(first) > 1 && still && moving ? bestOf({ ...problem, still: moving, moving: still }, units) : first;
-  const best = faultsOf(second) < faultsOf(first) ? second : first;
+  const { layout, fresh, still, moving, presets } = problem;
+  const tries = [() => bestOf(problem, units)];
+  const isNear = (each: Located): boolean => each.measurement.kind === 'length' && errorMmOf(layout, each) <= NEAR_ENOUGH_MM;
+  if (!presets && fresh.every(isNear)) tries.push(() => built(new System(problem), units));
+  if (still && moving) tries.push(() => bestOf({ ...problem, still: moving, moving: still }, units));
+  const best = leastFaulty(tries, 1);
   return isRefusal(best) ? best : best.solution;
 }
