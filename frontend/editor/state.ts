@@ -86,7 +86,7 @@ export interface NextRoomSelection {
   readonly passedIds: readonly string[];
 }
 
-export interface TapeEndKey {
+export interface SpanEndKey {
   readonly face: FaceKey;
   readonly end?: FaceEnd;
 }
@@ -94,8 +94,8 @@ export interface TapeEndKey {
 export interface SpanSelection {
   readonly kind: 'span';
   /** All that the first tap may have meant, until the second settles it. */
-  readonly from: readonly TapeEndKey[];
-  readonly to?: TapeEndKey;
+  readonly from: readonly SpanEndKey[];
+  readonly to?: SpanEndKey;
 }
 
 export interface CheckSelection {

@@ -195,12 +195,12 @@ export class Editor {
     return this.editFloor(next, { ...after, changed });
   }
 
-  /** As `reshapeFloor`, and tells of each measurement that gave way and each room that is now out of square. */
+  /** As `reshapeFloor`, and tells of what gave way, what was left undone and a room that is now out of square. */
   applySolution(solution: Outcome<Solution>, after: AfterEdit = {}): Refusal | undefined {
     if (isRefusal(solution)) return solution;
     // The rooms beside a skewed one lean with it, so only the worst is named.
     const skewed = [...solution.outOfSquare].sort((a, b) => b.mm - a.mm).slice(0, 1);
-    const fresh = [...solution.gaveWay, ...skewed].map(({ message }) => message);
+    const fresh = [...solution.gaveWay, ...skewed].map(({ message }) => message).concat(solution.leftUndone ?? []);
     // While a room is measured the eye is on the tape, so what an earlier wall caused stays up.
     const { notice: last, selection } = this.getState();
     const messages = [...fresh, ...(selection?.kind === 'measureRoom' ? (last?.messages ?? []) : [])];

@@ -190,6 +190,52 @@ describe('while corners can stay as drawn', () => {
   });
 });
 
+describe('where walls are all but flush', () => {
+  const thin = { body: 'centre', thicknessMm: 75 };
+
+  test('two faces that meet at a slight bend stay two, so that each can still be measured', () => {
+    const floor = closed(
+      loop(
+        [
+          [4000, 0],
+          [0, 0],
+          [0, 3000],
+          [4004, 3000],
+          [4000, 1200],
+        ],
+        thin,
+      ),
+    );
+    expect(sidesOf(floor)[0]).toHaveLength(5);
+    expect(sidesOf(accepted(typingAt(floor, [0, 1500, 2300])).floor)[0]).toHaveLength(5);
+  });
+
+  test('a 6 mm step at a junction moves with it, though a short wall beside it shrinks away', () => {
+    const floor = closed([
+      ...loop(
+        [
+          [4000, 0],
+          [0, 0],
+          [0, 6000],
+          [6000, 6000],
+          [6000, 3000],
+          [4000, 3000],
+        ],
+        thin,
+      ),
+      ...chain(
+        [
+          [4000, 3006],
+          [3890, 3006],
+          [0, 3006],
+        ],
+        thin,
+      ),
+    ]);
+    expect(sidesOf(accepted(typingAt(floor, [2000, 0, 3500])).floor)[1]).toEqual([2388, 2919, 2925, 3538, 5925]);
+  });
+});
+
 describe('when walls must tilt', () => {
   test('4,020 may face 4,000, and typing 4,000 back makes the room square again', () => {
     const { floor, gaveWay, outOfSquare } = typedInTurn(kitchen(), [...THREE_SIDES, [2000, 0, 4020]]);

@@ -174,11 +174,15 @@ test('where rooms interlock, the hall gives, and both rooms beside the wall keep
   expect(areasOf(floor)[2] - areasOf(after)[2]).toBe(100 * 3550);
 });
 
-test('all outside walls leave out two that stand back to back', () => {
+test('all outside walls leave out two that stand back to back, and name them', () => {
   const floor = settled(floorOf([...rectangle(4000, 3000), ...rectangle(2000, 3000, {}, [4250, 0])]));
   const thickened = allOutside(floor, 300);
   expect(thickened.walls.map(({ thicknessMm }) => thicknessMm)).toEqual([300, 100, 300, 300, 300, 300, 300, 100]);
   expect(areasOf(thickened)).toEqual(areasOf(floor));
+  expect([300, 120].map((mm) => setOutsideThickness(floor, mm, 'metric').leftUndone)).toEqual([
+    'Not changed, since 300 mm would spoil a room: the right wall of the 12.0 m² room, the left wall of the 6.0 m² room.',
+    undefined,
+  ]);
 });
 
 test('a wall that ends on a thinned wall is not left standing in the room that moved up to it', () => {

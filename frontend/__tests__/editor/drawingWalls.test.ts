@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { distance, pointOnWall } from '@planner/plan/geometry';
 import { cutsOf, facesOf, spaceAt } from '@planner/plan/layout';
 import { dimensionsOf, measurementOn } from '@planner/plan/measuring';
-import { chain, floorOf, wallBetween } from '../../../plan/tests/floors';
+import { chain, floorOf, rectangle, wallBetween } from '../../../plan/tests/floors';
 import { anyThickness } from '../../../plan/tests/randomHomes';
 import { startRoomBySize } from '@/editor/tools/roomTool';
 import { EditorDriver } from './driver';
@@ -101,6 +101,12 @@ describe('one wall stands between two rooms', () => {
       [2500, 2500, 3000, 3000],
     ]);
   });
+});
+
+test('All outside walls says which walls it has left as they were', () => {
+  const driver = new EditorDriver(floorOf([...rectangle(4000, 3000), ...rectangle(2000, 3000, {}, [4250, 0])]));
+  driver.use('select').tap([-30, 700]).open('Thickness').pick('All outside walls').type('300');
+  expect(messagesOf(driver)).toEqual([expect.stringMatching(/^Not changed.*right wall.*left wall/)]);
 });
 
 test('a partition that a drag leaves outdoors takes the outside thickness', () => {

@@ -1,9 +1,9 @@
 import { boxAround, distance, distanceToSegment, nearest } from '@planner/plan/geometry';
 import { type Face, facesOf, faceWithKey, keyOfFace, type Layout, layoutOf, spaceAt } from '@planner/plan/layout';
-import { type Between, between, endsOf, measure, type TapeEnd } from '@planner/plan/measuring';
+import { type Between, between, endsOf, measure, type SpanEnd } from '@planner/plan/measuring';
 import { isRefusal, type Measurement, type Point } from '@planner/plan/model';
 import { facesShape } from '../overlay';
-import { floorIn, type SpanSelection, type TapeEndKey } from '../state';
+import { floorIn, type SpanSelection, type SpanEndKey } from '../state';
 import type { Editor } from '../store';
 import { mmIn, REACH_PX } from '../tools/tool';
 import type { Field, Form } from './form';
@@ -22,20 +22,20 @@ const LABELS: Record<Between['kind'], string> = {
   angle: 'Corner angle',
 };
 
-const keyOf = (layout: Layout, { face, end }: TapeEnd): TapeEndKey => ({ face: keyOfFace(layout, face), end });
+const keyOf = (layout: Layout, { face, end }: SpanEnd): SpanEndKey => ({ face: keyOfFace(layout, face), end });
 
-const endsWithKeys = (layout: Layout, keys: readonly TapeEndKey[]): TapeEnd[] =>
+const endsWithKeys = (layout: Layout, keys: readonly SpanEndKey[]): SpanEnd[] =>
   keys.flatMap((key) => {
     const face = faceWithKey(layout, key.face);
     return face ? { face, end: key.end } : [];
   });
 
 /** What a tap may mean, likeliest first. */
-function tapped(editor: Editor, layout: Layout, point: Point, kind: 'corner' | 'face', reachPx: number): TapeEnd[] {
-  const awayMm = ({ face, end }: TapeEnd): number =>
+function tapped(editor: Editor, layout: Layout, point: Point, kind: 'corner' | 'face', reachPx: number): SpanEnd[] {
+  const awayMm = ({ face, end }: SpanEnd): number =>
     end ? distance(point, face[end]) : distanceToSegment(point, face);
   const ends = facesOf(layout)
-    .flatMap((face: Face): TapeEnd[] =>
+    .flatMap((face: Face): SpanEnd[] =>
       kind === 'face'
         ? [{ face }]
         : [
@@ -57,7 +57,7 @@ function pickFirst(editor: Editor, layout: Layout, point: Point): void {
 }
 
 /** Where a tap left doubt as to the side of a wall, the two ends that look at each other are meant. */
-function pickSecond(editor: Editor, layout: Layout, firsts: readonly TapeEnd[], point: Point): void {
+function pickSecond(editor: Editor, layout: Layout, firsts: readonly SpanEnd[], point: Point): void {
   const seconds = tapped(editor, layout, point, firsts[0].end ? 'corner' : 'face', REACH_PX);
   if (seconds.length === 0) return editor.select({ kind: 'span', from: [] });
   const pairs = firsts.flatMap((from) =>
@@ -77,7 +77,7 @@ export function openMeasurement(editor: Editor, measurement: Measurement): void 
   if (to) editor.select({ kind: 'span', from: [from], to }, FIELD_KEY);
 }
 
-function fieldOf(editor: Editor, found: Between, ends: readonly TapeEnd[]): Field {
+function fieldOf(editor: Editor, found: Between, ends: readonly SpanEnd[]): Field {
   return {
     key: FIELD_KEY,
     label: LABELS[found.kind],
@@ -94,7 +94,7 @@ function fieldOf(editor: Editor, found: Between, ends: readonly TapeEnd[]): Fiel
   };
 }
 
-function promptFor(first: TapeEnd | undefined): string {
+function promptFor(first: SpanEnd | undefined): string {
   if (!first) return 'Tap a room to measure all its walls. Or tap two walls, or two corners, for what lies between.';
   return first.end ? 'Now tap the other corner.' : 'Now tap the other wall.';
 }

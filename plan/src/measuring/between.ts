@@ -7,7 +7,7 @@ import type { Reading } from './measure';
 import { distanceBetween, hasEnds, locatedNear } from './stored';
 
 /** A face or, with an end, one of its corners. */
-export interface TapeEnd {
+export interface SpanEnd {
   readonly face: Face;
   readonly end?: FaceEnd;
 }
@@ -53,7 +53,7 @@ function angle(layout: Layout, first: Face, next: Face): Between {
 }
 
 /** Two corners have a diagonal, two faces that meet an angle, and two that run the same way a distance. */
-export function between(layout: Layout, a: TapeEnd, b: TapeEnd): Between | undefined {
+export function between(layout: Layout, a: SpanEnd, b: SpanEnd): Between | undefined {
   const [from, to] = [a.face, b.face];
   if (a.end && b.end) return diagonal(layout, from[a.end], to[b.end]);
   if (distance(from.to, to.from) <= 1) return angle(layout, from, to);
@@ -72,7 +72,7 @@ export function between(layout: Layout, a: TapeEnd, b: TapeEnd): Between | undef
 }
 
 /** The faces or corners that a measurement was taken from. */
-export function endsOf(layout: Layout, measurement: Measurement): TapeEnd[] {
+export function endsOf(layout: Layout, measurement: Measurement): SpanEnd[] {
   const corners = locate(layout, measurement)?.corners ?? [];
   return corners.map(({ face, end }) => (isBetweenFaces(measurement) ? { face } : { face, end }));
 }

@@ -185,13 +185,20 @@ function endOnHeir(
   }
 }
 
+function stepMm(frame: WallFrame, twin: Tip | undefined): number {
+  if (!twin) return Infinity;
+  const { leftStepMm, rightStepMm } = alongside(frame, twin.frame);
+  return Math.max(Math.abs(leftStepMm), Math.abs(rightStepMm));
+}
+
 /** A wall that has shrunk too far gives its place to the one that carries on from it, or else reaches into its junctions. */
 function mendShort(lines: Lines, draft: WallDraft, drafts: Map<WallFrame, WallDraft[]>): void {
   const { frame } = draft.run;
   const lengthMm = lengthOf(draft);
   const { start, end } = tipsOf(lines.layout, frame);
   const [before, after] = [twinOf(lines, start), twinOf(lines, end)];
-  const twin = before ?? after;
+  // The joint with the heir disappears, so it had better be the one that shows least.
+  const twin = before && stepMm(frame, before) <= stepMm(frame, after) + ROUNDING_MM ? before : after;
   const heirs = twin && drafts.get(twin.frame);
   const isLeading = twin && twin.at === twin.frame.from;
   const heir = isLeading ? heirs?.[0] : heirs?.at(-1);
@@ -203,7 +210,11 @@ function mendShort(lines: Lines, draft: WallDraft, drafts: Map<WallFrame, WallDr
         heir.run.frame.wall.heightMm === frame.wall.heightMm))
   ) {
     const key = isLeading ? 'from' : 'to';
-    heir[key] = advance(heir[key], heir.along, dot(minus(before ? draft.to : draft.from, heir[key]), heir.along));
+    heir[key] = advance(
+      heir[key],
+      heir.along,
+      dot(minus(twin === before ? draft.to : draft.from, heir[key]), heir.along),
+    );
     drafts.set(
       frame,
       (drafts.get(frame) ?? []).filter((each) => each !== draft),
@@ -264,7 +275,11 @@ function withRoomFor(wall: Wall, { start, end }: Run['spareMm'], edgeMm: number)
  * The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived.
  * `biasMm`, under half a millimetre, is added to each coordinate before it is rounded.
  */
-export function rebuild({ lines, runs, problem }: System, placed: ReadonlyMap<Tip, Point> = new Map(), biasMm = 0): Rebuilt {
+export function rebuild(
+  { lines, runs, problem }: System,
+  placed: ReadonlyMap<Tip, Point> = new Map(),
+  biasMm = 0,
+): Rebuilt {
   const { floor } = problem.layout;
   const drafts = new Map<WallFrame, WallDraft[]>();
   for (const [frame, parts] of runs)

@@ -116,8 +116,10 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     return fresh.has(located) ? 1e12 + age : prefersNewer ? age : distance(midpoint(from.at, to.at), focus);
   });
   // The step goes in the wall that was chosen to move, as near to the change as it can.
-  const jointRank = memoize(({ joint: { at } }: JointEquation): number =>
-    distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0));
+  const jointRank = memoize(
+    ({ joint: { at } }: JointEquation): number =>
+      distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0),
+  );
 
   const active = new Set<Equation>();
   const [cramped, pressed] = [new Map<SpanLimit, Equation>(), new Map<SpanLimit, Equation>()];

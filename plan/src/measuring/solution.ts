@@ -1,6 +1,6 @@
 // Turns solved lines into a floor, and checks that floor as the app will draw it.
 import { distance, dot, midpoint, times } from '../geometry';
-import { type Face, facesOf, facesOfWall, type Layout, layoutOf, settled, type Space, spaceAfter } from '../layout';
+import { type Face, facesOfWall, type Layout, layoutOf, settled, type Space, spaceAfter } from '../layout';
 import { type Floor, type Measurement, newId, type Outcome, type Units } from '../model';
 import { floorRefusal, wallsRefusal } from './checks';
 import { neighboursOf } from './contacts';
@@ -12,7 +12,6 @@ import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
 import { rebuild, type Rebuilt } from './rebuild';
 import { outOfSquareMm } from './squareness';
-import { indoorFaceCount } from './stored';
 import type { System } from './System';
 import { cannotHold, gaveWayMessage, outOfSquareMessage } from './wording';
 
@@ -36,6 +35,8 @@ export interface Solution {
   readonly gaveWay: readonly GaveWay[];
   /** The rooms that the change has left so far out of square that a tape may have been misread. */
   readonly outOfSquare: readonly OutOfSquare[];
+  /** What part of the change was left undone, and why. */
+  readonly leftUndone?: string;
   /** The same change with nothing giving way, where a room that is further out of square would hold it all. */
   readonly keepBoth?: () => Outcome<Solution>;
   /** Where a face of the floor before the change now is. */
@@ -87,27 +88,21 @@ function faceAfter(system: System, after: Layout, face: Face): Face | undefined 
     .sort((a, b) => awayMm(a) - awayMm(b))[0];
 }
 
-const sliverCount = (layout: Layout): number =>
-  facesOf(layout).filter(({ space, lengthMm }) => space && lengthMm < STEP_MM).length;
-
 /**
  * Whether a face of a room has been crushed to a sliver, cut in two or run into the next. Rounding alone can do the
  * last two, where walls are all but flush.
  */
 export function hasBrokenFace(system: System, after: Layout): boolean {
   const { layout } = system.problem;
-  if (indoorFaceCount(after) === indoorFaceCount(layout) && sliverCount(after) === sliverCount(layout)) return false;
-  return [...system.spaces].some((space) => {
-    const faces = space ? facesOfSpace(layout, space) : [];
-    return faces.some((face) => {
-      if (face.lengthMm < 2 * CORNER_REACH_MM) return false;
-      const { from, to } = cornersOfFace(layout, face);
-      const [start, end] = [placeAfter(system, from).at, placeAfter(system, to).at];
-      if (distance(start, end) < STEP_MM) return true;
-      const isWhole = (now?: Face): boolean =>
-        now !== undefined && Math.max(distance(now.from, start), distance(now.to, end)) <= CORNER_REACH_MM;
-      return !facesOfWall(after, from.frame.wall.id).some(isWhole) && !isWhole(faceAfter(system, after, face));
-    });
+  const faces = [...system.spaces].flatMap((space) => (space ? facesOfSpace(layout, space) : []));
+  return faces.some((face) => {
+    if (face.lengthMm < 2 * CORNER_REACH_MM) return false;
+    const { from, to } = cornersOfFace(layout, face);
+    const [start, end] = [placeAfter(system, from).at, placeAfter(system, to).at];
+    if (distance(start, end) < STEP_MM) return true;
+    const isWhole = (now?: Face): boolean =>
+      now !== undefined && Math.max(distance(now.from, start), distance(now.to, end)) <= CORNER_REACH_MM;
+    return !facesOfWall(after, from.frame.wall.id).some(isWhole) && !isWhole(faceAfter(system, after, face));
   });
 }
 

@@ -91,7 +91,8 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
 export function solve(problem: Problem, units: Units): Outcome<Solution> {
   const { layout, fresh, still, moving, presets } = problem;
   const tries = [() => bestOf(problem, units)];
-  const isNear = (each: Located): boolean => each.measurement.kind === 'length' && errorMmOf(layout, each) <= NEAR_ENOUGH_MM;
+  const isNear = (each: Located): boolean =>
+    each.measurement.kind === 'length' && errorMmOf(layout, each) <= NEAR_ENOUGH_MM;
   if (!presets && fresh.every(isNear)) tries.push(() => built(new System(problem), units));
   if (still && moving) tries.push(() => bestOf({ ...problem, still: moving, moving: still }, units));
   const best = leastFaulty(tries, 1);

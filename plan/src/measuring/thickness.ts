@@ -34,7 +34,7 @@ import { inTurn, type Solution, unsolved } from './solution';
 import { solve } from './solve';
 import { splitByMarks } from './split';
 import { layoutAfterSplit } from './stored';
-import { lostRoomRefusal, noRoomFor, roomCalled } from './wording';
+import { lostRoomRefusal, noRoomFor, roomCalled, wallsSkippedMessage } from './wording';
 
 /** Whether the wall has rooms on one side only. */
 export const isOutsideWall = (layout: Layout, frame: WallFrame): boolean =>
@@ -140,8 +140,8 @@ function growThoseThatCan(floor: Floor, wallIds: readonly string[], mm: number, 
 }
 
 /**
- * Sets every outside wall at once, but for any that would then spoil a room. A wall that is outside for only part
- * of its length is split there.
+ * Sets every outside wall at once, but for any that would then spoil a room, which are named. A wall that is
+ * outside for only part of its length is split there.
  */
 export function setOutsideThickness(floor: Floor, mm: number, units: Units): Outcome<Solution> {
   const refusal = thicknessRefusal(mm, units);
@@ -158,15 +158,14 @@ export function setOutsideThickness(floor: Floor, mm: number, units: Units): Out
       .map((shown) => ({ ...shown, isMarked: outdoors.includes(shown) }));
   });
   const layout = layoutAfterSplit(whole, split) ?? whole;
-  const outside = [...layout.frames.values()].filter(
-    (frame) => isOutsideWall(layout, frame) && hasSpaceBehind(layout, frame, mm),
-  );
-  return growThoseThatCan(
-    layout.floor,
-    outside.map(({ wall }) => wall.id),
-    mm,
-    units,
-  );
+  const outside = [...layout.frames.values()].filter((frame) => isOutsideWall(layout, frame));
+  const ids = outside.filter((frame) => hasSpaceBehind(layout, frame, mm)).map(({ wall }) => wall.id);
+  const solution = growThoseThatCan(layout.floor, ids, mm, units);
+  const after = layoutOf(solution.floor);
+  const skipped = outside
+    .flatMap(({ wall }) => after.frames.get(wall.id) ?? [])
+    .filter(({ wall }) => wall.thicknessMm !== mm);
+  return skipped.length > 0 ? { ...solution, leftUndone: wallsSkippedMessage(after, skipped, mm, units) } : solution;
 }
 
 /** Puts the thickness on another side of the line. The rooms beside it change, unless they are measured: then they move. */

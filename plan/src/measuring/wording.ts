@@ -68,6 +68,15 @@ export function gaveWayMessage(layout: Layout, located: Located, now: number | u
 export const outOfSquareMessage = (layout: Layout, space: Space, mm: number, units: Units): string =>
   `${capitalised(roomCalled(layout, space, units))} is ${formatSmallLength(mm, units)} out of square. Check the tape if it should not be.`;
 
+const MOST_WALLS_NAMED = 3;
+
+export function wallsSkippedMessage(layout: Layout, frames: readonly WallFrame[], mm: number, units: Units): string {
+  const names = frames.map(({ wall }) => wallCalled(layout, wall.id, units));
+  const more = names.length > MOST_WALLS_NAMED ? ` and ${names.length - MOST_WALLS_NAMED} more` : '';
+  const listed = names.slice(0, MOST_WALLS_NAMED).join(', ') + more;
+  return `Not changed, since ${formatSmallLength(mm, units)} would spoil a room: ${listed}.`;
+}
+
 export const noRoomFor = (layout: Layout, opening: Opening, units: Units): Refusal =>
   refuse(`That would leave no room for ${openingCalled(layout, opening, units)}.`);
 
