@@ -102,8 +102,14 @@ export class Drafter {
 
   async tapLabel(text: string): Promise<void> {
     this.otherTaps++;
-    await this.atRest();
-    const box = (await this.label(text).first().boundingBox())!;
+    // The view is fitted again once a banner that came or went has been measured.
+    let [box, before] = [await this.label(text).first().boundingBox(), ''];
+    while (!box || JSON.stringify(box) !== before) {
+      before = JSON.stringify(box);
+      await this.atRest();
+      await this.atRest();
+      box = await this.label(text).first().boundingBox();
+    }
     await this.fingers.tap({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
   }
 
