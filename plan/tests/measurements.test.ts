@@ -70,6 +70,27 @@ describe('while corners can stay as drawn', () => {
     expect(areasOf(typedInTurn(twoRooms(), [[1500, 0, 4900]]).floor)).toEqual([2000 * 3000, 4900 * 3000]);
   });
 
+  test('of two unmeasured faces that must both give, neither is crushed while the other has length to spare', () => {
+    const stepped = closed(
+      loop([
+        [0, 0],
+        [1000, 0],
+        [1000, 1000],
+        [3000, 1000],
+        [3000, 2000],
+        [5000, 2000],
+        [5000, 4000],
+        [0, 4000],
+      ]),
+    );
+    const { floor, gaveWay } = typedInTurn(stepped, [
+      [2500, 4000, 5000],
+      [500, 0, 3000],
+    ]);
+    expect(gaveWay).toEqual([]);
+    expect(sidesOf(floor)[0][0]).toBeGreaterThan(500);
+  });
+
   test('a width is still what was typed after each of its neighbours is measured', () => {
     const row = closed([...rectangle(9000, 3000), partition(3000), partition(6000)]);
     const { floor } = typedInTurn(row, [

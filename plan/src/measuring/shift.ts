@@ -1,7 +1,7 @@
 // The first rule: every wall keeps its direction, and as few as possible move.
 import { distance, dot, midpoint, minus } from '../geometry';
 import { memoize } from '../layout';
-import type { Measurement, Wall } from '../model';
+import { type Measurement, type Wall, WALL_THICKNESS_MM } from '../model';
 import { Elimination } from './elimination';
 import type { SpanLimit } from './limits';
 import type { WallLine, LineSurface } from './lines';
@@ -11,6 +11,8 @@ import { type Equation, type JointEquation, type MeasuredEquation, missMm, type 
 
 /** An equation is not met by moving a line more than ten times as far as it misses; a mere wish, twice as far. */
 const LEAST_PIVOT = { need: 0.1, wish: 0.45 };
+/** Enough to keep the two walls at a face's ends from touching, after which they would move as one. */
+const SPARE_MM = WALL_THICKNESS_MM.max;
 const EXACT_MM = 0.05;
 const NEWTON_STEPS = 8;
 const MOST_ROUNDS = 80;
@@ -123,6 +125,7 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
 
   const active = new Set<Equation>();
   const [cramped, pressed] = [new Map<SpanLimit, Equation>(), new Map<SpanLimit, Equation>()];
+  const squeezed = new Map<SpanLimit, Equation>();
   const isActive = (equation: Equation): boolean => active.has(equation);
   const equations = (): Equation[] => [
     ...(lead ? [] : system.measured.map(asMet)),
@@ -149,6 +152,7 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
       ...system.parted.filter(isActive).sort((a, b) => jointRank(b) - jointRank(a)),
     ];
     const wishes = [
+      ...[...squeezed.values()].reverse(),
       ...[...cramped.values()].reverse(),
       ...[...system.planes, ...system.features, ...system.flanks].filter(isActive),
     ];
@@ -166,20 +170,28 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     return true;
   }
 
+  /** A span that could not stay as it was is asked to keep a little, before it is pressed to its least. */
+  const keptMm = (limit: SpanLimit): number =>
+    !cramped.has(limit)
+      ? limit.crampedMm
+      : squeezed.has(limit)
+        ? limit.leastMm
+        : Math.min(limit.crampedMm, limit.leastMm + SPARE_MM);
+
   function takeBrokenLimits(): boolean {
     const short = system
       .limitsAtRisk()
       .map((limit) => ({ limit, mm: pressed.has(limit) ? Infinity : limit.quantity.valueMm() }))
-      .filter(
-        ({ limit, mm }) =>
-          mm < (cramped.has(limit) ? limit.leastMm : limit.crampedMm) - 0.5 && (limit.applies?.() ?? true),
-      )
+      .filter(({ limit, mm }) => mm < keptMm(limit) - 0.5 && (limit.applies?.() ?? true))
       .sort((a, b) => b.mm - b.limit.leastMm - (a.mm - a.limit.leastMm));
     // Pushing comes first, since it may well relieve the rest.
     const fresh = short.filter(({ limit }) => !cramped.has(limit));
     for (const { limit } of fresh) cramped.set(limit, { quantity: limit.quantity, targetMm: limit.quantity.restMm });
     const worst = fresh.length === 0 ? short.at(-1)?.limit : undefined;
-    if (worst) pressed.set(worst, { quantity: worst.quantity, targetMm: worst.leastMm });
+    if (worst) {
+      const equation = { quantity: worst.quantity, targetMm: keptMm(worst) };
+      (equation.targetMm > worst.leastMm ? squeezed : pressed).set(worst, equation);
+    }
     return short.length > 0;
   }
 
