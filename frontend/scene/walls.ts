@@ -125,7 +125,7 @@ export function addWallFace(context: SceneContext, face: WallSurface, part?: Pan
 const ROOM_SEARCH_MM = 30;
 
 /** The look of the room in front of a line, or else of one just past either end. */
-export function styleBefore(context: SceneContext, { from, to }: Segment): WallStyle {
+function styleBefore(context: SceneContext, { from, to }: Segment): WallStyle {
   const along = directionTo(from, to);
   const space = [midpoint(from, to), advance(from, along, -ROOM_SEARCH_MM), advance(to, along, ROOM_SEARCH_MM)]
     .map((point) => spaceAt(context.layout, advance(point, leftOf(along), ROOM_SEARCH_MM)))

@@ -7,7 +7,7 @@ import { isEntry, parsedOrNothing } from './guards';
 import type { StoredEntry, SyncDependencies } from './types';
 
 /** A browser stores 5 MB and Android 6 MB. The rest is left for offline work. */
-export const CACHE_BUDGET_CHARS = 2_000_000;
+const CACHE_BUDGET_CHARS = 2_000_000;
 export const WRITE_FAILURE = 'This device could not store your changes. Free up some space, and keep the app open.';
 
 /** The entry to store, alone or with a conflict copy to store first; `null` to remove it; or nothing to leave it. */

@@ -1,7 +1,7 @@
 import type { SyncContext } from './context';
 
 /** An upload follows its edit by two seconds, so another device shows the edit within about four. */
-export const POLL_INTERVAL_MS = 2_000;
+const POLL_INTERVAL_MS = 2_000;
 
 /** Knows which designs are open on this device, and keeps asking the server whether they have changed. */
 export class OpenDesignPoller {

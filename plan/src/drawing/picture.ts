@@ -23,7 +23,7 @@ const pathsOfOpening = memoizePlaced((placement: Placement) => {
   return { ...doorSymbolOf(placement), outline: ringsPath([ring]), gap };
 });
 
-export const roomShapes = (layout: Layout): Shape[] =>
+const roomShapes = (layout: Layout): Shape[] =>
   ROOM_TINTS.map((fill, tint) => ({
     path: layout.spaces
       .filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint)

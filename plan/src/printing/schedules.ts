@@ -17,7 +17,7 @@ import { type Opening, OPENING_NAMES, type Point, SIDES, type Units } from '../m
 import { fullHeightOf, spacesUnder, type Storey } from '../storeys';
 import { formatArea, formatLength, formatSmallLength } from '../units';
 import type { RoomNumbers } from './roomKey';
-import type { Table } from './tables';
+import type { PrintedTable } from './tables';
 
 /** Openings whose middles are this near in y are numbered as one row, from the left. */
 const ROW_MM = 500;
@@ -87,7 +87,7 @@ export function schedulesOf(
   marks: ReadonlyMap<Cut, string>,
   numbers: RoomNumbers,
   units: Units,
-): Table[] {
+): PrintedTable[] {
   const { layout, floor } = storey;
   const length = (mm: number): string => unbroken(formatLength(mm, units));
   const size = (mm: number): string => formatSmallLength(mm, units);
@@ -135,7 +135,7 @@ export function schedulesOf(
     ];
   });
 
-  const tables: Table[] = [
+  const tables: PrintedTable[] = [
     {
       title: 'Doors and windows',
       headings: ['Mark', 'Kind', 'Width', 'Height', 'Sill', 'Between', 'Position of nearer edge'],

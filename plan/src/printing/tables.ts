@@ -3,7 +3,7 @@ import type { Segment } from '../geometry';
 import type { Point } from '../model';
 import { caption, type PagePart, type PageSize, type PrintedWords, SMALL_PRINT_PX } from './printout';
 
-export interface Table {
+export interface PrintedTable {
   readonly title: string;
   readonly headings: readonly string[];
   readonly widthShares: readonly number[];
@@ -32,7 +32,7 @@ interface Band {
   readonly isRuled: boolean;
 }
 
-function rowBands(cells: readonly string[], { widthShares }: Table, widthPx: number, bold = false): Band[] {
+function rowBands(cells: readonly string[], { widthShares }: PrintedTable, widthPx: number, bold = false): Band[] {
   const wrapped = cells.map((cell, i) => wrapText(cell, (widthShares[i] * widthPx - PADDING_PX) / SMALL_PRINT_PX));
   const lineCount = Math.max(...wrapped.map((lines) => lines.length));
   return Array.from({ length: Math.ceil(lineCount / MOST_ROW_LINES) }, (_, part) => ({
@@ -48,7 +48,7 @@ function rowBands(cells: readonly string[], { widthShares }: Table, widthPx: num
   }));
 }
 
-function headBands(table: Table, widthPx: number): Band[] {
+function headBands(table: PrintedTable, widthPx: number): Band[] {
   const title = caption(table.title, { x: 0, y: TITLE_PX - 5 }, { sizePx: 14, ink: 'ink', bold: true });
   return [{ heightPx: TITLE_PX, words: [title], isRuled: false }, ...rowBands(table.headings, table, widthPx, true)];
 }
@@ -74,7 +74,7 @@ function tablePage(columns: readonly Band[][], widthPx: number): TablePage {
 }
 
 /** Runs the tables down columns and across pages of this size. Each column repeats its table's headings. */
-export function paginate(tables: readonly Table[], room: PageSize): TablePage[] {
+export function paginate(tables: readonly PrintedTable[], room: PageSize): TablePage[] {
   const perPage = Math.max(1, Math.floor((room.widthPx + GUTTER_PX) / (NARROWEST_PX + GUTTER_PX)));
   const widthPx = Math.min(WIDEST_PX, (room.widthPx + GUTTER_PX) / perPage - GUTTER_PX);
   const columns: Band[][] = [];

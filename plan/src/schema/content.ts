@@ -31,6 +31,6 @@ export const withContent = (design: Design, content: DesignContent): Design =>
   ({ ...Object.fromEntries(Object.entries(migrate(design)).filter(isBookkeeping)), ...content }) as Design;
 
 /** The same text for the same content, whatever its format or the order of its fields. */
-export const contentText = (design: Design): string => stringify(contentOf(design));
+const contentText = (design: Design): string => stringify(contentOf(design));
 
 export const haveEqualContent = (a: Design, b: Design): boolean => contentText(a) === contentText(b);

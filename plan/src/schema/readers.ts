@@ -7,7 +7,7 @@ import { isWithin, type Outcome, type Range, refuse } from '../model';
 export type Reader<T> = (value: unknown) => T;
 
 /** Each reader that it passes adds to its path, so no path is built for good input. */
-export class ReadError {
+class ReadError {
   readonly path: (string | number)[] = [];
   constructor(
     readonly problem: string,

@@ -16,10 +16,10 @@ const LIGHT = { x: -0.42, y: 0.46, z: 0.78 };
 const FINE = 2;
 const SHADOW_SHRINK = 4;
 
-type Camera = (vertex: StageVertex) => Projected;
+type PhotoCamera = (vertex: StageVertex) => Projected;
 
 /** Sees the facets from where the photo's camera would, if they stood in this area and just filled it. */
-function cameraFor(facets: readonly ItemFacet[], area: Box, { width, height }: Pixels, isHanging: boolean): Camera {
+function cameraFor(facets: readonly ItemFacet[], area: Box, { width, height }: Pixels, isHanging: boolean): PhotoCamera {
   const vertices = facets.flatMap(({ corners }) => corners);
   const focalPx = FOCAL_SHARE * Math.max(width, height);
   const middleX = (area.minX + area.maxX) / 2;
@@ -53,7 +53,7 @@ function cameraFor(facets: readonly ItemFacet[], area: Box, { width, height }: P
 }
 
 const scaled =
-  (camera: Camera, factor: number): Camera =>
+  (camera: PhotoCamera, factor: number): PhotoCamera =>
   (vertex) => {
     const { x, y, nearness } = camera(vertex);
     return { x: x * factor, y: y * factor, nearness };
@@ -75,7 +75,7 @@ function brightnessOf({ corners, glows }: ItemFacet): number {
 }
 
 /** A wide, faint shadow away from the light, and a tight, dark one under whatever is near the floor. */
-function castShadows(photo: Pixels, facets: readonly ItemFacet[], camera: Camera, area: Box): void {
+function castShadows(photo: Pixels, facets: readonly ItemFacet[], camera: PhotoCamera, area: Box): void {
   const coarse = {
     ...photo,
     width: Math.ceil(photo.width / SHADOW_SHRINK),
@@ -104,7 +104,7 @@ function castShadows(photo: Pixels, facets: readonly ItemFacet[], camera: Camera
   }
 }
 
-function drawFacets(photo: Pixels, facets: readonly ItemFacet[], camera: Camera, light: RgbColour): void {
+function drawFacets(photo: Pixels, facets: readonly ItemFacet[], camera: PhotoCamera, light: RgbColour): void {
   const fine = { width: FINE * photo.width, height: FINE * photo.height };
   const nearest = new Float32Array(fine.width * fine.height);
   const shown = new Uint32Array(nearest.length);

@@ -18,11 +18,11 @@ import {
 } from './bar';
 import type { Linework } from './linework';
 import type { GrayImage } from '../grayImage';
-import { linesAcross, marksBesides, type DoorSymbol, swingIn } from './symbols';
+import { linesAcross, marksBesides, type DoorArc, swingIn } from './symbols';
 
 /** A break in a wall, and what is drawn in it. */
 export interface Gap extends Bar {
-  readonly swing?: DoorSymbol;
+  readonly swing?: DoorArc;
   readonly lines: number;
 }
 

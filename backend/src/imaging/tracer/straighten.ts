@@ -21,7 +21,7 @@ import { bestBy, mapImage, type GrayImage, sum } from '../grayImage';
 import { greyOf, homographyOf, unwarped, withLongEdge } from '../openCv';
 
 /** Every picture is traced at this size, so that tolerances in pixels mean the same for all. */
-export const SHEET_PX = 1600;
+const SHEET_PX = 1600;
 /** A phone's main camera, in long edges. It says how much a tilt foreshortens; an error here is of second order. */
 const FOCAL_PX = 0.85 * SHEET_PX;
 const PARALLEL_SINE = Math.sin(toRadians(0.4));

@@ -4,7 +4,7 @@ import { type Bar, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
 import { bestBy, blankLike, isSetAt, type GrayImage, shareSetAlong, without } from '../grayImage';
 
 /** A door drawn in a gap: where it is hung, and the way that it opens. */
-export interface DoorSymbol {
+export interface DoorArc {
   readonly hinge: Point;
   readonly opens: Point;
   /** The middle of the floor that it sweeps. */
@@ -53,7 +53,7 @@ export function linesAcross(marks: GrayImage, gap: Bar): number {
 }
 
 /** Looks for a quarter circle, or a leaf standing ajar, hung at the gap's start on one side of the wall. */
-function swingAt(fine: GrayImage, gap: Bar, side: number, insetShare: number): DoorSymbol {
+function swingAt(fine: GrayImage, gap: Bar, side: number, insetShare: number): DoorArc {
   const opens = times(leftOf(gap.along), side);
   const hinge = pointOn(gap, 0, side * gap.thicknessPx * insetShare);
   const towards = (degrees: number): Point =>
@@ -88,7 +88,7 @@ export const sweepsArc = (fine: GrayImage, bar: Bar): boolean =>
   );
 
 /** The door that is drawn in a gap, with one leaf or two. `fine` holds the marks that are not walls. */
-export function swingIn(fine: GrayImage, gap: Bar): DoorSymbol | undefined {
+export function swingIn(fine: GrayImage, gap: Bar): DoorArc | undefined {
   const swings = [1, -1].flatMap((side) =>
     [0.5, 0].flatMap((inset) => {
       const ways = [
