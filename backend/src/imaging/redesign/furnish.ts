@@ -19,7 +19,12 @@ const SHADOW_SHRINK = 4;
 type PhotoCamera = (vertex: StageVertex) => Projected;
 
 /** Sees the facets from where the photo's camera would, if they stood in this area and just filled it. */
-function cameraFor(facets: readonly ItemFacet[], area: Box, { width, height }: Pixels, isHanging: boolean): PhotoCamera {
+function cameraFor(
+  facets: readonly ItemFacet[],
+  area: Box,
+  { width, height }: Pixels,
+  isHanging: boolean,
+): PhotoCamera {
   const vertices = facets.flatMap(({ corners }) => corners);
   const focalPx = FOCAL_SHARE * Math.max(width, height);
   const middleX = (area.minX + area.maxX) / 2;
