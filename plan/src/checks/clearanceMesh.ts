@@ -23,6 +23,8 @@ export interface ClearanceMesh {
 }
 
 const SPACING_MM = 200;
+/** Enough for the longest wall. Only the border round an open plan is longer, and that can run for kilometres. */
+const MOST_PARTS = 250;
 
 /** Points along the rings, and for each the one before and the one after it. */
 function samplesOn(rings: readonly Ring[]): { points: Point[]; before: number[]; after: number[] } {
@@ -33,7 +35,7 @@ function samplesOn(rings: readonly Ring[]): { points: Point[]; before: number[];
     const first = points.length;
     ring.forEach((from, i) => {
       const to = ring[(i + 1) % ring.length];
-      const parts = Math.ceil(distance(from, to) / SPACING_MM);
+      const parts = Math.min(MOST_PARTS, Math.ceil(distance(from, to) / SPACING_MM));
       for (let k = 0; k < parts; k++) {
         before.push(points.length - 1);
         after.push(points.length + 1);
