@@ -92,6 +92,12 @@ describe('walls that do not meet', () => {
     const driver = new EditorDriver().tap([0, 0]).walls('Right 3').pick('Diagonal').type('2.7', '4.036');
     driver.walls('Left 3.08', 'Up 2.7');
     expect([driver.form, driver.areas, driver.lengthsMm]).toEqual([undefined, ['8.2 m²'], [2700, 2700, 3000, 3080]]);
+    expect(driver.floor.walls.map(({ x1, y1 }) => [x1, y1])).toEqual([
+      [0, 0],
+      [3000, 0],
+      [3000, 2700],
+      [-80, 2699],
+    ]);
   });
 
   test('keep them also when the gap is small enough to count as closed', () => {

@@ -66,9 +66,13 @@ export function freedPieces({ problem: { layout }, measured }: System, rooms: re
     const rooms = sidesIndoors(layout, frame).length;
     return face.lengthMm * (rooms ** 3 + Math.abs(frame.along.x) / 100) * (1 - 20 * Math.abs(tiltOf(frame)));
   };
-  const bases = [...spaces].map((space) =>
-    facesOfSpace(layout, space).reduce((best, face) => (rankOf(face) > rankOf(best) ? face : best)),
-  );
+  // Of several that are nearly as good, the one drawn first: the others were measured from it.
+  const ageOf = ({ walls }: Face): number => layout.floor.walls.findIndex(({ id }) => id === walls[0].wallId);
+  const bases = [...spaces].map((space) => {
+    const own = facesOfSpace(layout, space);
+    const best = Math.max(...own.map(rankOf));
+    return own.filter((face) => rankOf(face) >= best - Math.abs(best) / 10).sort((a, b) => ageOf(a) - ageOf(b))[0];
+  });
   const piecesOn = (shown: readonly Face[]): Set<Piece> => new Set(shown.flatMap((face) => piecesOnFace(layout, face)));
   return { pieces: piecesOn(faces), bases: piecesOn(bases) };
 }

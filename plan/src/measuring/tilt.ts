@@ -10,7 +10,7 @@ import { arcBetween, perOffset, perTilt, type LineFunction, vertexOf } from './q
 import { inStayingOrder } from './shift';
 import { type Equation, type MeasuredEquation, missMm, type System } from './System';
 
-const WEIGHTS = { joint: 100_000, measurement: 2_000, anchor: 100, loose: 2, movement: 0.05 };
+const WEIGHTS = { joint: 100_000, measurement: 2_000, base: 500, anchor: 100, loose: 2, movement: 0.05 };
 /** In a plan larger than any home, a disagreement is spread over only so many pieces of wall, the nearest first. */
 const LARGE_PLAN = { walls: 250, pieces: 40 };
 const MOST_PASSES = 3;
@@ -221,10 +221,12 @@ function tiltTiedLines(system: System, freedRooms: readonly Space[], met: Set<Li
   const freed = freedPieces(system, freedRooms);
   const stretches = new Set(system.parted.flatMap(({ joint: { a, b } }) => [a, b]));
   const unknowns = [...free].flatMap((line): Unknown[] => {
+    // A base that has hardly shifted goes back, so that the corners are worked out from whole millimetres.
+    const goesBack = Math.abs(line.offsetMm) < 2 * ROUNDED_MM && line.pieces.some((piece) => freed.bases.has(piece));
     const leeways = {
       offset: {
-        bestAt: line.offsetMm,
-        weight: anchors.includes(line) ? WEIGHTS.anchor : movementWeight,
+        bestAt: goesBack ? 0 : line.offsetMm,
+        weight: goesBack ? WEIGHTS.base : anchors.includes(line) ? WEIGHTS.anchor : movementWeight,
         min: -Infinity,
         max: Infinity,
       },
