@@ -316,6 +316,15 @@ describe('the tape', () => {
     expect(measure({ ...TWO_ROOMS, items: [table] }, [2000, 2700], [1383, 1300, 740], [2617, 1300, 740], 8)).toBe(1234);
   });
 
+  test('takes a tap on the same spot just after it was taken out again', () => {
+    const { session, tap } = visit(TWO_ROOMS);
+    for (let time = 0; time < 2; time++) {
+      session.setTaping(true);
+      tap(RIGHT);
+    }
+    expect(session.readings.getState().tape).toHaveLength(1);
+  });
+
   test('does not hook on a corner that is behind a wall', () => {
     const { session, standAt, tap, onScreen } = visit(TWO_ROOMS);
     standAt(1000, 500);

@@ -37,7 +37,12 @@ interface ActiveTouch {
 export class TouchInput {
   private readonly fingers = new Map<number, ActiveTouch>();
   private holdTimer?: ReturnType<typeof setTimeout>;
-  private lastTap?: { readonly at: Point; readonly timeMs: number; readonly tapeBefore: Readings['tape'] };
+  private lastTap?: {
+    readonly at: Point;
+    readonly timeMs: number;
+    readonly tapeBefore: Readings['tape'];
+    readonly tapeAfter: Readings['tape'];
+  };
 
   constructor(
     private readonly session: ViewerSession,
@@ -126,13 +131,19 @@ export class TouchInput {
     const { session, lastTap: last } = this;
     const timeMs = performance.now();
     const withinPt = this.isTaping ? DOUBLE_TAP.tapingWithinPt : DOUBLE_TAP.withinPt;
-    if (last && timeMs - last.timeMs < DOUBLE_TAP.withinMs && distance(at, last.at) < withinPt) {
+    const tapeBefore = session.readings.getState().tape;
+    // A tap after the tape was put away or taken out again starts afresh, however soon it comes.
+    if (
+      last?.tapeAfter === tapeBefore &&
+      timeMs - last.timeMs < DOUBLE_TAP.withinMs &&
+      distance(at, last.at) < withinPt
+    ) {
       this.lastTap = undefined;
       if (session.mode !== 'orbit') return;
       session.setTape(last.tapeBefore);
       return session.walkFrom(at);
     }
-    this.lastTap = { at, timeMs, tapeBefore: session.readings.getState().tape };
     if (this.isTaping) session.tapeTo(at);
+    this.lastTap = { at, timeMs, tapeBefore, tapeAfter: session.readings.getState().tape };
   }
 }
