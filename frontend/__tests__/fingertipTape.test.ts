@@ -287,6 +287,14 @@ test('from corner to corner, a room that is out of square gives its wall’s len
   expect(new Set(readings(floor, [900, 1300], ends).map(({ mm }) => mm))).toEqual(new Set([2705]));
 });
 
+test('from a corner to a jamb 120 mm off, the tape does not jump to the wall’s thickness', () => {
+  const floor = floorOf([...walls, partition], { openings: [openingIn(partition, 120, { widthMm: 762 })] });
+  const found = readings(floor, [2700, 900], [[[3535, 0, 1400]], [[3535, 120, 1400]]]);
+  // The two are hardly more than a fingertip apart on screen, so now and then both taps catch the same one.
+  expect(found.filter(({ mm }) => mm > 120)).toEqual([]);
+  expect(found.filter(({ mm }) => mm === 120).length).toBeGreaterThan(0.75 * TRIES);
+});
+
 test('the tape says what each end caught', () => {
   const captions = readings(LOUNGE, [1700, 3300], [SOFA_EDGE, TABLE_EDGE]).map(({ caption }) => caption);
   expect(captions.slice(0, 2)).toEqual(['Three-seat sofa to coffee table', 'Coffee table to three-seat sofa']);

@@ -35,6 +35,8 @@ const PARALLEL = 0.99;
 /** Two items that are turned by up to about 45° still face each other. */
 const FACING = 0.7;
 const OUT_OF_SQUARE = 0.005;
+/** Two taps on edges that stand close together differ in height by this much without meaning to. */
+const SLIP_MM = 100;
 const LONG_MM = 100_000;
 /** An edge of a door or an item under the finger is meant sooner than the wall or floor behind it. */
 const DOUBT = { opening: 0, item: 0.05, wall: 0.7, floor: 0.7, ceiling: 0.7 } as const;
@@ -124,7 +126,9 @@ function pulledStraight(first: Point3, { point, sides, on }: Catch): Point3 {
   if (square && spanMm(square, point) <= MEANT_STRAIGHT * spanMm(first, square)) return square;
   const slidesUp = on === 'upright' || (normal !== undefined && Math.abs(normal.heightMm) < 0.01);
   const riseMm = Math.abs(first.heightMm - point.heightMm);
-  if (slidesUp && riseMm <= MEANT_STRAIGHT * distance(first, point)) return atHeight(point, first.heightMm);
+  const apartMm = distance(first, point);
+  if (slidesUp && apartMm >= 1 && riseMm <= Math.max(MEANT_STRAIGHT * apartMm, on === 'upright' ? SLIP_MM : 0))
+    return atHeight(point, first.heightMm);
   return slidesUp && square && distance(square, point) <= MEANT_STRAIGHT * riseMm
     ? atHeight(square, point.heightMm)
     : point;

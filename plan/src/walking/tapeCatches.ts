@@ -50,6 +50,8 @@ const GRAZING_MM = 60;
 const FURTHEST_SHARE = 1.5;
 /** People aim inside a door's frame, so its edges catch from further off. */
 const OPENING_REACH = 1.6;
+/** An opening's edge does not catch a tap that is nearer to another edge by this share of a fingertip. */
+const CLEARLY_NEARER = 0.5;
 /** A door front, an arm or a cushion that lies this near to a side of its item stands for that side. */
 const ITEM_SKIN_MM = 100;
 const SKIRTING_MM = 120;
@@ -88,7 +90,7 @@ function catchesOnEdges(aim: Aim, storey: Storey, surfaceMm: number): Catch[] {
   // Nearly all edges are well to one side, and this rules them out cheaply.
   const asideMm = ({ x, y }: Point3): number => (x - eye.x) * towards.y - (y - eye.y) * towards.x;
   const bandMm = OPENING_REACH * slackRad * furthestMm;
-  return tapeEdgesOf(storey)
+  const catches = tapeEdgesOf(storey)
     .filter(
       ({ from, to }) =>
         Math.min(asideMm(from), asideMm(to)) <= bandMm && Math.max(asideMm(from), asideMm(to)) >= -bandMm,
@@ -99,6 +101,8 @@ function catchesOnEdges(aim: Aim, storey: Storey, surfaceMm: number): Catch[] {
         miss <= (thing.kind === 'opening' ? OPENING_REACH : 1) && spanMm(eye, point) < furthestMm,
     )
     .filter(({ point }) => isInSight(aim, point));
+  const leastMiss = Math.min(...catches.map(({ on, miss }) => (on === 'upright' ? miss : Infinity)));
+  return catches.filter(({ thing, miss }) => thing.kind !== 'opening' || miss <= leastMiss + CLEARLY_NEARER);
 }
 
 /** An item's size was typed, and its model only fills that size: a wardrobe's doors lie behind its handles. */
