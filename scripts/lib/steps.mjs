@@ -14,7 +14,7 @@ export const install = () =>
   });
 
 /** Bundles TypeScript for Node. The root package's dependencies hold native code or WebAssembly, and stay outside. */
-export async function bundle(entryPoints, outdir, options = {}) {
+export async function bundle(entryPoints, outdir, { external = [], ...options } = {}) {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
@@ -24,7 +24,7 @@ export async function bundle(entryPoints, outdir, options = {}) {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: [...Object.keys(dependencies), ...external],
     logLevel: 'warning',
     ...options,
   });

@@ -21,17 +21,21 @@ const DIRECTIONS = Array.from({ length: 24 }, (_, i) => directionAt(i * 15));
 
 /** The mesh's circles touch only its points. This moves one to where it is largest among the edges themselves. */
 function fittedAmong(edges: readonly Segment[], rough: Circle): Circle {
-  const circleAt = (centre: Point, among = edges): Circle => ({
+  // Once a circle is too small to win, its other edges are not measured.
+  const circleAt = (centre: Point, among = edges, toBeatMm = 0): Circle => ({
     x: centre.x,
     y: centre.y,
-    radiusMm: among.reduce((mm, edge) => Math.min(mm, distanceToSegment(centre, edge)), Infinity),
+    radiusMm: among.reduce(
+      (mm, edge) => (mm > toBeatMm ? Math.min(mm, distanceToSegment(centre, edge)) : mm),
+      Infinity,
+    ),
   });
   let best = circleAt(rough);
   for (let stepMm = Math.min(FIRST_STEP_MM, best.radiusMm); stepMm >= LAST_STEP_MM;) {
     const from = best;
     const touching = edges.filter((edge) => distanceToSegment(from, edge) <= from.radiusMm + 2 * stepMm);
     for (const direction of DIRECTIONS) {
-      const moved = circleAt(advance(from, direction, stepMm), touching);
+      const moved = circleAt(advance(from, direction, stepMm), touching, best.radiusMm);
       if (moved.radiusMm > best.radiusMm + 0.01) best = moved;
     }
     if (best === from) stepMm /= 2;
