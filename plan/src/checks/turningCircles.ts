@@ -16,6 +16,7 @@ import { isOnFreeFloor } from './routes';
 
 const CANDIDATES = 6;
 const FIRST_STEP_MM = 64;
+const NO_GAIN_MM = 2;
 const LAST_STEP_MM = 0.5;
 const DIRECTIONS = Array.from({ length: 24 }, (_, i) => directionAt(i * 15));
 
@@ -31,7 +32,7 @@ function fittedAmong(edges: readonly Segment[], rough: Circle): Circle {
     ),
   });
   let best = circleAt(rough);
-  for (let stepMm = Math.min(FIRST_STEP_MM, best.radiusMm); stepMm >= LAST_STEP_MM;) {
+  for (let stepMm = Math.min(FIRST_STEP_MM / 2, best.radiusMm); stepMm >= LAST_STEP_MM;) {
     const from = best;
     const touching = edges.filter((edge) => distanceToSegment(from, edge) <= from.radiusMm + 2 * stepMm);
     for (const direction of DIRECTIONS) {
@@ -59,7 +60,11 @@ export function turningCircleIn({ rings }: Obstacles, space: Space): Circle | un
     if (isNew && isOnFreeFloor(free, circle)) apart.push(circle);
   }
   const edges = free.flatMap(edgesOf);
-  return apart.map((circle) => fittedAmong(edges, circle)).sort((a, b) => b.radiusMm - a.radiusMm)[0];
+  return apart.reduce<Circle | undefined>((best, rough) => {
+    // Fitting only shrinks a circle, so one that is hardly larger than the best so far is not tried.
+    const fitted = best && rough.radiusMm <= best.radiusMm + NO_GAIN_MM ? best : fittedAmong(edges, rough);
+    return best && best.radiusMm >= fitted.radiusMm ? best : fitted;
+  }, undefined);
 }
 
 export const diameterOf = ({ x, y, radiusMm }: Circle): Dimension => ({
