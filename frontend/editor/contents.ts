@@ -11,13 +11,13 @@ import {
   spaceAt,
 } from '@planner/plan/layout';
 import { measurementOn } from '@planner/plan/measuring';
-import { SIDES } from '@planner/plan/model';
+import { OPENING_NAMES, SIDES } from '@planner/plan/model';
 import { formatArea, formatLength, formatSmallLength } from '@planner/plan/units';
 import { selectFace } from './selection';
 import { screenSideOf } from './forms/form';
 import { measureRoom } from './forms/measureRoomForm';
 import { startNote } from './forms/noteForm';
-import { spaceBeside, TYPE_NAMES } from './forms/openingForm';
+import { spaceBeside } from './forms/openingForm';
 import { floorIn } from './state';
 import type { Editor } from './store';
 
@@ -57,7 +57,7 @@ export function contentsOf(editor: Editor, space: Space | null): ContentsRow[] {
     return [
       {
         kind: 'opening',
-        label: `${TYPE_NAMES[opening.type]}${space ? ` at the ${way}` : ''}, ${formatSmallLength(opening.widthMm, units)} wide`,
+        label: `${OPENING_NAMES[opening.type]}${space ? ` at the ${way}` : ''}, ${formatSmallLength(opening.widthMm, units)} wide`,
         select: () => editor.select({ kind: 'opening', id: opening.id, side }),
       },
     ];

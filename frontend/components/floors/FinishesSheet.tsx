@@ -1,5 +1,5 @@
 import { layoutOf, type RoomSettings, spaceAt, updateRoom } from '@planner/plan/layout';
-import { FLOOR_FINISHES, type Point, WALL_COLOURS } from '@planner/plan/model';
+import { capitalised, FLOOR_FINISHES, type Point, WALL_COLOURS } from '@planner/plan/model';
 import { roomFinishesOf, WALL_PAINTS } from '@planner/plan/storeys';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { floorIn } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
-const capitalised = (word: string): string => word[0].toUpperCase() + word.slice(1);
 const FLOOR_CHOICES = FLOOR_FINISHES.map((value) => ({ value, label: capitalised(value) }));
 
 /** The floor and the wall colour that a room has in 3D. */

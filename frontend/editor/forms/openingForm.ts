@@ -11,7 +11,15 @@ import {
 } from '@planner/plan/geometry';
 import { type Layout, layoutOf, otherSide, roomOf, ROUNDING_MM, type Space, spaceAt } from '@planner/plan/layout';
 import { describeMeasurement, endsOf, measure, openingMeasurement } from '@planner/plan/measuring';
-import { type Opening, type OpeningType, type Refusal, type Side, SIDES, type WallEnd } from '@planner/plan/model';
+import {
+  type Opening,
+  OPENING_NAMES,
+  type OpeningType,
+  type Refusal,
+  type Side,
+  SIDES,
+  type WallEnd,
+} from '@planner/plan/model';
 import { highlightShape, type Overlay } from '../overlay';
 import { floorIn, NO_PANEL, type OpeningSelection, openingContextOf } from '../state';
 import type { Editor } from '../store';
@@ -19,7 +27,6 @@ import { doorControls } from './doorKinds';
 import { type Field, type Form, inReadingOrder, type OptionGroup, optionsOf } from './form';
 import { keptAs } from './measuredFields';
 
-export const TYPE_NAMES: Record<OpeningType, string> = { door: 'Door', doorway: 'Doorway', window: 'Window' };
 /** Far enough off a face to be clear of it. */
 const OFF_FACE_MM = 30;
 
@@ -127,8 +134,13 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
 
   const { fieldKey } = state.entry;
   return {
-    title: TYPE_NAMES[opening.type],
-    modes: optionsOf('Kind of opening', Object.entries(TYPE_NAMES) as [OpeningType, string][], opening.type, setType),
+    title: OPENING_NAMES[opening.type],
+    modes: optionsOf(
+      'Kind of opening',
+      Object.entries(OPENING_NAMES) as [OpeningType, string][],
+      opening.type,
+      setType,
+    ),
     fields: [
       size('width', 'Width', widthMm, setWidth),
       size('height', 'Height', heightMm, (mm) => change({ heightMm: mm })),

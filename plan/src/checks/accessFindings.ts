@@ -1,7 +1,7 @@
 import { midpoint } from '../geometry';
 import { cutsOf, labelPoint, roomOf, type Space } from '../layout';
 import { roomCalled } from '../measuring';
-import type { Units } from '../model';
+import { capitalised, type Units } from '../model';
 import { formatSmallLength } from '../units';
 import { letsThrough, type Obstacles } from '../walking';
 import type { Circle } from './clearanceMesh';
@@ -9,7 +9,7 @@ import { roomsBeside } from './entrance';
 import type { Finding } from './finding';
 import type { Route } from './routes';
 import { diameterOf } from './turningCircles';
-import { capitalised, doorAcross, placeOfGap, roomsCalled } from './wording';
+import { doorAcross, placeOfGap, roomsCalled } from './wording';
 
 const SQUEEZE_MM = 600;
 /** From the ADA standards. */

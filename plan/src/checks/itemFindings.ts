@@ -3,10 +3,9 @@ import { clashingItems, clashMessage, itemInTheWayOf, itemsNear, storeyClashOf }
 import { boxAround, directionTo, distance, edgesOf, itemOutline, midpoint, type Segment } from '../geometry';
 import { cutsOf, intersect, spaceAt } from '../layout';
 import { roomCalled } from '../measuring';
-import type { PlacedItem, Point, Units } from '../model';
+import { capitalised, type PlacedItem, type Point, type Units } from '../model';
 import { extentAlong, type Storey, stripBeside } from '../storeys';
 import type { Finding } from './finding';
-import { capitalised } from './wording';
 
 /** An upright surface that should be left clear, with the room to its left. */
 interface CoverableFace extends Segment {

@@ -1,15 +1,13 @@
 // How measurements and their troubles are put to the user.
 import { directionTo, leftOf, midpoint, type WallFrame } from '../geometry';
 import { type Face, facesOfWall, type Layout, roomOf, type Space, spaceAt } from '../layout';
-import { type Measurement, type Opening, type Refusal, refuse, type Units } from '../model';
+import { capitalised, type Measurement, type Opening, type Refusal, refuse, type Units } from '../model';
 import { formatArea, formatLength, formatSmallLength } from '../units';
 import type { SpanLimit } from './limits';
 import { locate, type Located, typedOf } from './located';
 
 export const roomCalled = (layout: Layout, space: Space, units: Units): string =>
   roomOf(layout, space)?.name ?? `the ${formatArea(space.areaMm2, units)} room`;
-
-const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
 
 /** Such as "the top wall of Kitchen". */
 function faceCalled(layout: Layout, { from, to, space }: Face, units: Units): string {
