@@ -79,7 +79,14 @@ describe('a run of typed walls', () => {
   });
 
   test('can be closed by a button that says how long the last wall will be', () => {
-    expect(new EditorDriver().tap([0, 0]).walls('Right 4', 'Down 3').pick('Close 5.00 m').areas).toEqual(['6.0 m²']);
+    const driver = new EditorDriver().tap([0, 0]).walls('Right 6', 'Down 3', 'Left 2');
+    expect(driver.pick('Close 5.00 m').areas).toEqual(['12.0 m²']);
+  });
+
+  test('half a rectangle is not offered its diagonal, but two sides of a sharper corner are', () => {
+    const firstWall = () => new EditorDriver().tap([0, 0]).walls('Right 4');
+    expect(firstWall().walls('Down 3').form?.shortcut).toBeUndefined();
+    expect(firstWall().pick('Angle').type('4', '60').form?.shortcut?.label).toBe('Close 4.00 m');
   });
 
   test('will not double back over a wall', () => {

@@ -4,6 +4,7 @@ import {
   cornerFromDiagonal,
   DOWN,
   headingAtCorner,
+  headingOf,
   LEFT,
   type Leg,
   lengthOf,
@@ -15,8 +16,10 @@ import {
   typedLeg,
   type TypedWall,
   UP,
+  type WallRun,
 } from '@planner/plan/edits';
-import { distance, frameOf, magnitude, plus, times } from '@planner/plan/geometry';
+import { distance, dot, endOf, frameOf, magnitude, plus, times } from '@planner/plan/geometry';
+import { JOIN_MM } from '@planner/plan/layout';
 import { lengthRefusal } from '@planner/plan/measuring';
 import { isRefusal, type Outcome, type Point, refuse, type Units } from '@planner/plan/model';
 import { formatLength, formatSmallLength } from '@planner/plan/units';
@@ -25,6 +28,9 @@ import { drawLeg, extentOfRun, lastStretch, newWallHeightMm } from '../pen';
 import type { EditorState, Pen, PenMode } from '../state';
 import type { Editor } from '../store';
 import { type Action, type Field, type Form, optionsOf, valuesSoFar } from './form';
+
+/** Within about 10° of a right angle. */
+const SQUARE_COSINE = 0.17;
 
 const LENGTH: Field = { key: 'length', label: 'Length', quantity: 'length' };
 
@@ -89,11 +95,18 @@ function legFrom(state: EditorState, pen: Pen, mode: PenMode, values: readonly n
   );
 }
 
+/** Two square walls are half of a rectangle far more often than the short sides of a triangle. */
+const isHalfRectangle = ({ legs }: WallRun, closing: Leg): boolean =>
+  legs.length === 2 &&
+  Math.abs(dot(headingOf(legs[0]), headingOf(legs[1]))) < SQUARE_COSINE &&
+  distance(endOf(closing.wall, 'end'), legs[0].from) <= JOIN_MM;
+
 /** Named by its length, so that it can be checked against the tape. */
 function closingWall(editor: Editor, { run, arrow }: Pen): Action | undefined {
   const state = editor.getState();
   const leg = closingLeg(run, arrow, newWallHeightMm(state));
-  if (!leg || lengthRefusal(lengthOf(leg), state.units) || liesOnAnother(run.floor, leg.wall)) return undefined;
+  if (!leg || isHalfRectangle(run, leg)) return undefined;
+  if (lengthRefusal(lengthOf(leg), state.units) || liesOnAnother(run.floor, leg.wall)) return undefined;
   return {
     label: `Close ${formatLength(lengthOf(leg), state.units)}`,
     run: () => editor.showRefusal(drawLeg(editor, run, leg)),
