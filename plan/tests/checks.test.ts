@@ -85,6 +85,16 @@ describe('Check', () => {
     ]);
   });
 
+  test('leaves a cupboard out, unless it is named as a room, and puts the way with most behind it first', () => {
+    const walls = [wallBetween([0, 900], [950, 900]), wallBetween([950, 900], [950, 0])];
+    const plain = flat({ widthMm: 560 }, [], [FRONT_DOOR, openingIn(walls[1], 200, { type: 'doorway', widthMm: 450 })]);
+    const floor = { ...plain, walls: [...plain.walls, ...walls] };
+    const named = (name) => nameRoom(floor, { x: 400, y: 400 }, name);
+    const toBedroom = 'The way to Bedroom narrows to 560 mm at a door.';
+    expect([messagesOf(floor), messagesOf(named('Airing cupboard'))]).toEqual([[toBedroom], [toBedroom]]);
+    expect(messagesOf(named('WC'))).toEqual([toBedroom, 'The way to WC narrows to 450 mm at a doorway.']);
+  });
+
   test('with no front door checks no ways until it is told where to start', () => {
     const floor = flat({ widthMm: 500 }, [], []);
     expect(check(floor)).toMatchObject({ findings: [], floors: [{ rooms: [] }] });

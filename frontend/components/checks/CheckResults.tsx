@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useEditor } from '@/components/editor/useEditor';
 import { Button, Txt } from '@/components/ui';
 import type { Navigation } from '@/config/routes';
 import { GAP } from '@/config/theme';
 import type { CheckReport } from '@/editor/forms/form';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { FindingList } from './FindingList';
 
 /** Two rows and a half show that there are more, and leave the plan most of the screen. */
 const LIST_PT = 116;
+/** Beside the plan, the list has the screen's height less the header and the panel's other two rows. */
+const AROUND_LIST_PT = 196;
 
 function SeeInWalk({ viewpoint }: Required<Pick<CheckReport, 'viewpoint'>>): ReactElement {
   const editor = useEditor();
@@ -32,6 +35,8 @@ function SeeInWalk({ viewpoint }: Required<Pick<CheckReport, 'viewpoint'>>): Rea
 /** What a check has found, in the Editor's panel. */
 export function CheckResults({ findings, answer, progress, viewpoint }: CheckReport): ReactElement {
   const palette = usePalette();
+  const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
   return (
     <>
       {progress !== undefined && (
@@ -51,7 +56,7 @@ export function CheckResults({ findings, answer, progress, viewpoint }: CheckRep
         </Txt>
       ) : null}
       {findings && (
-        <ScrollView nestedScrollEnabled style={styles.list}>
+        <ScrollView nestedScrollEnabled style={{ maxHeight: isLandscape ? height - AROUND_LIST_PT : LIST_PT }}>
           <FindingList {...findings} />
         </ScrollView>
       )}
@@ -63,5 +68,4 @@ export function CheckResults({ findings, answer, progress, viewpoint }: CheckRep
 const styles = StyleSheet.create({
   bar: { margin: GAP.xs },
   answer: { paddingHorizontal: GAP.xs },
-  list: { maxHeight: LIST_PT },
 });

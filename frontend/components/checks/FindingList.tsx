@@ -8,6 +8,9 @@ import { usePalette } from '@/hooks/usePalette';
 /** A plan far larger than a home can have thousands. The worst come first. */
 const MOST_ROWS = 50;
 
+/** So that no line breaks between a figure and its unit. */
+const withUnitsAttached = (text: string): string => text.replace(/(\d) (?=mm\b|m²)/g, '$1\u00A0');
+
 export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null {
   const palette = usePalette();
   if (rows.length === 0) {
@@ -31,7 +34,7 @@ export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null 
         >
           <Icon name="alert-circle-outline" color="cautionInk" sizePt={20} />
           <View style={styles.words}>
-            <Txt kind="caption">{message}</Txt>
+            <Txt kind="caption">{withUnitsAttached(message)}</Txt>
             {detail ? (
               <Txt kind="caption" color="softInk">
                 {detail}

@@ -59,7 +59,8 @@ export function checkForm(editor: Editor, selection: CheckSelection): Form {
     modes: optionsOf('Walker', WALKER_NAMES, walker.kind, (kind) => setWalker(WALKERS[kind])),
     caution: needsStart ? { message: ASK_FOR_START } : undefined,
     fields: isWheelchair && !shown ? [width] : [],
-    note: isWheelchair && !shown ? guidesNote(units) : undefined,
+    // Each finding gives its own guide.
+    note: isWheelchair && findings.length === 0 ? guidesNote(units) : undefined,
     report: {
       viewpoint: shown && (() => viewpointOf(onFloor(shown.floorId).obstacles, shown)),
       findings: {
@@ -87,5 +88,6 @@ export function checkForm(editor: Editor, selection: CheckSelection): Form {
     extent: shown
       ? boxAround([shown.at, ...shown.outlines.flat()], AROUND_FINDING_MM)
       : extentOf(here.obstacles.layout),
+    isCloseUp: shown !== undefined,
   };
 }

@@ -16,6 +16,9 @@ const SQUEEZE_MM = 600;
 export const WHEELCHAIR_GUIDES_MM = { door: 815, route: 915, circle: 1_525 } as const;
 /** An unnamed space smaller than this, with no way in, is a duct or a void. */
 const VOID_MM2 = 1_500_000;
+/** An unnamed space smaller than the smallest WC is a cupboard, which nobody walks into. */
+const CUPBOARD_MM2 = 900_000;
+const CUPBOARD_NAME = /cupboard|^closet|wardrobe|\bstor(e|age)\b/i;
 
 export interface RoomAccess {
   readonly space: Space;
@@ -24,8 +27,13 @@ export interface RoomAccess {
   readonly circle?: Circle;
 }
 
-export const isRoomToVisit = ({ layout }: Obstacles, { space, route }: RoomAccess): boolean =>
-  route !== undefined || space.areaMm2 >= VOID_MM2 || roomOf(layout, space)?.name !== undefined;
+export function isRoomToVisit({ layout }: Obstacles, { space, route }: RoomAccess): boolean {
+  if (space.areaMm2 >= VOID_MM2) return true;
+  const name = roomOf(layout, space)?.name;
+  return name === undefined ? route !== undefined && space.areaMm2 >= CUPBOARD_MM2 : !CUPBOARD_NAME.test(name);
+}
+
+const areaOf = (spaces: readonly Space[]): number => spaces.reduce((sum, { areaMm2 }) => sum + areaMm2, 0);
 
 /** The least width that this walker should find at a route's narrowest place. */
 export function guideMmFor({ layout, walker }: Obstacles, { pinch }: Route): number {
@@ -34,6 +42,7 @@ export function guideMmFor({ layout, walker }: Obstacles, { pinch }: Route): num
   return Math.max(guideMm, walker.widthMm);
 }
 
+/** The place with the most floor behind it comes first. */
 function narrowWays(obstacles: Obstacles, rooms: readonly RoomAccess[], units: Units): Finding[] {
   const { storey, layout, walker } = obstacles;
   const byPinch = new Map<string, { route: Route; spaces: Space[] }>();
@@ -43,7 +52,7 @@ function narrowWays(obstacles: Obstacles, rooms: readonly RoomAccess[], units: U
     byPinch.set(key, { route, spaces: [...(byPinch.get(key)?.spaces ?? []), space] });
   }
   return [...byPinch.values()]
-    .sort((a, b) => a.route.widthMm - b.route.widthMm)
+    .sort((a, b) => areaOf(b.spaces) - areaOf(a.spaces))
     .map(({ route, spaces }) => {
       const { pinch, path, widthMm } = route;
       const names = roomsCalled(layout, spaces, units);
