@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { signedAreaMm2 } from '../src/geometry';
+import { boxAround, signedAreaMm2 } from '../src/geometry';
 import { unite } from '../src/layout';
 import { clearHoles } from '../src/layout/clearHoles';
 
@@ -20,7 +20,8 @@ test('setting the clear holes aside never changes a union', () => {
   fc.assert(
     fc.property(fc.array(ring, { maxLength: 10 }), (shapes) => {
       const rings = [slab, ...shapes];
-      const clear = clearHoles(rings);
+      const boxed = rings.map((each) => ({ ring: each, box: boxAround(each) }));
+      const clear = new Set([...clearHoles(boxed)].map((each) => each.ring));
       setAside += clear.size;
       const inTwoParts = areaOf(unite(rings.filter((each) => !clear.has(each)))) + areaOf([...clear]);
       expect(Math.abs(inTwoParts - areaOf(unite(rings)))).toBeLessThan(500);
@@ -28,4 +29,9 @@ test('setting the clear holes aside never changes a union', () => {
     { seed: 6, numRuns: 500 },
   );
   expect(setAside).toBeGreaterThan(100);
+});
+
+test('an outline with no area is left out of a union', () => {
+  const line = [0, 500, 900].map((x) => ({ x, y: 0 }));
+  expect(unite([line])).toEqual([]);
 });

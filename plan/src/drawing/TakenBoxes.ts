@@ -1,7 +1,7 @@
-import { type Box, boxesTouch } from '../geometry';
+import { type Box, boxTouchesAny } from '../geometry';
 
-/** About the length of a label. */
-const CELL_PX = 64;
+/** A few times the length of a label. */
+const CELL_PX = 160;
 /** Cells this far apart share a list, which costs a few comparisons and nothing else. */
 const CELLS_PER_ROW = 4_096;
 
@@ -20,14 +20,15 @@ export class TakenBoxes {
   count = 0;
   private readonly byCell = new Map<number, Box[]>();
 
-  isFree(box: Box): boolean {
-    return !cellsUnder(box).some((cell) => this.byCell.get(cell)?.some((other) => boxesTouch(box, other)));
+  isFree(box: Box, cells = cellsUnder(box)): boolean {
+    return !cells.some((cell) => boxTouchesAny(box, this.byCell.get(cell) ?? []));
   }
 
   /** False if the box touches one that is taken. */
   take(box: Box): boolean {
-    if (!this.isFree(box)) return false;
-    for (const cell of cellsUnder(box)) this.byCell.set(cell, [...(this.byCell.get(cell) ?? []), box]);
+    const cells = cellsUnder(box);
+    if (!this.isFree(box, cells)) return false;
+    cells.forEach((cell) => this.byCell.get(cell)?.push(box) ?? this.byCell.set(cell, [box]));
     this.count++;
     return true;
   }

@@ -16,7 +16,8 @@ export {
   type RoomLabel,
   type Tone,
 } from './labelTypes';
-export { dimensionLabel, doorsIn } from './lengthLabels';
+export { touchesDoor } from './doorBoxes';
+export { dimensionLabel } from './lengthLabels';
 export * from './lettering';
 export * from './picture';
 export * from './shapes';

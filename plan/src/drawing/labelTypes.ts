@@ -80,6 +80,18 @@ export function outlineOfLabel({ centre: { x, y }, angleDeg, widthPx, heightPx }
   ];
 }
 
+export function boxOfLabel({ centre: { x, y }, angleDeg, widthPx, heightPx }: LabelBox, marginPx = 0): Box {
+  const along = directionAt(angleDeg);
+  const cosine = Math.abs(along.x);
+  const sine = Math.abs(along.y);
+  const acrossPx = cosine * (widthPx / 2 + marginPx) + sine * (heightPx / 2 + marginPx);
+  const downPx = sine * (widthPx / 2 + marginPx) + cosine * (heightPx / 2 + marginPx);
+  return { minX: x - acrossPx, minY: y - downPx, maxX: x + acrossPx, maxY: y + downPx };
+}
+
+/** Claims a label's pixels, if they are free and in view. */
+export type TakePlace = (label: LabelBox) => boolean;
+
 /** One line of text, centred on its baseline at `at` and turned about that point. */
 export interface Words {
   readonly text: string;

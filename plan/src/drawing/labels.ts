@@ -6,9 +6,9 @@ import type { Storey } from '../storeys';
 import { notePin, placesOfNote } from './callouts';
 import { boxSeen, toPixels } from './camera';
 import { headroomLabelPlaces } from './headroomLabels';
-import { type LabelBox, type Labels, type LabelView, type LengthLabel, outlineOfLabel, type Tone } from './labelTypes';
-import { dimensionLabel, overallLabels, placesOnFace, slidAlong } from './lengthLabels';
-import { placesInRoom } from './roomLabels';
+import { boxOfLabel, type Labels, type LabelView, type LengthLabel, type TakePlace, type Tone } from './labelTypes';
+import { dimensionLabel, overallLabels, placedAlong, placedOnFace } from './lengthLabels';
+import { placedInRoom } from './roomLabels';
 import { TakenBoxes } from './TakenBoxes';
 
 /** What must show, whatever else has to make way. */
@@ -37,38 +37,50 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   const layout = layoutOf(floor);
   const seen = boxSeen(view.camera, view.frame);
   const taken = emphasis.taken ?? new TakenBoxes();
-  function place<T extends LabelBox>(places: Iterable<T>): T[] {
-    if (taken.count >= (view.mostLabels ?? MOST_LABELS)) return [];
-    for (const label of places) {
-      const box = boxAround(outlineOfLabel(label, 1));
-      if (boxesTouch(box, view.frame) && taken.take(box)) return [label];
+  const take: TakePlace = (label) => {
+    const box = boxOfLabel(label, 1);
+    return boxesTouch(box, view.frame) && taken.take(box);
+  };
+  function placeEach<T, Label>(subjects: readonly T[], placed: (subject: T) => Label | undefined): Label[] {
+    const labels: Label[] = [];
+    for (let i = 0; i < subjects.length && taken.count < (view.mostLabels ?? MOST_LABELS); i++) {
+      const label = placed(subjects[i]);
+      if (label) labels.push(label);
     }
-    return [];
+    return labels;
   }
-  const isLegible = ({ from, to }: Segment, lengthMm: number): boolean =>
-    !hidesPlain && lengthMm * view.camera.pxPerMm >= SHORTEST_LABELLED_PX && boxesTouch(boxAround([from, to]), seen);
-  const onFace = (face: Face, tone: Tone): LengthLabel[] =>
-    place(placesOnFace(layout, face, measurementOn(layout, face)?.mm, view, tone));
+  const shortestMm = hidesPlain ? Infinity : SHORTEST_LABELLED_PX / view.camera.pxPerMm;
+  const { minX, minY, maxX, maxY } = seen;
+  const isSeen = ({ from, to }: Segment): boolean =>
+    (from.x <= maxX || to.x <= maxX) &&
+    (from.x >= minX || to.x >= minX) &&
+    (from.y <= maxY || to.y <= maxY) &&
+    (from.y >= minY || to.y >= minY);
+  const onFace = (face: Face, tone: Tone, typedMm?: number): LengthLabel | undefined =>
+    placedOnFace(layout, face, typedMm, view, tone, take);
 
-  const stressed = [...(tones ?? [])].flatMap(([face, tone]) => onFace(face, tone));
-  const asked = measures.flatMap((measure) => place([dimensionLabel(measure, view)]));
+  const stressed = placeEach([...(tones ?? [])], ([face, tone]) => onFace(face, tone, measurementOn(layout, face)?.mm));
+  const asked = placeEach(measures, (measure) => [dimensionLabel(measure, view)].find(take));
   const notes = (floor.notes ?? []).filter((note) => boxesTouch(boxAround([note]), seen));
   for (const note of notes) taken.take(boxAround([toPixels(view.camera, note)], PIN_CLEARANCE_PX));
-  const rooms = spacesNear(layout)(seen).flatMap((space) => place(placesInRoom(layout, space, view)));
-  const callouts = notes.map((note) => place(placesOfNote(note, view)).at(0) ?? notePin(note, view));
+  const wells = storey?.wells ?? [];
+  const rooms = placeEach(spacesNear(layout)(seen), (space) => placedInRoom(layout, space, wells, view, take));
+  const callouts = notes.map((note) => [...placesOfNote(note, view)].find(take) ?? notePin(note, view));
   const overall = showsOverall && !hidesPlain && layout.spaces.length > 0 ? overallLabels(layout, view) : [];
   const across = dimensionsOf(layout)
-    .filter((span) => span.measurement.id !== openMeasurementId && isLegible(span, span.measurement.mm))
+    .filter((span) => span.measurement.id !== openMeasurementId && span.measurement.mm >= shortestMm && isSeen(span))
     .map(({ from, to, measurement }) => {
       const typed = { from, to, lengthMm: measurement.mm, isMeasured: true, alongWall: measurement.kind === 'length' };
       return { ...dimensionLabel(typed, view, 'plain'), measurement };
     });
-  const free = [...overall, ...across].flatMap((label) => place(slidAlong(label)));
+  const free = placeEach([...overall, ...across], (label) => placedAlong(label, take));
   const faces = measuredFaces(layout)
-    .filter((face) => isLegible(face, face.lengthMm) && !tones?.has(face))
-    .sort((a, b) => b.lengthMm - a.lengthMm);
-  const typed = new Set(faces.filter((face) => measurementOn(layout, face)));
-  const plain = [...typed, ...faces.filter((face) => !typed.has(face))].flatMap((face) => onFace(face, 'plain'));
-  const headroom = storey && !hidesPlain ? headroomLabelPlaces(storey, rooms, view).flatMap(place) : [];
+    .filter((face) => face.lengthMm >= shortestMm && isSeen(face) && !tones?.has(face))
+    .sort((a, b) => b.lengthMm - a.lengthMm)
+    .map((face) => ({ face, typedMm: measurementOn(layout, face)?.mm }));
+  const typedFirst = [...faces.filter(({ typedMm }) => typedMm), ...faces.filter(({ typedMm }) => !typedMm)];
+  const plain = placeEach(typedFirst, ({ face, typedMm }) => onFace(face, 'plain', typedMm));
+  const heights = storey && !hidesPlain ? headroomLabelPlaces(storey, rooms, view) : [];
+  const headroom = placeEach(heights, (places) => places.find(take));
   return { lengths: [...headroom, ...plain, ...free, ...asked, ...stressed], rooms, callouts };
 }

@@ -2,25 +2,33 @@ import {
   advance,
   type Box,
   boxAround,
-  boxesTouch,
+  boxMoved,
+  boxTouchesAny,
   type Dimension,
   directionTo,
   distance,
-  doorLeaves,
   headingDeg,
-  indexByBox,
   leftOf,
   midpoint,
+  plus,
   ringContains,
   type Segment,
-  toRadians,
+  times,
 } from '../geometry';
-import { type Cut, cutsOf, type Face, type Layout, memoize } from '../layout';
-import type { Point } from '../model';
+import { type Face, isIndoors, type Layout } from '../layout';
+import { firstOf, type Point } from '../model';
 import { formatLength } from '../units';
 import { type Camera, toPixels, toPlan } from './camera';
-import { type LabelView, LENGTH_FONT_PX, type LengthLabel, outlineOfLabel, textWidthPx, type Tone } from './labelTypes';
-import { memoizePlaced } from './memoizePlaced';
+import { type DoorBox, doorsIn, doorsOfRoom, touchesLinesOf } from './doorBoxes';
+import {
+  type LabelView,
+  LENGTH_FONT_PX,
+  type LengthLabel,
+  outlineOfLabel,
+  type TakePlace,
+  textWidthPx,
+  type Tone,
+} from './labelTypes';
 
 const PILL_HEIGHT_PX = 18;
 const INSIDE_OFFSET_PX = 13;
@@ -32,8 +40,7 @@ const END_MARK_PX = 4;
 const SMALLEST_SKETCHED_ROOM_PX = 96;
 const SMALLEST_MEASURED_ROOM_PX = 48;
 /** Where a label may slide to along its line, as shares of the way from the middle to an end. */
-const SLIDES = [0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
-const ARC_DEGREES = [0, 22.5, 45, 67.5, 90];
+const SLIDES = [0, 0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
 
 function lineBeside({ from, to }: Segment, camera: Camera, leftPx: number): Segment {
   const left = leftOf(directionTo(from, to));
@@ -46,6 +53,7 @@ function lengthLabel(
   view: LabelView,
   tone: Tone,
   leftPx: number,
+  face?: Face,
   text = formatLength(measure.lengthMm, view.units),
 ): LengthLabel {
   const along = directionTo(measure.from, measure.to);
@@ -65,6 +73,7 @@ function lengthLabel(
     widthPx: textWidthPx(text, LENGTH_FONT_PX) + 10,
     heightPx: PILL_HEIGHT_PX,
     lines: [{ from, to }, endMark(from), endMark(to)],
+    face,
   };
 }
 
@@ -77,14 +86,23 @@ export function dimensionLabel(measure: Dimension, view: LabelView, tone: Tone =
   return { ...label, centre, fieldKey: measure.fieldKey };
 }
 
-/** The label at each place along its line, the middle first. One that is too long for it can overhang one end. */
-export function* slidAlong(label: LengthLabel): Generator<LengthLabel> {
-  yield label;
-  const [{ from, to }] = label.lines;
-  const sparePx = (distance(from, to) - label.widthPx) / 2;
-  const reachPx = sparePx > END_MARK_PX ? sparePx - END_MARK_PX / 2 : Math.max(0, -sparePx) + END_MARK_PX;
-  const along = directionTo(from, to);
-  for (const share of SLIDES) yield { ...label, centre: advance(label.centre, along, share * reachPx) };
+/** How far a label can slide along its line, in pixels. One that is too long for the line can overhang one end. */
+function fullSlideOf({ lines, widthPx }: LengthLabel): Point {
+  const { from, to } = lines[0];
+  const sparePx = (distance(from, to) - widthPx) / 2;
+  return times(
+    directionTo(from, to),
+    sparePx > END_MARK_PX ? sparePx - END_MARK_PX / 2 : Math.max(0, -sparePx) + END_MARK_PX,
+  );
+}
+
+const slid = (label: LengthLabel, share: number): LengthLabel =>
+  share === 0 ? label : { ...label, centre: advance(label.centre, fullSlideOf(label), share) };
+
+/** The first place along its line that can be taken, the middle first. */
+export function placedAlong(label: LengthLabel, take: TakePlace): LengthLabel | undefined {
+  const share = SLIDES.find((each) => take(slid(label, each)));
+  return share === undefined ? undefined : slid(label, share);
 }
 
 /** The outside width along the top, and the outside depth down the left. */
@@ -96,95 +114,74 @@ export function overallLabels({ outsides }: Layout, view: LabelView): LengthLabe
     { from: { x: minX, y: maxY }, to: corner, lengthMm: maxY - minY },
   ]
     .map((side) =>
-      lengthLabel(side, view, 'plain', OVERALL_OFFSET_PX, `${formatLength(side.lengthMm, view.units)} overall`),
+      lengthLabel(
+        side,
+        view,
+        'plain',
+        OVERALL_OFFSET_PX,
+        undefined,
+        `${formatLength(side.lengthMm, view.units)} overall`,
+      ),
     )
     .filter(({ widthPx, lines: [{ from, to }] }) => distance(from, to) >= widthPx);
 }
 
-interface DoorBoxes {
-  readonly whole: Box;
-  /** The opening, each leaf, and pieces of the arc that it sweeps. */
-  readonly lines: readonly Box[];
-}
-
-function doorBoxes(cut: Cut): DoorBoxes {
-  const lines = doorLeaves(cut).flatMap(({ hinge, shut, open, widthMm }) => {
-    const arc = ARC_DEGREES.map(toRadians).map((angle) =>
-      advance(advance(hinge, shut, widthMm * Math.cos(angle)), open, widthMm * Math.sin(angle)),
-    );
-    return arc.map((point, index) => [point, arc[index + 1] ?? hinge]);
-  });
-  return {
-    whole: boxAround([...cut.outline, ...lines.flat()]),
-    lines: [cut.outline, ...lines].map((points) => boxAround(points)),
-  };
-}
-
-const doorsNear = memoize((layout: Layout) =>
-  indexByBox(
-    cutsOf(layout).filter(({ opening }) => opening.type === 'door'),
-    ({ outline, opening }) => boxAround(outline, opening.widthMm),
-  ),
-);
-const boxesOfDoor = memoizePlaced(doorBoxes);
-
-/** The doors whose swings touch a box. */
-export const doorsIn = (layout: Layout, box: Box): DoorBoxes[] =>
-  doorsNear(layout)(box)
-    .map(boxesOfDoor)
-    .filter(({ whole }) => boxesTouch(whole, box));
-
-const isOutdoors = (layout: Layout, point: Point): boolean =>
-  !layout.outsides.some((ring) => ringContains(ring, point));
-
 /**
- * Where a face's length may go, best first: behind an outside wall, which leaves the room clear, or before the face.
- * It keeps out of a door's swing or, failing that, off the door's lines.
+ * A face's length in the best place that can be taken: behind an outside wall, which leaves the room clear, or before the
+ * face. It keeps out of a door's swing or, failing that, off the door's lines.
  */
-export function* placesOnFace(
+export function placedOnFace(
   layout: Layout,
   face: Face,
   typedMm: number | undefined,
   view: LabelView,
   tone: Tone,
-): Generator<LengthLabel> {
+  take: TakePlace,
+): LengthLabel | undefined {
   const { camera } = view;
   const { from, to, space } = face;
   const measure = { from, to, lengthMm: typedMm ?? face.lengthMm, isMeasured: typedMm !== undefined };
-  const labelAt = (leftPx: number): LengthLabel => ({ ...lengthLabel(measure, view, tone, leftPx), face });
-  if (!space) return yield labelAt(INSIDE_OFFSET_PX);
+  const taken = (label: LengthLabel): LengthLabel | undefined => (take(label) ? label : undefined);
+  const labelAt = (leftPx: number): LengthLabel => lengthLabel(measure, view, tone, leftPx, face);
+  if (!space) return taken(labelAt(INSIDE_OFFSET_PX));
 
-  const thicknessMm = Math.max(...face.walls.map(({ wallId }) => layout.frames.get(wallId)?.wall.thicknessMm ?? 0));
+  const inSwing: { box: Box; doors: readonly DoorBox[]; attempt: () => LengthLabel | undefined }[] = [];
+  function placedInRow(
+    leftPx: number,
+    isAllowed: (point: Point) => boolean,
+    known?: readonly DoorBox[],
+  ): LengthLabel | undefined {
+    const label = labelAt(leftPx);
+    const slideMm = times(fullSlideOf(label), 1 / camera.pxPerMm);
+    const outline = outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
+    const middle = boxAround(outline);
+    const attempt = (share: number): LengthLabel | undefined =>
+      outline.every((corner) => isAllowed(advance(corner, slideMm, share))) ? taken(slid(label, share)) : undefined;
+    return firstOf(SLIDES, (share) => {
+      const box = boxMoved(middle, slideMm, share);
+      const doors = known ?? doorsIn(layout, box);
+      if (!boxTouchesAny(box, doors)) return attempt(share);
+      return void inSwing.push({ box, doors, attempt: () => attempt(share) });
+    });
+  }
+
+  const isOutdoors = (point: Point): boolean => !isIndoors(layout, point);
+  const thicknessMm = face.walls.reduce(
+    (mm, { wallId }) => Math.max(mm, layout.frames.get(wallId)?.wall.thicknessMm ?? 0),
+    0,
+  );
   const outsidePx = -thicknessMm * camera.pxPerMm - OUTSIDE_OFFSET_PX;
-  const line = lineBeside(face, camera, outsidePx);
-  const rows: { leftPx: number; isAllowed: (point: Point) => boolean }[] = [];
-  if (isOutdoors(layout, toPlan(camera, line.from)) && isOutdoors(layout, toPlan(camera, line.to))) {
-    rows.push({ leftPx: outsidePx, isAllowed: (point) => isOutdoors(layout, point) });
-  }
+  const behind = times(leftOf(directionTo(from, to)), outsidePx / camera.pxPerMm);
   const smallestPx = measure.isMeasured ? SMALLEST_MEASURED_ROOM_PX : SMALLEST_SKETCHED_ROOM_PX;
+  let placed =
+    isOutdoors(plus(from, behind)) && isOutdoors(plus(to, behind)) ? placedInRow(outsidePx, isOutdoors) : undefined;
   if (tone !== 'plain' || Math.sqrt(space.areaMm2) * camera.pxPerMm >= smallestPx) {
-    rows.push({ leftPx: INSIDE_OFFSET_PX, isAllowed: (point) => ringContains(space.outline, point) });
+    placed ??= placedInRow(INSIDE_OFFSET_PX, (point) => ringContains(space.outline, point), doorsOfRoom(layout, space));
   }
-
-  const blocked: { label: LengthLabel; box: Box }[] = [];
-  let doors: DoorBoxes[] = [];
-  for (const { leftPx, isAllowed } of rows) {
-    for (const label of slidAlong(labelAt(leftPx))) {
-      const outline = outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
-      if (!outline.every(isAllowed)) continue;
-      const box = boxAround(outline);
-      // The door that was in the way of the last place is mostly in the way of this one.
-      if (!doors.some(({ whole }) => boxesTouch(whole, box))) doors = doorsIn(layout, box);
-      if (doors.length === 0) yield label;
-      else blocked.push({ label, box });
-    }
-  }
-  const onDoor: LengthLabel[] = [];
-  for (const { label, box } of blocked) {
-    if (doorsIn(layout, box).some(({ lines }) => lines.some((one) => boxesTouch(one, box)))) onDoor.push(label);
-    else yield label;
-  }
+  placed ??= firstOf(inSwing, ({ box, doors, attempt }) =>
+    doors.some((door) => touchesLinesOf(door, box)) ? undefined : attempt(),
+  );
   // Paper cannot be zoomed, so there a length on a door is better than none.
-  if (view.mostLabels !== undefined) yield* onDoor;
-  if (tone !== 'plain') yield labelAt(INSIDE_OFFSET_PX);
+  if (view.mostLabels !== undefined) placed ??= firstOf(inSwing, ({ attempt }) => attempt());
+  return placed ?? (tone === 'plain' ? undefined : taken(labelAt(INSIDE_OFFSET_PX)));
 }

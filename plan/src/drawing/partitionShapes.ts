@@ -3,9 +3,9 @@ import { linesPath, ringsPath, type Shape } from './shapes';
 
 /** Low walls are drawn hollow, over the solid walls. */
 export function lowWallsShape(layout: Layout): Shape {
+  if (layout.floor.walls.every(({ heightMm }) => heightMm === undefined)) return { path: '' };
   const frames = [...layout.frames.values()];
   const low = frames.filter(({ wall }) => wall.heightMm !== undefined);
-  if (low.length === 0) return { path: '' };
   const solids = subtract(
     wallOutlinesOf(low),
     wallOutlinesOf(frames.filter(({ wall }) => wall.heightMm === undefined)),

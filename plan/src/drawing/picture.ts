@@ -1,12 +1,11 @@
 import { itemSymbol } from '../catalogue';
-import { openingOutline, pointOnWall, type Ring, type Segment, signedAreaMm2 } from '../geometry';
-import { cutsOf, type Layout, memoize, ringsOf, tintOf } from '../layout';
+import { openingOutline, pointOnWall, type Ring, type Segment } from '../geometry';
+import { cutsOf, type Layout, memoize, roomsBySpace } from '../layout';
 import type { PlacedItem } from '../model';
 import { type LowZone, lowZonesOf, type Storey } from '../storeys';
 import { doorSymbolOf, type Placement } from './doorSymbols';
-import { memoizePlaced } from './memoizePlaced';
 import { dividersShape, lowWallsShape } from './partitionShapes';
-import { linesPath, ringsPath, ROOM_TINTS, type Shape } from './shapes';
+import { linesPath, pathPoint, ringsPath, ROOM_TINTS, type Shape } from './shapes';
 import { railsShape, stairShapes, wellShapes } from './stairSymbols';
 
 const LOW_ZONE_OPACITY = 0.07;
@@ -17,21 +16,20 @@ const MOST_STACKED_ITEMS = 150;
 
 const pathOfRing = memoize((ring: Ring): string => ringsPath([ring]));
 
-const pathsOfOpening = memoizePlaced((placement: Placement) => {
-  const ring = openingOutline(placement.frame, placement.opening);
-  const gap = ringsPath([signedAreaMm2(ring) > 0 ? [...ring].reverse() : ring]);
-  return { ...doorSymbolOf(placement), outline: ringsPath([ring]), gap };
+const pathsOfOpening = memoize((placement: Placement) => {
+  const [a, b, c, d] = openingOutline(placement.frame, placement.opening).map(pathPoint);
+  return { symbol: doorSymbolOf(placement), outline: `M${a}L${b}L${c}L${d}Z`, gap: `M${d}L${c}L${b}L${a}Z` };
 });
 
-const roomShapes = (layout: Layout): Shape[] =>
-  ROOM_TINTS.map((fill, tint) => ({
-    path: layout.spaces
-      .filter((space) => tintOf(layout, space) % ROOM_TINTS.length === tint)
-      .flatMap(ringsOf)
-      .map(pathOfRing)
-      .join(''),
-    fill,
-  }));
+function roomShapes(layout: Layout): Shape[] {
+  const paths = ROOM_TINTS.map((): string[] => []);
+  const rooms = roomsBySpace(layout);
+  layout.spaces.forEach((space) => {
+    const tint = (rooms.get(space)?.tint ?? 0) % ROOM_TINTS.length;
+    paths[tint].push(pathOfRing(space.outline), ...space.islands.map(pathOfRing));
+  });
+  return ROOM_TINTS.map((fill, tint) => ({ path: paths[tint].join(''), fill }));
+}
 
 /** Each opening is wound against the masonry, so the nonzero rule leaves it empty and nothing needs to be clipped. */
 export function wallsShapeOf(layout: Layout): Shape {
@@ -51,7 +49,7 @@ export function openingShapes(placements: readonly Placement[]): Shape[] {
     placements.filter(({ opening }) => opening.type === type),
   );
   const outlines = (some: Placement[]): string => some.map((each) => pathsOfOpening(each).outline).join('');
-  const symbols = doors.map(pathsOfOpening);
+  const symbols = doors.map((door) => pathsOfOpening(door).symbol);
   const glass = windows.map((window) => lineAcross(window, (window.frame.leftMm - window.frame.rightMm) / 2));
   const lintels = doorways.flatMap((way) => [lineAcross(way, way.frame.leftMm), lineAcross(way, -way.frame.rightMm)]);
   return [

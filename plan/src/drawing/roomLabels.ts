@@ -1,31 +1,37 @@
 import { liesUnderfoot } from '../catalogue';
 import {
+  advance,
   type Box,
   boxAround,
   boxesTouch,
+  boxMoved,
+  boxTouchesAny,
   centreOfBox,
   edgesOf,
   indexByBox,
   itemOutline,
   magnitude,
+  nearest,
   plus,
   ringContains,
   times,
 } from '../geometry';
-import { labelPoint, type Layout, memoize, ringsOf, roomOf, type Space } from '../layout';
-import type { Floor, Point } from '../model';
-import { footprintOf } from '../storeys';
+import { labelPoint, type Layout, memoize, ringsOf, roomOf, type Space, spaceWithout } from '../layout';
+import { firstOf, type Floor, type Point } from '../model';
+import { footprintOf, type Well } from '../storeys';
 import { formatArea } from '../units';
-import { toPixels, toPlan } from './camera';
+import { boxSeen, type Camera, toPixels, toPlan } from './camera';
+import { doorsOfRoom } from './doorBoxes';
 import {
+  boxOfLabel,
   type LabelView,
   LENGTH_FONT_PX,
   NAME_FONT_PX,
   outlineOfLabel,
   type RoomLabel,
+  type TakePlace,
   textWidthPx,
 } from './labelTypes';
-import { doorsIn } from './lengthLabels';
 
 const MARGIN_PX = 2;
 /** A name that stands alone may be set this small. */
@@ -37,24 +43,29 @@ const BOX_SHARE = 0.97;
 const SMALLEST_UNNAMED_ROOM_PX = 36;
 const SMALLEST_NAMED_ROOM_PX = 16;
 
-const contentsNear = memoize(({ items, stairs = [] }: Floor) =>
-  indexByBox(
-    [...items.filter((item) => !liesUnderfoot(item)).map(itemOutline), ...stairs.flatMap(footprintOf)],
-    (points) => boxAround(points),
-  ),
-);
+const contentsNear = memoize(({ items, stairs = [] }: Floor) => {
+  const outlines = [...items.filter((item) => !liesUnderfoot(item)).map(itemOutline), ...stairs.flatMap(footprintOf)];
+  return indexByBox(
+    outlines.map((outline) => boxAround(outline)),
+    (box) => box,
+  );
+});
 
-/** Whether a label there would hide furniture, stairs, the swing of a door, or a wall that stands out into the room. */
-const hidesAnything = (layout: Layout, space: Space, box: Box): boolean =>
-  contentsNear(layout.floor)(box).length > 0 ||
-  doorsIn(layout, box).length > 0 ||
-  ringsOf(space).some((ring) => edgesOf(ring).some(({ from, to }) => boxesTouch(boxAround([from, to]), box)));
+/** What a label should not hide: furniture, stairs and their wells, a door's swing, a wall that stands out into the room. */
+const thingsIn = (layout: Layout, space: Space, wells: readonly Well[]): Box[] =>
+  contentsNear(layout.floor)(boxAround(space.outline)).concat(
+    wells.flatMap(({ treads }) => treads.map(({ outline }) => boxAround(outline))),
+    doorsOfRoom(layout, space),
+    ...ringsOf(space).map((ring) => edgesOf(ring).map(({ from, to }) => boxAround([from, to]))),
+  );
 
 /** Where a room's label may step to be clear, nearest first. */
 const ASIDE_STEPS_PX = [0, 7, 14, 21, 28, 35, 42, 49, 56]
   .flatMap((y) => (y === 0 ? [y] : [-y, y]))
   .flatMap((y) => [0, -20, 20, -40, 40].map((x) => ({ x, y })))
   .sort((a, b) => magnitude(a) - magnitude(b));
+
+const NO_STEP = ASIDE_STEPS_PX[0];
 
 /** On paper a room can be far larger than on a phone. */
 const PAPER_STEPS_PX = [1, 2, 4].flatMap((factor) => ASIDE_STEPS_PX.map((step) => times(step, factor)));
@@ -91,37 +102,69 @@ function wordingsOf(name: string | undefined, area: string): Wording[] {
   ];
 }
 
+/** The largest piece of a room's floor that the wells leave. */
+function besideWells(space: Space, wells: readonly Well[]): Space {
+  const isCut = wells.some(({ outline }) => boxesTouch(boxAround(outline.flat()), boxAround(space.outline)));
+  return isCut ? largestPieces(wells)(space) : space;
+}
+
+const largestPieces = memoize((wells: readonly Well[]) =>
+  memoize((space: Space): Space => {
+    const pieces = spaceWithout(
+      space,
+      wells.flatMap(({ outline }) => outline),
+    );
+    return nearest(pieces, ({ areaMm2 }) => -areaMm2) ?? space;
+  }),
+);
+
+function posesOn(floor: Space, camera: Camera): Pick<RoomLabel, 'centre' | 'angleDeg'>[] {
+  const box = boxAround(floor.outline);
+  // The search for the roomiest point is slow, and most rooms do not need it.
+  const isBox = floor.areaMm2 > BOX_SHARE * (box.maxX - box.minX) * (box.maxY - box.minY);
+  const level = { centre: toPixels(camera, isBox ? centreOfBox(box) : labelPoint(floor)), angleDeg: 0 };
+  const isDeep = box.maxY - box.minY > DEEP_PROPORTION * (box.maxX - box.minX);
+  return isDeep ? [level, { centre: toPixels(camera, centreOfBox(box)), angleDeg: -90 }] : [level];
+}
+
 /** The name and the area, or as much of them as the room can hold. In a deep room they may run along it. */
-export function* placesInRoom(layout: Layout, space: Space, view: LabelView): Generator<RoomLabel> {
+export function placedInRoom(
+  layout: Layout,
+  space: Space,
+  wells: readonly Well[],
+  view: LabelView,
+  take: TakePlace,
+): RoomLabel | undefined {
   const { camera, units } = view;
   const steps = view.mostLabels === undefined ? ASIDE_STEPS_PX : PAPER_STEPS_PX;
   const name = roomOf(layout, space)?.name;
-  if (Math.sqrt(space.areaMm2) * camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX)) return;
-  const box = boxAround(space.outline);
-  // The search for the roomiest point is slow, and most rooms do not need it.
-  const isBox = space.areaMm2 > BOX_SHARE * (box.maxX - box.minX) * (box.maxY - box.minY);
-  const poses = [{ centre: toPixels(camera, isBox ? centreOfBox(box) : labelPoint(space)), angleDeg: 0 }];
-  if (box.maxY - box.minY > DEEP_PROPORTION * (box.maxX - box.minX))
-    poses.push({ centre: toPixels(camera, centreOfBox(box)), angleDeg: -90 });
-
-  const onPlan = (label: RoomLabel, marginPx = 0): Point[] =>
-    outlineOfLabel(label, marginPx).map((pixel) => toPlan(camera, pixel));
-  const isInside = (label: RoomLabel): boolean =>
-    onPlan(label, label.text ? MARGIN_PX : 0).every((point) => ringContains(space.outline, point));
+  if (Math.sqrt(space.areaMm2) * camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX))
+    return undefined;
+  const area = formatArea(space.areaMm2, units);
+  const things = thingsIn(layout, space, wells);
   let isBest = true;
-  for (const wording of wordingsOf(name, formatArea(space.areaMm2, units))) {
-    for (const pose of poses) {
-      const label = { ...wording, ...pose, space };
-      if (!isInside(label)) continue;
-      const stepped = (step: Point): RoomLabel => ({ ...label, centre: plus(label.centre, step) });
-      const isClear = (step: Point): boolean =>
-        isInside(stepped(step)) && !hidesAnything(layout, space, boxAround(onPlan(stepped(step))));
-      const clearStep = isBest && steps.find(isClear);
-      if (clearStep) yield stepped(clearStep);
-      yield label;
-      // Another label may have taken the middle.
-      for (const step of isBest ? ASIDE_STEPS_PX : []) if (isInside(stepped(step))) yield stepped(step);
-      isBest = false;
-    }
+
+  function placedAround(label: RoomLabel, floor: Space): RoomLabel | undefined {
+    const outline = outlineOfLabel(label, label.text ? MARGIN_PX : 0).map((pixel) => toPlan(camera, pixel));
+    const isInside = (step: Point): boolean =>
+      outline.every((corner) => ringContains(floor.outline, advance(corner, step, 1 / camera.pxPerMm)));
+    if (!isInside(NO_STEP)) return undefined;
+    const box = boxSeen(camera, boxOfLabel(label));
+    const isClear = (step: Point): boolean =>
+      !boxTouchesAny(boxMoved(box, step, 1 / camera.pxPerMm), things) && isInside(step);
+    const stepped = (step: Point): RoomLabel => ({ ...label, centre: plus(label.centre, step) });
+    // Another label may have taken the middle.
+    const tried = isBest ? [steps.find(isClear) ?? NO_STEP, ...ASIDE_STEPS_PX] : [NO_STEP];
+    isBest = false;
+    const step = tried.find((each, i) => (i === 0 || isInside(each)) && take(stepped(each)));
+    return step && stepped(step);
   }
+
+  // On a landing too narrow for any wording, the label may reach over the well.
+  return firstOf([...new Set([besideWells(space, wells), space])], (floor) => {
+    const poses = posesOn(floor, camera);
+    return firstOf(wordingsOf(name, area), (wording) =>
+      firstOf(poses, ({ centre, angleDeg }) => placedAround({ ...wording, centre, angleDeg, space }, floor)),
+    );
+  });
 }

@@ -1,5 +1,5 @@
 import type { Point } from '../model';
-import { advance, clamp, cross, distance, minus } from './point';
+import { advance, cross, distance, minus } from './point';
 
 export interface Segment {
   readonly from: Point;
@@ -9,8 +9,9 @@ export interface Segment {
 export function nearestOnSegment(point: Point, { from, to }: Segment): Point {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
-  const share = clamp(((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
-  return { x: from.x + dx * share, y: from.y + dy * share };
+  const share = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1);
+  const within = share < 0 ? 0 : share > 1 ? 1 : share;
+  return { x: from.x + dx * within, y: from.y + dy * within };
 }
 
 export const distanceToSegment = (point: Point, segment: Segment): number =>

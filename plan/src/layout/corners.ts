@@ -16,20 +16,20 @@ export interface Spoke {
 
 export type Corner = Spoke[];
 
-// Twice the join distance, so that all that is near a point lies in two cells each way.
-const CELL_MM = 2 * JOIN_MM;
-const cellOf = (mm: number): number => Math.floor(mm / CELL_MM);
+// Far wider than the join distance, so that all that is near a point mostly lies in its own cell.
+const CELL_BITS = 9;
 // Far-apart cells may share a key. That only costs a distance check, and keeps the keys small integers.
 const keyOf = (column: number, row: number): number => ((column & 0x7fff) << 15) | (row & 0x7fff);
 
 function cornerNear(cells: Map<number, Corner[]>, at: Point): Corner | undefined {
-  const column = cellOf(at.x - JOIN_MM);
-  const row = cellOf(at.y - JOIN_MM);
-  for (let i = 0; i < 4; i++) {
-    const found = cells
-      .get(keyOf(column + (i & 1), row + (i >> 1)))
-      ?.find((corner) => distance(corner[0].at, at) <= JOIN_MM);
-    if (found) return found;
+  const lastColumn = (at.x + JOIN_MM) >> CELL_BITS;
+  const lastRow = (at.y + JOIN_MM) >> CELL_BITS;
+  for (let row = (at.y - JOIN_MM) >> CELL_BITS; row <= lastRow; row++) {
+    for (let column = (at.x - JOIN_MM) >> CELL_BITS; column <= lastColumn; column++) {
+      const corners = cells.get(keyOf(column, row));
+      for (let i = 0; corners && i < corners.length; i++)
+        if (distance(corners[i][0].at, at) <= JOIN_MM) return corners[i];
+    }
   }
   return undefined;
 }
@@ -42,7 +42,7 @@ export function cornersOf(frames: readonly WallFrame[]): Corner[] {
     const known = cornerNear(cells, spoke.at);
     if (known) return void known.push(spoke);
     const corner = [spoke];
-    const key = keyOf(cellOf(spoke.at.x), cellOf(spoke.at.y));
+    const key = keyOf(spoke.at.x >> CELL_BITS, spoke.at.y >> CELL_BITS);
     corners.push(corner);
     if (!cells.get(key)?.push(corner)) cells.set(key, [corner]);
   };

@@ -1,14 +1,15 @@
-import { faceLineMm, pointOnWall, type WallFrame } from '../geometry';
+import { faceLineMm, frameOf, pointOnWall, type WallFrame } from '../geometry';
 import type { Divider, Floor, Wall } from '../model';
 import { dividedSpaces } from './dividers';
-import { enclosureOf, fitsCircle, ringsOf, spaceContains } from './enclosedSpaces';
-import { wallOutlinesOf } from './wallOutlines';
+import { fitsCircle, spaceContains } from './enclosedSpaces';
+import { type Enclosure, enclosureOf } from './enclosure';
 import { memoize } from './memoize';
 import { settleWalls } from './settle';
 import type { Layout, Space } from './types';
 
 type Shell = Omit<Layout, 'floor'> & {
   readonly walls: readonly Wall[];
+  readonly enclosure: Enclosure;
   readonly dividedBy: (dividers: readonly Divider[]) => readonly Space[];
 };
 
@@ -30,18 +31,29 @@ function isInsidePier(space: Space, piers: readonly WallFrame[]): boolean {
 }
 
 function deriveShell(drawn: readonly Wall[], earlier?: Shell): Shell {
-  const { walls, frames } = settleWalls(drawn, earlier);
-  const { outsides, enclosed } = enclosureOf(wallOutlinesOf(frames, earlier));
+  // A settled wall that is as it was keeps its very frame, by which all later steps know that it has not changed.
+  const drawnFrames = drawn.map((wall) => {
+    const old = wall.body && earlier?.frames.get(wall.id);
+    return old?.wall === wall ? old : frameOf(wall);
+  });
+  const { walls, frames } = settleWalls({ walls: drawn, frames: drawnFrames }, earlier?.enclosure);
+  const enclosure = enclosureOf(frames, earlier?.enclosure);
+  const { outsides, enclosed } = enclosure;
   const piers = frames.filter(({ wall }) => wall.isPier);
-  const spaces = enclosed.filter((space) => isStandingRoom(space) && !isInsidePier(space, piers));
+  const spaces = enclosed.filter((space) => isStandingRoom(space) && !(piers.length > 0 && isInsidePier(space, piers)));
   const dividedBy = memoize((dividers: readonly Divider[]) => dividedSpaces(spaces, dividers));
-  const solids = [...outsides, ...spaces.flatMap(ringsOf)];
-  return { walls, frames: new Map(frames.map((frame) => [frame.wall.id, frame])), solids, outsides, spaces, dividedBy };
+  const solids = [...outsides];
+  spaces.forEach(({ outline, islands }) => solids.push(outline, ...islands));
+  const framesById = new Map<string, WallFrame>();
+  frames.forEach((frame) => framesById.set(frame.wall.id, frame));
+  return { walls, frames: framesById, solids, outsides, spaces, enclosure, dividedBy };
 }
 
-const layoutFrom = (floor: Floor, { walls, dividedBy, ...shell }: Shell): Layout => ({
-  ...shell,
-  spaces: floor.dividers?.length ? dividedBy(floor.dividers) : shell.spaces,
+const layoutFrom = (floor: Floor, { walls, dividedBy, frames, solids, outsides, spaces }: Shell): Layout => ({
+  frames,
+  solids,
+  outsides,
+  spaces: floor.dividers?.length ? dividedBy(floor.dividers) : spaces,
   floor: walls === floor.walls ? floor : { ...floor, walls },
 });
 

@@ -16,24 +16,15 @@ import {
   signedAreaMm2,
 } from '../geometry';
 import type { Point } from '../model';
-import { isClearHole } from './clearHoles';
 import { memoize } from './memoize';
-import { grow, reversed } from './polygons';
+import { grow, reversed, subtract } from './polygons';
 import { JOIN_MM, ROUNDING_MM } from './tolerances';
 import type { Space } from './types';
-
-/** What the masonry leaves open. */
-export interface Enclosure {
-  readonly outsides: readonly Ring[];
-  /** Every enclosed part, however narrow. */
-  readonly enclosed: readonly Space[];
-}
 
 /** A hair over half, so that a gap of exactly the join distance closes. */
 const HALF_GAP_MM = JOIN_MM / 2 + 0.125;
 /** Square corners that face each other diagonally close from further apart. */
 const PINCH_MM = 2 * HALF_GAP_MM * Math.SQRT2;
-const BORDER_MM = 1000;
 
 export const ringsOf = ({ outline, islands }: Space): Ring[] => [outline, ...islands];
 
@@ -92,40 +83,29 @@ function isPinched(space: Space): boolean {
   );
 }
 
+/** The pieces of a space that are left when some clockwise rings are taken out. */
+export const spaceWithout = (space: Space, taken: readonly Ring[]): Space[] =>
+  nest(subtract(ringsOf(space).map(reversed), taken).map(reversed));
+
 const grownSpace = (space: Space, byMm: number): Space[] =>
   nest(grow(ringsOf(space).map(reversed), byMm).map(reversed));
 
 /** Shrinking a space parts it at every small gap. That is costly, so only a space that has such a gap is shrunk. */
-function withGapsClosed(space: Space): Space[] {
-  return isPinched(space) ? grownSpace(space, -HALF_GAP_MM).flatMap((part) => grownSpace(part, HALF_GAP_MM)) : [space];
-}
+export const withGapsClosed = memoize((space: Space): Space[] =>
+  isPinched(space) ? grownSpace(space, -HALF_GAP_MM).flatMap((part) => grownSpace(part, HALF_GAP_MM)) : [space],
+);
 
-/** It is convex and empty, so it has no islands and no gaps to close. */
-const spaceInClearHole = memoize((outline: Ring): Space => ({
-  outline,
-  islands: [],
-  areaMm2: -signedAreaMm2(outline),
-}));
-
-export function enclosureOf(masonry: readonly Ring[]): Enclosure {
-  if (masonry.length === 0) return { outsides: [], enclosed: [] };
-  // Inside a border round the whole plan, the outdoors is a space like any other.
-  const { minX, minY, maxX, maxY } = boxAround(masonry.flat(), BORDER_MM);
-  const border = [
-    { x: minX, y: minY },
-    { x: minX, y: maxY },
-    { x: maxX, y: maxY },
-    { x: maxX, y: minY },
-  ];
-  const spaces = nest([border, ...masonry.filter((ring) => !isClearHole(ring))]).flatMap(withGapsClosed);
-  for (const ring of masonry) if (isClearHole(ring)) spaces.push(spaceInClearHole(ring));
-  const isOutdoors = ({ outline: [{ x }] }: Space): boolean => x < minX + BORDER_MM / 2 || x > maxX - BORDER_MM / 2;
-  return { outsides: spaces.find(isOutdoors)?.islands ?? [], enclosed: spaces.filter((space) => !isOutdoors(space)) };
+function perimeterMm(ring: Ring): number {
+  let mm = 0;
+  for (let i = 0, a = ring[ring.length - 1]; i < ring.length; a = ring[i++]) mm += distance(a, ring[i]);
+  return mm;
 }
 
 export function fitsCircle(space: Space, diameterMm: number): boolean {
   const radiusMm = diameterMm / 2;
   if (space.areaMm2 < Math.PI * radiusMm ** 2) return false;
+  // Strips as wide as the radius along all the walls would not cover so large a floor.
+  if (space.islands.length === 0 && space.areaMm2 > radiusMm * perimeterMm(space.outline)) return true;
   const middle = centreOfBox(boxAround(space.outline));
   const rings = ringsOf(space);
   const fitsInMiddle =

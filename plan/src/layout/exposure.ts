@@ -1,14 +1,4 @@
-import {
-  boxAround,
-  type BoxSearch,
-  faceLineMm,
-  mmAlong,
-  mmLeftOf,
-  type Segment,
-  type Stretch,
-  stretchOf,
-  type WallFrame,
-} from '../geometry';
+import { boxAround, type BoxSearch, edgesOf, type Ring, type Segment, type Stretch, type WallFrame } from '../geometry';
 import type { Side } from '../model';
 import { ROUNDING_MM } from './tolerances';
 
@@ -24,17 +14,24 @@ interface EdgeBeside extends Exposure {
   readonly toLeftMm: number;
 }
 
+/** This runs for each wall near each edge, so it makes nothing but its answer. */
 export function edgeBeside(frame: WallFrame, edge: Segment, leastMm: number): EdgeBeside | undefined {
-  const { fromMm, toMm } = stretchOf(frame, edge);
+  const { x, y } = frame.along;
+  const startX = edge.from.x - frame.from.x;
+  const startY = edge.from.y - frame.from.y;
+  const endX = edge.to.x - frame.from.x;
+  const endY = edge.to.y - frame.from.y;
+  const startMm = startX * x + startY * y;
+  const endMm = endX * x + endY * y;
+  const fromMm = Math.max(0, startMm < endMm ? startMm : endMm);
+  const toMm = Math.min(frame.lengthMm, startMm < endMm ? endMm : startMm);
   if (toMm - fromMm <= leastMm) return undefined;
-  const startMm = mmAlong(frame, edge.from);
-  const runMm = mmAlong(frame, edge.to) - startMm;
-  const startLeftMm = mmLeftOf(frame, edge.from);
-  const slope = (mmLeftOf(frame, edge.to) - startLeftMm) / runMm;
+  const startLeftMm = startX * y - startY * x;
+  const slope = (endX * y - endY * x - startLeftMm) / (endMm - startMm);
   return {
     frame,
     // Air is to an edge's left, so an edge that runs with the wall faces left.
-    side: runMm > 0 ? 'left' : 'right',
+    side: endMm > startMm ? 'left' : 'right',
     fromMm,
     toMm,
     fromLeftMm: startLeftMm + slope * (fromMm - startMm),
@@ -42,14 +39,36 @@ export function edgeBeside(frame: WallFrame, edge: Segment, leastMm: number): Ed
   };
 }
 
-export function exposuresOn(edge: Segment, search: BoxSearch<WallFrame>): Exposure[] {
+/** A wall shows on an edge that keeps this near to its face. */
+const STRAY_MM = 2 * ROUNDING_MM;
+/** For a ring with up to this many edges, one search is quicker than one for each edge. */
+const FEW_EDGES = 6;
+
+function exposuresOn(edge: Segment, frames: readonly WallFrame[]): Exposure[] {
   const exposures: Exposure[] = [];
-  for (const frame of search(boxAround([edge.from, edge.to]))) {
+  const { x, y } = edge.from;
+  const dx = edge.to.x - x;
+  const dy = edge.to.y - y;
+  for (let i = 0; i < frames.length; i++) {
+    const frame = frames[i];
+    const { from, along } = frame;
+    // Most walls stand square to the edge, or lie well to one side of it.
+    const runMm = dx * along.x + dy * along.y;
+    if (runMm < 1 && runMm > -1) continue;
+    const faceMm = runMm > 0 ? frame.leftMm : -frame.rightMm;
+    const startOffMm = (x - from.x) * along.y - (y - from.y) * along.x - faceMm;
+    const endOffMm = startOffMm + dx * along.y - dy * along.x;
+    if ((startOffMm > STRAY_MM && endOffMm > STRAY_MM) || (startOffMm < -STRAY_MM && endOffMm < -STRAY_MM)) continue;
     const beside = edgeBeside(frame, edge, ROUNDING_MM);
-    if (!beside) continue;
-    const faceMm = faceLineMm(frame, beside.side);
-    const strayMm = Math.max(Math.abs(beside.fromLeftMm - faceMm), Math.abs(beside.toLeftMm - faceMm));
-    if (strayMm <= 2 * ROUNDING_MM) exposures.push(beside);
+    if (beside && Math.abs(beside.fromLeftMm - faceMm) <= STRAY_MM && Math.abs(beside.toLeftMm - faceMm) <= STRAY_MM) {
+      exposures.push(beside);
+    }
   }
   return exposures;
+}
+
+/** What shows on each edge of a ring. */
+export function exposuresRound(ring: Ring, search: BoxSearch<WallFrame>, known?: readonly WallFrame[]): Exposure[][] {
+  const near = known ?? (ring.length <= FEW_EDGES ? search(boxAround(ring)) : undefined);
+  return edgesOf(ring).map((edge) => exposuresOn(edge, near ?? search(boxAround([edge.from, edge.to]))));
 }

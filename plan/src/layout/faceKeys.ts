@@ -1,6 +1,6 @@
 import { distanceToSegment, nearest } from '../geometry';
-import type { FaceKey, Point, WallSide } from '../model';
-import { facesOf, facesOnSide } from './faces';
+import { entriesNotIn, type FaceKey, type Point, type WallSide } from '../model';
+import { facesOf, facesOfWall, facesOnSide } from './faces';
 import { memoize } from './memoize';
 import type { Face, FaceEnd, Layout } from './types';
 
@@ -51,25 +51,21 @@ export function faceWithKey(layout: Layout, key: FaceKey): Face | undefined {
   )[0];
 }
 
+function isDrawnSide(layout: Layout, { wallId, side }: WallSide): boolean {
+  const body = layout.frames.get(wallId)?.wall.body ?? 'centre';
+  return body === 'centre' ? side === 'left' && !facesOfWall(layout, wallId).some(({ space }) => space) : side !== body;
+}
+
 /** The faces that carry a length: all that look into a room, and elsewhere the side that was drawn. */
-export const measuredFaces = memoize((layout: Layout): readonly Face[] => {
-  const faces = facesOf(layout);
-  const indoorIds = new Set(faces.flatMap(({ space, walls }) => (space ? walls.map(({ wallId }) => wallId) : [])));
-  const isDrawnSide = ({ wallId, side }: WallSide): boolean => {
-    const body = layout.frames.get(wallId)?.wall.body ?? 'centre';
-    return body === 'centre' ? side === 'left' && !indoorIds.has(wallId) : side !== body;
-  };
-  return faces.filter(({ space, walls }) => space || walls.every(isDrawnSide));
-});
+export const measuredFaces = memoize((layout: Layout): readonly Face[] =>
+  facesOf(layout).filter(({ space, walls }) => space || walls.every((shown) => isDrawnSide(layout, shown))),
+);
 
 /** The lengths that an edit has altered. One that has only moved, or is new, does not count. */
 export function changedFaces(before: Layout, after: Layout): Face[] {
   const changed = new Set<Face>();
-  const untouched = new Set(facesOf(after));
-  for (const was of measuredFaces(before)) {
-    if (untouched.has(was)) continue;
-    const key = keyOfFace(before, was);
-    const face = faceWithKey(after, key);
+  for (const was of entriesNotIn(measuredFaces(before), measuredFaces(after))) {
+    const face = faceWithKey(after, keyOfFace(before, was));
     if (face && face.lengthMm !== was.lengthMm && Boolean(face.space) === Boolean(was.space)) changed.add(face);
   }
   return measuredFaces(after).filter((face) => changed.has(face));

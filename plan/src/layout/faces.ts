@@ -3,7 +3,6 @@ import {
   directionTo,
   distance,
   distanceToSegment,
-  edgesOf,
   midpoint,
   mmAlong,
   pointOnWall,
@@ -13,9 +12,9 @@ import {
   times,
   type WallFrame,
 } from '../geometry';
-import type { Side } from '../model';
+import type { Point, Side, WallSide } from '../model';
 import { ringsOf } from './enclosedSpaces';
-import { exposuresOn } from './exposure';
+import { type Exposure, exposuresRound } from './exposure';
 import { buriedMm, framesNear, spaceAt } from './queries';
 import { memoize } from './memoize';
 import { JOIN_MM, ROUNDING_MM } from './tolerances';
@@ -23,35 +22,52 @@ import type { Face, Layout, Space } from './types';
 
 /** Drops the points that only rounding keeps off a straight line. */
 export function straightened(ring: Ring): Ring {
-  const bendMm = (i: number, from = ring[(i + ring.length - 1) % ring.length]): number =>
-    distanceToSegment(ring[i], { from, to: ring[(i + 1) % ring.length] });
-  const sharpest = ring.reduce((best, _, i) => (bendMm(i) > bendMm(best) ? i : best), 0);
-  const kept = [ring[sharpest]];
-  for (let step = 1; step < ring.length; step++) {
-    const i = (sharpest + step) % ring.length;
-    if (bendMm(i, kept[kept.length - 1]) > ROUNDING_MM) kept.push(ring[i]);
+  const count = ring.length;
+  const bendMm = (i: number, from: Point): number => distanceToSegment(ring[i], { from, to: ring[(i + 1) % count] });
+  const bendsMm = ring.map((_, i) => bendMm(i, ring[(i + count - 1) % count]));
+  let last = bendsMm.indexOf(Math.max(...bendsMm));
+  const kept = [ring[last]];
+  for (let step = 1, i = (last + 1) % count; step < count; step++, i = (i + 1) % count) {
+    if ((i === (last + 1) % count ? bendsMm[i] : bendMm(i, ring[last])) > ROUNDING_MM) kept.push(ring[(last = i)]);
   }
   return kept;
 }
 
-function facesRound(layout: Layout, ring: Ring, spaceBefore: (edge: Segment) => Space | null): Face[] {
-  const edges = edgesOf(straightened(ring));
-  const search = framesNear(layout);
-  const wallsOnEdges = edges.map((edge) =>
-    exposuresOn(edge, search)
-      .filter(({ frame }) => frame.wall.body)
-      .sort((a, b) => b.toMm - b.fromMm - (a.toMm - a.fromMm))
-      .map(({ frame, side }) => ({ wallId: frame.wall.id, side })),
-  );
-  return edges.flatMap(({ from, to }, i) => {
-    const walls = wallsOnEdges[i];
-    const meets = {
-      from: wallsOnEdges[(i + edges.length - 1) % edges.length],
-      to: wallsOnEdges[(i + 1) % edges.length],
-    };
-    if (walls.length === 0) return [];
-    return { from, to, lengthMm: Math.round(distance(from, to)), walls, meets, space: spaceBefore({ from, to }) };
-  });
+/** The longest share first. */
+function settledSidesOf(exposures: readonly Exposure[]): WallSide[] {
+  const shown = exposures.filter(({ frame }) => frame.wall.body);
+  if (shown.length > 1) shown.sort((a, b) => b.toMm - b.fromMm - (a.toMm - a.fromMm));
+  return shown.map(({ frame, side }) => ({ wallId: frame.wall.id, side }));
+}
+
+function facesRound(
+  layout: Layout,
+  rings: readonly Ring[],
+  spaceBefore: (edge: Segment) => Space | null,
+  frames?: readonly WallFrame[],
+): Face[] {
+  const faces: Face[] = [];
+  for (const ring of rings) {
+    const corners = straightened(ring);
+    exposuresRound(corners, framesNear(layout), frames)
+      .map(settledSidesOf)
+      .forEach((walls, i, all) => {
+        if (walls.length === 0) return;
+        const next = (i + 1) % all.length;
+        const from = corners[i];
+        const to = corners[next];
+        const meets = { from: all[(i + all.length - 1) % all.length], to: all[next] };
+        faces.push({
+          from,
+          to,
+          lengthMm: Math.round(distance(from, to)),
+          walls,
+          meets,
+          space: spaceBefore({ from, to }),
+        });
+      });
+  }
+  return faces;
 }
 
 /** An undecided wall has no faces yet, so it is measured along its line, clear of the settled walls at its ends. */
@@ -74,22 +90,26 @@ const knownBySpace = new WeakMap<Space, Face[]>();
 
 /** The faces round a room that no divider cuts. */
 export function facesRoundSpace(layout: Layout, space: Space): Face[] {
-  const faces = knownBySpace.get(space) ?? ringsOf(space).flatMap((ring) => facesRound(layout, ring, () => space));
-  knownBySpace.set(space, faces);
+  let faces = knownBySpace.get(space);
+  if (!faces) knownBySpace.set(space, (faces = facesRound(layout, ringsOf(space), () => space, space.frames)));
   return faces;
 }
 
-function facesIndoors(layout: Layout): Face[] {
-  const done = new Set<Space>();
-  return layout.spaces.flatMap((space) => {
+function facesRoundDivided(layout: Layout, whole: Space, firstPart: Space): Face[] {
+  const partBefore = ({ from, to }: Segment): Space =>
+    spaceAt(layout, advance(midpoint(from, to), leftOf(directionTo(from, to)), JOIN_MM + 1)) ?? firstPart;
+  return facesRound(layout, ringsOf(whole), partBefore);
+}
+
+function deriveFaces(layout: Layout): Face[] {
+  const faces: Face[] = [];
+  layout.spaces.forEach((space, i) => {
     const { whole } = space;
-    if (!whole) return facesRoundSpace(layout, space);
-    if (done.has(whole)) return [];
-    done.add(whole);
-    const partBefore = ({ from, to }: Segment): Space =>
-      spaceAt(layout, advance(midpoint(from, to), leftOf(directionTo(from, to)), JOIN_MM + 1)) ?? space;
-    return ringsOf(whole).flatMap((ring) => facesRound(layout, ring, partBefore));
+    if (!whole) faces.push(...facesRoundSpace(layout, space));
+    else if (whole !== layout.spaces[i - 1]?.whole) faces.push(...facesRoundDivided(layout, whole, space));
   });
+  layout.frames.forEach((frame) => frame.wall.body ?? faces.push(lineAsFace(layout, frame)));
+  return faces.concat(facesRound(layout, layout.outsides, () => null));
 }
 
 // Keyed by the spaces, which layouts with the same walls and dividers share.
@@ -97,27 +117,27 @@ const known = new WeakMap<Layout['spaces'], readonly Face[]>();
 
 /** Every length that a tape could take along a wall, indoors and out. */
 export function facesOf(layout: Layout): readonly Face[] {
-  const faces = known.get(layout.spaces) ?? [
-    ...facesIndoors(layout),
-    ...[...layout.frames.values()].flatMap((frame) => (frame.wall.body ? [] : [lineAsFace(layout, frame)])),
-    ...layout.outsides.flatMap((ring) => facesRound(layout, ring, () => null)),
-  ];
-  known.set(layout.spaces, faces);
+  let faces = known.get(layout.spaces);
+  if (!faces) known.set(layout.spaces, (faces = deriveFaces(layout)));
   return faces;
 }
 
 const facesByWall = memoize((faces: readonly Face[]) => {
-  const byWall = new Map<string, Set<Face>>();
-  for (const face of faces) {
-    for (const { wallId } of face.walls) byWall.set(wallId, (byWall.get(wallId) ?? new Set<Face>()).add(face));
-  }
+  const byWall = new Map<string, Face[]>();
+  faces.forEach((face) => {
+    for (let i = 0; i < face.walls.length; i++) {
+      const { wallId } = face.walls[i];
+      const own = byWall.get(wallId);
+      if (!own) byWall.set(wallId, [face]);
+      else if (own[own.length - 1] !== face) own.push(face);
+    }
+  });
   return byWall;
 });
 
 /** Those that look into a room come first. */
-export const facesOfWall = (layout: Layout, wallId: string): Face[] => [
-  ...(facesByWall(facesOf(layout)).get(wallId) ?? []),
-];
+export const facesOfWall = (layout: Layout, wallId: string): readonly Face[] =>
+  facesByWall(facesOf(layout)).get(wallId) ?? [];
 
 /** In order from the wall's start. */
 export function facesOnSide(layout: Layout, wallId: string, side: Side): Face[] {

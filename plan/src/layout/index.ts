@@ -1,4 +1,4 @@
-export { ringsOf, spaceContains } from './enclosedSpaces';
+export { ringsOf, spaceContains, spaceWithout } from './enclosedSpaces';
 export type { FaceKey } from '../model';
 export * from './corners';
 export * from './cuts';
@@ -15,4 +15,4 @@ export { otherSide } from './settle';
 export * from './stretches';
 export * from './tolerances';
 export * from './types';
-export * from './wallOutlines';
+export { wallOutlinesOf } from './wallOutlines';

@@ -1,4 +1,4 @@
-import { advance, cross, distance, dot, meetingPoint, minus, pointOnWall, type WallFrame } from '../geometry';
+import { advance, cross, distance, dot, meetingPoint, pointOnWall, type WallFrame } from '../geometry';
 import type { Point } from '../model';
 import type { Spoke } from './corners';
 import { JOIN_MM } from './tolerances';
@@ -27,17 +27,19 @@ export function jointBetween(first: Spoke, next: Spoke): Point[] {
   const turn = cross(first.away, next.away);
   const isInside = turn > 0;
   if (Math.abs(turn) > 1e-9) {
-    const gap = minus(to, from);
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
     // How far along each wall the two faces meet; negative beyond its end.
-    const onFirstMm = cross(gap, next.away) / turn;
-    const onNextMm = cross(gap, first.away) / turn;
+    const onFirstMm = (dx * next.away.y - dy * next.away.x) / turn;
+    const onNextMm = (dx * first.away.y - dy * first.away.x) / turn;
     const tip = advance(from, first.away, onFirstMm);
-    const reachMm = MITRE_THICKNESSES * Math.max(first.frame.wall.thicknessMm, next.frame.wall.thicknessMm);
     // Past half a wall's length, the cuts from its two ends could cross and turn the face inside out.
     const cutsLittle = isInside
       ? onFirstMm <= first.frame.lengthMm / 2 && onNextMm <= next.frame.lengthMm / 2
       : onFirstMm <= JOIN_MM && onNextMm <= JOIN_MM;
-    if (cutsLittle && ((onFirstMm >= 0 && onNextMm >= 0) || distance(tip, first.at) <= reachMm)) return [tip];
+    if (cutsLittle && onFirstMm >= 0 && onNextMm >= 0) return [tip];
+    const reachMm = MITRE_THICKNESSES * Math.max(first.frame.wall.thicknessMm, next.frame.wall.thicknessMm);
+    if (cutsLittle && distance(tip, first.at) <= reachMm) return [tip];
     if (!isInside) return [from, to];
   }
   return [heldBack(first, from, next, next.rightMm), first.at, next.at, heldBack(next, to, first, first.leftMm)];

@@ -2,7 +2,8 @@
 export function memoize<Key extends object, Value>(work: (key: Key) => Value): (key: Key) => Value {
   const answers = new WeakMap<Key, Value>();
   return (key) => {
-    if (!answers.has(key)) answers.set(key, work(key));
-    return answers.get(key) as Value;
+    let answer = answers.get(key);
+    if (answer === undefined && !answers.has(key)) answers.set(key, (answer = work(key)));
+    return answer as Value;
   };
 }

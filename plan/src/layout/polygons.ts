@@ -28,8 +28,12 @@ const toRings = (paths: Paths64): Ring[] =>
 function combine(operation: ClipType, subject: readonly Ring[], other: readonly Ring[]): Ring[] {
   const clipper = new Clipper64();
   clipper.preserveCollinear = false;
-  // Clipper can join two holes into one where an outline runs back along itself.
-  clipper.addSubject(toSteps(subject).map((path) => trimCollinear(path)));
+  // Clipper can join two holes into one where an outline runs back along itself, and throws on an empty one.
+  clipper.addSubject(
+    toSteps(subject)
+      .map((path) => trimCollinear(path))
+      .filter(({ length }) => length > 0),
+  );
   clipper.addClip(toSteps(other));
   const result: Paths64 = [];
   clipper.execute(operation, FillRule.Positive, result);

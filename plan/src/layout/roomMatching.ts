@@ -1,7 +1,7 @@
 import { boxAround, distanceToSegment, edgesOf, nearest } from '../geometry';
 import { type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { ringsOf, spaceContains } from './enclosedSpaces';
-import { exposuresOn } from './exposure';
+import { exposuresRound } from './exposure';
 import { facesRoundSpace } from './faces';
 import { memoize } from './memoize';
 import { framesNear, isIndoors, spaceAt, spacesNear } from './queries';
@@ -12,22 +12,26 @@ const LEAST_SHARE_OF_WALLS = 0.5;
 
 const knownWallIds = new WeakMap<Space, string[]>();
 
-function wallIdsRound(layout: Layout, space: Space): string[] {
-  if (!space.whole) return facesRoundSpace(layout, space).flatMap(({ walls }) => walls.map(({ wallId }) => wallId));
-  // A face runs on past a divider, and is listed under only one of the parts.
-  return ringsOf(space)
-    .flatMap(edgesOf)
-    .flatMap((edge) => exposuresOn(edge, framesNear(layout)).map(({ frame }) => frame.wall.id));
+function wallIdsRound(layout: Layout, space: Space): Set<string> {
+  const ids = new Set<string>();
+  if (space.whole) {
+    // A face runs on past a divider, and is listed under only one of the parts.
+    const exposures = ringsOf(space).flatMap((ring) => exposuresRound(ring, framesNear(layout)).flat());
+    for (const { frame } of exposures) ids.add(frame.wall.id);
+  } else {
+    facesRoundSpace(layout, space).forEach(({ walls }) => walls.forEach(({ wallId }) => ids.add(wallId)));
+  }
+  return ids;
 }
 
 /** In sorted order. */
 export function wallIdsOf(layout: Layout, space: Space): string[] {
-  const wallIds = knownWallIds.get(space) ?? [...new Set(wallIdsRound(layout, space))].sort();
-  knownWallIds.set(space, wallIds);
+  let wallIds = knownWallIds.get(space);
+  if (!wallIds) knownWallIds.set(space, (wallIds = [...wallIdsRound(layout, space)].sort()));
   return wallIds;
 }
 
-const keyOfWalls = memoize((wallIds: readonly string[]) => [...wallIds].sort().join());
+export const keyOfWalls = memoize((wallIds: readonly string[]) => [...wallIds].sort().join());
 
 /** Where a new wall stands on the anchor, the nearest room counts. */
 function spaceOfAnchor(layout: Layout, anchor: Point): Space | undefined {
@@ -43,6 +47,8 @@ function shareOfWalls(had: readonly string[], has: readonly string[]): number {
   return common / (had.length + has.length - common || 1);
 }
 
+const byClaim = (a: Room, b: Room): number => Number(!a.name) - Number(!b.name) || b.areaMm2 - a.areaMm2;
+
 /**
  * Finds each stored room's space: the one with the very same walls, or else the one round its anchor, or else one with
  * most of its walls. Of rooms that have merged, the largest named one gets the space.
@@ -51,10 +57,10 @@ export function matchRooms(layout: Layout, rooms: readonly Room[]): Map<Space, R
   const matched = new Map<Space, Room>();
   if (rooms.length === 0) return matched;
   const byWalls = new Map<string, Space[]>();
-  for (const space of layout.spaces) {
+  layout.spaces.forEach((space) => {
     const key = keyOfWalls(wallIdsOf(layout, space));
     if (!byWalls.get(key)?.push(space)) byWalls.set(key, [space]);
-  }
+  });
 
   const withSameWalls = ({ wallIds, anchor }: Room): Space | undefined => {
     const spaces = (wallIds.length > 0 && byWalls.get(keyOfWalls(wallIds))) || [];
@@ -70,8 +76,17 @@ export function matchRooms(layout: Layout, rooms: readonly Room[]): Map<Space, R
         )
       : undefined;
 
-  let waiting = [...rooms].sort((a, b) => Number(!a.name) - Number(!b.name) || b.areaMm2 - a.areaMm2);
-  for (const find of [withSameWalls, roundAnchor, withMostWalls]) {
+  // Nearly every room has the walls that it had, so only the others are sorted.
+  let waiting: Room[] = [];
+  rooms.forEach((room) => {
+    const space = withSameWalls(room);
+    const rival = space && matched.get(space);
+    if (!space || (rival && byClaim(rival, room) <= 0)) return void waiting.push(room);
+    if (rival) waiting.push(rival);
+    matched.set(space, room);
+  });
+  waiting.sort(byClaim);
+  for (const find of [roundAnchor, withMostWalls]) {
     waiting = waiting.filter((room) => {
       const space = matched.size < layout.spaces.length && find(room);
       if (!space || matched.has(space)) return true;

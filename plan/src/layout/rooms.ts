@@ -1,6 +1,7 @@
 import { boxAround, centreOfBox, rounded } from '../geometry';
 import {
   type Floor,
+  hasSettings,
   MAX_NAME_CHARS,
   MAX_PARTS_PER_FLOOR,
   type Outcome,
@@ -13,7 +14,7 @@ import { layoutOf } from './derive';
 import { spaceContains } from './enclosedSpaces';
 import { memoize } from './memoize';
 import { isIndoors, labelPoint, spaceAt, spacesNear } from './queries';
-import { matchRooms, wallIdsOf } from './roomMatching';
+import { keyOfWalls, matchRooms, wallIdsOf } from './roomMatching';
 import type { Layout, Space } from './types';
 
 export const NOT_CLOSED = 'Room outline is not closed.';
@@ -22,9 +23,6 @@ const TINT_COUNT = 4;
 
 /** What the user chose for a room, as against what is derived. */
 export type RoomSettings = Partial<Omit<Room, 'id' | 'tint' | 'wallIds' | 'areaMm2' | 'anchor'>>;
-
-const hasSettings = ({ name, ceilingHeightMm, floorFinish, wallColour }: Room): boolean =>
-  Boolean(name ?? ceilingHeightMm ?? floorFinish ?? wallColour);
 
 function anchorIn(space: Space, old?: Point): Point {
   if (old && spaceContains(space, old)) return old;
@@ -53,11 +51,20 @@ function idAt({ x, y }: Point, taken: ReadonlySet<string>, attempt = 0): string 
 /** Finding a room's walls is costly, so it waits until the record is stored or has to be matched. */
 function withWallIds(layout: Layout, space: Space, room: Room): Room {
   const wallIds = wallIdsOf(layout, space);
-  return room.wallIds === wallIds || room.wallIds.join() === wallIds.join() ? room : { ...room, wallIds };
+  return room.wallIds === wallIds || keyOfWalls(room.wallIds) === keyOfWalls(wallIds) ? room : { ...room, wallIds };
 }
 
-const recordsById = (layout: Layout, rooms: ReadonlyMap<Space, Room>): Map<string, Room> =>
-  new Map([...rooms].map(([space, room]) => [room.id, withWallIds(layout, space, room)]));
+function withAllWallIds(layout: Layout, rooms: ReadonlyMap<Space, Room>): Map<Space, Room> {
+  const records = new Map<Space, Room>();
+  rooms.forEach((room, space) => records.set(space, withWallIds(layout, space, room)));
+  return records;
+}
+
+function byId(rooms: ReadonlyMap<Space, Room>): Map<string, Room> {
+  const records = new Map<string, Room>();
+  rooms.forEach((room) => records.set(room.id, room));
+  return records;
+}
 
 /** A record for every space: its stored one brought up to date, or a new one. */
 function roomsFor(layout: Layout, stored: readonly Room[]): ReadonlyMap<Space, Room> {
@@ -76,13 +83,17 @@ function roomsFor(layout: Layout, stored: readonly Room[]): ReadonlyMap<Space, R
 }
 
 // Keyed by the spaces and the records, so that an edit to furniture or a door matches nothing again.
-const known = new WeakMap<Layout['spaces'], (stored: readonly Room[]) => ReadonlyMap<Space, Room>>();
+const known = memoize((_: Layout['spaces']) => new WeakMap<readonly Room[], ReadonlyMap<Space, Room>>());
+/** The lists of records that are complete and up to date for these spaces. */
+const settledRecords = memoize((_: Layout['spaces']) => new WeakSet<readonly Room[]>());
 
 function roomsOf(layout: Layout, stored = layout.floor.rooms): ReadonlyMap<Space, Room> {
-  const forRecords = known.get(layout.spaces) ?? memoize((records: readonly Room[]) => roomsFor(layout, records));
-  known.set(layout.spaces, forRecords);
-  return forRecords(stored);
+  let rooms = known(layout.spaces).get(stored);
+  if (!rooms) known(layout.spaces).set(stored, (rooms = roomsFor(layout, stored)));
+  return rooms;
 }
+
+export const roomsBySpace = (layout: Layout): ReadonlyMap<Space, Room> => roomsOf(layout);
 
 /** Every space of the layout has one. Its `id` is the room's identity. */
 export const roomOf = (layout: Layout, space: Space): Room | undefined => roomsOf(layout).get(space);
@@ -92,8 +103,6 @@ const anyHasSettings = memoize((stored: readonly Room[]) => stored.some(hasSetti
 /** What was chosen for a room. On a floor where nothing was, this is known without matching any room. */
 export const roomSettingsOf = (layout: Layout, space: Space): RoomSettings | undefined =>
   anyHasSettings(layout.floor.rooms) ? roomOf(layout, space) : undefined;
-
-export const tintOf = (layout: Layout, space: Space): number => roomOf(layout, space)?.tint ?? 0;
 
 const spacesById = memoize(
   (rooms: ReadonlyMap<Space, Room>) => new Map([...rooms].map(([space, { id }]) => [id, space])),
@@ -105,8 +114,9 @@ export const spaceOfRoom = (layout: Layout, roomId: string): Space | undefined =
 /** The edited floor's records, with those that the floor before it had derived and not yet stored. */
 const recordsAfter = memoize((before: Layout) =>
   memoize((stored: readonly Room[]): readonly Room[] => {
+    if (settledRecords(before.spaces).has(before.floor.rooms)) return stored;
     const storedBefore = new Set(before.floor.rooms.map(({ id, tint }) => tint !== undefined && id));
-    const derived = recordsById(before, roomsOf(before));
+    const derived = byId(withAllWallIds(before, roomsOf(before)));
     if ([...derived.keys()].every((id) => storedBefore.has(id))) return stored;
     const records = new Map([...derived].filter(([id]) => !storedBefore.has(id)));
     for (const room of stored) records.set(room.id, { tint: derived.get(room.id)?.tint, ...room });
@@ -120,6 +130,12 @@ export function spaceAfter(before: Layout, after: Layout, space: Space): Space |
   return room && spacesById(roomsOf(after, recordsAfter(before)(after.floor.rooms))).get(room.id);
 }
 
+/** Past the limit, a room that holds nothing of the user's goes without a record. */
+function withinLimit(rooms: readonly Room[]): Room[] {
+  let spare = MAX_PARTS_PER_FLOOR - rooms.filter(hasSettings).length;
+  return rooms.filter((room) => hasSettings(room) || spare-- > 0);
+}
+
 /**
  * The floor as it is stored after an edit: its walls' sides settled, and a record for each room. A room that stands open
  * keeps its record until it is closed again. One that has merged into another loses it.
@@ -127,17 +143,23 @@ export function spaceAfter(before: Layout, after: Layout, space: Space): Space |
 export function settled(floor: Floor, before?: Floor): Floor {
   const stored = before ? recordsAfter(layoutOf(before))(floor.rooms) : floor.rooms;
   const layout = layoutOf(floor);
-  const current = recordsById(layout, roomsOf(layout, stored));
-  const kept = stored.flatMap((old) => {
+  if (stored === floor.rooms && settledRecords(layout.spaces).has(stored)) return layout.floor;
+  const records = withAllWallIds(layout, roomsOf(layout, stored));
+  const current = byId(records);
+  const all: Room[] = [];
+  stored.forEach((old) => {
     const room = current.get(old.id);
     current.delete(old.id);
-    return room ?? (hasSettings(old) && !(old.anchor && isIndoors(layout, old.anchor)) ? old : []);
+    if (room || (hasSettings(old) && !(old.anchor && isIndoors(layout, old.anchor)))) all.push(room ?? old);
   });
-  const all = [...kept, ...current.values()];
-  // Past the limit, a room that holds nothing of the user's goes without a record.
-  let spare = MAX_PARTS_PER_FLOOR - all.filter(hasSettings).length;
-  const rooms = all.filter((room) => hasSettings(room) || spare-- > 0);
-  const isSame = rooms.length === floor.rooms.length && rooms.every((room, i) => room === floor.rooms[i]);
+  current.forEach((room) => all.push(room));
+  const kept = all.length > MAX_PARTS_PER_FLOOR ? withinLimit(all) : all;
+  const isSame = kept.length === floor.rooms.length && kept.every((room, i) => room === floor.rooms[i]);
+  const rooms = isSame ? floor.rooms : kept;
+  if (kept === all) {
+    known(layout.spaces).set(rooms, records);
+    settledRecords(layout.spaces).add(rooms);
+  }
   return isSame ? layout.floor : { ...layout.floor, rooms };
 }
 

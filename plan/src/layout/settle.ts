@@ -1,12 +1,13 @@
-import { cross, distanceToSegment, dot, edgesOf, frameOf, sharedMm, type WallFrame } from '../geometry';
+import { boxAround, cross, distanceToSegment, dot, edgesOf, frameOf, sharedMm, type WallFrame } from '../geometry';
 import { ringsOf } from './enclosedSpaces';
 import { type Side, SIDES, type Wall, WALL_THICKNESS_MM, type WallBody } from '../model';
 import { cornersOf } from './corners';
+import type { Enclosure } from './enclosure';
 import { edgeBeside } from './exposure';
+import { indexFrames } from './frameSearch';
 import { type Neighbour, neighboursOfUndecided } from './neighbours';
 import { JOIN_MM, PARALLEL_SINE } from './tolerances';
 import type { Space } from './types';
-import type { Derived } from './untouchedHoles';
 
 export interface Settlement {
   /** To be stored: the walls that bound a room now have a side. */
@@ -97,9 +98,12 @@ function thicknessThatFits(frame: WallFrame, side: Side, neighbours: readonly Ne
 }
 
 /** Gives each wall that has no side the side of a wall that it continues in a straight line. */
-function continueSides(walls: readonly Wall[], bodies: Map<Wall, WallBody>): void {
-  const continued = new Map<Wall, { wall: Wall; isReversed: boolean }[]>(walls.map((wall) => [wall, []]));
-  for (const corner of cornersOf(walls.map(frameOf))) {
+function continueSides(frames: readonly WallFrame[], bodies: Map<Wall, WallBody>): void {
+  const ends = frames.filter(({ wall }) => !wall.body).flatMap(({ from, to }) => [from, to]);
+  const near = indexFrames(frames)(boxAround(ends));
+  for (const { wall } of near) if (wall.body) bodies.set(wall, wall.body);
+  const continued = new Map<Wall, { wall: Wall; isReversed: boolean }[]>(near.map(({ wall }) => [wall, []]));
+  for (const corner of cornersOf(near)) {
     for (const { frame, away } of corner.filter((spoke) => !bodies.has(spoke.frame.wall))) {
       for (const before of corner) {
         if (dot(before.away, away) > 0 || Math.abs(cross(before.away, away)) > PARALLEL_SINE) continue;
@@ -118,10 +122,10 @@ function continueSides(walls: readonly Wall[], bodies: Map<Wall, WallBody>): voi
 }
 
 /** Decides on which side of its line each undecided wall lies, so that the line drawn is the face measured. */
-export function settleWalls(walls: readonly Wall[], earlier?: Derived): Settlement {
-  if (walls.every((wall) => wall.body)) return { walls, frames: walls.map(frameOf) };
+export function settleWalls(drawn: Settlement, earlier?: Enclosure): Settlement {
+  if (drawn.walls.every((wall) => wall.body)) return drawn;
 
-  const undecided = [...neighboursOfUndecided(walls, earlier)].map(([frame, neighbours]) => ({
+  const undecided = [...neighboursOfUndecided(drawn.frames, earlier)].map(([frame, neighbours]) => ({
     frame,
     neighbours,
     divides: dividesOf(neighbours),
@@ -149,14 +153,14 @@ export function settleWalls(walls: readonly Wall[], earlier?: Derived): Settleme
     if (!body && forNow) bodies.set(frame.wall, forNow);
   }
 
-  const settled = decided.size === 0 ? walls : walls.map((wall) => decided.get(wall) ?? wall);
-  if (settled.every((wall) => wall.body)) return { walls: settled, frames: settled.map(frameOf) };
-  for (const wall of settled) if (wall.body) bodies.set(wall, wall.body);
-  continueSides(settled, bodies);
+  const frames = drawn.frames.map((frame) =>
+    frame.wall.body ? frame : frameOf(decided.get(frame.wall) ?? frame.wall),
+  );
+  const walls = decided.size === 0 ? drawn.walls : frames.map(({ wall }) => wall);
+  if (decided.size === undecided.length) return { walls, frames };
+  continueSides(frames, bodies);
   return {
-    walls: settled,
-    frames: settled.map((wall) =>
-      wall.body ? frameOf(wall) : { ...frameOf({ ...wall, body: bodies.get(wall) }), wall },
-    ),
+    walls,
+    frames: walls.map((wall, i) => (wall.body ? frames[i] : { ...frameOf({ ...wall, body: bodies.get(wall) }), wall })),
   };
 }

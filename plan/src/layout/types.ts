@@ -10,6 +10,8 @@ export interface Space {
   readonly areaMm2: number;
   /** The hole that dividers have cut it from. Some edges of such a part have no wall behind them. */
   readonly whole?: Space;
+  /** The walls round it, if they were found along with it. */
+  readonly frames?: readonly WallFrame[];
 }
 
 /** Everything that is derived from a floor's walls. The plan, the 3D view and the walker all read this. */

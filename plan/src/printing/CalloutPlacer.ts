@@ -1,13 +1,13 @@
 import {
   type Callout,
   calloutAt,
-  doorsIn,
   isInFrame,
   type LabelView,
   leaderOf,
   outlineOfLabel,
   placesAround,
   TakenBoxes,
+  touchesDoor,
   toPixels,
   toPlan,
 } from '../drawing';
@@ -16,7 +16,6 @@ import {
   bodyOutline,
   type Box,
   boxAround,
-  boxesTouch,
   directionTo,
   distance,
   headingDeg,
@@ -108,8 +107,7 @@ export class CalloutPlacer {
     const outline = outlineOfLabel(callout, 1).map((pixel) => toPlan(this.view.camera, pixel));
     const box = boxAround(outline);
     return (
-      framesNear(this.layout)(box).some((wall) => overlap(bodyOutline(wall), outline)) ||
-      doorsIn(this.layout, box).some(({ lines }) => lines.some((line) => boxesTouch(line, box)))
+      framesNear(this.layout)(box).some((wall) => overlap(bodyOutline(wall), outline)) || touchesDoor(this.layout, box)
     );
   }
 }

@@ -2,6 +2,7 @@ import { boxAround, directionTo, distanceToSegment, indexByBox, type Segment } f
 import {
   type Design,
   type Divider,
+  entriesNotIn,
   type Floor,
   MAX_CROSSINGS,
   type Point,
@@ -72,8 +73,8 @@ export function hasTooManyCrossings(floor: Floor): boolean {
 
 function addsCrossings(before: Floor | undefined, after: Floor): boolean {
   if (before?.walls === after.walls && before.dividers === after.dividers) return false;
-  const [was, is] = [new Set(before && linesOf(before)), new Set(linesOf(after))];
-  const changed = [...was, ...is].filter((line) => !was.has(line) || !is.has(line)).map(strokeOf);
+  const [was, is] = [before ? linesOf(before) : [], linesOf(after)];
+  const changed = [...entriesNotIn(was, is), ...entriesNotIn(is, was)].map(strokeOf);
   // Only lines that lie near a changed one can cross it.
   const { minX, minY, maxX, maxY } = boxAround(
     changed.flatMap(({ from, to }) => [from, to]),
@@ -81,7 +82,7 @@ function addsCrossings(before: Floor | undefined, after: Floor): boolean {
   );
   const isNear = ({ x1, y1, x2, y2 }: Divider): boolean =>
     Math.max(x1, x2) >= minX && Math.min(x1, x2) <= maxX && Math.max(y1, y2) >= minY && Math.min(y1, y2) <= maxY;
-  const [old, now] = [was, is].map((lines) => [...lines].filter(isNear).map(strokeOf));
+  const [old, now] = [was, is].map((lines) => lines.filter(isNear).map(strokeOf));
   const missingFrom = (others: readonly DrawnLine[], strokes: readonly DrawnLine[]): DrawnLine[] => {
     const keys = new Set(others.map(({ key }) => key));
     return strokes.filter(({ key }) => !keys.has(key));

@@ -1,37 +1,35 @@
-import { type Design, type Floor, isRefusal, type Refusal } from '../model';
+import { type Design, entriesNotIn, type Floor, hasSettings, isRefusal, type Refusal } from '../model';
 import { crossingsRefusal } from './crossings';
 import { parseDesign } from './design';
 import { sizeRefusal } from './size';
 
-type Parts = readonly { readonly id: string }[];
-
-function idsOfChanged(before: Parts, after: Parts): Set<string> {
-  const kept = new Set(before);
-  return new Set(after.filter((part) => !kept.has(part)).map(({ id }) => id));
+interface Part {
+  readonly id: string;
 }
 
-function changedParts<T extends Parts[number]>(before: Parts, after: readonly T[]): T[] {
-  const ids = before === after ? undefined : idsOfChanged(before, after);
-  return ids ? after.filter(({ id }) => ids.has(id)) : [];
-}
+const idsOfChanged = (before: readonly Part[], after: readonly Part[]): Set<string> =>
+  new Set(entriesNotIn(after, before).map(({ id }) => id));
+
+const withIds = <T extends Part>(parts: readonly T[], ids: ReadonlySet<string>): T[] =>
+  ids.size > 0 ? parts.filter(({ id }) => ids.has(id)) : [];
+
+/** Found by id, so that one that is used twice is noticed. */
+const changedParts = <T extends Part>(before: readonly T[], after: readonly T[]): T[] =>
+  withIds(after, idsOfChanged(before, after));
 
 /** The floor without the parts that the edit left alone. A wall and its openings are read together. */
 function editedPart(before: Floor | undefined, after: Floor): Floor {
   if (!before) return after;
-  const [wallIds, openingIds] = [
-    idsOfChanged(before.walls, after.walls),
-    idsOfChanged(before.openings, after.openings),
-  ];
-  const standingIds = new Set(after.walls.map(({ id }) => id));
-  const openings = after.openings.filter(
-    ({ id, wallId }) => openingIds.has(id) || wallIds.has(wallId) || !standingIds.has(wallId),
-  );
+  const changedWalls = [...entriesNotIn(after.walls, before.walls), ...entriesNotIn(before.walls, after.walls)];
+  const wallIds = new Set(changedWalls.map(({ id }) => id));
+  const openingIds = idsOfChanged(before.openings, after.openings);
+  const openings = after.openings.filter(({ id, wallId }) => openingIds.has(id) || wallIds.has(wallId));
   for (const { wallId } of openings) wallIds.add(wallId);
   return {
     ...after,
-    walls: after.walls.filter(({ id }) => wallIds.has(id)),
+    walls: withIds(after.walls, wallIds),
     openings,
-    rooms: changedParts(before.rooms, after.rooms),
+    rooms: changedParts(before.rooms.filter(hasSettings), after.rooms.filter(hasSettings)),
     items: changedParts(before.items, after.items),
     measurements: after.measurements && changedParts(before.measurements ?? [], after.measurements),
   };

@@ -98,13 +98,14 @@ export type Fields<T> = { readonly [Key in keyof Required<T>]: Reader<T[Key]> };
 
 /** Fields that are not in the table are left out. */
 export function recordOf<T>(fields: Fields<T>): Reader<T> {
-  const entries = Object.entries<Reader<unknown>>(fields);
+  const keys = Object.keys(fields);
+  const readers = Object.values<Reader<unknown>>(fields);
   return (value) => {
     if (!isRecord(value)) return reject('must be a JSON object');
     const clean: Record<string, unknown> = {};
-    for (const [key, reader] of entries) {
-      const field = readAt(key, reader, value[key]);
-      if (field !== undefined) clean[key] = field;
+    for (let i = 0; i < keys.length; i++) {
+      const field = readAt(keys[i], readers[i], value[keys[i]]);
+      if (field !== undefined) clean[keys[i]] = field;
     }
     return clean as T;
   };

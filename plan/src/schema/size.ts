@@ -38,5 +38,8 @@ export function sizeRefusal(design: Design): Refusal | undefined {
   }
   // What the server adds does not count, so that a design it has taken is never over the limit.
   const json = JSON.stringify({ ...design, ownerId: undefined, version: undefined, thumbnailUrl: undefined });
-  return utf8Bytes(json) > MAX_DESIGN_BYTES ? refuse(DESIGN_TOO_LARGE) : undefined;
+  // No character takes over three bytes, so most designs need no counting.
+  return 3 * json.length > MAX_DESIGN_BYTES && utf8Bytes(json) > MAX_DESIGN_BYTES
+    ? refuse(DESIGN_TOO_LARGE)
+    : undefined;
 }
