@@ -181,7 +181,7 @@ test('any wall of any draft then shows exactly what was typed, every room stays 
   );
 });
 
-test('dividers and stairs keep their places on the photo, and earlier measurements are reported as released', () => {
+test('dividers, slopes and stairs keep their places on the photo, and earlier measurements are reported as released', () => {
   const stair = {
     id: 'stair',
     x: 500,
@@ -192,13 +192,15 @@ test('dividers and stairs keep their places on the photo, and earlier measuremen
   };
   const dividers = [{ id: 'divider', x1: 1200, y1: 0, x2: 1200, y2: 1500 }];
   const measured = accepted(scaledTo(draftOf(floorOf(rectangle(2000, 1500))), 2000)).design.floors[0];
+  const slopes = [{ id: 'slope', wallId: measured.walls[0].id, side: 'right', lowMm: 1200, reachMm: 600 }];
   const line = { from: { x: 0, y: 700 }, to: { x: 2000, y: 700 } };
   const { design, adjustments } = accepted(
-    scaleDraftBetween(draftOf({ ...measured, stairs: [stair], dividers }), line, 4000, 'metric'),
+    scaleDraftBetween(draftOf({ ...measured, stairs: [stair], dividers, slopes }), line, 4000, 'metric'),
   );
   expect(design.floors[0]).toMatchObject({
     stairs: [{ x: 1000, y: 2800, widthMm: 800 }],
     dividers: [{ x1: 2400, y2: 3000 }],
+    slopes: [{ lowMm: 1200, reachMm: 1200 }],
   });
   expect([design.floors[0].measurements, adjustments]).toEqual([
     undefined,
