@@ -81,6 +81,17 @@ test("the page that a phone prints is at the same scale in Chromium, which is An
   expectTrueScale(await readPdf(await page.pdf({ width, height })), 0.1);
 });
 
+test('the paper that was picked is still picked after a restart', async ({ page, account }) => {
+  await subscribe(account);
+  await account.openEditor(page, { floors: house() });
+  await button(page, 'Export').tap();
+  await page.getByRole('radio', { name: 'A3' }).tap();
+  await page.reload();
+  await page.getByText('Flat', { exact: true }).tap();
+  await button(page, 'Export').tap();
+  await expect(page.getByText('on A3 at 1:20')).toBeVisible();
+});
+
 test('the PNG is the whole plan on white, whatever the view and the theme', async ({ page, account }) => {
   await subscribe(account);
   await account.openEditor(page, { floors: house() });

@@ -1,6 +1,6 @@
 import { isRefusal } from '@planner/plan/model';
-import { formatScale, hasSomethingToPrint, NOTHING_TO_EXPORT, pageSetupOf, type Paper } from '@planner/plan/printing';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { formatScale, hasSomethingToPrint, NOTHING_TO_EXPORT, pageSetupOf } from '@planner/plan/printing';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { Callout, MenuRow, ProBadge, Sheet } from '@/components/ui';
@@ -10,6 +10,7 @@ import { exportPdf, exportPng } from '@/services/export';
 import { useOriginal } from '@/stores/library';
 import { PaperPicker } from './PaperPicker';
 import { useOffscreenRenderer } from './useOffscreenRenderer';
+import { usePaperChoice } from './usePaperChoice';
 
 type Format = 'pdf' | 'png';
 
@@ -24,7 +25,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
   const originalFloors = useOriginal(design.variantOf)?.floors;
   const { running, failure, run } = useTask<Format>();
   const { renderOffscreen, offscreenView } = useOffscreenRenderer();
-  const [paper, setPaper] = useState<Paper>();
+  const [paper, setPaper] = usePaperChoice();
   const shown = useMemo(() => ({ ...design, units, originalFloors }), [design, units, originalFloors]);
   const setup = useMemo(() => pageSetupOf(shown, paper), [shown, paper]);
   const scaleText = (scale: number): string =>
