@@ -66,7 +66,9 @@ function countCrossings(some: readonly DrawnLine[], all: readonly DrawnLine[], m
 
 /** Finding the rooms of such a floor can take many seconds. */
 export function hasTooManyCrossings(floor: Floor): boolean {
-  const strokes = linesOf(floor).map(strokeOf);
+  const lines = linesOf(floor);
+  if (lines.length * (lines.length - 1) <= 2 * MAX_CROSSINGS) return false;
+  const strokes = lines.map(strokeOf);
   // Each crossing is counted from both of its walls.
   return countCrossings(strokes, strokes, 2 * MAX_CROSSINGS) > 2 * MAX_CROSSINGS;
 }
