@@ -1,5 +1,5 @@
 import { type LinkState, testReceipt } from '@planner/plan/api';
-import { DEFAULT_CEILING_HEIGHT_MM, DEFAULT_SLAB_MM, FORMAT_VERSION } from '@planner/plan/model';
+import { DEFAULT_CEILING_HEIGHT_MM, DEFAULT_SLAB_MM, FORMAT_VERSION, newId } from '@planner/plan/model';
 import type { Page } from '@playwright/test';
 import { floorOf, rectangle } from '../plan/tests/floors';
 import { button } from './support/accounts';
@@ -70,6 +70,13 @@ test('a link is made, walked with no account, switched off, and found dead', asy
   await button(guest, 'Open the app').tap();
   await expect(guest.getByLabel('Email')).toBeVisible();
   expect(guest.url()).not.toContain('shared');
+});
+
+test('a visitor is told that a draft has no scale', async ({ app, account }) => {
+  const draft = { imageUrl: `/media/${newId()}`, x: 0, y: 0, widthMm: 5000, heightMm: 4000, scaleSet: false };
+  const design = await account.seed({ floors: [ground], draft });
+  await app.goto((await account.call<LinkState>('PUT', `/designs/${design.id}/link`)).url!);
+  await expect(app.getByText('Not to scale')).toBeVisible();
 });
 
 test('a link that cannot be loaded is not called dead, and a newer format is not drawn empty', async ({

@@ -34,6 +34,12 @@ describeApi('Links', (scene) => {
     expect(headers['cache-control']).toBe('no-store');
   });
 
+  test('it says that a draft has no scale yet', async () => {
+    const draft = { imageUrl: await scene.ann.upload(), x: 0, y: 0, widthMm: 1, heightMm: 1, scaleSet: false };
+    const { body } = await open(await share(await scene.ann.save(aDesign({ draft }))));
+    expect([body.isUnscaled, body.draft]).toEqual([true, undefined]);
+  });
+
   test('switched off, it is dead for good, and the next one differs', async () => {
     const saved = await scene.ann.save();
     const first = await share(saved);

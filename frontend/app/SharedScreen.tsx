@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SharedPlan } from '@/components/links/SharedPlan';
-import { Button, Card, Page, Segmented, Txt } from '@/components/ui';
+import { Button, Callout, Card, Page, Segmented, Txt } from '@/components/ui';
 import { HomeView } from '@/components/viewer/HomeView';
 import type { ScreenProps } from '@/config/routes';
 import { COLUMN_WIDTH_PT, GAP } from '@/config/theme';
@@ -16,7 +16,7 @@ const openApp = (): void => followSharedLink(undefined);
 export function SharedScreen({ navigation }: ScreenProps<'Shared'>): ReactElement {
   const palette = usePalette();
   const isLandscape = useIsLandscape();
-  const { design, floorId: chosenId } = useSharedLink();
+  const { design, isUnscaled, floorId: chosenId } = useSharedLink();
   if (!design) return <Unopened />;
 
   const floorId = chosenId ?? design.floors[0].id;
@@ -50,6 +50,7 @@ export function SharedScreen({ navigation }: ScreenProps<'Shared'>): ReactElemen
       >
         {isLandscape && title}
         <View style={styles.controls}>
+          {isUnscaled && <Callout mood="caution" message="Not to scale. The sizes in this draft are guesses." />}
           {floors.length > 1 && (
             <ScrollView horizontal contentContainerStyle={styles.grow}>
               <Segmented

@@ -1,5 +1,5 @@
 import { LINK_PARAMETER } from '@planner/plan/api';
-import { type Design, isRefusal, newDesign, type Outcome } from '@planner/plan/model';
+import { type Design, newDesign } from '@planner/plan/model';
 import { formatRefusal, migrate } from '@planner/plan/schema';
 import { create } from 'zustand';
 import { api } from '@/services/api/client';
@@ -11,6 +11,7 @@ interface SharedLinkState {
   readonly secret?: string;
   /** In memory only: it is never stored on the device, nor saved. */
   readonly design?: Design;
+  readonly isUnscaled?: boolean;
   /** The floor on show, which the plan and the 3D view share. */
   readonly floorId?: string;
   readonly failure?: { readonly message: string; readonly isDead: boolean };
@@ -20,10 +21,11 @@ export const useSharedLink = create<SharedLinkState>(() => ({}));
 
 export const showSharedFloor = (floorId: string): void => useSharedLink.setState({ floorId });
 
-async function fetchDesign(secret: string): Promise<Outcome<Design>> {
-  const { formatVersion, ...content } = await api.sharedDesign(secret);
+async function fetchDesign(secret: string): Promise<SharedLinkState> {
+  const { formatVersion, isUnscaled, ...content } = await api.sharedDesign(secret);
   const design = { ...newDesign({ ...content, ownerId: '' }), formatVersion };
-  return formatRefusal(design) ?? migrate(design);
+  const refusal = formatRefusal(design);
+  return refusal ? { failure: { message: refusal.refused, isDead: false } } : { design: migrate(design), isUnscaled };
 }
 
 export async function loadSharedDesign(): Promise<void> {
@@ -31,13 +33,9 @@ export async function loadSharedDesign(): Promise<void> {
   if (!secret) return;
   useSharedLink.setState({ failure: undefined });
   useSharedLink.setState(
-    await fetchDesign(secret).then(
-      (design): SharedLinkState =>
-        isRefusal(design) ? { failure: { message: design.refused, isDead: false } } : { design },
-      (error: unknown) => ({
-        failure: { message: messageOf(error), isDead: serverErrorOf(error)?.code === 'not_found' },
-      }),
-    ),
+    await fetchDesign(secret).catch((error: unknown) => ({
+      failure: { message: messageOf(error), isDead: serverErrorOf(error)?.code === 'not_found' },
+    })),
   );
 }
 

@@ -52,7 +52,14 @@ export class LinkService {
     if (row?.linkSecret !== secret || row.deletedAt) {
       throw new ApiError('not_found', 'This link has been switched off, or its design has been deleted.');
     }
-    const { name, units, ceilingHeightMm, formatVersion, floors }: Design = JSON.parse(row.body);
-    return { name, units, ceilingHeightMm, formatVersion, floors };
+    const { name, units, ceilingHeightMm, formatVersion, floors, draft }: Design = JSON.parse(row.body);
+    return {
+      name,
+      units,
+      ceilingHeightMm,
+      formatVersion,
+      floors,
+      ...(draft?.scaleSet === false && { isUnscaled: true }),
+    };
   }
 }

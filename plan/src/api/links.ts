@@ -9,7 +9,10 @@ export interface LinkState {
 }
 
 /** All that a link gives away. */
-export type SharedDesign = Pick<Design, 'name' | 'units' | 'ceilingHeightMm' | 'formatVersion' | 'floors'>;
+export interface SharedDesign extends Pick<Design, 'name' | 'units' | 'ceilingHeightMm' | 'formatVersion' | 'floors'> {
+  /** It is a draft whose scale has not been set. */
+  readonly isUnscaled?: boolean;
+}
 
 /** Whether the address leads only to the computer that it is used on. */
 export const isLoopbackUrl = (url: string): boolean =>
