@@ -40,6 +40,13 @@ describeApi('Accounts', (scene) => {
     expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
   });
 
+  test('one address can make 500 accounts, which does not stop another', async () => {
+    const register = (ip: string) => scene.server.services.limits.registration({ ip, body: {} }, async () => 'made');
+    for (let i = 0; i < 500; i++) await register('192.0.2.1');
+    await expect(register('192.0.2.1')).rejects.toMatchObject({ status: 429 });
+    expect(await register('192.0.2.2')).toBe('made');
+  });
+
   test('a wrong password and an unknown email get the same answer', async () => {
     const wrong = refusal(401, 'wrong_credentials', 'Wrong email or password.');
     expect(await signIn(scene.ann.email, 'not this one')).toMatchObject(wrong);

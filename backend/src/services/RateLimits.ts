@@ -9,6 +9,8 @@ const MISTAKES_PER_ACCOUNT = 10;
 const RESET_MAILS_PER_ACCOUNT = 5;
 /** Far above what a household makes. */
 const PER_ADDRESS = 300;
+/** Enough for a school that signs up together behind one address. */
+const REGISTRATIONS_PER_ADDRESS = 500;
 /** A household's IPv6 network is a /56 at most, and it can use any address in it. */
 const NETWORK_BYTES = 7;
 
@@ -28,14 +30,18 @@ const emailOf = ({ body }: CountedAttempt): string =>
 /** A malformed request guesses nothing, and a fault of the server's is not the caller's. */
 const isWrongGuess = (error: unknown): boolean => error instanceof ApiError && error.status > 400 && error.status < 500;
 
-/** Limits on guessing and on mail, counted in the store so that they hold across processes. */
+/** Limits on guessing, mail and new accounts, counted in the store so that they hold across processes. */
 export class RateLimits {
   private readonly signIns = new KeyedQueue();
 
   constructor(private readonly context: Context) {}
 
   registration<T>(attempt: CountedAttempt, work: LimitedWork<T>): Promise<T> {
-    return this.countIfWrong(['register', addressOf(attempt)], PER_ADDRESS, work);
+    const address = addressOf(attempt);
+    return this.countIfWrong(['register', address], PER_ADDRESS, async () => {
+      await this.count(['new account', address], REGISTRATIONS_PER_ADDRESS);
+      return work();
+    });
   }
 
   signIn<T>(attempt: CountedAttempt, work: LimitedWork<T>): Promise<T> {
