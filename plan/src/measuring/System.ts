@@ -15,11 +15,11 @@ import { type Face, facesOfWall, JOIN_MM, type Layout, type Space } from '../lay
 import type { Measurement, Opening, Point } from '../model';
 import { continuationsOf, isAcross, neighboursOf } from './contacts';
 import { cornersOfFace, type FaceCorner, isJutting } from './corners';
+import { enclosureOf, facesOfSpace } from './enclosures';
 import {
   clearanceLimits,
-  enclosureOf,
   faceLimit,
-  facesOfSpace,
+  landingsBefore,
   lengthOfFace,
   type SpanLimit,
   voidsBeside,
@@ -28,7 +28,8 @@ import {
 import { type WallLine, Lines, type Preset } from './lines';
 import { locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
 import { type Hemmed, openingLimits, openingsOfRun, type Run, spareMmAt } from './openingPlaces';
-import { type Joint, ownJointsOf, pieceAt, piecesOf, tipsOf } from './pieces';
+import { type Joint, ownJointsOf, pieceAt, piecesOf } from './pieces';
+import { tipsOf } from './tips';
 import { gapTo, type LineFunction, type Intersection, vertexOf, vertexOfTip } from './quantities';
 
 /** What is to be solved. */
@@ -154,6 +155,10 @@ export class System {
       for (const other of tip.across.filter((each) => isAcross(each, tip.across[0]))) {
         const surface = lines.surfaceOn(pieceAt(problem.layout, other, tip.at), tip.at);
         this.joins.push(unchanged(gapTo(surface, vertexOfTip(lines, tip))));
+      }
+      for (const { limit, isLevel } of landingsBefore(lines, tip)) {
+        this.limits.push(limit);
+        if (isLevel) this.features.push(unchanged(limit.quantity));
       }
     }
     for (const { width, limits } of voidsBeside(lines, frame)) {

@@ -95,13 +95,17 @@ export function alongside(frame: WallFrame, other: WallFrame): Alongside {
   };
 }
 
+/** Whether a point lies between a wall's two faces, were they to run on without end. */
+export const isLevelWith = (frame: WallFrame, point: Point): boolean =>
+  Math.abs(mmLeftOf(frame, point) - (frame.leftMm - frame.rightMm) / 2) <= frame.wall.thicknessMm / 2 + JOIN_MM;
+
 /** Whether a wall across the end of this one fills the gap from there to the other's end. */
 const isBridged = (layout: Layout, frame: WallFrame, other: WallFrame): boolean =>
-  contactsOf(layout, frame).some((third) => {
-    const isLevelWith = (end: Point): boolean =>
-      Math.abs(mmLeftOf(third, end) - (third.leftMm - third.rightMm) / 2) <= third.wall.thicknessMm / 2 + JOIN_MM;
-    return isAcross(frame, third) && [frame, other].every(({ from, to }) => isLevelWith(from) || isLevelWith(to));
-  });
+  contactsOf(layout, frame).some(
+    (third) =>
+      isAcross(frame, third) &&
+      [frame, other].every(({ from, to }) => isLevelWith(third, from) || isLevelWith(third, to)),
+  );
 
 /** The walls whose bodies touch this one's and run on from it, or lie against it. */
 export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>

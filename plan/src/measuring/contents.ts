@@ -15,7 +15,7 @@ import {
 import { type Face, type Space, spaceAt } from '../layout';
 import { type Divider, type Floor, type PlacedItem, type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { cornersOfFace } from './corners';
-import { facesOfSpace, isOutline } from './limits';
+import { facesOfSpace, isOutline } from './enclosures';
 import { sharedMoveMm } from './openingPlaces';
 import { pointOf, vertexOf } from './quantities';
 import type { System } from './System';

@@ -14,7 +14,7 @@ import {
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
 import type { CornerKey, Point, Side } from '../model';
 import { continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
-import { type Tip, tipsOf } from './pieces';
+import { type Tip, tipsOf } from './tips';
 
 export interface WallFace {
   readonly frame: WallFrame;
@@ -83,6 +83,8 @@ export function cornerWithKey(layout: Layout, key: CornerKey): FaceCorner | unde
   const end = (key.end === 'end') === (key.side === 'left') ? 'to' : 'from';
   const corners = facesOfWall(layout, key.wallId)
     .filter(({ walls }) => walls.some(({ wallId, side }) => wallId === key.wallId && side === key.side))
+    // A wall that pokes through another shows a sliver of face beyond it, which may have the same key.
+    .sort((a, b) => b.lengthMm - a.lengthMm)
     .map((face) => cornersOfFace(layout, face)[end]);
   // Where two walls overlap, which of them shows at a corner can change with an edit elsewhere.
   const met = key.meetsId && layout.frames.get(key.meetsId);

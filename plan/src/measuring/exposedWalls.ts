@@ -1,17 +1,8 @@
 // A stretch of wall that comes to face the outdoors takes the thickness of the outside walls beside it.
-import type { WallFrame } from '../geometry';
-import {
-  type Face,
-  facesAlong,
-  facesOf,
-  facesOnSide,
-  faceWithKey,
-  keyOfFace,
-  type Layout,
-  layoutOf,
-  sidesIndoors,
-} from '../layout';
+import { directionTo, type WallFrame } from '../geometry';
+import { type Face, facesAlong, facesOf, facesOnSide, JOIN_MM, type Layout, layoutOf, sidesIndoors } from '../layout';
 import { isRefusal, type Units, type WallSide } from '../model';
+import { cornerNear } from './corners';
 import type { Solution } from './solution';
 import { solve } from './solve';
 import { splitByMarks } from './split';
@@ -70,7 +61,9 @@ export function withExposedWallsThickened(before: Layout, solution: Solution, un
 
   const faceAfter = (face: Face): Face | undefined => {
     const between = solution.faceAfter(face);
-    return between && faceWithKey(layoutOf(grown.floor), keyOfFace(whole, between));
+    // Splitting a wall has given its faces other names, but not moved them.
+    const start = between && cornerNear(layout, between.from, JOIN_MM, directionTo(between.from, between.to));
+    return start && grown.faceAfter(start.face);
   };
   return { ...solution, floor: grown.floor, faceAfter };
 }

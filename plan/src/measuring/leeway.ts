@@ -1,10 +1,10 @@
 // How far each line may tilt and thicken, and how readily.
-import { clamp, cross, dot, sharedMm, stretchOf, toRadians, type WallFrame } from '../geometry';
+import { clamp, cross, dot, nearest, sharedMm, stretchOf, toRadians, type WallFrame } from '../geometry';
 import { type Face, JOIN_MM, type Layout, memoize, sidesIndoors, type Space } from '../layout';
 import { type Range, WALL_THICKNESS_MM } from '../model';
 import { contactsOf } from './contacts';
 import { cornersOfFace } from './corners';
-import { enclosureOf, facesOfSpace } from './limits';
+import { enclosureOf, facesOfSpace } from './enclosures';
 import type { WallLine } from './lines';
 import { measurementsOfWall } from './located';
 import { type Piece, piecesOf, tiltOf } from './pieces';
@@ -21,6 +21,7 @@ export const MOST_TILT = toRadians(1);
 const MOST_FREE_TILT = toRadians(40);
 const MOST_GROWTH_MM = 30;
 const SQUARE_SINE = Math.sin(toRadians(2));
+const MAIN_WALL_CANDIDATES = 8;
 
 // Weights are for a squared millimetre. A tilt counts as its arc at 3 m, and for more in a wall under 2 m long.
 const TILT_WEIGHT = 3_000 ** 2;
@@ -30,14 +31,18 @@ const GROWTH_WEIGHT = 8;
 const isSquareTo = (a: WallFrame, b: WallFrame): boolean =>
   Math.min(Math.abs(dot(a.along, b.along)), Math.abs(cross(a.along, b.along))) <= SQUARE_SINE;
 
-const longestWall = memoize((frames: Layout['frames']) =>
-  [...frames.values()].reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)),
-);
+/** Of the longest walls, the one that most of the home is square to. */
+const mainWall = memoize((frames: Layout['frames']): WallFrame => {
+  const all = [...frames.values()].sort((a, b) => b.lengthMm - a.lengthMm);
+  const askewMm = (main: WallFrame): number =>
+    all.reduce((mm, frame) => (isSquareTo(frame, main) ? mm : mm + frame.lengthMm), 0);
+  return nearest(all.slice(0, MAIN_WALL_CANDIDATES), askewMm) ?? all[0];
+});
 
 /** A wall across a corner, or the side of a bay. Nobody sketches its angle truly: its lengths decide that. */
 export function isOblique(layout: Layout, frame: WallFrame): boolean {
   const isOnAxis = Math.min(Math.abs(frame.along.x), Math.abs(frame.along.y)) <= SQUARE_SINE;
-  if (frame.wall.drawnDeg !== undefined || isOnAxis || isSquareTo(frame, longestWall(layout.frames))) return false;
+  if (frame.wall.drawnDeg !== undefined || isOnAxis || isSquareTo(frame, mainWall(layout.frames))) return false;
   return !contactsOf(layout, frame).some((other) => Math.abs(dot(frame.along, other.along)) <= SQUARE_SINE);
 }
 

@@ -4,18 +4,21 @@ import {
   distance,
   dot,
   leftOf,
+  meetingPoint,
   midpoint,
   minus,
   pointOnWall,
   ringContains,
   type WallFrame,
 } from '../geometry';
-import { type Face, facesOf, JOIN_MM, type Layout, memoize, type Space, spaceAt } from '../layout';
+import { type Face, JOIN_MM, ROUNDING_MM, type Space, spaceAt } from '../layout';
 import type { Opening } from '../model';
-import { alongside, isAcross, neighboursOf, SOLID_GAP_MM } from './contacts';
+import { alongside, contactsOf, isAcross, isLevelWith, neighboursOf, SOLID_GAP_MM } from './contacts';
 import { cornersOfFace, type FaceCorner, isJutting } from './corners';
+import { enclosureOf, facesOfSpace, isOutline } from './enclosures';
 import type { Lines } from './lines';
-import { pieceAt, tipBeyond, tipsOf } from './pieces';
+import { pieceAt } from './pieces';
+import { type Tip, tipBeyond, tipsOf } from './tips';
 import {
   clearanceTo,
   gapTo,
@@ -71,10 +74,33 @@ export const faceLimit = (quantity: LineFunction, face: Face): SpanLimit =>
     face,
   );
 
-/** The space within walls that a face looks into, whatever dividers cut it into. Null outdoors. */
-export const enclosureOf = ({ space }: Face): Space | null => space?.whole ?? space;
+/** The span from a junction on a wall to that wall's end, where it runs on into one with another face. */
+export interface Landing {
+  /** The junction pushes the end along, sooner than slide off on to the other face. */
+  readonly limit: SpanLimit;
+  /** The end is within the junction. */
+  readonly isLevel: boolean;
+}
 
-export const isOutline = (face: Face): boolean => Boolean(enclosureOf(face)?.outline.includes(face.from));
+export function landingsBefore(lines: Lines, tip: Tip): Landing[] {
+  const { layout } = lines;
+  const { frame, outward } = tip;
+  const beyond = tipBeyond(layout, tip);
+  if (!beyond) return [];
+  const { leftStepMm, rightStepMm } = alongside(frame, beyond.frame);
+  if (Math.max(Math.abs(leftStepMm), Math.abs(rightStepMm)) <= ROUNDING_MM) return [];
+  return contactsOf(layout, frame).flatMap((other) => {
+    const point =
+      other !== tip.across[0] &&
+      isAcross(frame, other) &&
+      meetingPoint(frame.from, frame.along, other.from, other.along);
+    if (!point) return [];
+    const [along, across] = [frame, other].map((each) => lines.surfaceOn(pieceAt(layout, each, point), point));
+    const quantity = spanAlong({ along, across, rest: point }, vertexOfTip(lines, tip), outward);
+    const limit = { ...limitOn(quantity, other.wall.thicknessMm, frame), leastMm: -Infinity };
+    return { limit, isLevel: isLevelWith(other, tip.at) };
+  });
+}
 
 /** A wall that another carries on from needs no limit: if it shrinks away, that one takes its place. */
 export function wallLimits(lines: Lines, frame: WallFrame): SpanLimit[] {
@@ -84,21 +110,6 @@ export function wallLimits(lines: Lines, frame: WallFrame): SpanLimit[] {
   const crampedMm = Math.min(quantity.restMm, SHORTEST_MM);
   return [{ quantity, crampedMm, leastMm: frame.wall.body ? 0 : crampedMm - 1, obstacle: frame }];
 }
-
-const facesBySpace = memoize((faces: readonly Face[]) => {
-  const bySpace = new Map<Space | null, Face[]>();
-  const add = (space: Space | null, face: Face): unknown =>
-    bySpace.get(space)?.push(face) ?? bySpace.set(space, [face]);
-  for (const face of faces) {
-    add(face.space, face);
-    if (face.space?.whole) add(face.space.whole, face);
-  }
-  return bySpace;
-});
-
-/** Those of a room, or of a whole enclosure. With null, those that look outdoors. */
-export const facesOfSpace = (layout: Layout, space: Space | null): readonly Face[] =>
-  facesBySpace(facesOf(layout)).get(space) ?? [];
 
 function isInFrontOf(corner: Intersection, from: Intersection, to: Intersection): boolean {
   const [at, start, end] = [pointOf(corner), pointOf(from), pointOf(to)];

@@ -2,7 +2,8 @@
 import { clamp, distance, dot, leftOf, midpoint, mmLeftOf, pointOnWall, type WallFrame } from '../geometry';
 import type { Layout } from '../layout';
 import type { Point } from '../model';
-import { type Joint, jointsOf, type Piece, pieceAt, type Tip, tipBeyond } from './pieces';
+import { type Joint, jointsOf, type Piece, pieceAt } from './pieces';
+import { type Tip, tipBeyond } from './tips';
 
 export class WallLine {
   /** To its left. */

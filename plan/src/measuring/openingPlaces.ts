@@ -17,7 +17,7 @@ import { cornersOfFace } from './corners';
 import type { SpanLimit } from './limits';
 import type { Lines } from './lines';
 import { locate } from './located';
-import type { Tip } from './pieces';
+import type { Tip } from './tips';
 import { pointOf, spanAlong, type Intersection, vertexOf } from './quantities';
 
 /** Something that an opening's edge must keep so far from. */
@@ -50,6 +50,14 @@ export interface Run extends Stretch {
 export const spareMmAt = ({ at, across: [guide] }: Tip): number =>
   guide?.wall.body === 'centre' ? Math.max(0, JOIN_MM - 2 - Math.abs(mmLeftOf(guide, at))) : 0;
 
+/** A stored opening may overrun a corner already. One that runs on past it, as a window past a partition, is not held by it. */
+const cornerStop = (vertex: Intersection, clearMm: number): Stop => ({
+  vertex,
+  clearMm: Math.min(0, clearMm),
+  giveMm: clearMm < -2 * MOST_OVERRUN_MM ? Infinity : MOST_OVERRUN_MM,
+  kind: 'corner',
+});
+
 export function openingsOfRun(
   lines: Lines,
   run: Run,
@@ -71,19 +79,8 @@ export function openingsOfRun(
       const ends = Object.values(cornersOfFace(layout, face))
         .map((corner) => vertexOf(lines, corner))
         .sort((a, b) => mmAlong(frame, a.rest) - mmAlong(frame, b.rest));
-      // A stored opening may overrun a corner already.
-      before.push({
-        vertex: ends[0],
-        clearMm: Math.min(0, offsetMm - mmAlong(frame, ends[0].rest)),
-        giveMm: MOST_OVERRUN_MM,
-        kind: 'corner',
-      });
-      after.push({
-        vertex: ends[1],
-        clearMm: Math.min(0, mmAlong(frame, ends[1].rest) - offsetMm - widthMm),
-        giveMm: MOST_OVERRUN_MM,
-        kind: 'corner',
-      });
+      before.push(cornerStop(ends[0], offsetMm - mmAlong(frame, ends[0].rest)));
+      after.push(cornerStop(ends[1], mmAlong(frame, ends[1].rest) - offsetMm - widthMm));
       return { ends, isIndoors: Boolean(face.space) };
     });
 

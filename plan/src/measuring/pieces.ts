@@ -2,8 +2,10 @@
 import {
   clamp,
   distance,
+  dot,
   headingDeg,
   meetingPoint,
+  minus,
   mmAlong,
   mmLeftOf,
   pointOnWall,
@@ -12,8 +14,8 @@ import {
   turnDeg,
   type WallFrame,
 } from '../geometry';
-import { type Face, type FaceEnd, facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '../layout';
-import { OPENING_CLEARANCE_MM, type Point, type Side, type WallEnd } from '../model';
+import { type Face, facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '../layout';
+import { OPENING_CLEARANCE_MM, type Point, type Side, WALL_THICKNESS_MM } from '../model';
 import {
   alongside,
   contactsOf,
@@ -24,10 +26,15 @@ import {
   openingsIn,
   sineBetween,
 } from './contacts';
+import { enclosureOf } from './enclosures';
 import { SHORTEST_MM } from './split';
 
 /** Two measured rooms that differ by this much put a step in the wall along them. No room's face gets a smaller one. */
 export const STEP_MM = 50;
+
+/** In a step both faces go the same way. A wall that only gets thicker has taken none. */
+export const isStep = (leftMm: number, rightMm: number): boolean =>
+  leftMm * rightMm > 0 && Math.min(Math.abs(leftMm), Math.abs(rightMm)) >= STEP_MM - ROUNDING_MM;
 
 export interface Piece extends Stretch {
   readonly frame: WallFrame;
@@ -103,13 +110,30 @@ function faceThrough(layout: Layout, frame: WallFrame, at: Point): Joint['throug
   return undefined;
 }
 
-function faceShowing(layout: Layout, frame: WallFrame, at: Point): Face | undefined {
-  const atMm = mmAlong(frame, at);
-  const runsOn = (face: Face, end: FaceEnd): boolean => {
-    const next = face.meets[end].length > 0 && layout.frames.get(face.meets[end][0].wallId);
-    return Math.abs(mmAlong(frame, face[end]) - atMm) <= JOIN_MM && !(next && isAcross(frame, next));
-  };
-  return facesOfWall(layout, frame.wall.id).find((face) => face.space && (runsOn(face, 'from') || runsOn(face, 'to')));
+/** A room's face on one wall that stops at the joint, where the room's next face starts on the other wall. */
+function faceShowing(layout: Layout, frame: WallFrame, other: WallFrame): Face | undefined {
+  const theirs = facesOfWall(layout, other.wall.id);
+  const isLevel = (a: Point, b: Point): boolean =>
+    Math.abs(mmAlong(frame, a) - mmAlong(frame, b)) <= JOIN_MM && distance(a, b) <= WALL_THICKNESS_MM.max;
+  return facesOfWall(layout, frame.wall.id).find(
+    (face) =>
+      face.space &&
+      theirs.some(
+        (next) =>
+          enclosureOf(next) === enclosureOf(face) &&
+          dot(minus(next.to, next.from), minus(face.to, face.from)) > 0 &&
+          next !== face &&
+          (isLevel(face.to, next.from) || isLevel(face.from, next.to)),
+      ),
+  );
+}
+
+/** Whether walls stand across a wall on both of its sides here, so that no face shows what it does at this point. */
+function isBuriedAt(layout: Layout, frame: WallFrame, at: Point): boolean {
+  const endsMm = contactsOf(layout, frame)
+    .filter((other) => isAcross(frame, other) && joins(at, frame, other))
+    .flatMap(({ from, to }) => [mmLeftOf(frame, from), mmLeftOf(frame, to)]);
+  return Math.max(...endsMm) > frame.leftMm + 2 * STEP_MM && Math.min(...endsMm) < -frame.rightMm - 2 * STEP_MM;
 }
 
 function jointWith(layout: Layout, frame: WallFrame, other: WallFrame): Joint[] {
@@ -124,11 +148,14 @@ function jointWith(layout: Layout, frame: WallFrame, other: WallFrame): Joint[] 
   );
   const through = faceThrough(layout, frame, at);
   // A wall that has taken a step here is already two.
-  if (junction && !through && Math.min(Math.abs(leftStepMm), Math.abs(rightStepMm)) >= STEP_MM - ROUNDING_MM) return [];
+  if (junction && !through && isStep(leftStepMm, rightStepMm)) return [];
+  // So are two that only happen to end near each other, on either side of a third.
+  const staggerMm = Math.min(Math.abs(leftStepMm), Math.abs(rightStepMm), Math.abs(mmLeftOf(other, at)));
+  if (junction && staggerMm > ROUNDING_MM && isBuriedAt(layout, frame, at)) return [];
   const roundingTilt = ROUNDING_MM / Math.min(frame.lengthMm, other.lengthMm);
   const hasKink = !through && Math.abs(tiltOf(frame) - tiltOf(other)) > roundingTilt;
   const isStraight = sineBetween(frame, other) <= PARALLEL_SINE && !hasKink;
-  const shownOn = through?.face.space ? through.face : faceShowing(layout, frame, at);
+  const shownOn = through?.face.space ? through.face : faceShowing(layout, frame, other);
   const canPart = frame.wall.body && other.wall.body;
   const [a, b] = [pieceAt(layout, frame, at), pieceAt(layout, other, at)];
   return [{ a, b, at, isStraight, junction: canPart && junction, through, shownOn }];
@@ -154,52 +181,3 @@ export const jointsOf = memoizeIn((layout: Layout, piece: Piece): readonly Joint
     .flatMap((frame) => ownJointsOf(layout, frame))
     .filter(({ a, b }) => a === piece || b === piece),
 );
-
-/** One end of a wall. */
-export interface Tip {
-  readonly frame: WallFrame;
-  readonly at: Point;
-  readonly outward: Point;
-  /** The walls that stand across it, the one that guides it first. */
-  readonly across: readonly WallFrame[];
-}
-
-export const tipsOf = memoizeIn((layout: Layout, frame: WallFrame): Readonly<Record<WallEnd, Tip>> => {
-  const crossing = contactsOf(layout, frame).filter((other) => isAcross(frame, other));
-  const tip = (at: Point, outward: Point): Tip => {
-    const landsHere = (end: Point, other: WallFrame): boolean =>
-      Math.abs(mmAlong(frame, end) - mmAlong(frame, at)) <=
-        Math.min(other.wall.thicknessMm + JOIN_MM, frame.lengthMm / 2) && joins(end, other, frame);
-    const joined = crossing.filter((other) => joins(at, frame, other));
-    // One that it only brushes, past that wall's end, counts if there is no other.
-    const squarely = joined.filter(
-      (other) => Math.abs(mmAlong(other, at) - other.lengthMm / 2) <= other.lengthMm / 2 + JOIN_MM,
-    );
-    const met = squarely.length > 0 ? squarely : joined;
-    const across =
-      met.length > 0 ? met : crossing.filter((other) => landsHere(other.from, other) || landsHere(other.to, other));
-    // The wall that it was drawn to has its line through the end. The id makes two ends that meet choose alike.
-    const rankOf = (other: WallFrame): number =>
-      Math.round(Math.abs(mmLeftOf(other, at)) / 10) - 50 * Math.round(4 * sineBetween(frame, other));
-    return {
-      frame,
-      at,
-      outward,
-      across: across.sort((a, b) => rankOf(a) - rankOf(b) || (a.wall.id < b.wall.id ? -1 : 1)),
-    };
-  };
-  return { start: tip(frame.from, { x: -frame.along.x, y: -frame.along.y }), end: tip(frame.to, frame.along) };
-});
-
-/** The end of the wall that carries on from this end, if any does. */
-export function tipBeyond(layout: Layout, { frame, at, outward }: Tip): Tip | undefined {
-  const aheadMm = (point: Point): number => (point.x - at.x) * outward.x + (point.y - at.y) * outward.y;
-  let best: Tip | undefined;
-  for (const other of continuationsOf(layout, frame)) {
-    const { start, end } = tipsOf(layout, other);
-    const [near, far] = aheadMm(start.at) < aheadMm(end.at) ? [start, end] : [end, start];
-    const carriesOn = aheadMm(far.at) > JOIN_MM && aheadMm(near.at) > JOIN_MM - frame.lengthMm;
-    if (carriesOn && (!best || distance(near.at, at) < distance(best.at, at))) best = near;
-  }
-  return best;
-}

@@ -4,7 +4,8 @@ import type { Point } from '../model';
 import { memoizeIn } from './contacts';
 import { type FaceCorner, isJutting } from './corners';
 import type { WallLine, Lines, LineSurface } from './lines';
-import { pieceAt, type Tip } from './pieces';
+import { pieceAt } from './pieces';
+import { type Tip } from './tips';
 
 /**
  * Is told that a quantity grows by `weight` for each millimetre that a surface advances at a point. With no point, the

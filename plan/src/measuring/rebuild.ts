@@ -24,7 +24,8 @@ import { alongside, contactsOf, isAcross, joins, memoizeIn } from './contacts';
 import { isOblique } from './leeway';
 import type { WallLine, Lines, LineSurface } from './lines';
 import { type Hemmed, offsetsIn, type Run } from './openingPlaces';
-import { piecesOf, pieceAt, STEP_MM, type Tip, tipBeyond, tipsOf } from './pieces';
+import { isStep, piecesOf, pieceAt, STEP_MM } from './pieces';
+import { type Tip, tipBeyond, tipsOf } from './tips';
 import { directionOf, pointOf, type Intersection, vertexOfTip } from './quantities';
 import { SHORTEST_MM } from './split';
 import type { System } from './System';
@@ -108,8 +109,7 @@ function twinOf(lines: Lines, tip: Tip): Tip | undefined {
   if (!seam) return undefined;
   const { beyond, steps, own, other } = seam;
   const movedMm = dot(minus(minus(pointOf(other), beyond.at), minus(pointOf(own), tip.at)), tip.frame.left);
-  const leastMm = Math.min(Math.abs(steps.leftStepMm + movedMm), Math.abs(steps.rightStepMm + movedMm));
-  return leastMm >= STEP_MM - ROUNDING_MM ? undefined : beyond;
+  return isStep(steps.leftStepMm + movedMm, steps.rightStepMm + movedMm) ? undefined : beyond;
 }
 
 /** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */

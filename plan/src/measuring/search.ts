@@ -5,7 +5,7 @@ import { type Measurement, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, isAcross } from './contacts';
 import { cornersOfFace } from './corners';
 import { isOblique, MOST_TILT } from './leeway';
-import { enclosureOf, facesOfSpace } from './limits';
+import { enclosureOf, facesOfSpace } from './enclosures';
 import { errorMmOf, HOLDS_WITHIN_MM, locate, type Located, measurementsOfWall } from './located';
 import { type Joint, STEP_MM, tiltOf } from './pieces';
 import { shiftLines, type ShiftOptions, type Unmet } from './shift';

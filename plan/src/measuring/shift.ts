@@ -78,9 +78,18 @@ function newtonStep(
     if (line) elimination.add(new Map([[line, 1]]), line.offsetMm, LEAST_PIVOT.wish);
   };
 
-  const taken = needs.filter((equation) => add(equation, LEAST_PIVOT.need));
+  const taken: Equation[] = [];
+  // Sliding far along a slanted wall is a poor way to meet a measurement, so that waits for everything else.
+  const waiting: Equation[] = [];
+  const newest = system.problem.fresh.at(-1);
+  for (const equation of needs) {
+    const mayWait = 'located' in equation && equation.located !== newest;
+    if (add(equation, mayWait ? LEAST_PIVOT.wish : LEAST_PIVOT.need)) taken.push(equation);
+    else if (mayWait) waiting.push(equation);
+  }
   for (const { member } of anchors) stay(lines.lineOf(member));
   taken.push(...wishes.filter((equation) => add(equation, LEAST_PIVOT.wish)));
+  taken.push(...waiting.filter((equation) => add(equation, LEAST_PIVOT.need)));
   inStayingOrder(system).forEach(stay);
   for (const line of lines.all) line.offsetMm += elimination.valueOf(line);
   return taken.every((equation) => missMm(equation) < EXACT_MM);

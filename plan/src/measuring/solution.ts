@@ -6,7 +6,7 @@ import { floorRefusal, wallsRefusal } from './checks';
 import { neighboursOf } from './contacts';
 import { withContentsMoved } from './contents';
 import { cornerNear, cornersOfFace, type FaceCorner } from './corners';
-import { facesOfSpace } from './limits';
+import { facesOfSpace } from './enclosures';
 import { actualOf, type CornerPlace, holds, type Located, measurementsOfWall, relocate, typedOf } from './located';
 import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';

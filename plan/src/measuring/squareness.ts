@@ -1,7 +1,7 @@
 import { dot } from '../geometry';
 import type { Layout, Space } from '../layout';
 import { cornersOfFace } from './corners';
-import { facesOfSpace } from './limits';
+import { facesOfSpace } from './enclosures';
 import { locate, measurementsOfWall } from './located';
 import { tiltOf } from './pieces';
 

@@ -2,7 +2,7 @@
 import { distance, nearest } from '../geometry';
 import { type Face, labelPoint, type Layout, roomOf, type Space } from '../layout';
 import { WALL_LENGTH_MM } from '../model';
-import { facesOfSpace } from './limits';
+import { facesOfSpace } from './enclosures';
 import { measurementOn } from './stored';
 
 /** Corners that are this near to level count as level, so that a slight tilt does not change which is first. */
