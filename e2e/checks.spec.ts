@@ -22,7 +22,7 @@ test('does a king bed get into the sample’s bedroom, in at most five taps', as
   await drafter.set('Carried width', '1800 Set');
   await expect(page.getByRole('heading', { name: 'It gets in' })).toBeVisible();
   await expect(page.getByText(/^Carry it on its side\. .* 800 mm at a door/)).toBeVisible();
-  await expect(drafter.label('0.80 m')).toBeVisible();
+  await expect(drafter.label('800 mm')).toBeVisible();
   expect(drafter.otherTaps).toBeLessThanOrEqual(5);
 
   await drafter.set('Height', '850 Set');
@@ -39,7 +39,7 @@ test('where does a wheelchair stick, in at most five taps, on the plan and in Wa
   await drafter.choose('Wheelchair');
 
   await drafter.press('Bathroom can’t be reached: only 686 mm at a door.');
-  await expect(drafter.label('0.686 m')).toBeVisible();
+  await expect(drafter.label('686 mm')).toBeVisible();
 
   await drafter.press('See it in Walk');
   expect(drafter.otherTaps).toBeLessThanOrEqual(5);

@@ -8,7 +8,7 @@ import { type CarrySelection, storeyIn } from '../state';
 import type { Editor } from '../store';
 import { askIfItGetsIn, playCarry } from './carrying';
 import { ASK_FOR_START } from './checkForm';
-import { routeShape } from './checkOverlay';
+import { asInSentence, routeShape } from './checkOverlay';
 
 const SIZES = [
   ['widthMm', 'Carried width'],
@@ -20,10 +20,13 @@ function overlayOf(answer: CarryAnswer | undefined): Overlay {
   switch (answer?.verdict) {
     case 'fits': {
       const turn = answer.tightTurn ? [outlineOfCarried(answer.stance, answer.tightTurn)] : [];
-      return { shapes: [routeShape(answer.path), highlightShape(turn, 'caution')], measures: [answer.pinch] };
+      return {
+        shapes: [routeShape(answer.path), highlightShape(turn, 'caution')],
+        measures: [asInSentence(answer.pinch)],
+      };
     }
     case 'tooWide':
-      return { measures: [answer.pinch], cautions: [answer.pinch.from, answer.pinch.to] };
+      return { measures: [asInSentence(answer.pinch)], cautions: [answer.pinch.from, answer.pinch.to] };
     case 'sticks':
       return { shapes: [highlightShape([outlineOfCarried(answer.stance, answer.at)], 'caution')] };
     default:

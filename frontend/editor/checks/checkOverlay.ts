@@ -1,5 +1,6 @@
 import { diameterOf, type Finding, type FloorCheck, guideMmFor, WHEELCHAIR_GUIDES_MM } from '@planner/plan/checks';
 import { circlesPath, pathPoint, type Shape } from '@planner/plan/drawing';
+import type { Dimension } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import { highlightShape, type Overlay } from '../overlay';
 
@@ -10,9 +11,11 @@ export const routeShape = (path: readonly Point[], stroke: Shape['stroke'] = 'bl
   dashed: true,
 });
 
+export const asInSentence = (dimension: Dimension): Dimension => ({ ...dimension, isSmall: true });
+
 export const findingOverlay = ({ outlines, dimension, path = [], at }: Finding): Overlay => ({
   shapes: [highlightShape(outlines, 'caution'), routeShape(path)],
-  measures: dimension ? [dimension] : [],
+  measures: dimension ? [asInSentence(dimension)] : [],
   cautions: outlines.length === 0 && !dimension ? [at] : [],
 });
 
@@ -37,6 +40,8 @@ export function accessOverlay({ obstacles, rooms }: FloorCheck): Overlay {
       ...routes.filter(isShort).map(({ path }) => routeShape(path, 'caution')),
       ...routes.filter((route) => !isShort(route)).map(({ path }) => routeShape(path)),
     ],
-    measures: [...[...pinches.values()].sort((a, b) => a.lengthMm - b.lengthMm), ...circles.map(diameterOf)],
+    measures: [...[...pinches.values()].sort((a, b) => a.lengthMm - b.lengthMm), ...circles.map(diameterOf)].map(
+      asInSentence,
+    ),
   };
 }

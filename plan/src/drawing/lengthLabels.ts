@@ -17,7 +17,7 @@ import {
 } from '../geometry';
 import { type Face, isIndoors, type Layout } from '../layout';
 import { firstOf, type Point } from '../model';
-import { formatLength } from '../units';
+import { formatLength, formatSmallLength } from '../units';
 import { type Camera, toPixels, toPlan } from './camera';
 import { type DoorBox, doorsIn, doorsOfRoom, touchesLinesOf } from './doorBoxes';
 import {
@@ -54,7 +54,7 @@ function lengthLabel(
   tone: Tone,
   leftPx: number,
   face?: Face,
-  text = formatLength(measure.lengthMm, view.units),
+  text = (measure.isSmall ? formatSmallLength : formatLength)(measure.lengthMm, view.units),
 ): LengthLabel {
   const along = directionTo(measure.from, measure.to);
   const left = leftOf(along);

@@ -40,6 +40,8 @@ export interface Dimension extends Segment {
   readonly alongWall?: boolean;
   /** It was typed, and is not merely what the plan comes to. */
   readonly isMeasured?: boolean;
+  /** It is shown in millimetres or inches, as its field or its sentence has it. */
+  readonly isSmall?: boolean;
   /** The field in which it can be changed. */
   readonly fieldKey?: string;
 }
