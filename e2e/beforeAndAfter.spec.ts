@@ -30,7 +30,6 @@ test('What the knock-through looks like from the sofa is five taps from the Edit
   const toOldWallM = await ahead(page);
   await backToEditor(page);
 
-  await page.getByRole('button', { name: /Plan settings$/ }).tap();
   await button(page, 'Try a change').tap();
   await expect(page.getByTestId('change-key')).toBeVisible();
   const drafter = await Drafter.on(page);

@@ -3,16 +3,15 @@ import { nameRule } from '@planner/plan/schema';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { object } from 'yup';
-import { TryChangeRow } from '@/components/comparison/TryChangeRow';
 import { LinkSettings } from '@/components/links/LinkSettings';
 import { Button, Callout, Field, MenuRow, Sheet, Txt } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { duplicateDesign, renameDesign } from '@/stores/designActions';
+import { useTask } from '@/hooks/useTask';
+import { duplicateDesign, renameDesign, tryChange } from '@/stores/designActions';
 import { currentLibrary, useSaveState } from '@/stores/library';
 import { ConflictNotice } from './ConflictNotice';
 
 const NAME_RULES = object({ name: nameRule });
-const NO_RULES = object();
 
 interface Props {
   summary: DesignSummary;
@@ -26,7 +25,7 @@ export function DesignMenu({ summary: { id, name }, onOpen, onGallery, onClose }
   const [step, setStep] = useState<'menu' | 'link' | 'rename' | 'delete'>('menu');
   const { reason } = useSaveState(id);
   const rename = useForm({ name }, NAME_RULES, (values) => renameDesign(id, values.name).then(onClose));
-  const duplicate = useForm({}, NO_RULES, () => duplicateDesign(id).then(onClose));
+  const { run, running, failure } = useTask<'duplicate' | 'change'>();
 
   function remove(): void {
     onClose();
@@ -42,12 +41,23 @@ export function DesignMenu({ summary: { id, name }, onOpen, onGallery, onClose }
         <View>
           <ConflictNotice designId={id} onOpen={onOpen} />
           {reason && <Callout mood="error" message={reason} />}
-          {duplicate.failure && <Callout mood="error" message={duplicate.failure} />}
+          {failure && <Callout mood="error" message={failure} />}
           <MenuRow label="Share a link" icon="link-outline" onPress={() => setStep('link')} />
           <MenuRow label="Gallery" icon="albums-outline" onPress={onGallery} />
           <MenuRow label="Rename" icon="pencil-outline" onPress={() => setStep('rename')} />
-          <MenuRow label="Duplicate" icon="copy-outline" disabled={duplicate.isBusy} onPress={duplicate.submit} />
-          <TryChangeRow designId={id} onOpen={onOpen} />
+          <MenuRow
+            label="Duplicate"
+            icon="copy-outline"
+            disabled={Boolean(running)}
+            onPress={() => run('duplicate', () => duplicateDesign(id).then(onClose))}
+          />
+          <MenuRow
+            label="Try a change"
+            icon="git-compare-outline"
+            detail="In a copy that shows before and after"
+            disabled={Boolean(running)}
+            onPress={() => run('change', () => tryChange(id).then(onOpen))}
+          />
           <MenuRow label="Delete" icon="trash-outline" color="badInk" onPress={() => setStep('delete')} />
         </View>
       )}

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
 import { setCeilingHeight } from '@planner/plan/edits';
 import { type Design, isRefusal, type Outcome } from '@planner/plan/model';
 import { nameRule } from '@planner/plan/schema';
 import { formatLength } from '@planner/plan/units';
-import { TryChangeRow } from '@/components/comparison/TryChangeRow';
-import type { Navigation } from '@/config/routes';
 import { Button, Callout, Field, MenuRow, Sheet } from '@/components/ui';
 import { startScaling } from '@/editor/draft';
 import { draftIn, readOnlyReason } from '@/editor/state';
@@ -20,7 +17,6 @@ interface Props {
 
 export function PlanSettingsSheet({ onClose }: Props): ReactElement {
   const editor = useEditor();
-  const navigation = useNavigation<Navigation>();
   const { design, units } = useEditorState(({ design, units }) => ({ design, units }));
   const hasPhoto = useEditorState((state) => draftIn(state)?.scaleSet === true && !readOnlyReason(state));
   const shownCeiling = formatLength(design.ceilingHeightMm, units);
@@ -63,11 +59,6 @@ export function PlanSettingsSheet({ onClose }: Props): ReactElement {
       />
       {form.failure ? <Callout mood="error" message={form.failure} /> : null}
       <Button label="Save" onPress={form.submit} />
-      <TryChangeRow
-        designId={design.id}
-        onStart={() => editor.saveUnits()}
-        onOpen={(designId) => navigation.navigate('Editor', { designId })}
-      />
       {hasPhoto && (
         <MenuRow
           label="Set scale again"

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { TryChangeButton } from '@/components/comparison/TryChangeButton';
 import { Button, Icon, type IconName, RoundButton, Tappable, Txt } from '@/components/ui';
 import { floatingCard, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { chooseTool } from '@/editor/commands';
@@ -39,13 +40,18 @@ export const ToolDock = memo(function ToolDock({ shape }: Props): ReactElement {
   const tool = useEditorState((state) => state.tool);
   const wallKind = useEditorState((state) => state.wallKind);
   const wallHint = useEditorState((state) => (state.isSnapping ? WALL_KINDS[state.wallKind].hint : 'Snapping is off'));
+  const canTryChange = useEditorState(({ design }) => !design.variantOf && design.floors[0].walls.length > 0);
   const parts = SHAPES[shape];
   return (
     <View style={[styles.dock, parts.dock, floatingCard(palette)]}>
       <View style={[styles.hintRow, parts.hintRow]}>
-        <Txt kind="caption" color="softInk" numberOfLines={2} centred={shape === 'column'} style={styles.hint}>
-          {tool === 'wall' ? wallHint : HINTS[tool]}
-        </Txt>
+        {tool === 'select' && canTryChange ? (
+          <TryChangeButton />
+        ) : (
+          <Txt kind="caption" color="softInk" numberOfLines={2} centred={shape === 'column'} style={styles.hint}>
+            {tool === 'wall' ? wallHint : HINTS[tool]}
+          </Txt>
+        )}
         {tool === 'wall' && (
           <View style={styles.tools}>
             {wallKind !== 'divider' && (
