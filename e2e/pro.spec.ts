@@ -113,7 +113,6 @@ test('floors are added, renamed, switched and deleted, and 3D shows the chosen o
   await drafter.press('Floors');
   await drafter.press('Add a floor');
   await buyMonthly(page);
-  await drafter.press('Add a floor');
   await drafter.press('Start empty');
   await expect(page.getByTestId('floor-below')).toBeVisible();
   await expect(drafter.label('12.0 m²')).toHaveCount(0);

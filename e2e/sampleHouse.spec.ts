@@ -20,7 +20,6 @@ test('a free user walks the sample house unsaved, and with Pro keeps it and choo
   await expect(page.getByText('keeping more than one needs Pro')).toBeVisible();
   expect(await account.designIds()).toEqual([]);
   await buyMonthly(page);
-  await button(page, 'Keep it to edit').tap();
 
   const drafter = await Drafter.on(page);
   await drafter.tapAt([3000, 3000]);

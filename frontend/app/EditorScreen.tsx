@@ -22,6 +22,7 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { FinishesSheet } from '@/components/floors/FinishesSheet';
 import { FloorBelow } from '@/components/floors/FloorBelow';
 import { FloorsSheet } from '@/components/floors/FloorsSheet';
+import { openPaywall } from '@/components/pro/openPaywall';
 import { Page } from '@/components/ui';
 import { finishPanel, leaveField } from '@/editor/entry';
 import { formOf } from '@/editor/forms';
@@ -68,7 +69,7 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
         save,
         notify,
         tick,
-        offerPro: (reason) => navigation.navigate('Paywall', { reason }),
+        offerPro: (reason, onUnlocked) => openPaywall(navigation, reason, onUnlocked),
       }),
   );
   // The library is asked again, since an edit may have been made after this render.
@@ -162,7 +163,7 @@ function OpenSheet(): ReactElement | null {
     case 'settings':
       return <PlanSettingsSheet onClose={close} />;
     case 'floors':
-      return <FloorsSheet onClose={close} />;
+      return <FloorsSheet adding={sheet.adding} onClose={close} />;
     case 'export':
       return <ExportSheet onClose={close} />;
     default:

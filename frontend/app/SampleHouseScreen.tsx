@@ -4,6 +4,7 @@ import { storeysOf } from '@planner/plan/storeys';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanPicture } from '@/components/plan/PlanPicture';
+import { openPaywall } from '@/components/pro/openPaywall';
 import { Button, Card, Page, Txt } from '@/components/ui';
 import { HomeView } from '@/components/viewer/HomeView';
 import type { ScreenProps } from '@/config/routes';
@@ -35,7 +36,6 @@ export function SampleHouseScreen({ navigation }: ScreenProps<'SampleHouse'>): R
   if (isWalking) return <HomeView design={house} floorId={house.floors[0].id} mode="walk" onBack={goBack} />;
 
   function keep(): void {
-    if (!isPro) return navigation.navigate('Paywall', { reason: NEEDS_PRO });
     saveDesign(house);
     navigation.replace('Editor', { designId: house.id });
   }
@@ -58,7 +58,11 @@ export function SampleHouseScreen({ navigation }: ScreenProps<'SampleHouse'>): R
         </View>
       </Card>
       <Button label="Walk through it" icon="walk" onPress={() => setWalking(true)} />
-      <Button label={isPro ? 'Keep it to edit' : 'Keep it with Pro'} look="tinted" onPress={keep} />
+      <Button
+        label={isPro ? 'Keep it to edit' : 'Keep it with Pro'}
+        look="tinted"
+        onPress={isPro ? keep : () => openPaywall(navigation, NEEDS_PRO, keep)}
+      />
     </Page>
   );
 }

@@ -15,7 +15,8 @@ export function placeItem(editor: Editor, chosen: PlacedItem): void {
   editor.closeSheet();
   const state = editor.getState();
   const entry = catalogItem(chosen.catalogId);
-  if (entry?.pro && !state.isPro) return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`);
+  if (entry?.pro && !state.isPro)
+    return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`, () => placeItem(editor, chosen));
   const floor = floorIn(state);
   const item = itemInFreeSpot(storeyIn(state), chosen, middleOfView(editor.viewport.getState()));
   const selection = { kind: 'item', id: item.id } as const;

@@ -1,5 +1,5 @@
 import type { CarriedSize, CarryAnswer, Entrance, Finding } from '@planner/plan/checks';
-import type { ClosingError, OpeningContext, OpeningHeights, WallRun } from '@planner/plan/edits';
+import type { ClosingError, FloorPlace, OpeningContext, OpeningHeights, WallRun } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey } from '@planner/plan/layout';
 import type { Solution } from '@planner/plan/measuring';
@@ -28,6 +28,7 @@ export interface WallSelection {
   readonly moving: FaceEnd;
   readonly keep: Side;
   readonly allOutside: boolean;
+  readonly showsMore?: boolean;
 }
 
 export interface OpeningSelection {
@@ -37,6 +38,7 @@ export interface OpeningSelection {
   readonly side: Side;
   /** Its heights before it last became a window, or stopped being one. */
   readonly former?: OpeningHeights & { readonly isWindow: boolean };
+  readonly showsKinds?: boolean;
 }
 
 export interface NewRoomSelection {
@@ -144,7 +146,8 @@ export interface KeypadEntry {
 export type OpenSheet =
   | { kind: 'itemName'; id: string }
   | { kind: 'catalogue' }
-  | { kind: 'contents' | 'settings' | 'floors' | 'export' | 'wallKind' }
+  | { kind: 'contents' | 'settings' | 'export' | 'wallKind' }
+  | { kind: 'floors'; adding?: FloorPlace }
   | { kind: 'note'; note: Note }
   | { kind: 'roomName' | 'finishes'; point: Point };
 
@@ -187,7 +190,8 @@ export interface Ports {
   save(design: Design): Design;
   notify(message: string, type?: 'info' | 'error'): void;
   tick(): void;
-  offerPro(reason: string): void;
+  /** If Pro is bought, `onUnlocked` does what was asked for. */
+  offerPro(reason: string, onUnlocked?: () => void): void;
 }
 
 export const NO_ENTRY: KeypadEntry = { fieldKey: null, texts: {} };

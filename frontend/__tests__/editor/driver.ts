@@ -156,6 +156,11 @@ export class EditorDriver {
     return shownValue(quantity, value!, this.state.units);
   }
 
+  more(): this {
+    this.form!.more!();
+    return this;
+  }
+
   /** Presses the button, option or arrow of the panel that has this label. */
   pick(label: string): this {
     const { modes, choices = [], arrows = [], actions = [], shortcut, primary, caution } = this.form!;

@@ -180,7 +180,9 @@ describe('changing walls', () => {
   });
 
   test('the side of its line that a wall lies on can be changed', () => {
-    expect(divided().tap([1500, 700]).pick('Left of line').lengthsMm.slice(0, 4)).toEqual([1400, 1400, 2500, 2500]);
+    expect(divided().tap([1500, 700]).more().pick('Left of line').lengthsMm.slice(0, 4)).toEqual([
+      1400, 1400, 2500, 2500,
+    ]);
   });
 
   test('a value that is typed and left is used; one that is refused holds the panel once', () => {

@@ -17,7 +17,7 @@ test('it is placed from either inside corner, and a new width keeps its distance
 
 test('the corner is the face of a partition, in the room that is chosen', () => {
   const driver = driverWithRoom().use('room').tap([4050, 500]).type('2').use('wall').tap([4050, 1000]).walls('Right 2');
-  driver.use('door').tap([3990, 2000]).set('From top', '1500').pick('From right room');
+  driver.use('door').tap([3990, 2000]).set('From top', '1500').open('From top').pick('In the right room');
   expect(driver.shown('From top')).toBe('450 mm');
 });
 
@@ -86,7 +86,7 @@ test('the ceiling cannot be lowered through an opening', () => {
 
 test('a pair of doors has a swing to flip, but no hinge', () => {
   const driver = driverWithRoom().use('door').tap([2000, -50]).set('Width', '1400');
-  expect(driver.form?.actions?.map(({ label }) => label)).toEqual(['Flip swing']);
+  expect(driver.form?.actions?.map(({ label }) => label)).toEqual(['Double', 'Flip swing']);
 });
 
 describe('a new opening is the widest that fits, wherever its stretch is tapped', () => {

@@ -131,6 +131,7 @@ describe('random edits', () => {
       const read = driver.form?.fields.find(({ key }) => key === field.key)?.value;
       if (driver.areas.length === rooms) expect(read).toBe(driver.problem ? field.value : typed);
     }
+    driver.form?.more?.();
     const { modes, choices = [], actions = [] } = driver.form ?? {};
     const labels = [...[modes, ...choices].flatMap((row) => row?.options ?? []), ...actions]
       .map(({ label }) => label)

@@ -73,7 +73,7 @@ describe('reported faults', () => {
     const hinged = doorSymbolOf(cutsOf(driver.layout)[0]);
     expect(driver.tap([1300, 900]).form?.caution?.message).toBe('It is in the way of a door.');
 
-    driver.tap([1400, -50]).pick('Sliding').tap([3600, 7050]).pick('Garage');
+    driver.tap([1400, -50]).pick('Hinged').pick('Sliding').tap([3600, 7050]).pick('Hinged').pick('Garage');
     expect(driver.floor.openings[1]).toMatchObject({ doorKind: 'garage', widthMm: 2400 });
     expect(driver.tap([1300, 900]).form?.caution).toBeUndefined();
     const symbols = cutsOf(driver.layout).map((cut) => Object.values(doorSymbolOf(cut)).join(''));
@@ -98,7 +98,7 @@ describe('reported faults', () => {
   });
 
   test('31: a 900 knee wall and its slope are marked where one can stand', () => {
-    const driver = house().tap([1000, 0]).pick('Sloped ceiling').type('900', '1600');
+    const driver = house().tap([1000, 0]).more().pick('Sloped ceiling').type('900', '1600');
     const storey = storeyIn(driver.state);
     expect(ceilingHeightAt(storey, { x: 2000, y: 800 })).toBe(1700);
     const lines = lowZonesOf(storey).map(({ heightMm, contours }) => [heightMm, contours.map(({ from }) => from.y)]);
@@ -110,7 +110,20 @@ describe('reported faults', () => {
 });
 
 describe('a slope', () => {
-  const loft = (rest = {}) => house(rest).tap([1000, 0]).pick('Sloped ceiling');
+  const loft = (rest = {}) => house(rest).tap([1000, 0]).more().pick('Sloped ceiling');
+
+  test('is offered without More only upstairs, or on a floor that has one', () => {
+    const isOffered = (driver: EditorDriver) =>
+      driver
+        .use('select')
+        .tap([1000, 7000])
+        .form!.actions!.some(({ label }) => label === 'Sloped ceiling');
+    expect([house(), withStair().pick('Add floor above'), loft().type('900', '1600')].map(isOffered)).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
 
   test('is refused if it is higher than the ceiling, or would cut through an opening', () => {
     expect(loft().type('2600', '1000').problem).toBe(

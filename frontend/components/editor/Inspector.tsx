@@ -90,6 +90,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
               {form.title}
             </Txt>
           )}
+          {form.more && <RoundButton label="More" icon="ellipsis-horizontal" onPress={form.more} />}
           {form.rename && <RoundButton label="Name it" icon="text-outline" onPress={form.rename} />}
           {form.remove && <RoundButton label="Delete" icon="trash-outline" color="badInk" onPress={form.remove} />}
           {done}

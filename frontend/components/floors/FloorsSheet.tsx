@@ -1,10 +1,12 @@
 import { floorNextTo, type FloorPlace, type WallsToCopy } from '@planner/plan/edits';
 import type { Floor, Refusal } from '@planner/plan/model';
-import { floorsByLevel } from '@planner/plan/storeys';
+import { FLOORS_NEED_PRO } from '@planner/plan/schema';
+import { floorsByLevel, storeysOf } from '@planner/plan/storeys';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { Button, Callout, MenuRow, ProBadge, Sheet, Txt } from '@/components/ui';
+import { placeStair } from '@/editor/commands';
 import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
 import { FloorForm } from './FloorForm';
 import { FloorRow } from './FloorRow';
@@ -20,20 +22,28 @@ function titleOf(step: Step): string {
   return step.kind === 'delete' ? `Delete “${step.floor.name}”?` : 'Edit floor';
 }
 
+interface Props {
+  /** The Editor keeps this step, so that it can follow the Paywall. */
+  adding?: FloorPlace;
+  onClose: () => void;
+}
+
 /** Its steps share one sheet, since iOS cannot open a second while the first is closing. */
-export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function FloorsSheet({ adding, onClose }: Props): ReactElement {
   const editor = useEditor();
   const { floors, floorId, isPro } = useEditorState(({ design, floorId, isPro }) => ({
     floors: design.floors,
     floorId,
     isPro,
   }));
-  const [step, setStep] = useState<Step>({ kind: 'list' });
+  const [ownStep, setStep] = useState<Step>({ kind: 'list' });
+  const step: Step = adding ? { kind: 'add', place: adding } : ownStep;
   const [refusal, setRefusal] = useState<Refusal>();
 
   function backToList(outcome?: Refusal): void {
     setRefusal(outcome);
     setStep({ kind: 'list' });
+    editor.openSheet({ kind: 'floors' });
   }
 
   function add(place: FloorPlace, copied: WallsToCopy): void {
@@ -42,10 +52,18 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
     else onClose();
   }
 
-  /** There is nothing to ask where there are no walls to copy, or before the Paywall. */
+  /** There is nothing to ask where there are no walls to copy. */
   function beginAdding(place: FloorPlace): void {
-    if (isPro && floorNextTo({ floors }, place).walls.length > 0) setStep({ kind: 'add', place });
+    if (floorNextTo({ floors }, place).walls.length > 0) editor.openSheet({ kind: 'floors', adding: place });
     else add(place, 'none');
+  }
+
+  /** A floor that no stair reaches yet needs one on the floor below it. */
+  function addStairs(): void {
+    const storeys = storeysOf(editor.getState().design);
+    const shown = storeys.findIndex(({ floor }) => floor.id === floorId);
+    if (shown > 0 && storeys[shown].wells.length === 0) switchFloor(editor, storeys[shown - 1].floor.id);
+    placeStair(editor, 'straight');
   }
 
   function choose(floor: Floor): void {
@@ -77,13 +95,16 @@ export function FloorsSheet({ onClose }: { onClose: () => void }): ReactElement 
                   onDelete={floors.length > 1 ? () => begin('delete', floor) : undefined}
                 />
               ))}
+            <MenuRow label="Add stairs" icon="stairs" color="blueInk" onPress={addStairs} />
             {(['top', 'basement'] as const).map((place) => (
               <MenuRow
                 key={place}
                 label={ADD_LABELS[place]}
                 icon={place === 'top' ? 'add-circle-outline' : 'arrow-down-circle-outline'}
                 color="blueInk"
-                onPress={() => beginAdding(place)}
+                onPress={() =>
+                  isPro ? beginAdding(place) : editor.ports.offerPro(FLOORS_NEED_PRO, () => beginAdding(place))
+                }
               >
                 {!isPro && <ProBadge />}
               </MenuRow>

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Navigation } from '@/config/routes';
+import { openPaywall } from '@/components/pro/openPaywall';
 import { Icon, ProBadge, Segmented, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -26,10 +27,11 @@ export function ItemChoice({ catalogIds, onChange }: Props): ReactElement {
 
   function toggle(id: string): void {
     if (catalogIds.includes(id)) return onChange(catalogIds.filter((other) => other !== id));
-    const needsPro = isPro ? undefined : proItemRefusal(id);
-    if (needsPro) return navigation.navigate('Paywall', { reason: needsPro.refused });
     if (catalogIds.length === MAX_REDESIGN_ITEMS) return notify(`Choose up to ${MAX_REDESIGN_ITEMS} items.`);
-    onChange([...catalogIds, id]);
+    const add = (): void => onChange([...catalogIds, id]);
+    const needsPro = isPro ? undefined : proItemRefusal(id);
+    if (needsPro) openPaywall(navigation, needsPro.refused, add);
+    else add();
   }
 
   return (

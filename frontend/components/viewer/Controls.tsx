@@ -67,7 +67,7 @@ export function Controls({
         <View style={!isSettled && styles.inert}>
           <RoundButton
             label="Tape measure"
-            icon="resize"
+            icon="ruler"
             look="floating"
             on={isTaping}
             onPress={() => session.setTaping(!isTaping)}

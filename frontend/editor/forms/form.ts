@@ -30,7 +30,7 @@ export interface OptionGroup {
 
 export interface Action {
   readonly label: string;
-  readonly icon?: 'swap-horizontal' | 'swap-vertical' | 'refresh' | 'copy-outline';
+  readonly icon?: 'chevron-down';
   readonly run: () => void;
 }
 
@@ -86,6 +86,8 @@ export interface Form {
   readonly onEnter?: () => void;
   /** Takes every tap on the plan in place of the tool. One finger then pans. */
   readonly onTap?: (point: Point) => void;
+  /** Shows what is seldom needed. */
+  readonly more?: () => void;
   readonly rename?: () => void;
   readonly remove?: () => void;
   readonly overlay: Overlay;

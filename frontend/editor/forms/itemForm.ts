@@ -12,6 +12,7 @@ import {
   minus,
   toDegrees,
 } from '@planner/plan/geometry';
+import { spaceAt } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type PlacedItem, type Point, type Refusal } from '@planner/plan/model';
 import { ceilingHeightAt, type Storey } from '@planner/plan/storeys';
 import { askIfItGetsIn } from '../checks/carrying';
@@ -22,6 +23,8 @@ import type { Field, Form } from './form';
 
 const TURN_HANDLE_PX = 18;
 const TURN_ARC_PX = 22;
+/** Further out than this, an item is lost under the figures of its gaps, so the view closes in on its room. */
+const LEGIBLE_PX_PER_MM = 0.025;
 
 const SIZES = [
   ['widthMm', 'Width'],
@@ -98,6 +101,8 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
       apply: (mm) => put(withGap(item, gap, mm)),
     }));
 
+  const isFarOut = editor.viewport.getState().chosenPxPerMm < LEGIBLE_PX_PER_MM;
+  const room = isFarOut ? spaceAt(layout, item) : undefined;
   return {
     title: itemName(item),
     rename: () => editor.openSheet({ kind: 'itemName', id }),
@@ -107,14 +112,14 @@ export function itemForm(editor: Editor, id: string): Form | undefined {
     actions: [
       {
         label: 'Turn 90°',
-        icon: 'refresh',
         run: () => editor.showRefusal(put(turnedInPlace(layout, item, item.rotationDeg + 90))),
       },
-      { label: 'Mirror', icon: 'swap-horizontal', run: () => editor.showRefusal(put(mirrored(item))) },
-      { label: 'Duplicate', icon: 'copy-outline', run: () => editor.showRefusal(put(copyBeside(item))) },
+      { label: 'Mirror', run: () => editor.showRefusal(put(mirrored(item))) },
+      { label: 'Duplicate', run: () => editor.showRefusal(put(copyBeside(item))) },
     ],
     remove: () => editor.showRefusal(editor.editFloor(removeItem(floor, id), NO_PANEL)),
     overlay: withTurnHandle(itemOverlay(storey, item), item, editor.viewport.getState().drawn.pxPerMm),
-    extent: boxAround(itemOutline(item)),
+    extent: boxAround([...itemOutline(item), ...(room?.outline ?? [])]),
+    isCloseUp: room !== undefined,
   };
 }

@@ -30,6 +30,8 @@ import { keptAs } from './measuredFields';
 /** Far enough off a face to be clear of it. */
 const OFF_FACE_MM = 30;
 
+const ROOM_WORDS = { left: 'the left room', right: 'the right room', top: 'the room above', bottom: 'the room below' };
+
 export const spaceBeside = (layout: Layout, frame: WallFrame, alongMm: number, side: Side): Space | undefined =>
   spaceAt(layout, pointOnWall(frame, alongMm, faceLineMm(frame, side, OFF_FACE_MM)));
 
@@ -53,6 +55,7 @@ export function openingOverlay(layout: Layout, frame: WallFrame, opening: Openin
       ...(side === 'left' ? { from: first, to: last } : { from: last, to: first }),
       lengthMm: toMm - fromMm,
       alongWall: true,
+      isSmall: true,
       fieldKey,
       isMeasured: fieldKey === typedEnd,
     };
@@ -110,7 +113,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
 
   const rooms = inReadingOrder<Side>('right', 'left', frame.left).flatMap(([side, way]) => {
     const space = spaceBeside(layout, frame, offsetMm + widthMm / 2, side);
-    return space ? [[side, `From ${roomOf(layout, space)?.name ?? `${way} room`}`] as const] : [];
+    return space ? [[side, `In ${roomOf(layout, space)?.name ?? ROOM_WORDS[way]}`] as const] : [];
   });
   const cornersDiffer = cornersBeside(layout, opening, otherSide(selection.side)).join() !== [startMm, endMm].join();
   const measuredIn: OptionGroup[] =
@@ -121,7 +124,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
           ),
         ]
       : [];
-  const door = doorControls(editor, { frame, opening });
+  const door = doorControls(editor, selection, { frame, opening });
 
   const isWindow = opening.type === 'window';
   const setType = (type: OpeningType): void => {
@@ -147,7 +150,7 @@ export function openingForm(editor: Editor, selection: OpeningSelection): Form |
       size('sill', 'Sill', sillMm, (mm) => change({ sillMm: mm })),
       ...distances,
     ],
-    choices: [...door.choices, ...(!fieldKey || fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [])],
+    choices: [...door.choices, ...(fieldKey === 'start' || fieldKey === 'end' ? measuredIn : [])],
     actions: door.actions,
     remove: () => editor.showRefusal(editor.editFloor(removeOpening(floor, opening.id), NO_PANEL)),
     overlay: openingOverlay(layout, frame, opening, selection.side),

@@ -2,17 +2,20 @@ import { newSlope, putSlope, removeSlope, slopeOn } from '@planner/plan/edits';
 import { advance, boxAround, directionTo, leftOf, midpoint } from '@planner/plan/geometry';
 import { type Face, facesOnSide } from '@planner/plan/layout';
 import type { Slope } from '@planner/plan/model';
+import type { Storey } from '@planner/plan/storeys';
 import { formatSmallLength } from '@planner/plan/units';
 import { highlightShape } from '../overlay';
 import { floorIn, NO_PANEL, type SlopeSelection, storeyIn } from '../state';
 import type { Editor } from '../store';
 import { type Action, type Field, type Form, valuesSoFar } from './form';
 
-/** For a wall's panel. Only a face in a room can have a slope. */
-export function slopeActions(editor: Editor, face: Face | undefined, wallId: string): Action[] {
-  const side = face?.space && face.walls.find((shown) => shown.wallId === wallId)?.side;
-  if (!side) return [];
+const isUnderRoof = ({ floor, isTop }: Storey): boolean => (isTop && floor.level > 0) || Boolean(floor.slopes?.length);
+
+/** For a wall's panel. Only a face in a room can have a slope, and it is under More unless one is likely. */
+export function slopeActions(editor: Editor, face: Face, wallId: string, showsMore: boolean): Action[] {
+  const side = face.space && face.walls.find((shown) => shown.wallId === wallId)?.side;
   const state = editor.getState();
+  if (!side || !(showsMore || isUnderRoof(storeyIn(state)))) return [];
   const slope = slopeOn(floorIn(state), wallId, side);
   const label = slope ? `Ceiling slopes from ${formatSmallLength(slope.lowMm, state.units)}` : 'Sloped ceiling';
   return [{ label, run: () => editor.select({ kind: 'slope', wallId, side }, 'low') }];
@@ -45,7 +48,9 @@ export function slopeForm(editor: Editor, { wallId, side }: SlopeSelection): For
     remove: stored && (() => editor.showRefusal(editor.editFloor(removeSlope(storey.floor, stored.id), NO_PANEL))),
     overlay: {
       shapes: [highlightShape(strips)],
-      measures: [{ from: middle, to: advance(middle, inward, reachMm), lengthMm: reachMm, fieldKey: 'reach' }],
+      measures: [
+        { from: middle, to: advance(middle, inward, reachMm), lengthMm: reachMm, isSmall: true, fieldKey: 'reach' },
+      ],
     },
     extent: boxAround(faces.flatMap(({ from, to }) => [from, advance(to, inward, slope.reachMm)])),
   };

@@ -22,6 +22,7 @@ import {
 import { boxAround } from '@planner/plan/geometry';
 import { otherSide } from '@planner/plan/layout';
 import { isRefusal, type Outcome, type Refusal, type Stair } from '@planner/plan/model';
+import { FLOORS_NEED_PRO } from '@planner/plan/schema';
 import { footprintOf, staircaseOf } from '@planner/plan/storeys';
 import { formatSmallLength } from '@planner/plan/units';
 import { addFloor } from '../floors';
@@ -88,17 +89,16 @@ export function stairForm(editor: Editor, id: string): Form | undefined {
   ]);
   const mirror: Action = {
     label: 'Mirror',
-    icon: 'swap-horizontal',
     run: () => editor.showRefusal(respecify(restyled(spec, { hand: otherSide(style.hand) }))),
   };
   const turn: Action = {
     label: 'Turn 90°',
-    icon: 'refresh',
     run: () => editor.showRefusal(put(stairTurnedInPlace(storey, stair, stair.rotationDeg + 90))),
   };
+  const addTopFloor = (): void => editor.showRefusal(addFloor(editor, 'top', 'outside'));
   const addAbove: Action = {
     label: 'Add floor above',
-    run: () => editor.showRefusal(addFloor(editor, 'top', 'outside')),
+    run: state.isPro ? addTopFloor : () => editor.ports.offerPro(FLOORS_NEED_PRO, addTopFloor),
   };
   const fault = stairFaultsOf(state.design, storey.floor).get(id);
   const goingMm = goingOf(spec);

@@ -73,6 +73,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
   const refocus = (change: Partial<WallSelection>): void => editor.updateSelection({ ...selection, ...change });
   const isOutside = isOutsideWall(layout, frame);
   const setsAll = isOutside && selection.allOutside;
+  const showsMore = selection.showsMore === true && !state.entry.fieldKey;
 
   function apply(solution: Outcome<Solution>): Refusal | undefined {
     if (isRefusal(solution)) return solution;
@@ -101,6 +102,8 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
       ),
   };
   const [typed, drawn] = [length?.value, face?.lengthMm].map((mm) => formatLength(mm ?? 0, units));
+  const difference =
+    typed === drawn ? undefined : `Drawn at ${drawn}, to share a small difference with other measurements.`;
 
   function choices(): OptionGroup[] {
     if (!frame) return [];
@@ -109,7 +112,7 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
       const labelled = ends.map(([end, way]) => [end, `Move ${way} end`] as const);
       return [optionsOf('End that moves', labelled, selection.moving, (moving) => refocus({ moving }))];
     }
-    if (state.entry.fieldKey !== 'thickness') return [bodyOptions(editor, frame)];
+    if (state.entry.fieldKey !== 'thickness') return showsMore ? [bodyOptions(editor, frame)] : [];
     if (isOutside) {
       const labelled = [
         [false, 'This wall'],
@@ -129,19 +132,20 @@ export function wallForm(editor: Editor, selection: WallSelection): Form | undef
   return {
     title: frame.wall.heightMm ? 'Low wall' : 'Wall',
     fields: [...(length ? [length] : []), thickness, ...heightFields(editor, frame)],
-    note: typed === drawn ? undefined : `Drawn at ${drawn}, to share a small difference with other measurements.`,
+    note: showsMore ? 'The dashed line is the one that you drew. The wall’s thickness lies:' : difference,
     choices: choices(),
     actions: face && [
       ...knockThroughs(editor, frame, face),
-      ...(frame.wall.heightMm ? [] : slopeActions(editor, face, wallId)),
+      ...(frame.wall.heightMm ? [] : slopeActions(editor, face, wallId, showsMore)),
     ],
     actionsInColumn: true,
+    more: showsMore || state.entry.fieldKey ? undefined : () => refocus({ showsMore: true }),
     remove: () => takeOut(editor, removeWall(floor, wallId)),
     face,
     overlay: {
       shapes: [
         wallsShape([frame]),
-        { path: linesPath([frame]), stroke: 'card', strokePx: 1.5, dashed: true },
+        { path: linesPath(showsMore ? [frame] : []), stroke: 'card', strokePx: 1.5, dashed: true },
         ...openingShapes(cutsOf(layout).filter((cut) => cut.frame.wall === frame.wall)),
       ],
       handles: [ends[selection.moving]],

@@ -45,13 +45,15 @@ function changesExtraFloors(before: readonly Floor[], after: readonly Floor[]): 
   );
 }
 
+export const FLOORS_NEED_PRO = 'More than one floor needs Pro.';
+
 /**
  * Why a free user may not make this change; `before` is absent for a new design. `held` is the most that the design,
  * or the source of a copy, has ever held. It may always hold that much again, so that undo works after a lapse.
  */
 export function proRefusal(before: WithFloors | undefined, after: WithFloors, held = FREE_USAGE): Refusal | undefined {
   const floors = before?.floors ?? [];
-  if (after.floors.length > Math.max(floors.length, held.floors)) return refuse('More than one floor needs Pro.');
+  if (after.floors.length > Math.max(floors.length, held.floors)) return refuse(FLOORS_NEED_PRO);
   if (changesExtraFloors(floors, after.floors)) return refuse('Without Pro, only the first floor can be changed.');
   if (proUsageOf(after).proItems <= held.proItems) return undefined;
   const counts = proItemCounts({ floors });
