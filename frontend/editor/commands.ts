@@ -1,14 +1,27 @@
 import { catalogItem } from '@planner/plan/catalogue';
+import { boxSeen } from '@planner/plan/drawing';
 import { putItem, putStair, type StairShape } from '@planner/plan/edits';
-import { itemInFreeSpot, stairInFreeSpot } from '@planner/plan/fit';
-import type { PlacedItem } from '@planner/plan/model';
+import { itemInFreeSpot, likelyRoomFor, stairInFreeSpot } from '@planner/plan/fit';
+import { boxAround, boxesTouch } from '@planner/plan/geometry';
+import { labelPoint } from '@planner/plan/layout';
+import type { PlacedItem, Point } from '@planner/plan/model';
 import { leaveField } from './entry';
 import { floorIn, NO_ENTRY, storeyIn, type ToolName } from './state';
 import type { Editor } from './store';
-import { middleOfView } from './viewport';
+import { clearFrame, middleOfView } from './viewport';
 
 export function chooseTool(editor: Editor, tool: ToolName): void {
   if (leaveField(editor)) editor.setTool(tool);
+}
+
+/** The middle of the view says where an item is wanted only once some of the floor is out of sight. */
+function aimFor(editor: Editor, item: PlacedItem): Point {
+  const view = editor.viewport.getState();
+  const { layout } = storeyIn(editor.getState());
+  const seen = boxSeen(view.camera, clearFrame(view));
+  const isAllSeen = layout.spaces.every((space) => boxesTouch(seen, boxAround([labelPoint(space)])));
+  const room = isAllSeen ? likelyRoomFor(layout, item) : undefined;
+  return room ? labelPoint(room) : middleOfView(view);
 }
 
 export function placeItem(editor: Editor, chosen: PlacedItem): void {
@@ -18,7 +31,7 @@ export function placeItem(editor: Editor, chosen: PlacedItem): void {
   if (entry?.pro && !state.isPro)
     return editor.ports.offerPro(`${entry.name} is in the Pro catalogue.`, () => placeItem(editor, chosen));
   const floor = floorIn(state);
-  const item = itemInFreeSpot(storeyIn(state), chosen, middleOfView(editor.viewport.getState()));
+  const item = itemInFreeSpot(storeyIn(state), chosen, aimFor(editor, chosen));
   const selection = { kind: 'item', id: item.id } as const;
   editor.showRefusal(
     editor.editFloor(putItem(floor, item, state.units), { tool: 'select', selection, entry: NO_ENTRY }),

@@ -1,8 +1,11 @@
 import { catalogItem } from '@planner/plan/catalogue';
 import { newItem } from '@planner/plan/edits';
+import { nameRoom, roomOf, spaceAt } from '@planner/plan/layout';
+import { sampleFloor } from '@planner/plan/sample';
 import { floorOf, rectangle } from '../../../plan/tests/floors';
 import { placeItem } from '@/editor/commands';
 import { turnHandle } from '@/editor/forms/itemForm';
+import { moveView } from '@/editor/viewport';
 import { EditorDriver, driverWithRoom, type Pair } from './driver';
 
 function place(driver: EditorDriver, catalogId: string): EditorDriver {
@@ -15,6 +18,35 @@ test('a new item is selected, in the room, and clear of the others', () => {
   const driver = place(place(driverWithRoom(), 'armchair'), 'armchair');
   expect(driver.form).toMatchObject({ title: 'Armchair', caution: undefined });
   expect(driver.floor.items).toHaveLength(2);
+});
+
+describe('in a flat of several rooms', () => {
+  const flat = () => new EditorDriver({ ...sampleFloor(), items: [] });
+  const roomOfNewest = ({ layout, floor }: EditorDriver) => roomOf(layout, spaceAt(layout, floor.items.at(-1)!)!)?.name;
+
+  test('with all of it in view, a new item goes to the room that suits it', () => {
+    const driver = flat();
+    const rooms = ['armchair', 'bed-double', 'wc', 'desk', 'fridge'].map((id) => roomOfNewest(place(driver, id)));
+    expect(rooms).toEqual(['Living room', 'Bedroom', 'Bathroom', 'Study', 'Living room']);
+  });
+
+  test('a second bed goes to the next bedroom', () => {
+    const driver = new EditorDriver(nameRoom(flat().floor, { x: 6000, y: 8000 }, 'Bedroom 2'));
+    expect(['bed-double', 'bed-single'].map((id) => roomOfNewest(place(driver, id)))).toEqual(['Bedroom', 'Bedroom 2']);
+  });
+
+  test('zoomed in, it goes to the room in view', () => {
+    const driver = flat();
+    moveView(driver.editor.viewport, driver.pixel([6000, 8000]), { x: 1000, y: 1000 }, 6);
+    expect(roomOfNewest(place(driver, 'armchair'))).toBe('Study');
+  });
+
+  test('from far out, the view closes in on its room', () => {
+    const driver = place(flat(), 'armchair');
+    expect(driver.form?.isCloseUp).toBe(false);
+    moveView(driver.editor.viewport, { x: 0, y: 0 }, { x: 0, y: 0 }, 0.2);
+    expect(driver.form).toMatchObject({ isCloseUp: true, extent: { minX: 0, maxX: 7400 } });
+  });
 });
 
 test('a dragged item snaps flush into a corner and shows its gaps', () => {

@@ -7,6 +7,9 @@ import { floatingCard, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { floorIn } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
+/** It shares its row with three buttons, so large text grows only a little. */
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+
 /** Opens the list of floors. It gives the area of the one on show, and its name where there are several. */
 export function FloorsButton({ onPress }: { onPress: () => void }): ReactElement {
   const name = useEditorState((state) => (state.design.floors.length > 1 ? floorIn(state).name : 'Floors'));
@@ -20,11 +23,11 @@ export function FloorsButton({ onPress }: { onPress: () => void }): ReactElement
     >
       <Icon name="layers-outline" sizePt={20} />
       <View style={styles.words}>
-        <Txt kind="label" testID="floor-name" numberOfLines={1}>
+        <Txt kind="label" testID="floor-name" {...ONE_LINE}>
           {name}
         </Txt>
         {area ? (
-          <Txt kind="caption" color="softInk" testID="total-area">
+          <Txt kind="caption" color="softInk" testID="total-area" {...ONE_LINE}>
             {area}
           </Txt>
         ) : null}

@@ -1,5 +1,6 @@
 export * from './clashes';
 export * from './flush';
+export * from './likelyRoom';
 export * from './newItem';
 export { withFittingsCarried } from './onWalls';
 export * from './gaps';

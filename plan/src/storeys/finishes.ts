@@ -1,5 +1,6 @@
 import { type Layout, memoize, roomSettingsOf, type Space, spaceAt } from '../layout';
 import type { FloorFinish, WallColour } from '../model';
+import { type RoomUse, roomUseOf } from './roomUses';
 
 export interface RoomFinishes {
   readonly floorFinish: FloorFinish;
@@ -23,15 +24,13 @@ export const WALL_PAINTS: Record<WallColour, string> = {
 const LIVING_ROOM: RoomFinishes = { floorFinish: 'boards', wallColour: 'cream', hasTiledWalls: false };
 const BATHROOM: RoomFinishes = { floorFinish: 'tiles', wallColour: 'white', hasTiledWalls: true };
 
-/** The first that fits is taken, so "Bedroom with en suite" is a bedroom and "Guest bathroom" a bathroom. */
-const BY_NAME: readonly (readonly [RegExp, RoomFinishes])[] = [
-  [/bed\s?room.*(with|and|[+&])/i, { ...LIVING_ROOM, wallColour: 'blue' }],
-  [/\bbath|shower|toilet|\bw\.?c\b|\ben[\s-]?suite|cloak|\b(wet|wash|powder|rest)\s?room|\bloo\b/i, BATHROOM],
-  [/living|lounge|\bdin(ing|er)/i, LIVING_ROOM],
-  [/kitchen|utility|laundry|pantry|garage/i, { ...LIVING_ROOM, floorFinish: 'tiles' }],
-  [/\bbed|nursery|guest|master|suite/i, { ...LIVING_ROOM, wallColour: 'blue' }],
-  [/study|office/i, { ...LIVING_ROOM, wallColour: 'sage' }],
-];
+const BY_USE: Record<RoomUse, RoomFinishes> = {
+  living: LIVING_ROOM,
+  bedroom: { ...LIVING_ROOM, wallColour: 'blue' },
+  bathroom: BATHROOM,
+  kitchen: { ...LIVING_ROOM, floorFinish: 'tiles' },
+  study: { ...LIVING_ROOM, wallColour: 'sage' },
+};
 
 const BATHROOM_ITEMS = ['bath', 'wc', 'shower'];
 
@@ -47,8 +46,8 @@ const spacesWithBathroomItems = memoize(
 /** What was chosen for a room. The rest is guessed from its name, or else from what stands in it. */
 export function roomFinishesOf(layout: Layout, space: Space): RoomFinishes {
   const room = roomSettingsOf(layout, space);
-  const named = room && BY_NAME.find(([words]) => words.test(room.name ?? ''));
-  const guess = named?.[1] ?? (spacesWithBathroomItems(layout).has(space) ? BATHROOM : LIVING_ROOM);
+  const use = roomUseOf(room?.name);
+  const guess = BY_USE[use ?? (spacesWithBathroomItems(layout).has(space) ? 'bathroom' : 'living')];
   return {
     floorFinish: room?.floorFinish ?? guess.floorFinish,
     wallColour: room?.wallColour ?? guess.wallColour,

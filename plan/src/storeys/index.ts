@@ -1,6 +1,7 @@
 export * from './ceilings';
 export * from './finishes';
 export * from './headroom';
+export * from './roomUses';
 export * from './search';
 export * from './spans';
 export * from './stack';
