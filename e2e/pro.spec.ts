@@ -107,6 +107,22 @@ test('the Paywall says so when the server refuses test purchases', async ({ app 
   await expect(button(app, 'Subscribe')).toHaveCount(0);
 });
 
+test('a purchase does what was last asked for, and nothing that was given up before it', async ({ page, account }) => {
+  const { id } = await account.openEditor(page, { floors: twoFloors().slice(0, 1) });
+  const drafter = await Drafter.on(page);
+  await drafter.press('Furniture');
+  await drafter.press(/^Footstool/);
+  await paywall(page).waitFor();
+  await drafter.press('Back');
+  await drafter.press('Floors');
+  await drafter.press('Add stairs');
+  await drafter.press('Add floor above');
+  await buyMonthly(page);
+  await expect(page.getByTestId('floor-name')).toHaveText('First floor');
+  await drafter.waitUntilSaved();
+  expect((await account.design(id)).floors).toMatchObject([{ items: [], stairs: [{}] }, { items: [] }]);
+});
+
 test('floors are added, renamed, switched and deleted, and 3D shows the chosen one', async ({ page, account }) => {
   const { id } = await account.openEditor(page, { floors: twoFloors().slice(0, 1) });
   const drafter = await Drafter.on(page);
