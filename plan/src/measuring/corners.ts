@@ -9,11 +9,12 @@ import {
   distanceToSegment,
   dot,
   minus,
+  times,
   type WallFrame,
 } from '../geometry';
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
 import type { CornerKey, Point, Side } from '../model';
-import { continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
+import { alongside, continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
 import { type Tip, tipsOf } from './tips';
 
 export interface WallFace {
@@ -48,10 +49,18 @@ function wallNearest(layout: Layout, sides: Face['walls'], at: Point): WallFace 
   return best;
 }
 
-function tipNearest(layout: Layout, frame: WallFrame, at: Point): Tip {
-  // The wall's own end wins unless another's is clearly nearer.
+/** Whether the side of a wall that looks this way carries straight on past this end. */
+function isFlush({ frame, next }: Tip, air: Point): boolean {
+  if (!next) return false;
+  const { leftStepMm, rightStepMm } = alongside(frame, next.frame);
+  return Math.abs(dot(frame.left, air) > 0 ? leftStepMm : rightStepMm) <= ROUNDING_MM;
+}
+
+function tipNearest(layout: Layout, { frame, side }: WallFace, at: Point): Tip {
+  const air = times(frame.left, side === 'left' ? 1 : -1);
+  // An end that shows wins, and then the wall's own, unless another is clearly nearer.
   const awayMm = (tip: Tip): number =>
-    Math.abs(dot(minus(tip.at, at), frame.along)) + (tip.frame === frame ? 0 : JOIN_MM);
+    Math.abs(dot(minus(tip.at, at), frame.along)) + (isFlush(tip, air) ? 2 * JOIN_MM : 0) + (tip.frame === frame ? 0 : JOIN_MM);
   return [frame, ...continuationsOf(layout, frame)]
     .flatMap((each) => Object.values(tipsOf(layout, each)))
     .reduce((best, tip) => (awayMm(tip) < awayMm(best) ? tip : best));
@@ -62,7 +71,7 @@ export const cornersOfFace = memoizeIn((layout: Layout, face: Face): Readonly<Re
     const at = face[end];
     const { frame, side } = wallNearest(layout, face.walls, at) as WallFace;
     const met = wallNearest(layout, face.meets[end], at);
-    const tip = met && isAcross(frame, met.frame) ? undefined : tipNearest(layout, frame, at);
+    const tip = met && isAcross(frame, met.frame) ? undefined : tipNearest(layout, { frame, side }, at);
     const stopper = met?.frame ?? tip?.frame;
     const key: CornerKey = {
       wallId: frame.wall.id,
