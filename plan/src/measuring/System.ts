@@ -1,21 +1,12 @@
 // The equations of one solve. They are gathered wall by wall as the change spreads, so a large plan costs little more
 // than a small one.
-import {
-  cross,
-  directionTo,
-  distance,
-  dot,
-  minus,
-  faceLineMm,
-  mmAlong,
-  pointOnWall,
-  type WallFrame,
-} from '../geometry';
-import { type Face, facesOfWall, JOIN_MM, type Layout, type Space } from '../layout';
-import type { Measurement, Opening, Point } from '../model';
-import { continuationsOf, isAcross, neighboursOf } from './contacts';
-import { cornersOfFace, type FaceCorner, isJutting } from './corners';
-import { enclosureOf, facesOfSpace } from './enclosures';
+import { dot, faceLineMm, mmAlong, pointOnWall, type WallFrame } from '../geometry';
+import { type Face, facesOfWall, type Layout, memoize, type Space } from '../layout';
+import type { Measurement } from '../model';
+import { isAcross, neighboursOf, openingsIn } from './contacts';
+import { cornersOfFace, type FaceCorner } from './corners';
+import { enclosureOf } from './enclosures';
+import { faceBeyondFeature, roleOfFace } from './features';
 import {
   clearanceLimits,
   faceLimit,
@@ -26,11 +17,12 @@ import {
   wallLimits,
 } from './limits';
 import { type WallLine, Lines, type Preset } from './lines';
-import { locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
-import { type Hemmed, openingLimits, openingsOfRun, type Run, spareMmAt } from './openingPlaces';
-import { type Joint, ownJointsOf, pieceAt, piecesOf } from './pieces';
-import { tipsOf } from './tips';
-import { gapTo, type LineFunction, type Intersection, vertexOf, vertexOfTip } from './quantities';
+import { type CornerPlace, locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
+import { type Hemmed, openingLimits, openingsOfRun } from './openingPlaces';
+import { type Run, runsOf, vertexAtJoint } from './runs';
+import { type Joint, ownJointsOf, pieceAt } from './pieces';
+import { isFlush, type Tip, tipsOf } from './tips';
+import { gapTo, type LineFunction, vertexOf, vertexOfTip } from './quantities';
 
 /** What is to be solved. */
 export interface Problem {
@@ -43,7 +35,7 @@ export interface Problem {
   readonly still?: FaceCorner;
   readonly moving?: FaceCorner;
   /** Steps are put, and measurements give way, as near to here as they can be. It is the moving corner if absent. */
-  readonly focus?: Point;
+  readonly focus?: CornerPlace;
   readonly presets?: ReadonlyMap<WallFrame, Preset>;
   /** Whether a room keeps its size though it is not measured. */
   readonly keepsSize?: (space: Space) => boolean;
@@ -75,13 +67,10 @@ export const missMm = ({ quantity, targetMm }: Equation): number => Math.abs(qua
 
 const unchanged = (quantity: LineFunction): Equation => ({ quantity, targetMm: quantity.restMm });
 
-/** A bay or a chimney breast that stands out no further than this keeps its shape, and moves with its side. */
-const DEEPEST_FEATURE_MM = 900;
-
 export class System {
   readonly lines: Lines;
-  /** The walls whose equations have been gathered, each as the walls that it will become. */
-  readonly runs = new Map<WallFrame, { run: Run; openings: Hemmed[] }[]>();
+  /** The walls whose equations have been gathered. */
+  readonly walls = new Set<WallFrame>();
   /** The enclosures that those walls bound. */
   readonly spaces = new Set<Space | null>();
   /** Every measurement on those walls, whether or not it has an equation. */
@@ -97,9 +86,13 @@ export class System {
   readonly features: Equation[] = [];
   /** The faces on either hand of a bay, which keep it from sliding along its side. */
   readonly flanks: Equation[] = [];
-  readonly limits: SpanLimit[] = [];
 
   private readonly seen = new Set<Measurement | Face | WallLine>();
+  private readonly knownLimits: SpanLimit[] = [];
+  /** Most attempts fail on their equations, so the limits of these are not gathered until they are asked for. */
+  private readonly unlimited = { walls: [] as WallFrame[], faces: [] as Face[], spaces: [] as (Space | null)[] };
+  /** Of the corner that is furthest from square. */
+  private mostCosine = 0;
 
   constructor(
     readonly problem: Problem,
@@ -121,19 +114,43 @@ export class System {
 
   /** Gathers four times as many walls, the nearest first, ahead of a change that is spreading. */
   widen(): void {
-    const most = 4 * this.runs.size;
-    for (const frame of this.runs.keys()) if (this.runs.size < most) this.addAround(frame);
+    const most = 4 * this.walls.size;
+    for (const frame of this.walls) if (this.walls.size < most) this.addAround(frame);
+  }
+
+  /** The walls that one will become, each with its openings. */
+  readonly partsOf = memoize((frame: WallFrame): readonly { run: Run; openings: Hemmed[] }[] =>
+    runsOf(this.lines, frame).map((run) => ({
+      run,
+      openings: openingsOfRun(this.lines, run, this.problem.measurements),
+    })),
+  );
+
+  get limits(): readonly SpanLimit[] {
+    const { lines, knownLimits, unlimited } = this;
+    for (const frame of unlimited.walls.splice(0)) {
+      if (openingsIn(lines.layout, frame).length > 0) {
+        for (const { run, openings } of this.partsOf(frame)) knownLimits.push(...openingLimits(run, openings));
+      }
+      knownLimits.push(...wallLimits(lines, frame));
+      for (const other of neighboursOf(lines.layout, frame)) {
+        if (isAcross(frame, other))
+          this.mostCosine = Math.max(this.mostCosine, Math.abs(dot(frame.along, other.along)));
+      }
+    }
+    for (const face of unlimited.faces.splice(0)) knownLimits.push(faceLimit(lines, face));
+    for (const space of unlimited.spaces.splice(0)) knownLimits.push(...clearanceLimits(lines, space));
+    return knownLimits;
   }
 
   /** The limits that the lines have moved far enough to break. */
   limitsAtRisk(): SpanLimit[] {
-    let movedMm = 0;
-    for (const { offsetMm, growthMm, tilt, lengthMm } of this.lines.all) {
-      movedMm = Math.max(movedMm, Math.abs(offsetMm) + Math.abs(growthMm) + Math.abs(tilt) * lengthMm);
-    }
-    // Each end of a span moves with two lines, and at the shallowest corner six times as far as they do.
-    const reachMm = this.lines.presets.size > 0 ? Infinity : 24 * movedMm;
-    return this.limits.filter(({ quantity, crampedMm }) => quantity.restMm - crampedMm <= reachMm);
+    const movedMm = this.lines.furthestMoveMm();
+    if (movedMm === 0) return [];
+    const { limits } = this;
+    // Each end of a span moves with two lines, and further than they do where they meet at a slant.
+    const reachMm = 3 * movedMm * Math.sqrt((1 + this.mostCosine) / (1 - this.mostCosine));
+    return limits.filter(({ quantity, crampedMm }) => quantity.restMm - crampedMm <= reachMm);
   }
 
   addAround(frame: WallFrame): void {
@@ -142,70 +159,42 @@ export class System {
   }
 
   private addWall(frame: WallFrame): void {
-    if (this.runs.has(frame)) return;
-    const { lines, problem } = this;
-    const runs = this.runsOf(frame).map((run) => ({ run, openings: openingsOfRun(lines, run, this.typedOn) }));
-    this.runs.set(frame, runs);
-    for (const { run, openings } of runs) this.limits.push(...openingLimits(run, openings));
-    this.limits.push(...wallLimits(lines, frame));
-    for (const measurement of measurementsOfWall(problem.measurements, frame.wall.id)) this.addMeasurement(measurement);
-    for (const face of facesOfWall(problem.layout, frame.wall.id)) this.addFace(face);
-    for (const joint of ownJointsOf(problem.layout, frame)) this.addJoint(joint);
-    for (const tip of Object.values(tipsOf(problem.layout, frame))) {
-      for (const other of tip.across.filter((each) => isAcross(each, tip.across[0]))) {
-        const surface = lines.surfaceOn(pieceAt(problem.layout, other, tip.at), tip.at);
-        this.joins.push(unchanged(gapTo(surface, vertexOfTip(lines, tip))));
-      }
-      for (const { limit, isLevel } of landingsBefore(lines, tip)) {
-        this.limits.push(limit);
-        if (isLevel) this.features.push(unchanged(limit.quantity));
-      }
-    }
-    for (const { width, limits } of voidsBeside(lines, frame)) {
-      this.features.push(unchanged(width));
-      this.limits.push(...limits);
-    }
-  }
-
-  private readonly typedOn = ({ id, wallId }: Opening): Measurement | undefined => {
+    if (this.walls.has(frame)) return;
+    this.walls.add(frame);
+    this.unlimited.walls.push(frame);
     const { layout, measurements } = this.problem;
-    // The corner may be on another wall of the same face.
-    return facesOfWall(layout, wallId)
-      .flatMap(({ walls }) => walls.flatMap((shown) => measurementsOfWall(measurements, shown.wallId)))
-      .find((measurement) => measurement.kind === 'opening' && measurement.openingId === id);
-  };
-
-  private runsOf(frame: WallFrame): Run[] {
-    const { layout } = this.problem;
-    const tips = tipsOf(layout, frame);
-    const spareAt = (startMm: number): number => (startMm === 0 ? spareMmAt(tips.start) : 0);
-    const runs: Run[] = [];
-    let [fromMm, start] = [0, vertexOfTip(this.lines, tips.start)];
-    for (const joint of ownJointsOf(layout, frame).slice(0, piecesOf(layout, frame).length - 1)) {
-      if (this.lines.isRigid(joint)) continue;
-      const end = this.vertexAt(joint, joint.at);
-      runs.push({ frame, fromMm, toMm: joint.a.toMm, start, end, spareMm: { start: spareAt(fromMm), end: 0 } });
-      [fromMm, start] = [joint.b.fromMm, { ...end, along: this.lines.surfaceOn(joint.b, joint.at) }];
-    }
-    const spareMm = { start: spareAt(fromMm), end: spareMmAt(tips.end) };
-    return [...runs, { frame, fromMm, toMm: frame.lengthMm, start, end: vertexOfTip(this.lines, tips.end), spareMm }];
+    measurementsOfWall(measurements, frame.wall.id).forEach((measurement) => this.addMeasurement(measurement));
+    facesOfWall(layout, frame.wall.id).forEach((face) => this.addFace(face));
+    ownJointsOf(layout, frame).forEach((joint) => this.addJoint(joint));
+    const { start, end } = tipsOf(layout, frame);
+    this.addTip(start);
+    this.addTip(end);
+    voidsBeside(this.lines, frame).forEach(({ width, limits }) => {
+      this.features.push(unchanged(width));
+      this.knownLimits.push(...limits);
+    });
   }
 
-  /** A point at a joint, on its first piece. */
-  private vertexAt({ a, at, junction }: Joint, point: Point): Intersection {
-    const { layout } = this.problem;
-    const { start, end } = tipsOf(layout, a.frame);
-    const across = junction
-      ? this.lines.surfaceOn(pieceAt(layout, junction, at), point)
-      : this.lines.surfaceAcross(distance(start.at, at) < distance(end.at, at) ? start : end, point);
-    return { along: this.lines.surfaceOn(a, point), across, rest: point };
+  private addTip(tip: Tip): void {
+    const { lines } = this;
+    const { across, at } = tip;
+    for (let i = 1; i < across.length; i++) {
+      if (!isAcross(across[i], across[0])) continue;
+      const surface = lines.surfaceOn(pieceAt(lines.layout, across[i], at), at);
+      this.joins.push(unchanged(gapTo(surface, vertexOfTip(lines, tip))));
+    }
+    if (!tip.next || isFlush(tip.next)) return;
+    for (const { limit, isLevel } of landingsBefore(lines, tip)) {
+      this.knownLimits.push(limit);
+      if (isLevel) this.features.push(unchanged(limit.quantity));
+    }
   }
 
   private addJoint(joint: Joint): void {
     if (this.lines.isRigid(joint) || this.freedoms.steps?.has(joint)) return;
     const { a, b, at, through } = joint;
     const point = through ? pointOnWall(a.frame, mmAlong(a.frame, at), faceLineMm(a.frame, through.side)) : at;
-    const vertex = this.vertexAt(joint, point);
+    const vertex = vertexAtJoint(this.lines, joint, point);
     const surface = this.lines.surfaceOn(b, point);
     // A typed thickness may itself part the two faces. That much is meant.
     const targetMm = vertex.along.presetMm * dot(vertex.along.normal, surface.normal) - surface.presetMm;
@@ -228,48 +217,19 @@ export class System {
     this.seen.add(face);
     const { layout, keepsSize } = this.problem;
     const space = enclosureOf(face);
-    if (!this.spaces.has(space)) this.limits.push(...clearanceLimits(this.lines, space));
+    if (!this.spaces.has(space)) this.unlimited.spaces.push(space);
     this.spaces.add(space);
+    if (!space && layout.frames.get(face.walls[0].wallId)?.wall.body) return;
 
-    const { from, to } = cornersOfFace(layout, face);
-    const isLoose = !from.frame.wall.body;
-    if (!space && !isLoose) return;
-    const length = lengthOfFace(this.lines, face);
-    this.limits.push(faceLimit(length, face));
-    if (space && keepsSize?.(space)) this.keptSizes.push(unchanged(length));
+    const { lines } = this;
+    this.unlimited.faces.push(face);
+    if (space && keepsSize?.(space)) this.keptSizes.push(unchanged(lengthOfFace(lines, face)));
     const beyond = space && faceBeyondFeature(layout, face, space);
-    if (beyond) this.planes.push(unchanged(gapTo(vertexOf(this.lines, to).along, vertexOf(this.lines, beyond))));
-    const juts = [from, to].filter(isJutting).length;
-    const isShort = face.lengthMm <= DEEPEST_FEATURE_MM;
-    const endsFree = [from, to].some(
-      ({ tip }) => tip && tip.across.length === 0 && !continuationsOf(layout, tip.frame).length,
-    );
-    if (isLoose || endsFree || juts === 2 || (isShort && (juts > 0 || [from, to].some(isSplayed)))) {
-      this.features.push(unchanged(length));
-    } else if (
-      [from, to].some((corner) => isSplayed(corner) && (corner.met?.frame.lengthMm ?? 0) <= 2 * DEEPEST_FEATURE_MM)
-    ) {
-      this.flanks.push(unchanged(length));
+    if (beyond) {
+      const { along } = vertexOf(lines, cornersOfFace(layout, face).to);
+      this.planes.push(unchanged(gapTo(along, vertexOf(lines, beyond))));
     }
+    const role = roleOfFace(layout, face);
+    if (role !== 'plain') (role === 'flank' ? this.flanks : this.features).push(unchanged(lengthOfFace(lines, face)));
   }
 }
-
-/** The start of the face that carries on in this one's plane, beyond a bay or a chimney breast. */
-function faceBeyondFeature(layout: Layout, face: Face, space: Space): FaceCorner | undefined {
-  const faces = facesOfSpace(layout, space);
-  if (faces.length <= 4) return undefined;
-  const way = directionTo(face.from, face.to);
-  const start = faces.indexOf(face);
-  for (let i = 1; i < faces.length; i++) {
-    const next = faces[(start + i) % faces.length];
-    const [fromMm, toMm] = [next.from, next.to].map((end) => Math.abs(cross(way, minus(end, face.to))));
-    if (toMm > DEEPEST_FEATURE_MM) return undefined;
-    const carriesOn = Math.max(fromMm, toMm) <= JOIN_MM && dot(minus(next.from, face.to), way) > 0;
-    if (carriesOn) return cornersOfFace(layout, next).from;
-  }
-  return undefined;
-}
-
-/** Whether a corner is well off square. */
-const isSplayed = ({ frame, met }: FaceCorner): boolean =>
-  Boolean(met && Math.abs(dot(frame.along, met.frame.along)) > 0.25);

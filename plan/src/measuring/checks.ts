@@ -1,11 +1,11 @@
 // What a solved floor must pass before it is kept.
-import { boxAround, frameOf, mmLeftOf, type WallFrame } from '../geometry';
-import { framesNear, JOIN_MM, type Layout, spaceAfter } from '../layout';
-import type { Refusal, Units } from '../model';
+import { boxAround, type BoxSearch, frameOf, mmLeftOf, type WallFrame } from '../geometry';
+import { framesNear, indexFrames, JOIN_MM, type Layout, spaceAfter } from '../layout';
+import { type Refusal, type Units, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, openingsIn } from './contacts';
 import { MOST_OVERRUN_MM } from './openingPlaces';
 import type { Rebuilt } from './rebuild';
-import { fitRefusal, openingRefusal, wallRefusal } from './rules';
+import { fitRefusal, openingRefusal, openingRefusalAmong, wallRefusal } from './rules';
 import type { System } from './System';
 import { crossingRefusal, lostRoomRefusal, noRoomFor } from './wording';
 
@@ -17,9 +17,9 @@ export function wallsRefusal({ changed }: Rebuilt, units: Units): Refusal | unde
   return undefined;
 }
 
-function roomsRefusal({ problem: { layout }, runs }: System, after: Layout, units: Units): Refusal | undefined {
+function roomsRefusal({ problem: { layout }, walls }: System, after: Layout, units: Units): Refusal | undefined {
   // A wall that bounded nothing may well be lengthened until it closes a room.
-  const mayClose = [...runs.keys()].some(({ wall }) => !wall.body);
+  const mayClose = [...walls].some(({ wall }) => !wall.body);
   const gained = after.spaces.length - layout.spaces.length;
   if (gained === 0 || (gained > 0 && mayClose)) return undefined;
   return lostRoomRefusal(
@@ -31,22 +31,23 @@ function roomsRefusal({ problem: { layout }, runs }: System, after: Layout, unit
 
 /** A stored plan may hold a faulty opening already. Only a new fault stops the edit. */
 function openingsRefusal(
-  { problem: { layout }, runs }: System,
-  { floor: after, frames }: Layout,
+  { problem: { layout }, walls }: System,
+  after: Layout,
+  search: BoxSearch<WallFrame>,
   units: Units,
 ): Refusal | undefined {
-  const near = new Map([...runs.keys()].flatMap((frame) => openingsIn(layout, frame).map((old) => [old.id, old])));
-  for (const opening of after.openings) {
-    const old = near.get(opening.id);
-    if (!old) continue;
-    const frame = frames.get(opening.wallId);
+  const near = new Set([...walls].flatMap((frame) => openingsIn(layout, frame)));
+  // Rebuilding keeps the openings in their order.
+  const unfit = layout.floor.openings.find((old, i) => {
+    if (!near.has(old)) return false;
+    const opening = after.floor.openings[i];
+    const frame = after.frames.get(opening.wallId);
     const isFaulty =
-      openingRefusal(after, opening, units, 2 * MOST_OVERRUN_MM) && !openingRefusal(layout.floor, old, units);
-    if (!frame || isFaulty || fitRefusal(frame, opening, units)) {
-      return noRoomFor(layout, old, units);
-    }
-  }
-  return undefined;
+      openingRefusalAmong(after, search, opening, units, 2 * MOST_OVERRUN_MM) &&
+      !openingRefusal(layout.floor, old, units);
+    return !frame || isFaulty || fitRefusal(frame, opening, units);
+  });
+  return unfit && noRoomFor(layout, unfit, units);
 }
 
 /** Whether each wall's line comes out on both sides of the other's body. */
@@ -61,15 +62,14 @@ function cross(a: WallFrame, b: WallFrame): boolean {
 function crossingsRefusal(
   { problem: { layout } }: System,
   { changed }: Rebuilt,
-  after: Layout,
+  search: BoxSearch<WallFrame>,
   units: Units,
 ): Refusal | undefined {
   for (const [was, walls] of changed) {
     for (const frame of walls.map(frameOf)) {
-      for (const other of framesNear(after)(boxAround([frame.from, frame.to]))) {
-        const otherWas = layout.frames.get(other.wall.id);
-        const isNew =
-          otherWas && cross(frame, other) && !cross(was, otherWas) && !contactsOf(layout, was).includes(otherWas);
+      for (const other of search(boxAround([frame.from, frame.to]))) {
+        const otherWas = cross(frame, other) && layout.frames.get(other.wall.id);
+        const isNew = otherWas && !cross(was, otherWas) && !contactsOf(layout, was).includes(otherWas);
         if (isNew) return crossingRefusal(layout, was, units);
       }
     }
@@ -77,7 +77,17 @@ function crossingsRefusal(
   return undefined;
 }
 
-export const floorRefusal = (system: System, rebuilt: Rebuilt, after: Layout, units: Units): Refusal | undefined =>
-  crossingsRefusal(system, rebuilt, after, units) ??
-  roomsRefusal(system, after, units) ??
-  openingsRefusal(system, after, units);
+export function floorRefusal(system: System, rebuilt: Rebuilt, after: Layout, units: Units): Refusal | undefined {
+  // A large floor is searched once, for the part that the solve has reached.
+  const walls = [...system.walls].flatMap((frame) => rebuilt.changed.get(frame) ?? frame.wall);
+  const ends = walls.flatMap(({ x1, y1, x2, y2 }) => [
+    { x: x1, y: y1 },
+    { x: x2, y: y2 },
+  ]);
+  const search = indexFrames(framesNear(after)(boxAround(ends, WALL_THICKNESS_MM.max)));
+  return (
+    crossingsRefusal(system, rebuilt, search, units) ??
+    roomsRefusal(system, after, units) ??
+    openingsRefusal(system, after, search, units)
+  );
+}

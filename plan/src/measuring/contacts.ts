@@ -1,10 +1,16 @@
 // Which walls touch which. Each answer is worked out when it is first needed, so an edit pays only for what it reaches.
-import { boxAround, cross, distance, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
+import { boxAround, distance, dot, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
 import { ACROSS_SINE, framesNear, JOIN_MM, type Layout, memoize } from '../layout';
 import type { Opening, Point } from '../model';
 
-export const sineBetween = (a: WallFrame, b: WallFrame): number => Math.abs(cross(a.along, b.along));
-export const isAcross = (a: WallFrame, b: WallFrame): boolean => sineBetween(a, b) > ACROSS_SINE;
+export const sineBetween = (a: WallFrame, b: WallFrame): number =>
+  Math.abs(a.along.x * b.along.y - a.along.y * b.along.x);
+export const isAcross = ({ along: a }: WallFrame, { along: b }: WallFrame): boolean =>
+  Math.abs(a.x * b.y - a.y * b.x) > ACROSS_SINE;
+
+/** How far along a wall's line it is met by the line of a wall across it. */
+export const crossingMm = (frame: WallFrame, other: WallFrame): number =>
+  -mmLeftOf(other, frame.from) / dot(frame.along, other.left);
 
 export const endsAt = (frame: WallFrame, point: Point): boolean =>
   distance(frame.from, point) <= JOIN_MM || distance(frame.to, point) <= JOIN_MM;
@@ -13,9 +19,10 @@ export const endsAt = (frame: WallFrame, point: Point): boolean =>
 export function memoizeIn<Whole extends object, Part extends object, Answer>(
   work: (whole: Whole, part: Part) => Answer,
 ): (whole: Whole, part: Part) => Answer {
-  const answersIn = memoize((_: Whole) => new Map<Part, Answer>());
+  const answersIn = new WeakMap<Whole, Map<Part, Answer>>();
   return (whole, part) => {
-    const answers = answersIn(whole);
+    let answers = answersIn.get(whole);
+    if (!answers) answersIn.set(whole, (answers = new Map<Part, Answer>()));
     let answer = answers.get(part);
     if (answer === undefined) answers.set(part, (answer = work(whole, part)));
     return answer;
@@ -24,33 +31,14 @@ export function memoizeIn<Whole extends object, Part extends object, Answer>(
 
 /** Whether a wall's end at this point joins the other wall, on its line or anywhere in its body. */
 export function joins(end: Point, owner: WallFrame, other: WallFrame): boolean {
-  const leftMm = mmLeftOf(other, end);
+  const { from, left } = other;
+  const leftMm = (end.x - from.x) * left.x + (end.y - from.y) * left.y;
   if (leftMm > other.leftMm + JOIN_MM || leftMm < -other.rightMm - JOIN_MM) return false;
   const alongMm = mmAlong(other, end);
+  if (alongMm >= -JOIN_MM && alongMm <= other.lengthMm + JOIN_MM) return true;
   // At a butt joint the end's line passes the other wall's end by up to its own thickness.
   const overrunMm = JOIN_MM + (isAcross(owner, other) ? Math.max(owner.leftMm, owner.rightMm) : 0);
   return alongMm >= -overrunMm && alongMm <= other.lengthMm + overrunMm;
-}
-
-/** The walls that end on this one, or that it ends on. Walls that only cross are not joined. */
-export const contactsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
-  framesNear(layout)(boxAround([frame.from, frame.to], frame.wall.thicknessMm)).filter(
-    (other) =>
-      other !== frame &&
-      (joins(frame.from, frame, other) ||
-        joins(frame.to, frame, other) ||
-        joins(other.from, other, frame) ||
-        joins(other.to, other, frame)),
-  ),
-);
-
-/** The walls that continue these in a straight line. */
-export function runThrough(layout: Layout, seeds: readonly WallFrame[]): Set<WallFrame> {
-  const run = new Set(seeds);
-  for (const frame of run) {
-    for (const other of contactsOf(layout, frame)) if (!isAcross(other, seeds[0])) run.add(other);
-  }
-  return run;
 }
 
 /** A hole narrower than this is drawn solid. */
@@ -63,8 +51,34 @@ export const neighboursOf = memoizeIn((layout: Layout, frame: WallFrame): readon
   ),
 );
 
+/** The walls that end on this one, or that it ends on. Walls that only cross are not joined. */
+export const contactsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
+  neighboursOf(layout, frame).filter(
+    (other) =>
+      joins(frame.from, frame, other) ||
+      joins(frame.to, frame, other) ||
+      joins(other.from, other, frame) ||
+      joins(other.to, other, frame),
+  ),
+);
+
+/** Those of its contacts that stand across it. */
+export const crossWallsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
+  contactsOf(layout, frame).filter((other) => isAcross(frame, other)),
+);
+
+/** The walls that continue these in a straight line. */
+export function runThrough(layout: Layout, seeds: readonly WallFrame[]): Set<WallFrame> {
+  const run = new Set(seeds);
+  for (const frame of run) {
+    for (const other of contactsOf(layout, frame)) if (!isAcross(other, seeds[0])) run.add(other);
+  }
+  return run;
+}
+
 /** How another wall, which runs the same way, lies beside this one. */
 export interface Alongside {
+  readonly other: WallFrame;
   /** The middle of the stretch that they share, or of the gap between their ends. */
   readonly alongMm: number;
   /** Negative for a gap between their ends. */
@@ -87,6 +101,7 @@ export function alongside(frame: WallFrame, other: WallFrame): Alongside {
   const leftMm = lineMm + (endMm > startMm ? other.leftMm : other.rightMm);
   const rightMm = leftMm - other.wall.thicknessMm;
   return {
+    other,
     alongMm,
     sharedMm: toMm - fromMm,
     gapMm: Math.max(rightMm - frame.leftMm, -frame.rightMm - leftMm),
@@ -101,18 +116,23 @@ export const isLevelWith = (frame: WallFrame, point: Point): boolean =>
 
 /** Whether a wall across the end of this one fills the gap from there to the other's end. */
 const isBridged = (layout: Layout, frame: WallFrame, other: WallFrame): boolean =>
-  contactsOf(layout, frame).some(
-    (third) =>
-      isAcross(frame, third) &&
-      [frame, other].every(({ from, to }) => isLevelWith(third, from) || isLevelWith(third, to)),
+  crossWallsOf(layout, frame).some((third) =>
+    [frame, other].every(({ from, to }) => isLevelWith(third, from) || isLevelWith(third, to)),
   );
 
+/** Those of its neighbours that run the same way. */
+export const parallelsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly Alongside[] =>
+  neighboursOf(layout, frame)
+    .filter((other) => !isAcross(frame, other))
+    .map((other) => alongside(frame, other)),
+);
+
 /** The walls whose bodies touch this one's and run on from it, or lie against it. */
-export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
-  neighboursOf(layout, frame).filter((other) => {
-    if (isAcross(frame, other)) return false;
+export const continuationsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly Alongside[] =>
+  parallelsOf(layout, frame).filter((beside) => {
+    const { other } = beside;
     // Always asked the same way round, so that both walls get the same answer.
-    const { sharedMm, gapMm } = frame.wall.id < other.wall.id ? alongside(frame, other) : alongside(other, frame);
+    const { sharedMm, gapMm } = frame.wall.id < other.wall.id ? beside : alongside(other, frame);
     return (
       gapMm <= JOIN_MM && (sharedMm >= -JOIN_MM || isBridged(layout, frame, other) || isBridged(layout, other, frame))
     );

@@ -13,8 +13,8 @@ import {
   type WallFrame,
 } from '../geometry';
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
-import type { CornerKey, Point, Side } from '../model';
-import { alongside, continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
+import type { CornerKey, Point, Side, WallSide } from '../model';
+import { continuationsOf, isAcross, memoizeIn, sineBetween } from './contacts';
 import { type Tip, tipsOf } from './tips';
 
 export interface WallFace {
@@ -50,18 +50,17 @@ function wallNearest(layout: Layout, sides: Face['walls'], at: Point): WallFace 
 }
 
 /** Whether the side of a wall that looks this way carries straight on past this end. */
-function isFlush({ frame, next }: Tip, air: Point): boolean {
-  if (!next) return false;
-  const { leftStepMm, rightStepMm } = alongside(frame, next.frame);
-  return Math.abs(dot(frame.left, air) > 0 ? leftStepMm : rightStepMm) <= ROUNDING_MM;
-}
+const carriesOn = ({ frame, next }: Tip, air: Point): boolean =>
+  next !== undefined && Math.abs(dot(frame.left, air) > 0 ? next.leftStepMm : next.rightStepMm) <= ROUNDING_MM;
 
 function tipNearest(layout: Layout, { frame, side }: WallFace, at: Point): Tip {
   const air = times(frame.left, side === 'left' ? 1 : -1);
   // An end that shows wins, and then the wall's own, unless another is clearly nearer.
   const awayMm = (tip: Tip): number =>
-    Math.abs(dot(minus(tip.at, at), frame.along)) + (isFlush(tip, air) ? 2 * JOIN_MM : 0) + (tip.frame === frame ? 0 : JOIN_MM);
-  return [frame, ...continuationsOf(layout, frame)]
+    Math.abs(dot(minus(tip.at, at), frame.along)) +
+    (carriesOn(tip, air) ? 2 * JOIN_MM : 0) +
+    (tip.frame === frame ? 0 : JOIN_MM);
+  return [frame, ...continuationsOf(layout, frame).map(({ other }) => other)]
     .flatMap((each) => Object.values(tipsOf(layout, each)))
     .reduce((best, tip) => (awayMm(tip) < awayMm(best) ? tip : best));
 }
@@ -73,13 +72,13 @@ export const cornersOfFace = memoizeIn((layout: Layout, face: Face): Readonly<Re
     const met = wallNearest(layout, face.meets[end], at);
     const tip = met && isAcross(frame, met.frame) ? undefined : tipNearest(layout, { frame, side }, at);
     const stopper = met?.frame ?? tip?.frame;
-    const key: CornerKey = {
-      wallId: frame.wall.id,
-      side,
-      // A left face runs with its wall, and a right face against it.
-      end: (end === 'to') === (side === 'left') ? 'end' : 'start',
-      ...(stopper && stopper !== frame && { meetsId: stopper.wall.id }),
-    };
+    const wallId = frame.wall.id;
+    // A left face runs with its wall, and a right face against it.
+    const wallEnd = (end === 'to') === (side === 'left') ? 'end' : 'start';
+    const key: CornerKey =
+      stopper && stopper !== frame
+        ? { wallId, side, end: wallEnd, meetsId: stopper.wall.id }
+        : { wallId, side, end: wallEnd };
     return { face, end, at, inward: directionTo(at, far), frame, side, met, tip, key };
   };
   return { from: corner('from', face.to), to: corner('to', face.from) };
@@ -90,16 +89,21 @@ export const isSameKey = (a: CornerKey, b: CornerKey): boolean =>
 
 export function cornerWithKey(layout: Layout, key: CornerKey): FaceCorner | undefined {
   const end = (key.end === 'end') === (key.side === 'left') ? 'to' : 'from';
-  const corners = facesOfWall(layout, key.wallId)
-    .filter(({ walls }) => walls.some(({ wallId, side }) => wallId === key.wallId && side === key.side))
+  const isOwnSide = ({ wallId, side }: WallSide): boolean => side === key.side && wallId === key.wallId;
+  const longestThat = (suits: (corner: FaceCorner) => boolean): FaceCorner | undefined => {
+    let best: FaceCorner | undefined;
     // A wall that pokes through another shows a sliver of face beyond it, which may have the same key.
-    .sort((a, b) => b.lengthMm - a.lengthMm)
-    .map((face) => cornersOfFace(layout, face)[end]);
+    facesOfWall(layout, key.wallId).forEach((face) => {
+      if ((best && face.lengthMm <= best.face.lengthMm) || !face.walls.some(isOwnSide)) return;
+      const corner = cornersOfFace(layout, face)[end];
+      if (suits(corner)) best = corner;
+    });
+    return best;
+  };
+  const named = longestThat((corner) => isSameKey(corner.key, key));
   // Where two walls overlap, which of them shows at a corner can change with an edit elsewhere.
-  const met = key.meetsId && layout.frames.get(key.meetsId);
-  const isOnMet = ({ at }: FaceCorner): boolean =>
-    Boolean(met && distanceToRing(at, bodyOutline(met)) <= 2 * ROUNDING_MM);
-  return corners.find((corner) => isSameKey(corner.key, key)) ?? corners.find(isOnMet);
+  const met = !named && key.meetsId && layout.frames.get(key.meetsId);
+  return met ? longestThat(({ at }) => distanceToRing(at, bodyOutline(met)) <= 2 * ROUNDING_MM) : named;
 }
 
 /** Faces this near to parallel may be the same one, turned. */

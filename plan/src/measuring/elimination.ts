@@ -1,32 +1,39 @@
 // Meets linear equations in order of priority. One that the earlier ones have already decided is passed over.
 
-interface Expression<Unknown> {
+/** `constant + Σ factors × unknowns`. It seldom has more than two terms, so they are kept in plain lists. */
+export interface Expression<Unknown> {
   constant: number;
-  terms: Map<Unknown, number>;
+  readonly unknowns: Unknown[];
+  readonly factors: number[];
 }
 
 /** What is left of a term after this much cancelling is rounding, or two walls all but parallel. */
 const NEGLIGIBLE = 0.01;
 
+export function addTerm<Unknown>({ unknowns, factors }: Expression<Unknown>, unknown: Unknown, factor: number): void {
+  const place = unknowns.indexOf(unknown);
+  if (place >= 0) factors[place] += factor;
+  else {
+    unknowns.push(unknown);
+    factors.push(factor);
+  }
+}
+
 /** Sparse Gaussian elimination. On a square plan each unknown ends up as one other plus a constant, as in union-find. */
 export class Elimination<Unknown> {
   private readonly solved = new Map<Unknown, Expression<Unknown>>();
 
-  /** Requires `constant + Σ terms = 0`. False if no unknown that is still free has a factor of at least `leastPivot`. */
-  add(terms: Map<Unknown, number>, constant: number, leastPivot: number): boolean {
-    const row = this.substituted({ constant, terms });
-    let pivot: Unknown | undefined;
-    let factor = 0;
-    row.terms.forEach((each, unknown) => {
-      if (Math.abs(each) <= Math.abs(factor)) return;
-      pivot = unknown;
-      factor = each;
-    });
-    if (pivot === undefined || Math.abs(factor) < leastPivot) return false;
-    row.terms.delete(pivot);
-    row.terms.forEach((each, unknown) => row.terms.set(unknown, -each / factor));
-    row.constant /= -factor;
-    this.solved.set(pivot, row);
+  /** Requires that the expression is 0. False if no unknown that is still free has a factor of at least `leastPivot`. */
+  add(expression: Expression<Unknown>, leastPivot: number): boolean {
+    const { constant, unknowns, factors } = this.substituted(expression);
+    let pivot = 0;
+    for (let i = 1; i < factors.length; i++) if (Math.abs(factors[i]) > Math.abs(factors[pivot])) pivot = i;
+    if (factors.length === 0 || Math.abs(factors[pivot]) < leastPivot) return false;
+    const answer: Expression<Unknown> = { constant: -constant / factors[pivot], unknowns: [], factors: [] };
+    for (let i = 0; i < factors.length; i++) {
+      if (i !== pivot && Math.abs(factors[i]) >= NEGLIGIBLE) addTerm(answer, unknowns[i], -factors[i] / factors[pivot]);
+    }
+    this.solved.set(unknowns[pivot], answer);
     return true;
   }
 
@@ -38,27 +45,27 @@ export class Elimination<Unknown> {
   /** In terms of free unknowns only. */
   private expressionOf(unknown: Unknown): Expression<Unknown> | undefined {
     const known = this.solved.get(unknown);
-    if (!known) return undefined;
-    for (const other of known.terms.keys()) {
-      if (this.solved.has(other)) return Object.assign(known, this.substituted(known));
+    for (let i = 0; known && i < known.unknowns.length; i++) {
+      if (!this.solved.has(known.unknowns[i])) continue;
+      const current = this.substituted(known);
+      this.solved.set(unknown, current);
+      return current;
     }
     return known;
   }
 
-  private substituted(expression: Expression<Unknown>): Expression<Unknown> {
-    const terms = new Map<Unknown, number>();
-    let { constant } = expression;
-    const add = (factor: number, unknown: Unknown): void => {
-      const sum = (terms.get(unknown) ?? 0) + factor;
-      if (Math.abs(sum) < NEGLIGIBLE) terms.delete(unknown);
-      else terms.set(unknown, sum);
-    };
-    expression.terms.forEach((factor, unknown) => {
-      const known = this.expressionOf(unknown);
-      if (!known) return add(factor, unknown);
-      constant += factor * known.constant;
-      known.terms.forEach((each, free) => add(factor * each, free));
-    });
-    return { constant, terms };
+  private substituted({ constant, unknowns, factors }: Expression<Unknown>): Expression<Unknown> {
+    const sum: Expression<Unknown> = { constant, unknowns: [], factors: [] };
+    for (let i = 0; i < unknowns.length; i++) {
+      const factor = factors[i];
+      if (factor < NEGLIGIBLE && factor > -NEGLIGIBLE) continue;
+      const known = this.expressionOf(unknowns[i]);
+      if (!known) addTerm(sum, unknowns[i], factor);
+      else {
+        sum.constant += factor * known.constant;
+        for (let j = 0; j < known.unknowns.length; j++) addTerm(sum, known.unknowns[j], factor * known.factors[j]);
+      }
+    }
+    return sum;
   }
 }

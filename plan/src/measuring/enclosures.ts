@@ -1,5 +1,5 @@
 // Rooms as the solver sees them: from wall to wall, with no regard to dividers.
-import { type Face, facesOf, type Layout, memoize, type Space } from '../layout';
+import { type Face, facesOf, facesOfWall, type Layout, memoize, type Space } from '../layout';
 
 /** The space within walls that a face looks into, whatever dividers cut it into. Null outdoors. */
 export const enclosureOf = ({ space }: Face): Space | null => space?.whole ?? space;
@@ -20,3 +20,7 @@ const facesBySpace = memoize((faces: readonly Face[]) => {
 /** Those of a room, or of a whole enclosure. With null, those that look outdoors. */
 export const facesOfSpace = (layout: Layout, space: Space | null): readonly Face[] =>
   facesBySpace(facesOf(layout)).get(space) ?? [];
+
+/** A room that an edit did not touch keeps its very faces. */
+export const isUnchangedIn = (after: Layout, face: Face): boolean =>
+  facesOfWall(after, face.walls[0].wallId).includes(face);

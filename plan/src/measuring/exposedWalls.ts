@@ -20,9 +20,10 @@ function exposedIn(before: Layout, layout: Layout): Map<WallFrame, number> {
     facesOnSide(before, wallId, side).every(({ space }) => space);
   const exposed = new Map<WallFrame, number>();
   for (const face of facesOf(layout)) {
-    for (const shown of face.space ? [] : face.walls) {
+    if (face.space) continue;
+    const mm = thicknessBesideMm(layout, face);
+    for (const shown of face.walls) {
       const frame = layout.frames.get(shown.wallId);
-      const mm = thicknessBesideMm(layout, face);
       if (!frame?.wall.body || frame.wall.heightMm || mm <= frame.wall.thicknessMm || !wasIndoors(shown)) continue;
       if (sidesIndoors(layout, frame).length > 0) exposed.set(frame, mm);
     }

@@ -6,27 +6,40 @@ export interface Residual {
   readonly weight: number;
 }
 
+/** What draws one unknown toward a value of its own. Every unknown has one, so that there is one answer. */
+export interface Prior {
+  readonly value: number;
+  readonly weight: number;
+}
+
 /**
  * The unknowns that make the weighted squares least, by a Cholesky factorisation of the normal equations. Each row is
- * stored only from its first entry, which is quick when neighbouring walls have neighbouring columns. Every unknown
- * must be in some residual by itself, so that there is one answer.
+ * worked only from its first entry, which is quick when neighbouring walls have neighbouring columns.
  */
-export function leastSquares(count: number, residuals: readonly Residual[]): Float64Array {
-  const first = Int32Array.from({ length: count }, (_, i) => i);
-  for (const { columns } of residuals) {
-    const least = Math.min(...columns);
-    for (const column of columns) if (least < first[column]) first[column] = least;
-  }
-  const rows = Array.from({ length: count }, (_, i) => new Float64Array(i + 1));
+export function leastSquares(priors: readonly Prior[], residuals: readonly Residual[]): Float64Array {
+  const count = priors.length;
+  const first = priors.map((_, i) => i);
   const answer = new Float64Array(count);
-  for (const { columns, factors, constant, weight } of residuals) {
+  const rows = priors.map(({ value, weight }, i) => {
+    const row = new Float64Array(i + 1);
+    row[i] = weight;
+    answer[i] = weight * value;
+    return row;
+  });
+  residuals.forEach(({ columns, factors, constant, weight }) => {
     for (let a = 0; a < columns.length; a++) {
+      const i = columns[a];
       const weighted = weight * factors[a];
-      const row = rows[columns[a]];
-      answer[columns[a]] -= weighted * constant;
-      for (let b = 0; b < columns.length; b++) if (columns[b] <= columns[a]) row[columns[b]] += weighted * factors[b];
+      const row = rows[i];
+      answer[i] -= weighted * constant;
+      for (let b = 0; b < columns.length; b++) {
+        const j = columns[b];
+        if (j > i) continue;
+        row[j] += weighted * factors[b];
+        if (j < first[i]) first[i] = j;
+      }
     }
-  }
+  });
 
   for (let i = 0; i < count; i++) {
     const row = rows[i];

@@ -1,8 +1,10 @@
 // Which end of a length moves when the user has not chosen.
-import { boxAround, distance, distanceToRing, bodyOutline, type WallFrame } from '../geometry';
+import { bodyOutline, boxAround, directionTo, distance, distanceToRing, dot, minus, type WallFrame } from '../geometry';
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout } from '../layout';
-import type { Point } from '../model';
+import { type Point, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, endsAt, isAcross, joins, runThrough } from './contacts';
+import { cornerNear } from './corners';
+import { measurementOn } from './stored';
 
 /** A wall that was put into a finished room: whatever its ends meet is older, and runs on past them. */
 function isPartition(layout: Layout, frame: WallFrame): boolean {
@@ -33,10 +35,26 @@ function costOfMoving(layout: Layout, face: Face, end: Point): number {
   return new Set(rooms.filter((space) => space && space !== face.space)).size;
 }
 
-/** The end that disturbs the fewest other rooms. Failing that, the right or bottom one. */
+/** How many measured rooms stand in a row beyond one end of a face. Moving that end would push them all along. */
+function roomsPushed(layout: Layout, face: Face, end: FaceEnd): number {
+  const way = directionTo(face[end === 'to' ? 'from' : 'to'], face[end]);
+  let count = 0;
+  for (let at = face[end]; ; count++) {
+    const start = cornerNear(layout, at, WALL_THICKNESS_MM.max, way);
+    if (!start?.face.space || !measurementOn(layout, start.face)) return count;
+    const far = start.face[start.end === 'to' ? 'from' : 'to'];
+    if (dot(minus(far, at), way) <= JOIN_MM) return count;
+    at = far;
+  }
+}
+
+/** The end that resizes the fewest other rooms, and then the one that moves the fewest. Failing that, the right or bottom one. */
 export function likelyEnd(layout: Layout, face: Face): FaceEnd {
   const { from, to } = face;
   const runsForward = Math.abs(to.x - from.x) >= Math.abs(to.y - from.y) ? to.x > from.x : to.y > from.y;
   const [first, last]: FaceEnd[] = runsForward ? ['from', 'to'] : ['to', 'from'];
-  return costOfMoving(layout, face, face[first]) < costOfMoving(layout, face, face[last]) ? first : last;
+  const saving =
+    costOfMoving(layout, face, face[last]) - costOfMoving(layout, face, face[first]) ||
+    roomsPushed(layout, face, last) - roomsPushed(layout, face, first);
+  return saving > 0 ? first : last;
 }

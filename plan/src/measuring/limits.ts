@@ -8,17 +8,16 @@ import {
   midpoint,
   minus,
   pointOnWall,
-  ringContains,
   type WallFrame,
 } from '../geometry';
-import { type Face, JOIN_MM, ROUNDING_MM, type Space, spaceAt } from '../layout';
+import { type Face, isIndoors, JOIN_MM, type Layout, type Space, spaceAt } from '../layout';
 import type { Opening } from '../model';
-import { alongside, contactsOf, isAcross, isLevelWith, neighboursOf, SOLID_GAP_MM } from './contacts';
+import { contactsOf, isAcross, isLevelWith, memoizeIn, parallelsOf, SOLID_GAP_MM } from './contacts';
 import { cornersOfFace, type FaceCorner, isJutting } from './corners';
 import { enclosureOf, facesOfSpace, isOutline } from './enclosures';
 import type { Lines } from './lines';
 import { pieceAt } from './pieces';
-import { type Tip, tipBeyond, tipsOf } from './tips';
+import { type Tip, tipsOf } from './tips';
 import {
   clearanceTo,
   gapTo,
@@ -67,9 +66,9 @@ export function lengthOfFace(lines: Lines, face: Face): LineFunction {
   return spanAlong(vertexOf(lines, from), vertexOf(lines, to), from.inward);
 }
 
-export const faceLimit = (quantity: LineFunction, face: Face): SpanLimit =>
+export const faceLimit = (lines: Lines, face: Face): SpanLimit =>
   limitOn(
-    quantity,
+    lengthOfFace(lines, face),
     enclosureOf(face)?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM,
     face,
   );
@@ -85,10 +84,6 @@ export interface Landing {
 export function landingsBefore(lines: Lines, tip: Tip): Landing[] {
   const { layout } = lines;
   const { frame, outward } = tip;
-  const beyond = tipBeyond(layout, tip);
-  if (!beyond) return [];
-  const { leftStepMm, rightStepMm } = alongside(frame, beyond.frame);
-  if (Math.max(Math.abs(leftStepMm), Math.abs(rightStepMm)) <= ROUNDING_MM) return [];
   return contactsOf(layout, frame).flatMap((other) => {
     const point =
       other !== tip.across[0] &&
@@ -105,7 +100,7 @@ export function landingsBefore(lines: Lines, tip: Tip): Landing[] {
 /** A wall that another carries on from needs no limit: if it shrinks away, that one takes its place. */
 export function wallLimits(lines: Lines, frame: WallFrame): SpanLimit[] {
   const { start, end } = tipsOf(lines.layout, frame);
-  if (tipBeyond(lines.layout, start) ?? tipBeyond(lines.layout, end)) return [];
+  if (start.next ?? end.next) return [];
   const quantity = spanAlong(vertexOfTip(lines, start), vertexOfTip(lines, end), frame.along);
   const crampedMm = Math.min(quantity.restMm, SHORTEST_MM);
   return [{ quantity, crampedMm, leastMm: frame.wall.body ? 0 : crampedMm - 1, obstacle: frame }];
@@ -152,17 +147,21 @@ export interface Void {
   readonly limits: readonly SpanLimit[];
 }
 
-export function voidsBeside(lines: Lines, frame: WallFrame): Void[] {
-  const { layout } = lines;
-  return neighboursOf(layout, frame).flatMap((other) => {
-    // The hollow of a chimney breast stays solid at any depth.
-    if (other.wall.id < frame.wall.id || isAcross(frame, other) || frame.wall.isPier || other.wall.isPier) return [];
-    const { alongMm, sharedMm, gapMm, leftStepMm } = alongside(frame, other);
+const gapsBeside = memoizeIn((layout: Layout, frame: WallFrame) =>
+  parallelsOf(layout, frame).flatMap(({ other, alongMm, sharedMm, gapMm, leftStepMm }) => {
     if (sharedMm < SOLID_GAP_MM || gapMm <= JOIN_MM || gapMm >= SOLID_GAP_MM) return [];
+    // The hollow of a chimney breast stays solid at any depth.
+    if (other.wall.id < frame.wall.id || frame.wall.isPier || other.wall.isPier) return [];
     const [faceMm, hand] = leftStepMm > 0 ? [frame.leftMm, 1] : [-frame.rightMm, -1];
     const [near, far] = [faceMm, faceMm + hand * gapMm].map((mm) => pointOnWall(frame, alongMm, mm));
     const middle = midpoint(near, far);
-    if (spaceAt(layout, middle) || !layout.outsides.some((ring) => ringContains(ring, middle))) return [];
+    return !spaceAt(layout, middle) && isIndoors(layout, middle) ? { other, near, far, hand, gapMm } : [];
+  }),
+);
+
+export function voidsBeside(lines: Lines, frame: WallFrame): Void[] {
+  const { layout } = lines;
+  return gapsBeside(layout, frame).map(({ other, near, far, hand, gapMm }) => {
     const surface = lines.surfaceOn(pieceAt(layout, frame, near), near);
     const along = lines.surfaceOn(pieceAt(layout, other, far), far);
     const vertex = {

@@ -1,5 +1,5 @@
 // The unknowns. Pieces that run on from one another make one line, which can shift, tilt and thicken.
-import { clamp, distance, dot, leftOf, midpoint, mmLeftOf, pointOnWall, type WallFrame } from '../geometry';
+import { distance, dot, leftOf, midpoint, pointOnWall, type WallFrame } from '../geometry';
 import type { Layout } from '../layout';
 import type { Point } from '../model';
 import { type Joint, jointsOf, type Piece, pieceAt } from './pieces';
@@ -83,6 +83,18 @@ export class Lines {
     }
   }
 
+  /** No face has moved further than this. */
+  furthestMoveMm(): number {
+    let [lineMm, presetMm] = [0, 0];
+    for (const { offsetMm, growthMm, tilt, lengthMm } of this.all) {
+      lineMm = Math.max(lineMm, Math.abs(offsetMm) + Math.abs(growthMm) + Math.abs(tilt) * lengthMm);
+    }
+    for (const { shiftMm, growthMm } of this.presets.values()) {
+      presetMm = Math.max(presetMm, Math.abs(shiftMm) + Math.abs(growthMm));
+    }
+    return lineMm + presetMm;
+  }
+
   memberOf(piece: Piece): Member {
     let member = this.members.get(piece);
     if (!member) this.members.set(piece, (member = { piece }));
@@ -112,10 +124,11 @@ export class Lines {
   /** The edge through a point that runs with a piece. `along` may correct the wall's direction for rounding. */
   surfaceOn(piece: Piece, through: Point, along = piece.frame.along): LineSurface {
     const { frame } = piece;
-    const normal = leftOf(along);
-    const hand = dot(normal, frame.left) < 0 ? -1 : 1;
-    const depthMm = clamp(mmLeftOf(frame, through), -frame.rightMm, frame.leftMm) + frame.rightMm;
-    const share = depthMm / frame.wall.thicknessMm - 0.5;
+    const { from, left, wall } = frame;
+    const normal = along === frame.along ? left : leftOf(along);
+    const hand = normal.x * left.x + normal.y * left.y < 0 ? -1 : 1;
+    const depthMm = (through.x - from.x) * left.x + (through.y - from.y) * left.y + frame.rightMm;
+    const share = depthMm < 0 ? -0.5 : depthMm > wall.thicknessMm ? 0.5 : depthMm / wall.thicknessMm - 0.5;
     const preset = this.presets.get(frame);
     const presetMm = preset ? hand * (preset.shiftMm + preset.growthMm * share) : 0;
     return { member: this.memberOf(piece), through, normal, presetMm, perGrowth: hand * share };

@@ -14,7 +14,7 @@ import {
   toRadians,
 } from '../geometry';
 import { type Face, type Layout, memoize } from '../layout';
-import type { CornerKey, Measurement, Opening, Point } from '../model';
+import type { Measurement, Opening, Point } from '../model';
 import { memoizeIn, openingsIn } from './contacts';
 import { cornerNear, cornerOpposite, cornersOfFace, cornerWithKey, type FaceCorner, isSameKey } from './corners';
 import type { Lines } from './lines';
@@ -28,9 +28,6 @@ export interface Located {
   /** A span's two corners, an angle's corner as the end of each of its faces, or an opening's corner. */
   readonly corners: readonly FaceCorner[];
 }
-
-const keysOf = (measurement: Measurement): CornerKey[] =>
-  'from' in measurement ? [measurement.from, measurement.to] : 'corner' in measurement ? [measurement.corner] : [];
 
 const byWall = memoize((measurements: readonly Measurement[]) => {
   const index = new Map<string, Measurement[]>();
@@ -58,13 +55,14 @@ const openingOf = (layout: Layout, { frame }: FaceCorner, openingId: string): Op
 
 /** Undefined if something that it names is gone. */
 export const locate = memoizeIn((layout: Layout, measurement: Measurement): Located | undefined => {
-  const found = keysOf(measurement).map((key) => cornerWithKey(layout, key));
-  const [first] = found;
-  if (measurement.kind === 'angle' && first) found.push(cornerOpposite(layout, first));
-  if (measurement.kind === 'thickness' && !layout.frames.has(measurement.wallId)) return undefined;
-  if (measurement.kind === 'opening' && first && !openingOf(layout, first, measurement.openingId)) return undefined;
-  const corners = found.filter((corner) => corner !== undefined);
-  return corners.length === found.length ? { measurement, corners } : undefined;
+  if (measurement.kind === 'thickness')
+    return layout.frames.has(measurement.wallId) ? { measurement, corners: [] } : undefined;
+  const first = cornerWithKey(layout, 'from' in measurement ? measurement.from : measurement.corner);
+  if (!first) return undefined;
+  if (measurement.kind === 'opening')
+    return openingOf(layout, first, measurement.openingId) && { measurement, corners: [first] };
+  const second = 'to' in measurement ? cornerWithKey(layout, measurement.to) : cornerOpposite(layout, first);
+  return second && { measurement, corners: [first, second] };
 });
 
 export const isBetweenFaces = ({ kind }: Measurement): boolean => kind === 'distance' || kind === 'size';
@@ -99,7 +97,8 @@ const radiusOf = ([a, b]: readonly FaceCorner[]): number => Math.min(a.face.leng
 
 /** What the plan now shows for it: degrees for an angle, and otherwise millimetres. */
 export function actualOf(layout: Layout, { measurement, corners }: Located): number {
-  const [from, to] = corners;
+  const from = corners[0];
+  const to = corners[1];
   switch (measurement.kind) {
     case 'length':
       return dot(minus(to.at, from.at), from.inward);
@@ -144,7 +143,8 @@ export const holds = (layout: Layout, located: Located): boolean =>
 export function quantityOf(lines: Lines, { measurement, corners }: Located): LineFunction | undefined {
   const { kind } = measurement;
   if (kind === 'thickness' || kind === 'opening') return undefined;
-  const [from, to] = corners.map((corner) => vertexOf(lines, corner));
+  const from = vertexOf(lines, corners[0]);
+  const to = vertexOf(lines, corners[1]);
   if (kind === 'length') return spanAlong(from, to, corners[0].inward);
   if (kind === 'diagonal') return spanBetween(from, to);
   if (kind === 'angle') {
@@ -178,7 +178,7 @@ export function relocate(
     const named = cornerWithKey(after, old.key);
     return named && distance(named.at, at) <= SAME_CORNER_MM ? named : cornerNear(after, at, reachMm, inward);
   };
-  const found = corners.slice(0, keysOf(measurement).length).map((old) => {
+  const found = corners.slice(0, 'to' in measurement ? 2 : 1).map((old) => {
     const otherEnd = (): FaceCorner => cornersOfFace(before, old.face)[old.end === 'from' ? 'to' : 'from'];
     return (
       cornerAfter(old) ??
@@ -186,12 +186,9 @@ export function relocate(
       (measurement.kind === 'diagonal' ? cornerNear(after, placeOf(old).at, SAME_CORNER_MM) : undefined)
     );
   });
-  const [first, second] = found.map((corner) => corner?.key);
-  const isRenamed = found.some((corner, i) => corner && !isSameKey(corner.key, corners[i].key));
-  const renamed = isRenamed && {
-    ...measurement,
-    ...(found.length === 1 ? { corner: first } : { from: first, to: second }),
-  };
+  if (!found.every((corner) => corner !== undefined)) return undefined;
+  const isRenamed = found.some(({ key }, i) => !isSameKey(key, corners[i].key));
+  const names = found.length === 1 ? { corner: found[0].key } : { from: found[0].key, to: found[1].key };
   // Looked up by its names, as it will be from now on.
-  return found.includes(undefined) ? undefined : locate(after, (renamed || measurement) as Measurement);
+  return locate(after, isRenamed ? ({ ...measurement, ...names } as Measurement) : measurement);
 }

@@ -1,24 +1,14 @@
 // Where the openings of a wall can stand once its corners have moved.
-import {
-  clamp,
-  dot,
-  minus,
-  mmAlong,
-  mmLeftOf,
-  pointOnWall,
-  type Stretch,
-  stretchOf,
-  type WallFrame,
-} from '../geometry';
-import { facesOfWall, JOIN_MM } from '../layout';
-import { type Measurement, type Opening, OPENING_CLEARANCE_MM, type WallEnd } from '../model';
+import { clamp, dot, minus, mmAlong, pointOnWall, stretchOf, type WallFrame } from '../geometry';
+import { facesOfWall, memoize } from '../layout';
+import { type Measurement, type Opening, OPENING_CLEARANCE_MM, type OpeningMeasurement } from '../model';
 import { openingsIn } from './contacts';
 import { cornersOfFace } from './corners';
 import type { SpanLimit } from './limits';
 import type { Lines } from './lines';
 import { locate } from './located';
-import type { Tip } from './tips';
 import { pointOf, spanAlong, type Intersection, vertexOf } from './quantities';
+import type { Run } from './runs';
 
 /** Something that an opening's edge must keep so far from. */
 interface Stop {
@@ -38,18 +28,6 @@ export interface Hemmed {
   readonly faces: readonly { readonly ends: readonly Intersection[]; readonly isIndoors: boolean }[];
 }
 
-/** A stretch of a wall that moves as one, and so stays one wall. */
-export interface Run extends Stretch {
-  readonly frame: WallFrame;
-  readonly start: Intersection;
-  readonly end: Intersection;
-  /** How much further each end could reach into its junction and still make the same corner. */
-  readonly spareMm: Readonly<Record<WallEnd, number>>;
-}
-
-export const spareMmAt = ({ at, across: [guide] }: Tip): number =>
-  guide?.wall.body === 'centre' ? Math.max(0, JOIN_MM - 2 - Math.abs(mmLeftOf(guide, at))) : 0;
-
 /** A stored opening may overrun a corner already. One that runs on past it, as a window past a partition, is not held by it. */
 const cornerStop = (vertex: Intersection, clearMm: number): Stop => ({
   vertex,
@@ -58,11 +36,13 @@ const cornerStop = (vertex: Intersection, clearMm: number): Stop => ({
   kind: 'corner',
 });
 
-export function openingsOfRun(
-  lines: Lines,
-  run: Run,
-  typedOn: (opening: Opening) => Measurement | undefined,
-): Hemmed[] {
+const typedByOpening = memoize((measurements: readonly Measurement[]) => {
+  const byId = new Map<string, OpeningMeasurement>();
+  measurements.forEach((each) => each.kind === 'opening' && byId.set(each.openingId, each));
+  return byId;
+});
+
+export function openingsOfRun(lines: Lines, run: Run, measurements: readonly Measurement[]): Hemmed[] {
   const { layout } = lines;
   const { frame } = run;
   return openingsIn(layout, frame).flatMap((opening): Hemmed[] => {
@@ -76,17 +56,17 @@ export function openingsOfRun(
     const faces = facesOfWall(layout, frame.wall.id).flatMap((face) => {
       const { fromMm, toMm } = stretchOf(frame, face);
       if (middleMm < fromMm || middleMm > toMm) return [];
-      const ends = Object.values(cornersOfFace(layout, face))
-        .map((corner) => vertexOf(lines, corner))
-        .sort((a, b) => mmAlong(frame, a.rest) - mmAlong(frame, b.rest));
+      const { from, to } = cornersOfFace(layout, face);
+      const ends = [vertexOf(lines, from), vertexOf(lines, to)];
+      if (dot(from.inward, frame.along) < 0) ends.reverse();
       before.push(cornerStop(ends[0], offsetMm - mmAlong(frame, ends[0].rest)));
       after.push(cornerStop(ends[1], mmAlong(frame, ends[1].rest) - offsetMm - widthMm));
       return { ends, isIndoors: Boolean(face.space) };
     });
 
-    const typed = typedOn(opening);
-    const [corner] = (typed && locate(layout, typed)?.corners) ?? [];
-    if (corner && typed?.kind === 'opening') {
+    const typed = typedByOpening(measurements).get(opening.id);
+    const corner = typed && locate(layout, typed)?.corners[0];
+    if (corner) {
       const vertex = vertexOf(lines, corner);
       const [near, far] = dot(corner.inward, frame.along) > 0 ? [before, after] : [after, before];
       near.push({ vertex, clearMm: typed.mm, giveMm: Infinity, kind: 'typed' });

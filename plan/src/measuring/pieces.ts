@@ -4,7 +4,6 @@ import {
   distance,
   dot,
   headingDeg,
-  meetingPoint,
   minus,
   mmAlong,
   mmLeftOf,
@@ -17,10 +16,11 @@ import {
 import { type Face, facesOfWall, JOIN_MM, type Layout, PARALLEL_SINE, ROUNDING_MM } from '../layout';
 import { OPENING_CLEARANCE_MM, type Point, type Side, WALL_THICKNESS_MM } from '../model';
 import {
-  alongside,
+  type Alongside,
   contactsOf,
   continuationsOf,
-  isAcross,
+  crossingMm,
+  crossWallsOf,
   joins,
   memoizeIn,
   openingsIn,
@@ -64,18 +64,18 @@ export function tiltOf({ wall, along }: WallFrame): number {
 
 /** The places along a wall where it could be cut in two, each with the wall that stands across it there. */
 const junctionsOf = memoizeIn((layout: Layout, frame: WallFrame): { atMm: number; other: WallFrame }[] => {
-  const found = contactsOf(layout, frame).flatMap((other) => {
-    const point =
-      frame.wall.body && isAcross(frame, other) && meetingPoint(frame.from, frame.along, other.from, other.along);
-    if (!point) return [];
-    const lineMm = mmAlong(frame, point);
+  const found: { atMm: number; other: WallFrame }[] = [];
+  for (const other of frame.wall.body ? crossWallsOf(layout, frame) : []) {
+    const lineMm = crossingMm(frame, other);
+    const clearMm = SHORTEST_MM + other.wall.thicknessMm / 2;
+    if (lineMm < clearMm || frame.lengthMm - lineMm < clearMm) continue;
     let atMm = lineMm;
     for (const { offsetMm, widthMm } of openingsIn(layout, frame)) {
       if (offsetMm + widthMm / 2 < lineMm) atMm = Math.max(atMm, offsetMm + widthMm + OPENING_CLEARANCE_MM);
       else atMm = Math.min(atMm, offsetMm - OPENING_CLEARANCE_MM);
     }
-    return Math.abs(atMm - lineMm) <= other.wall.thicknessMm / 2 ? [{ atMm, other }] : [];
-  });
+    if (Math.abs(atMm - lineMm) <= other.wall.thicknessMm / 2) found.push({ atMm, other });
+  }
   let lastMm = 0;
   return found
     .sort((a, b) => a.atMm - b.atMm)
@@ -130,54 +130,63 @@ function faceShowing(layout: Layout, frame: WallFrame, other: WallFrame): Face |
 
 /** Whether walls stand across a wall on both of its sides here, so that no face shows what it does at this point. */
 function isBuriedAt(layout: Layout, frame: WallFrame, at: Point): boolean {
-  const endsMm = contactsOf(layout, frame)
-    .filter((other) => isAcross(frame, other) && joins(at, frame, other))
+  const endsMm = crossWallsOf(layout, frame)
+    .filter((other) => joins(at, frame, other))
     .flatMap(({ from, to }) => [mmLeftOf(frame, from), mmLeftOf(frame, to)]);
   return Math.max(...endsMm) > frame.leftMm + 2 * STEP_MM && Math.min(...endsMm) < -frame.rightMm - 2 * STEP_MM;
 }
 
-function jointWith(layout: Layout, frame: WallFrame, other: WallFrame): Joint[] {
-  const { alongMm, sharedMm, leftStepMm, rightStepMm } = alongside(frame, other);
+function jointWith(layout: Layout, frame: WallFrame, beside: Alongside): Joint | undefined {
+  const { other, alongMm, sharedMm, leftStepMm, rightStepMm } = beside;
   const at = pointOnWall(frame, clamp(alongMm, 0, frame.lengthMm));
-  const junction = contactsOf(layout, frame).find(
+  const junction = crossWallsOf(layout, frame).find(
     (third) =>
-      isAcross(frame, third) &&
       sharedMm <= third.wall.thicknessMm + JOIN_MM &&
       joins(at, frame, third) &&
       contactsOf(layout, other).includes(third),
   );
   const through = faceThrough(layout, frame, at);
   // A wall that has taken a step here is already two.
-  if (junction && !through && isStep(leftStepMm, rightStepMm)) return [];
+  if (junction && !through && isStep(leftStepMm, rightStepMm)) return undefined;
   // So are two that only happen to end near each other, on either side of a third.
   const staggerMm = Math.min(Math.abs(leftStepMm), Math.abs(rightStepMm), Math.abs(mmLeftOf(other, at)));
-  if (junction && staggerMm > ROUNDING_MM && isBuriedAt(layout, frame, at)) return [];
+  if (junction && staggerMm > ROUNDING_MM && isBuriedAt(layout, frame, at)) return undefined;
   const roundingTilt = ROUNDING_MM / Math.min(frame.lengthMm, other.lengthMm);
   const hasKink = !through && Math.abs(tiltOf(frame) - tiltOf(other)) > roundingTilt;
   const isStraight = sineBetween(frame, other) <= PARALLEL_SINE && !hasKink;
   const shownOn = through?.face.space ? through.face : faceShowing(layout, frame, other);
   const canPart = frame.wall.body && other.wall.body;
-  const [a, b] = [pieceAt(layout, frame, at), pieceAt(layout, other, at)];
-  return [{ a, b, at, isStraight, junction: canPart && junction, through, shownOn }];
+  const a = pieceAt(layout, frame, at);
+  const b = pieceAt(layout, other, at);
+  return { a, b, at, isStraight, junction: canPart && junction, through, shownOn };
 }
 
-/** The joints within a wall, and those that it shares with a wall of a later id. */
-export const ownJointsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly Joint[] => {
+/** The joints between a wall's own pieces. */
+export const innerJointsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly Joint[] => {
   const pieces = piecesOf(layout, frame);
-  const joints = junctionsOf(layout, frame).map(({ atMm, other }, i): Joint => {
+  return junctionsOf(layout, frame).map(({ atMm, other }, i): Joint => {
     const at = pointOnWall(frame, atMm);
     const through = faceThrough(layout, frame, at);
     const shownOn = through?.face.space ? through.face : undefined;
     return { a: pieces[i], b: pieces[i + 1], at, isStraight: true, junction: other, through, shownOn };
   });
-  for (const other of continuationsOf(layout, frame)) {
-    if (frame.wall.id < other.wall.id) joints.push(...jointWith(layout, frame, other));
+});
+
+/** The joints within a wall, and those that it shares with a wall of a later id. */
+export const ownJointsOf = memoizeIn((layout: Layout, frame: WallFrame): readonly Joint[] => {
+  const joints = [...innerJointsOf(layout, frame)];
+  for (const beside of continuationsOf(layout, frame)) {
+    const joint = frame.wall.id < beside.other.wall.id && jointWith(layout, frame, beside);
+    if (joint) joints.push(joint);
   }
   return joints;
 });
 
-export const jointsOf = memoizeIn((layout: Layout, piece: Piece): readonly Joint[] =>
-  [piece.frame, ...continuationsOf(layout, piece.frame)]
-    .flatMap((frame) => ownJointsOf(layout, frame))
-    .filter(({ a, b }) => a === piece || b === piece),
-);
+export const jointsOf = memoizeIn((layout: Layout, piece: Piece): readonly Joint[] => {
+  const { frame } = piece;
+  const joints = [...ownJointsOf(layout, frame)];
+  for (const { other } of continuationsOf(layout, frame)) {
+    if (other.wall.id < frame.wall.id) joints.push(...ownJointsOf(layout, other));
+  }
+  return joints.filter(({ a, b }) => a === piece || b === piece);
+});

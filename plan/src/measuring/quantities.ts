@@ -38,7 +38,8 @@ export function normalOf({ normal, member: { line } }: LineSurface): Point {
 }
 
 /** How far a surface advances for a millimetre of its line's offset. */
-export const perOffset = ({ normal }: LineSurface, line: WallLine): number => (dot(normal, line.left) < 0 ? -1 : 1);
+export const perOffset = ({ normal }: LineSurface, { left }: WallLine): number =>
+  normal.x * left.x + normal.y * left.y < 0 ? -1 : 1;
 
 /** How far a surface advances at a point for a radian of its line's tilt. */
 export const perTilt = (surface: LineSurface, line: WallLine, at: Point): number =>
@@ -49,40 +50,42 @@ export function directionOf(surface: LineSurface): Point {
   return { x: -y, y: x };
 }
 
+// The next three run many thousand times in a solve. Without a JIT a call costs more than its arithmetic, so they make few.
+
 /** How far a point lies beyond a surface, along its normal. */
-function beyondMm(surface: LineSurface, normal: Point, x: number, y: number): number {
-  const {
-    through,
-    member: { line },
-  } = surface;
-  if (!line) return normal.x * (x - through.x) + normal.y * (y - through.y) - surface.presetMm;
-  const { origin } = line;
-  const restMm = surface.normal.x * (through.x - origin.x) + surface.normal.y * (through.y - origin.y);
-  const movedMm = surface.presetMm + line.offsetMm * perOffset(surface, line) + line.growthMm * surface.perGrowth;
+function beyondMm(surface: LineSurface, normal: Point, { x, y }: Point): number {
+  const { through, presetMm } = surface;
+  const { line } = surface.member;
+  if (!line) return normal.x * (x - through.x) + normal.y * (y - through.y) - presetMm;
+  const { origin, left } = line;
+  const { x: restX, y: restY } = surface.normal;
+  const offsetMm = restX * left.x + restY * left.y < 0 ? -line.offsetMm : line.offsetMm;
+  const restMm = restX * (through.x - origin.x) + restY * (through.y - origin.y);
+  const movedMm = presetMm + offsetMm + line.growthMm * surface.perGrowth;
   return normal.x * (x - origin.x) + normal.y * (y - origin.y) - restMm - movedMm;
 }
 
 export function pointOf({ along, across, rest }: Intersection): Point {
-  const a = normalOf(along);
-  const b = normalOf(across);
-  const aMm = beyondMm(along, a, rest.x, rest.y);
-  const bMm = beyondMm(across, b, rest.x, rest.y);
+  const first = along.member.line;
+  const second = across.member.line;
+  const a = first?.sin ? normalOf(along) : along.normal;
+  const b = second?.sin ? normalOf(across) : across.normal;
+  const aMm = !first && along.through === rest ? -along.presetMm : beyondMm(along, a, rest);
+  const bMm = !second && across.through === rest ? -across.presetMm : beyondMm(across, b, rest);
   if (aMm === 0 && bMm === 0) return rest;
   const turn = a.x * b.y - a.y * b.x;
   return { x: rest.x - (aMm * b.y - bMm * a.y) / turn, y: rest.y - (bMm * a.x - aMm * b.x) / turn };
-}
-
-function pushSurface(gradient: Gradient, surface: LineSurface, at: Point, weight: number): void {
-  if (Math.abs(weight) >= LEAST_DERIVATIVE) gradient(surface, weight, at);
 }
 
 /** The derivatives of a vertex's position in one direction. */
 function pushVertex(gradient: Gradient, { along, across }: Intersection, at: Point, way: Point, sign: number): void {
   const a = normalOf(along);
   const b = normalOf(across);
-  const scale = sign / cross(a, b);
-  pushSurface(gradient, along, at, scale * cross(way, b));
-  pushSurface(gradient, across, at, scale * cross(a, way));
+  const scale = sign / (a.x * b.y - a.y * b.x);
+  const perAlong = scale * (way.x * b.y - way.y * b.x);
+  const perAcross = scale * (a.x * way.y - a.y * way.x);
+  if (Math.abs(perAlong) >= LEAST_DERIVATIVE) gradient(along, perAlong, at);
+  if (Math.abs(perAcross) >= LEAST_DERIVATIVE) gradient(across, perAcross, at);
 }
 
 /** Far enough into a face to be clear of the junction at its corner. */
@@ -103,11 +106,13 @@ export const vertexOf = memoizeIn((lines: Lines, corner: FaceCorner): Intersecti
 export function spanAlong(from: Intersection, to: Intersection, restWay: Point): LineFunction {
   const { normal } = from.along;
   const sign = cross(normal, restWay) < 0 ? -1 : 1;
+  const restMm = sign * (normal.x * (to.rest.y - from.rest.y) - normal.y * (to.rest.x - from.rest.x));
   return {
-    restMm: sign * cross(normal, minus(to.rest, from.rest)),
+    restMm,
     valueMm(gradient) {
       const p = pointOf(from);
       const q = pointOf(to);
+      if (!gradient && p === from.rest && q === to.rest) return restMm;
       const way = directionOf(from.along);
       if (gradient) {
         pushVertex(gradient, from, p, way, -sign);
@@ -140,9 +145,9 @@ export const gapTo = (surface: LineSurface, vertex: Intersection, factor = 1): L
     const normal = normalOf(surface);
     if (gradient) {
       pushVertex(gradient, vertex, p, normal, factor);
-      pushSurface(gradient, surface, p, -factor);
+      gradient(surface, -factor, p);
     }
-    return factor * beyondMm(surface, normal, p.x, p.y);
+    return factor * beyondMm(surface, normal, p);
   },
 });
 
@@ -166,8 +171,8 @@ export const arcBetween = (a: LineSurface, b: LineSurface, restMm: number, radiu
 });
 
 /** A wall's end. */
-export const vertexOfTip = (lines: Lines, tip: Tip): Intersection => ({
+export const vertexOfTip = memoizeIn((lines: Lines, tip: Tip): Intersection => ({
   along: lines.surfaceOn(pieceAt(lines.layout, tip.frame, tip.at), tip.at),
   across: lines.surfaceAcross(tip, tip.at),
   rest: tip.at,
-});
+}));

@@ -10,8 +10,9 @@ import {
   openingOutline,
   type WallFrame,
 } from '../geometry';
-import { framesNear, layoutOf, PARALLEL_SINE, ROUNDING_MM } from '../layout';
+import { framesNear, type Layout, layoutOf, PARALLEL_SINE, ROUNDING_MM } from '../layout';
 import {
+  firstOf,
   type Floor,
   isWithin,
   MAX_COORDINATE_MM,
@@ -26,6 +27,7 @@ import {
   WALL_THICKNESS_MM,
 } from '../model';
 import { formatLength, formatSmallLength } from '../units';
+import { openingsIn } from './contacts';
 
 export const NO_SUCH_WALL = refuse('That wall is no longer there.');
 
@@ -76,10 +78,10 @@ function junctionOn(host: WallFrame, other: WallFrame): number[] {
 function junctionRefusal(
   frame: WallFrame,
   opening: Opening,
-  search: BoxSearch<WallFrame>,
+  near: readonly WallFrame[],
   overrunMm: number,
 ): Refusal | undefined {
-  const isCrossed = search(boxAround(openingOutline(frame, opening))).some((other) => {
+  const isCrossed = near.some((other) => {
     if (Math.abs(cross(other.along, frame.along)) <= PARALLEL_SINE) return false;
     const stretch = junctionOn(frame, other);
     const sharedMm =
@@ -112,21 +114,30 @@ function overlaps(frame: WallFrame, opening: Opening, otherFrame: WallFrame, oth
 /** Why an opening cannot stand where it is, if it can't. It need not be on the floor yet. */
 export function openingRefusal(floor: Floor, opening: Opening, units: Units, overrunMm = 0): Refusal | undefined {
   const layout = layoutOf(floor);
+  return openingRefusalAmong(layout, framesNear(layout), opening, units, overrunMm);
+}
+
+/** As `openingRefusal`, asking only the walls that `search` finds. */
+export function openingRefusalAmong(
+  layout: Layout,
+  search: BoxSearch<WallFrame>,
+  opening: Opening,
+  units: Units,
+  overrunMm: number,
+): Refusal | undefined {
   const frame = layout.frames.get(opening.wallId);
   if (!frame) return refuse(`A ${opening.type} needs a wall.`);
   if (frame.wall.heightMm) return refuse(`A low wall cannot hold a ${opening.type}. Leave a gap in it instead.`);
   if (Math.min(opening.widthMm, opening.heightMm) < OPENING_SIZE_MM.min) {
     return refuse(`A ${opening.type} must be at least ${formatSmallLength(OPENING_SIZE_MM.min, units)} wide and high.`);
   }
-  const search = framesNear(layout);
-  const near = new Map(search(boxAround(openingOutline(frame, opening))).map((other) => [other.wall.id, other]));
-  const overlapped = floor.openings.find((other) => {
-    const otherFrame = near.get(other.wallId);
-    return other.id !== opening.id && otherFrame && overlaps(frame, opening, otherFrame, other);
-  });
+  const near = search(boxAround(openingOutline(frame, opening)));
+  const overlapped = firstOf(near, (host) =>
+    openingsIn(layout, host).find((other) => other.id !== opening.id && overlaps(frame, opening, host, other)),
+  );
   return (
     fitRefusal(frame, opening, units) ??
     (overlapped && refuse(`The ${opening.type} would overlap a ${overlapped.type}.`)) ??
-    junctionRefusal(frame, opening, search, overrunMm)
+    junctionRefusal(frame, opening, near, overrunMm)
   );
 }

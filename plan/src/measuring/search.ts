@@ -15,6 +15,8 @@ import { tiltLines } from './tilt';
 
 /** A tape is no better than this, so a miss this small is not worth cutting a wall for. */
 const AS_GOOD_AS_EXACT_MM = 7;
+/** Walls are not turned to bring a length less than this much nearer. */
+const LEAST_GAIN_MM = 1;
 
 interface ShiftedSystem {
   readonly system: System;
@@ -83,10 +85,13 @@ function* tilted(base: ShiftedSystem, make: typeof attempt, shared: Map<System, 
     const rooms = roomsOf([...problem.fresh, ...unmetOf(base), ...missed]);
     return make(problem, { ...freedoms, isParted: stretchesRound(problem.layout, rooms) });
   };
+  const restMm = problem.presets ? Infinity : Math.max(...problem.fresh.map((each) => errorMmOf(problem.layout, each)));
+  const usefulMm = restMm <= AS_GOOD_AS_EXACT_MM ? Math.max(ROUNDING_MM, restMm - LEAST_GAIN_MM) : undefined;
   for (const next of [() => base, inStretches]) {
     const { system, unmet } = next();
-    const mm = unmet.broken ? Infinity : tiltLines(system);
-    if (mm <= AS_GOOD_AS_EXACT_MM) yield system;
+    const mm = unmet.broken ? Infinity : tiltLines(system, { usefulMm });
+    if (usefulMm && mm > usefulMm) yield new System(problem, freedoms);
+    else if (mm <= AS_GOOD_AS_EXACT_MM) yield system;
     else if (mm <= HOLDS_WITHIN_MM) shared.set(system, mm + (system === base.system ? 0 : HOLDS_WITHIN_MM));
   }
 }
@@ -100,13 +105,20 @@ export class Search {
     private readonly needsTilt: boolean,
   ) {}
 
-  /** What shifting alone does, first with any steps that help and then without. */
-  readonly shifted = once((): ShiftedSystem[] => {
-    const { problem, dropped } = this;
-    const plain = attempt(problem, { dropped });
-    const mayStep = plain.unmet.worstMm >= leastStepMm(problem) || plain.unmet.broken;
-    const stepped = mayStep && withSteps(problem, dropped, isHiddenFromRooms);
-    return stepped ? [stepped, plain] : [plain];
+  private readonly trial = once(() =>
+    attempt(this.problem, { dropped: this.dropped }, { givesUpAtMm: leastStepMm(this.problem) }),
+  );
+
+  /** What shifting alone does, with no new step. */
+  readonly plain = once(() =>
+    this.trial().unmet.hasGivenUp ? attempt(this.problem, { dropped: this.dropped }) : this.trial(),
+  );
+
+  /** What it does with any steps that help. */
+  readonly stepped = once((): ShiftedSystem => {
+    const { worstMm, broken } = this.trial().unmet;
+    const mayStep = worstMm >= leastStepMm(this.problem) || broken;
+    return (mayStep && withSteps(this.problem, this.dropped, isHiddenFromRooms)) || this.plain();
   });
 
   /** The best first. Each is worked out only when the one before has been turned down. */
@@ -114,11 +126,21 @@ export class Search {
     const { problem, dropped } = this;
     const shared = new Map<System, number>();
     if (this.needsTilt) yield* tilted(unshifted(problem, { dropped }), unshifted, shared);
-    if (shared.size === 0) for (const base of this.shifted()) yield* tilted(base, attempt, shared);
+    if (shared.size === 0) {
+      yield* tilted(this.stepped(), attempt, shared);
+      if (this.plain() !== this.stepped()) yield* tilted(this.plain(), attempt, shared);
+    }
     for (const [system] of [...shared].sort(([, a], [, b]) => a - b)) yield system;
 
+    // Where walls meet untidily, any tilt can alter a corner.
+    if (this.trial().unmet.worstMm <= 3 * HOLDS_WITHIN_MM) {
+      const { system, unmet } = attempt(problem, { dropped });
+      if (unmet.worstMm > ROUNDING_MM && !unmet.broken && tiltLines(system, { onlyShifts: true }) <= HOLDS_WITHIN_MM)
+        yield system;
+    }
+
     // Last, a step that shows in a room behind the wall, as long as that room is no party to the disagreement.
-    const [first] = this.shifted();
+    const first = this.stepped();
     const parties = roomsOf([...problem.fresh, ...unmetOf(first)]);
     const mayShow = ({ junction, shownOn }: Joint): boolean =>
       Boolean(junction) &&
@@ -191,5 +213,5 @@ export function holdingBoth(problem: Problem, given: readonly Located[]): System
   const rooms = roomsOf(problem.fresh).filter((room) => roomsOf(given).includes(room));
   if (rooms.length === 0) return undefined;
   const system = new System(problem, { isParted: stretchesRound(problem.layout, rooms) });
-  return tiltLines(system, rooms) <= HOLDS_WITHIN_MM ? system : undefined;
+  return tiltLines(system, { freedRooms: rooms }) <= HOLDS_WITHIN_MM ? system : undefined;
 }

@@ -2,11 +2,12 @@
 import { distance, dot, midpoint, minus } from '../geometry';
 import { memoize } from '../layout';
 import { type Measurement, type Wall, WALL_THICKNESS_MM } from '../model';
-import { Elimination } from './elimination';
+import { addTerm, Elimination, type Expression } from './elimination';
 import type { SpanLimit } from './limits';
-import type { WallLine, LineSurface } from './lines';
+import type { Lines, LineSurface, WallLine } from './lines';
 import { HOLDS_WITHIN_MM } from './located';
 import { perOffset, vertexOf } from './quantities';
+import { runsOf } from './runs';
 import { type Equation, type JointEquation, type MeasuredEquation, missMm, type System } from './System';
 
 /** An equation is not met by moving a line more than ten times as far as it misses; a mere wish, twice as far. */
@@ -18,8 +19,8 @@ const NEWTON_STEPS = 8;
 const MOST_ROUNDS = 80;
 /** After this many rounds a change is spreading far, and it is quicker to take every equation than to wait for each. */
 const PATIENT_ROUNDS = 4;
-/** Past this many walls, each round is too dear to spend on one more ring of rooms. */
-const FAR_SPREAD_WALLS = 120;
+/** With this many equations newly broken, a round is too dear to spend on one more ring of rooms. */
+const WIDE_FRONT_EQUATIONS = 30;
 
 export interface ShiftOptions {
   /** The wall under a finger. It comes before all else, and neither measurements nor limits are asked. */
@@ -28,6 +29,8 @@ export interface ShiftOptions {
   readonly prefersNewer?: boolean;
   /** Only the equations that the system has already are asked. */
   readonly staysLocal?: boolean;
+  /** A disagreement this large ends the work, however far the change has yet to spread. */
+  readonly givesUpAtMm?: number;
 }
 
 /** The equations that no shifting could meet. */
@@ -38,6 +41,8 @@ export interface Unmet {
   readonly worstMm: number;
   /** The limit that the newest measurement breaks all by itself, if any. */
   readonly broken?: SpanLimit;
+  /** The lines were left part of the way. */
+  readonly hasGivenUp?: boolean;
 }
 
 const placesOf = memoize((list: readonly (Wall | Measurement)[]) => new Map(list.map(({ id }, i) => [id, i])));
@@ -56,26 +61,30 @@ export function inStayingOrder({ lines, problem }: System): WallLine[] {
     .map(({ line }) => line);
 }
 
+/** An equation's miss, as it changes with the lines' offsets from where they now are. */
+function linearised(lines: Lines, { quantity, targetMm }: Equation): Expression<WallLine> {
+  const miss: Expression<WallLine> = { constant: -targetMm, unknowns: [], factors: [] };
+  miss.constant += quantity.valueMm((surface, weight, at) => {
+    if (!at || !(surface.member.piece ?? surface.member.line)) return;
+    const line = lines.lineOf(surface.member);
+    addTerm(miss, line, weight * perOffset(surface, line));
+  });
+  return miss;
+}
+
 /** One pass of Newton's method over equations that are already in order. Answers whether those that it took now hold. */
 function newtonStep(
   system: System,
   needs: readonly Equation[],
   anchors: readonly LineSurface[],
   wishes: readonly Equation[],
+  missOf: (equation: Equation) => Expression<WallLine>,
 ): boolean {
   const { lines } = system;
   const elimination = new Elimination<WallLine>();
-  const add = ({ quantity, targetMm }: Equation, leastPivot: number): boolean => {
-    const terms = new Map<WallLine, number>();
-    const valueMm = quantity.valueMm((surface, weight, at) => {
-      if (!at || !(surface.member.piece ?? surface.member.line)) return;
-      const line = lines.lineOf(surface.member);
-      terms.set(line, (terms.get(line) ?? 0) + weight * perOffset(surface, line));
-    });
-    return elimination.add(terms, valueMm - targetMm, leastPivot);
-  };
+  const add = (equation: Equation, leastPivot: number): boolean => elimination.add(missOf(equation), leastPivot);
   const stay = (line: WallLine | undefined): void => {
-    if (line) elimination.add(new Map([[line, 1]]), line.offsetMm, LEAST_PIVOT.wish);
+    if (line) elimination.add({ constant: line.offsetMm, unknowns: [line], factors: [1] }, LEAST_PIVOT.wish);
   };
 
   const taken: Equation[] = [];
@@ -96,22 +105,23 @@ function newtonStep(
 }
 
 /** The surfaces that hold still: those at the still corner, or the walls whose thickness was typed. */
-function anchorsOf({ lines, problem, runs }: System): LineSurface[] {
+function anchorsOf({ lines, problem }: System): LineSurface[] {
   const still = problem.still && vertexOf(lines, problem.still);
   const thickened = [...(problem.presets ?? [])].flatMap(([frame, { growthMm }]) =>
-    growthMm ? (runs.get(frame) ?? []) : [],
+    growthMm ? runsOf(lines, frame) : [],
   );
-  return [...(still ? [still.across] : []), ...thickened.map(({ run }) => run.start.along)];
+  return [...(still ? [still.across] : []), ...thickened.map(({ start }) => start.along)];
 }
 
 /**
  * Shifts lines until the equations hold, taking them in order of priority. Only an equation that has been broken at
  * some point is taken at all, since the others hold without being asked.
  */
-export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: ShiftOptions = {}): Unmet {
+export function shiftLines(system: System, { lead, prefersNewer, staysLocal, givesUpAtMm }: ShiftOptions = {}): Unmet {
   const { lines, problem } = system;
   const ages = placesOf(problem.measurements);
-  const focus = problem.focus ?? problem.moving?.at ?? problem.fresh.at(-1)?.corners[0]?.at ?? { x: 0, y: 0 };
+  const change = problem.focus ?? problem.moving;
+  const focus = change?.at ?? problem.fresh.at(-1)?.corners[0]?.at ?? { x: 0, y: 0 };
   const fresh = new Set(problem.fresh);
   const newest = problem.fresh.at(-1);
 
@@ -126,11 +136,11 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     const age = ages.get(located.measurement.id) ?? 0;
     return fresh.has(located) ? 1e12 + age : prefersNewer ? age : distance(midpoint(from.at, to.at), focus);
   });
-  // The step goes in the wall that was chosen to move, as near to the change as it can.
-  const jointRank = memoize(
-    ({ joint: { at } }: JointEquation): number =>
-      distance(at, focus) + (problem.moving ? 10 * Math.abs(dot(minus(at, focus), problem.moving.inward)) : 0),
-  );
+  // The step goes in the wall that was chosen to move, or else beyond it, as near to the change as it can.
+  const jointRank = memoize(({ joint: { at } }: JointEquation): number => {
+    const behindMm = change ? dot(minus(at, focus), change.inward) : 0;
+    return distance(at, focus) + 10 * Math.abs(behindMm) + (behindMm > 0 ? 1e9 : 0);
+  });
 
   const active = new Set<Equation>();
   const [cramped, pressed] = [new Map<SpanLimit, Equation>(), new Map<SpanLimit, Equation>()];
@@ -145,6 +155,10 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     ...system.features,
     ...system.flanks,
   ];
+
+  const missNow = (equation: Equation): Expression<WallLine> => linearised(lines, equation);
+  // Every round starts from the lines at rest.
+  const missAtRest = memoize(missNow);
 
   function solve(): void {
     const measured = system.measured
@@ -167,14 +181,16 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     ];
     lines.reset();
     const anchors = anchorsOf(system);
-    for (let step = 0; step < NEWTON_STEPS; step++) if (newtonStep(system, needs, anchors, wishes)) break;
+    for (let step = 0; step < NEWTON_STEPS; step++) {
+      if (newtonStep(system, needs, anchors, wishes, step === 0 ? missAtRest : missNow)) break;
+    }
   }
 
   function takeBrokenEquations(takesAll: boolean): boolean {
     for (const line of lines.all) if (line.hasMoved && !staysLocal) system.reach(line);
     const broken = equations().filter((equation) => !active.has(equation) && missMm(equation) > EXACT_MM);
     if (broken.length === 0) return false;
-    if (takesAll && !staysLocal && system.runs.size > FAR_SPREAD_WALLS) system.widen();
+    if (takesAll && !staysLocal && broken.length > WIDE_FRONT_EQUATIONS) system.widen();
     for (const equation of takesAll ? equations() : broken) active.add(equation);
     return true;
   }
@@ -204,20 +220,28 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal }: S
     return short.length > 0;
   }
 
+  const worstMm = (): number =>
+    [...system.measured.map(asMet), ...system.joins, ...system.parted, ...system.keptSizes]
+      .filter(isActive)
+      .reduce((mostMm, equation) => Math.max(mostMm, missMm(equation)), 0);
+
   if (lead) solve();
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    if (!takeBrokenEquations(round >= PATIENT_ROUNDS) && (lead || !takeBrokenLimits())) break;
+    // Where walls may part, the joints that still hold are what stops the change from spreading.
+    const takesAll = round >= PATIENT_ROUNDS || (round > 0 && system.parted.length > 0);
+    if (!takeBrokenEquations(takesAll) && (lead || !takeBrokenLimits())) break;
     solve();
+    if (givesUpAtMm && worstMm() >= givesUpAtMm)
+      return { measured: [], parted: [], worstMm: worstMm(), hasGivenUp: true };
   }
 
   const measured = system.measured
     .map((equation) => ({ equation, mm: missMm(asMet(equation)) }))
     .filter(({ mm }) => mm > 0.5);
-  const others = [...system.joins, ...system.parted, ...system.keptSizes];
   return {
     measured,
     parted: system.parted.filter((equation) => missMm(equation) > 0.5),
-    worstMm: Math.max(0, ...measured.map(({ mm }) => mm), ...others.filter(isActive).map(missMm)),
+    worstMm: worstMm(),
     broken: [...pressed.keys()].find(({ quantity, leastMm }) => quantity.valueMm() < leastMm - HOLDS_WITHIN_MM),
   };
 }

@@ -6,8 +6,17 @@ import { floorRefusal, wallsRefusal } from './checks';
 import { neighboursOf } from './contacts';
 import { withContentsMoved } from './contents';
 import { cornerNear, cornersOfFace, type FaceCorner } from './corners';
-import { facesOfSpace } from './enclosures';
-import { actualOf, type CornerPlace, holds, type Located, measurementsOfWall, relocate, typedOf } from './located';
+import { facesOfSpace, isUnchangedIn } from './enclosures';
+import {
+  actualOf,
+  type CornerPlace,
+  holds,
+  locate,
+  type Located,
+  measurementsOfWall,
+  relocate,
+  typedOf,
+} from './located';
 import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
 import { rebuild, type Rebuilt } from './rebuild';
@@ -79,7 +88,7 @@ function placeAfter({ lines }: System, corner: FaceCorner): CornerPlace {
 const CORNER_REACH_MM = 60;
 
 function faceAfter(system: System, after: Layout, face: Face): Face | undefined {
-  if (after.solids === system.problem.layout.solids) return face;
+  if (after.solids === system.problem.layout.solids || isUnchangedIn(after, face)) return face;
   const places = Object.values(cornersOfFace(system.problem.layout, face)).map((corner) => placeAfter(system, corner));
   const middle = midpoint(places[0].at, places[1].at);
   const awayMm = ({ from, to }: Face): number => distance(midpoint(from, to), middle);
@@ -96,9 +105,10 @@ export function hasBrokenFace(system: System, after: Layout): boolean {
   const { layout } = system.problem;
   const faces = [...system.spaces].flatMap((space) => (space ? facesOfSpace(layout, space) : []));
   return faces.some((face) => {
-    if (face.lengthMm < 2 * CORNER_REACH_MM) return false;
+    if (face.lengthMm < 2 * CORNER_REACH_MM || isUnchangedIn(after, face)) return false;
     const { from, to } = cornersOfFace(layout, face);
-    const [start, end] = [placeAfter(system, from).at, placeAfter(system, to).at];
+    const start = pointOf(vertexOf(system.lines, from));
+    const end = pointOf(vertexOf(system.lines, to));
     if (distance(start, end) < STEP_MM) return true;
     const isWhole = (now?: Face): boolean =>
       now !== undefined && Math.max(distance(now.from, start), distance(now.to, end)) <= CORNER_REACH_MM;
@@ -114,6 +124,23 @@ function thicknessesAfter({ problem }: System, { changed }: Rebuilt, measurement
   return walls.map(({ id }, i) => (i === 0 ? measurement : { ...measurement, id: newId(), wallId: id }));
 }
 
+/** A wall that was only lengthened can still alter an untidy corner at its other end, so its neighbours' count too. */
+function measurementsAtRisk(
+  { problem: { layout, measurements }, located, walls }: System,
+  { changed }: Rebuilt,
+): Set<Located> {
+  const atRisk = new Set(located);
+  for (const frame of changed.keys()) {
+    for (const other of neighboursOf(layout, frame)) {
+      for (const measurement of walls.has(other) ? [] : measurementsOfWall(measurements, other.wall.id)) {
+        const found = locate(layout, measurement);
+        if (found) atRisk.add(found);
+      }
+    }
+  }
+  return atRisk;
+}
+
 /** Whatever does not hold on the floor itself has given way, whether or not the solve meant it to. */
 export function solutionOf(system: System, units: Units, rebuilt = rebuild(system)): Outcome<Solution> {
   const { layout: before, measurements, fresh } = system.problem;
@@ -126,28 +153,26 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
     floorRefusal(system, rebuilt, shell, units);
   if (refusal) return refusal;
 
-  // A wall that was only lengthened can still alter an untidy corner at its other end.
-  for (const frame of rebuilt.changed.keys()) {
-    for (const { wall } of neighboursOf(before, frame)) {
-      for (const measurement of measurementsOfWall(measurements, wall.id)) system.addMeasurement(measurement);
-    }
-  }
   const renamed = new Map<Measurement, Measurement[]>();
   const lost: { old: Located; now?: Located }[] = [];
-  for (const old of system.located) {
-    if (old.measurement.kind === 'thickness') {
-      renamed.set(old.measurement, thicknessesAfter(system, rebuilt, old.measurement));
+  for (const old of measurementsAtRisk(system, rebuilt)) {
+    const { measurement, corners } = old;
+    if (measurement.kind === 'thickness') {
+      renamed.set(measurement, thicknessesAfter(system, rebuilt, measurement));
       continue;
     }
-    const now = relocate(before, shell, old, (corner) => placeAfter(system, corner));
-    const isHeld = now && holds(shell, now);
-    if (!isHeld && old === fresh.at(-1)) return cannotHold(before, old, units);
-    renamed.set(old.measurement, isHeld ? [now.measurement] : []);
-    if (!isHeld) lost.push({ old, now });
+    const isUntouched = measurement.kind !== 'opening' && corners.every(({ face }) => isUnchangedIn(shell, face));
+    const now = isUntouched ? old : relocate(before, shell, old, (corner) => placeAfter(system, corner));
+    if (now && holds(shell, now)) {
+      if (now.measurement !== measurement) renamed.set(measurement, [now.measurement]);
+      continue;
+    }
+    if (old === fresh.at(-1)) return cannotHold(before, old, units);
+    renamed.set(measurement, []);
+    lost.push({ old, now });
   }
 
-  const kept: Measurement[] = [];
-  for (const measurement of measurements) kept.push(...(renamed.get(measurement) ?? [measurement]));
+  const kept = renamed.size > 0 ? measurements.flatMap((each) => renamed.get(each) ?? each) : [...measurements];
   const floor = settled(
     { ...shell.floor, ...((kept.length > 0 || moved.measurements) && { measurements: kept }) },
     before.floor,

@@ -2,7 +2,7 @@
 import { layoutOf } from '../layout';
 import { isRefusal, type Outcome, type Refusal, refuse, type Units } from '../model';
 import { checkOwnRoom, holdingBoth, inTheWay, Search } from './search';
-import { errorMmOf, type Located } from './located';
+import { errorMmOf, HOLDS_WITHIN_MM } from './located';
 import { rebuild } from './rebuild';
 import { hasBrokenFace, type Solution, solutionOf } from './solution';
 import { indoorFaceCount } from './stored';
@@ -14,6 +14,8 @@ const MOST_GIVING_ROUNDS = 4;
 const ROUNDING_BIASES_MM = [0, 0.33, -0.33];
 /** A length this near is not worth spoiling a face for. */
 const NEAR_ENOUGH_MM = 2.5;
+
+const FAULTS = { lost: 4, brokenFace: 2, newCorners: 1 };
 
 /** A solution, and how far the floor itself has fallen short of what the lines promised. */
 interface Ranked {
@@ -31,7 +33,9 @@ function ranked(system: System, solution: Solution): Ranked {
   const hasNewCorners = indoorFaceCount(after) > indoorFaceCount(problem.layout);
   const showsStep = [...(freedoms.steps ?? [])].some(({ shownOn }) => shownOn);
   const isBroken = problem.fresh.length > 0 && !showsStep && hasBrokenFace(system, after);
-  return { solution, faults: 4 * lost.length + 2 * Number(isBroken) + Number(hasNewCorners) };
+  const faults =
+    FAULTS.lost * lost.length + FAULTS.brokenFace * Number(isBroken) + FAULTS.newCorners * Number(hasNewCorners);
+  return { solution, faults };
 }
 
 const faultsOf = (outcome: Outcome<Ranked>): number => (isRefusal(outcome) ? Infinity : outcome.faults);
@@ -74,10 +78,9 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
       return { ...best, solution: { ...best.solution, keepBoth: both && (() => solutionOf(both, units)) } };
     }
 
-    const shifted = search.shifted();
-    const { broken } = shifted[0].unmet;
+    const { broken, measured } = search.stepped().unmet;
     if (broken) return limitRefusal(problem.layout, broken, units);
-    const more = inTheWay(shifted.find(({ unmet }) => unmet.measured.length > 0) ?? shifted[0]);
+    const more = inTheWay(measured.length > 0 ? search.stepped() : search.plain());
     if (more.length === 0) break;
     given.push(...more);
   }
@@ -90,11 +93,14 @@ function bestOf(problem: Problem, units: Units): Outcome<Ranked> {
 /** The end that was chosen moves, unless only moving the other gives a sound floor. */
 export function solve(problem: Problem, units: Units): Outcome<Solution> {
   const { layout, fresh, still, moving, presets } = problem;
+  const isWithin = (mm: number): boolean =>
+    !presets && fresh.every((each) => each.measurement.kind === 'length' && errorMmOf(layout, each) <= mm);
+  const unmoved = (): Outcome<Ranked> => built(new System(problem), units);
   const tries = [() => bestOf(problem, units)];
-  const isNear = (each: Located): boolean =>
-    each.measurement.kind === 'length' && errorMmOf(layout, each) <= NEAR_ENOUGH_MM;
-  if (!presets && fresh.every(isNear)) tries.push(() => built(new System(problem), units));
+  if (isWithin(NEAR_ENOUGH_MM)) tries.push(unmoved);
   if (still && moving) tries.push(() => bestOf({ ...problem, still: moving, moving: still }, units));
-  const best = leastFaulty(tries, 1);
+  const moved = leastFaulty(tries, FAULTS.newCorners);
+  // A length that holds as the walls stand is not worth another measurement.
+  const best = isWithin(HOLDS_WITHIN_MM) ? leastFaulty([() => moved, unmoved], FAULTS.lost - 1) : moved;
   return isRefusal(best) ? best : best.solution;
 }

@@ -2,6 +2,7 @@
 import { boxAround, directionTo, distance, distanceToSegment, dot, midpoint, type Segment } from '../geometry';
 import { type Face, facesOf, facesOfWall, framesNear, JOIN_MM, type Layout, layoutOf, memoize } from '../layout';
 import {
+  entriesNotIn,
   type Floor,
   type Measurement,
   newId,
@@ -132,8 +133,14 @@ export function carryMeasurements(before: Floor, after: Floor): Floor {
   const isUntouched = after.walls === before.walls && after.openings === before.openings;
   if (!measurements || after.measurements !== measurements || isUntouched) return after;
   const [was, now] = [layoutOf(before), layoutOf(after)];
+  const nearIds = new Set(
+    entriesNotIn(facesOf(was), facesOf(now)).flatMap(({ walls }) => walls.map(({ wallId }) => wallId)),
+  );
+  const isFarOff = (wallId: string): boolean => !nearIds.has(wallId) && now.frames.has(wallId);
   const kept = measurements.flatMap((measurement): Measurement[] => {
     if (was.solids === now.solids && measurement.kind !== 'opening') return [measurement];
+    if ('from' in measurement && isFarOff(measurement.from.wallId) && isFarOff(measurement.to.wallId))
+      return [measurement];
     if (measurement.kind === 'thickness') return thicknessesAfter(was, now, measurement);
     const old = locate(was, measurement);
     const found = old && relocate(was, now, old);

@@ -1,5 +1,5 @@
 // A new thickness changes no room's size: an outside wall grows outward, and any other moves the rooms beyond it.
-import { bodyOutline, boxAround, dot, faceLineMm, mmLeftOf, pointOnWall, type WallFrame } from '../geometry';
+import { bodyOutline, boxAround, dot, faceLineMm, mmLeftOf, pointOnWall, times, type WallFrame } from '../geometry';
 import {
   facesAlong,
   facesOnSide,
@@ -25,7 +25,6 @@ import {
   refuse,
   type Side,
   type Units,
-  WALL_LENGTH_MM,
   type WallBody,
 } from '../model';
 import type { Preset } from './lines';
@@ -90,7 +89,10 @@ function growBetweenRooms(layout: Layout, frame: WallFrame, mm: number, keep: Si
   const keepsSize = ({ outline }: Space): boolean =>
     outline.every((corner) => mmLeftOf(frame, corner) >= frame.leftMm - JOIN_MM) ||
     outline.every((corner) => mmLeftOf(frame, corner) <= JOIN_MM - frame.rightMm);
-  const focus = pointOnWall(frame, frame.lengthMm / 2, faceLineMm(frame, otherSide(keep), WALL_LENGTH_MM.max));
+  const focus = {
+    at: pointOnWall(frame, frame.lengthMm / 2, faceLineMm(frame, otherSide(keep), JOIN_MM)),
+    inward: times(frame.left, keep === 'left' ? 1 : -1),
+  };
   return solve({ layout, measurements, fresh: [], presets, keepsSize, focus }, units);
 }
 

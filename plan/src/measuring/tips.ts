@@ -1,11 +1,12 @@
 // The ends of walls, and what each is tied to.
-import { distance, dot, faceLineMm, minus, mmAlong, mmLeftOf, times, type WallFrame } from '../geometry';
+import { distance, dot, faceLineMm, mmAlong, mmLeftOf, times, type WallFrame } from '../geometry';
 import { facesOnSide, JOIN_MM, type Layout, ROUNDING_MM } from '../layout';
 import { type Point, type Side, SIDES, type WallEnd } from '../model';
 import {
-  alongside,
+  type Alongside,
   contactsOf,
   continuationsOf,
+  crossWallsOf,
   isAcross,
   isLevelWith,
   joins,
@@ -18,8 +19,8 @@ export interface Tip {
   readonly frame: WallFrame;
   readonly at: Point;
   readonly outward: Point;
-  /** The wall that carries on from it, and that wall's nearer end. */
-  readonly next?: { readonly frame: WallFrame; readonly end: WallEnd };
+  /** The wall that carries on from it. */
+  readonly next?: Alongside;
   /** The walls that stand across it, the one that guides it first. */
   readonly across: readonly WallFrame[];
 }
@@ -29,17 +30,23 @@ type BareTip = Omit<Tip, 'across'>;
 function wallBeyond(layout: Layout, frame: WallFrame, at: Point, outward: Point): Tip['next'] {
   let best: Tip['next'];
   let bestMm = Infinity;
-  for (const other of continuationsOf(layout, frame)) {
-    const startMm = dot(minus(other.from, at), outward);
-    const endMm = dot(minus(other.to, at), outward);
+  const atMm = dot(at, outward);
+  for (const beside of continuationsOf(layout, frame)) {
+    const { other } = beside;
+    const startMm = dot(other.from, outward) - atMm;
+    const endMm = dot(other.to, outward) - atMm;
     if (Math.max(startMm, endMm) <= JOIN_MM || Math.min(startMm, endMm) <= JOIN_MM - frame.lengthMm) continue;
     const awayMm = distance(startMm < endMm ? other.from : other.to, at);
     if (awayMm >= bestMm) continue;
-    best = { frame: other, end: startMm < endMm ? 'start' : 'end' };
+    best = beside;
     bestMm = awayMm;
   }
   return best;
 }
+
+/** Whether both faces carry straight on. */
+export const isFlush = ({ leftStepMm, rightStepMm }: Alongside): boolean =>
+  Math.abs(leftStepMm) <= ROUNDING_MM && Math.abs(rightStepMm) <= ROUNDING_MM;
 
 /** A change in one face of a wall, where it runs on into a wall of another thickness or line. */
 interface Jog {
@@ -49,15 +56,15 @@ interface Jog {
 }
 
 function jogsAt(layout: Layout, { frame, at, next }: BareTip): Jog[] {
-  if (!next) return [];
-  const { gapMm, leftStepMm, rightStepMm } = alongside(frame, next.frame);
+  if (!next || isFlush(next)) return [];
+  const { gapMm, leftStepMm, rightStepMm } = next;
   // A wall that lies against this one does not take its place.
-  if (-gapMm < Math.min(frame.wall.thicknessMm, next.frame.wall.thicknessMm) / 2) return [];
+  if (-gapMm < Math.min(frame.wall.thicknessMm, next.other.wall.thicknessMm) / 2) return [];
   const outMm = { left: leftStepMm, right: -rightStepMm };
   return SIDES.filter((side) => Math.abs(outMm[side]) > ROUNDING_MM).map((side) => {
     const hand = side === 'left' ? 1 : -1;
     const clearMm = hand * faceLineMm(frame, side) + Math.max(0, outMm[side]) + JOIN_MM;
-    const covers = [...contactsOf(layout, frame), ...contactsOf(layout, next.frame)].filter(
+    const covers = [...contactsOf(layout, frame), ...contactsOf(layout, next.other)].filter(
       (other) =>
         isAcross(frame, other) &&
         isLevelWith(other, at) &&
@@ -105,7 +112,7 @@ function wallsAcross(layout: Layout, tip: BareTip, crossing: readonly WallFrame[
 }
 
 export const tipsOf = memoizeIn((layout: Layout, frame: WallFrame): Readonly<Record<WallEnd, Tip>> => {
-  const crossing = contactsOf(layout, frame).filter((other) => isAcross(frame, other));
+  const crossing = crossWallsOf(layout, frame);
   const tip = (at: Point, outward: Point): Tip => {
     const next = wallBeyond(layout, frame, at, outward);
     return { frame, at, outward, next, across: wallsAcross(layout, { frame, at, outward, next }, crossing) };
@@ -114,5 +121,5 @@ export const tipsOf = memoizeIn((layout: Layout, frame: WallFrame): Readonly<Rec
 });
 
 /** The end of the wall that carries on from this end, if any does. */
-export const tipBeyond = (layout: Layout, { next }: Tip): Tip | undefined =>
-  next && tipsOf(layout, next.frame)[next.end];
+export const tipBeyond = (layout: Layout, { next, outward }: Tip): Tip | undefined =>
+  next && tipsOf(layout, next.other)[dot(next.other.along, outward) > 0 ? 'start' : 'end'];
