@@ -1,4 +1,5 @@
 import './services/device/randomValues';
+import './config/fonts';
 import { registerRootComponent } from 'expo';
 import { App } from './app/App';
 

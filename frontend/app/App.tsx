@@ -2,8 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Notices } from '@/components/ui';
 import { FONT_FILES } from '@/config/fonts';
@@ -18,7 +17,7 @@ export function App(): ReactElement {
   useEffect(() => startServices(), []);
   const colors = { ...DefaultTheme.colors, background: palette.page, card: palette.card, border: palette.line };
   return (
-    <GestureHandlerRootView style={[styles.app, { backgroundColor: palette.page }]}>
+    <View style={[styles.app, { backgroundColor: palette.page }]}>
       <PaletteContext value={palette}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
@@ -30,7 +29,7 @@ export function App(): ReactElement {
           <Notices />
         </SafeAreaProvider>
       </PaletteContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

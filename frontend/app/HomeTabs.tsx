@@ -1,13 +1,14 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThumbnailUploader } from '@/components/designs/ThumbnailUploader';
 import { Icon, Tappable, Txt } from '@/components/ui';
+import type { Navigation } from '@/config/routes';
 import { RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { useProOffers } from '@/hooks/useProOffers';
-import { FollowsLibrary } from '@/stores/library';
+import { CoverableScreen } from '@/stores/library';
 import { DesignsScreen } from './DesignsScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -15,12 +16,12 @@ const ICONS = { Designs: 'grid', Settings: 'settings' } as const;
 const Tabs = createBottomTabNavigator<Record<keyof typeof ICONS, undefined>>();
 
 export function HomeTabs(): ReactElement {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation<Navigation>();
   const { page } = usePalette();
   useProOffers();
   return (
-    <FollowsLibrary value={isFocused}>
-      {isFocused && <ThumbnailUploader />}
+    <CoverableScreen value={navigation}>
+      <ThumbnailUploader />
       <Tabs.Navigator
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }}
         tabBar={(props) => <TabBar {...props} />}
@@ -28,7 +29,7 @@ export function HomeTabs(): ReactElement {
         <Tabs.Screen name="Designs" component={DesignsScreen} />
         <Tabs.Screen name="Settings" component={SettingsScreen} />
       </Tabs.Navigator>
-    </FollowsLibrary>
+    </CoverableScreen>
   );
 }
 

@@ -9,7 +9,7 @@ export function watchConnection(): () => void {
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async ({ headers }) => Boolean(headers.get('Content-Type')?.includes('json')),
+    reachabilityTest: (response) => response.json().then(Boolean, () => false),
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>

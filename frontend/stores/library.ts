@@ -2,6 +2,7 @@ import type { DesignSummary } from '@planner/plan/api';
 import { type Design, isRefusal } from '@planner/plan/model';
 import { createContext, useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
+import type { Navigation } from '@/config/routes';
 import { type DesignLibrary, type SaveState } from '@/services/sync';
 import { useConnection } from './connection';
 
@@ -14,16 +15,22 @@ export const currentDesign = (id: string): Design | undefined => currentLibrary(
 /** Derive `design` from the latest one and leave its `updatedAt` alone: that is how a stale edit is noticed. */
 export const saveDesign = (design: Design): void => void currentLibrary()?.save(design);
 
-/** Under `false`, components stop following the library, so a covered screen costs an edit nothing. */
-export const FollowsLibrary = createContext(true);
+/** The screen that the components under it belong to. While it is covered they are told nothing, and cost an edit nothing. */
+export const CoverableScreen = createContext<Pick<Navigation, 'isFocused' | 'addListener'> | undefined>(undefined);
 
 /** `read` must give the same value until the library changes. */
 export function useFromLibrary<T>(read: (library: DesignLibrary) => T): T | undefined {
   const { library } = useLibrary();
-  const followed = useContext(FollowsLibrary) ? library : undefined;
+  const screen = useContext(CoverableScreen);
   const subscribe = useCallback(
-    (listener: () => void) => followed?.subscribe(listener) ?? (() => undefined),
-    [followed],
+    (listener: () => void) => {
+      const stops = [
+        library?.subscribe(() => screen?.isFocused() !== false && listener()),
+        screen?.addListener('focus', listener),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [library, screen],
   );
   return useSyncExternalStore(subscribe, () => library && read(library));
 }

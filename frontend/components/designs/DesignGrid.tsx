@@ -1,5 +1,5 @@
 import type { DesignSummary } from '@planner/plan/api';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/config/theme';
@@ -21,7 +21,7 @@ interface Props {
 export function DesignGrid({ summaries, header, empty, onOpen, onMenu }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const [headerHeightPt, setHeaderHeightPt] = useState(0);
+  const headerHeightPt = useRef(0);
   const [isRefreshing, setRefreshing] = useState(false);
 
   const innerWidthPt = width - left - right - 2 * GAP.l;
@@ -44,14 +44,14 @@ export function DesignGrid({ summaries, header, empty, onOpen, onMenu }: Props):
       data={summaries}
       numColumns={columns}
       keyExtractor={({ id }) => id}
-      getItemLayout={(_, row) => ({ index: row, length: rowPt, offset: headerHeightPt + row * rowPt })}
+      getItemLayout={(_, row) => ({ index: row, length: rowPt, offset: headerHeightPt.current + row * rowPt })}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={5}
       refreshing={isRefreshing}
       onRefresh={() => void refresh()}
       ListHeaderComponent={
-        <View onLayout={({ nativeEvent }) => setHeaderHeightPt(nativeEvent.layout.height)}>{header}</View>
+        <View onLayout={({ nativeEvent }) => (headerHeightPt.current = nativeEvent.layout.height)}>{header}</View>
       }
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}

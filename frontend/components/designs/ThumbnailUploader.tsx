@@ -1,5 +1,6 @@
 import type { Design } from '@planner/plan/model';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
 import { PlanPicture } from '@/components/plan/PlanPicture';
@@ -14,12 +15,26 @@ import { thumbnailStoreyOf } from './Thumbnail';
 
 const WIDTH_PT = 320;
 const HEIGHT_PT = 256;
+/** Making a picture holds up the screen, so it waits until the screen has come in and been drawn. */
+const WAIT_MS = 1_200;
 
 /** Draws and uploads each picture that the server lacks, one at a time. Mount it beneath something opaque. */
 export function ThumbnailUploader(): ReactElement | null {
   const design = useFromLibrary((library) => library.nextWithoutThumbnail());
   const isOnline = useIsOnline();
-  return design && isOnline ? <ThumbnailCapture key={`${design.id} ${design.version}`} design={design} /> : null;
+  const [hasWaited, setHasWaited] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setHasWaited(true), WAIT_MS);
+      return () => {
+        clearTimeout(timer);
+        setHasWaited(false);
+      };
+    }, []),
+  );
+  return design && isOnline && hasWaited ? (
+    <ThumbnailCapture key={`${design.id} ${design.version}`} design={design} />
+  ) : null;
 }
 
 function ThumbnailCapture({ design }: { design: Design }): ReactElement | null {

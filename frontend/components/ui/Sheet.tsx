@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
+import type * as Sheets from 'react-native-actions-sheet';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
@@ -24,9 +24,12 @@ interface Props {
 
 /** A modal bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, keepsText, children }: Props): ReactElement {
+  // It brings the gesture and animation libraries with it, which the first screen does without.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { default: ActionSheet, ScrollView } = require('react-native-actions-sheet') as typeof Sheets;
   const palette = usePalette();
   const { height } = useWindowDimensions();
-  const sheet = useRef<ActionSheetRef>(null);
+  const sheet = useRef<Sheets.ActionSheetRef>(null);
   const [typedCount, countTyped] = useReducer((count: number, change: number) => count + change, 0);
   const [isAsking, setAsking] = useState(false);
   // The library places the sheet only when the sheet's own size changes, so turning the phone has to change it.

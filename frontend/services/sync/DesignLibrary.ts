@@ -2,6 +2,7 @@ import type { DesignSummary } from '@planner/plan/api';
 import { namedItemsOf } from '@planner/plan/catalogue';
 import { type Design, type Outcome, refuse } from '@planner/plan/model';
 import { formatRefusal, isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
+import { dequal } from 'dequal';
 import type { SyncContext } from './context';
 import { EditRecorder } from './EditRecorder';
 import { SummaryCache, newestFirst, summaryOf } from './SummaryCache';
@@ -24,7 +25,8 @@ export class DesignLibrary {
   private readonly scheduler: SyncScheduler;
   private readonly listeners = new Set<() => void>();
   private readonly openDesigns: OpenDesignPoller;
-  private sortedSummaries?: DesignSummary[];
+  private sortedSummaries: readonly DesignSummary[] = [];
+  private areSummariesStale = true;
   private isConnected = true;
   private isInForeground = true;
 
@@ -52,12 +54,14 @@ export class DesignLibrary {
     return design && !formatRefusal(design) ? design : undefined;
   }
 
-  /** Newest first. The same array until something changes. */
+  /** Newest first. The same array until one of them changes. */
   summaries(): readonly DesignSummary[] {
+    if (!this.areSummariesStale) return this.sortedSummaries;
     const { listing, store } = this.context;
-    const ids = (): string[] =>
-      [...listing.all(), ...store.all()].map(({ id }) => id).concat(...this.edits.waiting.keys());
-    this.sortedSummaries ??= [...new Set(ids())].flatMap((id) => this.summary(id) ?? []).sort(newestFirst);
+    const ids = [...listing.all(), ...store.all()].map(({ id }) => id).concat(...this.edits.waiting.keys());
+    const sorted = [...new Set(ids)].flatMap((id) => this.summary(id) ?? []).sort(newestFirst);
+    if (!dequal(sorted, this.sortedSummaries)) this.sortedSummaries = sorted;
+    this.areSummariesStale = false;
     return this.sortedSummaries;
   }
 
@@ -236,7 +240,7 @@ export class DesignLibrary {
   }
 
   private readonly announce = (): void => {
-    this.sortedSummaries = undefined;
+    this.areSummariesStale = true;
     this.listeners.forEach((listener) => listener());
   };
 }
