@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Our own modules import in no circle and reassign no export, so a folder's index can copy what it passes on.
+  overrides: [{ test: (path) => !path?.includes('node_modules'), assumptions: { constantReexports: true } }],
+};

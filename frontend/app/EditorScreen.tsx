@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Design } from '@planner/plan/model';
@@ -89,7 +89,6 @@ interface Props {
 const EditorView = memo(function EditorView({ editor, designId, variantOf }: Props): ReactElement {
   const navigation = useNavigation<Navigation>();
   const palette = usePalette();
-  const isFocused = useIsFocused();
   const [gestures] = useState(() => new CanvasGestures(editor));
   const onKey = useCallback((press: KeyPress) => pressKey(editor, gestures, press), [editor, gestures]);
 
@@ -133,13 +132,17 @@ const EditorView = memo(function EditorView({ editor, designId, variantOf }: Pro
             }
           />
         </View>
-        {isFocused && <HardwareKeys onKey={onKey} />}
-        {/* A sheet would cover the Paywall. It is there again on the way back. */}
-        {isFocused && <OpenSheet />}
+        <WhileOnTop>
+          <HardwareKeys onKey={onKey} />
+          {/* A sheet would cover the Paywall. It is there again on the way back. */}
+          <OpenSheet />
+        </WhileOnTop>
       </View>
     </EditorContext>
   );
 });
+
+const WhileOnTop = ({ children }: { children: ReactNode }): ReactNode => useIsFocused() && children;
 
 function OpenSheet(): ReactElement | null {
   const editor = useEditor();

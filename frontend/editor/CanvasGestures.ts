@@ -106,7 +106,7 @@ export class CanvasGestures {
 
   private showPreview(drag: Drag, finger: Point): void {
     const preview = { ...drag.preview(this.onPlan(finger)), finger };
-    if (preview.snappedTo && preview.snappedTo !== this.editor.getState().preview?.snappedTo) this.editor.ports.tick();
+    if (preview.snappedTo && preview.snappedTo !== this.editor.preview.getState()?.snappedTo) this.editor.ports.tick();
     this.editor.setPreview(preview);
   }
 

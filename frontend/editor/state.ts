@@ -6,7 +6,6 @@ import type { Solution } from '@planner/plan/measuring';
 import type { Design, Draft, Floor, Note, Point, Side, Units } from '@planner/plan/model';
 import { isNewerFormat, NEWER_FORMAT } from '@planner/plan/schema';
 import { type Storey, storeyOf } from '@planner/plan/storeys';
-import type { Overlay } from './overlay';
 
 export type ToolName = 'wall' | 'room' | 'door' | 'window' | 'select';
 export type PenMode = 'length' | 'angle' | 'diagonal' | 'bay';
@@ -176,8 +175,6 @@ export interface EditorState extends UndoStep {
   readonly isSnapping: boolean;
   readonly entry: KeypadEntry;
   readonly sheet: OpenSheet | null;
-  /** What a drag in progress would do. */
-  readonly preview: Overlay | null;
   /** Lengths that the last edit altered besides the one typed. */
   readonly changed: readonly Face[];
   readonly notice: SideEffects | null;

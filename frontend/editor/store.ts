@@ -37,8 +37,9 @@ import { createViewport, fitView } from './viewport';
 
 export const UNDO_STEPS = 200;
 
+const UNMARKED = { changed: [], showsLooseEnds: false } as const;
 /** Cleared whenever the plan or the selection changes. */
-const TRANSIENT = { preview: null, changed: [], showsLooseEnds: false } as const;
+const TRANSIENT = { ...UNMARKED, preview: null } as const;
 const IDLE = { ...TRANSIENT, ...NO_PANEL, pen: null } as const;
 
 /** What is shown once an edit has been accepted. A refused edit changes none of it. */
@@ -49,10 +50,12 @@ const EXTRA_FLOORS_STAY = 'Without Pro, changes to the other floors stay as they
 /** The Editor's store. Anything may read it, and only these actions write to it. */
 export class Editor {
   readonly viewport = createViewport();
+  /** What a drag in progress would do. It has a store of its own, so that a frame wakes only what draws it. */
+  readonly preview = createStore<Overlay | null>(() => null);
   readonly getState: () => EditorState;
   readonly getInitialState: () => EditorState;
   readonly subscribe: StoreApi<EditorState>['subscribe'];
-  private readonly set: (change: Partial<EditorState>) => void;
+  private readonly set: (change: Partial<EditorState> & { preview?: null }) => void;
   /** The Paywall gives this reason itself, and a notice would cover it. */
   private shownOnPaywall?: Refusal;
 
@@ -62,7 +65,9 @@ export class Editor {
     readonly ports: Ports,
   ) {
     const store = createStore<EditorState>(() => ({
-      ...IDLE,
+      ...UNMARKED,
+      ...NO_PANEL,
+      pen: null,
       notice: null,
       design,
       floorId: design.floors[0].id,
@@ -78,7 +83,10 @@ export class Editor {
     this.getState = store.getState;
     this.getInitialState = store.getInitialState;
     this.subscribe = store.subscribe;
-    this.set = store.setState;
+    this.set = ({ preview, ...change }) => {
+      if (preview === null) this.setPreview(null);
+      store.setState(change);
+    };
   }
 
   setTool(tool: ToolName): void {
@@ -126,7 +134,7 @@ export class Editor {
   }
 
   setPreview(preview: Overlay | null): void {
-    this.set({ preview });
+    this.preview.setState(preview, true);
   }
 
   showLooseEnds(): void {

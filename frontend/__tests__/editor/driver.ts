@@ -42,6 +42,10 @@ export class EditorDriver {
     this.gestures = new CanvasGestures(this.editor);
   }
 
+  get preview() {
+    return this.editor.preview.getState();
+  }
+
   get state() {
     return this.editor.getState();
   }

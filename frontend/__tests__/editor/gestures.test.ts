@@ -9,10 +9,10 @@ import { EditorDriver, driverWithRoom } from './driver';
 describe('fingers', () => {
   test('a stroke shows its length and angle, and stores nothing until it lifts', () => {
     const driver = new EditorDriver().hold([0, 0], [1490, -880]);
-    expect(driver.state.preview?.readout).toBe('1.75 m · 30°');
+    expect(driver.preview?.readout).toBe('1.75 m · 30°');
     expect(driver.saves).toEqual([]);
     driver.gestures.up(0);
-    expect([driver.state.preview, driver.saves.length, driver.state.past.length]).toEqual([null, 1, 1]);
+    expect([driver.preview, driver.saves.length, driver.state.past.length]).toEqual([null, 1, 1]);
   });
 
   test.each([
@@ -28,11 +28,11 @@ describe('fingers', () => {
       const driver = driverWithRoom().use(tool);
       const { design } = driver.state;
       driver.hold(start, [1800, 1500]);
-      expect(driver.state.preview).not.toBeNull();
+      expect(driver.preview).not.toBeNull();
       cancel(driver);
       driver.gestures.move(0, driver.pixel([2000, 2000]));
       driver.gestures.up(0);
-      expect(driver.state.preview).toBeNull();
+      expect(driver.preview).toBeNull();
       expect(driver.state.design).toBe(design);
     }
   });
@@ -119,7 +119,7 @@ describe('snapping', () => {
 
   test('an end comes into line with a corner, and a guide shows which', () => {
     const driver = withWall().hold([2000, 3000], [3900, 3050]);
-    expect(driver.state.preview?.guides).toMatchObject([{ from: { x: 4007, y: 1003 } }]);
+    expect(driver.preview?.guides).toMatchObject([{ from: { x: 4007, y: 1003 } }]);
     driver.gestures.up(0);
     expect(lastWall(driver).to).toEqual({ x: 4007, y: 3000 });
   });
@@ -167,7 +167,7 @@ describe('changing walls', () => {
 
   test('a dragged wall shows the lengths that it will leave', () => {
     const driver = divided().hold([1500, 700], [1800, 700]);
-    const shownMm = driver.state.preview!.measures!.map(({ lengthMm }) => lengthMm).sort();
+    const shownMm = driver.preview!.measures!.map(({ lengthMm }) => lengthMm).sort();
     driver.gestures.up(0);
     expect(shownMm).toEqual([1750, 1750, 2150, 2150]);
     expect(driver.lengthsMm.slice(0, 4)).toEqual(shownMm);

@@ -134,7 +134,7 @@ describe('when measurements cannot all hold', () => {
 
   test('a drag says what it will release before the finger lifts', () => {
     const driver = sketch().tapLength('3.95 m').type('4').press('Escape').hold([4050, 700], [4500, 700]);
-    expect(driver.state.preview?.releases).toMatch(/^Releases the (top|bottom) wall of Lounge \(4.00 m\)$/);
+    expect(driver.preview?.releases).toMatch(/^Releases the (top|bottom) wall of Lounge \(4.00 m\)$/);
     driver.gestures.up(0);
     expect(driver.firmLabels).toEqual([]);
   });
@@ -194,7 +194,7 @@ describe("a door's typed place", () => {
 
   test('is released by a drag, which says so', () => {
     const driver = placed().hold([1000, -50], [1500, -50]);
-    expect(driver.state.preview?.releases).toMatch(/door's distance .* \(2500 mm\)/);
+    expect(driver.preview?.releases).toMatch(/door's distance .* \(2500 mm\)/);
     driver.gestures.up(0);
     expect(driver.floor.measurements).toEqual([]);
   });
@@ -207,9 +207,7 @@ test('in feet and inches, no refusal or notice has a figure in metres or millime
   hear(gaveWay);
   gaveWay.editor.keepBoth();
   hear(gaveWay);
-  said.push(
-    sketch('imperial').tap([2000, 20]).set('Length', '13').hold([4020, 700], [4600, 700]).state.preview?.releases,
-  );
+  said.push(sketch('imperial').tap([2000, 20]).set('Length', '13').hold([4020, 700], [4600, 700]).preview?.releases);
   for (const [label, text] of [
     ['Length', '900'],
     ['Length', '1"'],

@@ -12,10 +12,10 @@ import { useSaveState } from '@/stores/library';
 import { CanvasControls } from './CanvasControls';
 import { FirstSteps } from './FirstSteps';
 import { Inspector, InspectorNotes } from './Inspector';
+import { KeepInView } from './KeepInView';
 import { SolveNotice } from './SolveNotice';
 import { ToolDock } from './ToolDock';
-import { useEditor, useEditorState, useOpenForm } from './useEditor';
-import { useKeepInView } from './useKeepInView';
+import { useEditor, useEditorState, useOpenForm, usePreview } from './useEditor';
 
 const SIDE_PANEL_PT = 360;
 /** The panel leaves at least this much of the canvas. */
@@ -47,15 +47,13 @@ export function EditorControls({ banner }: Props): ReactElement {
     isTyping: state.entry.fieldKey !== null,
     hasNotice: state.notice !== null,
     isBlank:
-      !state.preview &&
       !state.design.draft &&
       state.design.floors.length === 1 &&
       floorIn(state).walls.length + floorIn(state).items.length === 0,
   }));
+  const showsFirstSteps = usePreview((preview) => isBlank && !preview);
   const isWide = width > height * WIDE_SHARE;
   const isLandscape = useIsLandscape();
-
-  useKeepInView(form);
 
   const measure =
     (coverOf: (layout: LayoutRectangle) => Partial<CoveredEdges>) =>
@@ -77,6 +75,7 @@ export function EditorControls({ banner }: Props): ReactElement {
   const isCramped = form !== undefined && isShort;
   return (
     <View style={[styles.controls, isAside && styles.sideBySide]}>
+      <KeepInView form={form} />
       <View style={styles.open}>
         <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
           {noticeOnTop && <SolveNotice />}
@@ -86,7 +85,7 @@ export function EditorControls({ banner }: Props): ReactElement {
           {!isCramped && banner}
           <DraftBar />
         </View>
-        {isBlank && !form && !lock && <FirstSteps />}
+        {showsFirstSteps && !form && !lock && <FirstSteps />}
         {isAside && (
           <View
             onLayout={measure(({ height: bottomPx }) => ({ bottomPx }))}

@@ -8,7 +8,7 @@ import { visiblePhoto } from '@/editor/state';
 import type { CanvasGestures } from '@/editor/CanvasGestures';
 import { START_PX_PER_MM } from '@/editor/viewport';
 import { PaletteContext, usePalette } from '@/hooks/usePalette';
-import { DragPreview, DragReadout } from './DragPreview';
+import { DragPreview } from './DragPreview';
 import { PlanDrawing } from './PlanDrawing';
 import { useBrowserInput } from './useBrowserInput';
 import { useEditor, useEditorState, useViewport } from './useEditor';
@@ -102,7 +102,6 @@ export const PlanCanvas = memo(function PlanCanvas({ gestures, underlay }: Props
             </Animated.View>
           )}
           <DragPreview widthPx={widthPx} heightPx={heightPx} />
-          <DragReadout widthPx={widthPx} />
         </View>
       </GestureDetector>
     </PaletteContext>

@@ -9,26 +9,27 @@ import { visibleLabels } from '@/editor/labels';
 import { shapesOfOverlay, warningsOf } from '@/editor/overlay';
 import { storeyIn, visiblePhoto } from '@/editor/state';
 import { OVERSCAN_PX } from '@/editor/viewport';
-import { useEditor, useEditorState, useOpenForm, useViewport } from './useEditor';
+import { useEditor, useEditorState, useOpenForm, usePreview, useViewport } from './useEditor';
 
 /** The plan at rest: grid, floor, warnings, selection and labels. */
 export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: ReactNode }): ReactElement {
   const editor = useEditor();
   const form = useOpenForm();
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
-  const { design, storey, units, pen, showsLooseEnds, isDragging, isRemeasuring, isOverPhoto } = useEditorState(
-    (state) => ({
-      design: state.design,
-      storey: storeyIn(state),
-      units: state.units,
-      pen: state.pen,
-      showsLooseEnds: state.showsLooseEnds,
-      changed: state.changed,
-      isOverPhoto: visiblePhoto(state) !== undefined,
-      isDragging: state.preview !== null,
-      isRemeasuring: state.preview?.measures !== undefined,
-    }),
-  );
+  const { variantOf, storey, units, pen, showsLooseEnds, isOverPhoto } = useEditorState((state) => ({
+    // Not the design itself, which is a new one each time it has been stored or sent.
+    floors: state.design.floors,
+    draft: state.design.draft,
+    variantOf: state.design.variantOf,
+    storey: storeyIn(state),
+    units: state.units,
+    pen: state.pen,
+    showsLooseEnds: state.showsLooseEnds,
+    changed: state.changed,
+    isOverPhoto: visiblePhoto(state) !== undefined,
+  }));
+  const isDragging = usePreview((preview) => preview !== null);
+  const isRemeasuring = usePreview((preview) => preview?.measures !== undefined);
   const { pxPerMm } = drawn;
 
   const grid = useMemo(
@@ -36,7 +37,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
     [drawn, widthPx, heightPx, units],
   );
   const selection = isDragging ? {} : (form?.overlay ?? { anchors: pen ? [pen.run.at] : [] });
-  const marks = [warningsOf(design, storey.floor, showsLooseEnds), selection].flatMap((overlay) =>
+  const marks = [warningsOf(editor.getState().design, storey.floor, showsLooseEnds), selection].flatMap((overlay) =>
     shapesOfOverlay(overlay, pxPerMm),
   );
   const labels = visibleLabels(editor, form);
@@ -48,7 +49,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
           {!isOverPhoto && <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />}
           {underlay}
           <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(storey)} pxPerMm={pxPerMm} />
-          {design.variantOf && <WallChangesLayer originalId={design.variantOf} pxPerMm={pxPerMm} />}
+          {variantOf && <WallChangesLayer originalId={variantOf} pxPerMm={pxPerMm} />}
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
         {/* Hidden and not removed, so that the end of a drag has only the changed labels to render. */}

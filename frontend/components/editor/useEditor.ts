@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { formOf } from '@/editor/forms';
 import type { Form } from '@/editor/forms/form';
+import type { Overlay } from '@/editor/overlay';
 import type { EditorState } from '@/editor/state';
 import type { Editor } from '@/editor/store';
 import type { ViewportState } from '@/editor/viewport';
@@ -20,6 +21,8 @@ export const useEditorState = <T>(select: (state: EditorState) => T): T => useSt
 
 export const useViewport = <T>(select: (state: ViewportState) => T): T =>
   useStore(useEditor().viewport, useShallow(select));
+
+export const usePreview = <T>(select: (preview: Overlay | null) => T): T => useStore(useEditor().preview, select);
 
 export function useOpenForm(): Form | undefined {
   const editor = useEditor();

@@ -1,13 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { G, Text } from 'react-native-svg';
-import { type Labels, letteringOf, type Words } from '@planner/plan/drawing';
+import { type Labels, letteringOf, pathPoint, type Words } from '@planner/plan/drawing';
 import { FONT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { ShapeLayer } from './ShapeLayer';
+import { G, Text } from './svgElements';
 
 interface Props {
   labels: Labels;
   isOverPhoto?: boolean;
+  /** The same labels come in each frame, in new places. Otherwise a label is known by its place. */
+  isMoving?: boolean;
 }
 
 /** A line that an edit has left alone is not rendered again. */
@@ -23,8 +25,10 @@ function byStyle(words: readonly Words[]): [string, Words[]][] {
   return [...groups];
 }
 
+const transformOf = ({ at, angleDeg }: Words): string => `translate(${pathPoint(at)}) rotate(${angleDeg.toFixed(1)})`;
+
 /** Lengths and room names. It belongs outside the scaled group, as labels are laid out in pixels. */
-export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Props): ReactElement {
+export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto, isMoving }: Props): ReactElement {
   const palette = usePalette();
   const { shapes, words } = letteringOf(labels, isOverPhoto);
   return (
@@ -40,14 +44,11 @@ export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto }: Prop
             fontSize={sizePx}
             fill={palette[ink]}
           >
-            {lines.map(({ text, at, angleDeg }, index) => {
-              const transform = `translate(${at.x.toFixed(1)} ${at.y.toFixed(1)}) rotate(${angleDeg.toFixed(1)})`;
-              return (
-                <Line key={index} transform={transform}>
-                  {text}
-                </Line>
-              );
-            })}
+            {[...new Map(lines.map((line) => [transformOf(line), line.text]))].map(([transform, text], index) => (
+              <Line key={isMoving ? index : transform} transform={transform}>
+                {text}
+              </Line>
+            ))}
           </G>
         );
       })}

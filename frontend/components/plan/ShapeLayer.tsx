@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 import { pathAttributes, type Shape } from '@planner/plan/drawing';
 import type { Palette } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { Path } from './svgElements';
 
 interface Props {
   shapes: readonly Shape[];

@@ -1,8 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { useInk } from './useInk';
 
 /** What Ionicons lacks, as strokes on its own 512 grid. */
 const DRAWN = {
@@ -20,12 +22,30 @@ interface Props {
   color?: ColorName;
 }
 
-export function Icon({ name, sizePt = 22, color = 'ink' }: Props): ReactElement {
-  const ink = usePalette()[color];
-  if (!isDrawn(name)) return <Ionicons aria-hidden name={name} size={sizePt} color={ink} />;
+export const Icon = memo(function Icon({ name, sizePt = 22, color = 'ink' }: Props): ReactElement {
+  const [stroke, ink] = [usePalette()[color], useInk(color)];
+  if (isDrawn(name)) {
+    return (
+      <Svg aria-hidden width={sizePt} height={sizePt} viewBox="0 0 512 512">
+        <Path
+          d={DRAWN[name]}
+          fill="none"
+          stroke={stroke}
+          strokeWidth={34}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    );
+  }
+  // Not Ionicons' own component, which asks whether its font is loaded each time that it is mounted.
   return (
-    <Svg aria-hidden width={sizePt} height={sizePt} viewBox="0 0 512 512">
-      <Path d={DRAWN[name]} fill="none" stroke={ink} strokeWidth={34} strokeLinecap="round" strokeLinejoin="round" />
-    </Svg>
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, ink, { fontSize: sizePt }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type ColorName, TYPE } from '@/config/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { useInk } from './useInk';
 
 interface Props extends TextProps {
   kind?: keyof typeof TYPE;
@@ -10,12 +10,8 @@ interface Props extends TextProps {
 }
 
 export function Txt({ kind = 'body', color = 'ink', centred, style, ...rest }: Props): ReactElement {
-  const palette = usePalette();
-  return (
-    <Text
-      maxFontSizeMultiplier={1.6}
-      {...rest}
-      style={[TYPE[kind], { color: palette[color] }, centred && { textAlign: 'center' }, style]}
-    />
-  );
+  const ink = useInk(color);
+  return <Text maxFontSizeMultiplier={1.6} {...rest} style={[styles[kind], ink, centred && styles.centred, style]} />;
 }
+
+const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' } });

@@ -49,7 +49,7 @@ export function playCarry(editor: Editor, answer: CarryAnswer): void {
   if (answer.verdict !== 'fits') return;
   const { path, stance } = answer;
   const { selection } = editor.getState();
-  let { preview } = editor.getState();
+  let preview = editor.preview.getState();
   const legsMs = path
     .slice(1)
     .map((to, i) =>
@@ -63,7 +63,7 @@ export function playCarry(editor: Editor, answer: CarryAnswer): void {
 
   function frame(): void {
     const state = editor.getState();
-    if (state.preview !== preview) return;
+    if (editor.preview.getState() !== preview) return;
     let [leg, ms] = [0, Date.now() - startMs];
     while (leg < legsMs.length && ms >= legsMs[leg]) ms -= legsMs[leg++];
     if (leg === legsMs.length || state.selection !== selection) return editor.setPreview(null);

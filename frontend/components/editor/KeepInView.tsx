@@ -6,7 +6,7 @@ import { type CoveredEdges, forgetReveal, reveal, undoReveal } from '@/editor/vi
 import { useEditor, useViewport } from './useEditor';
 
 /** Moves the plan so that a panel does not hide its subject, and back again as the panel shrinks or closes. */
-export function useKeepInView(form: Form | undefined): void {
+export function KeepInView({ form }: { form: Form | undefined }): null {
   const editor = useEditor();
   const cover = useViewport((state) => state.cover);
   const extentKey = form && JSON.stringify([form.extent]);
@@ -26,4 +26,5 @@ export function useKeepInView(form: Form | undefined): void {
       last.current = { cover };
     }
   }, [editor, extentKey, cover]);
+  return null;
 }
