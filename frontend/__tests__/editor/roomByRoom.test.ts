@@ -176,3 +176,11 @@ test('the list selects a wall or a window of a room without the canvas', () => {
   select('Wall at the left, 3.00 m');
   expect(driver.set('Length', '3.5').areas).toEqual(['14.0 m²']);
 });
+
+test('a room beside one that is out of square carries its sides on, so that a hall along both has one straight wall', () => {
+  const driver = new EditorDriver().use('wall').tap([0, 0]).type('3.62', '3.9', '3.65', '3.88').use('room');
+  driver.tap([1800, -60]).type('3.41');
+  driver.tap([3690, 3500]).set('Along', '7.43').type('1.85');
+  expect(facesOf(driver.layout).filter(({ space }) => space)).toHaveLength(12);
+  expect(driver.firmLabels.filter((text) => /3.62|3.41|7.43/.test(text))).toHaveLength(6);
+});

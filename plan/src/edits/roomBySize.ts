@@ -12,11 +12,23 @@ import {
   minus,
   type Ring,
   type Segment,
+  signedAreaMm2,
   times,
 } from '../geometry';
-import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout, layoutOf, spaceAt } from '../layout';
+import {
+  ALONGSIDE_SINE,
+  type Face,
+  type FaceEnd,
+  facesOfWall,
+  framesNear,
+  JOIN_MM,
+  type Layout,
+  layoutOf,
+  spaceAt,
+} from '../layout';
 import { measure, type Reading, type Solution } from '../measuring';
 import {
+  firstOf,
   type Floor,
   isRefusal,
   isWithin,
@@ -26,6 +38,7 @@ import {
   type Units,
   type Wall,
   WALL_LENGTH_MM,
+  WALL_THICKNESS_MM,
 } from '../model';
 import { formatLength } from '../units';
 import { carriedOver } from './carriedOver';
@@ -41,6 +54,8 @@ export interface RoomPlacement {
 }
 
 const ROOM_SIDE_MM = { min: 400, max: WALL_LENGTH_MM.max };
+/** A face that is a degree out strays this far while it passes behind a thick wall. */
+const IN_LINE_MM = 10;
 
 export const freePlacement = (corner: Point): RoomPlacement => ({
   corner,
@@ -73,25 +88,40 @@ export function placementAgainst({ from, to }: Segment, flushWith: FaceEnd): Roo
     : { corner: to, across: times(along, -1), away: leftOf(along) };
 }
 
+const clockwise = ({ across, away }: RoomPlacement, ring: Point[]): Ring =>
+  cross(across, away) > 0 ? ring : ring.reverse();
+
 /** The inside faces, clockwise. */
-export function outlineAt({ corner, across, away }: RoomPlacement, widthMm: number, depthMm: number): Ring {
+export function outlineAt(site: RoomPlacement, widthMm: number, depthMm: number): Ring {
+  const { corner, across, away } = site;
   const beside = advance(corner, across, widthMm);
-  const ring = [corner, beside, advance(beside, away, depthMm), advance(corner, away, depthMm)];
-  return cross(across, away) > 0 ? ring : ring.reverse();
+  return clockwise(site, [corner, beside, advance(beside, away, depthMm), advance(corner, away, depthMm)]);
 }
 
-function withRoomWalls(
-  floor: Floor,
-  site: RoomPlacement,
-  widthMm: number,
-  depthMm: number,
-  units: Units,
-): Outcome<Floor> {
-  if (!isWithin(widthMm, ROOM_SIDE_MM) || !isWithin(depthMm, ROOM_SIDE_MM)) {
-    const [least, most] = [ROOM_SIDE_MM.min, ROOM_SIDE_MM.max].map((mm) => formatLength(mm, units));
-    return refuse(`Each side of a room must be between ${least} and ${most}.`);
-  }
-  const outline = outlineAt(site, widthMm, depthMm);
+/** The way that a room's face runs behind the wall at this corner, if a side that leaves the corner would carry it on. */
+function wayCarriedOn(layout: Layout, corner: Point, away: Point): Point | undefined {
+  const faces = framesNear(layout)(boxAround([corner], WALL_THICKNESS_MM.max)).flatMap(({ wall }) =>
+    facesOfWall(layout, wall.id),
+  );
+  return firstOf(faces, (face) => {
+    const along = directionTo(face.from, face.to);
+    const isInLine =
+      Math.abs(cross(along, away)) <= ALONGSIDE_SINE && Math.abs(cross(along, minus(corner, face.from))) <= IN_LINE_MM;
+    const isBehind = dot(minus(midpoint(face.from, face.to), corner), away) < 0;
+    return face.space && isInLine && isBehind ? times(along, Math.sign(dot(along, away))) : undefined;
+  });
+}
+
+/** As `outlineAt`, but beside a room that is a little out of square, each side runs straight on from that room's. */
+function outlineCarriedOn(layout: Layout, site: RoomPlacement, widthMm: number, depthMm: number): Ring {
+  const { corner, across, away } = site;
+  const beside = advance(corner, across, widthMm);
+  const [first, second] = [corner, beside].map((start) => wayCarriedOn(layout, start, away));
+  const farFrom = (start: Point, way = first ?? second ?? away): Point => advance(start, way, depthMm / dot(way, away));
+  return clockwise(site, [corner, beside, farFrom(beside, second), farFrom(corner, first)]);
+}
+
+function withRoomWalls(floor: Floor, outline: Ring, units: Units): Outcome<Floor> {
   const sides = edgesOf(outline);
   const met = sides.reduce((grown, side) => withEndsCarriedOn(withFacesOn(grown, side, true), side), floor);
   const walls = sides
@@ -105,7 +135,8 @@ function withRoomWalls(
   const room = space?.whole ?? space;
   const isOnOutline = (corner: Point): boolean => sides.some((side) => distanceToSegment(corner, side) <= SAME_FACE_MM);
   const isClear = room?.islands.length === 0 && room.outline.every(isOnOutline);
-  return isClear && Math.abs(room.areaMm2 - widthMm * depthMm) <= JOIN_MM * (widthMm + depthMm)
+  const halfRoundMm = distance(outline[0], outline[1]) + distance(outline[1], outline[2]);
+  return isClear && Math.abs(room.areaMm2 - signedAreaMm2(outline)) <= JOIN_MM * halfRoundMm
     ? after
     : refuse('Another wall is in the way of a room that size.');
 }
@@ -131,15 +162,28 @@ export function addRoom(
   depthMm: number,
   units: Units,
 ): Outcome<Solution> {
-  const built = withRoomWalls(floor, site, widthMm, depthMm, units);
+  if (!isWithin(widthMm, ROOM_SIDE_MM) || !isWithin(depthMm, ROOM_SIDE_MM)) {
+    const [least, most] = [ROOM_SIDE_MM.min, ROOM_SIDE_MM.max].map((mm) => formatLength(mm, units));
+    return refuse(`Each side of a room must be between ${least} and ${most}.`);
+  }
+  const outline = outlineCarriedOn(layoutOf(floor), site, widthMm, depthMm);
+  const built = withRoomWalls(floor, outline, units);
   if (isRefusal(built)) return built;
   const drawn = carriedOver(floor, built, units);
-  const sides = edgesOf(outlineAt(site, widthMm, depthMm));
+  const sides = edgesOf(outline);
   const faces = sides.map((side) => faceAlong(layoutOf(drawn.floor), side));
-  const readings = [0, 1].flatMap((i): Reading[] => {
+  const between = (i: number, mm: number): Reading[] => {
     const [from, to] = [faces[i], faces[i + 2]];
-    return from && to ? [{ kind: 'size', from, to, mm: Math.round(distance(sides[i].to, sides[i + 2].from)) }] : [];
-  });
+    return from && to ? [{ kind: 'size', from, to, mm }] : [];
+  };
+  // A room whose sides spread has its width only along the wall that it stands against.
+  const spreads = Math.abs(distance(outline[0], outline[1]) - distance(outline[2], outline[3])) > 1;
+  const front = spreads && faces[outline[0] === site.corner ? 0 : 2];
+  const width: Reading[] =
+    front && Math.abs(front.lengthMm - widthMm) <= JOIN_MM
+      ? [{ kind: 'length', face: front, mm: widthMm }]
+      : between(1, widthMm);
+  const readings = [...between(0, depthMm), ...width];
   const solution = measure(drawn.floor, readings, units);
   return isRefusal(solution) ? solution : { ...solution, gaveWay: [...drawn.gaveWay, ...solution.gaveWay] };
 }
