@@ -25,6 +25,22 @@ describe('measuring a room', () => {
     expect(driver.firmLabels).toEqual(['2.70 m', '2.70 m', ...Array(4).fill('3.40 m'), '4.20 m', '4.20 m']);
   });
 
+  test.each([0, 1, 2, 3])('comes to a free-standing wall last, whichever wall was drawn first (%i)', (first) => {
+    const sides = rectangle(5000, 4000);
+    const walls = [
+      ...sides.slice(first),
+      ...sides.slice(0, first),
+      wallBetween([3000, 1000], [3000, 2500], { body: 'centre' }),
+    ];
+    const driver = new EditorDriver(floorOf(walls)).tap([1000, 900]).pick('Measure');
+    const lit = ['5.02', '4.01', '4.99', '3.98', '1.5'].map((text) => {
+      const { lengthMm } = driver.form.face;
+      driver.type(text);
+      return Math.round(lengthMm / 500) / 2;
+    });
+    expect(lit).toEqual([5, 4, 5, 4, 1.5]);
+  });
+
   test('goes straight on into the next room with a laser meter, which only sends readings', () => {
     const driver = measuringLounge().type('4.200 m', '3.400 m', '4.200 m', '3.400 m', '2.700 m');
     expect([driver.form?.title, litWall(driver), driver.problem]).toEqual([

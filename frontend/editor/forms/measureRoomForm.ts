@@ -49,9 +49,7 @@ export function measureRoomForm(editor: Editor, selection: MeasureRoomSelection)
   const space = face?.space;
   if (!face || !space) return undefined;
   // Counted from the wall that came first, since measuring can change which one is at the top left.
-  const clockwise = wallsToMeasure(layout, space);
-  const start = Math.max(0, clockwise.indexOf(faceWithKey(layout, selection.first) ?? face));
-  const walls = [...clockwise.slice(start), ...clockwise.slice(0, start)];
+  const walls = wallsToMeasure(layout, space, faceWithKey(layout, selection.first) ?? face);
   const index = walls.indexOf(face);
 
   function goTo(wall: Face | undefined): void {
