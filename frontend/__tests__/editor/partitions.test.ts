@@ -1,6 +1,7 @@
 import { pictureOf } from '@planner/plan/drawing';
 import { nameRoom } from '@planner/plan/layout';
 import { floorOf, lattice, rectangle } from '../../../plan/tests/floors';
+import { problemWith } from '../../../plan/tests/measuring';
 import { storeyIn } from '@/editor/state';
 import { EditorDriver } from './driver';
 
@@ -25,6 +26,30 @@ describe('a divider', () => {
     expect(pictureOf(storeyIn(driver.state))).toContainEqual(
       expect.objectContaining({ path: 'M2500 0L2500 4000', dashed: true }),
     );
+  });
+
+  test.each([
+    ['From left', '2.2', ['Diner 20.8', 'Kitchen 8.8']],
+    ['From right', '4', ['Diner 16', 'Kitchen 13.6']],
+  ])('keeps a distance typed %s when its room is measured', (label, text, rooms) => {
+    const driver = kitchenDiner().tap([2500, 3000]).set(label, text).press('Escape');
+    expect(roomsOf(driver.tap([5000, -50]).set('Length', '7.4'))).toEqual(rooms);
+    expect(problemWith(driver.floor)).toBeUndefined();
+  });
+
+  test('says so when the room gets too short for that distance', () => {
+    const driver = kitchenDiner().tap([2500, 3000]).set('From right', '5').press('Escape');
+    driver.tap([5000, -50]).set('Length', '4.5');
+    expect(driver.state.notice?.messages).toEqual([
+      expect.stringMatching(/divider's distance .* was 5.00 m and is now 3.50 m/),
+    ]);
+    expect(roomsOf(driver)).toEqual(['Diner 14', 'Kitchen 4']);
+  });
+
+  test('is a sketch again once it is dragged', () => {
+    const driver = kitchenDiner().tap([2500, 3000]).set('From right', '4').press('Escape');
+    expect(driver.floor.measurements).toHaveLength(1);
+    expect(driver.drag([2000, 3000], [3500, 3100]).floor.measurements).toEqual([]);
   });
 
   test('is dragged, typed and deleted', () => {

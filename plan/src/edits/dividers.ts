@@ -16,7 +16,18 @@ import {
   times,
 } from '../geometry';
 import { type Layout, layoutOf, lineOfDivider, ringsOf, type Space, spaceAt } from '../layout';
-import { type Divider, type Floor, newId, type Outcome, type Point, refuse, type Side, WALL_LENGTH_MM } from '../model';
+import { holdDivider } from '../measuring';
+import {
+  type Divider,
+  type Floor,
+  isRefusal,
+  newId,
+  type Outcome,
+  type Point,
+  refuse,
+  type Side,
+  WALL_LENGTH_MM,
+} from '../model';
 import { withoutPart, withPart } from './parts';
 
 const NOT_IN_A_ROOM = refuse('A divider runs across a room. Put it inside one.');
@@ -96,4 +107,12 @@ export function gapsBeside(others: Layout, divider: Divider): Record<Side, Dimen
   };
   const left = leftOf(directionTo(line.from, line.to));
   return { left: gap(left), right: gap(times(left, -1)) };
+}
+
+/** Puts a divider this far from the edge of the room on one side, and keeps it there. */
+export function setDividerGap(floor: Floor, divider: Divider, side: Side, mm: number): Outcome<Floor> {
+  const gapMm = gapsBeside(layoutOf(removeDivider(floor, divider.id)), divider)?.[side].lengthMm;
+  if (gapMm === undefined) return NOT_IN_A_ROOM;
+  const moved = moveDivider(floor, divider, side === 'left' ? gapMm - mm : mm - gapMm);
+  return isRefusal(moved) ? moved : holdDivider(moved, divider.id, side);
 }

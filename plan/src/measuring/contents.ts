@@ -11,11 +11,13 @@ import {
   minus,
   plus,
   rounded,
+  type Segment,
 } from '../geometry';
-import { type Face, type Space, spaceAt } from '../layout';
+import { type Face, type FaceEnd, lineOfDivider, ROUNDING_MM, type Space, spaceAt } from '../layout';
 import { type Divider, type Floor, type PlacedItem, type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { cornersOfFace } from './corners';
 import { facesOfSpace, isOutline } from './enclosures';
+import { leftToFaceMm, locate, type Located, typedOf } from './located';
 import { sharedMoveMm } from './openingPlaces';
 import { pointOf, vertexOf } from './quantities';
 import type { System } from './System';
@@ -61,6 +63,26 @@ function fixedMove({ by, faces }: RoomMove, at: Point): Point {
   }, by);
 }
 
+const movedLine = (move: RoomMove, { from, to }: Segment): Segment => ({
+  from: rounded(plus(from, fixedMove(move, from))),
+  to: rounded(plus(to, fixedMove(move, to))),
+});
+
+/** Undefined if the divider would then leave the walls that it ends on. */
+function atTypedDistance(move: RoomMove, line: Segment, { measurement, corners }: Located): Segment | undefined {
+  const wall = move.faces.find(({ face }) => face === corners[0].face);
+  if (!wall) return undefined;
+  const wantedMm = Math.sign(leftToFaceMm(line, wall.face)) * typedOf(measurement);
+  const leftMm = leftToFaceMm(movedLine(move, line), wall) - wantedMm;
+  const held = movedLine({ ...move, by: advance(move.by, leftOf(directionTo(line.from, line.to)), leftMm) }, line);
+  const staysOn = (end: FaceEnd): boolean =>
+    move.faces.every((moved) => {
+      const wasMm = distanceToSegment(line[end], moved.face);
+      return wasMm > FIXED_WITHIN_MM || distanceToSegment(held[end], moved) <= wasMm + ROUNDING_MM;
+    });
+  return staysOn('from') && staysOn('to') ? held : undefined;
+}
+
 /** The same place in the room's box, so that it stays inside however the room is resized. */
 function stretched({ faces }: RoomMove, at: Point): Point {
   const [was, now] = [boxAround(faces.map(({ face }) => face.from)), boxAround(faces.map(({ from }) => from))];
@@ -99,13 +121,12 @@ export function withContentsMoved(system: System, floor: Floor): Floor {
     return move && old.anchor ? { ...old, anchor: stretched(move, old.anchor) } : old;
   };
   const divider = (old: Divider): Divider => {
-    const ends = [
-      { x: old.x1, y: old.y1 },
-      { x: old.x2, y: old.y2 },
-    ];
-    const move = moveAt(midpoint(ends[0], ends[1]));
+    const line = lineOfDivider(old);
+    const move = moveAt(midpoint(line.from, line.to));
     if (!move) return old;
-    const [from, to] = ends.map((end) => rounded(plus(end, fixedMove(move, end))));
+    const typed = system.problem.measurements.find((each) => each.kind === 'divider' && each.dividerId === old.id);
+    const located = typed && locate(system.problem.layout, typed);
+    const { from, to } = (located && atTypedDistance(move, line, located)) ?? movedLine(move, line);
     return { ...old, x1: from.x, y1: from.y, x2: to.x, y2: to.y };
   };
   const { stairs, dividers, notes } = floor;

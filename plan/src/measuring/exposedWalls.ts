@@ -6,7 +6,7 @@ import { cornerNear } from './corners';
 import type { Solution } from './solution';
 import { solve } from './solve';
 import { splitByMarks } from './split';
-import { layoutAfterSplit } from './stored';
+import { indoorFaceCount, layoutAfterSplit } from './stored';
 
 /** The thinner of the walls at an outdoor face's two corners. */
 function thicknessBesideMm({ frames }: Layout, { meets }: Face): number {
@@ -59,6 +59,8 @@ export function withExposedWallsThickened(before: Layout, solution: Solution, un
   );
   const grown = presets.size > 0 && solve({ layout, measurements, fresh: [], presets, keepsSize: () => true }, units);
   if (!grown || isRefusal(grown) || grown.gaveWay.length > 0) return solution;
+  // At a slanted junction a thicker wall can come through into a room.
+  if (indoorFaceCount(layoutOf(grown.floor)) > indoorFaceCount(whole)) return solution;
 
   const faceAfter = (face: Face): Face | undefined => {
     const between = solution.faceAfter(face);

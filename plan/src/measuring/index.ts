@@ -1,4 +1,5 @@
 export { contactsOf, isAcross, joins } from './contacts';
+export * from './dividerDistance';
 export * from './drag';
 export * from './likelyEnd';
 export * from './measure';

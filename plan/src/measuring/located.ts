@@ -13,8 +13,8 @@ import {
   toDegrees,
   toRadians,
 } from '../geometry';
-import { type Face, type Layout, memoize } from '../layout';
-import type { Measurement, Opening, Point } from '../model';
+import { type Face, type Layout, lineOfDivider, memoize } from '../layout';
+import type { Divider, Measurement, Opening, Point } from '../model';
 import { memoizeIn, openingsIn } from './contacts';
 import { cornerNear, cornerOpposite, cornersOfFace, cornerWithKey, type FaceCorner, isSameKey } from './corners';
 import type { Lines } from './lines';
@@ -53,6 +53,20 @@ const openingOf = (layout: Layout, { frame }: FaceCorner, openingId: string): Op
   openingsIn(layout, frame).find(({ id }) => id === openingId) ??
   layout.floor.openings.find(({ id }) => id === openingId);
 
+const dividerOf = ({ floor }: Layout, dividerId: string): Divider | undefined =>
+  floor.dividers?.find(({ id }) => id === dividerId);
+
+/** How far to its left a line's middle would have to go to reach a face, were that to run on without end. */
+export function leftToFaceMm(line: Segment, face: Segment): number {
+  const way = directionTo(face.from, face.to);
+  return (
+    cross(way, minus(face.from, midpoint(line.from, line.to))) / cross(way, leftOf(directionTo(line.from, line.to)))
+  );
+}
+
+/** It says where a part stands between the walls. That part follows the walls, and gives way if it cannot. */
+export const placesPart = ({ kind }: Measurement): boolean => kind === 'opening' || kind === 'divider';
+
 /** Undefined if something that it names is gone. */
 export const locate = memoizeIn((layout: Layout, measurement: Measurement): Located | undefined => {
   if (measurement.kind === 'thickness')
@@ -61,6 +75,8 @@ export const locate = memoizeIn((layout: Layout, measurement: Measurement): Loca
   if (!first) return undefined;
   if (measurement.kind === 'opening')
     return openingOf(layout, first, measurement.openingId) && { measurement, corners: [first] };
+  if (measurement.kind === 'divider')
+    return dividerOf(layout, measurement.dividerId) && { measurement, corners: [first] };
   const second = 'to' in measurement ? cornerWithKey(layout, measurement.to) : cornerOpposite(layout, first);
   return second && { measurement, corners: [first, second] };
 });
@@ -113,6 +129,10 @@ export function actualOf(layout: Layout, { measurement, corners }: Located): num
       return toDegrees(Math.abs(angleAt(corners)));
     case 'thickness':
       return layout.frames.get(measurement.wallId)?.wall.thicknessMm ?? NaN;
+    case 'divider': {
+      const divider = dividerOf(layout, measurement.dividerId);
+      return divider ? Math.abs(leftToFaceMm(lineOfDivider(divider), from.face)) : NaN;
+    }
     case 'opening': {
       const opening = openingOf(layout, from, measurement.openingId);
       const frame = opening && layout.frames.get(opening.wallId);
@@ -139,10 +159,10 @@ export const errorMmOf = (layout: Layout, located: Located): number =>
 export const holds = (layout: Layout, located: Located): boolean =>
   Math.round(errorMmOf(layout, located)) <= HOLDS_WITHIN_MM;
 
-/** Thicknesses and openings have none: they are set, not solved for. */
+/** Thicknesses, openings and dividers have none: they are set, not solved for. */
 export function quantityOf(lines: Lines, { measurement, corners }: Located): LineFunction | undefined {
   const { kind } = measurement;
-  if (kind === 'thickness' || kind === 'opening') return undefined;
+  if (kind === 'thickness' || placesPart(measurement)) return undefined;
   const from = vertexOf(lines, corners[0]);
   const to = vertexOf(lines, corners[1]);
   if (kind === 'length') return spanAlong(from, to, corners[0].inward);

@@ -1,8 +1,8 @@
 // The ways of meeting the measurements, in the order of the rules.
-import { boxAround, boxesTouch, cross, distanceToSegment, dot, mmLeftOf } from '../geometry';
+import { boxAround, boxesTouch, cross, distanceToSegment, dot, minus, mmLeftOf } from '../geometry';
 import { type Layout, ROUNDING_MM, type Space } from '../layout';
 import { type Measurement, WALL_THICKNESS_MM } from '../model';
-import { contactsOf, isAcross } from './contacts';
+import { contactsOf, isAcross, sineBetween } from './contacts';
 import { cornersOfFace } from './corners';
 import { isOblique, MOST_TILT } from './leeway';
 import { enclosureOf, facesOfSpace } from './enclosures';
@@ -33,13 +33,36 @@ const isHiddenFromRooms = ({ junction, shownOn }: Joint): boolean => Boolean(jun
 /** Rooms move whole for a new thickness, however little that is. */
 const leastStepMm = ({ keepsSize }: Problem): number => (keepsSize ? 2 : STEP_MM - 0.5);
 
+/** A junction that is more than 30° from square. */
+const SLANTED_SINE = 0.87;
+
+/** A step at a slanted junction also slides the two pieces past each other, and a length over both would mean nothing. */
+function wouldTear(
+  { layout, measurements }: Problem,
+  dropped: Freedoms['dropped'],
+  { a, at, junction }: Joint,
+): boolean {
+  if (!junction || sineBetween(a.frame, junction) >= SLANTED_SINE) return false;
+  return measurementsOfWall(measurements, a.frame.wall.id).some(
+    (each) =>
+      each.kind === 'length' &&
+      !dropped?.has(each) &&
+      locate(layout, each)?.corners.every(
+        (corner) => dot(minus(at, corner.at), corner.inward) > junction.wall.thicknessMm,
+      ),
+  );
+}
+
 /** The attempt with a step wherever a wall that was free to part has parted by enough. */
 function withSteps(
   problem: Problem,
   dropped: Freedoms['dropped'],
   mayStep: (joint: Joint) => boolean,
 ): ShiftedSystem | undefined {
-  const { unmet } = attempt(problem, { dropped, isParted: mayStep });
+  const { unmet } = attempt(problem, {
+    dropped,
+    isParted: (joint) => mayStep(joint) && !wouldTear(problem, dropped, joint),
+  });
   const steps = new Set(
     unmet.parted.filter((equation) => missMm(equation) >= leastStepMm(problem)).map(({ joint }) => joint),
   );

@@ -1,6 +1,6 @@
 // Turns solved lines into a floor, and checks that floor as the app will draw it.
 import { distance, dot, midpoint, times } from '../geometry';
-import { type Face, facesOfWall, type Layout, layoutOf, settled, type Space, spaceAfter } from '../layout';
+import { type Face, facesOfWall, type Layout, layoutOf, ROUNDING_MM, settled, type Space, spaceAfter } from '../layout';
 import { type Floor, type Measurement, newId, type Outcome, type Units } from '../model';
 import { floorRefusal, wallsRefusal } from './checks';
 import { neighboursOf } from './contacts';
@@ -10,10 +10,12 @@ import { facesOfSpace, isUnchangedIn } from './enclosures';
 import {
   actualOf,
   type CornerPlace,
+  errorMmOf,
   holds,
   locate,
   type Located,
   measurementsOfWall,
+  placesPart,
   relocate,
   typedOf,
 } from './located';
@@ -21,7 +23,7 @@ import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
 import { rebuild, type Rebuilt } from './rebuild';
 import { outOfSquareMm } from './squareness';
-import type { System } from './System';
+import { missMm, type System } from './System';
 import { cannotHold, gaveWayMessage, outOfSquareMessage } from './wording';
 
 /** A measurement that could not hold, and is one no longer. */
@@ -50,6 +52,11 @@ export interface Solution {
   readonly keepBoth?: () => Outcome<Solution>;
   /** Where a face of the floor before the change now is. */
   readonly faceAfter: (face: Face) => Face | undefined;
+}
+
+export interface Built extends Solution {
+  /** The most that a measurement which holds is further out on the floor than it was on the lines. */
+  readonly driftMm: number;
 }
 
 /** For a change that moves no wall. */
@@ -129,7 +136,9 @@ function measurementsAtRisk(
   { problem: { layout, measurements }, located, walls }: System,
   { changed }: Rebuilt,
 ): Set<Located> {
-  const atRisk = new Set(located);
+  // A divider can be pushed by a wall far from the one that it was measured to.
+  const dividers = layout.floor.dividers ? measurements.filter(({ kind }) => kind === 'divider') : [];
+  const atRisk = new Set([...located, ...dividers.flatMap((each) => locate(layout, each) ?? [])]);
   for (const frame of changed.keys()) {
     for (const other of neighboursOf(layout, frame)) {
       for (const measurement of walls.has(other) ? [] : measurementsOfWall(measurements, other.wall.id)) {
@@ -142,7 +151,7 @@ function measurementsAtRisk(
 }
 
 /** Whatever does not hold on the floor itself has given way, whether or not the solve meant it to. */
-export function solutionOf(system: System, units: Units, rebuilt = rebuild(system)): Outcome<Solution> {
+export function solutionOf(system: System, units: Units, rebuilt = rebuild(system)): Outcome<Built> {
   const { layout: before, measurements, fresh } = system.problem;
   const unfit = wallsRefusal(rebuilt, units);
   if (unfit) return unfit;
@@ -155,15 +164,19 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
 
   const renamed = new Map<Measurement, Measurement[]>();
   const lost: { old: Located; now?: Located }[] = [];
+  let driftMm = 0;
   for (const old of measurementsAtRisk(system, rebuilt)) {
     const { measurement, corners } = old;
     if (measurement.kind === 'thickness') {
       renamed.set(measurement, thicknessesAfter(system, rebuilt, measurement));
       continue;
     }
-    const isUntouched = measurement.kind !== 'opening' && corners.every(({ face }) => isUnchangedIn(shell, face));
+    const isUntouched = !placesPart(measurement) && corners.every(({ face }) => isUnchangedIn(shell, face));
     const now = isUntouched ? old : relocate(before, shell, old, (corner) => placeAfter(system, corner));
     if (now && holds(shell, now)) {
+      const errorMm = errorMmOf(shell, now);
+      const equation = errorMm > ROUNDING_MM && system.measured.find(({ located }) => located === old);
+      if (equation) driftMm = Math.max(driftMm, errorMm - missMm(equation));
       if (now.measurement !== measurement) renamed.set(measurement, [now.measurement]);
       continue;
     }
@@ -187,6 +200,7 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
   return {
     floor,
     gaveWay,
+    driftMm,
     outOfSquare: newlyOutOfSquare(system, after, units),
     faceAfter: (face) => faceAfter(system, after, face),
   };

@@ -2,9 +2,9 @@
 import { layoutOf } from '../layout';
 import { isRefusal, type Outcome, type Refusal, refuse, type Units } from '../model';
 import { checkOwnRoom, holdingBoth, inTheWay, Search } from './search';
-import { errorMmOf, HOLDS_WITHIN_MM } from './located';
+import { errorMmOf, HOLDS_WITHIN_MM, placesPart } from './located';
 import { rebuild } from './rebuild';
-import { hasBrokenFace, type Solution, solutionOf } from './solution';
+import { type Built, hasBrokenFace, type Solution, solutionOf } from './solution';
 import { indoorFaceCount } from './stored';
 import { type Problem, System } from './System';
 import { cannotHold, limitRefusal } from './wording';
@@ -23,16 +23,16 @@ interface Ranked {
   readonly faults: number;
 }
 
-function ranked(system: System, solution: Solution): Ranked {
+function ranked(system: System, { driftMm, ...solution }: Built): Ranked {
   const { problem, freedoms } = system;
   // A door's typed distance gives way when the door must slide, which is no fault.
   const lost = solution.gaveWay.filter(
-    ({ measurement }) => measurement.kind !== 'opening' && !freedoms.dropped?.has(measurement),
+    ({ measurement }) => !placesPart(measurement) && !freedoms.dropped?.has(measurement),
   );
   const after = layoutOf(solution.floor);
   const hasNewCorners = indoorFaceCount(after) > indoorFaceCount(problem.layout);
   const showsStep = [...(freedoms.steps ?? [])].some(({ shownOn }) => shownOn);
-  const isBroken = problem.fresh.length > 0 && !showsStep && hasBrokenFace(system, after);
+  const isBroken = driftMm > NEAR_ENOUGH_MM || (problem.fresh.length > 0 && !showsStep && hasBrokenFace(system, after));
   const faults =
     FAULTS.lost * lost.length + FAULTS.brokenFace * Number(isBroken) + FAULTS.newCorners * Number(hasNewCorners);
   return { solution, faults };

@@ -19,6 +19,7 @@ import {
   locate,
   type Located,
   measurementsOfWall,
+  placesPart,
   relocate,
   tapeBetween,
 } from './located';
@@ -125,12 +126,13 @@ function thicknessesAfter(before: Layout, after: Layout, measurement: ThicknessM
 }
 
 /**
- * After an edit that splits, joins, adds or removes walls, or moves an opening: keeps each measurement that still has
- * its corners and still holds. An edit that has seen to its own measurements is left as it is.
+ * After an edit that splits, joins, adds or removes walls, or moves an opening or a divider: keeps each measurement
+ * that still has its corners and still holds. An edit that has seen to its own measurements is left as it is.
  */
 export function carryMeasurements(before: Floor, after: Floor): Floor {
   const { measurements } = before;
-  const isUntouched = after.walls === before.walls && after.openings === before.openings;
+  const isUntouched =
+    after.walls === before.walls && after.openings === before.openings && after.dividers === before.dividers;
   if (!measurements || after.measurements !== measurements || isUntouched) return after;
   const [was, now] = [layoutOf(before), layoutOf(after)];
   const nearIds = new Set(
@@ -138,7 +140,7 @@ export function carryMeasurements(before: Floor, after: Floor): Floor {
   );
   const isFarOff = (wallId: string): boolean => !nearIds.has(wallId) && now.frames.has(wallId);
   const kept = measurements.flatMap((measurement): Measurement[] => {
-    if (was.solids === now.solids && measurement.kind !== 'opening') return [measurement];
+    if (was.solids === now.solids && !placesPart(measurement)) return [measurement];
     if ('from' in measurement && isFarOff(measurement.from.wallId) && isFarOff(measurement.to.wallId))
       return [measurement];
     if (measurement.kind === 'thickness') return thicknessesAfter(was, now, measurement);

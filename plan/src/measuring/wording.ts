@@ -37,6 +37,7 @@ function subjectOf(layout: Layout, { measurement, corners }: Located, units: Uni
     const type = layout.floor.openings.find(({ id }) => id === measurement.openingId)?.type ?? 'opening';
     return `the ${type}'s distance from its corner${place}`;
   }
+  if (measurement.kind === 'divider') return `the divider's distance from its wall${place}`;
   if (measurement.kind === 'size' && space) {
     return `the ${Math.abs(first.inward.x) < 0.7 ? 'width' : 'depth'} of ${roomCalled(layout, space, units)}`;
   }

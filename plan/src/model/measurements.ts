@@ -48,5 +48,15 @@ export interface OpeningMeasurement {
   readonly mm: number;
 }
 
+/** From the face that ends at the corner to the divider's middle, square to the divider. */
+export interface DividerMeasurement {
+  readonly id: string;
+  readonly kind: 'divider';
+  readonly dividerId: string;
+  readonly corner: CornerKey;
+  readonly mm: number;
+}
+
 /** A number that the user typed. The walls are solved to agree with it. */
-export type Measurement = SpanMeasurement | AngleMeasurement | ThicknessMeasurement | OpeningMeasurement;
+export type Measurement =
+  SpanMeasurement | AngleMeasurement | ThicknessMeasurement | OpeningMeasurement | DividerMeasurement;

@@ -1,6 +1,7 @@
 import {
   type AngleMeasurement,
   type CornerKey,
+  type DividerMeasurement,
   type Measurement,
   type OpeningMeasurement,
   SIDES,
@@ -38,7 +39,8 @@ const thickness = recordOf<ThicknessMeasurement>({
 });
 
 const opening = recordOf<OpeningMeasurement>({ id: partId, kind: oneOf(['opening']), openingId: partId, corner, mm });
+const divider = recordOf<DividerMeasurement>({ id: partId, kind: oneOf(['divider']), dividerId: partId, corner, mm });
 
-const READERS = new Map<unknown, Reader<Measurement>>(Object.entries({ angle, thickness, opening }));
+const READERS = new Map<unknown, Reader<Measurement>>(Object.entries({ angle, thickness, opening, divider }));
 
 export const measurement: Reader<Measurement> = (value) => (READERS.get(isRecord(value) && value.kind) ?? span)(value);
