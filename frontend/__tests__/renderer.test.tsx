@@ -10,22 +10,30 @@ jest.mock('expo-three/build/Renderer', () =>
   })),
 );
 
-/** The first frame of a scene only starts its shaders compiling. */
-function renderTwice(gl, onFailure = jest.fn()) {
-  const [renderer, scene] = [createRenderer(gl, onFailure), {}];
-  return [renderer.render(scene), renderer.render(scene)];
+const READY = { flush() {}, flushEXP() {}, endFrameEXP() {}, getProgramParameter: () => true };
+
+function frameOn(gl, onFailure = jest.fn()) {
+  const [renderer, scene] = [createRenderer({ ...READY, ...gl }, onFailure), {}];
+  return () => renderer.render(scene);
 }
 
 test('Nothing is drawn until the shaders are ready', () => {
   const draw = jest.fn();
-  expect(renderTwice({ draw, isReady: () => false })).toEqual([false, false]);
-  expect(draw).not.toHaveBeenCalled();
+  const frame = frameOn({ draw, isReady: jest.fn(() => true).mockReturnValueOnce(false) });
+  expect([frame(), draw.mock.calls.length]).toEqual([false, 0]);
+  expect([frame(), draw.mock.calls.length]).toEqual([true, 1]);
+});
+
+test('A shader that does not compile is reported', () => {
+  const onFailure = jest.fn();
+  frameOn({ draw() {}, getProgramParameter: () => false }, onFailure)();
+  expect(onFailure).toHaveBeenCalledTimes(1);
 });
 
 test('Each frame is ended, and on Android waits for the one before it', () => {
   const calls = [];
   const gl = Object.fromEntries(['flushEXP', 'draw', 'endFrameEXP'].map((name) => [name, () => calls.push(name)]));
-  expect(renderTwice(gl)).toEqual([false, true]);
+  expect(frameOn(gl)()).toBe(true);
   expect(calls).toEqual([...(Platform.OS === 'android' ? ['flushEXP'] : []), 'draw', 'endFrameEXP']);
 });
 
@@ -34,6 +42,6 @@ test('A GL error in a frame is reported and not thrown', () => {
   const draw = () => {
     throw new Error('EXGL: Invalid context');
   };
-  renderTwice({ flushEXP() {}, draw }, onFailure);
+  frameOn({ draw }, onFailure)();
   expect(onFailure).toHaveBeenCalledTimes(1);
 });

@@ -18,7 +18,7 @@ jest.mock('expo-gl', () => ({
 }));
 
 const Stack = createNativeStackNavigator();
-const renderer = { render: jest.fn(), dispose: jest.fn() };
+const renderer = { prepare: jest.fn(), render: jest.fn(), dispose: jest.fn() };
 const navigation = { goBack: jest.fn() };
 
 const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));

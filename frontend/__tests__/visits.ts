@@ -3,10 +3,20 @@ import { screenPointOf } from '@/viewer/camera';
 import { ItemMover } from '@/viewer/ItemMover';
 import { STICK_REACH_PT, TouchInput } from '@/viewer/TouchInput';
 import { ViewerSession } from '@/viewer/ViewerSession';
+import { floorOf, openingIn, rectangle, wallBetween } from '../../plan/tests/floors';
 import { storeysFor } from './scenes';
 
 export const PORTRAIT = { widthPt: 390, heightPt: 844 };
 export const LEFT = { x: 100, y: 600 };
+export const LANDSCAPE = { widthPt: 844, heightPt: 390 };
+export const RIGHT = { x: 300, y: 500 };
+
+// The door runs from y = 1050 to 1950, and the near face of its wall is at x = 3900.
+const partition = wallBetween([4000, 0], [4000, 3000], { thicknessMm: 200, body: 'centre' });
+export const TWO_ROOMS = floorOf([...rectangle(7000, 3000), partition], {
+  openings: [openingIn(partition, 1050, { widthMm: 900 })],
+});
+export const HALL = floorOf(rectangle(40_000, 40_000));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -32,7 +42,7 @@ export function visit(floor, { editor, ...start } = {}) {
     onBump,
     ...start,
   });
-  session.setRenderer(() => ({ render, dispose() {} }));
+  session.setRenderer(() => ({ prepare() {}, render, dispose() {} }));
   session.setShown(true);
   wait(1);
   const mover = new ItemMover(session, editor, jest.fn());

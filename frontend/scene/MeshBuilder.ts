@@ -196,11 +196,11 @@ export class MeshBuilder {
   data(): MeshData {
     const count = this.vertexCount;
     return {
-      positions: this.positions.slice(0, count * 3),
-      normals: this.normals.slice(0, count),
-      paints: this.paints.slice(0, count),
-      surfaces: this.surfaces.slice(0, count * 4),
-      indices: this.indices.slice(0, this.indexCount),
+      positions: this.positions.subarray(0, count * 3),
+      normals: this.normals.subarray(0, count),
+      paints: this.paints.subarray(0, count),
+      surfaces: this.surfaces.subarray(0, count * 4),
+      indices: this.indices.subarray(0, this.indexCount),
       items: this.items,
     };
   }

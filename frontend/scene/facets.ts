@@ -136,7 +136,8 @@ export function faceBetween({ from, to }: Segment, stretch: Stretch, lower: Ceil
   const gapAt = (mm: number): number => heightOn(upper, mm) - heightOn(lower, mm);
   let { fromMm, toMm } = stretch;
   const [startGapMm, endGapMm] = [gapAt(fromMm), gapAt(toMm)];
-  if (Math.max(startGapMm, endGapMm) <= LEVEL_MM / 2) return [];
+  // A face far thinner than a pixel can be given any depth, and then shows through ceilings as a line of specks.
+  if (Math.max(startGapMm, endGapMm) <= 2 * LEVEL_MM) return [];
   const meetingMm = fromMm + ((toMm - fromMm) * startGapMm) / (startGapMm - endGapMm);
   if (startGapMm < 0) fromMm = meetingMm;
   if (endGapMm < 0) toMm = meetingMm;

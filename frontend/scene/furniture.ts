@@ -1,8 +1,8 @@
 import { Box3, Vector3 } from 'three';
-import { elevationMm, type Part, partsOf, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
+import { type Part, partsOf, placing, type Slice, slicesOf } from '@planner/plan/catalogue';
 import { boxAround, type BoxSearch, directionTo, itemOutline, leftOf, signedAreaMm2 } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { ceilingHeightAt, type Storey } from '@planner/plan/storeys';
+import { type Storey, undersideOf } from '@planner/plan/storeys';
 import { addShadeBehind, addShadeUnder, type Backdrop } from './itemShade';
 import type { Layer } from './layers';
 import { type MeshBuilder, METRES_PER_MM, type MeshPlacement, rgb } from './MeshBuilder';
@@ -86,8 +86,6 @@ function addPart(mesh: MeshBuilder, part: Part, place: (point: Point) => Point, 
 const modelKey = ({ catalogId, widthMm, depthMm, heightMm, mirrored }: PlacedItem): string =>
   `${widthMm} ${depthMm} ${heightMm} ${catalogId} ${mirrored}`;
 
-export const liftOf = (storey: Storey, item: PlacedItem): number => elevationMm(item, ceilingHeightAt(storey, item));
-
 /** Items that are alike and turned alike are drawn once, and so are the legs and knobs that unlike ones share. */
 function addItem(mesh: MeshBuilder, item: PlacedItem, parts: readonly Part[], liftMm: number, coarse: boolean): void {
   mesh.stamp(`${item.rotationDeg} ${liftMm} ${modelKey(item)}`, item, () => {
@@ -134,7 +132,7 @@ export function addFurniture(context: FurnitureContext, items: readonly PlacedIt
     const key = modelKey(item);
     const parts = models.get(key) ?? partsOf(item);
     models.set(key, parts);
-    const liftMm = liftOf(storey, item);
+    const liftMm = undersideOf(storey, item);
     const mesh = liftMm + item.heightMm <= FLAT_MM ? rugs : furniture;
     mesh.item(item, boundsOf(placement, item, liftMm), () => addItem(mesh, item, parts, liftMm, coarse));
     if (mesh === rugs) continue;

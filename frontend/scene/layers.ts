@@ -12,6 +12,7 @@ export const LAYERS = [
   'stairs',
   'roofs',
   'trim',
+  'railings',
   'furniture',
   'itemShade',
   'glass',
@@ -59,10 +60,11 @@ export function mergedGeometry(parts: readonly MeshData[]): BufferGeometry {
     for (const end = at + part.indices.length; at < end; at++) indices[at] += firstVertex;
     firstVertex += part.normals.length;
   }
+  const [normals, paints] = [words('normals'), words('paints')];
   const geometry = new BufferGeometry()
     .setAttribute('position', new BufferAttribute(floats('positions'), 3))
-    .setAttribute('normal', new BufferAttribute(new Int8Array(words('normals').buffer), 4, true))
-    .setAttribute('paint', new BufferAttribute(new Uint8Array(words('paints').buffer), 4, true))
+    .setAttribute('normal', new BufferAttribute(new Int8Array(normals.buffer, 0, normals.byteLength), 4, true))
+    .setAttribute('paint', new BufferAttribute(new Uint8Array(paints.buffer, 0, paints.byteLength), 4, true))
     .setIndex(new BufferAttribute(indices, 1));
   const surfaces = floats('surfaces');
   if (surfaces.length > 0) geometry.setAttribute('surface', new BufferAttribute(surfaces, 4));

@@ -1,10 +1,12 @@
 import {
   CustomBlending,
   DataTexture,
+  GLSL3,
   LinearFilter,
   OneFactor,
+  RawShaderMaterial,
   RepeatWrapping,
-  ShaderMaterial,
+  type ShaderMaterial,
   type ShaderMaterialParameters,
   type Vector2,
 } from 'three';
@@ -53,9 +55,10 @@ export function materialsFor(
   const elevations = new Float32Array(MAX_FLOORS);
   elevations.set(storeys.map(({ elevationMm }) => elevationMm * METRES_PER_MM));
   const material = (fragmentShader: string, rest?: ShaderMaterialParameters, contrast = 0): ShaderMaterial =>
-    new ShaderMaterial({
+    new RawShaderMaterial({
+      glslVersion: GLSL3,
       vertexShader: shaders.SURFACE_VERTEX,
-      fragmentShader,
+      fragmentShader: shaders.FRAGMENT + fragmentShader,
       uniforms: {
         noise: { value: noise },
         daylight: { value: daylight.texture },
@@ -79,6 +82,7 @@ export function materialsFor(
     stairs: material(shaders.SOLID_FRAGMENT, {}, 0.5),
     roofs: material(shaders.SOLID_FRAGMENT),
     trim: material(shaders.SOLID_FRAGMENT, {}, 0.3),
+    railings: material(shaders.SOLID_FRAGMENT, EDGES_PUSHED_BACK, 0.3),
     furniture: material(shaders.SOLID_FRAGMENT, EDGES_PUSHED_BACK, 1),
     itemShade: material(shaders.SHADE_FRAGMENT, { ...DECAL, transparent: true }),
     glass: material(shaders.GLASS_FRAGMENT, { transparent: true, depthWrite: false }),

@@ -2,13 +2,27 @@ import { MAX_FLOORS } from '@planner/plan/model';
 
 // Lengths are in metres. Colours stay as they are displayed, with no conversion to linear light and back.
 
+// These are raw shaders. What three would put before each is longer than the shader, and has to be compiled too.
+const VERTEX = /* glsl */ `
+uniform mat4 modelViewMatrix, projectionMatrix, viewMatrix;
+in vec3 position;
+`;
+
+export const FRAGMENT = /* glsl */ `
+precision highp float;
+uniform mat4 viewMatrix;
+out vec4 shown;
+`;
+
 /** `paint.a` holds twice the storey's number, plus a flag. `vPlace` is above that storey's own floor. */
 export const SURFACE_VERTEX = /* glsl */ `
-attribute vec4 paint, surface;
+${VERTEX}
+in vec3 normal;
+in vec4 paint, surface;
 uniform float elevations[${MAX_FLOORS}];
-varying vec3 vPlace, vNormal, vPaint, vToEye;
-varying vec4 vSurface;
-varying vec2 vStoreyAndFlag;
+out vec3 vPlace, vNormal, vPaint, vToEye;
+out vec4 vSurface;
+out vec2 vStoreyAndFlag;
 void main() {
   float code = floor(paint.a * 255.0 + 0.5), storey = floor(code / 2.0);
   vec4 seen = modelViewMatrix * vec4(position, 1.0);
@@ -22,21 +36,21 @@ void main() {
 }`;
 
 const NOISE = /* glsl */ `
-uniform sampler2D noise;
-float speckle(vec2 at) { return texture2D(noise, at / 64.0).r; }
+uniform highp sampler2D noise;
+float speckle(vec2 at) { return texture(noise, at / 64.0).r; }
 `;
 
 const LIT = /* glsl */ `
-uniform sampler2D daylight;
+uniform highp sampler2D daylight;
 uniform vec4 daylightPlacement;
 uniform float storeyCount;
-varying vec2 vStoreyAndFlag;
-varying vec3 vPlace, vNormal, vPaint, vToEye;
-varying vec4 vSurface;
+in vec2 vStoreyAndFlag;
+in vec3 vPlace, vNormal, vPaint, vToEye;
+in vec4 vSurface;
 
 vec3 daylightAt(vec2 place) {
   vec2 inTile = clamp(place * daylightPlacement.xy + daylightPlacement.zw, 0.01, 0.99);
-  vec3 texel = texture2D(daylight, vec2(inTile.x, (inTile.y + vStoreyAndFlag.x) / storeyCount)).rgb;
+  vec3 texel = texture(daylight, vec2(inTile.x, (inTile.y + vStoreyAndFlag.x) / storeyCount)).rgb;
   return vec3(texel.r, texel.gb * 2.0 - 1.004);
 }
 
@@ -77,7 +91,7 @@ void main() {
   float grout = max(joint(vSurface.x / 0.2, 0.02), joint(vPlace.y / 0.2, 0.02));
   vec3 tiles = mix(vec3(0.72, 0.82, 0.83), vec3(0.95), grout);
   vec3 colour = mix(vPaint, tiles, vStoreyAndFlag.y * step(vPlace.y, 1.202));
-  gl_FragColor = exposed(colour * lightOn(vNormal) * shade * 1.11);
+  shown = exposed(colour * lightOn(vNormal) * shade * 1.11);
 }`;
 
 /** `surface` is the distance along and across the grain, and the flooring's number. */
@@ -108,7 +122,7 @@ void main() {
   vec3 day = daylightAt(vPlace.xz);
   vec3 toEye = normalize(vToEye);
   float sheen = max(0.0, -dot(toEye.xz, day.yz)) * (1.0 - isCarpet);
-  gl_FragColor = vec4(mix(colour * (0.9 + 0.2 * day.x), vec3(1.0, 0.99, 0.97), 0.75 * sheen * sheen), 1.0);
+  shown = vec4(mix(colour * (0.9 + 0.2 * day.x), vec3(1.0, 0.99, 0.97), 0.75 * sheen * sheen), 1.0);
 }`;
 
 export const CEILING_FRAGMENT = /* glsl */ `
@@ -116,7 +130,7 @@ ${LIT}
 void main() {
   // A slope is a little darker than the level part, and no two slopes are alike.
   float slant = -0.06 * length(vNormal.xz) + dot(vNormal.xz, vec2(0.035, 0.025));
-  gl_FragColor = vec4(vPaint * (0.925 + slant + 0.085 * daylightAt(vPlace.xz).x), 1.0);
+  shown = vec4(vPaint * (0.925 + slant + 0.085 * daylightAt(vPlace.xz).x), 1.0);
 }`;
 
 const SOLID = /* glsl */ `
@@ -134,7 +148,7 @@ vec3 lightOnSolid(vec3 normal) {
 export const SOLID_FRAGMENT = /* glsl */ `
 ${SOLID}
 void main() {
-  gl_FragColor = exposed(vPaint * mix(lightOnSolid(normalize(vNormal)), vec3(1.2), vStoreyAndFlag.y));
+  shown = exposed(vPaint * mix(lightOnSolid(normalize(vNormal)), vec3(1.2), vStoreyAndFlag.y));
 }`;
 
 /** `surface` is the distance from the hinge and from the foot, and the leaf's width and height. It is 0 on an edge. */
@@ -169,33 +183,34 @@ void main() {
   vec2 backwards = normalize(vec2(viewMatrix[0].z, viewMatrix[2].z));
   // Its edge goes with it, or would be left standing like a pole.
   float inTheWay = max(1.0 - isFace, smoothstep(0.35, 0.7, abs(dot(normal.xz, backwards)))) * step(vToEye.y, 1.7);
-  gl_FragColor = exposed(colour * lightOnSolid(normal));
-  gl_FragColor.a = 1.0 - inTheWay * (1.0 - smoothstep(0.2, 0.75, length(vToEye.xz)));
+  shown = exposed(colour * lightOnSolid(normal));
+  shown.a = 1.0 - inTheWay * (1.0 - smoothstep(0.2, 0.75, length(vToEye.xz)));
 }`;
 
 export const SHADE_FRAGMENT = /* glsl */ `
-varying vec3 vPaint;
-varying vec4 vSurface;
+in vec3 vPaint;
+in vec4 vSurface;
 void main() {
   vec4 fade = smoothstep(0.0, 1.0, vSurface);
   float cover = fade.x * fade.y * fade.z * fade.w;
-  gl_FragColor = vec4(mix(vec3(0.13, 0.1, 0.08), vec3(1.0, 0.97, 0.88), vPaint.g), vPaint.r * cover * sqrt(cover));
+  shown = vec4(mix(vec3(0.13, 0.1, 0.08), vec3(1.0, 0.97, 0.88), vPaint.g), vPaint.r * cover * sqrt(cover));
 }`;
 
 /** Glass has no bars to show that it is there, so it carries slanting gleams that slide as the eye moves. */
 export const GLASS_FRAGMENT = /* glsl */ `
-varying vec3 vPlace, vNormal, vToEye;
+in vec3 vPlace, vNormal, vToEye;
 void main() {
   vec3 toEye = normalize(vToEye), sideways = vec3(vNormal.z, 0.0, -vNormal.x);
   float glancing = 1.0 - abs(dot(vNormal, toEye));
   float slant = fract((dot(vPlace + 0.5 * toEye, sideways) - 0.7 * vPlace.y) / 1.5);
   float gleam = 2.0 - smoothstep(0.095, 0.11, abs(slant - 0.3)) - smoothstep(0.02, 0.035, abs(slant - 0.5));
-  gl_FragColor = vec4(mix(vec3(0.86, 0.94, 1.0), vec3(1.0), gleam), 0.17 + 0.11 * gleam + 0.5 * glancing * glancing);
+  shown = vec4(mix(vec3(0.86, 0.94, 1.0), vec3(1.0), gleam), 0.17 + 0.11 * gleam + 0.5 * glancing * glancing);
 }`;
 
 /** One triangle that covers the screen at the far plane. */
 export const SKY_VERTEX = /* glsl */ `
-varying vec3 vRay, vEye;
+${VERTEX}
+out vec3 vRay, vEye;
 void main() {
   vRay = vec3(position.x / projectionMatrix[0][0], position.y / projectionMatrix[1][1], -1.0) * mat3(viewMatrix);
   vEye = -modelViewMatrix[3].xyz * mat3(viewMatrix);
@@ -207,7 +222,7 @@ export const SKY_FRAGMENT = /* glsl */ `
 ${NOISE}
 uniform float plotRadius;
 uniform vec2 levels;
-varying vec3 vRay, vEye;
+in vec3 vRay, vEye;
 const vec3 HAZE = vec3(0.89, 0.94, 0.97);
 float billows(vec2 at) { return 0.57 * speckle(at) + 0.28 * speckle(at * 2.0 + 17.0) + 0.15 * speckle(at * 4.0 + 5.0); }
 void main() {
@@ -232,5 +247,5 @@ void main() {
     colour = mix(colour, vec3(0.71, 0.81, 0.8), (1.0 - aloft) * (1.0 - smoothstep(far, far + 0.002, ray.y)));
     colour = mix(colour, vec3(0.56, 0.69, 0.59), (1.0 - aloft) * (1.0 - smoothstep(near, near + 0.002, ray.y)));
   }
-  gl_FragColor = vec4(colour, 1.0);
+  shown = vec4(colour, 1.0);
 }`;

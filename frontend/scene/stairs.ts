@@ -136,12 +136,12 @@ export function addStairs(context: SceneContext): void {
       addTreadTop(context, tread, topMm, flooring === 'carpet' ? 'carpet' : 'plank');
       addTreadBody(context, staircase, tread, topMm);
     }
-    for (const hand of SIDES) addRailings(meshes.trim, railingsOf(context, staircase, hand));
+    for (const hand of SIDES) addRailings(meshes.railings, railingsOf(context, staircase, hand));
   }
   for (const { rails } of storey.wells) {
     const level = { fromMm: 0, toMm: 0, stringMm: 0, isSlim: false };
     addRailings(
-      meshes.trim,
+      meshes.railings,
       rails.map((rail) => ({ ...rail, ...level, limitMm: storey.ceilingMm })),
     );
   }

@@ -4,7 +4,7 @@ import { type Dimension, minus, plus, rounded } from '@planner/plan/geometry';
 import type { PlacedItem, Point } from '@planner/plan/model';
 import type { Storey } from '@planner/plan/storeys';
 import { type Point3, pointAlongRay } from '@planner/plan/walking';
-import { liftOf } from '@/scene/furniture';
+import { undersideOf } from '@planner/plan/storeys';
 import { type Layer, SHELL } from '@/scene/layers';
 import { screenPointOf, sightThrough } from './camera';
 import { pick, type Picked } from './picking';
@@ -159,7 +159,7 @@ export class ItemMover {
     const { world } = this.session.viewpoint;
     const { layout, floor, elevationMm } = storey;
     world.home.hold(world.storeys.indexOf(storey), item);
-    const baseMm = elevationMm + liftOf(storey, item);
+    const baseMm = elevationMm + undersideOf(storey, item);
     const clashes = Boolean(storeyClashOf(storey, item));
     this.state.setState({ held: { floorId: floor.id, item, baseMm, gaps: gapsOf(layout, item), clashes } });
     this.session.redraw();

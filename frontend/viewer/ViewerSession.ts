@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import type { GLSnapshot } from 'expo-gl';
 import type { PerspectiveCamera } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -6,6 +5,7 @@ import { advance } from '@planner/plan/geometry';
 import type { Point, Units } from '@planner/plan/model';
 import type { Storey } from '@planner/plan/storeys';
 import * as walking from '@planner/plan/walking';
+import type { SceneView } from '@/scene/HomeScene';
 import { type CameraView, type ScreenSize, walkFovDeg } from './camera';
 import { CameraRig } from './CameraRig';
 import { FrameLoop } from './FrameLoop';
@@ -14,9 +14,10 @@ import { openingOrbit } from './orbit';
 import { pick, tapeAfterTapAt, type Viewpoint } from './picking';
 import { type Readings, walkReadings } from './readings';
 import type { SceneRenderer } from './renderer';
+import { Versions } from './Versions';
 import { WalkController } from './WalkController';
 import { WalkerPlace } from './WalkerPlace';
-import { storeyIn, type World, worldOf } from './world';
+import { storeyIn, viewOnto, viewWithin, type World } from './world';
 
 export interface SessionStart {
   /** Names the design, for remembering the place in it. */
@@ -48,10 +49,7 @@ export class ViewerSession {
   private readonly frameListeners = new Set<() => void>();
   private readonly controller: WalkController;
   private readonly rig: CameraRig;
-  private world: World;
-  /** In a design that tries a change, the version that is not on show, once both have been. */
-  private hiddenWorld?: World;
-  private showsOriginal = false;
+  private readonly versions: Versions;
   /** A flip leaves the walker where it stood, which may be inside a wall, until its next step. */
   private needsFreeFloor = false;
   private renderer?: SceneRenderer;
@@ -60,7 +58,7 @@ export class ViewerSession {
 
   constructor(private readonly start: SessionStart) {
     const last = lastVisits.get(start.key);
-    this.world = worldOf(start.storeys);
+    this.versions = new Versions(start.storeys);
     this.rig = new CameraRig(
       { ...openingOrbit(this.world.home.extent), ...last?.orbit },
       start.viewport,
@@ -105,17 +103,17 @@ export class ViewerSession {
   }
 
   get viewpoint(): Viewpoint {
+    this.world.home.setView(this.sceneView);
     return { world: this.world, camera: this.camera, viewport: this.viewport, eye: this.aim() };
   }
 
   /** Follows a change to the design, made here or on another device, or a flip to or from its original. */
   show(storeys: readonly Storey[], isOriginal = false): void {
-    if (isOriginal !== this.showsOriginal) this.flip(storeys);
-    const contentOf = (all: readonly Storey[]): unknown => all.map(({ floor, ceilingMm }) => [floor, ceilingMm]);
-    if (dequal(contentOf(storeys), contentOf(this.world.storeys))) return;
+    if (isOriginal !== this.versions.showsOriginal) this.flip(storeys);
+    if (this.versions.shows(storeys)) return;
     this.place.isChosen ||= this.mode === 'walk';
     this.rememberPlace();
-    this.world = worldOf(storeys, this.world);
+    this.versions.update(storeys);
     this.readings.setState(({ tape }) => ({ floorId: this.storey.floor.id, tape: tape && [] }));
     this.placeWalker();
   }
@@ -131,11 +129,12 @@ export class ViewerSession {
 
   /** Lets go of the surface that it was drawing on, and takes the next if there is one. */
   setRenderer(createRenderer?: () => SceneRenderer): void {
-    this.world.home.dispose();
-    this.hiddenWorld?.home.dispose();
+    this.versions.dispose();
     this.renderer?.dispose();
     this.renderer = undefined;
     this.renderer = createRenderer?.();
+    // The meshes are built for the first frame, by when the graphics driver is at work on the shaders.
+    this.renderer?.prepare(this.world.home.scene, this.camera);
     this.loop.wake(FRAMES_FOR_NEW_SURFACE);
   }
 
@@ -243,19 +242,22 @@ export class ViewerSession {
     this.setTape(tapeAfterTapAt(this.viewpoint, screenPt, this.readings.getState().tape ?? []));
   }
 
+  private get world(): World {
+    return this.versions.shown;
+  }
+
   private get obstacles(): walking.HomeObstacles {
     return this.world.obstaclesFor(this.readings.getState().walker);
   }
 
   /** Orbit frames the changed design also while its original is on show, so that a flip does not move the camera. */
   private get framed(): [World, Storey] {
-    const world = this.showsOriginal ? this.hiddenWorld! : this.world;
+    const world = this.versions.changed;
     return [world, storeyIn(world, this.readings.getState().floorId)];
   }
 
   private flip(storeys: readonly Storey[]): void {
-    [this.world, this.hiddenWorld] = [this.hiddenWorld ?? worldOf(storeys), this.world];
-    this.showsOriginal = !this.showsOriginal;
+    this.versions.flipTo(storeys);
     this.needsFreeFloor = true;
     this.setTaping(this.readings.getState().tape !== null);
   }
@@ -275,29 +277,23 @@ export class ViewerSession {
     this.loop.wake();
   }
 
-  /** Points the camera, and chooses the storeys to draw. */
-  private aim(): CameraView {
-    const { world, storey, rig } = this;
-    const { pose, pitchDeg } = this.controller;
-    const { mode, walker, space, isOnStair } = this.readings.getState();
+  private get sceneView(): SceneView {
+    const { mode, space, isOnStair } = this.readings.getState();
     // The floors above stay lifted off until the camera has come down through them.
-    const isInside = mode === 'walk' && !rig.isGliding;
-    const index = world.storeys.indexOf(storey);
-    const highest = isInside ? world.storeys.length - 1 : index;
-    // The lawn is only a backdrop, and would not hide a basement from someone outdoors.
-    const lowest = isInside && !space && !isOnStair ? Math.min(index, world.home.groundIndex) : 0;
-    world.home.setView({
-      lowest,
-      highest,
-      focus: index,
-      footMm: isInside ? pose.footMm : storey.elevationMm,
-      showsRoofs: isInside,
-    });
+    return mode === 'walk' && !this.rig.isGliding
+      ? viewWithin(this.world, this.storey, this.pose.footMm, !space && !isOnStair)
+      : viewOnto(this.world, this.storey);
+  }
+
+  private aim(): CameraView {
+    const { world, rig } = this;
+    const { pose, pitchDeg } = this.controller;
+    const { mode, walker } = this.readings.getState();
     const view =
       mode === 'orbit'
         ? rig.viewOver(...this.framed)
         : { ...pose, heightMm: pose.footMm + walker.eyeMm, pitchDeg, verticalFovDeg: walkFovDeg(this.viewport) };
-    return rig.aim(view, world, world.storeys[highest]);
+    return rig.aim(view, world, world.storeys[this.sceneView.highest]);
   }
 
   private advance(seconds: number): void {
@@ -319,6 +315,7 @@ export class ViewerSession {
   private draw(): boolean {
     const isMoving = this.controller.isMoving || this.rig.isGliding;
     if (!isMoving || this.sinceReadingsS >= READINGS_EVERY_S) this.publishReadings();
+    this.world.home.setView(this.sceneView);
     this.aim();
     const isWaiting = this.renderer?.render(this.world.home.scene, this.camera) === false;
     this.frameListeners.forEach((listener) => listener());

@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 import type { Camera, Scene } from 'three';
 
 export interface SceneRenderer {
+  /** Starts the scene's shaders compiling. Its meshes may still be empty. */
+  prepare(scene: Scene, camera: Camera): void;
   /** False if it is not ready yet, and should be asked again. */
   render(scene: Scene, camera: Camera): boolean;
   /** Draws a frame for a picture file, in place of the screen. */
@@ -11,8 +13,9 @@ export interface SceneRenderer {
   dispose(): void;
 }
 
-/** three's types leave this out. Where a driver cannot tell, it answers true and the first frame waits. */
+/** three's types leave this out. Where a driver cannot tell, `isReady` answers true and the first frame waits. */
 interface CompilingProgram {
+  readonly program: WebGLProgram;
   isReady(): boolean;
 }
 
@@ -29,24 +32,38 @@ function rendererOn(gl: ExpoWebGLRenderingContext): Renderer {
 
 export function createRenderer(gl: ExpoWebGLRenderingContext, onFailure: () => void): SceneRenderer {
   const renderer = rendererOn(gl);
-  renderer.debug.onShaderError = onFailure;
-  const compiled = new WeakSet<Scene>();
+  // three's own check fetches three logs for each program, and waits for each.
+  renderer.debug.checkShaderErrors = false;
+  const prepared = new WeakSet<Scene>();
+  let isCompiling = false;
 
   /** Drawing would compile the shaders one by one and wait for each. Asked for together, they compile side by side. */
-  function isReadyFor(scene: Scene, camera: Camera): boolean {
-    if (compiled.has(scene))
-      return (renderer.info.programs as unknown as CompilingProgram[]).every((each) => each.isReady());
-    compiled.add(scene);
+  function prepare(scene: Scene, camera: Camera): void {
+    if (prepared.has(scene)) return;
+    prepared.add(scene);
     renderer.compile(scene, camera);
-    return false;
+    gl.flush();
+    isCompiling = true;
+  }
+
+  function areShadersReady(): boolean {
+    if (!isCompiling) return true;
+    const programs = renderer.info.programs as unknown as CompilingProgram[];
+    if (!programs.every((each) => each.isReady())) return false;
+    isCompiling = false;
+    // A lost context answers null, and is no failure.
+    if (programs.some(({ program }) => gl.getProgramParameter(program, gl.LINK_STATUS) === false)) onFailure();
+    return true;
   }
 
   return {
+    prepare,
     render(scene, camera) {
       // expo-gl queues frames without limit, so a slow phone would fall ever further behind the thumbs. This waits for
       // the last one. On iOS it would also wait for as long as the app is not in front.
       try {
-        if (!isReadyFor(scene, camera)) return false;
+        prepare(scene, camera);
+        if (!areShadersReady()) return false;
         if (Platform.OS === 'android') gl.flushEXP();
         renderer.render(scene, camera);
         gl.endFrameEXP();

@@ -1,7 +1,7 @@
 import { memoize } from '@planner/plan/layout';
 import type { Storey } from '@planner/plan/storeys';
 import { type HomeObstacles, homeObstaclesOf, type Walker } from '@planner/plan/walking';
-import { HomeScene } from '@/scene/HomeScene';
+import { HomeScene, type SceneView } from '@/scene/HomeScene';
 
 /** All that a visit derives from one state of its design. */
 export interface World {
@@ -32,3 +32,16 @@ const UNDER_FLOOR_MM = 10;
 
 export const storeyAtHeight = ({ storeys }: World, heightMm: number): Storey =>
   storeys.filter(({ elevationMm }) => elevationMm <= heightMm + UNDER_FLOOR_MM).at(-1) ?? storeys[0];
+
+/** What is drawn from above a storey: it and all below. */
+export function viewOnto({ storeys }: World, storey: Storey): SceneView {
+  const focus = storeys.indexOf(storey);
+  return { lowest: 0, highest: focus, focus, footMm: storey.elevationMm, showsRoofs: false };
+}
+
+/** What is drawn for a walker. The lawn is only a backdrop, and would not hide a basement from someone outdoors. */
+export function viewWithin({ storeys, home }: World, storey: Storey, footMm: number, isOutdoors: boolean): SceneView {
+  const focus = storeys.indexOf(storey);
+  const lowest = isOutdoors ? Math.min(focus, home.groundIndex) : 0;
+  return { lowest, highest: storeys.length - 1, focus, footMm, showsRoofs: true };
+}

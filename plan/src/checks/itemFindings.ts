@@ -1,10 +1,10 @@
-import { elevationMm, hangsFromCeiling, itemFootprint, itemNoun } from '../catalogue';
+import { hangsFromCeiling, itemFootprint, itemNoun } from '../catalogue';
 import { clashingItems, clashMessage, itemInTheWayOf, itemsNear, storeyClashOf } from '../fit';
 import { boxAround, directionTo, distance, edgesOf, itemOutline, midpoint, type Segment } from '../geometry';
 import { cutsOf, intersect, spaceAt } from '../layout';
 import { roomCalled } from '../measuring';
 import { capitalised, type PlacedItem, type Point, type Units } from '../model';
-import { extentAlong, type Storey, stripBeside } from '../storeys';
+import { extentAlong, type Storey, stripBeside, undersideOf } from '../storeys';
 import type { Finding } from './finding';
 
 /** An upright surface that should be left clear, with the room to its left. */
@@ -23,7 +23,8 @@ function inRoom({ layout }: Storey, point: Point, units: Units): string {
   return space ? ` in ${roomCalled(layout, space, units)}` : '';
 }
 
-function surfacesOf({ layout, floor, ceilingMm }: Storey): CoverableFace[] {
+function surfacesOf(storey: Storey): CoverableFace[] {
+  const { layout, floor } = storey;
   const windows = cutsOf(layout).flatMap(({ opening: { type, sillMm, heightMm }, outline }) =>
     edgesOf(outline)
       .filter((_, i) => type === 'window' && i % 2 === 0)
@@ -32,7 +33,7 @@ function surfacesOf({ layout, floor, ceilingMm }: Storey): CoverableFace[] {
   const radiators = floor.items
     .filter(({ catalogId }) => catalogId === 'radiator')
     .map((item): CoverableFace => {
-      const bottomMm = elevationMm(item, ceilingMm);
+      const bottomMm = undersideOf(storey, item);
       return {
         ...edgesOf(itemOutline(item))[2],
         noun: 'radiator',
@@ -44,18 +45,18 @@ function surfacesOf({ layout, floor, ceilingMm }: Storey): CoverableFace[] {
   return [...windows, ...radiators];
 }
 
-function coverOf({ floor, ceilingMm }: Storey, surface: CoverableFace): PlacedItem | undefined {
+function coverOf(storey: Storey, surface: CoverableFace): PlacedItem | undefined {
   const { from, to, bottomMm, topMm } = surface;
   const { withinMm, share } = COVERING[surface.noun];
   const axis = { from, along: directionTo(from, to) };
   const widthMm = distance(from, to);
   const strip = stripBeside(axis, { fromMm: 0, toMm: widthMm }, 0, withinMm);
-  return itemsNear(floor.items)(boxAround(strip)).find((item) => {
+  return itemsNear(storey.floor.items)(boxAround(strip)).find((item) => {
     const [part] =
       item.id === surface.itemId || hangsFromCeiling(item) ? [] : intersect([strip], [itemFootprint(item)]);
     if (!part) return false;
     const { fromMm, toMm } = extentAlong(axis, part);
-    const lowMm = elevationMm(item, ceilingMm);
+    const lowMm = undersideOf(storey, item);
     const highMm = Math.min(topMm, lowMm + item.heightMm) - Math.max(bottomMm, lowMm);
     return (toMm - fromMm) * highMm >= share * widthMm * (topMm - bottomMm);
   });

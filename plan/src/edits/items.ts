@@ -2,13 +2,14 @@ import type { CatalogItem } from '../catalogue';
 import { advance, directionAt, rounded } from '../geometry';
 import {
   type Floor,
+  isRefusal,
   isWithin,
   ITEM_SIZE_MM,
-  MAX_NAME_CHARS,
   newId,
   type Outcome,
   type PlacedItem,
   type Point,
+  readName,
   type Refusal,
   refuse,
   type Units,
@@ -60,10 +61,9 @@ export const mirrored = (item: PlacedItem): PlacedItem => ({ ...item, mirrored: 
 /** A blank takes its name away. */
 export function nameItem(floor: Floor, id: string, typedName: string): Outcome<Floor> {
   const item = floor.items.find((each) => each.id === id);
-  const name = typedName.trim() || undefined;
-  if (!item || name === item.name) return floor;
-  if ([...(name ?? '')].length > MAX_NAME_CHARS) return refuse(`A name can have up to ${MAX_NAME_CHARS} characters.`);
-  return { ...floor, items: withPart(floor.items, { ...item, name }) };
+  const named = readName(typedName);
+  if (isRefusal(named)) return named;
+  return !item || named.name === item.name ? floor : { ...floor, items: withPart(floor.items, { ...item, ...named }) };
 }
 
 export const removeItem = (floor: Floor, id: string): Floor => ({ ...floor, items: withoutPart(floor.items, id) });

@@ -2,10 +2,11 @@ import { boxAround, centreOfBox, rounded } from '../geometry';
 import {
   type Floor,
   hasSettings,
-  MAX_NAME_CHARS,
+  isRefusal,
   MAX_PARTS_PER_FLOOR,
   type Outcome,
   type Point,
+  readName,
   refuse,
   type Room,
   WALL_THICKNESS_MM,
@@ -182,7 +183,6 @@ export function updateRoom(floor: Floor, point: Point, settings: RoomSettings): 
 
 /** Names the room round a point. A blank takes its name away. */
 export function nameRoom(floor: Floor, point: Point, typedName: string): Outcome<Floor> {
-  const name = typedName.trim();
-  if ([...name].length > MAX_NAME_CHARS) return refuse(`A name can have up to ${MAX_NAME_CHARS} characters.`);
-  return updateRoom(floor, point, { name: name || undefined });
+  const named = readName(typedName);
+  return isRefusal(named) ? named : updateRoom(floor, point, named);
 }

@@ -1,12 +1,8 @@
 import { string } from 'yup';
-import { MAX_NAME_CHARS, MAX_PROMPT_CHARS, MIN_PASSWORD_CHARS } from '../model';
+import { fitsChars, MAX_NAME_CHARS, MAX_PROMPT_CHARS, MIN_PASSWORD_CHARS } from '../model';
 
 const MAX_EMAIL_CHARS = 254;
 const MAX_PASSWORD_CHARS = 1_000;
-
-/** An emoji counts once, although it takes two places in a string. */
-export const fitsChars = (text: string, maxChars: number): boolean =>
-  text.length <= maxChars || (text.length <= 2 * maxChars && [...text].length <= maxChars);
 
 export const emailRule = string()
   .trim()

@@ -1,6 +1,5 @@
 // Readers of the values that many parts of a design share.
-import { CEILING_HEIGHT_MM, MAX_COORDINATE_MM, MAX_NAME_CHARS, UNIT_SYSTEMS } from '../model';
-import { fitsChars } from './forms';
+import { CEILING_HEIGHT_MM, fitsChars, MAX_COORDINATE_MM, MAX_NAME_CHARS, UNIT_SYSTEMS } from '../model';
 import { anyText, checked, listOf, oneOf, type Reader, reject, textLike, wholeIn } from './readers';
 
 export const PLANE_MM = { min: -MAX_COORDINATE_MM, max: MAX_COORDINATE_MM };

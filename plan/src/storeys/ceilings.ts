@@ -1,3 +1,4 @@
+import { elevationMm } from '../catalogue';
 import { advance, dot, edgesOf, faceLineMm, minus, pointOnWall, type Ring, type Stretch, times } from '../geometry';
 import {
   type Cut,
@@ -12,7 +13,7 @@ import {
   spaceAt,
   subtract,
 } from '../layout';
-import { type Point, SIDES, type Slope } from '../model';
+import { type PlacedItem, type Point, SIDES, type Slope } from '../model';
 import { type Axis, extentAlong, stretchesClearOf, stripBeside } from './spans';
 import type { CeilingPatch, CeilingPlane, Storey } from './types';
 
@@ -81,6 +82,10 @@ export function ceilingHeightAt(storey: Storey, point: Point, space = spaceAt(st
   }
   return heightMm;
 }
+
+/** An item's underside above its floor. A pendant hangs from the ceiling over it. */
+export const undersideOf = (storey: Storey, item: PlacedItem): number =>
+  elevationMm(item, ceilingHeightAt(storey, item));
 
 /** The lowest ceiling at an opening's jambs, on either side of its wall. */
 export function ceilingOverOpening(storey: Storey, { frame, opening }: Pick<Cut, 'frame' | 'opening'>): number {

@@ -56,7 +56,9 @@ function roomiestPoint(obstacles: Obstacles, space: Space): Point | undefined {
   let best: Point | undefined;
   let bestGapMm = 0;
   const weigh = (point: Point): void => {
-    if (!spaceContains(space, point) || !isFreePoint(obstacles, point)) return;
+    // A short search rules out most points.
+    if (!spaceContains(space, point) || obstacles.solids.gapMm(point, bestGapMm + 1) <= bestGapMm) return;
+    if (!isFreePoint(obstacles, point)) return;
     const gapMm = obstacles.solids.gapMm(point, VIEWING_DISTANCE_MM);
     if (gapMm > bestGapMm) [best, bestGapMm] = [point, gapMm];
   };

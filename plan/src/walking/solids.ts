@@ -1,8 +1,8 @@
-import { elevationMm, hangsFromCeiling, itemFootprint } from '../catalogue';
+import { hangsFromCeiling, itemFootprint } from '../catalogue';
 import { boxAround, midpoint, outlineOfBox, type Ring } from '../geometry';
 import { grow, reversed, ringsOf, subtract, unite } from '../layout';
 import type { Opening, PlacedItem } from '../model';
-import { partsUnder, soffitHeightAt, type Staircase, type Storey, type Tread } from '../storeys';
+import { partsUnder, soffitHeightAt, type Staircase, type Storey, type Tread, undersideOf } from '../storeys';
 import { HEADROOM_MM, ON_FOOT, type Walker } from './walkers';
 
 /** A clockwise outline that is solid between two heights above its floor. */
@@ -17,11 +17,11 @@ const FAR_OUTSIDE_MM = 50_000;
 export const letsThrough = ({ type, sillMm, heightMm }: Opening, walker = ON_FOOT): boolean =>
   type !== 'window' && sillMm <= walker.highestSillMm && sillMm + heightMm > ON_FOOT.eyeMm;
 
-export const itemPrismsOf = ({ floor, ceilingMm }: Storey): Prism[] =>
-  floor.items
+export const itemPrismsOf = (storey: Storey): Prism[] =>
+  storey.floor.items
     .filter((item) => !hangsFromCeiling(item))
     .map((item) => {
-      const bottomMm = elevationMm(item, ceilingMm);
+      const bottomMm = undersideOf(storey, item);
       return { outline: itemFootprint(item), bottomMm, topMm: bottomMm + item.heightMm };
     });
 

@@ -1,12 +1,13 @@
 // A fingertip covers several surfaces and edges. All are gathered here, and the second tap decides which were meant.
-import { elevationMm, itemFootprint, liesUnderfoot } from '../catalogue';
-import { advance, clamp, directionAt, directionTo, distanceToSegment, edgesOf, leftOf } from '../geometry';
+import { itemFootprint, liesUnderfoot } from '../catalogue';
+import { advance, clamp, directionAt, directionTo, distance, distanceToSegment, edgesOf, leftOf } from '../geometry';
 import type { PlacedItem } from '../model';
-import { ceilingHeightAt, type Storey } from '../storeys';
+import { ceilingHeightAt, type Storey, undersideOf } from '../storeys';
 import { atHeight, dot3, DOWN, offsetBetween, type Point3, pointAlongRay, spanMm, unitTowards, UP } from './point3';
 import {
   CEILING,
   FLOOR,
+  type InReach,
   sideAlong,
   type TapedSide,
   type TapedThing,
@@ -88,13 +89,14 @@ function catchesOnEdges(aim: Aim, storey: Storey, surfaceMm: number): Catch[] {
   const { eye, towards, slackRad } = aim;
   const furthestMm = surfaceMm * FURTHEST_SHARE;
   // Nearly all edges are well to one side, and this rules them out cheaply.
-  const asideMm = ({ x, y }: Point3): number => (x - eye.x) * towards.y - (y - eye.y) * towards.x;
-  const bandMm = OPENING_REACH * slackRad * furthestMm;
-  const catches = tapeEdgesOf(storey)
-    .filter(
-      ({ from, to }) =>
-        Math.min(asideMm(from), asideMm(to)) <= bandMm && Math.max(asideMm(from), asideMm(to)) >= -bandMm,
-    )
+  const riseMm = Math.abs(eye.heightMm - storey.elevationMm) + storey.ceilingMm;
+  const isInReach: InReach = (middle, radiusMm) => {
+    const awayMm = distance(middle, eye);
+    if (awayMm - radiusMm > furthestMm) return false;
+    const asideMm = Math.abs((middle.x - eye.x) * towards.y - (middle.y - eye.y) * towards.x);
+    return asideMm <= radiusMm + OPENING_REACH * slackRad * (awayMm + radiusMm + riseMm);
+  };
+  const catches = tapeEdgesOf(storey, isInReach)
     .map((edge) => catchOnEdge(aim, edge))
     .filter(
       ({ miss, thing, point }) =>
@@ -107,7 +109,7 @@ function catchesOnEdges(aim: Aim, storey: Storey, surfaceMm: number): Catch[] {
 
 /** An item's size was typed, and its model only fills that size: a wardrobe's doors lie behind its handles. */
 function catchesOnItem(storey: Storey, item: PlacedItem, at: Point3, facing: Point3, miss: number): Catch[] {
-  const bottomMm = storey.elevationMm + elevationMm(item, storey.ceilingMm);
+  const bottomMm = storey.elevationMm + undersideOf(storey, item);
   const sides = [
     ...edgesOf(itemFootprint(item)).map((edge) => ({ side: sideAlong(edge), onIt: atHeight(edge.from, 0) })),
     { side: { normal: UP }, onIt: atHeight(item, bottomMm + item.heightMm) },

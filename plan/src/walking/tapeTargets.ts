@@ -1,8 +1,9 @@
-import { elevationMm, itemName, itemNoun, itemFootprint, liesUnderfoot } from '../catalogue';
+import { itemName, itemNoun, itemFootprint, liesUnderfoot } from '../catalogue';
 import {
   boxAround,
   cross,
   directionTo,
+  distance,
   dot,
   edgesOf,
   indexByBox,
@@ -12,7 +13,7 @@ import {
 } from '../geometry';
 import { type Cut, cutsOf, memoize } from '../layout';
 import { OPENING_NAMES, type PlacedItem, type Point } from '../model';
-import { ceilingHeightAt, type Storey } from '../storeys';
+import { ceilingHeightAt, type Storey, undersideOf } from '../storeys';
 import { atHeight, DOWN, type Point3, UP } from './point3';
 
 /** The sine of the slightest bend in a wall that counts as a corner. */
@@ -66,20 +67,26 @@ const level = ({ from, to }: Segment, heightMm: number): Pick<TapeEdge, 'from' |
   to: atHeight(to, heightMm),
 });
 
-function wallCornersOf(storey: Storey): TapeEdge[] {
+/** Whether a tap could catch anything that lies within a radius of a point of the plan. */
+export type InReach = (middle: Point, radiusMm: number) => boolean;
+
+const cutsNear = memoize((cuts: readonly Cut[]) => indexByBox(cuts, ({ outline }) => boxAround(outline)));
+
+function wallCornersOf(storey: Storey, isInReach: InReach): TapeEdge[] {
   const { layout, elevationMm: floorMm } = storey;
-  const cutsNear = indexByBox(cutsOf(layout), ({ outline }) => boxAround(outline));
-  return layout.solids.flatMap((ring) =>
-    edgesOf(ring).flatMap((after, i, edges) => {
-      const before = edges.at(i - 1)!;
-      const [a, b] = [normalOf(before), normalOf(after)];
-      const corner = after.from;
-      if (Math.abs(cross(a, b)) <= LEAST_BEND && dot(a, b) > 0) return [];
-      if (cutsNear(boxAround([corner])).some(({ outline }) => ringContains(outline, corner))) return [];
+  const edges: TapeEdge[] = [];
+  for (const ring of layout.solids) {
+    ring.forEach((corner, i) => {
+      if (!isInReach(corner, 0)) return;
+      const a = normalOf({ from: ring.at(i - 1)!, to: corner });
+      const b = normalOf({ from: corner, to: ring[(i + 1) % ring.length] });
+      if (Math.abs(cross(a, b)) <= LEAST_BEND && dot(a, b) > 0) return;
+      if (cutsNear(cutsOf(layout))(boxAround([corner])).some(({ outline }) => ringContains(outline, corner))) return;
       const topMm = ceilingHeightAt(storey, { x: corner.x + a.x + b.x, y: corner.y + a.y + b.y });
-      return { ...upright(corner, floorMm, floorMm + topMm), thing: WALL, sides: [{ normal: a }, { normal: b }] };
-    }),
-  );
+      edges.push({ ...upright(corner, floorMm, floorMm + topMm), thing: WALL, sides: [{ normal: a }, { normal: b }] });
+    });
+  }
+  return edges;
 }
 
 function openingEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, { opening, outline }: Cut): TapeEdge[] {
@@ -101,8 +108,8 @@ function openingEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, { opening, 
 }
 
 /** Only the corners. Where a model does not fill its size, as above a sofa's seat, a level edge would hang in the air. */
-function itemEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, item: PlacedItem): TapeEdge[] {
-  const bottomMm = floorMm + elevationMm(item, ceilingMm);
+function itemEdgesOf(storey: Storey, item: PlacedItem): TapeEdge[] {
+  const bottomMm = storey.elevationMm + undersideOf(storey, item);
   const sides = edgesOf(itemFootprint(item)).map(sideAlong);
   return sides.map((side, i) => ({
     ...upright(side.extent!.from, bottomMm, bottomMm + item.heightMm),
@@ -112,8 +119,12 @@ function itemEdgesOf({ elevationMm: floorMm, ceilingMm }: Storey, item: PlacedIt
 }
 
 /** Heights are above the lowest floor. */
-export const tapeEdgesOf = memoize((storey: Storey): readonly TapeEdge[] => [
-  ...wallCornersOf(storey),
-  ...cutsOf(storey.layout).flatMap((cut) => openingEdgesOf(storey, cut)),
-  ...storey.floor.items.flatMap((item) => itemEdgesOf(storey, item)),
-]);
+export const tapeEdgesOf = (storey: Storey, isInReach: InReach): TapeEdge[] => [
+  ...wallCornersOf(storey, isInReach),
+  ...cutsOf(storey.layout)
+    .filter(({ outline }) => isInReach(outline[0], distance(outline[0], outline[2])))
+    .flatMap((cut) => openingEdgesOf(storey, cut)),
+  ...storey.floor.items
+    .filter((item) => isInReach(item, (item.widthMm + item.depthMm) / 2))
+    .flatMap((item) => itemEdgesOf(storey, item)),
+];
