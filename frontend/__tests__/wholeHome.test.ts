@@ -52,7 +52,7 @@ describe('a stair', () => {
   });
 
   test('has railings on both sides and round its well, all outside its width, and none across the way off', () => {
-    const sees = viewOf(HOUSE, ['trim']);
+    const sees = viewOf(HOUSE, ['railings']);
     for (const from of [
       [1450, 4375, 1750],
       [1450, 3500, 2750 + 875],

@@ -11,6 +11,7 @@ import { type MeshBuilder, METRES_PER_MM, type MeshPlacement, rgb } from './Mesh
 const MOST_FINE_ITEMS = 120;
 /** Anything this flat is painted on the floor in order, as a depth buffer cannot tell it from the floor. */
 const FLAT_MM = 30;
+const RUG_MM = 15;
 /** An item raised higher than this casts no shadow on the floor. */
 const HIGHEST_SHADOW_MM = 250;
 /** How much darker a part is at its foot than at its top, which sets cushions and drawers off from each other. */
@@ -72,7 +73,10 @@ function addPart(mesh: MeshBuilder, part: Part, place: (point: Point) => Point, 
   const slices = slicesOf(part, coarse);
   if (slices[0].outline.length === 4) {
     mesh.paint(rgb(part.colour));
-    mesh.block(slices[0].outline.map(place), part.bottomMm + liftMm, part.topMm + liftMm);
+    const outline = slices[0].outline.map(place);
+    // The sides of a rug are thinner than a pixel, and would show through the ceiling below as specks.
+    if (part.topMm + liftMm <= RUG_MM) mesh.level(outline, part.topMm + liftMm, 1);
+    else mesh.block(outline, part.bottomMm + liftMm, part.topMm + liftMm);
   } else {
     const placed = slices.map(({ outline, heightMm }) => ({
       outline: outline.map(place),
