@@ -15,17 +15,19 @@ import { thumbnailStoreyOf } from './Thumbnail';
 
 const WIDTH_PT = 320;
 const HEIGHT_PT = 256;
-/** Making a picture holds up the screen, so it waits until the screen has come in and been drawn. */
-const WAIT_MS = 1_200;
+/** Making a picture holds up the screen. At start it waits for longer, as most visits go straight on to a design. */
+const WAIT_MS = { atStart: 3_000, onReturn: 500 };
 
 /** Draws and uploads each picture that the server lacks, one at a time. Mount it beneath something opaque. */
 export function ThumbnailUploader(): ReactElement | null {
   const design = useFromLibrary((library) => library.nextWithoutThumbnail());
   const isOnline = useIsOnline();
   const [hasWaited, setHasWaited] = useState(false);
+  const waitMs = useRef(WAIT_MS.atStart);
   useFocusEffect(
     useCallback(() => {
-      const timer = setTimeout(() => setHasWaited(true), WAIT_MS);
+      const timer = setTimeout(() => setHasWaited(true), waitMs.current);
+      waitMs.current = WAIT_MS.onReturn;
       return () => {
         clearTimeout(timer);
         setHasWaited(false);

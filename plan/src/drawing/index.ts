@@ -20,6 +20,7 @@ export { touchesDoor } from './doorBoxes';
 export { dimensionLabel } from './lengthLabels';
 export * from './lettering';
 export * from './picture';
+export * from './pictureCamera';
 export * from './shapes';
 export * from './stairSymbols';
 export * from './TakenBoxes';
