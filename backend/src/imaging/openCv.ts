@@ -1,5 +1,6 @@
 // OpenCV behind plain arrays. Its matrices live outside the garbage collector, so none leaves this file.
 import type { Box, Ring } from '@planner/plan/geometry';
+import type { Point } from '@planner/plan/model';
 import openCv, { type Mat } from '@techstark/opencv-js';
 import type { Pixels } from './types';
 import { blankLike, type GrayImage } from './grayImage';
@@ -165,6 +166,15 @@ const pointsMat = (ring: Ring, type: number): Mat =>
     ring.flatMap(({ x, y }) => [x, y]),
   );
 
+/** With as few corners as keep within the tolerance. */
+export const convexHullOf = (points: Ring, tolerancePx: number): Ring =>
+  withCleanup((track) => {
+    const [hull, simple] = [track(new cv.Mat()), track(new cv.Mat())];
+    cv.convexHull(track(pointsMat(points, cv.CV_32FC2)), hull);
+    cv.approxPolyDP(hull, simple, tolerancePx, true);
+    return Array.from({ length: simple.rows }, (_, i) => ({ x: simple.data32F[2 * i], y: simple.data32F[2 * i + 1] }));
+  });
+
 /** The 3 x 3 matrix, by rows, that takes four corners to four others. */
 export const homographyOf = (from: Ring, to: Ring): number[] =>
   withCleanup((track) => [
@@ -172,14 +182,23 @@ export const homographyOf = (from: Ring, to: Ring): number[] =>
       .data64F,
   ]);
 
+const cornersOfPicture = (width: number, height: number): Ring =>
+  [0, 1, 2, 3].map((i) => ({ x: i === 1 || i === 2 ? width : 0, y: i > 1 ? height : 0 }));
+
 /** Stretches four corners, clockwise from the top left, over a new picture. Beyond the old one it is white. */
 export function unwarped<Image extends GrayImage>(image: Image, corners: Ring, width: number, height: number): Image {
-  const frame = [0, 1, 2, 3].map((i) => ({ x: i === 1 || i === 2 ? width : 0, y: i > 1 ? height : 0 }));
   return filtered(image, (from, to, track) => {
-    const matrix = track(cv.matFromArray(3, 3, cv.CV_64F, homographyOf(corners, frame)));
+    const matrix = track(cv.matFromArray(3, 3, cv.CV_64F, homographyOf(corners, cornersOfPicture(width, height))));
     const size = new cv.Size(Math.round(width), Math.round(height));
     cv.warpPerspective(from, to, matrix, size, cv.INTER_LINEAR, cv.BORDER_CONSTANT, new cv.Scalar(255, 255, 255));
   });
+}
+
+/** Where `unwarped` puts a point. */
+export function unwarpedPoint(point: Point, corners: Ring, width: number, height: number): Point {
+  const matrix = homographyOf(corners, cornersOfPicture(width, height));
+  const [x, y, w] = [0, 3, 6].map((i) => matrix[i] * point.x + matrix[i + 1] * point.y + matrix[i + 2]);
+  return { x: x / w, y: y / w };
 }
 
 export const rotatedClockwise = (image: GrayImage): GrayImage =>

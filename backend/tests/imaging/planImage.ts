@@ -58,6 +58,8 @@ export interface PlanLook {
   readonly dimensions?: 'arrows' | 'ticks';
   readonly longEdgePx?: number;
   readonly turnDeg?: number;
+  /** The print's own turn, if it does not turn with the plan. */
+  readonly printDeg?: number;
   /** How much smaller the far edge of the page looks than its middle. */
   readonly tilt?: number;
   /** Shows the page's edges, on a table of this colour. */
@@ -102,7 +104,7 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
   const shape = (rings: readonly Ring[], fill: string, strokeMm = 0) =>
     `<path d="${rings.map((ring) => `${route(ring)}Z`).join('')}" fill="${fill}" fill-rule="evenodd" stroke="${INK}" stroke-width="${strokeMm * pxPerMm}"/>`;
   const words = (text: string, at: Point, mm: number) =>
-    `<text transform="translate(${seen(at).x},${seen(at).y}) rotate(${turnDeg})" text-anchor="middle" font-family="sans-serif" font-weight="bold" font-size="${mm * pxPerMm}">${text}</text>`;
+    `<text transform="translate(${seen(at).x},${seen(at).y}) rotate(${look.printDeg ?? turnDeg})" text-anchor="middle" font-family="sans-serif" font-weight="bold" font-size="${mm * pxPerMm}">${text}</text>`;
   const box = (at: Point, x: number, y: number): Ring =>
     [-1, 1, 1, -1].map((i, n) => plus(at, { x: i * x, y: n < 2 ? -y : y }));
 
@@ -115,6 +117,7 @@ export function planImage(look: PlanLook = {}): Promise<Buffer> {
         line([pointOnWall(frame, fromMm), pointOnWall(frame, toMm)])
       );
     }
+    if (opening.type === 'doorway') return '';
     const { hinge, shut, open } = doorSwing(frame, opening);
     const arc = Array.from({ length: 16 }, (_, i) => directionAt(6 * i)).map(({ x, y }) =>
       advance(advance(hinge, shut, x * opening.widthMm), open, y * opening.widthMm),

@@ -1,4 +1,4 @@
-import type { Design, NamedItem, Opening, PrintedScale, Room, Units, Wall } from '../model';
+import type { Design, NamedItem, Divider, Opening, PrintedScale, Room, Units, Wall } from '../model';
 
 export interface User {
   readonly id: string;
@@ -84,6 +84,8 @@ export interface TracedPlan {
   readonly designId: string;
   readonly walls: readonly Wall[];
   readonly openings: readonly Opening[];
+  /** Between the parts of an open space that have printed sizes of their own. */
+  readonly dividers?: readonly Divider[];
   /** The rooms that a printed label names. */
   readonly rooms?: readonly Room[];
   readonly title?: string;

@@ -13,13 +13,14 @@ const UNSCALED = { x: 0, y: 0, scaleSet: false } as const;
 export const tracedStart = ({
   walls,
   openings,
+  dividers = [],
   rooms = [],
   title,
   printedScale,
   underlay,
 }: TracedPlan): DraftStart => ({
   source: 'photo',
-  floors: [settled({ ...emptyFloor(), walls, openings, rooms })],
+  floors: [settled({ ...emptyFloor(), walls, openings, rooms, ...(dividers.length > 0 && { dividers }) })],
   draft: { ...underlay, ...UNSCALED, ...(printedScale && { printedScale }) },
   ...(title && { name: title }),
 });

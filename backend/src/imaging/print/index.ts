@@ -2,13 +2,21 @@ import { labelPoint, type Layout, nameRoom, spaceAt } from '@planner/plan/layout
 import { type Floor, isRefusal, type Point } from '@planner/plan/model';
 import type { GrayImage } from '../grayImage';
 import type { PrintedLabel } from './labels';
-import { roomNameFrom, titleFrom } from './names';
+import { namesRoom, roomNameFrom, titleFrom } from './names';
 import type { PrintedLine } from './readText';
+import type { PlacedText } from './scale';
 import { withoutText } from './textLines';
 
-export { labelsOf } from './labels';
+export { labelsOf, type PrintedLabel } from './labels';
 export { readText } from './readText';
-export { countSizes, type PlacedText, readScale } from './scale';
+export { hasSize, type PlacedText, readScale, type SizeFit, sizeFitOf } from './scale';
+export { levelPrintIn } from './textLines';
+
+export const placedText = (label: PrintedLabel, at: Point): PlacedText => ({
+  lines: label.lines.flatMap(({ text, otherText }) => (otherText ? [text, otherText] : text)),
+  at,
+  namesRoom: namesRoom(label),
+});
 
 /** Bold words pass for walls. Bare numbers are left, since a sketch's dimension lines are known by them. */
 export const withoutWords = (tones: GrayImage, lines: readonly PrintedLine[]): GrayImage =>

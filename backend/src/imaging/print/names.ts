@@ -16,6 +16,7 @@ const RUN_TOGETHER = new RegExp(`^(${ROOM_WORDS.join('|')})[il]?(${ROOM_WORDS.jo
 /** What plans print inside a room that is not its name. */
 const REMARK =
   /\b(max(imum)?|min|into|bay|approx|up|down|dn|in|out|fitted|reduced|restricted|head ?room|height|eaves|sky ?light|velux|fire ?place|fridge|freezer|boiler|oven|void|sloping|below|above|floor)\b/i;
+const UNWALLED = /balcony|terrace|patio|garden|porch|entrance$|wardrobe|cupboard|closet|stor/i;
 const SMALL_PRINT =
   /approx|gross|internal|\barea\b|\bsq|scale|illustrat|purpose|measure|guid|accura|copyright|©|www|\.co|produced|responsib|headroom|height|includ|exclud|\btel\b|\d{4,} ?\d{3}/i;
 const ADDRESS =
@@ -33,12 +34,16 @@ function editDistance(a: string, b: string): number {
   return costs[b.length];
 }
 
-/** The room word that this is, allowing a misread letter or two in a long one. */
-function roomWordLike(word: string): string | undefined {
+/** The room word that this is, allowing a misread letter or two in a long one, and one more in a doubtful reading. */
+function roomWordLike(word: string, isDoubtful = false): string | undefined {
   const errorsIn = (known: string): number => editDistance(word.toLowerCase(), known);
   const known = bestBy(ROOM_WORDS, (other) => -errorsIn(other)) ?? '';
-  return errorsIn(known) <= (known.length < 5 ? 0 : known.length < 8 ? 1 : 2) ? known : undefined;
+  return errorsIn(known) <= (known.length < 5 ? 0 : (known.length < 8 ? 1 : 2) + +(isDoubtful && known.length > 5))
+    ? known
+    : undefined;
 }
+
+const hasRoomWord = (name: string): boolean => name.split(' ').some((word) => roomWordLike(word));
 
 const capitalised = (word: string): string =>
   /^wc$|\d/i.test(word) ? word.toUpperCase() : word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
@@ -46,7 +51,7 @@ const capitalised = (word: string): string =>
 const clipped = (name: string): string => name.slice(0, MAX_NAME_CHARS).trim();
 
 /** The words of a line that come before any size, with misread room words put right. */
-function nameWordsIn({ text, confidence }: PrintedLine): string[] {
+function nameWordsIn({ text, confidence }: PrintedLine, isOverSize: boolean): string[] {
   const hasSize = lengthsIn(text).length + areasIn(text).length > 0;
   const words = (hasSize ? text.replace(/\d\S.*/, '') : text).match(/[a-z]+|\d+|[/&]/gi) ?? [];
   const isSure = confidence >= SURE && !hasSize && !REMARK.test(text);
@@ -56,7 +61,11 @@ function nameWordsIn({ text, confidence }: PrintedLine): string[] {
       : isSure && /^(?=.*[aeiou])[a-z]{3,}$/i.test(word);
     // Small print loses its spaces, as in "RECEPTIONROOM".
     const joined = RUN_TOGETHER.exec(word)?.slice(1);
-    return roomWordLike(word) ?? joined ?? (isPlain ? word : []);
+    return (
+      roomWordLike(word, isOverSize && confidence < SURE && !hasSize && !REMARK.test(word)) ??
+      joined ??
+      (isPlain ? word : [])
+    );
   });
 }
 
@@ -66,8 +75,11 @@ export function roomNameFrom(labels: readonly PrintedLabel[]): string | undefine
     .map(({ lines }) =>
       lines
         .flatMap((line) => {
-          const words = nameWordsIn(line);
-          return words.length > 0 ? words : nameWordsIn({ ...line, text: line.otherText ?? '', confidence: 0 });
+          const isOverSize = lines.some(({ text }) => lengthsIn(text).length > 0);
+          const words = nameWordsIn(line, isOverSize);
+          return words.length > 0
+            ? words
+            : nameWordsIn({ ...line, text: line.otherText ?? '', confidence: 0 }, isOverSize);
         })
         .map(capitalised)
         .join(' ')
@@ -76,8 +88,18 @@ export function roomNameFrom(labels: readonly PrintedLabel[]): string | undefine
         .replace(/^[^a-z]+|[ /&]+$/gi, ''),
     )
     .filter((name) => /[a-z]{4}|WC|Bed|Den|Gym/i.test(name) && !/^(Room|Area)$/.test(name));
-  const known = names.filter((name) => name.split(' ').some(roomWordLike));
+  const known = names.filter(hasRoomWord);
   return clipped([...new Set(known.length > 0 ? known : names)].slice(0, 3).join(' / ')) || undefined;
+}
+
+/** Whether a label is that of a room with walls all round. */
+export function namesRoom(label: PrintedLabel): boolean {
+  const name = roomNameFrom([label]) ?? '';
+  return (
+    hasRoomWord(name) &&
+    !UNWALLED.test(name) &&
+    !label.lines.some(({ text }) => /gross|internal|total|flat/i.test(text))
+  );
 }
 
 /** From the lines outside the rooms: an address, or else the name of the storey if there is only one. */

@@ -11,6 +11,8 @@ import { spansAround } from './spans';
 export interface PlacedText {
   readonly lines: readonly string[];
   readonly at: Point;
+  /** It has the name of a room indoors. */
+  readonly namesRoom?: boolean;
 }
 
 export interface ScaleReading {
@@ -23,6 +25,7 @@ interface Proposal {
   readonly factor: number;
   readonly weight: number;
   readonly figure: Figure;
+  readonly isOverall?: boolean;
 }
 
 /** The proposals for each dimension of one label: a room's two sides, or its area. */
@@ -57,7 +60,12 @@ function dimensionsOf(layout: Layout, { lines, at }: PlacedText): Dimensions {
     lengths
       .flatMap((figure) =>
         figure.flatMap(({ value, weight }) =>
-          spans.map((span) => ({ factor: value / span.mm, weight: weight * span.weight, figure })),
+          spans.map((span) => ({
+            factor: value / span.mm,
+            weight: weight * span.weight,
+            figure,
+            isOverall: span.isOverall,
+          })),
         ),
       )
       .filter(isPossible),
@@ -144,16 +152,12 @@ function fromSizes(labels: readonly Dimensions[], totals: readonly Proposal[]): 
   return { factor, printed: { from: 'sizes', count: best.matches.length, withinPercent } };
 }
 
-function fromTotal(
-  layout: Layout,
-  labels: readonly Dimensions[],
-  totals: readonly Proposal[],
-): ScaleReading | undefined {
+function fromTotal(labels: readonly Dimensions[], totals: readonly Proposal[]): ScaleReading | undefined {
   const witnesses = (total: Proposal): number =>
     totals.filter(({ figure, factor }) => figure !== total.figure && apart(factor, total.factor) < TOLERANCE).length +
     labels.flatMap((dimensions) => matchesFor(dimensions, total.factor)).length;
   const best = bestBy(totals, (total) => total.weight + witnesses(total));
-  if (!best || !isWhollyClosed(layout)) return undefined;
+  if (!best) return undefined;
   // The total may be of floors that were cropped away, so the doors must bear it out, and so must any other figures.
   const others = new Set(totals.map(({ figure }) => figure)).size - 1 + labels.flat().length;
   const isBorneOut = apart(best.factor, 1) < 0.4 && (others === 0 ? best.weight === 1 : witnesses(best) > others / 5);
@@ -163,10 +167,28 @@ function fromTotal(
 const sizeLabelsOf = (layout: Layout, texts: readonly PlacedText[]): Dimensions[] =>
   texts.map((text) => dimensionsOf(layout, text)).filter((dimensions) => dimensions.flat().length > 0);
 
-/** How many sizes are printed, and how many of them the plan has as it stands. */
-export function countSizes(layout: Layout, texts: readonly PlacedText[]): { printed: number; agreeing: number } {
-  const labels = sizeLabelsOf(layout, texts);
-  return { printed: labels.flat().length, agreeing: labels.flatMap((dimensions) => matchesFor(dimensions, 1)).length };
+export const hasSize = ({ lines }: PlacedText): boolean => lines.some((line) => lengthsIn(line).length > 0);
+
+export interface SizeFit {
+  /** How many of the room's two overall sizes are printed ones. */
+  readonly sides: number;
+  /** About 1 for each of those, and less for a printed size that only a part of the room has. */
+  readonly score: number;
+}
+
+/** How well the room round a label, as it stands, has the label's size. Nothing if it gives none. */
+export function sizeFitOf(layout: Layout, text: PlacedText): SizeFit | undefined {
+  if (!hasSize(text)) return undefined;
+  const dimensions = dimensionsOf(layout, text);
+  const overall = matchesFor(
+    dimensions.map((proposals) => proposals.filter(({ isOverall }) => isOverall)),
+    1,
+  );
+  const support = sum(overall.map((match) => supportOf(match, 1)));
+  return {
+    sides: overall.length,
+    score: 0.5 * overall.length + 0.4 * support + 0.3 * matchesFor(dimensions, 1).length,
+  };
 }
 
 /** The scale that the print gives a plan that was traced at a guessed one. Nothing if no figure was read. */
@@ -174,7 +196,11 @@ export function readScale(layout: Layout, texts: readonly PlacedText[]): ScaleRe
   const labels = sizeLabelsOf(layout, texts);
   const totals = totalProposals(layout, texts);
   if (labels.length + totals.length === 0) return undefined;
+  const isClosed =
+    isWhollyClosed(layout) &&
+    !texts.some((text) => text.namesRoom && !spaceAt(layout, text.at) && dimensionsOf(layout, text).length > 0);
   return (
-    fromSizes(labels, totals) ?? fromTotal(layout, labels, totals) ?? { factor: 1, printed: { from: 'disagreement' } }
+    fromSizes(labels, totals) ??
+    fromTotal(labels, isClosed ? totals : []) ?? { factor: 1, printed: { from: 'disagreement' } }
   );
 }

@@ -20,6 +20,8 @@ export interface RoomSpan {
   readonly mm: number;
   /** How likely it is to be the one that was printed, up to 1. */
   readonly weight: number;
+  /** It is of the whole room, and not of a part. */
+  readonly isOverall?: boolean;
 }
 
 const SCAN_LINES = 24;
@@ -55,8 +57,8 @@ function spansAlong(way: Point, outline: readonly Point[], label: Point): RoomSp
   const shareLike = (mm: number): number =>
     widths.filter((other) => Math.abs(other / mm - 1) < 0.015).length / SCAN_LINES;
   return [
-    { mm: Math.max(...widths), weight: 1 },
-    { mm: along.mm, weight: 0.7 },
+    { mm: Math.max(...widths), weight: 1, isOverall: true },
+    { mm: along.mm, weight: 0.7, isOverall: true },
     { mm: widthThrough(label, way, edges), weight: 0.9 },
     ...widths.filter((mm) => shareLike(mm) > 0.12).map((mm) => ({ mm, weight: 0.5 + 0.5 * shareLike(mm) })),
   ];

@@ -10,6 +10,7 @@ import {
   longSideOf,
   mapImage,
   shareSetAlong,
+  sum,
   without,
 } from '../grayImage';
 import { closed, connectedComponents, dilated, longRunsIn, resized, rotatedClockwise } from '../openCv';
@@ -33,6 +34,8 @@ const widthOf = (box: Box): number => box.maxX - box.minX;
 const transposed = ({ minX, minY, maxX, maxY }: Box): Box => ({ minX: minY, minY: minX, maxX: maxY, maxY: maxX });
 
 export const letterHeightPx = ({ box, isVertical }: TextLine): number => (isVertical ? widthOf(box) : heightOf(box));
+
+const slenderness = (line: TextLine): number => longSideOf(line.box) / letterHeightPx(line);
 
 /** A glyph is a letter, or several that have run together. */
 function follows(left: Box, right: Box): boolean {
@@ -91,7 +94,6 @@ export function separateLettering(tones: GrayImage): { lettering: GrayImage; lin
     .slice(0, MOST_GLYPHS);
 
   // Each glyph is in a row and in a column. The longer of the two is its line.
-  const slenderness = (line: TextLine): number => longSideOf(line.box) / letterHeightPx(line);
   const rank = (line: TextLine): number => slenderness(line) * (line.isVertical ? 0.6 : 1);
   const taken = new Set<Box>();
   const lines = [false, true]
@@ -119,6 +121,10 @@ export function separateLettering(tones: GrayImage): { lettering: GrayImage; lin
     lines: [...words, ...lines.filter((line) => !words.includes(line) && isUnderWord(line))],
   };
 }
+
+/** A measure of how much print runs along the sheet's axes. A slanted line falls into short, tall pieces. */
+export const levelPrintIn = (tones: GrayImage): number =>
+  sum(separateLettering(tones).lines.map((line) => slenderness(line) ** 2));
 
 /** One line, black on white with a margin. A vertical one is taken to read upwards. */
 export function imageOfLine(lettering: GrayImage, line: TextLine, heightPx = LINE_PX): GrayImage {

@@ -18,7 +18,7 @@ import {
 } from './bar';
 import type { Linework } from './linework';
 import type { GrayImage } from '../grayImage';
-import { linesAcross, marksBesides, type DoorArc, swingIn } from './symbols';
+import { betweenSidelights, isDouble, linesAcross, marksBesides, type DoorArc, swingIn } from './symbols';
 
 /** A break in a wall, and what is drawn in it. */
 export interface Gap extends Bar {
@@ -143,6 +143,10 @@ export class GapFinder {
     return { ...bar, lines: linesAcross(marks, bar), swing: mayBeDoor ? swingIn(this.fine, bar) : undefined };
   }
 
+  replace(gap: Gap, others: readonly Gap[]): void {
+    this.gaps.splice(this.gaps.indexOf(gap), 1, ...others);
+  }
+
   close(gaps: readonly Gap[], ends: readonly (BarEnd | undefined)[]): void {
     this.gaps.push(...gaps);
     for (const end of ends) if (end) this.open.delete(end);
@@ -186,10 +190,20 @@ export class GapFinder {
     });
   }
 
-  private isClaimed({ swing }: Gap): boolean {
+  /** Whether its arc is that of a door which has been found already. */
+  isClaimed({ swing }: Gap): boolean {
     return this.gaps.some(
       (other) => swing && other.swing && distance(swing.middle, other.swing.middle) < 0.45 * swing.leafPx,
     );
+  }
+
+  /** A gap in the line of a wall may hold a door and windows side by side. */
+  private gapInLine(bar: Bar): Gap {
+    const gap = this.gapAt(bar);
+    if (gap.lines >= 2) return gap;
+    const between = betweenSidelights(this.ink.marks, bar, this.ink.planPx / 55);
+    const swing = between && this.gapAt(between).swing;
+    return swing && (swing.hasArc || isDouble(swing)) ? { ...bar, lines: 2, swing } : gap;
   }
 
   private candidateFrom(end: BarEnd): GapCandidate | undefined {
@@ -207,7 +221,7 @@ export class GapFinder {
     if (!target || reachPx < 1) return undefined;
     const known = this.seen.get(end);
     const to = advance(bar.to, bar.along, reachPx);
-    const gap = known?.target === target ? known.gap : this.gapAt(barBetween(bar.to, to, bar.thicknessPx));
+    const gap = known?.target === target ? known.gap : this.gapInLine(barBetween(bar.to, to, bar.thicknessPx));
     const landing = [...this.open].find(
       ({ bar: other }) =>
         dot(other.along, bar.along) < -0.95 &&

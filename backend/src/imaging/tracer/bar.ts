@@ -33,6 +33,13 @@ export const reversed = ({ from, to, thicknessPx }: Bar): Bar => barBetween(to, 
 export const stretchOf = (bar: Bar, fromPx: number, toPx: number): Bar =>
   barBetween(pointOn(bar, fromPx), pointOn(bar, toPx), bar.thicknessPx);
 
+export const movedLeft = (bar: Bar, px: number): Bar =>
+  barBetween(pointOn(bar, 0, px), pointOn(bar, bar.lengthPx, px), bar.thicknessPx);
+
+/** A point this far from the middle of each face, the left one first. */
+export const pointsBeside = (bar: Bar, px: number): Point[] =>
+  [1, -1].map((side) => pointOn(bar, bar.lengthPx / 2, side * (bar.thicknessPx / 2 + px)));
+
 /** The stretches of a bar along which something holds, so far to the left of its centre line. */
 export function stretchesWhere(bar: Bar, isSo: (point: Point) => boolean, leftPx = 0): Bar[] {
   const stretches: Bar[] = [];

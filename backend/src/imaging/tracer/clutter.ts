@@ -49,7 +49,11 @@ export function withoutLeaves(bars: readonly Bar[], { marks, planPx }: Linework)
     const share = bar.thicknessPx / partitionPx;
     // One line of a window, where blur has thickened it.
     if (share < 0.42) return false;
-    if (!isSquare(bar)) return share > (own.length > 0 ? 0.85 : 0.66);
+    const isInLine = bars.some(
+      (wall) =>
+        wall.lengthPx > planPx / 5 && areParallel(wall, bar) && Math.abs(pxLeftOf(wall, middleOf(bar))) < TOUCH_PX,
+    );
+    if (!isSquare(bar) && !isInLine) return share > (own.length > 0 ? 0.85 : 0.66);
     return (
       share > 0.9 ||
       own.some(isJamb) ||

@@ -6,6 +6,8 @@ import { blankLike, quantile, shareSetAlong } from '../grayImage';
 
 const THICKEST_SHARE = 0.3;
 const MOST_BARS = 600;
+/** A wall that thins by no more than this has a rough edge, and not a step. */
+const RAGGED_PX = 3;
 
 /** The thicknesses that the mask has behind a face, each with a place along the face where it has it. */
 function thicknessesBehind(face: Bar, { mask, thinnestPx }: WallMask, limitPx: number): { atPx: number; px: number }[] {
@@ -29,9 +31,10 @@ function thicknessesBehind(face: Bar, { mask, thinnestPx }: WallMask, limitPx: n
 function barBehind(face: Bar, atPx: number, thicknessPx: number, { mask, style }: WallMask): Bar {
   const line = barBetween(pointOn(face, 0, thicknessPx / 2), pointOn(face, 1, thicknessPx / 2), thicknessPx);
   const halfPx = thicknessPx / 2 - 0.5;
-  const needed = style === 'sketched' ? 0.5 : 0.8;
+  const needed = style === 'sketched' ? 0.5 : Math.max(0.8, 1 - RAGGED_PX / thicknessPx);
+  const samples = Math.max(10, Math.ceil(thicknessPx));
   const isOnMask = (px: number): boolean =>
-    shareSetAlong(mask, { from: pointOn(line, px, halfPx), to: pointOn(line, px, -halfPx) }, 10) >= needed;
+    shareSetAlong(mask, { from: pointOn(line, px, halfPx), to: pointOn(line, px, -halfPx) }, samples) >= needed;
   let [fromPx, toPx] = [atPx, atPx];
   while (isOnMask(fromPx - 1)) fromPx--;
   while (isOnMask(toPx + 1)) toPx++;

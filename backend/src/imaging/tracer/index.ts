@@ -1,17 +1,27 @@
 import { minus, rounded, signedAreaMm2, times } from '@planner/plan/geometry';
-import { layoutOf } from '@planner/plan/layout';
-import { emptyFloor, type Point, type Wall } from '@planner/plan/model';
+import { layoutOf, spaceAt } from '@planner/plan/layout';
+import { type Divider, emptyFloor, type Point } from '@planner/plan/model';
 import { longestFace } from '@planner/plan/photoDraft';
 import { areaOf, bestBy, countOf, type GrayImage, levelAt, sum } from '../grayImage';
 import { ImagingError, type Pixels, type Tracing } from '../types';
-import { labelsOf, namesFrom, readText, withoutWords } from '../print';
-import { openCvReady } from '../openCv';
+import {
+  hasSize,
+  labelsOf,
+  levelPrintIn,
+  namesFrom,
+  placedText,
+  type PrintedLabel,
+  readText,
+  withoutWords,
+} from '../print';
+import { openCvReady, unwarped, unwarpedPoint } from '../openCv';
 import { type Detail, detailOf } from './detail';
+import type { TextsAt } from './fitToLabels';
 import { type Linework, lineworkOf } from './linework';
-import { atPrintedScale } from './trueScale';
-import { WALL_DETECTORS } from './wallMasks';
+import { atPrintedScale, type ScaledTrace } from './trueScale';
+import { SECOND_DETECTORS, WALL_DETECTORS, type WallDetector } from './wallMasks';
 import { type WallTrace, traceWalls } from './traceWalls';
-import { straightened } from './straighten';
+import { type Sheet, straightened } from './straighten';
 import { marksBesides } from './symbols';
 
 export interface Traced extends Omit<Tracing, 'underlay'> {
@@ -49,18 +59,38 @@ function inkShareOf({ bars, found }: WallTrace): number {
   return walled / dark;
 }
 
-function bestTrace(ink: Linework): WallTrace | undefined {
-  const tried: WallTrace[] = [];
-  for (const wallsIn of WALL_DETECTORS) {
+function* tracesOf(ink: Linework, detectors: readonly WallDetector[]): Generator<WallTrace> {
+  for (const wallsIn of detectors) {
     const wallMask = wallsIn(ink);
     const isLikely = wallMask && countOf(wallMask.mask) < MOST_WALL_SHARE * areaOf(ink.extent);
     const trace = isLikely && traceWalls(ink, wallMask);
-    if (!trace) continue;
+    if (trace) yield trace;
+  }
+}
+
+function bestTrace(ink: Linework): WallTrace | undefined {
+  const tried: WallTrace[] = [];
+  for (const trace of tracesOf(ink, WALL_DETECTORS)) {
     if (roomShareOf(trace, ink, LARGE_ROOM_MM2) > 0.3) return trace;
     tried.push(trace);
   }
   // A later detector is looser and finds more by chance, so it must do twice as well as the first.
   return bestBy(tried, (trace) => roomShareOf(trace, ink, LARGE_ROOM_MM2) * (trace === tried[0] ? 2 : 1));
+}
+
+/** If a room is open, or most lack their printed sizes, walls were probably missed, and the ink is read in other ways. */
+function bestForLabels(first: WallTrace, ink: Linework, textsAt: TextsAt): ScaledTrace {
+  function isGood({ fitting, trace: { layout, mmPerPx } }: ScaledTrace): boolean {
+    const sized = textsAt(mmPerPx).filter((text) => text.namesRoom && hasSize(text));
+    return fitting >= sized.length / 2 && sized.every(({ at }) => spaceAt(layout, at));
+  }
+  const scaled = atPrintedScale(first, textsAt);
+  if (isGood(scaled)) return scaled;
+  for (const trace of tracesOf(ink, SECOND_DETECTORS)) {
+    const other = atPrintedScale(trace, textsAt);
+    if (isGood(other) && other.fitting > scaled.fitting) return other;
+  }
+  return scaled;
 }
 
 /** A chart, a form or a calendar has boxes too, but no way into them. */
@@ -69,7 +99,7 @@ function hasWaysIn({ layout, openings }: WallTrace): boolean {
 }
 
 /** The walls on a sheet at a guessed scale, or else the reason that it is not a plan. */
-function firstTrace(tones: GrayImage): { detail: Detail; trace: WallTrace } {
+function firstTrace(tones: GrayImage): { detail: Detail; ink: Linework; trace: WallTrace } {
   const detail = detailOf(tones);
   const ink = detail && lineworkOf(detail.tones);
   const trace = ink && bestTrace(ink);
@@ -79,40 +109,58 @@ function firstTrace(tones: GrayImage): { detail: Detail; trace: WallTrace } {
     throw unreadable(isPaper ? NO_ROOM : NOT_A_DRAWING);
   }
   if (!hasWaysIn(trace)) throw unreadable('No rooms with doors or windows were found.');
-  return { detail, trace };
+  return { detail, ink, trace };
 }
 
-const shifted = (wall: Wall, { x, y }: Point): Wall => ({
-  ...wall,
-  x1: wall.x1 + x,
-  y1: wall.y1 + y,
-  x2: wall.x2 + x,
-  y2: wall.y2 + y,
+const shifted = <Line extends Divider>(line: Line, { x, y }: Point): Line => ({
+  ...line,
+  x1: line.x1 + x,
+  y1: line.y1 + y,
+  x2: line.x2 + x,
+  y2: line.y2 + y,
 });
+
+/** A sheet's labels, and its drawing without them. A plan that was drawn at a slant has its print level with the page. */
+async function readSheet(sheet: Sheet): Promise<{ labels: PrintedLabel[]; drawing: GrayImage }> {
+  const { tones, turned } = sheet;
+  const isSlanted = turned && levelPrintIn(turned.from) > 1.3 * levelPrintIn(tones);
+  const page = isSlanted ? turned.from : tones;
+  const text = await readText(page);
+  const [labels, drawing] = [labelsOf(text), withoutWords(page, text)];
+  if (!isSlanted) return { labels, drawing };
+  return {
+    labels: labels.map((label) => ({
+      ...label,
+      centre: unwarpedPoint(label.centre, turned.corners, tones.width, tones.height),
+    })),
+    drawing: unwarped(drawing, turned.corners, tones.width, tones.height),
+  };
+}
 
 export async function tracePlan(upload: Pixels): Promise<Traced> {
   await openCvReady;
-  const { photo, tones } = straightened(upload);
+  const sheet = straightened(upload);
+  const { photo, tones } = sheet;
   if (levelAt(tones, 0.001) > 200) throw unreadable('The page looks blank.');
   if (levelAt(tones, 0.5) < 190) throw unreadable(NOT_A_DRAWING);
-  const text = await readText(tones);
-  const { detail, trace: guessed } = firstTrace(withoutWords(tones, text));
+  const { labels, drawing } = await readSheet(sheet);
+  const { detail, ink, trace: guessed } = firstTrace(drawing);
 
-  const labels = labelsOf(text);
-  const { trace, printed } = atPrintedScale(guessed, (mmPerDetailPx) =>
-    labels.map(({ lines, centre }) => ({
-      lines: lines.flatMap(({ text, otherText }) => (otherText ? [text, otherText] : text)),
-      at: times(minus(centre, detail.origin), detail.zoom * mmPerDetailPx),
-    })),
+  const texts = labels.map((label) => placedText(label, times(minus(label.centre, detail.origin), detail.zoom)));
+  const { trace, printed } = bestForLabels(guessed, ink, (mmPerDetailPx) =>
+    texts.map((text) => ({ ...text, at: times(text.at, mmPerDetailPx) })),
   );
 
   const mmPerPx = trace.mmPerPx * detail.zoom;
-  const walls = trace.layout.floor.walls.map((wall) => shifted(wall, rounded(times(detail.origin, mmPerPx))));
-  const layout = layoutOf({ ...emptyFloor(), walls });
+  const origin = rounded(times(detail.origin, mmPerPx));
+  const walls = trace.layout.floor.walls.map((wall) => shifted(wall, origin));
+  const dividers = trace.layout.floor.dividers?.map((divider) => shifted(divider, origin));
+  const layout = layoutOf({ ...emptyFloor(), walls, dividers });
   const longest = longestFace(layout);
   if (!longest) throw unreadable(NO_ROOM);
   return {
     walls,
+    dividers,
     openings: trace.openings,
     ...namesFrom(layout, labels, ({ centre }) => times(centre, mmPerPx)),
     printedScale: printed,

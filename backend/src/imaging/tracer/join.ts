@@ -1,4 +1,4 @@
-import { distance, dot, meetingPoint, nearestOnSegment } from '@planner/plan/geometry';
+import { clamp, distance, dot, meetingPoint, nearestOnSegment } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
 import {
   areParallel,
@@ -30,7 +30,7 @@ function mergedStrokes(long: Bar, short: Bar, wobblePx: number): Bar | undefined
 function mergedPair(long: Bar, short: Bar, wobblePx: number): Bar | undefined {
   if (!areParallel(long, short, wobblePx > 0 ? 0.25 : 0.12)) return undefined;
   if (wobblePx > 0) return mergedStrokes(long, short, wobblePx);
-  const slackPx = Math.max(2, 0.2 * Math.max(long.thicknessPx, short.thicknessPx));
+  const slackPx = clamp(0.2 * Math.max(long.thicknessPx, short.thicknessPx), 2, TOUCH_PX);
   const offsets = [short.from, short.to].map((end) => pxLeftOf(long, end));
   const stepPx = Math.max(...offsets.map(Math.abs)) + Math.abs(long.thicknessPx - short.thicknessPx) / 2;
   const [fromPx, toPx] = spanOn(long, short);
@@ -93,6 +93,15 @@ function joinedEnd(bar: Bar, others: readonly Bar[], slackPx: number): Point {
   const meetings = near.flatMap((other) => {
     const meeting = areParallel(bar, other, 0.2) ? null : meetingPoint(bar.from, bar.along, other.from, other.along);
     if (!meeting || !holds(other, meeting, bar.thicknessPx + slackPx)) return [];
+    // Two blocks that overlap only at their corners make a step, which is not to be filled in.
+    if (
+      !holds(other, meeting, 1) &&
+      !holds(bar, meeting, 1) &&
+      isSquare(bar) &&
+      isSquare(other) &&
+      touch(bar, other, -2)
+    )
+      return [];
     const sine = Math.abs(bar.along.x * other.along.y - bar.along.y * other.along.x);
     const reachPx = (other.thicknessPx / 2 + (bar.thicknessPx / 2) * Math.sqrt(1 - sine ** 2)) / sine + slackPx;
     return distance(meeting, bar.to) <= reachPx && pxAlong(bar, meeting) > bar.lengthPx / 2 ? [meeting] : [];

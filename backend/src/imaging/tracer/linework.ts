@@ -7,6 +7,8 @@ import { blackOf } from './lighting';
 export interface Linework {
   /** Every mark, however faint: window lines and door swings are among these. */
   readonly marks: GrayImage;
+  /** The same with the small ones that touch nothing, such as letters and the doors in the middle of a wardrobe. */
+  readonly allMarks: GrayImage;
   readonly tones: GrayImage;
   /** The tone of the darkest strokes. */
   readonly black: number;
@@ -87,5 +89,14 @@ export function lineworkOf(tones: GrayImage): Linework | undefined {
   const marks = maskOfComponents(found, (component) => kept.has(component));
   const borderMask =
     borders.length > 0 ? maskOfComponents(found, (component) => borders.includes(component)) : undefined;
-  return { marks, borders: borderMask, bounds: boxOver([extent, ...kept]), tones: smooth, black, extent, planPx };
+  return {
+    marks,
+    allMarks: all,
+    borders: borderMask,
+    bounds: boxOver([extent, ...kept]),
+    tones: smooth,
+    black,
+    extent,
+    planPx,
+  };
 }

@@ -1,16 +1,22 @@
-import { cross, dot, frameOf, leftOf, times } from '@planner/plan/geometry';
-import { type Layout, PARALLEL_SINE, spaceAt } from '@planner/plan/layout';
-import {
-  DEFAULT_OPENING_SIZES,
-  newId,
-  type Opening,
-  OPENING_CLEARANCE_MM,
-  type OpeningType,
-  type Wall,
-} from '@planner/plan/model';
+import { cross, dot, frameOf, leftOf } from '@planner/plan/geometry';
+import { type Layout, PARALLEL_SINE } from '@planner/plan/layout';
+import { DEFAULT_OPENING_SIZES, newId, type Opening, OPENING_CLEARANCE_MM, type Wall } from '@planner/plan/model';
 import { openingRefusal } from '@planner/plan/measuring';
-import { areParallel, type Bar, holds, middleOf, passageThrough, pointOn, pxAlong, spanOn, touch } from './bar';
+import type { GrayImage } from '../grayImage';
+import {
+  areParallel,
+  type Bar,
+  holds,
+  middleOf,
+  passageThrough,
+  pointOn,
+  pxAlong,
+  spanOn,
+  stretchOf,
+  touch,
+} from './bar';
 import type { Gap } from './GapFinder';
+import { isDouble, isStairFoot } from './symbols';
 
 /** A narrower break is a flaw in the print, and is left as wall. */
 const NARROWEST_MM = 300;
@@ -24,6 +30,13 @@ type SpanPx = [fromPx: number, toPx: number];
 export interface TracedWall {
   readonly wall: Wall;
   readonly bar: Bar;
+}
+
+interface Setting {
+  readonly mmPerPx: number;
+  readonly wobblePx: number;
+  readonly fine: GrayImage;
+  readonly sidesOutdoors: (bar: Bar) => number;
 }
 
 const spansWithout = (spans: readonly SpanPx[], [cutFrom, cutTo]: SpanPx): SpanPx[] =>
@@ -48,16 +61,29 @@ const junctionsOn = (bar: Bar, all: readonly TracedWall[]): SpanPx[] =>
       return [Math.max(fromPx - cornerPx, Math.min(...reaches)), Math.min(toPx + cornerPx, Math.max(...reaches))];
     });
 
-function typeOf(gap: Gap, layout: Layout, mmPerPx: number): OpeningType {
-  const roomsBeside = [1, -1].filter((side) =>
-    spaceAt(layout, times(pointOn(gap, gap.lengthPx / 2, side * (gap.thicknessPx / 2 + 200 / mmPerPx)), mmPerPx)),
-  );
-  if (gap.swing) return 'door';
+function kindOf(gap: Gap, { mmPerPx, sidesOutdoors, fine }: Setting): Pick<Opening, 'type' | 'doorKind'> {
+  const isOuter = sidesOutdoors(gap) > 0;
+  // A sink under a window can pass for a leaf that stands ajar.
+  if (isOuter && gap.lines >= 2 && !gap.swing?.hasArc) return { type: 'window' };
+  if (gap.swing) return isDouble(gap.swing) ? { type: 'door', doorKind: 'double' } : { type: 'door' };
   const isWide = gap.lengthPx * mmPerPx > WIDEST_DOOR_MM;
-  if (roomsBeside.length < 2) return gap.lines > 0 || isWide ? 'window' : 'door';
+  if (isOuter) return { type: gap.lines > 0 || isWide ? 'window' : 'door' };
+  if (isStairFoot(fine, gap)) return { type: 'doorway' };
+  if (gap.lines < 2) return { type: isWide ? 'doorway' : 'door' };
   // Glazing in a thick wall looks onto a balcony; in a partition it is a sliding door.
-  if (gap.lines >= 2 && gap.thicknessPx * mmPerPx > THICKEST_PARTITION_MM) return 'window';
-  return isWide ? 'doorway' : 'door';
+  return gap.thicknessPx * mmPerPx > THICKEST_PARTITION_MM ? { type: 'window' } : { type: 'door', doorKind: 'sliding' };
+}
+
+/** A door with fixed lights beside it is three openings. */
+function partsOf(gap: Gap): Gap[] {
+  if (!gap.swing) return [gap];
+  const [fromPx, toPx] = spanOn(gap, gap.swing.threshold);
+  const lights = [stretchOf(gap, 0, fromPx), stretchOf(gap, toPx, gap.lengthPx)].filter(({ lengthPx }) => lengthPx > 1);
+  if (lights.length === 0) return [gap];
+  return [
+    { ...stretchOf(gap, fromPx, toPx), swing: gap.swing, lines: 0 },
+    ...lights.map((light) => ({ ...light, lines: 2 })),
+  ];
 }
 
 function hangingOf({ swing }: Gap, bar: Bar, [fromPx, toPx]: SpanPx): Pick<Opening, 'hinge' | 'swing'> | undefined {
@@ -73,26 +99,26 @@ export function openingsOf(
   gaps: readonly Gap[],
   walls: readonly TracedWall[],
   layout: Layout,
-  mmPerPx: number,
-  wobblePx: number,
+  setting: Setting,
 ): Opening[] {
+  const { mmPerPx, wobblePx } = setting;
   const found = walls.flatMap(({ wall, bar }) => {
-    const own = gaps.filter(
-      (gap) => areParallel(bar, gap, 0.3) && holds(bar, middleOf(gap), gap.thicknessPx / 3 + 2 * wobblePx),
-    );
+    const own = gaps
+      .flatMap(partsOf)
+      .filter((gap) => areParallel(bar, gap, 0.3) && holds(bar, middleOf(gap), gap.thicknessPx / 3 + 2 * wobblePx));
     const blocked = own.length > 0 ? junctionsOn(bar, walls) : [];
     return own.flatMap((gap) => {
       const span = spanOn(bar, gap);
       const free = blocked.reduce(spansWithout, [span]);
       blocked.push(span);
-      const type = typeOf(gap, layout, mmPerPx);
+      const kind = kindOf(gap, setting);
       return free.flatMap(([fromPx, toPx]): Opening[] => {
         const offsetMm = Math.max(OPENING_CLEARANCE_MM, Math.ceil(fromPx * mmPerPx) + ROUNDING_SLACK_MM);
         const endMm = Math.min(toPx * mmPerPx - ROUNDING_SLACK_MM, frameOf(wall).lengthMm - OPENING_CLEARANCE_MM);
         const widthMm = Math.floor(endMm) - offsetMm;
         if (widthMm < NARROWEST_MM) return [];
-        const size = { ...DEFAULT_OPENING_SIZES[type], offsetMm, widthMm };
-        return [{ id: newId(), wallId: wall.id, type, ...size, ...hangingOf(gap, bar, span) }];
+        const size = { ...DEFAULT_OPENING_SIZES[kind.type], offsetMm, widthMm };
+        return [{ id: newId(), wallId: wall.id, ...kind, ...size, ...hangingOf(gap, bar, span) }];
       });
     });
   });

@@ -1,5 +1,6 @@
 import { distance, edgesOf, type Ring, signedAreaMm2, times } from '@planner/plan/geometry';
-import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf, thicknessAt } from './bar';
+import { type Bar, barBetween, lengthOf, paint, squaredUp, stretchesWhere, stretchOf } from './bar';
+import { paneLeftOf } from './bays';
 import type { Gap } from './GapFinder';
 import type { Point } from '@planner/plan/model';
 import { blankLike, combine, inverse, isSetAt, mapImage, type GrayImage, sum, without } from '../grayImage';
@@ -34,7 +35,6 @@ export function outdoorsTest(bars: readonly Bar[], sheet: GrayImage): (point: Po
 
 /** Glazing of any shape: where a room is open to the outdoors in walls, but closed by fine lines, those are windows. */
 export function glazingRound(bars: readonly Bar[], marks: GrayImage, doorPx: number, longestPx: number): Gap[] {
-  const thicknessPx = thicknessAt(bars, 0.5);
   const walls = coarseWalls(bars, marks);
   const lines = resized(
     mapImage(marks, (value) => 255 * value),
@@ -61,12 +61,8 @@ export function glazingRound(bars: readonly Bar[], marks: GrayImage, doorPx: num
     .flatMap(glazingOf)
     .map((part) => {
       // The outline runs along the glazing's outer line, with the room to its left.
-      const inward = times({ x: part.along.y, y: -part.along.x }, thicknessPx / 2);
-      const [from, to] = [part.from, part.to].map(({ x, y }) => ({
-        x: x * SHRINK + inward.x,
-        y: y * SHRINK + inward.y,
-      }));
-      const bar = squaredUp(barBetween(from, to, thicknessPx), SHRINK * tolerancePx);
+      const face = barBetween(times(part.from, SHRINK), times(part.to, SHRINK), 0);
+      const bar = paneLeftOf(squaredUp(face, SHRINK * tolerancePx), marks, doorPx);
       return { ...stretchOf(bar, -reachPx * SHRINK, bar.lengthPx + reachPx * SHRINK), lines: 2 };
     });
 }

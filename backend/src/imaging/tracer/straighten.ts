@@ -25,12 +25,15 @@ const SHEET_PX = 1600;
 /** A phone's main camera, in long edges. It says how much a tilt foreshortens; an error here is of second order. */
 const FOCAL_PX = 0.85 * SHEET_PX;
 const PARALLEL_SINE = Math.sin(toRadians(0.4));
+const SLIGHT_TURN_SINE = Math.sin(toRadians(2));
 const FAMILY_COSINE = Math.cos(toRadians(12));
 
 export interface Sheet {
   readonly photo: Pixels;
   /** The same picture in grey, evenly lit. */
   readonly tones: GrayImage;
+  /** If it was turned by more than a little: its tones before, and where its corners lay on those. */
+  readonly turned?: { readonly from: GrayImage; readonly corners: Ring };
 }
 
 /** A stretch of edge, placed from the picture's centre. */
@@ -61,7 +64,7 @@ function mainAxis(lines: readonly ImageEdge[]): Point {
   const upright = squareTo(directionAt(0));
   const most = squareTo(bestBy(lines, ({ along }) => totalPx(squareTo(along)))?.along ?? directionAt(0));
   // A plan with a slanted wing stays the way up that it was drawn.
-  const agreeing = totalPx(upright) > 0.7 * totalPx(most) ? upright : most;
+  const agreeing = totalPx(upright) > 0.35 * totalPx(most) ? upright : most;
   // Four times the angle is the same for all four ways of a square grid.
   const part = (wave: (radians: number) => number): number =>
     sum(agreeing.map(({ along, lengthPx }) => lengthPx ** 2 * wave(4 * Math.atan2(along.y, along.x))));
@@ -97,6 +100,18 @@ function vanishingPointNear(lines: readonly ImageEdge[], axis: Point): Vanishing
 
 const trueLength = ({ x, y, w }: VanishingPoint): number => Math.hypot(x, y, FOCAL_PX * w);
 
+function vanishingPointsOf(lines: readonly ImageEdge[], axis: Point): VanishingPoint[] {
+  const axes = [axis, quarterTurned(axis)];
+  const [u, v] = axes.map((way) => {
+    const point = vanishingPointNear(lines, way);
+    const length = trueLength(point);
+    return { x: point.x / length, y: point.y / length, w: point.w / length };
+  });
+  // A camera skews right angles only as it makes lines converge. Any more than that is the building's own shape.
+  const mostSkew = 0.02 + 0.5 * SHEET_PX * (Math.abs(u.w) + Math.abs(v.w));
+  return Math.abs(dot(u, v)) < mostSkew ? [u, v] : axes.map((way) => ({ ...way, w: 0 }));
+}
+
 /** Undoes the turn and the tilt that the drawing's own lines show. */
 function squared({ photo, tones }: Sheet): Sheet {
   const centre = { x: tones.width / 2, y: tones.height / 2 };
@@ -112,11 +127,7 @@ function squared({ photo, tones }: Sheet): Sheet {
     .sort((a, b) => b.lengthPx - a.lengthPx)
     .slice(0, 300);
   const axis = mainAxis(lines);
-  const [u, v] = [axis, quarterTurned(axis)].map((way) => {
-    const point = vanishingPointNear(lines, way);
-    const length = trueLength(point);
-    return { x: point.x / length, y: point.y / length, w: point.w / length };
-  });
+  const [u, v] = vanishingPointsOf(lines, axis);
   if (u.w === 0 && v.w === 0 && Math.abs(axis.y) * SHEET_PX < 1) return { photo, tones };
 
   const onPlan = (p: Point): Point => {
@@ -134,6 +145,7 @@ function squared({ photo, tones }: Sheet): Sheet {
   return {
     photo: unwarped(photo, corners, maxX - minX, maxY - minY),
     tones: unwarped(tones, corners, maxX - minX, maxY - minY),
+    turned: Math.abs(axis.y) > SLIGHT_TURN_SINE ? { from: tones, corners } : undefined,
   };
 }
 

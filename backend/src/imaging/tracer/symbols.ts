@@ -1,6 +1,6 @@
-import { advance, leftOf, plus, times, toRadians } from '@planner/plan/geometry';
+import { advance, directionAt, leftOf, plus, times, toRadians } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
-import { type Bar, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
+import { type Bar, barBetween, movedLeft, paint, pointOn, pxLeftOf, reversed, stretchOf } from './bar';
 import { bestBy, blankLike, isSetAt, type GrayImage, shareSetAlong, without } from '../grayImage';
 
 /** A door drawn in a gap: where it is hung, and the way that it opens. */
@@ -10,9 +10,13 @@ export interface DoorArc {
   /** The middle of the floor that it sweeps. */
   readonly middle: Point;
   readonly leafPx: number;
+  /** The part of the gap that its leaves shut. */
+  readonly threshold: Bar;
   readonly hasArc: boolean;
   readonly score: number;
 }
+
+export const isDouble = ({ leafPx, threshold }: DoorArc): boolean => leafPx < 0.75 * threshold.lengthPx;
 
 const ARC_ANGLES_DEG = [14, 21, 28, 35, 42, 49, 56, 63, 70, 77];
 const LEAF_ANGLES_DEG = Array.from({ length: 24 }, (_, i) => 21 + 3 * i);
@@ -30,12 +34,12 @@ export function marksBesides(marks: GrayImage, bars: readonly Bar[]): GrayImage 
 const shareOf = (values: readonly number[], holds: (value: number) => boolean): number =>
   values.filter(holds).length / values.length;
 
-function linesAlong(marks: GrayImage, gap: Bar): number {
+function linesAlong(marks: GrayImage, gap: Bar, samples = 24): number {
   const halfPx = gap.thicknessPx / 2 + 2;
   let [lines, inkedPx, wasInked] = [0, 0, false];
   for (let leftPx = -halfPx; leftPx <= halfPx; leftPx++) {
     const isInked =
-      shareSetAlong(marks, { from: pointOn(gap, 0, leftPx), to: pointOn(gap, gap.lengthPx, leftPx) }) > 0.8;
+      shareSetAlong(marks, { from: pointOn(gap, 0, leftPx), to: pointOn(gap, gap.lengthPx, leftPx) }, samples) > 0.8;
     if (isInked && !wasInked) lines++;
     inkedPx += +isInked;
     wasInked = isInked;
@@ -50,6 +54,27 @@ export function linesAcross(marks: GrayImage, gap: Bar): number {
   // The panels of a sliding door each cover one half, on tracks side by side.
   const halves = [0, 0.5].map((share) => stretchOf(gap, share * gap.lengthPx, (share + 0.5) * gap.lengthPx));
   return halves.every((half) => linesAlong(marks, half) >= 2) ? 2 : whole;
+}
+
+/** Whether the line in a gap is the first of many, as at the foot of a stair. */
+export const isStairFoot = (fine: GrayImage, gap: Bar): boolean =>
+  [1, -1].some((side) => {
+    const flight = movedLeft(
+      stretchOf(gap, 0.15 * gap.lengthPx, 0.85 * gap.lengthPx),
+      (side * (gap.lengthPx + gap.thicknessPx)) / 2,
+    );
+    return linesAlong(fine, { ...flight, thicknessPx: 0.9 * gap.lengthPx }) >= 3;
+  });
+
+/** What is left of a gap between the windows at its ends, if it has any: French doors often have fixed lights beside them. */
+export function betweenSidelights(marks: GrayImage, gap: Bar, narrowestPx: number): Bar | undefined {
+  const [startPx, endPx] = [gap, reversed(gap)].map((way) => {
+    let px = 0;
+    while (px < gap.lengthPx && linesAlong(marks, stretchOf(way, px, px + 1), 1) >= 2) px++;
+    return px > narrowestPx && linesAlong(marks, stretchOf(way, 0, px)) >= 2 ? px - 3 : 0;
+  });
+  const hasRoom = gap.lengthPx - startPx - endPx > narrowestPx;
+  return startPx + endPx > 0 && hasRoom ? stretchOf(gap, startPx, gap.lengthPx - endPx) : undefined;
 }
 
 /** Looks for a quarter circle, or a leaf standing ajar, hung at the gap's start on one side of the wall. */
@@ -76,15 +101,34 @@ function swingAt(fine: GrayImage, gap: Bar, side: number, insetShare: number): D
     opens,
     middle: at(45, 0.6),
     leafPx: gap.lengthPx,
+    threshold: gap,
     hasArc: arc - clutter >= SURE_SCORE,
     score: Math.max(arc + 0.15 * (leaf - 1), 0.85 * ajar) - 0.5 * clutter,
   };
 }
 
-/** Whether a bar is the leaf of a door that is hung at the bar's start: an arc leaves its other end. */
+/** Whether a bar is the leaf of a door that is hung at the bar's start: an arc, or the chord of one, leaves its other end. */
 export const sweepsArc = (fine: GrayImage, bar: Bar): boolean =>
   [0, 0.15].some((buried) =>
-    [1, -1].some((side) => swingAt(fine, stretchOf(bar, buried * bar.lengthPx, bar.lengthPx), side, 0).hasArc),
+    [1, -1].some((side) => {
+      const leaf = stretchOf(bar, buried * bar.lengthPx, bar.lengthPx);
+      const chord = barBetween(leaf.to, pointOn(leaf, 0, side * leaf.lengthPx), 0);
+      const hasChord = shareSetAlong(fine, stretchOf(chord, 0.2 * chord.lengthPx, 0.8 * chord.lengthPx)) > 0.9;
+      return hasChord || swingAt(fine, leaf, side, 0).hasArc;
+    }),
+  );
+
+/** A quick test that passes wherever `swingIn` could find an arc. */
+export const mayHoldArc = (fine: GrayImage, gap: Bar): boolean =>
+  [gap, reversed(gap), stretchOf(gap, 0, gap.lengthPx / 2)].some((leaf) =>
+    [1, -1].some((side) =>
+      [30, 55].map(directionAt).every(({ x, y }) => {
+        const [from, to] = [0.8, 1.15].map((radius) =>
+          pointOn(leaf, x * radius * leaf.lengthPx, side * y * radius * leaf.lengthPx),
+        );
+        return shareSetAlong(fine, { from, to }, 12) > 0;
+      }),
+    ),
   );
 
 /** The door that is drawn in a gap, with one leaf or two. `fine` holds the marks that are not walls. */
@@ -99,7 +143,7 @@ export function swingIn(fine: GrayImage, gap: Bar): DoorArc | undefined {
       const [first, second] = ways.map(([way, turn]) =>
         swingAt(fine, stretchOf(way, 0, gap.lengthPx / 2), turn, inset),
       );
-      return [...single, { ...first, score: Math.min(first.score, second.score) }];
+      return [...single, { ...first, threshold: gap, score: Math.min(first.score, second.score) }];
     }),
   );
   const best = bestBy(swings, ({ score }) => score);

@@ -1,7 +1,8 @@
 import { clamp, distance, frameOf, rounded, times } from '@planner/plan/geometry';
-import { type Layout, layoutOf } from '@planner/plan/layout';
+import { type Layout, layoutOf, type Space, spaceAt } from '@planner/plan/layout';
 import {
   DEFAULT_OPENING_SIZES,
+  type Divider,
   emptyFloor,
   isWithin,
   newId,
@@ -10,7 +11,7 @@ import {
   WALL_THICKNESS_MM,
 } from '@planner/plan/model';
 import { withoutArrowheads } from './arrowheads';
-import { type Bar, barBetween, pointOn } from './bar';
+import { type Bar, barBetween, pointOn, pointsBeside } from './bar';
 import { type Gap, GapFinder } from './GapFinder';
 import { withoutLeaves, withoutSlivers, withoutStubs, withoutStrays } from './clutter';
 import { coveringBars } from './fitBars';
@@ -23,8 +24,10 @@ import { CRACK_PX, outdoorsTest } from './outdoors';
 import { openingsOf, type TracedWall } from './openings';
 
 /** The walls that one mask gives, in pixels, with their gaps bridged. */
-interface FoundWalls {
+export interface FoundWalls {
   readonly pieces: readonly Bar[];
+  readonly gaps: readonly Gap[];
+  readonly dividers: readonly Bar[];
   readonly finder: GapFinder;
   readonly wallMask: WallMask;
   readonly doorPx: number;
@@ -40,10 +43,17 @@ export interface WallTrace {
   readonly mmPerPx: number;
 }
 
-function toWall(bar: Bar, mmPerPx: number): TracedWall {
+export const spacesBeside = ({ layout, mmPerPx, found }: WallTrace, bar: Bar): (Space | undefined)[] =>
+  pointsBeside(bar, 0.25 * found.doorPx).map((point) => spaceAt(layout, times(point, mmPerPx)));
+
+function lineOf(bar: Bar, mmPerPx: number): Divider {
   const [from, to] = [bar.from, bar.to].map((end) => rounded(times(end, mmPerPx)));
+  return { id: newId(), x1: from.x, y1: from.y, x2: to.x, y2: to.y };
+}
+
+function toWall(bar: Bar, mmPerPx: number): TracedWall {
   const thicknessMm = clamp(Math.round(bar.thicknessPx * mmPerPx), WALL_THICKNESS_MM.min, WALL_THICKNESS_MM.max);
-  return { bar, wall: { id: newId(), x1: from.x, y1: from.y, x2: to.x, y2: to.y, thicknessMm, body: 'centre' } };
+  return { bar, wall: { ...lineOf(bar, mmPerPx), thicknessMm, body: 'centre' } };
 }
 
 /** A link too short to be a wall is drawn out into its neighbours, so that the room stays closed. */
@@ -66,11 +76,12 @@ export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | und
   closeGaps(finder, doorPx);
 
   const isOutdoors = outdoorsTest([...finder.solids(), ...finder.gaps], ink.marks);
-  const sidesOutdoors = (bar: Bar): number =>
-    [1, -1].filter((side) => isOutdoors(pointOn(bar, bar.lengthPx / 2, side * (bar.thicknessPx / 2 + 0.25 * doorPx))))
-      .length;
+  const sidesOutdoors = (bar: Bar): number => pointsBeside(bar, 0.25 * doorPx).filter(isOutdoors).length;
   const pieces = withoutStrays(finder.solids(), finder.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
-  return planAtScale({ pieces, finder, wallMask, doorPx, sidesOutdoors }, DEFAULT_OPENING_SIZES.door.widthMm / doorPx);
+  return planAtScale(
+    { pieces, gaps: finder.gaps, dividers: [], finder, wallMask, doorPx, sidesOutdoors },
+    DEFAULT_OPENING_SIZES.door.widthMm / doorPx,
+  );
 }
 
 /** The limits on walls and the kinds of openings depend on the scale, so a plan is made anew for each. */
@@ -83,16 +94,23 @@ export function planAtScale(found: FoundWalls, mmPerPx: number): WallTrace {
     .map((bar) => toWall(atLeast(bar, (WALL_LENGTH_MM.min + 2) / mmPerPx), mmPerPx))
     .filter(({ wall }) => isWithin(frameOf(wall).lengthMm, WALL_LENGTH_MM));
 
-  const layout = layoutOf({ ...emptyFloor(), walls: walls.map(({ wall }) => wall) });
+  const dividers = found.dividers.map((bar) => lineOf(bar, mmPerPx));
+  const layout = layoutOf({ ...emptyFloor(), walls: walls.map(({ wall }) => wall), dividers });
   const { lines } = wallMask;
   // Between two lines, a break that lines still cross is wall that was taken for stairs or tiles.
   const gaps = lines
     ? [
-        ...finder.gaps.filter((gap) => gap.swing || gap.lines === 0),
+        ...found.gaps.filter((gap) => gap.swing || gap.lines === 0),
         ...bars
           .flatMap((bar) => openingsInOutline(bar, lines, finder, doorPx))
           .filter((gap) => gap.swing || sidesOutdoors(gap) > 0),
       ]
-    : finder.gaps.filter((gap) => wobblePx === 0 || !isUnfittedStroke(gap, doorPx));
-  return { found, bars, layout, openings: openingsOf(gaps, walls, layout, mmPerPx, wobblePx), mmPerPx };
+    : found.gaps.filter((gap) => wobblePx === 0 || !isUnfittedStroke(gap, doorPx));
+  return {
+    found,
+    bars,
+    layout,
+    openings: openingsOf(gaps, walls, layout, { mmPerPx, wobblePx, sidesOutdoors, fine: finder.fine }),
+    mmPerPx,
+  };
 }

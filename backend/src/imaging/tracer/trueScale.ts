@@ -1,36 +1,31 @@
-import type { PrintedScale } from '@planner/plan/model';
-import { countSizes, type PlacedText, readScale } from '../print';
+import { DEFAULT_OPENING_SIZES, type PrintedScale } from '@planner/plan/model';
+import { quantile } from '../grayImage';
+import { readScale } from '../print';
+import { countFitting, fittedToLabels, type TextsAt } from './fitToLabels';
 import { planAtScale, type WallTrace } from './traceWalls';
 
-const WIDER_THAN_A_DOOR_MM = 1_000;
-const MOST_TRIED = 5;
-
-type TextsAt = (mmPerPx: number) => PlacedText[];
-
-/** A plain gap beside a pier is closed on a guess. A printed size that runs through it shows that the room goes on. */
-function withoutFalsePartitions(trace: WallTrace, texts: readonly PlacedText[]): WallTrace {
-  const { finder, sidesOutdoors } = trace.found;
-  const guesses = finder.gaps
-    .filter((gap) => !gap.swing && gap.lines < 2 && gap.lengthPx * trace.mmPerPx > WIDER_THAN_A_DOOR_MM)
-    .filter((gap) => sidesOutdoors(gap) === 0)
-    .sort((a, b) => b.lengthPx - a.lengthPx);
-  let [best, sizes] = [trace, countSizes(trace.layout, texts)];
-  for (const gap of guesses.slice(0, MOST_TRIED)) {
-    if (sizes.agreeing === sizes.printed) break;
-    const opened = planAtScale({ ...best.found, pieces: best.found.pieces.filter((bar) => bar !== gap) }, best.mmPerPx);
-    const openedSizes = countSizes(opened.layout, texts);
-    if (openedSizes.agreeing > sizes.agreeing) [best, sizes] = [opened, openedSizes];
-  }
-  return best;
+export interface ScaledTrace {
+  readonly trace: WallTrace;
+  readonly printed?: PrintedScale;
+  /** How many rooms have both of their printed sizes. */
+  readonly fitting: number;
 }
 
-/** The plan at the scale that its printed figures give, or as it was if they give none. */
-export function atPrintedScale(guessed: WallTrace, textsAt: TextsAt): { trace: WallTrace; printed?: PrintedScale } {
-  const reading = readScale(guessed.layout, textsAt(guessed.mmPerPx));
-  if (!reading || reading.printed.from === 'disagreement') return { trace: guessed, printed: reading?.printed };
-  const mmPerPx = guessed.mmPerPx * reading.factor;
-  return {
-    trace: withoutFalsePartitions(planAtScale(guessed.found, mmPerPx), textsAt(mmPerPx)),
-    printed: reading.printed,
-  };
+/** The first guess was made before it was known which gaps are doors. */
+function atUsualDoor(trace: WallTrace): WallTrace {
+  const widthsMm = trace.openings.flatMap(({ type, doorKind, widthMm }) =>
+    type === 'door' && !doorKind ? widthMm : [],
+  );
+  if (widthsMm.length < 3) return trace;
+  return planAtScale(trace.found, (trace.mmPerPx * DEFAULT_OPENING_SIZES.door.widthMm) / quantile(widthsMm, 0.6));
+}
+
+/** The plan at the scale that its printed figures give, or at the guessed one if they give none. */
+export function atPrintedScale(guessed: WallTrace, textsAt: TextsAt): ScaledTrace {
+  const named = fittedToLabels(guessed, textsAt, 'names');
+  const reading = readScale(named.layout, textsAt(named.mmPerPx));
+  if (!reading || reading.printed.from === 'disagreement')
+    return { trace: atUsualDoor(named), printed: reading?.printed, fitting: 0 };
+  const trace = fittedToLabels(planAtScale(guessed.found, guessed.mmPerPx * reading.factor), textsAt, 'sizes');
+  return { trace, printed: reading.printed, fitting: countFitting(trace, textsAt) };
 }

@@ -1,6 +1,6 @@
 import { clamp } from '@planner/plan/geometry';
 import { swingsIn } from './doorArcs';
-import { barBetween, isSquare, lengthOf, squaredUp } from './bar';
+import { areParallel, barBetween, isSquare, lengthOf, squaredUp } from './bar';
 import { dimensionsIn } from './dimensionLines';
 import { straightEdgesOf } from './edges';
 import { type Linework, toneBetween } from './linework';
@@ -77,12 +77,14 @@ const darkerThan = (ink: Linework, share: number): GrayImage => {
   return combine(ink.tones, ink.marks, (value, isMarked) => value < tone && isMarked === 1);
 };
 
-/** Of the edges near an axis, how much keeps to it within a pixel or two, as a hand does not. */
+/** Of the edges near an axis, how much keeps to it, or to one other direction, within a pixel or two, as a hand does not. */
 function ruledShareOf(mask: GrayImage, planPx: number): number {
   const edges = straightEdgesOf(mask, 2, planPx / 80).map(({ from, to }) => barBetween(from, to, 0));
   const nearAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.06 * edge.lengthPx)));
   const onAxis = edges.filter((edge) => isSquare(squaredUp(edge, 0.004 * edge.lengthPx + 0.3)));
-  return lengthOf(onAxis) / lengthOf(nearAxis);
+  const slanted = nearAxis.filter((edge) => edge.lengthPx > planPx / 10 && !onAxis.includes(edge));
+  const parallelPx = slanted.map((edge) => lengthOf(slanted.filter((other) => areParallel(edge, other, 0.004))));
+  return (lengthOf(onAxis) + Math.max(0, ...parallelPx)) / lengthOf(nearAxis);
 }
 
 /** Filled walls: what is left when strokes as fine as those of furniture and door swings are wiped away. */
@@ -96,7 +98,7 @@ function solidWalls(ink: Linework, tone: number): WallMask | undefined {
   if (wallPx < ink.planPx / 50 && ruledShareOf(dark, ink.planPx) < (isPenLike ? 0.78 : 0.55)) return undefined;
   const fine = widths.filter((width) => width < 0.4 * wallPx);
   // Where furniture is drawn paler than this tone, the finest dark strokes are the partitions themselves.
-  const paleLinePx = widthAt(strokeWidths(darkerThan(ink, PALE_TONE)), 0.25, () => 1);
+  const paleLinePx = widthAt(strokeWidths(darkerThan(ink, PALE_TONE)), 0.1, () => 1);
   const linePx = Math.min(
     widthAt(fine, 0.25, () => 1),
     tone < PALE_TONE ? paleLinePx - 2 : Infinity,
@@ -130,7 +132,7 @@ function hairlineWalls(ink: Linework): WallMask | undefined {
 }
 
 /** Walls drawn as two lines, hatched or not: the narrow cells between lines are filled, and lone lines wiped away. */
-function outlinedWalls(ink: Linework): WallMask | undefined {
+function outlinedWalls(ink: Linework, widestShare = WIDEST_OUTLINED_SHARE): WallMask | undefined {
   const lines = darkerThan(ink, 0.65);
   const linePx = widthAt(strokeWidths(lines), 0.5, () => 1);
   if (linePx > ink.planPx / 150) return undefined;
@@ -144,7 +146,7 @@ function outlinedWalls(ink: Linework): WallMask | undefined {
     deepest[labels[i]] = Math.max(deepest[labels[i]], depths[i]);
     totalDepth[labels[i]] += depths[i];
   }
-  const widestPx = WIDEST_OUTLINED_SHARE * ink.planPx;
+  const widestPx = widestShare * ink.planPx;
   // A strip's mean depth is a quarter of its width. A long one stays a wall where it widens into a pier.
   const isNarrow = ({ label, areaPx }: Component): boolean =>
     2 * deepest[label] < widestPx ||
@@ -190,8 +192,38 @@ function sketchedWalls(ink: Linework): WallMask | undefined {
   };
 }
 
+/** All dark strokes of at least this share of the drawing, however they are drawn. */
+function strokesOver(ink: Linework, share: number): WallMask {
+  const thinnestPx = share * ink.planPx;
+  return { mask: opened(darkerThan(ink, wallEdgeTone(ink)), thinnestPx, 'round'), thinnestPx, style: 'solid' };
+}
+
+/** Walls of any grey: what is darker than the floor on both sides of it, and wider than a line. */
+function greyWalls(ink: Linework): WallMask {
+  const { tones, planPx, black } = ink;
+  const dark = toneBetween(ink, DARK_TONE);
+  const strokes = combine(
+    tones,
+    closed(tones, planPx / 20),
+    (value, floor) => value < dark || floor - value > 0.15 * (255 - black),
+  );
+  const thinnestPx = planPx / 180;
+  return { mask: opened(strokes, thinnestPx, 'round'), thinnestPx, style: 'solid' };
+}
+
+export type WallDetector = (ink: Linework) => WallMask | undefined;
+
+/** For a plan whose printed sizes show that the line between walls and other strokes was drawn in the wrong place. */
+export const SECOND_DETECTORS: readonly WallDetector[] = [
+  (ink) => strokesOver(ink, 1 / 260),
+  greyWalls,
+  (ink) => strokesOver(ink, 1 / 150),
+  (ink) => outlinedWalls(ink, 1.5 * WIDEST_OUTLINED_SHARE),
+  hairlineWalls,
+];
+
 /** The ways to read the ink, the most trusted first. */
-export const WALL_DETECTORS: readonly ((ink: Linework) => WallMask | undefined)[] = [
+export const WALL_DETECTORS: readonly WallDetector[] = [
   (ink) => solidWalls(ink, wallEdgeTone(ink)),
   outlinedWalls,
   (ink) => solidWalls(ink, PALE_TONE),
