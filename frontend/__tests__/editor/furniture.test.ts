@@ -1,5 +1,6 @@
 import { catalogItem } from '@planner/plan/catalogue';
 import { newItem } from '@planner/plan/edits';
+import { advance, directionAt } from '@planner/plan/geometry';
 import { nameRoom, roomOf, spaceAt } from '@planner/plan/layout';
 import { sampleFloor } from '@planner/plan/sample';
 import { floorOf, rectangle } from '../../../plan/tests/floors';
@@ -18,6 +19,15 @@ test('a new item is selected, in the room, and clear of the others', () => {
   const driver = place(place(driverWithRoom(), 'armchair'), 'armchair');
   expect(driver.form).toMatchObject({ title: 'Armchair', caution: undefined });
   expect(driver.floor.items).toHaveLength(2);
+});
+
+test('a bath, a WC and a basin all fit a small room, each with its back to a wall', () => {
+  const driver = new EditorDriver().tap([0, 0]).walls('Right 2.03', 'Down 1.78', 'Left 2.05', 'Up 1.79');
+  for (const id of ['bath', 'wc', 'basin']) expect(place(driver, id).form?.caution).toBeUndefined();
+  for (const item of driver.floor.items) {
+    const behind = advance(item, directionAt(item.rotationDeg - 90), item.depthMm / 2 + 20);
+    expect(spaceAt(driver.layout, behind)).toBeUndefined();
+  }
 });
 
 describe('in a flat of several rooms', () => {
