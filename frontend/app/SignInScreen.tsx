@@ -8,6 +8,7 @@ import appIcon from '@/assets/icon.png';
 import { ResetRequestForm } from '@/components/account/ResetRequestForm';
 import { Callout, Card, Page, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useAccount } from '@/stores/account';
 import { useResetLink } from '@/stores/resetLink';
 
@@ -15,17 +16,20 @@ export function SignInScreen(): ReactElement {
   const expiredEmail = useAccount((account) => account.expiredEmail);
   const resetEmail = useResetLink((link) => link.email);
   const [{ isResetting, email }, setStep] = useState({ isResetting: false, email: resetEmail ?? expiredEmail ?? '' });
+  const isLandscape = useIsLandscape();
   return (
     <Page>
-      <View style={styles.middle}>
+      <View style={[styles.middle, !isLandscape && styles.lowered]}>
         <View style={styles.welcome}>
-          <Image source={appIcon} alt="" style={styles.icon} />
+          {!isLandscape && <Image source={appIcon} alt="" style={styles.icon} />}
           <Txt kind="title" role="heading" centred>
             Room Floor Plan Designer
           </Txt>
-          <Txt color="softInk" centred>
-            Draw your home from tape measurements, then walk through it in 3D.
-          </Txt>
+          {!isLandscape && (
+            <Txt color="softInk" centred>
+              Draw your home from tape measurements, then walk through it in 3D.
+            </Txt>
+          )}
         </View>
         <AddressProblem />
         <DeletedAccountNotice />
@@ -46,6 +50,7 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   icon: { width: 72, height: 72, borderRadius: RADIUS.m },
-  middle: { gap: GAP.l, paddingTop: GAP.xxl },
+  middle: { gap: GAP.l },
+  lowered: { paddingTop: GAP.xxl },
   welcome: { alignItems: 'center', gap: GAP.m, paddingBottom: GAP.s },
 });

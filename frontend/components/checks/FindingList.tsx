@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { withUnitsAttached } from '@planner/plan/units';
 import { Icon, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import type { FindingRows } from '@/editor/forms/form';
@@ -7,9 +8,6 @@ import { usePalette } from '@/hooks/usePalette';
 
 /** A plan far larger than a home can have thousands. The worst come first. */
 const MOST_ROWS = 50;
-
-/** So that no line breaks between a figure and its unit. */
-const withUnitsAttached = (text: string): string => text.replace(/(\d) (?=mm\b|m²)/g, '$1\u00A0');
 
 export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null {
   const palette = usePalette();

@@ -88,6 +88,6 @@ export function checkForm(editor: Editor, selection: CheckSelection): Form {
     extent: shown
       ? boxAround([shown.at, ...shown.outlines.flat()], AROUND_FINDING_MM)
       : extentOf(here.obstacles.layout),
-    isCloseUp: shown !== undefined,
+    isCloseUp: true,
   };
 }

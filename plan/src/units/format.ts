@@ -27,3 +27,6 @@ export function formatArea(mm2: number, units: Units): string {
     ? `${(Math.round(mm2 / 100_000) / 10).toFixed(1)} m²`
     : `${Math.round(mm2 / MM_PER_FOOT ** 2)} sq ft`;
 }
+
+/** A sentence in which no line can break between a figure and its unit. */
+export const withUnitsAttached = (text: string): string => text.replace(/(\d) (?=mm?\b)/g, '$1\u00a0');
