@@ -25,6 +25,7 @@ import { FloorsSheet } from '@/components/floors/FloorsSheet';
 import { openPaywall } from '@/components/pro/openPaywall';
 import { Page } from '@/components/ui';
 import { finishPanel, leaveField } from '@/editor/entry';
+import { switchFloor } from '@/editor/floors';
 import { formOf } from '@/editor/forms';
 import { type KeyPress, pressKey } from '@/editor/keys';
 import { listOpenEditor } from '@/editor/openEditors';
@@ -40,7 +41,7 @@ import type { Navigation, ScreenProps } from '@/config/routes';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
   const { design, error } = useDesign(route.params.designId);
-  if (design) return <OpenEditor key={design.id} design={design} />;
+  if (design) return <OpenEditor key={design.id} design={design} floorId={route.params.floorId} />;
   return (
     <Page title="Plan" onBack={() => navigation.goBack()}>
       {error ? (
@@ -60,7 +61,7 @@ function save(design: Design): Design {
   return currentDesign(design.id) ?? design;
 }
 
-function OpenEditor({ design }: { design: Design }): ReactElement {
+function OpenEditor({ design, floorId }: { design: Design; floorId?: string }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const isPro = useIsPro();
   const [editor] = useState(
@@ -75,6 +76,9 @@ function OpenEditor({ design }: { design: Design }): ReactElement {
   // The library is asked again, since an edit may have been made after this render.
   useEffect(() => editor.adoptDesign(currentDesign(design.id) ?? design), [editor, design]);
   useEffect(() => editor.setPro(isPro), [editor, isPro]);
+  useEffect(() => {
+    if (floorId && floorId !== editor.getState().floorId) switchFloor(editor, floorId);
+  }, [editor, floorId]);
   useEffect(() => listOpenEditor(editor), [editor]);
   return <EditorView editor={editor} designId={design.id} variantOf={design.variantOf} />;
 }

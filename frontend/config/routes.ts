@@ -7,7 +7,7 @@ export type Routes = {
   Shared: undefined;
   SharedViewer: { floorId: string; mode: 'orbit' | 'walk' };
   Home: undefined;
-  Editor: { designId: string };
+  Editor: { designId: string; floorId?: string };
   Viewer: { designId: string; floorId: string; mode?: 'orbit' | 'walk'; standAt?: StandingPoint };
   SampleHouse: undefined;
   FromPhoto: undefined;

@@ -5,7 +5,9 @@ import { itemInFreeSpot, likelyRoomFor, stairInFreeSpot } from '@planner/plan/fi
 import { boxAround, boxesTouch } from '@planner/plan/geometry';
 import { labelPoint } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
+import { storeysOf } from '@planner/plan/storeys';
 import { leaveField } from './entry';
+import { switchFloor } from './floors';
 import { floorIn, NO_ENTRY, storeyIn, type ToolName } from './state';
 import type { Editor } from './store';
 import { clearFrame, middleOfView } from './viewport';
@@ -45,4 +47,13 @@ export function placeStair(editor: Editor, shape: StairShape): void {
   const stair = stairInFreeSpot(storey, shape, middleOfView(editor.viewport.getState()));
   const after = { tool: 'select', selection: { kind: 'stair', id: stair.id }, entry: NO_ENTRY } as const;
   editor.showRefusal(editor.editFloor(putStair(storey, stair, state.units), after));
+}
+
+/** They rise from the floor on show, unless no stair reaches that floor yet: then they rise to it. */
+export function addStairs(editor: Editor): void {
+  const { design, floorId } = editor.getState();
+  const storeys = storeysOf(design);
+  const shown = storeys.findIndex(({ floor }) => floor.id === floorId);
+  if (shown > 0 && storeys[shown].wells.length === 0) switchFloor(editor, storeys[shown - 1].floor.id);
+  placeStair(editor, 'straight');
 }

@@ -5,7 +5,7 @@ import { boxAround } from '@planner/plan/geometry';
 import { cutsOf } from '@planner/plan/layout';
 import { inPieces } from '@planner/plan/measuring';
 import { ceilingHeightAt, footprintOf, lowZonesOf } from '@planner/plan/storeys';
-import { placeStair } from '@/editor/commands';
+import { addStairs, placeStair } from '@/editor/commands';
 import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
 import { storeyIn } from '@/editor/state';
 import { floorOf, openingIn, rectangle } from '../../../plan/tests/floors';
@@ -38,10 +38,32 @@ describe('stairs', () => {
     const driver = withStair().pick('½ turn').pick('Mirror').pick('Landing');
     expect(driver.floor.stairs![0].pieces.map(({ kind, steps }) => `${kind} ${steps}`)).toEqual([
       'flight 6',
-      'left 1',
-      'left 1',
+      'right 1',
+      'right 1',
       'flight 6',
     ]);
+  });
+
+  test.each([
+    [425, 'right'],
+    [4575, 'left'],
+  ])('at x = %d turn %s, away from the wall beside them', (x, kind) => {
+    const pieces = [{ kind: 'flight', runMm: 3220, steps: 14 }];
+    const driver = house({ stairs: [{ id: 's', x, y: 5500, rotationDeg: 0, widthMm: 850, pieces }] });
+    expect(driver.tap([x, 4500]).pick('¼ turn').floor.stairs).toMatchObject([
+      { x, y: 5500, pieces: [{}, { kind }, {}] },
+    ]);
+  });
+
+  test('that are added on a floor with no way up to it go on the floor below', () => {
+    const driver = house();
+    const counts = () => driver.state.design.floors.map(({ stairs = [] }) => stairs.length);
+    addFloor(driver.editor, 'top', 'outside');
+    addStairs(driver.editor);
+    expect([counts(), driver.form?.title]).toEqual([[1, 0], 'Stairs']);
+    switchFloor(driver.editor, driver.state.design.floors[1].id);
+    addStairs(driver.editor);
+    expect(counts()).toEqual([1, 1]);
   });
 
   test('snap flush when dragged, and are marked but kept in a wall', () => {

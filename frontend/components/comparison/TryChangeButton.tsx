@@ -15,8 +15,9 @@ export function TryChangeButton(): ReactElement {
   const { run } = useTask<'copy'>();
   async function openCopy(): Promise<void> {
     editor.saveUnits();
+    const { design, floorId } = editor.getState();
     try {
-      navigation.navigate('Editor', { designId: await tryChange(editor.getState().design.id) });
+      navigation.navigate('Editor', { designId: await tryChange(design.id), floorId });
       notify('This is a copy. Change it, then compare before and after in 3D.');
     } catch (error) {
       notify(messageOf(error), 'error');

@@ -1,12 +1,12 @@
 import { floorNextTo, type FloorPlace, type WallsToCopy } from '@planner/plan/edits';
 import type { Floor, Refusal } from '@planner/plan/model';
 import { FLOORS_NEED_PRO } from '@planner/plan/schema';
-import { floorsByLevel, storeysOf } from '@planner/plan/storeys';
+import { floorsByLevel } from '@planner/plan/storeys';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { Button, Callout, MenuRow, ProBadge, Sheet, Txt } from '@/components/ui';
-import { placeStair } from '@/editor/commands';
+import { addStairs } from '@/editor/commands';
 import { addFloor, deleteFloor, switchFloor } from '@/editor/floors';
 import { FloorForm } from './FloorForm';
 import { FloorRow } from './FloorRow';
@@ -58,14 +58,6 @@ export function FloorsSheet({ adding, onClose }: Props): ReactElement {
     else add(place, 'none');
   }
 
-  /** A floor that no stair reaches yet needs one on the floor below it. */
-  function addStairs(): void {
-    const storeys = storeysOf(editor.getState().design);
-    const shown = storeys.findIndex(({ floor }) => floor.id === floorId);
-    if (shown > 0 && storeys[shown].wells.length === 0) switchFloor(editor, storeys[shown - 1].floor.id);
-    placeStair(editor, 'straight');
-  }
-
   function choose(floor: Floor): void {
     switchFloor(editor, floor.id);
     onClose();
@@ -95,7 +87,7 @@ export function FloorsSheet({ adding, onClose }: Props): ReactElement {
                   onDelete={floors.length > 1 ? () => begin('delete', floor) : undefined}
                 />
               ))}
-            <MenuRow label="Add stairs" icon="stairs" color="blueInk" onPress={addStairs} />
+            <MenuRow label="Add stairs" icon="stairs" color="blueInk" onPress={() => addStairs(editor)} />
             {(['top', 'basement'] as const).map((place) => (
               <MenuRow
                 key={place}

@@ -47,13 +47,16 @@ export function TapePrompt({ session }: { session: ViewerSession }): ReactElemen
   return ends === undefined ? null : <Pill>{TAPE_PROMPTS[ends]}</Pill>;
 }
 
+/** Larger text would put the card over the joystick on a small phone. */
+const MOST_GROWTH = 1.2;
+
 function Distance({ name, text }: { name: string; text: string }): ReactElement {
   return (
     <View accessible role="group" aria-label={`${name} ${text}`} style={styles.row}>
-      <Txt kind="caption" color="line">
+      <Txt kind="caption" color="line" maxFontSizeMultiplier={MOST_GROWTH}>
         {name}
       </Txt>
-      <Txt kind="label" color="white" style={styles.figure}>
+      <Txt kind="label" color="white" maxFontSizeMultiplier={MOST_GROWTH} style={styles.figure}>
         {text}
       </Txt>
     </View>

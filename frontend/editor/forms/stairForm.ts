@@ -18,6 +18,7 @@ import {
   stairGapsOf,
   stairReshapedInPlace,
   stairTurnedInPlace,
+  stairTurningIntoRoom,
 } from '@planner/plan/fit';
 import { boxAround } from '@planner/plan/geometry';
 import { otherSide } from '@planner/plan/layout';
@@ -62,8 +63,12 @@ export function stairForm(editor: Editor, id: string): Form | undefined {
   const style = styleOf(spec);
 
   const put = (next: Stair): Refusal | undefined => editor.editFloor(putStair(storey, next, units));
-  const reshape = (next: Outcome<Stair>): Refusal | undefined =>
-    isRefusal(next) ? next : put(stairReshapedInPlace(storey, stair, next));
+  const hasTurn = spec.turns.length > 0;
+  function reshape(next: Outcome<Stair>): Refusal | undefined {
+    if (isRefusal(next)) return next;
+    const gainsTurn = !hasTurn && specOf(next).turns.length > 0;
+    return put((gainsTurn ? stairTurningIntoRoom : stairReshapedInPlace)(storey, stair, next));
+  }
   const respecify = (change: Partial<StairSpec>): Refusal | undefined =>
     reshape(withSpec(stair, { ...spec, ...change }, units));
   const styleOptions = <Key extends keyof StairStyle>(
@@ -82,7 +87,6 @@ export function stairForm(editor: Editor, id: string): Form | undefined {
     value,
     apply: (mm) => respecify({ runsMm: spec.runsMm.map((was, i) => (i === index ? mm : was)) }),
   }));
-  const hasTurn = spec.turns.length > 0;
   const inTheTurn = styleOptions('In the turn', 'hasWinders', [
     [true, 'Winders'],
     [false, 'Landing'],

@@ -30,7 +30,7 @@ import { type Point, type Side, SIDES, type Stair } from '../model';
 import { footprintOf, staircaseOf, type Storey } from '../storeys';
 import { clashOf } from './clashes';
 import { footholdAt } from './stairFaults';
-import { blockOf, stairIn } from './stairPlacing';
+import { blockOf, stairIn, stairReshapedInPlace } from './stairPlacing';
 
 const ROOMS_SEARCHED = 6;
 /** How far the top of a new stair may stand from the corner that it climbs toward. */
@@ -42,6 +42,12 @@ const IN_THE_WAY_MM = 1e6;
 
 const withHand = (stair: Stair, hand: Side): Stair =>
   withSpec(stair, restyled(specOf(stair), { hand }), 'metric') as Stair;
+
+/** A straight stair that is given a turn takes the hand that moves its foot least: away from the wall beside it. */
+export function stairTurningIntoRoom(storey: Storey, was: Stair, stair: Stair): Stair {
+  const places = SIDES.map((hand) => stairReshapedInPlace(storey, was, withHand(stair, hand)));
+  return nearest(places, (place) => distance(place, was)) ?? places[0];
+}
 
 /** Flush along a face, climbing either way, and turning into the room. */
 function placesAlong(stair: Stair, { from, to }: Segment): Stair[] {
