@@ -1,19 +1,20 @@
 import {
+  boxSeen,
   cameraFitting,
   cameraPinning,
+  doorPath,
   frameOfSize,
   labelsOf,
   letteringOf,
   outlineOfLabel,
-  toPixels,
   pictureOf,
-  doorPath,
+  toPixels,
 } from '../src/drawing';
-import { advance, doorLeaves, frameOf } from '../src/geometry';
+import { advance, boxAround, boxesTouch, doorLeaves, frameOf } from '../src/geometry';
 import { boundsOf, cutsOf, intersect, layoutOf, nameRoom } from '../src/layout';
 import type { Floor } from '../src/model';
 import { sampleFloor } from '../src/sample';
-import { storeyAlone } from '../src/storeys';
+import { storeyAlone, storeysOf } from '../src/storeys';
 import { chain, floorOf, gridOfRooms, openingIn, rectangle, wallBetween } from './floors';
 
 const PHONE = frameOfSize(390, 780);
@@ -138,4 +139,22 @@ test('the overall width and depth are taken over the outside faces', () => {
   const floor = floorOf(rectangle(4000, 3000, { thicknessMm: 250 }));
   const { lengths } = labelsOf(floor, { ...fitted(floor), frame: frameOfSize(390, 780, -100) }, { showsOverall: true });
   expect(lengths.map(({ text }) => text)).toEqual(expect.arrayContaining(['4.50 m overall', '3.50 m overall']));
+});
+
+test.each([0.03, 0.05, 0.1])('at %d px a millimetre, the name and area of a room keep off its stairwell', (pxPerMm) => {
+  const stair = {
+    id: 's',
+    x: 2000,
+    y: 4200,
+    rotationDeg: 0,
+    widthMm: 1200,
+    pieces: [{ kind: 'flight', runMm: 3400, steps: 14 }],
+  };
+  const upstairs = nameRoom(floorOf(rectangle(4000, 5000), { level: 1 }), { x: 500, y: 500 }, 'Loft');
+  const floors = [floorOf(rectangle(4000, 5000), { stairs: [stair] }), upstairs];
+  const [, storey] = storeysOf({ floors, ceilingHeightMm: 2500 });
+  const camera = { pxPerMm, xPx: 0, yPx: 0 };
+  const [label] = labelsOf(upstairs, { camera, frame: PHONE, units: 'metric' }, { storey }).rooms;
+  const well = boxAround(storey.wells[0].outline.flat());
+  expect([label.name, boxesTouch(boxSeen(camera, boxAround(outlineOfLabel(label))), well)]).toEqual(['Loft', false]);
 });

@@ -66,6 +66,25 @@ function edited(walls, { kind, index, x, y, dx, dy, thicknessMm }) {
   });
 }
 
+/** Also moves some doors, and names a room or adds an item. */
+function refitted(floor, { index, x, y }) {
+  const item = {
+    id: `item${index}`,
+    catalogId: 'block',
+    x,
+    y,
+    rotationDeg: 0,
+    widthMm: 2000,
+    depthMm: 2000,
+    heightMm: 500,
+  };
+  const rooms = floor.rooms.map((room, i) => (i === index % floor.rooms.length ? { ...room, name: 'Study' } : room));
+  const openings = floor.openings.map((door, i) =>
+    i % 5 === index % 5 ? { ...door, offsetMm: 100 + (index % 1500) } : door,
+  );
+  return { ...floor, openings, ...(index % 3 === 0 ? { items: [...floor.items, item] } : { rooms }) };
+}
+
 const VIEW = { camera: { pxPerMm: 0.04, xPx: 200, yPx: 100 }, frame: frameOfSize(1000, 1000), units: 'metric' };
 const drawn = (floor) => [pictureOf(storeyAlone(floor)), letteringOf(labelsOf(floor, VIEW))];
 const edits = fc.array(edit, { minLength: 3, maxLength: 8 });
@@ -77,7 +96,7 @@ test.each(STARTS)('after any edits, %s is drawn and labelled as a copy that was 
       let floor = settled(start());
       for (const each of list) {
         drawn(floor);
-        floor = settled({ ...floor, walls: edited(floor.walls, each) }, floor);
+        floor = settled(refitted({ ...floor, walls: edited(floor.walls, each) }, each), floor);
       }
       const afterEdits = drawn(floor);
       layoutOf(emptyFloor());

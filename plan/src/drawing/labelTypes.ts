@@ -90,7 +90,7 @@ export function boxOfLabel({ centre: { x, y }, angleDeg, widthPx, heightPx }: La
 }
 
 /** Claims a label's pixels, if they are free and in view. */
-export type TakePlace = (label: LabelBox) => boolean;
+export type TakePlace<Label extends LabelBox = LabelBox> = (label: Label) => boolean;
 
 /** One line of text, centred on its baseline at `at` and turned about that point. */
 export interface Words {

@@ -5,9 +5,10 @@ import type { Floor } from '../model';
 import type { Storey } from '../storeys';
 import { notePin, placesOfNote } from './callouts';
 import { boxSeen, toPixels } from './camera';
+import { type FaceLength, placedOnFace } from './faceLabels';
 import { headroomLabelPlaces } from './headroomLabels';
 import { boxOfLabel, type Labels, type LabelView, type LengthLabel, type TakePlace, type Tone } from './labelTypes';
-import { dimensionLabel, overallLabels, placedAlong, placedOnFace } from './lengthLabels';
+import { dimensionLabel, overallLabels, placedAlong } from './lengthLabels';
 import { placedInRoom } from './roomLabels';
 import { TakenBoxes } from './TakenBoxes';
 
@@ -56,10 +57,10 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
     (from.x >= minX || to.x >= minX) &&
     (from.y <= maxY || to.y <= maxY) &&
     (from.y >= minY || to.y >= minY);
-  const onFace = (face: Face, tone: Tone, typedMm?: number): LengthLabel | undefined =>
-    placedOnFace(layout, face, typedMm, view, tone, take);
+  const lengthOf = (face: Face, tone: Tone): FaceLength => ({ face, tone, typedMm: measurementOn(layout, face)?.mm });
+  const onFace = (length: FaceLength): LengthLabel | undefined => placedOnFace(layout, length, view, take);
 
-  const stressed = placeEach([...(tones ?? [])], ([face, tone]) => onFace(face, tone, measurementOn(layout, face)?.mm));
+  const stressed = placeEach([...(tones ?? [])], ([face, tone]) => onFace(lengthOf(face, tone)));
   const asked = placeEach(measures, (measure) => [dimensionLabel(measure, view)].find(take));
   const notes = (floor.notes ?? []).filter((note) => boxesTouch(boxAround([note]), seen));
   for (const note of notes) taken.take(boxAround([toPixels(view.camera, note)], PIN_CLEARANCE_PX));
@@ -77,9 +78,9 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   const faces = measuredFaces(layout)
     .filter((face) => face.lengthMm >= shortestMm && isSeen(face) && !tones?.has(face))
     .sort((a, b) => b.lengthMm - a.lengthMm)
-    .map((face) => ({ face, typedMm: measurementOn(layout, face)?.mm }));
+    .map((face) => lengthOf(face, 'plain'));
   const typedFirst = [...faces.filter(({ typedMm }) => typedMm), ...faces.filter(({ typedMm }) => !typedMm)];
-  const plain = placeEach(typedFirst, ({ face, typedMm }) => onFace(face, 'plain', typedMm));
+  const plain = placeEach(typedFirst, onFace);
   const heights = storey && !hidesPlain ? headroomLabelPlaces(storey, rooms, view) : [];
   const headroom = placeEach(heights, (places) => places.find(take));
   return { lengths: [...headroom, ...plain, ...free, ...asked, ...stressed], rooms, callouts };

@@ -1,46 +1,28 @@
 import {
   advance,
-  type Box,
   boxAround,
-  boxMoved,
-  boxTouchesAny,
   type Dimension,
   directionTo,
   distance,
   headingDeg,
   leftOf,
   midpoint,
-  plus,
-  ringContains,
   type Segment,
   times,
 } from '../geometry';
-import { type Face, isIndoors, type Layout } from '../layout';
-import { firstOf, type Point } from '../model';
+import type { Face, Layout } from '../layout';
+import type { Point } from '../model';
 import { formatLength, formatSmallLength } from '../units';
-import { type Camera, toPixels, toPlan } from './camera';
-import { type DoorBox, doorsIn, doorsOfRoom, touchesLinesOf } from './doorBoxes';
-import {
-  type LabelView,
-  LENGTH_FONT_PX,
-  type LengthLabel,
-  outlineOfLabel,
-  type TakePlace,
-  textWidthPx,
-  type Tone,
-} from './labelTypes';
+import { type Camera, toPixels } from './camera';
+import { type LabelView, LENGTH_FONT_PX, type LengthLabel, type TakePlace, textWidthPx, type Tone } from './labelTypes';
 
 const PILL_HEIGHT_PX = 18;
-const INSIDE_OFFSET_PX = 13;
-const OUTSIDE_OFFSET_PX = 17;
+export const INSIDE_OFFSET_PX = 13;
 /** The overall sizes lie beyond the lengths that are written behind the outside walls. */
 const OVERALL_OFFSET_PX = 38;
 const END_MARK_PX = 4;
-/** In a room that looks smaller than this, lengths that were not typed would hide the room itself. */
-const SMALLEST_SKETCHED_ROOM_PX = 96;
-const SMALLEST_MEASURED_ROOM_PX = 48;
 /** Where a label may slide to along its line, as shares of the way from the middle to an end. */
-const SLIDES = [0, 0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
+export const SLIDES = [0, 0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
 
 function lineBeside({ from, to }: Segment, camera: Camera, leftPx: number): Segment {
   const left = leftOf(directionTo(from, to));
@@ -48,7 +30,7 @@ function lineBeside({ from, to }: Segment, camera: Camera, leftPx: number): Segm
 }
 
 /** A length on a dimension line that lies so many pixels to the left of what is measured. */
-function lengthLabel(
+export function lengthLabel(
   measure: Dimension,
   view: LabelView,
   tone: Tone,
@@ -87,7 +69,7 @@ export function dimensionLabel(measure: Dimension, view: LabelView, tone: Tone =
 }
 
 /** How far a label can slide along its line, in pixels. One that is too long for the line can overhang one end. */
-function fullSlideOf({ lines, widthPx }: LengthLabel): Point {
+export function fullSlideOf({ lines, widthPx }: LengthLabel): Point {
   const { from, to } = lines[0];
   const sparePx = (distance(from, to) - widthPx) / 2;
   return times(
@@ -96,7 +78,7 @@ function fullSlideOf({ lines, widthPx }: LengthLabel): Point {
   );
 }
 
-const slid = (label: LengthLabel, share: number): LengthLabel =>
+export const slid = (label: LengthLabel, share: number): LengthLabel =>
   share === 0 ? label : { ...label, centre: advance(label.centre, fullSlideOf(label), share) };
 
 /** The first place along its line that can be taken, the middle first. */
@@ -124,64 +106,4 @@ export function overallLabels({ outsides }: Layout, view: LabelView): LengthLabe
       ),
     )
     .filter(({ widthPx, lines: [{ from, to }] }) => distance(from, to) >= widthPx);
-}
-
-/**
- * A face's length in the best place that can be taken: behind an outside wall, which leaves the room clear, or before the
- * face. It keeps out of a door's swing or, failing that, off the door's lines.
- */
-export function placedOnFace(
-  layout: Layout,
-  face: Face,
-  typedMm: number | undefined,
-  view: LabelView,
-  tone: Tone,
-  take: TakePlace,
-): LengthLabel | undefined {
-  const { camera } = view;
-  const { from, to, space } = face;
-  const measure = { from, to, lengthMm: typedMm ?? face.lengthMm, isMeasured: typedMm !== undefined };
-  const taken = (label: LengthLabel): LengthLabel | undefined => (take(label) ? label : undefined);
-  const labelAt = (leftPx: number): LengthLabel => lengthLabel(measure, view, tone, leftPx, face);
-  if (!space) return taken(labelAt(INSIDE_OFFSET_PX));
-
-  const inSwing: { box: Box; doors: readonly DoorBox[]; attempt: () => LengthLabel | undefined }[] = [];
-  function placedInRow(
-    leftPx: number,
-    isAllowed: (point: Point) => boolean,
-    known?: readonly DoorBox[],
-  ): LengthLabel | undefined {
-    const label = labelAt(leftPx);
-    const slideMm = times(fullSlideOf(label), 1 / camera.pxPerMm);
-    const outline = outlineOfLabel(label).map((pixel) => toPlan(camera, pixel));
-    const middle = boxAround(outline);
-    const attempt = (share: number): LengthLabel | undefined =>
-      outline.every((corner) => isAllowed(advance(corner, slideMm, share))) ? taken(slid(label, share)) : undefined;
-    return firstOf(SLIDES, (share) => {
-      const box = boxMoved(middle, slideMm, share);
-      const doors = known ?? doorsIn(layout, box);
-      if (!boxTouchesAny(box, doors)) return attempt(share);
-      return void inSwing.push({ box, doors, attempt: () => attempt(share) });
-    });
-  }
-
-  const isOutdoors = (point: Point): boolean => !isIndoors(layout, point);
-  const thicknessMm = face.walls.reduce(
-    (mm, { wallId }) => Math.max(mm, layout.frames.get(wallId)?.wall.thicknessMm ?? 0),
-    0,
-  );
-  const outsidePx = -thicknessMm * camera.pxPerMm - OUTSIDE_OFFSET_PX;
-  const behind = times(leftOf(directionTo(from, to)), outsidePx / camera.pxPerMm);
-  const smallestPx = measure.isMeasured ? SMALLEST_MEASURED_ROOM_PX : SMALLEST_SKETCHED_ROOM_PX;
-  let placed =
-    isOutdoors(plus(from, behind)) && isOutdoors(plus(to, behind)) ? placedInRow(outsidePx, isOutdoors) : undefined;
-  if (tone !== 'plain' || Math.sqrt(space.areaMm2) * camera.pxPerMm >= smallestPx) {
-    placed ??= placedInRow(INSIDE_OFFSET_PX, (point) => ringContains(space.outline, point), doorsOfRoom(layout, space));
-  }
-  placed ??= firstOf(inSwing, ({ box, doors, attempt }) =>
-    doors.some((door) => touchesLinesOf(door, box)) ? undefined : attempt(),
-  );
-  // Paper cannot be zoomed, so there a length on a door is better than none.
-  if (view.mostLabels !== undefined) placed ??= firstOf(inSwing, ({ attempt }) => attempt());
-  return placed ?? (tone === 'plain' ? undefined : taken(labelAt(INSIDE_OFFSET_PX)));
 }

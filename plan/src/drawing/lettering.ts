@@ -1,4 +1,5 @@
 import { advance, directionAt, leftOf } from '../geometry';
+import { memoize } from '../layout';
 import type { Point } from '../model';
 import { calloutLettering } from './callouts';
 import {
@@ -47,6 +48,9 @@ function pillPath({ centre, angleDeg, widthPx, heightPx }: LengthLabel | RoomLab
   return `M${corner(-1, 1)}L${corner(1, 1)}${cap} ${corner(1, -1)}L${corner(-1, -1)}${cap} ${corner(-1, 1)}Z`;
 }
 
+/** A label that an edit has left alone is the same object, and keeps its paths. */
+const pathsOf = memoize((label: LengthLabel) => ({ lines: linesPath(label.lines), pill: pillPath(label) }));
+
 function lengthWords({ text, centre, angleDeg, tone, isMeasured }: LengthLabel): Words {
   const at = advance(centre, directionAt(angleDeg + 90), LENGTH_FONT_PX * BASELINE_DROP);
   return { text, at, angleDeg, sizePx: LENGTH_FONT_PX, ink: inksOf(tone, isMeasured).text, bold: isMeasured };
@@ -88,11 +92,11 @@ export function letteringOf({ lengths, rooms, callouts = [] }: Labels, isOverPho
       ...grounds,
       ...byTone.map(({ inks, labels, dashed }) => ({
         dashed,
-        path: linesPath(labels.flatMap(({ lines }) => lines)),
+        path: labels.map((label) => pathsOf(label).lines).join(''),
         stroke: inks.line,
       })),
       ...byTone.map(({ inks, labels }) => ({
-        path: labels.map(pillPath).join(''),
+        path: labels.map((label) => pathsOf(label).pill).join(''),
         fill: inks.fill,
         stroke: inks.edge,
       })),

@@ -12,9 +12,11 @@ const LOW_ZONE_OPACITY = 0.07;
 /** Past this many, furniture is drawn as one path, and overlapping items show through each other. */
 const MOST_STACKED_ITEMS = 150;
 
-// Writing out the numbers is most of the cost of a picture, so the rooms and openings that an edit leaves keep their paths.
+// Writing out the numbers is most of the cost of a picture, so the parts that an edit leaves keep their paths.
 
 const pathOfRing = memoize((ring: Ring): string => ringsPath([ring]));
+
+const pathOfItem = memoize((item: PlacedItem): string => ringsPath(itemSymbol(item)));
 
 const pathsOfOpening = memoize((placement: Placement) => {
   const [a, b, c, d] = openingOutline(placement.frame, placement.opening).map(pathPoint);
@@ -66,7 +68,7 @@ export function openingShapes(placements: readonly Placement[]): Shape[] {
 }
 
 export function itemShapes(items: readonly PlacedItem[]): Shape[] {
-  const paths = [...items].sort((a, b) => a.heightMm - b.heightMm).map((item) => ringsPath(itemSymbol(item)));
+  const paths = [...items].sort((a, b) => a.heightMm - b.heightMm).map(pathOfItem);
   return (paths.length > MOST_STACKED_ITEMS ? [paths.join('')] : paths).map((path) => ({
     path,
     fill: 'card',

@@ -16,7 +16,7 @@ import {
   ringContains,
   times,
 } from '../geometry';
-import { labelPoint, type Layout, memoize, ringsOf, roomOf, type Space, spaceWithout } from '../layout';
+import { labelPoint, type Layout, memoize, ringsOf, roomSettingsOf, type Space, spaceWithout } from '../layout';
 import { firstOf, type Floor, type Point } from '../model';
 import { footprintOf, type Well } from '../storeys';
 import { formatArea } from '../units';
@@ -32,6 +32,7 @@ import {
   type TakePlace,
   textWidthPx,
 } from './labelTypes';
+import { inputsOf, rememberingPlaces } from './triedPlaces';
 
 const MARGIN_PX = 2;
 /** A name that stands alone may be set this small. */
@@ -127,19 +128,16 @@ function posesOn(floor: Space, camera: Camera): Pick<RoomLabel, 'centre' | 'angl
   return isDeep ? [level, { centre: toPixels(camera, centreOfBox(box)), angleDeg: -90 }] : [level];
 }
 
-/** The name and the area, or as much of them as the room can hold. In a deep room they may run along it. */
-export function placedInRoom(
+function searchRoom(
   layout: Layout,
   space: Space,
   wells: readonly Well[],
   view: LabelView,
-  take: TakePlace,
+  take: TakePlace<RoomLabel>,
 ): RoomLabel | undefined {
   const { camera, units } = view;
   const steps = view.mostLabels === undefined ? ASIDE_STEPS_PX : PAPER_STEPS_PX;
-  const name = roomOf(layout, space)?.name;
-  if (Math.sqrt(space.areaMm2) * camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX))
-    return undefined;
+  const name = roomSettingsOf(layout, space)?.name;
   const area = formatArea(space.areaMm2, units);
   const things = thingsIn(layout, space, wells);
   let isBest = true;
@@ -167,4 +165,22 @@ export function placedInRoom(
       firstOf(poses, ({ centre, angleDeg }) => placedAround({ ...wording, centre, angleDeg, space }, floor)),
     );
   });
+}
+
+const placedAgain = rememberingPlaces<RoomLabel>();
+
+/** The name and the area, or as much of them as the room can hold. In a deep room they may run along it. */
+export function placedInRoom(
+  layout: Layout,
+  space: Space,
+  wells: readonly Well[],
+  view: LabelView,
+  take: TakePlace,
+): RoomLabel | undefined {
+  const name = roomSettingsOf(layout, space)?.name;
+  if (Math.sqrt(space.areaMm2) * view.camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX))
+    return undefined;
+  const { items, stairs } = layout.floor;
+  const inputs = inputsOf(view).concat([name, items.length && items, stairs], wells, doorsOfRoom(layout, space));
+  return placedAgain(space, inputs, take, (each) => searchRoom(layout, space, wells, view, each));
 }

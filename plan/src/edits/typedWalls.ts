@@ -17,7 +17,9 @@ export interface Crossing {
 
 /** The walls that the endless line through a point passes through. An undecided wall has no body yet. */
 export function crossingsOf(layout: Layout, origin: Point, direction: Point, marginMm = JOIN_MM): Crossing[] {
-  return [...layout.frames.values()].flatMap((frame) => {
+  const asideMm = ({ x, y }: Point): number => Math.abs((x - origin.x) * direction.y - (y - origin.y) * direction.x);
+  const near = [...layout.frames.values()].filter(({ from, lengthMm }) => asideMm(from) <= lengthMm + marginMm + 1);
+  return near.flatMap((frame) => {
     const leftward = dot(direction, frame.left);
     if (Math.abs(leftward) < ACROSS_SINE) return [];
     const reachMm = (leftMm: number): number => (leftMm - mmLeftOf(frame, origin)) / leftward;

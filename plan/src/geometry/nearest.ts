@@ -4,7 +4,10 @@ export function nearest<T>(candidates: Iterable<T>, distanceMm: (one: T) => numb
   let bestMm = Infinity;
   for (const candidate of candidates) {
     const mm = distanceMm(candidate);
-    if (mm < bestMm && mm <= reachMm) [best, bestMm] = [candidate, mm];
+    if (mm < bestMm && mm <= reachMm) {
+      best = candidate;
+      bestMm = mm;
+    }
   }
   return best;
 }

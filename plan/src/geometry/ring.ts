@@ -19,9 +19,13 @@ export function signedAreaMm2(ring: Ring): number {
 
 export function ringContains(ring: Ring, { x, y }: Point): boolean {
   let inside = false;
-  for (let i = 0, a = ring[ring.length - 1]; i < ring.length; a = ring[i++]) {
+  let wasBelow = ring[ring.length - 1]?.y > y;
+  for (let i = 0, count = ring.length; i < count; i++) {
+    if (ring[i].y > y === wasBelow) continue;
+    const a = ring[(i || count) - 1];
     const b = ring[i];
-    if (a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x)) inside = !inside;
+    wasBelow = !wasBelow;
+    if (x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x)) inside = !inside;
   }
   return inside;
 }

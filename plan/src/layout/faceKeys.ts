@@ -7,6 +7,7 @@ import type { Face, FaceEnd, Layout } from './types';
 const isSameWallSide = (a: WallSide, b: WallSide): boolean => a.wallId === b.wallId && a.side === b.side;
 
 function nearestWallSide(layout: Layout, sides: readonly WallSide[], point: Point): WallSide | undefined {
+  if (sides.length === 1) return sides[0];
   return nearest(sides, ({ wallId }) => {
     const frame = layout.frames.get(wallId);
     return frame ? distanceToSegment(point, frame) : Infinity;

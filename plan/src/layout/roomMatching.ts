@@ -3,7 +3,6 @@ import { type Point, type Room, WALL_THICKNESS_MM } from '../model';
 import { ringsOf, spaceContains } from './enclosedSpaces';
 import { exposuresRound } from './exposure';
 import { facesRoundSpace } from './faces';
-import { memoize } from './memoize';
 import { framesNear, isIndoors, spaceAt, spacesNear } from './queries';
 import type { Layout, Space } from './types';
 
@@ -31,7 +30,8 @@ export function wallIdsOf(layout: Layout, space: Space): string[] {
   return wallIds;
 }
 
-export const keyOfWalls = memoize((wallIds: readonly string[]) => [...wallIds].sort().join());
+export const areSameWalls = (a: readonly string[], b: readonly string[]): boolean =>
+  a === b || (a.length === b.length && b.every((id, i) => id === a[i] || a.includes(id)));
 
 /** Where a new wall stands on the anchor, the nearest room counts. */
 function spaceOfAnchor(layout: Layout, anchor: Point): Space | undefined {
@@ -56,14 +56,15 @@ const byClaim = (a: Room, b: Room): number => Number(!a.name) - Number(!b.name) 
 export function matchRooms(layout: Layout, rooms: readonly Room[]): Map<Space, Room> {
   const matched = new Map<Space, Room>();
   if (rooms.length === 0) return matched;
-  const byWalls = new Map<string, Space[]>();
+  const byFirstWall = new Map<string, Space[]>();
   layout.spaces.forEach((space) => {
-    const key = keyOfWalls(wallIdsOf(layout, space));
-    if (!byWalls.get(key)?.push(space)) byWalls.set(key, [space]);
+    const id = wallIdsOf(layout, space)[0];
+    if (!byFirstWall.get(id)?.push(space)) byFirstWall.set(id, [space]);
   });
 
   const withSameWalls = ({ wallIds, anchor }: Room): Space | undefined => {
-    const spaces = (wallIds.length > 0 && byWalls.get(keyOfWalls(wallIds))) || [];
+    const beside = wallIds.length > 0 && byFirstWall.get(wallIds.reduce((first, id) => (id < first ? id : first)));
+    const spaces = (beside || []).filter((space) => areSameWalls(wallIds, wallIdsOf(layout, space)));
     return spaces.length === 1 ? spaces[0] : spaces.find((space) => !anchor || spaceContains(space, anchor));
   };
   const roundAnchor = ({ anchor }: Room): Space | undefined => anchor && spaceOfAnchor(layout, anchor);

@@ -15,7 +15,7 @@ import { layoutOf } from './derive';
 import { spaceContains } from './enclosedSpaces';
 import { memoize } from './memoize';
 import { isIndoors, labelPoint, spaceAt, spacesNear } from './queries';
-import { keyOfWalls, matchRooms, wallIdsOf } from './roomMatching';
+import { areSameWalls, matchRooms, wallIdsOf } from './roomMatching';
 import type { Layout, Space } from './types';
 
 export const NOT_CLOSED = 'Room outline is not closed.';
@@ -52,7 +52,7 @@ function idAt({ x, y }: Point, taken: ReadonlySet<string>, attempt = 0): string 
 /** Finding a room's walls is costly, so it waits until the record is stored or has to be matched. */
 function withWallIds(layout: Layout, space: Space, room: Room): Room {
   const wallIds = wallIdsOf(layout, space);
-  return room.wallIds === wallIds || keyOfWalls(room.wallIds) === keyOfWalls(wallIds) ? room : { ...room, wallIds };
+  return areSameWalls(room.wallIds, wallIds) ? room : { ...room, wallIds };
 }
 
 function withAllWallIds(layout: Layout, rooms: ReadonlyMap<Space, Room>): Map<Space, Room> {
@@ -142,9 +142,10 @@ function withinLimit(rooms: readonly Room[]): Room[] {
  * keeps its record until it is closed again. One that has merged into another loses it.
  */
 export function settled(floor: Floor, before?: Floor): Floor {
-  const stored = before ? recordsAfter(layoutOf(before))(floor.rooms) : floor.rooms;
+  const earlier = before && layoutOf(before);
   const layout = layoutOf(floor);
-  if (stored === floor.rooms && settledRecords(layout.spaces).has(stored)) return layout.floor;
+  if (settledRecords(layout.spaces).has(floor.rooms)) return layout.floor;
+  const stored = earlier ? recordsAfter(earlier)(floor.rooms) : floor.rooms;
   const records = withAllWallIds(layout, roomsOf(layout, stored));
   const current = byId(records);
   const all: Room[] = [];
