@@ -175,3 +175,17 @@ test('a slanted wall turns to suit its lengths, though it is the longest in the 
   ]);
   expect([gaveWay, sidesOf(floor)]).toEqual([[], [about([2700, 4700, 6200, 6515])]]);
 });
+
+test('a room that is still a sketch is not called out of square when its partition leans for another', () => {
+  const sketch = closed([
+    ...rectangle(7400, 9000),
+    partition(3100, 0, 9000),
+    wallBetween([0, 1800], [3100, 1800], { body: 'centre' }),
+  ]);
+  const { floor, outOfSquare } = typedInTurn(sketch, [
+    [1500, 0, 3020],
+    [1500, 1750, 3050],
+  ]);
+  expect(offSquareMm(floor.walls[4])).toBeGreaterThan(50);
+  expect(outOfSquare).toEqual([]);
+});

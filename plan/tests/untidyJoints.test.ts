@@ -1,5 +1,5 @@
 import { distance } from '../src/geometry';
-import { chain, loop, wallBetween } from './floors';
+import { areasOf, chain, loop, wallBetween } from './floors';
 import { accepted, closed, faceAt, sidesOf, typedInTurn, typing, typingAt } from './measuring';
 import { isSquare, partition } from './sketches';
 
@@ -141,4 +141,16 @@ test('a length stays on its own face, where its wall shows a sliver beyond a par
   ]) {
     expect(sidesOf(accepted(typingAt(start, [x, 150, 2500])).floor)[0]).toEqual([2500, 2500, 3800, 3800]);
   }
+});
+
+test('the way between two wall ends stays open when the room is made narrower by more than its width', () => {
+  const floor = closed([
+    ...shell(),
+    wall([0, 0], [6000, 0]),
+    wall([0, 2000], [2600, 2000]),
+    wall([3400, 2000], [6000, 2000]),
+  ]);
+  const after = accepted(typingAt(floor, [3000, 50, 5000])).floor;
+  expect(areasOf(after)).toHaveLength(1);
+  expect(after.walls[5].x1 - after.walls[4].x2).toBeGreaterThan(500);
 });

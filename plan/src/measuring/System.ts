@@ -1,26 +1,19 @@
 // The equations of one solve. They are gathered wall by wall as the change spreads, so a large plan costs little more
 // than a small one.
 import { dot, faceLineMm, mmAlong, pointOnWall, type WallFrame } from '../geometry';
-import { type Face, facesOfWall, type Layout, memoize, type Space } from '../layout';
+import { type Face, facesOfWall, type Layout, memoize, PARALLEL_SINE, type Space } from '../layout';
 import type { Measurement } from '../model';
-import { isAcross, neighboursOf, openingsIn } from './contacts';
+import { continuationsOf, crossWallsOf, isAcross, neighboursOf, openingsIn, sineBetween } from './contacts';
 import { cornersOfFace, type FaceCorner } from './corners';
 import { enclosureOf } from './enclosures';
 import { faceBeyondFeature, roleOfFace } from './features';
-import {
-  clearanceLimits,
-  faceLimit,
-  landingsBefore,
-  lengthOfFace,
-  type SpanLimit,
-  voidsBeside,
-  wallLimits,
-} from './limits';
+import { faceLimit, landingsBefore, lengthOfFace, type SpanLimit, voidsBeside, wallLimits } from './limits';
+import { clearanceLimits } from './clearances';
 import { type WallLine, Lines, type Preset } from './lines';
 import { type CornerPlace, locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
 import { type Hemmed, openingLimits, openingsOfRun } from './openingPlaces';
 import { type Run, runsOf, vertexAtJoint } from './runs';
-import { type Joint, ownJointsOf, pieceAt } from './pieces';
+import { type Joint, ownJointsOf, pieceAt, tiltOf } from './pieces';
 import { isFlush, type Tip, tipsOf } from './tips';
 import { gapTo, type LineFunction, vertexOf, vertexOfTip } from './quantities';
 
@@ -66,6 +59,13 @@ export interface JointEquation extends Equation {
 export const missMm = ({ quantity, targetMm }: Equation): number => Math.abs(quantity.valueMm() - targetMm);
 
 const unchanged = (quantity: LineFunction): Equation => ({ quantity, targetMm: quantity.restMm });
+
+/** Most walls only run on flush and meet walls of one direction. Their lines keep them joined, with no equation. */
+const joinsPlainly = (layout: Layout, frame: WallFrame): boolean =>
+  crossWallsOf(layout, frame).every((other, _, all) => !isAcross(other, all[0])) &&
+  continuationsOf(layout, frame).every(
+    (next) => isFlush(next) && sineBetween(frame, next.other) <= PARALLEL_SINE && tiltOf(frame) === tiltOf(next.other),
+  );
 
 export class System {
   readonly lines: Lines;
@@ -165,10 +165,9 @@ export class System {
     const { layout, measurements } = this.problem;
     measurementsOfWall(measurements, frame.wall.id).forEach((measurement) => this.addMeasurement(measurement));
     facesOfWall(layout, frame.wall.id).forEach((face) => this.addFace(face));
-    ownJointsOf(layout, frame).forEach((joint) => this.addJoint(joint));
-    const { start, end } = tipsOf(layout, frame);
-    this.addTip(start);
-    this.addTip(end);
+    const isPlain = joinsPlainly(layout, frame);
+    if (!isPlain || this.freedoms.isParted) ownJointsOf(layout, frame).forEach((joint) => this.addJoint(joint));
+    if (!isPlain) Object.values(tipsOf(layout, frame)).forEach((tip) => this.addTip(tip));
     voidsBeside(this.lines, frame).forEach(({ width, limits }) => {
       this.features.push(unchanged(width));
       this.knownLimits.push(...limits);

@@ -2,7 +2,7 @@
 import { boxAround, type BoxSearch, frameOf, mmLeftOf, type WallFrame } from '../geometry';
 import { framesNear, indexFrames, JOIN_MM, type Layout, spaceAfter } from '../layout';
 import { type Refusal, type Units, WALL_THICKNESS_MM } from '../model';
-import { contactsOf, openingsIn } from './contacts';
+import { contactsOf, openingsIn, runThrough } from './contacts';
 import { MOST_OVERRUN_MM } from './openingPlaces';
 import type { Rebuilt } from './rebuild';
 import { fitRefusal, openingRefusal, openingRefusalAmong, wallRefusal } from './rules';
@@ -69,7 +69,11 @@ function crossingsRefusal(
     for (const frame of walls.map(frameOf)) {
       for (const other of search(boxAround([frame.from, frame.to]))) {
         const otherWas = cross(frame, other) && layout.frames.get(other.wall.id);
-        const isNew = otherWas && !cross(was, otherWas) && !contactsOf(layout, was).includes(otherWas);
+        // An end that overshoots its junction may slide on to a thinner stretch of the same side.
+        const isNew =
+          otherWas &&
+          !cross(was, otherWas) &&
+          !contactsOf(layout, was).some((met) => runThrough(layout, [met]).has(otherWas));
         if (isNew) return crossingRefusal(layout, was, units);
       }
     }

@@ -1,33 +1,14 @@
 // What must stay apart for the floor to stay valid.
-import {
-  directionTo,
-  distance,
-  dot,
-  leftOf,
-  meetingPoint,
-  midpoint,
-  minus,
-  pointOnWall,
-  type WallFrame,
-} from '../geometry';
-import { type Face, isIndoors, JOIN_MM, type Layout, type Space, spaceAt } from '../layout';
+import { meetingPoint, midpoint, pointOnWall, type WallFrame } from '../geometry';
+import { type Face, isIndoors, JOIN_MM, type Layout, spaceAt } from '../layout';
 import type { Opening } from '../model';
 import { contactsOf, isAcross, isLevelWith, memoizeIn, parallelsOf, SOLID_GAP_MM } from './contacts';
-import { cornersOfFace, type FaceCorner, isJutting } from './corners';
-import { enclosureOf, facesOfSpace, isOutline } from './enclosures';
+import { cornersOfFace } from './corners';
+import { enclosureOf, isOutline } from './enclosures';
 import type { Lines } from './lines';
 import { pieceAt } from './pieces';
 import { type Tip, tipsOf } from './tips';
-import {
-  clearanceTo,
-  gapTo,
-  pointOf,
-  type LineFunction,
-  spanAlong,
-  type Intersection,
-  vertexOf,
-  vertexOfTip,
-} from './quantities';
+import { gapTo, type LineFunction, spanAlong, vertexOf, vertexOfTip } from './quantities';
 import { SHORTEST_MM } from './split';
 
 export interface SpanLimit {
@@ -46,11 +27,9 @@ export interface SpanLimit {
 const GIVING_SHARE = 1 / 3;
 const NARROWEST_ROOM_MM = SOLID_GAP_MM + 2;
 const SHORTEST_FACE_MM = 5;
-/** Faces further apart than this are taken not to meet in one edit. The solved floor is checked in any case. */
-const WITHIN_REACH_MM = 4_000;
 
 /** A stored plan may break a limit already. It may then stay as it is. */
-function limitOn(
+export function limitOn(
   quantity: LineFunction,
   leastMm: number,
   obstacle: SpanLimit['obstacle'],
@@ -104,41 +83,6 @@ export function wallLimits(lines: Lines, frame: WallFrame): SpanLimit[] {
   const quantity = spanAlong(vertexOfTip(lines, start), vertexOfTip(lines, end), frame.along);
   const crampedMm = Math.min(quantity.restMm, SHORTEST_MM);
   return [{ quantity, crampedMm, leastMm: frame.wall.body ? 0 : crampedMm - 1, obstacle: frame }];
-}
-
-function isInFrontOf(corner: Intersection, from: Intersection, to: Intersection): boolean {
-  const [at, start, end] = [pointOf(corner), pointOf(from), pointOf(to)];
-  const alongMm = dot(minus(at, start), directionTo(start, end));
-  return alongMm > SHORTEST_FACE_MM && alongMm < distance(start, end) - SHORTEST_FACE_MM;
-}
-
-/** Keeps whatever juts into a room, or outdoors, clear of the faces opposite. */
-export function clearanceLimits(lines: Lines, space: Space | null): SpanLimit[] {
-  const { layout } = lines;
-  const faces = facesOfSpace(layout, space).filter(({ walls }) => layout.frames.get(walls[0].wallId)?.wall.body);
-  if (faces.length <= 4) return [];
-  const jutting = faces.flatMap((face): FaceCorner[] => {
-    const { from, to } = cornersOfFace(layout, face);
-    return [...(isJutting(from) ? [from] : []), ...(to.met ? [] : [to])];
-  });
-  return faces.flatMap((face) => {
-    const way = directionTo(face.from, face.to);
-    const air = leftOf(way);
-    return jutting.flatMap((corner) => {
-      const fromStart = minus(corner.at, face.from);
-      const [outMm, alongMm] = [dot(fromStart, air), dot(fromStart, way)];
-      const besideMm = Math.max(-alongMm, alongMm - face.lengthMm);
-      if (outMm <= JOIN_MM || outMm > WITHIN_REACH_MM || besideMm > WITHIN_REACH_MM / 4) return [];
-      // A corner that looks the same way as the face stands on a step in it, and the step has its own limit.
-      const looks = [corner, corner.met ?? corner].map(
-        ({ frame, side }) => dot(frame.left, air) * (side === 'left' ? 1 : -1),
-      );
-      if (Math.max(...looks) > 0.5) return [];
-      const ends = cornersOfFace(layout, face);
-      const [at, from, to] = [corner, ends.from, ends.to].map((each) => vertexOf(lines, each));
-      return limitOn(clearanceTo(from.along, at), JOIN_MM + 5, face, () => isInFrontOf(at, from, to));
-    });
-  });
 }
 
 /** A void between two walls that is drawn solid, such as a duct. It must neither close nor open into a room. */

@@ -64,6 +64,7 @@ const NO_PRESETS: ReadonlyMap<WallFrame, Preset> = new Map();
 export class Lines {
   readonly all: WallLine[] = [];
   private readonly members = new Map<Piece | Tip, Member>();
+  private readonly linedWalls = new Set<WallFrame>();
 
   constructor(
     readonly layout: Layout,
@@ -73,6 +74,10 @@ export class Lines {
 
   isRigid(joint: Joint): boolean {
     return joint.isStraight && !this.isParted(joint);
+  }
+
+  mayMove(frame: WallFrame): boolean {
+    return this.linedWalls.has(frame) || this.presets.has(frame);
   }
 
   /** Puts every line back where it was. */
@@ -116,7 +121,10 @@ export class Lines {
       }
     }
     const made = new WallLine(midpoint(first, last), left, distance(first, last), [...run]);
-    for (const each of run) this.memberOf(each).line = made;
+    for (const each of run) {
+      this.memberOf(each).line = made;
+      this.linedWalls.add(each.frame);
+    }
     this.all.push(made);
     return made;
   }

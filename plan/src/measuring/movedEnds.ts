@@ -66,20 +66,23 @@ const surfacesBehind = memoizeIn((lines: Lines, tip: Tip): readonly LineSurface[
   });
 });
 
-/** The end that carries straight on from this one, unless the two have parted in a step. */
-export function twinOf(lines: Lines, tip: Tip): Tip | undefined {
+/** Whether a wall carries straight on from this end, and the two have not parted in a step. */
+function runsOn(lines: Lines, tip: Tip): boolean {
   const { frame, next } = tip;
-  const beyond = tipBeyond(lines.layout, tip);
-  if (!next || !beyond) return undefined;
+  if (!next) return false;
   const shiftMm = (each: Tip): number => mmLeftOf(frame, pointOf(vertexOfTip(lines, each))) - mmLeftOf(frame, each.at);
-  const partedMm = shiftMm(beyond) - shiftMm(tip);
-  return isStep(next.leftStepMm + partedMm, next.rightStepMm + partedMm) ? undefined : beyond;
+  const beyond = (lines.mayMove(frame) || lines.mayMove(next.other)) && tipBeyond(lines.layout, tip);
+  const partedMm = beyond ? shiftMm(beyond) - shiftMm(tip) : 0;
+  return !isStep(next.leftStepMm + partedMm, next.rightStepMm + partedMm);
 }
+
+export const twinOf = (lines: Lines, tip: Tip): Tip | undefined =>
+  runsOn(lines, tip) ? tipBeyond(lines.layout, tip) : undefined;
 
 /** The walls across an end may have parted. It must then reach the furthest, and any that has slid off it from behind. */
 export function endOf(lines: Lines, tip: Tip, vertex: Intersection): Point {
   // Two ends that meet must go to the same place.
-  if (twinOf(lines, tip)) return pointOf(vertex);
+  if (runsOn(lines, tip)) return pointOf(vertex);
   const across = surfacesAcross(lines, tip);
   return [...(across.length > 0 ? across : [vertex.across]), ...surfacesBehind(lines, tip)]
     .map((guide) => pointOf({ ...vertex, across: guide }))

@@ -4,6 +4,7 @@ import { type Layout, ROUNDING_MM } from '../layout';
 import { type Floor, newId, type Opening, OPENING_CLEARANCE_MM, type Point, type Wall } from '../model';
 import { isOblique } from './leeway';
 import type { Lines } from './lines';
+import { HOLDS_WITHIN_MM } from './located';
 import { offsetsIn } from './openingPlaces';
 import { type Run } from './runs';
 import { type Tip } from './tips';
@@ -51,7 +52,7 @@ function wallOf(lines: Lines, draft: WallDraft, id: string, biasMm: number): Wal
 function withRoomFor(wall: Wall, { start, end }: Run['spareMm'], edgeMm: number): Wall {
   const frame = frameOf(wall);
   const lackMm = Math.ceil(edgeMm + OPENING_CLEARANCE_MM - frame.lengthMm);
-  if (lackMm <= 0 || lackMm > start + end + 2 * ROUNDING_MM) return wall;
+  if (lackMm <= 0 || lackMm > start + end + HOLDS_WITHIN_MM) return wall;
   const backMm = Math.floor(Math.min(start, lackMm / 2 + Math.max(0, lackMm / 2 - end)));
   const roundingMm = frame.along.x * frame.along.y === 0 ? 0 : ROUNDING_MM;
   const [from, to] = [-backMm, frame.lengthMm + lackMm - backMm + roundingMm].map((mm) =>

@@ -23,6 +23,7 @@ import { STEP_MM } from './pieces';
 import { directionOf, pointOf, vertexOf } from './quantities';
 import { rebuild, type Rebuilt } from './rebuild';
 import { outOfSquareMm } from './squareness';
+import { measurementOn } from './stored';
 import { missMm, type System } from './System';
 import { cannotHold, gaveWayMessage, outOfSquareMessage } from './wording';
 
@@ -209,10 +210,13 @@ export function solutionOf(system: System, units: Units, rebuilt = rebuild(syste
 function newlyOutOfSquare({ problem: { layout }, spaces, lines }: System, after: Layout, units: Units): OutOfSquare[] {
   if (lines.all.every(({ tilt }) => tilt === 0)) return [];
   return [...spaces].flatMap((whole) => {
-    const old = whole && facesOfSpace(layout, whole)[0].space;
+    const face = whole && facesOfSpace(layout, whole)[0];
+    const old = face && !isUnchangedIn(after, face) && face.space;
     const space = old && spaceAfter(layout, after, old);
     const mm = space ? outOfSquareMm(after, space) : 0;
     if (!old || !space || mm < STEP_MM || mm <= outOfSquareMm(layout, old) + 5) return [];
+    // No tape can have been misread in a room that is still a sketch.
+    if (!facesOfSpace(after, space.whole ?? space).some((each) => measurementOn(after, each))) return [];
     return { space, mm, message: outOfSquareMessage(after, space, mm, units) };
   });
 }
