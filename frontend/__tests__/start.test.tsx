@@ -1,11 +1,11 @@
 import { App } from '@/app/App';
-import { deferred } from '@/app/deferredScreens';
 
-jest.mock('three', () => {
-  throw new Error('three.js was loaded.');
-});
+const mockLoaded = [];
+jest.mock('three', () => mockLoaded.push('three') && jest.requireActual('three'));
+jest.mock('react-native-actions-sheet', () => mockLoaded.push('sheets') && {});
 
-test('three.js is not loaded at start, but when 3D is first opened', () => {
-  expect(App).toBeInstanceOf(Function);
-  expect(deferred.Viewer).toThrow('three.js was loaded.');
+test('three.js and the sheets are not loaded at start, but with the later screens', async () => {
+  expect([typeof App, mockLoaded]).toEqual(['function', []]);
+  await import('@/app/laterScreens');
+  expect(mockLoaded).toEqual(['sheets', 'three']);
 });

@@ -5,7 +5,9 @@ import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { newDesign } from '@planner/plan/model';
+import { laterScreens } from '@/app/deferredScreens';
 import { ViewerScreen } from '@/app/ViewerScreen';
+import { SheetLibrary } from '@/components/ui';
 import { useDesign } from '@/stores/library';
 import { createRenderer } from '@/viewer/renderer';
 import { floorOf, rectangle } from '../../plan/tests/floors';
@@ -38,9 +40,11 @@ async function openWalk() {
   const params = { designId: design.id, floorId: floor.id, mode: 'walk' };
   render(
     <NavigationContainer>
-      <Stack.Navigator>
-        <Stack.Screen name="Viewer">{() => <ViewerScreen navigation={navigation} route={{ params }} />}</Stack.Screen>
-      </Stack.Navigator>
+      <SheetLibrary value={laterScreens}>
+        <Stack.Navigator>
+          <Stack.Screen name="Viewer">{() => <ViewerScreen navigation={navigation} route={{ params }} />}</Stack.Screen>
+        </Stack.Navigator>
+      </SheetLibrary>
     </NavigationContainer>,
   );
   layOut(390, 844);

@@ -4,12 +4,17 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Notices } from '@/components/ui';
+import { Notices, SheetLibrary } from '@/components/ui';
 import { FONT_FILES } from '@/config/fonts';
 import { PALETTES } from '@/config/theme';
 import { PaletteContext } from '@/hooks/usePalette';
 import { startServices } from '@/app/startServices';
+import { laterScreens } from './deferredScreens';
 import { Navigator } from './Navigator';
+
+/** Long enough for the first screen to be painted, and shorter than it takes to find a card and tap it. */
+const LOAD_AHEAD_MS = 150;
+const loadAhead = (): void => void setTimeout(laterScreens.load, LOAD_AHEAD_MS);
 
 export function App(): ReactElement {
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
@@ -22,8 +27,14 @@ export function App(): ReactElement {
         <SafeAreaProvider>
           <StatusBar style="auto" />
           {(fontsLoaded || fontError) && (
-            <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
-              <Navigator />
+            <NavigationContainer
+              theme={{ ...DefaultTheme, colors }}
+              documentTitle={{ enabled: false }}
+              onReady={loadAhead}
+            >
+              <SheetLibrary value={laterScreens}>
+                <Navigator />
+              </SheetLibrary>
             </NavigationContainer>
           )}
           <Notices />

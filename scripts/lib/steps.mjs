@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { EXPO_ENV, ROOT, run, TO_STDERR } from './run.mjs';
+import { addLoadingHints } from './site.mjs';
 import { whenStale } from './stale.mjs';
 
 export const SERVER_ENTRY = join(ROOT, 'dist/server/main.js');
@@ -36,13 +37,14 @@ export const buildServer = () =>
   );
 
 export const buildWeb = () =>
-  whenStale('dist/web/.built', ['frontend', 'plan/src', 'package-lock.json'], () => {
+  whenStale('dist/web/.built', ['frontend', 'plan/src', 'scripts/lib', 'package-lock.json'], () => {
     console.error('Building the app.');
     run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', '../dist/web'], {
       cwd: join(ROOT, 'frontend'),
       env: EXPO_ENV,
       stdio: TO_STDERR,
     });
+    addLoadingHints(join(ROOT, 'dist/web'));
   });
 
 export async function buildAll() {

@@ -1,8 +1,20 @@
-import { type ReactElement, type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type * as Sheets from 'react-native-actions-sheet';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
+import { NEEDS_CONNECTION } from '@/services/api/http';
+import { notify } from '@/services/device/notices';
+import type { DeferredCode } from '@/hooks/deferredCode';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { Notices } from './Notices';
@@ -22,11 +34,31 @@ interface Props {
   children: ReactNode;
 }
 
+/** The library brings the gesture and animation libraries with it, so the app loads it after its first screen. */
+export const SheetLibrary = createContext<DeferredCode<{ sheets: typeof Sheets }> | null>(null);
+
 /** A modal bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, onClose, keepsText, children }: Props): ReactElement {
-  // It brings the gesture and animation libraries with it, which the first screen does without.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { default: ActionSheet, ScrollView } = require('react-native-actions-sheet') as typeof Sheets;
+export function Sheet(props: Props): ReactElement | null {
+  const library = useContext(SheetLibrary);
+  if (!library) throw new Error('A sheet belongs inside the app.');
+  const { code, hasFailed } = library.useCode();
+  const { onClose } = props;
+  useEffect(() => {
+    if (!hasFailed) return;
+    notify(NEEDS_CONNECTION, 'error');
+    onClose();
+  }, [hasFailed, onClose]);
+  return code ? <LoadedSheet {...props} library={code.sheets} /> : null;
+}
+
+function LoadedSheet({
+  library,
+  title,
+  onClose,
+  keepsText,
+  children,
+}: Props & { library: typeof Sheets }): ReactElement {
+  const { default: ActionSheet, ScrollView } = library;
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const sheet = useRef<Sheets.ActionSheetRef>(null);
