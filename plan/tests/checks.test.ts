@@ -44,6 +44,35 @@ describe('Check', () => {
     ['the sample house', sampleHouseFloors()],
   ])('finds nothing wrong with %s', (_, floors) => expect(messagesOf(floors)).toEqual([]));
 
+  test('finds the way into a shallow wardrobe behind wide doors', () => {
+    const walls = [
+      wallBetween([6460, 0], [6460, 2230], { body: 'centre', thicknessMm: 95 }),
+      wallBetween([6460, 2230], [7230, 2230], { body: 'centre', thicknessMm: 95 }),
+    ];
+    const doors = openingIn(walls[0], 110, { type: 'doorway', widthMm: 1950 });
+    expect(messagesOf(floorOf([...shell, ...walls], { openings: [FRONT_DOOR, doors] }))).toEqual([]);
+  });
+
+  test('a sliver of plaster on a corner does not close a corridor', () => {
+    const mm = (min, max) => fc.integer({ min, max });
+    fc.assert(
+      fc.property(mm(2300, 2700), mm(5, 90), mm(1, 6), (x, lipMm, thickMm) => {
+        const top = [
+          [0, 0],
+          [x, 0],
+          [x, -thickMm],
+          [x - lipMm, -thickMm],
+          [x - lipMm, -900],
+          [x + 870, -900],
+          [x + 870, 0],
+        ];
+        const ring = [...top, [6000, 0], [6000, 1214], [0, 1214]].map(([x, y]) => ({ x, y }));
+        expect(routesFrom([ring], { x: 700, y: 607 }).to({ x: 5300, y: 607 })?.widthMm).toBe(1214);
+      }),
+      { seed: 3 },
+    );
+  });
+
   const window = openingIn(shell[0], 4500, { type: 'window', widthMm: 1200, sillMm: 900, heightMm: 1200 });
   test.each([
     [flat(null), 'There is no way into Bedroom.'],

@@ -1,6 +1,6 @@
-import Delaunator from 'delaunator';
 import { type Dimension, distance, midpoint, nearestOnSegment, type Ring, ringContains } from '../geometry';
 import type { Point } from '../model';
+import { looksAt, triangulatedSamples, turnOf } from './outlineSamples';
 
 /** An empty circle that touches three points of the outlines. */
 export interface Circle extends Point {
@@ -22,53 +22,11 @@ export interface ClearanceMesh {
   readonly gapAt: (halfEdge: number) => Dimension;
 }
 
-const SPACING_MM = 200;
-/** Enough for the longest wall. Only the border round an open plan is longer, and that can run for kilometres. */
-const MOST_PARTS = 250;
-
-/** Points along the rings, and for each the one before and the one after it. */
-function samplesOn(rings: readonly Ring[]): { points: Point[]; before: number[]; after: number[] } {
-  const points: Point[] = [];
-  const before: number[] = [];
-  const after: number[] = [];
-  for (const ring of rings) {
-    const first = points.length;
-    ring.forEach((from, i) => {
-      const to = ring[(i + 1) % ring.length];
-      const parts = Math.min(MOST_PARTS, Math.ceil(distance(from, to) / SPACING_MM));
-      for (let k = 0; k < parts; k++) {
-        before.push(points.length - 1);
-        after.push(points.length + 1);
-        points.push({ x: from.x + ((to.x - from.x) * k) / parts, y: from.y + ((to.y - from.y) * k) / parts });
-      }
-    });
-    before[first] = points.length - 1;
-    after[points.length - 1] = first;
-  }
-  return { points, before, after };
-}
-
-const turnOf = (a: Point, b: Point, c: Point): number => (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
-
 /** The free floor lies to the right of every edge of these rings. */
 export function clearanceMeshOf(free: readonly Ring[]): ClearanceMesh {
-  const { points, before, after } = samplesOn(free);
-  const coordinates = new Float64Array(2 * points.length);
-  points.forEach(({ x, y }, i) => {
-    coordinates[2 * i] = x;
-    coordinates[2 * i + 1] = y;
-  });
-  const { triangles, halfedges } = new Delaunator(coordinates);
+  const samples = triangulatedSamples(free);
+  const { points, before, after, triangles, halfedges } = samples;
   const endOf = (halfEdge: number): number => triangles[halfEdge % 3 === 2 ? halfEdge - 2 : halfEdge + 1];
-
-  function looksAt(sample: number, target: Point): boolean {
-    const at = points[sample];
-    const previous = points[before[sample]];
-    const next = points[after[sample]];
-    const isBeforeFirst = turnOf(previous, at, target) > 0;
-    const isBeforeSecond = turnOf(at, next, target) > 0;
-    return turnOf(previous, at, next) < 0 ? isBeforeFirst || isBeforeSecond : isBeforeFirst && isBeforeSecond;
-  }
 
   function shortestBetween(a: number, b: number): Dimension {
     let best: Dimension = { from: points[a], to: points[b], lengthMm: distance(points[a], points[b]) };
@@ -85,7 +43,8 @@ export function clearanceMeshOf(free: readonly Ring[]): ClearanceMesh {
   function widthMm(halfEdge: number): number {
     const a = triangles[halfEdge];
     const b = endOf(halfEdge);
-    if (after[a] === b || before[a] === b || !looksAt(a, points[b]) || !looksAt(b, points[a])) return 0;
+    if (after[a] === b || before[a] === b || !looksAt(samples, a, points[b]) || !looksAt(samples, b, points[a]))
+      return 0;
     return shortestBetween(a, b).lengthMm;
   }
 

@@ -23,12 +23,18 @@ export interface Route {
   readonly path: readonly Point[];
 }
 
+export interface ReachedPlace extends Circle {
+  /** It has more room round it than any place beside it. */
+  readonly isOpen: boolean;
+  readonly route: () => Route;
+}
+
 /** The widest routes from one point to all others. */
 export interface RouteTree {
   /** Unless told otherwise, the circle must also fit about the two points themselves. */
   readonly to: (point: Point, options?: { countsEnds: boolean }) => Route | undefined;
-  /** The places with most room round them that can be reached at all, and the route to each. */
-  readonly openPlaces: () => (Circle & { readonly widthMm: number; readonly route: () => Route })[];
+  /** All the free circles that can be reached at all. */
+  readonly places: () => ReachedPlace[];
 }
 
 /** A gap under this counts as none: between the mesh's points, a thin wall would look like one. */
@@ -89,7 +95,7 @@ export const isOnFreeFloor = (free: readonly Ring[], point: Point): boolean =>
 
 /** `free` is the free floor, as clockwise rings with anticlockwise holes. */
 export function routesFrom(free: readonly Ring[], start: Point): RouteTree {
-  if (!isOnFreeFloor(free, start)) return { to: () => undefined, openPlaces: () => [] };
+  if (!isOnFreeFloor(free, start)) return { to: () => undefined, places: () => [] };
   const mesh = clearanceMeshOf(free);
   const visits = visitAll(mesh, mesh.triangleAt(start) ?? 0);
 
@@ -110,16 +116,22 @@ export function routesFrom(free: readonly Ring[], start: Point): RouteTree {
       const visit = isOnFreeFloor(free, end) ? visits[mesh.triangleAt(end) ?? -1] : undefined;
       return visit && routeAlong(visit, end, countsEnds ? [diameterAt(free, start), diameterAt(free, end)] : []);
     },
-    openPlaces() {
+    places() {
       const circles = visits.map((visit) => visit && mesh.circleOf(visit.triangle));
       const radiusBeyond = (halfEdge: number): number =>
         circles[Math.floor(mesh.opposite[halfEdge] / 3)]?.radiusMm ?? 0;
       return visits.flatMap((visit, t) => {
         const circle = circles[t];
         if (!visit || !circle) return [];
-        const isLargest =
+        const isOpen =
           circle.radiusMm + 0.01 >= Math.max(radiusBeyond(3 * t), radiusBeyond(3 * t + 1), radiusBeyond(3 * t + 2));
-        return isLargest ? [{ ...circle, widthMm: visit.widthMm, route: () => routeAlong(visit, circle, []) }] : [];
+        return {
+          x: circle.x,
+          y: circle.y,
+          radiusMm: circle.radiusMm,
+          isOpen,
+          route: () => routeAlong(visit, circle, []),
+        };
       });
     },
   };
