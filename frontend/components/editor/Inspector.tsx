@@ -29,10 +29,10 @@ function rowsOf(fields: readonly Field[]): (readonly Field[])[] {
   return [fields.slice(0, count), fields.slice(count)].filter((row) => row.length > 0);
 }
 
-function Caution({ message, remedy }: NonNullable<Form['caution']>): ReactElement {
+function Caution({ message, remedy, isCalm }: NonNullable<Form['caution']>): ReactElement {
   return (
-    <View style={[styles.caution, { backgroundColor: usePalette().cautionTint }]}>
-      <Txt kind="caption" color="cautionInk" role="status" style={styles.fill}>
+    <View style={[styles.caution, { backgroundColor: usePalette()[isCalm ? 'blueTint' : 'cautionTint'] }]}>
+      <Txt kind="caption" color={isCalm ? 'blueInk' : 'cautionInk'} role="status" style={styles.fill}>
         {message}
       </Txt>
       {remedy && <Button label={remedy.label} compact onPress={remedy.run} style={styles.fill} />}

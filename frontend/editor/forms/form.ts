@@ -72,7 +72,7 @@ export interface Form {
   readonly shortcut?: Action;
   /** A line under the fields, such as a figure that follows from them. */
   readonly note?: string;
-  readonly caution?: { readonly message: string; readonly remedy?: Action };
+  readonly caution?: { readonly message: string; readonly remedy?: Action; readonly isCalm?: boolean };
   readonly choices?: readonly OptionGroup[];
   /** The main button, which a keyboard's Enter also presses. */
   readonly primary?: Action;

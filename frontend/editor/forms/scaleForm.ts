@@ -105,7 +105,7 @@ export function scaleForm(editor: Editor, selection: ScaleSelection): Form {
     ),
     caution: isQuestioned
       ? { message: doubt, remedy: { label: 'Yes, use it', run: () => editor.showRefusal(submit(realMm)) } }
-      : { message: isReporting ? report.message : promptFor(state, selection) },
+      : { message: isReporting ? report.message : promptFor(state, selection), isCalm: isUnconfirmed },
     fields: [field],
     note: drawnMm && realMm ? scalePreview(design, realMm / drawnMm, units) : undefined,
     shortcut: entry.fieldKey || isReporting || !line ? undefined : shortcut,
