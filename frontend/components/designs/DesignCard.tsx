@@ -1,6 +1,6 @@
 import type { DesignSummary } from '@planner/plan/api';
-import { memo, type ReactElement, useRef } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, RoundButton, Tappable, Txt } from '@/components/ui';
 import { GAP, RADIUS, SHADOW, TOUCH_TARGET_PT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -9,6 +9,7 @@ import { useHasConflict } from '@/stores/conflicts';
 import { useSaveState } from '@/stores/library';
 import { splitCardName } from './cardName';
 import { Thumbnail } from './Thumbnail';
+import { useTapOrHold } from './useTapOrHold';
 
 interface Props extends Pick<DesignSummary, 'id' | 'name' | 'updatedAt' | 'thumbnailUrl'> {
   widthPt: number;
@@ -25,28 +26,14 @@ export const DesignCard = memo(function DesignCard(props: Props): ReactElement {
   const isBehind = status === 'offline' || status === 'failed';
   const hasConflict = useHasConflict(id);
   const lines = splitCardName(name) ?? [name];
-  const isHeld = useRef(false);
-
-  function openMenuByHolding(): void {
-    isHeld.current = true;
-    onMenu(id);
-  }
-
-  // A browser would turn the lifted finger into a click on the menu that has opened under it.
-  function endTouch(event: GestureResponderEvent): void {
-    if (isHeld.current && event.cancelable) event.preventDefault();
-    isHeld.current = false;
-  }
+  const presses = useTapOrHold(
+    () => onOpen(id),
+    () => onMenu(id),
+  );
 
   return (
     <View style={[styles.card, { width: widthPt, height: heightPt, backgroundColor: palette.card }]}>
-      <Tappable
-        aria-label={name}
-        onPress={() => onOpen(id)}
-        onLongPress={openMenuByHolding}
-        onTouchEnd={endTouch}
-        style={styles.face}
-      >
+      <Tappable aria-label={name} {...presses} style={styles.face}>
         <Thumbnail id={id} url={thumbnailUrl} widthPt={widthPt} heightPt={pictureHeightPt} />
         <View style={styles.words}>
           <View>
