@@ -37,7 +37,7 @@ export interface FaceCorner extends WallFace {
 }
 
 /** At a shallow corner, a sliver of the next wall also shows on a face. It runs another way, and does not count. */
-const SAME_FACE_SINE = 0.05;
+export const SAME_FACE_SINE = 0.05;
 
 function wallNearest(layout: Layout, sides: Face['walls'], at: Point): WallFace | undefined {
   let best: WallFace | undefined;

@@ -23,13 +23,21 @@ export function addTerm<Unknown>({ unknowns, factors }: Expression<Unknown>, unk
 export class Elimination<Unknown> {
   private readonly solved = new Map<Unknown, Expression<Unknown>>();
 
-  /** Requires that the expression is 0. False if no unknown that is still free has a factor of at least `leastPivot`. */
-  add(expression: Expression<Unknown>, leastPivot: number): boolean {
+  /**
+   * Requires that the expression is 0. False if no unknown that is still free has a factor of at least `leastPivot`, or if
+   * that unknown would have to go too far.
+   */
+  add(
+    expression: Expression<Unknown>,
+    leastPivot: number,
+    isTooFar?: (unknown: Unknown, value: number) => boolean,
+  ): boolean {
     const { constant, unknowns, factors } = this.substituted(expression);
     let pivot = 0;
     for (let i = 1; i < factors.length; i++) if (Math.abs(factors[i]) > Math.abs(factors[pivot])) pivot = i;
     if (factors.length === 0 || Math.abs(factors[pivot]) < leastPivot) return false;
     const answer: Expression<Unknown> = { constant: -constant / factors[pivot], unknowns: [], factors: [] };
+    if (isTooFar?.(unknowns[pivot], answer.constant)) return false;
     for (let i = 0; i < factors.length; i++) {
       if (i !== pivot && Math.abs(factors[i]) >= NEGLIGIBLE) addTerm(answer, unknowns[i], -factors[i] / factors[pivot]);
     }

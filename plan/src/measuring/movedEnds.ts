@@ -14,6 +14,7 @@ import {
 import { facesOfWall, JOIN_MM, PARALLEL_SINE, ROUNDING_MM } from '../layout';
 import { type Point } from '../model';
 import { crossWallsOf, isAcross, joins, memoizeIn } from './contacts';
+import { SAME_FACE_SINE } from './corners';
 import type { Lines, LineSurface } from './lines';
 import { type Run } from './runs';
 import { isStep, piecesOf, pieceAt } from './pieces';
@@ -31,6 +32,8 @@ export function straightened(lines: Lines, { frame }: Run, vertex: Intersection)
     const [fromMm, toMm] = [mmAlong(frame, from) - atMm, mmAlong(frame, to) - atMm];
     if (walls.length < 2 || fromMm * toMm > 0) continue;
     const way = directionTo(from, to);
+    // At a shallow corner, a sliver of this wall shows on the next wall's face.
+    if (Math.abs(dot(way, frame.left)) > SAME_FACE_SINE) continue;
     const onFace = pointOnWall(frame, atMm, faceLineMm(frame, toMm > fromMm ? 'left' : 'right'));
     const offMm = dot(minus(from, onFace), leftOf(way));
     if (Math.abs(offMm) > ROUNDING_MM) continue;

@@ -12,6 +12,8 @@ import { type Equation, type JointEquation, type MeasuredEquation, missMm, type 
 
 /** An equation is not met by moving a line more than ten times as far as it misses; a mere wish, twice as far. */
 const LEAST_PIVOT = { need: 0.1, wish: 0.45 };
+/** Slight slants multiply along a chain of walls, so no wish moves a line more than this many times the largest miss. */
+const MOST_LEVERAGE = 4;
 /** Enough to keep the two walls at a face's ends from touching, after which they would move as one. */
 const SPARE_MM = WALL_THICKNESS_MM.max;
 const EXACT_MM = 0.05;
@@ -79,12 +81,15 @@ function newtonStep(
   anchors: readonly LineSurface[],
   wishes: readonly Equation[],
   missOf: (equation: Equation) => Expression<WallLine>,
+  reachMm: number,
 ): boolean {
   const { lines } = system;
   const elimination = new Elimination<WallLine>();
   const add = (equation: Equation, leastPivot: number): boolean => elimination.add(missOf(equation), leastPivot);
+  const isTooFar = (line: WallLine, byMm: number): boolean => Math.abs(line.offsetMm + byMm) > reachMm;
+  const wish = (miss: Expression<WallLine>): boolean => elimination.add(miss, LEAST_PIVOT.wish, isTooFar);
   const stay = (line: WallLine | undefined): void => {
-    if (line) elimination.add({ constant: line.offsetMm, unknowns: [line], factors: [1] }, LEAST_PIVOT.wish);
+    if (line) wish({ constant: line.offsetMm, unknowns: [line], factors: [1] });
   };
 
   const taken: Equation[] = [];
@@ -97,7 +102,7 @@ function newtonStep(
     else if (mayWait) waiting.push(equation);
   }
   for (const { member } of anchors) stay(lines.lineOf(member));
-  taken.push(...wishes.filter((equation) => add(equation, LEAST_PIVOT.wish)));
+  taken.push(...wishes.filter((equation) => wish(missOf(equation))));
   taken.push(...waiting.filter((equation) => add(equation, LEAST_PIVOT.need)));
   inStayingOrder(system).forEach(stay);
   for (const line of lines.all) line.offsetMm += elimination.valueOf(line);
@@ -181,8 +186,13 @@ export function shiftLines(system: System, { lead, prefersNewer, staysLocal, giv
     ];
     lines.reset();
     const anchors = anchorsOf(system);
+    const mostMissMm = [...needs, ...wishes].reduce(
+      (mm, each) => Math.max(mm, Math.abs(missAtRest(each).constant)),
+      HOLDS_WITHIN_MM,
+    );
     for (let step = 0; step < NEWTON_STEPS; step++) {
-      if (newtonStep(system, needs, anchors, wishes, step === 0 ? missAtRest : missNow)) break;
+      if (newtonStep(system, needs, anchors, wishes, step === 0 ? missAtRest : missNow, MOST_LEVERAGE * mostMissMm))
+        break;
     }
   }
 
