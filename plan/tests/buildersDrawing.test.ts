@@ -1,4 +1,4 @@
-import { widthEms } from '../src/drawing';
+import { toPlan, widthEms } from '../src/drawing';
 import { directionAt, overlap } from '../src/geometry';
 import { cutsOf, layoutOf, measuredFaces, nameRoom, settled, updateRoom } from '../src/layout';
 import { measure, type Solution } from '../src/measuring';
@@ -62,6 +62,13 @@ test('the plan gives the overall size, thicknesses, a low wall and a lower ceili
       .map(({ text }) => text)
       .join(' '),
   ).toContain('outside walls 300 mm, inside walls 100 mm.');
+});
+
+test('a thickness is not marked where a chimney breast makes the wall thicker', () => {
+  const breasts = [150, 2850].map((y) => wallBetween([800, y], [4200, y], { body: 'centre', thicknessMm: 300 }));
+  const [{ words, layers }] = print([settled(floorOf([...rectangle(5000, 3000), ...breasts]))]).pages;
+  const { x } = toPlan(layers[0].camera, words.find(({ text }) => text === '100 mm wall')!.at);
+  expect(Math.abs(x - 2500)).toBeGreaterThan(1700);
 });
 
 test('the schedules give each door, window and room, and the marks are on the plan', () => {

@@ -20,7 +20,7 @@ import { formatScale, type PageSetup, pageSetups, type Paper, PAPERS, PX_PER_PT,
 import { type PrintedFloor, printedFloorOf } from './printedFloor';
 import { caption, type PageSize, type Printout, SMALL_PRINT_PX } from './printout';
 import { openingMarks, schedulesOf } from './schedules';
-import { paginate } from './tables';
+import { onOnePage, paginate } from './tables';
 
 export const NOTHING_TO_EXPORT = 'There is nothing to export yet. Draw a wall first.';
 
@@ -97,8 +97,7 @@ function floorPages(
 
   const tables = schedulesOf(storey, marks, roomNumbers, units);
   const sparePx = body.heightPx - planPx - LEGEND_LINE_PX;
-  const squeezed = paginate(tables, { ...body, heightPx: sparePx });
-  const under = squeezed.length === 1 && squeezed[0].heightPx <= sparePx ? squeezed[0] : undefined;
+  const under = onOnePage(tables, { ...body, heightPx: sparePx });
   const tablesPx = under ? under.heightPx + LEGEND_LINE_PX : 0;
 
   const legendWords = wrapText(legend.join(' '), body.widthPx / SMALL_PRINT_PX).map((line, i) =>

@@ -73,9 +73,20 @@ function tablePage(columns: readonly Band[][], widthPx: number): TablePage {
   return { heightPx: Math.max(...columns.map(heightOf)), partAt };
 }
 
+const columnsIn = ({ widthPx }: PageSize): number =>
+  Math.max(1, Math.floor((widthPx + GUTTER_PX) / (NARROWEST_PX + GUTTER_PX)));
+
+/** All the tables in this much room, if they fit. */
+export function onOnePage(tables: readonly PrintedTable[], room: PageSize): TablePage | undefined {
+  // Wrapping every cell is slow, and a long schedule cannot fit however its cells wrap.
+  const leastPx = tables.reduce((sum, { rows }) => sum + rows.length * (LINE_PX + PADDING_PX), 0);
+  const pages = leastPx > columnsIn(room) * room.heightPx ? [] : paginate(tables, room);
+  return pages.length === 1 && pages[0].heightPx <= room.heightPx ? pages[0] : undefined;
+}
+
 /** Runs the tables down columns and across pages of this size. Each column repeats its table's headings. */
 export function paginate(tables: readonly PrintedTable[], room: PageSize): TablePage[] {
-  const perPage = Math.max(1, Math.floor((room.widthPx + GUTTER_PX) / (NARROWEST_PX + GUTTER_PX)));
+  const perPage = columnsIn(room);
   const widthPx = Math.min(WIDEST_PX, (room.widthPx + GUTTER_PX) / perPage - GUTTER_PX);
   const columns: Band[][] = [];
   let usedPx = Infinity;

@@ -10,16 +10,18 @@ const SHARES_ALONG = [0.25, 0.75, 0.5, 0.1, 0.9, 0.38, 0.62];
 /** A wall that carries on from another within about 30° needs no callout of its own. */
 const IN_LINE_COSINE = 0.86;
 
-/** Points on the wall's faces, off its openings, the outdoor ones first. */
+/** Points on the wall's faces, off its openings and any chimney breast, the outdoor ones first. */
 function targetsOn(layout: Layout, frame: WallFrame): CalloutTarget[] {
   const openings = layout.floor.openings.filter(({ wallId }) => wallId === frame.wall.id);
+  const beside = ({ point, toward }: CalloutTarget): Point => advance(point, toward, 10);
+  const isOpenFloor = (point: Point): boolean => !isIndoors(layout, point) || Boolean(spaceAt(layout, point));
+  const isBare = (mm: number): boolean => SIDES.every((side) => isOpenFloor(beside(targetOnWall(frame, mm, side))));
   const solidMm = SHARES_ALONG.map((share) => share * frame.lengthMm).filter(
-    (mm) => !openings.some(({ offsetMm, widthMm }) => mm > offsetMm && mm < offsetMm + widthMm),
+    (mm) => !openings.some(({ offsetMm, widthMm }) => mm > offsetMm && mm < offsetMm + widthMm) && isBare(mm),
   );
   const targets = (solidMm.length > 0 ? solidMm : [0]).flatMap((mm) =>
     SIDES.map((side) => targetOnWall(frame, mm, side)),
   );
-  const beside = ({ point, toward }: CalloutTarget): Point => advance(point, toward, 10);
   return [
     ...targets.filter((target) => !isIndoors(layout, beside(target))),
     ...targets.filter((target) => spaceAt(layout, beside(target))),
