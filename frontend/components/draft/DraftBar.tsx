@@ -9,7 +9,7 @@ import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
 import { draftIn, readOnlyReason } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
-/** On a shorter screen, the keypad and this bar together would leave no room for the plan. */
+/** On a shorter screen, the keypad or a panel and this bar together would leave no room for the plan. */
 const ROOMY_HEIGHT_PT = 700;
 
 /** Over a plan that lies on a photo: the banner until the scale is set, the way to set it, and the photo's switch. */
@@ -18,15 +18,16 @@ export function DraftBar(): ReactElement | null {
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const usage = useAiUsage();
-  const { draft, isTraced, isByPoints, isScaling, isTyping } = useEditorState((state) => ({
+  const { draft, isTraced, isByPoints, isScaling, isTyping, hasPanel } = useEditorState((state) => ({
     draft: readOnlyReason(state) ? undefined : draftIn(state),
     isTraced: state.design.source === 'photo',
     isByPoints: state.selection?.kind === 'scale' && state.selection.points !== undefined,
     isTyping: state.entry.fieldKey !== null,
+    hasPanel: state.selection !== null,
     isScaling: state.selection?.kind === 'scale',
   }));
   useEffect(() => askForScale(editor), [editor]);
-  if (!draft || (isTyping && height < ROOMY_HEIGHT_PT)) return null;
+  if (!draft || ((isTyping || (hasPanel && draft.scaleSet)) && height < ROOMY_HEIGHT_PT)) return null;
 
   const scale = (): void => startScaling(editor);
   const title = isTraced ? 'AI draft' : 'Tracing a photo';

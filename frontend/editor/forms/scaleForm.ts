@@ -53,6 +53,9 @@ function applyScale(editor: Editor, scaled: Outcome<Pick<Scaled, 'design' | 'adj
   return refusal;
 }
 
+/** Thin, since it usually runs through the very size that is being copied. */
+const POINTS_LINE_PX = 1.5;
+
 function promptFor({ design: { draft, source } }: EditorState, { points }: ScaleSelection): string {
   if (points)
     return points.length < 2 ? 'Tap both ends of a length that you know.' : 'Enter the real length between them.';
@@ -112,7 +115,10 @@ export function scaleForm(editor: Editor, selection: ScaleSelection): Form {
     submit: { label: 'Set', run: ([lengthMm]) => submit(lengthMm) },
     onTap: (point) => pickToScaleBy(editor, selection, point),
     face,
-    overlay: { shapes: line && [facesShape([line])], anchors: points ?? (face && [face.from, face.to]) },
+    overlay: {
+      shapes: line && [face ? facesShape([face]) : { ...facesShape([line]), strokePx: POINTS_LINE_PX }],
+      anchors: points ?? (face && [face.from, face.to]),
+    },
     // Until the keypad needs the room, every wall stays in view, since any of them may be picked.
     extent:
       line && (entry.fieldKey || face)
