@@ -4,7 +4,7 @@ import { distance, times } from '@planner/plan/geometry';
 import { type Space, spaceAt } from '@planner/plan/layout';
 import { bestBy, sum } from '../grayImage';
 import { type PlacedText, type SizeFit, sizeFitOf } from '../print';
-import { type Bar, middleOf, movedLeft, reversed } from './bar';
+import { type Bar, middleOf, movedLeft, reversed, stretchOf, TOUCH_PX } from './bar';
 import { bayLeftOf } from './bays';
 import { breaksRound, doorsAcross, wardrobeFronts } from './closures';
 import type { Gap } from './GapFinder';
@@ -61,7 +61,8 @@ function extensionsIn({ found: { finder, doorPx }, layout, mmPerPx }: WallTrace,
       if ((end.isTip || landing?.isTip) && isNarrow) return { closes: [plain], cost: COST.likely };
       if (!space || (landing && (end.isJamb || landing.isJamb)))
         return { closes: [plain], cost: COST.possible - COST.drawn };
-      return [-0.5, 0.5].map((side) => ({ divides: movedLeft(gap, side * gap.thicknessPx), cost: COST.possible }));
+      const line = stretchOf(gap, -TOUCH_PX, gap.lengthPx + TOUCH_PX);
+      return [-0.5, 0.5].map((side) => ({ divides: movedLeft(line, side * gap.thicknessPx), cost: COST.possible }));
     });
 }
 
@@ -113,7 +114,7 @@ function cutsOffAlcove(after: WallTrace, { closes = [], divides }: Change, texts
   return cut !== undefined && spacesBeside(after, cut).some((space) => space && !isRoom(space));
 }
 
-export function fittedToLabels(start: WallTrace, textsAt: TextsAt, evidence: Evidence): WallTrace {
+export function fittedToLabels(start: WallTrace, textsAt: TextsAt, evidence: Evidence, deadlineMs: number): WallTrace {
   const worded = textsAt(start.mmPerPx).filter(({ lines, namesRoom }) => namesRoom || /[a-z]{5}/i.test(lines.join()));
   const texts = roomTextsOf(worded);
   const fitOf = ({ layout }: WallTrace, text: PlacedText): SizeFit | undefined =>
@@ -134,6 +135,7 @@ export function fittedToLabels(start: WallTrace, textsAt: TextsAt, evidence: Evi
         .slice(0, triesLeft);
       triesLeft -= changes.length;
       const results = changes.flatMap((change) => {
+        if (performance.now() > deadlineMs) return [];
         const trace = changed(best, change);
         return cutsOffAlcove(trace, change, worded) ? [] : { trace, score: scoreOf(trace) - change.cost };
       });

@@ -1,6 +1,13 @@
-import { cross, dot, frameOf, leftOf } from '@planner/plan/geometry';
-import { type Layout, PARALLEL_SINE } from '@planner/plan/layout';
-import { DEFAULT_OPENING_SIZES, newId, type Opening, OPENING_CLEARANCE_MM, type Wall } from '@planner/plan/model';
+import { cross, dot, frameOf, leftOf, times } from '@planner/plan/geometry';
+import { isIndoors, type Layout, PARALLEL_SINE, spaceAt } from '@planner/plan/layout';
+import {
+  DEFAULT_OPENING_SIZES,
+  newId,
+  type Opening,
+  OPENING_CLEARANCE_MM,
+  type Point,
+  type Wall,
+} from '@planner/plan/model';
 import { openingRefusal } from '@planner/plan/measuring';
 import type { GrayImage } from '../grayImage';
 import {
@@ -10,6 +17,7 @@ import {
   middleOf,
   passageThrough,
   pointOn,
+  pointsBeside,
   pxAlong,
   spanOn,
   stretchOf,
@@ -22,6 +30,7 @@ import { isDouble, isStairFoot } from './symbols';
 const NARROWEST_MM = 300;
 const WIDEST_DOOR_MM = 1_150;
 const THICKEST_PARTITION_MM = 180;
+const BESIDE_MM = 150;
 const ROUNDING_SLACK_MM = 2;
 
 type SpanPx = [fromPx: number, toPx: number];
@@ -61,6 +70,8 @@ const junctionsOn = (bar: Bar, all: readonly TracedWall[]): SpanPx[] =>
       return [Math.max(fromPx - cornerPx, Math.min(...reaches)), Math.min(toPx + cornerPx, Math.max(...reaches))];
     });
 
+const isInWall = (layout: Layout, point: Point): boolean => isIndoors(layout, point) && !spaceAt(layout, point);
+
 function kindOf(gap: Gap, { mmPerPx, sidesOutdoors, fine }: Setting): Pick<Opening, 'type' | 'doorKind'> {
   const isOuter = sidesOutdoors(gap) > 0;
   // A sink under a window can pass for a leaf that stands ajar.
@@ -86,8 +97,9 @@ function partsOf(gap: Gap): Gap[] {
   ];
 }
 
-function hangingOf({ swing }: Gap, bar: Bar, [fromPx, toPx]: SpanPx): Pick<Opening, 'hinge' | 'swing'> | undefined {
-  if (!swing) return undefined;
+function hangingOf({ swing }: Gap, bar: Bar, [fromPx, toPx]: SpanPx): Pick<Opening, 'hinge' | 'swing'> {
+  // A sliding door goes to the side that has more wall.
+  if (!swing) return { hinge: fromPx > bar.lengthPx - toPx ? 'start' : 'end' };
   return {
     hinge: pxAlong(bar, swing.hinge) < (fromPx + toPx) / 2 ? 'start' : 'end',
     swing: dot(swing.opens, leftOf(bar.along)) > 0 ? 'left' : 'right',
@@ -102,10 +114,15 @@ export function openingsOf(
   setting: Setting,
 ): Opening[] {
   const { mmPerPx, wobblePx } = setting;
+  // A cupboard that is too shallow to be a room is drawn solid, and its door would lead into the wall.
+  const leadsThrough = (gap: Gap): boolean =>
+    setting.sidesOutdoors(gap) > 0 ||
+    pointsBeside(gap, BESIDE_MM / mmPerPx).every((point) => !isInWall(layout, times(point, mmPerPx)));
+  const parts = gaps.flatMap(partsOf).filter(leadsThrough);
   const found = walls.flatMap(({ wall, bar }) => {
-    const own = gaps
-      .flatMap(partsOf)
-      .filter((gap) => areParallel(bar, gap, 0.3) && holds(bar, middleOf(gap), gap.thicknessPx / 3 + 2 * wobblePx));
+    const own = parts.filter(
+      (gap) => areParallel(bar, gap, 0.3) && holds(bar, middleOf(gap), gap.thicknessPx / 3 + 2 * wobblePx),
+    );
     const blocked = own.length > 0 ? junctionsOn(bar, walls) : [];
     return own.flatMap((gap) => {
       const span = spanOn(bar, gap);
@@ -118,7 +135,15 @@ export function openingsOf(
         const widthMm = Math.floor(endMm) - offsetMm;
         if (widthMm < NARROWEST_MM) return [];
         const size = { ...DEFAULT_OPENING_SIZES[kind.type], offsetMm, widthMm };
-        return [{ id: newId(), wallId: wall.id, ...kind, ...size, ...hangingOf(gap, bar, span) }];
+        return [
+          {
+            id: newId(),
+            wallId: wall.id,
+            ...kind,
+            ...size,
+            ...((gap.swing || kind.doorKind) && kind.type === 'door' && hangingOf(gap, bar, span)),
+          },
+        ];
       });
     });
   });

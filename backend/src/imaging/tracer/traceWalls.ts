@@ -66,6 +66,23 @@ function atLeast(bar: Bar, shortestPx: number): Bar {
 const isUnfittedStroke = (gap: Gap, doorPx: number): boolean =>
   gap.lines > 0 && !gap.swing && gap.lengthPx < 0.8 * doorPx;
 
+/** A gap that shuts off too little to be a room is of a fireplace, or of the corner in front of a slanted door. */
+function withRecessesOpen(trace: WallTrace): WallTrace {
+  const { gaps, doorPx, sidesOutdoors } = trace.found;
+  const guesses = gaps.filter((gap) => gap.lines < 2 && gap.lengthPx > 0.5 * doorPx && gap.lengthPx < 1.6 * doorPx);
+  // The last to be closed was the least sure.
+  return guesses.reduceRight((best, gap) => {
+    const { found, layout, mmPerPx } = best;
+    if (sidesOutdoors(gap) > 0 || spacesBeside(best, gap).filter(Boolean).length !== 1) return best;
+    const isKept = (bar: Bar): boolean => bar !== gap;
+    const opened = planAtScale(
+      { ...found, pieces: found.pieces.filter(isKept), gaps: found.gaps.filter(isKept) },
+      mmPerPx,
+    );
+    return opened.layout.spaces.length < layout.spaces.length ? best : opened;
+  }, trace);
+}
+
 /** The plan at a scale guessed from its doors. */
 export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | undefined {
   const ink = { ...whole, marks: wallMask.marks ?? whole.marks };
@@ -78,10 +95,8 @@ export function traceWalls(whole: Linework, wallMask: WallMask): WallTrace | und
   const isOutdoors = outdoorsTest([...finder.solids(), ...finder.gaps], ink.marks);
   const sidesOutdoors = (bar: Bar): number => pointsBeside(bar, 0.25 * doorPx).filter(isOutdoors).length;
   const pieces = withoutStrays(finder.solids(), finder.gaps, (bar) => sidesOutdoors(bar) === 2, doorPx);
-  return planAtScale(
-    { pieces, gaps: finder.gaps, dividers: [], finder, wallMask, doorPx, sidesOutdoors },
-    DEFAULT_OPENING_SIZES.door.widthMm / doorPx,
-  );
+  const found = { pieces, gaps: finder.gaps, dividers: [], finder, wallMask, doorPx, sidesOutdoors };
+  return withRecessesOpen(planAtScale(found, DEFAULT_OPENING_SIZES.door.widthMm / doorPx));
 }
 
 /** The limits on walls and the kinds of openings depend on the scale, so a plan is made anew for each. */

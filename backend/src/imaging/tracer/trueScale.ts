@@ -7,7 +7,7 @@ import { planAtScale, type WallTrace } from './traceWalls';
 export interface ScaledTrace {
   readonly trace: WallTrace;
   readonly printed?: PrintedScale;
-  /** How many rooms have both of their printed sizes. */
+  /** How many rooms have both of their printed sizes. One that had to be changed for that counts as a third. */
   readonly fitting: number;
 }
 
@@ -21,11 +21,13 @@ function atUsualDoor(trace: WallTrace): WallTrace {
 }
 
 /** The plan at the scale that its printed figures give, or at the guessed one if they give none. */
-export function atPrintedScale(guessed: WallTrace, textsAt: TextsAt): ScaledTrace {
-  const named = fittedToLabels(guessed, textsAt, 'names');
+export function atPrintedScale(guessed: WallTrace, textsAt: TextsAt, deadlineMs: number): ScaledTrace {
+  const named = fittedToLabels(guessed, textsAt, 'names', deadlineMs);
   const reading = readScale(named.layout, textsAt(named.mmPerPx));
   if (!reading || reading.printed.from === 'disagreement')
     return { trace: atUsualDoor(named), printed: reading?.printed, fitting: 0 };
-  const trace = fittedToLabels(planAtScale(guessed.found, guessed.mmPerPx * reading.factor), textsAt, 'sizes');
-  return { trace, printed: reading.printed, fitting: countFitting(trace, textsAt) };
+  const asFound = planAtScale(guessed.found, guessed.mmPerPx * reading.factor);
+  const trace = fittedToLabels(asFound, textsAt, 'sizes', deadlineMs);
+  const fitting = (2 * countFitting(asFound, textsAt) + countFitting(trace, textsAt)) / 3;
+  return { trace, printed: reading.printed, fitting };
 }
