@@ -7,7 +7,7 @@ import { continuationsOf, crossWallsOf, isAcross, neighboursOf, openingsIn, sine
 import { cornersOfFace, type FaceCorner } from './corners';
 import { enclosureOf } from './enclosures';
 import { faceBeyondFeature, roleOfFace } from './features';
-import { faceLimit, landingsBefore, lengthOfFace, type SpanLimit, voidsBeside, wallLimits } from './limits';
+import { faceLimit, landingsBefore, lengthOfFace, slackMmOf, type SpanLimit, voidsBeside, wallLimits } from './limits';
 import { clearanceLimits } from './clearances';
 import { type WallLine, Lines, type Preset } from './lines';
 import { type CornerPlace, locate, type Located, measurementsOfWall, quantityOf, targetMmOf } from './located';
@@ -126,7 +126,7 @@ export class System {
     })),
   );
 
-  get limits(): readonly SpanLimit[] {
+  private gatherLimits(): void {
     const { lines, knownLimits, unlimited } = this;
     for (const frame of unlimited.walls.splice(0)) {
       if (openingsIn(lines.layout, frame).length > 0) {
@@ -138,19 +138,21 @@ export class System {
           this.mostCosine = Math.max(this.mostCosine, Math.abs(dot(frame.along, other.along)));
       }
     }
-    for (const face of unlimited.faces.splice(0)) knownLimits.push(faceLimit(lines, face));
     for (const space of unlimited.spaces.splice(0)) knownLimits.push(...clearanceLimits(lines, space));
-    return knownLimits;
   }
 
-  /** The limits that the lines have moved far enough to break. */
-  limitsAtRisk(): SpanLimit[] {
-    const movedMm = this.lines.furthestMoveMm();
+  /** The limits that the lines could break by moving this far. */
+  limitsAtRisk(movedMm = this.lines.furthestMoveMm()): SpanLimit[] {
     if (movedMm === 0) return [];
-    const { limits } = this;
+    this.gatherLimits();
+    const { lines, knownLimits, unlimited } = this;
     // Each end of a span moves with two lines, and further than they do where they meet at a slant.
     const reachMm = 3 * movedMm * Math.sqrt((1 + this.mostCosine) / (1 - this.mostCosine));
-    return limits.filter(({ quantity, crampedMm }) => quantity.restMm - crampedMm <= reachMm);
+    for (const face of unlimited.faces.splice(0)) {
+      if (slackMmOf(face) > reachMm) unlimited.faces.push(face);
+      else knownLimits.push(faceLimit(lines, face));
+    }
+    return knownLimits.filter(({ quantity, crampedMm }) => quantity.restMm - crampedMm <= reachMm);
   }
 
   addAround(frame: WallFrame): void {

@@ -5,6 +5,7 @@ import { type Floor, isRefusal, type Measurement, type Outcome, type Point, type
 import { wallsRefusal } from './checks';
 import { endsAt, memoizeIn } from './contacts';
 import { withExposedWallsThickened } from './exposedWalls';
+import type { SpanLimit } from './limits';
 import { HOLDS_WITHIN_MM } from './located';
 import { type Joint, piecesOf } from './pieces';
 import { type Tip, tipsOf } from './tips';
@@ -37,7 +38,9 @@ function frameOfDrag(
   placed?: ReadonlyMap<Tip, Point>,
 ): Outcome<Dragged> {
   pose();
-  const broken = system.limits.find(({ quantity, crampedMm, leastMm, applies, obstacle }) => {
+  // A pulled corner can be turned to any angle, so every limit is at risk.
+  const limits = system.limitsAtRisk(placed && Infinity);
+  const broken = limits.find(({ quantity, crampedMm, leastMm, applies, obstacle }) => {
     if ('offsetMm' in obstacle) return leastMm > -Infinity && quantity.valueMm() < crampedMm - 0.5;
     // A corner may be pulled anywhere, so its rooms are checked only at the drop.
     return !placed && quantity.valueMm() < leastMm - 0.5 && (applies?.() ?? true);
@@ -46,7 +49,7 @@ function frameOfDrag(
   const rebuilt = rebuild(system, placed);
   const refusal = wallsRefusal(rebuilt, units);
   if (refusal) return refusal;
-  const released = releasedBy(system);
+  const released = releasedBy(system, limits);
   const finish = (): Outcome<Floor> => {
     pose();
     const solution = solutionOf(system, units, rebuilt);
@@ -62,11 +65,11 @@ function frameOfDrag(
   return { floor: rebuilt.floor, touched, released, finish };
 }
 
-function releasedBy(system: System): Measurement[] {
+function releasedBy(system: System, limits: readonly SpanLimit[]): Measurement[] {
   const changed = system.measured.filter(({ quantity }) => !(Math.abs(quantity.valueMm() - quantity.restMm) <= 1));
   const placed = system.located.filter(({ measurement }) => measurement.kind === 'opening');
   const pressed = new Set(
-    (placed.length > 0 ? system.limits : []).flatMap(({ obstacle, quantity, crampedMm }) =>
+    (placed.length > 0 ? limits : []).flatMap(({ obstacle, quantity, crampedMm }) =>
       'offsetMm' in obstacle && quantity.valueMm() < crampedMm - HOLDS_WITHIN_MM ? obstacle.id : [],
     ),
   );

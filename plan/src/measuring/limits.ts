@@ -28,6 +28,12 @@ const GIVING_SHARE = 1 / 3;
 const NARROWEST_ROOM_MM = SOLID_GAP_MM + 2;
 const SHORTEST_FACE_MM = 5;
 
+const crampedAtMm = (restMm: number, leastMm: number): number =>
+  Math.min(restMm, Math.max(leastMm + 100, restMm * (1 - GIVING_SHARE)));
+
+/** A face can lose at least this much before its limit is met. */
+export const slackMmOf = ({ lengthMm }: Face): number => lengthMm - crampedAtMm(lengthMm, NARROWEST_ROOM_MM) - 1;
+
 /** A stored plan may break a limit already. It may then stay as it is. */
 export function limitOn(
   quantity: LineFunction,
@@ -36,8 +42,7 @@ export function limitOn(
   applies?: () => boolean,
 ): SpanLimit {
   const { restMm } = quantity;
-  const crampedMm = Math.min(restMm, Math.max(leastMm + 100, restMm * (1 - GIVING_SHARE)));
-  return { quantity, crampedMm, leastMm: Math.min(restMm, leastMm), obstacle, applies };
+  return { quantity, crampedMm: crampedAtMm(restMm, leastMm), leastMm: Math.min(restMm, leastMm), obstacle, applies };
 }
 
 export function lengthOfFace(lines: Lines, face: Face): LineFunction {
