@@ -53,7 +53,7 @@ export function linesAcross(marks: GrayImage, gap: Bar): number {
   if (whole >= 2) return whole;
   // The panels of a sliding door each cover one half, on tracks side by side.
   const halves = [0, 0.5].map((share) => stretchOf(gap, share * gap.lengthPx, (share + 0.5) * gap.lengthPx));
-  return halves.every((half) => linesAlong(marks, half) >= 2) ? 2 : whole;
+  return Math.max(whole, Math.min(2, ...halves.map((half) => linesAlong(marks, half))));
 }
 
 /** Whether the line in a gap is the first of many, as at the foot of a stair. */
