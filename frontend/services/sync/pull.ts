@@ -44,6 +44,13 @@ export async function pullListing(context: SyncContext): Promise<string[]> {
 export async function pullDesign({ transport, store, listing, newId }: SyncContext, id: string): Promise<void> {
   const before = await store.change(id);
   if (before?.changeId) return;
+  const isSame = (summary?: DesignSummary): boolean =>
+    hasDesign(before) &&
+    summary?.version === before.version &&
+    summary.updatedAt === before.design.updatedAt &&
+    !summary.deletedAt;
+  // Most designs have not changed when they are opened, and are not downloaded again.
+  if (isSame(listing.get(id)) && isSame(await transport.summary(id))) return;
   const theirs = await transport.fetch(id);
   await store.change(id, (stored) => {
     if (stored?.changeId || stored?.version !== before?.version) return;
