@@ -145,7 +145,7 @@ describe('an open design', () => {
     expect(await ceilingsOnServer()).toEqual({ Flat: 2560 });
   });
 
-  test('Only its summary is asked for, and not in the background or once it is closed', async () => {
+  test('Only its summary is asked for, and not in the background, during a drag or once it is closed', async () => {
     const id = await shared();
     const send = (phone.send = jest.fn(online));
     const close = phone.library.hold(id);
@@ -153,6 +153,9 @@ describe('an open design', () => {
     phone.library.setInForeground(false);
     await pass(4);
     phone.library.setInForeground(true);
+    phone.library.setDragging(true);
+    await pass(4);
+    phone.library.setDragging(false);
     close();
     await pass(4);
     expect(send.mock.calls.map(([{ url }]) => url)).toEqual([`/designs/${id}/summary`, `/designs/${id}/summary`]);

@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/n
 import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import type { Design } from '@planner/plan/model';
 import { ChangeKey } from '@/components/comparison/ChangeKey';
 import { ConflictNotice } from '@/components/designs/ConflictNotice';
@@ -36,7 +37,7 @@ import { tick } from '@/services/device/haptics';
 import { notify } from '@/services/device/notices';
 import { useIsPro } from '@/stores/account';
 import { Editor } from '@/editor/store';
-import { currentDesign, saveDesign, useDesign } from '@/stores/library';
+import { currentDesign, currentLibrary, saveDesign, useDesign } from '@/stores/library';
 import type { Navigation, ScreenProps } from '@/config/routes';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
@@ -80,6 +81,11 @@ function OpenEditor({ design, floorId }: { design: Design; floorId?: string }): 
     if (floorId && floorId !== editor.getState().floorId) switchFloor(editor, floorId);
   }, [editor, floorId]);
   useEffect(() => listOpenEditor(editor), [editor]);
+  const isDragging = useStore(editor.preview, Boolean);
+  useEffect(() => {
+    currentLibrary()?.setDragging(isDragging);
+    return () => currentLibrary()?.setDragging(false);
+  }, [isDragging]);
   return <EditorView editor={editor} designId={design.id} variantOf={design.variantOf} />;
 }
 

@@ -29,6 +29,7 @@ export class DesignLibrary {
   private areSummariesStale = true;
   private isConnected = true;
   private isInForeground = true;
+  private isDragging = false;
 
   constructor(dependencies: SyncDependencies) {
     const listing = new SummaryCache(dependencies);
@@ -39,7 +40,7 @@ export class DesignLibrary {
     this.edits = new EditRecorder(this.context);
     this.ready = listing.load().then(() => store.reload());
     this.scheduler = new SyncScheduler(this.context, this.ready, this.announce);
-    const canPoll = (): boolean => this.isInForeground && this.isOnline;
+    const canPoll = (): boolean => this.isInForeground && !this.isDragging && this.isOnline;
     this.openDesigns = new OpenDesignPoller(this.context, canPoll, () => this.sync());
   }
 
@@ -164,6 +165,11 @@ export class DesignLibrary {
 
   setInForeground(isInForeground: boolean): void {
     this.isInForeground = isInForeground;
+  }
+
+  /** The server is not asked for news during a drag, where each request would cost a frame. */
+  setDragging(isDragging: boolean): void {
+    this.isDragging = isDragging;
   }
 
   /** For when another browser tab has written to the storage. */
