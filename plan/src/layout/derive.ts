@@ -30,6 +30,10 @@ function isInsidePier(space: Space, piers: readonly WallFrame[]): boolean {
   });
 }
 
+/** Made inside `deriveShell`, this function would keep the earlier shell alive, and so every one before that. */
+const dividing = (spaces: readonly Space[]): Shell['dividedBy'] =>
+  memoize((dividers: readonly Divider[]) => dividedSpaces(spaces, dividers));
+
 function deriveShell(drawn: readonly Wall[], earlier?: Shell): Shell {
   // A settled wall that is as it was keeps its very frame, by which all later steps know that it has not changed.
   const drawnFrames = drawn.map((wall) => {
@@ -41,12 +45,11 @@ function deriveShell(drawn: readonly Wall[], earlier?: Shell): Shell {
   const { outsides, enclosed } = enclosure;
   const piers = frames.filter(({ wall }) => wall.isPier);
   const spaces = enclosed.filter((space) => isStandingRoom(space) && !(piers.length > 0 && isInsidePier(space, piers)));
-  const dividedBy = memoize((dividers: readonly Divider[]) => dividedSpaces(spaces, dividers));
   const solids = [...outsides];
   spaces.forEach(({ outline, islands }) => solids.push(outline, ...islands));
   const framesById = new Map<string, WallFrame>();
   frames.forEach((frame) => framesById.set(frame.wall.id, frame));
-  return { walls, frames: framesById, solids, outsides, spaces, enclosure, dividedBy };
+  return { walls, frames: framesById, solids, outsides, spaces, enclosure, dividedBy: dividing(spaces) };
 }
 
 const layoutFrom = (floor: Floor, { walls, dividedBy, frames, solids, outsides, spaces }: Shell): Layout => ({
