@@ -1,5 +1,5 @@
 import { labelPoint, layoutOf, spaceAt } from '@planner/plan/layout';
-import type { Opening, Point } from '@planner/plan/model';
+import { firstOf, type Opening, type Point } from '@planner/plan/model';
 import { cornerNear, doorSweeping, openingNear, sideOf, wallNear } from '@planner/plan/snapping';
 import { editLengthAt, selectWall, LABEL_REACH_PX, openingSelection } from '../selection';
 import { formOf } from '../forms';
@@ -16,9 +16,6 @@ import { dragCorner, dragWall } from './wallDrags';
 
 /** Topmost first. Walls and their openings are tried apart from these. */
 const SELECTABLES: readonly Selectable[] = [selectableNotes, selectableItems, selectableStairs, selectableDividers];
-
-const firstOf = <T>(find: (part: Selectable) => T | undefined, parts = SELECTABLES): T | undefined =>
-  parts.reduce<T | undefined>((found, part) => found ?? find(part), undefined);
 
 /** Whatever is right under the finger comes first, and then whatever is within a thumb's reach. */
 function tap(editor: Editor, point: Point): void {
@@ -37,7 +34,7 @@ function tap(editor: Editor, point: Point): void {
     return Boolean(frame);
   }
   function pickPart(reachPx: number, parts = SELECTABLES): boolean {
-    const picked = firstOf((part) => part.pick(editor, point, mmIn(editor, reachPx)), parts);
+    const picked = firstOf(parts, (part) => part.pick(editor, point, mmIn(editor, reachPx)));
     if (picked) editor.select(picked);
     return Boolean(picked);
   }
@@ -64,7 +61,7 @@ function tap(editor: Editor, point: Point): void {
 
 function drag(editor: Editor, start: Point): Drag | undefined {
   const layout = layoutOf(floorIn(editor.getState()));
-  const part = firstOf((one) => one.drag?.(editor, start));
+  const part = firstOf(SELECTABLES, (one) => one.drag?.(editor, start));
   if (part) return part;
   const reachMm = mmIn(editor, SNAP_PX);
   const slide = dragOpening(editor, start, reachMm);

@@ -5,7 +5,7 @@ import { type Face, facesOfWall, type Layout, memoize, PARALLEL_SINE, type Space
 import type { Measurement } from '../model';
 import { continuationsOf, crossWallsOf, isAcross, neighboursOf, openingsIn, sineBetween } from './contacts';
 import { cornersOfFace, type FaceCorner } from './corners';
-import { enclosureOf } from './enclosures';
+import { wholeSpaceOf } from './enclosures';
 import { faceBeyondFeature, roleOfFace } from './features';
 import { faceLimit, landingsBefore, lengthOfFace, slackMmOf, type SpanLimit, voidsBeside, wallLimits } from './limits';
 import { clearanceLimits } from './clearances';
@@ -217,7 +217,7 @@ export class System {
     if (this.seen.has(face)) return;
     this.seen.add(face);
     const { layout, keepsSize } = this.problem;
-    const space = enclosureOf(face);
+    const space = wholeSpaceOf(face);
     if (!this.spaces.has(space)) this.unlimited.spaces.push(space);
     this.spaces.add(space);
     if (!space && layout.frames.get(face.walls[0].wallId)?.wall.body) return;

@@ -2,9 +2,9 @@
 import { type Face, facesOf, facesOfWall, type Layout, memoize, type Space } from '../layout';
 
 /** The space within walls that a face looks into, whatever dividers cut it into. Null outdoors. */
-export const enclosureOf = ({ space }: Face): Space | null => space?.whole ?? space;
+export const wholeSpaceOf = ({ space }: Face): Space | null => space?.whole ?? space;
 
-export const isOutline = (face: Face): boolean => Boolean(enclosureOf(face)?.outline.includes(face.from));
+export const isOutline = (face: Face): boolean => Boolean(wholeSpaceOf(face)?.outline.includes(face.from));
 
 const facesBySpace = memoize((faces: readonly Face[]) => {
   const bySpace = new Map<Space | null, Face[]>();

@@ -4,7 +4,7 @@ import { type Face, JOIN_MM, type Layout, memoize, sidesIndoors, type Space } fr
 import { type Range, WALL_THICKNESS_MM } from '../model';
 import { contactsOf } from './contacts';
 import { cornersOfFace } from './corners';
-import { enclosureOf, facesOfSpace } from './enclosures';
+import { wholeSpaceOf, facesOfSpace } from './enclosures';
 import type { WallLine } from './lines';
 import { measurementsOfWall } from './located';
 import { type Piece, piecesOf, tiltOf } from './pieces';
@@ -63,7 +63,7 @@ export function freedPieces({ problem: { layout }, measured }: System, rooms: re
   const shaped = measured.flatMap(({ located: { measurement, corners } }) =>
     measurement.kind === 'angle' || measurement.kind === 'diagonal' ? corners : [],
   );
-  const spaces = new Set([...rooms, ...shaped.flatMap(({ face }) => enclosureOf(face) ?? [])]);
+  const spaces = new Set([...rooms, ...shaped.flatMap(({ face }) => wholeSpaceOf(face) ?? [])]);
   const faces = [...shaped.map(({ face }) => face), ...[...spaces].flatMap((space) => facesOfSpace(layout, space))];
   // Best a wall that another room shares, that is long, and that is still as it was drawn.
   const rankOf = (face: Face): number => {

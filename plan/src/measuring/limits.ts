@@ -4,7 +4,7 @@ import { type Face, isIndoors, JOIN_MM, type Layout, spaceAt } from '../layout';
 import type { Opening } from '../model';
 import { contactsOf, isAcross, isLevelWith, memoizeIn, parallelsOf, SOLID_GAP_MM } from './contacts';
 import { cornersOfFace } from './corners';
-import { enclosureOf, isOutline } from './enclosures';
+import { wholeSpaceOf, isOutline } from './enclosures';
 import type { Lines } from './lines';
 import { pieceAt } from './pieces';
 import { type Tip, tipsOf } from './tips';
@@ -53,7 +53,7 @@ export function lengthOfFace(lines: Lines, face: Face): LineFunction {
 export const faceLimit = (lines: Lines, face: Face): SpanLimit =>
   limitOn(
     lengthOfFace(lines, face),
-    enclosureOf(face)?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM,
+    wholeSpaceOf(face)?.outline.length === 4 && isOutline(face) ? NARROWEST_ROOM_MM : SHORTEST_FACE_MM,
     face,
   );
 

@@ -26,7 +26,7 @@ import {
   openingsIn,
   sineBetween,
 } from './contacts';
-import { enclosureOf } from './enclosures';
+import { wholeSpaceOf } from './enclosures';
 import { SHORTEST_MM } from './split';
 
 /** Two measured rooms that differ by this much put a step in the wall along them. No room's face gets a smaller one. */
@@ -120,7 +120,7 @@ function faceShowing(layout: Layout, frame: WallFrame, other: WallFrame): Face |
       face.space &&
       theirs.some(
         (next) =>
-          enclosureOf(next) === enclosureOf(face) &&
+          wholeSpaceOf(next) === wholeSpaceOf(face) &&
           dot(minus(next.to, next.from), minus(face.to, face.from)) > 0 &&
           next !== face &&
           (isLevel(face.to, next.from) || isLevel(face.from, next.to)),

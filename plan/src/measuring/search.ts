@@ -5,7 +5,7 @@ import { type Measurement, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, isAcross, sineBetween } from './contacts';
 import { cornersOfFace } from './corners';
 import { isOblique, MOST_TILT } from './leeway';
-import { enclosureOf, facesOfSpace } from './enclosures';
+import { wholeSpaceOf, facesOfSpace } from './enclosures';
 import { errorMmOf, HOLDS_WITHIN_MM, locate, type Located, measurementsOfWall } from './located';
 import { type Joint, STEP_MM, tiltOf } from './pieces';
 import { shiftLines, type ShiftOptions, type Unmet } from './shift';
@@ -70,7 +70,7 @@ function withSteps(
 }
 
 const roomsOf = (measurements: readonly Located[]): Space[] => [
-  ...new Set(measurements.flatMap(({ corners }) => corners.flatMap(({ face }) => enclosureOf(face) ?? []))),
+  ...new Set(measurements.flatMap(({ corners }) => corners.flatMap(({ face }) => wholeSpaceOf(face) ?? []))),
 ];
 
 /** Two walls that only happen to meet a joint from either side may slide apart later, and show a step in it. */
@@ -167,7 +167,8 @@ export class Search {
     const parties = roomsOf([...problem.fresh, ...unmetOf(first)]);
     const mayShow = ({ junction, shownOn }: Joint): boolean =>
       Boolean(junction) &&
-      (!shownOn || (!parties.some((room) => room === enclosureOf(shownOn)) && !measurementOn(problem.layout, shownOn)));
+      (!shownOn ||
+        (!parties.some((room) => room === wholeSpaceOf(shownOn)) && !measurementOn(problem.layout, shownOn)));
     const shown = first.unmet.worstMm >= STEP_MM && withSteps(problem, dropped, mayShow);
     if (shown && !shown.unmet.broken && tiltLines(shown.system) <= HOLDS_WITHIN_MM) yield shown.system;
   }
@@ -194,7 +195,7 @@ export function checkOwnRoom(problem: Problem): OwnRoom {
   const system = new System(problem, { isParted: isHiddenFromRooms });
   for (const { wallId } of faces.flatMap(({ walls }) => walls)) {
     for (const each of measurementsOfWall(measurements, wallId)) {
-      if (locate(layout, each)?.corners.every(({ face }) => enclosureOf(face) === room)) system.addMeasurement(each);
+      if (locate(layout, each)?.corners.every(({ face }) => wholeSpaceOf(face) === room)) system.addMeasurement(each);
     }
   }
   const { measured } = shiftLines(system, { staysLocal: true });
