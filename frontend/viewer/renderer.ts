@@ -34,6 +34,8 @@ export function createRenderer(gl: ExpoWebGLRenderingContext, onFailure: () => v
   const renderer = rendererOn(gl);
   // three's own check fetches three logs for each program, and waits for each.
   renderer.debug.checkShaderErrors = false;
+  // Asked with the first texture, this would wait for all that had been sent before it.
+  renderer.capabilities.getMaxAnisotropy();
   const prepared = new WeakSet<Scene>();
   let isCompiling = false;
 

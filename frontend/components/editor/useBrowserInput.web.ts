@@ -14,6 +14,10 @@ const REST_AFTER_MS = 120;
  */
 const keepFromBrowser = (event: TouchEvent): void => event.preventDefault();
 
+/** react-native-web would look for a responder to each of these among all the views round the canvas. */
+const TOUCH_EVENTS = ['touchstart', 'touchmove', 'touchend', 'touchcancel', 'pointermove'];
+const keepFromViews = (event: Event): void => event.stopPropagation();
+
 /** The wheel zooms about the pointer, and touches are the canvas's alone. */
 export const useBrowserInput: UseBrowserInput = (surface, viewport) => {
   useEffect(() => {
@@ -30,7 +34,9 @@ export const useBrowserInput: UseBrowserInput = (surface, viewport) => {
     }
     element.addEventListener('wheel', zoom, { passive: false });
     element.addEventListener('touchstart', keepFromBrowser, { passive: false });
+    for (const name of TOUCH_EVENTS) element.addEventListener(name, keepFromViews, { passive: true });
     return () => {
+      for (const name of TOUCH_EVENTS) element.removeEventListener(name, keepFromViews);
       element.removeEventListener('touchstart', keepFromBrowser);
       element.removeEventListener('wheel', zoom);
       clearTimeout(resting);

@@ -1,5 +1,7 @@
+import { boxSeen, frameOfSize } from '@planner/plan/drawing';
 import {
   advance,
+  boxAround,
   type Dimension,
   directionTo,
   distance,
@@ -14,6 +16,7 @@ import {
   type Face,
   type FaceEnd,
   facesOfWall,
+  framesNear,
   JOIN_MM,
   type Layout,
   layoutOf,
@@ -36,12 +39,13 @@ function drop(editor: Editor, moved: Outcome<Dragged>): void {
 function facesEndingOn(layout: Layout, frame: WallFrame): { face: Face; end: FaceEnd }[] {
   const own = facesOfWall(layout, frame.wall.id);
   const corners = own.flatMap(({ from, to }) => [from, to]);
-  return measuredFaces(layout).flatMap((face) => {
-    if (Math.min(Math.abs(mmLeftOf(frame, face.from)), Math.abs(mmLeftOf(frame, face.to))) > frame.wall.thicknessMm + 1)
-      return [];
-    const end = (['from', 'to'] as const).find((one) => corners.some((at) => distance(at, face[one]) <= JOIN_MM));
-    return end && !own.includes(face) ? [{ face, end }] : [];
-  });
+  const near = new Set(framesNear(layout)(boxAround(corners)).flatMap(({ wall }) => facesOfWall(layout, wall.id)));
+  return measuredFaces(layout)
+    .filter((face) => near.has(face))
+    .flatMap((face) => {
+      const end = (['from', 'to'] as const).find((one) => corners.some((at) => distance(at, face[one]) <= JOIN_MM));
+      return end && !own.includes(face) ? [{ face, end }] : [];
+    });
 }
 
 export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
@@ -50,6 +54,8 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
   const { floor } = layout;
   const rules = snapRules(editor);
   const neighbours = facesEndingOn(layout, frame);
+  const { camera, widthPx, heightPx } = editor.viewport.getState();
+  const seen = boxSeen(camera, frameOfSize(widthPx, heightPx));
   const shiftTo = (point: Point): SnappedMove =>
     snapMove(rules, frame, mmLeftOf(frame, point) - mmLeftOf(frame, start));
 
@@ -88,7 +94,7 @@ export function dragWall(editor: Editor, frame: WallFrame, start: Point): Drag {
   function frameAt(point: Point): NonNullable<typeof last> {
     const shift = shiftTo(point);
     if (last?.leftMm !== shift.leftMm) {
-      const moved = moveWall(floor, frame.wall.id, shift.leftMm, state.units);
+      const moved = moveWall(floor, frame.wall.id, shift.leftMm, state.units, seen);
       last = { leftMm: shift.leftMm, moved, overlay: overlayOf(moved, shift) };
     }
     return last;

@@ -2,6 +2,7 @@ import {
   advance,
   type Box,
   boxAround,
+  boxesTouch,
   boxMoved,
   boxTouchesAny,
   directionTo,
@@ -12,7 +13,7 @@ import {
 } from '../geometry';
 import { type Face, isIndoors, type Layout } from '../layout';
 import { firstOf, type Point } from '../model';
-import { toPlan } from './camera';
+import { boxSeen, toPlan } from './camera';
 import { type DoorBox, doorsIn, doorsOfRoom, touchesLinesOf } from './doorBoxes';
 import { type LabelView, type LengthLabel, outlineOfLabel, type TakePlace, type Tone } from './labelTypes';
 import { fullSlideOf, INSIDE_OFFSET_PX, lengthLabel, slid, SLIDES } from './lengthLabels';
@@ -56,6 +57,7 @@ function searchFace(
   const labelAt = (leftPx: number): LengthLabel => lengthLabel(measure, view, tone, leftPx, face);
   if (!space) return taken(labelAt(INSIDE_OFFSET_PX));
 
+  const seen = boxSeen(camera, view.frame);
   const inSwing: { box: Box; attempt: () => LengthLabel | undefined }[] = [];
   function placedInRow(leftPx: number, isAllowed: (point: Point) => boolean): LengthLabel | undefined {
     const label = labelAt(leftPx);
@@ -66,6 +68,7 @@ function searchFace(
       outline.every((corner) => isAllowed(advance(corner, slideMm, share))) ? taken(slid(label, share)) : undefined;
     return firstOf(SLIDES, (share) => {
       const box = boxMoved(middle, slideMm, share);
+      if (!boxesTouch(box, seen)) return undefined;
       if (!boxTouchesAny(box, doors)) return attempt(share);
       return void inSwing.push({ box, attempt: () => attempt(share) });
     });

@@ -60,7 +60,9 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   const lengthOf = (face: Face, tone: Tone): FaceLength => ({ face, tone, typedMm: measurementOn(layout, face)?.mm });
   const onFace = (length: FaceLength): LengthLabel | undefined => placedOnFace(layout, length, view, take);
 
-  const stressed = placeEach([...(tones ?? [])], ([face, tone]) => onFace(lengthOf(face, tone)));
+  const stressed = placeEach([...(tones ?? [])], ([face, tone]) =>
+    isSeen(face) ? onFace(lengthOf(face, tone)) : undefined,
+  );
   const asked = placeEach(measures, (measure) => [dimensionLabel(measure, view)].find(take));
   const notes = (floor.notes ?? []).filter((note) => boxesTouch(boxAround([note]), seen));
   for (const note of notes) taken.take(boxAround([toPixels(view.camera, note)], PIN_CLEARANCE_PX));

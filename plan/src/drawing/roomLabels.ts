@@ -140,6 +140,7 @@ function searchRoom(
   const name = roomSettingsOf(layout, space)?.name;
   const area = formatArea(space.areaMm2, units);
   const things = thingsIn(layout, space, wells);
+  const seen = boxSeen(camera, view.frame);
   let isBest = true;
 
   function placedAround(label: RoomLabel, floor: Space): RoomLabel | undefined {
@@ -150,11 +151,12 @@ function searchRoom(
     const box = boxSeen(camera, boxOfLabel(label));
     const isClear = (step: Point): boolean =>
       !boxTouchesAny(boxMoved(box, step, 1 / camera.pxPerMm), things) && isInside(step);
+    const isSeen = (step: Point): boolean => boxesTouch(boxMoved(box, step, 1 / camera.pxPerMm), seen);
     const stepped = (step: Point): RoomLabel => ({ ...label, centre: plus(label.centre, step) });
     // Another label may have taken the middle.
     const tried = isBest ? [steps.find(isClear) ?? NO_STEP, ...ASIDE_STEPS_PX] : [NO_STEP];
     isBest = false;
-    const step = tried.find((each, i) => (i === 0 || isInside(each)) && take(stepped(each)));
+    const step = tried.find((each, i) => isSeen(each) && (i === 0 || isInside(each)) && take(stepped(each)));
     return step && stepped(step);
   }
 

@@ -32,10 +32,14 @@ export function rememberingPlaces<Label extends LabelBox>(): (
   };
 }
 
-export const inputsOf = ({ camera, units, mostLabels }: LabelView): unknown[] => [
+export const inputsOf = ({ camera, frame, units, mostLabels }: LabelView): unknown[] => [
   camera.pxPerMm,
   camera.xPx,
   camera.yPx,
+  frame.minX,
+  frame.minY,
+  frame.maxX,
+  frame.maxY,
   units,
   mostLabels,
 ];

@@ -1,4 +1,14 @@
-import { boxAround, type BoxSearch, edgesOf, type Ring, type Segment, type Stretch, type WallFrame } from '../geometry';
+import {
+  boxAround,
+  boxBetween,
+  type BoxSearch,
+  edgesOf,
+  type Ring,
+  type Segment,
+  signedAreaMm2,
+  type Stretch,
+  type WallFrame,
+} from '../geometry';
 import type { Side } from '../model';
 import { ROUNDING_MM } from './tolerances';
 
@@ -41,7 +51,7 @@ export function edgeBeside(frame: WallFrame, edge: Segment, leastMm: number): Ed
 
 /** A wall shows on an edge that keeps this near to its face. */
 const STRAY_MM = 2 * ROUNDING_MM;
-/** For a ring with up to this many edges, one search is quicker than one for each edge. */
+/** For a hole with up to this many edges, one search is quicker than one for each edge. */
 const FEW_EDGES = 6;
 
 function exposuresOn(edge: Segment, frames: readonly WallFrame[]): Exposure[] {
@@ -69,6 +79,6 @@ function exposuresOn(edge: Segment, frames: readonly WallFrame[]): Exposure[] {
 
 /** What shows on each edge of a ring. */
 export function exposuresRound(ring: Ring, search: BoxSearch<WallFrame>, known?: readonly WallFrame[]): Exposure[][] {
-  const near = known ?? (ring.length <= FEW_EDGES ? search(boxAround(ring)) : undefined);
-  return edgesOf(ring).map((edge) => exposuresOn(edge, near ?? search(boxAround([edge.from, edge.to]))));
+  const near = known ?? (ring.length <= FEW_EDGES && signedAreaMm2(ring) < 0 ? search(boxAround(ring)) : undefined);
+  return edgesOf(ring).map((edge) => exposuresOn(edge, near ?? search(boxBetween(edge.from, edge.to))));
 }

@@ -1,7 +1,7 @@
 // What a solved floor must pass before it is kept.
-import { boxAround, type BoxSearch, frameOf, mmLeftOf, type WallFrame } from '../geometry';
+import { boxAround, boxBetween, type BoxSearch, frameOf, mmLeftOf, type WallFrame } from '../geometry';
 import { framesNear, indexFrames, JOIN_MM, type Layout, spaceAfter } from '../layout';
-import { type Refusal, type Units, WALL_THICKNESS_MM } from '../model';
+import { firstOf, type Refusal, type Units, type Wall, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, openingsIn, runThrough } from './contacts';
 import { MOST_OVERRUN_MM } from './openingPlaces';
 import type { Rebuilt } from './rebuild';
@@ -9,13 +9,8 @@ import { fitRefusal, openingRefusal, openingRefusalAmong, wallRefusal } from './
 import type { System } from './System';
 import { crossingRefusal, lostRoomRefusal, noRoomFor } from './wording';
 
-export function wallsRefusal({ changed }: Rebuilt, units: Units): Refusal | undefined {
-  for (const wall of [...changed.values()].flat()) {
-    const refusal = wallRefusal(wall, units);
-    if (refusal) return refusal;
-  }
-  return undefined;
-}
+export const wallsRefusal = (walls: readonly Wall[], units: Units): Refusal | undefined =>
+  firstOf(walls, (wall) => wallRefusal(wall, units));
 
 function roomsRefusal({ problem: { layout }, walls }: System, after: Layout, units: Units): Refusal | undefined {
   // A wall that bounded nothing may well be lengthened until it closes a room.
@@ -50,14 +45,14 @@ function openingsRefusal(
   return unfit && noRoomFor(layout, unfit, units);
 }
 
-/** Whether each wall's line comes out on both sides of the other's body. */
-function cross(a: WallFrame, b: WallFrame): boolean {
-  const passes = ({ from, to }: WallFrame, host: WallFrame): boolean => {
-    const [fromMm, toMm] = [mmLeftOf(host, from), mmLeftOf(host, to)];
-    return Math.max(fromMm, toMm) > host.leftMm + JOIN_MM && Math.min(fromMm, toMm) < -host.rightMm - JOIN_MM;
-  };
-  return passes(a, b) && passes(b, a);
+/** Whether a wall's line comes out on both sides of another's body. */
+function passes({ from, to }: WallFrame, host: WallFrame): boolean {
+  const fromMm = mmLeftOf(host, from);
+  if (fromMm > host.leftMm + JOIN_MM) return mmLeftOf(host, to) < -host.rightMm - JOIN_MM;
+  return fromMm < -host.rightMm - JOIN_MM && mmLeftOf(host, to) > host.leftMm + JOIN_MM;
 }
+
+const cross = (a: WallFrame, b: WallFrame): boolean => passes(a, b) && passes(b, a);
 
 function crossingsRefusal(
   { problem: { layout } }: System,
@@ -67,7 +62,7 @@ function crossingsRefusal(
 ): Refusal | undefined {
   for (const [was, walls] of changed) {
     for (const frame of walls.map(frameOf)) {
-      for (const other of search(boxAround([frame.from, frame.to]))) {
+      for (const other of search(boxBetween(frame.from, frame.to))) {
         const otherWas = cross(frame, other) && layout.frames.get(other.wall.id);
         // An end that overshoots its junction may slide on to a thinner stretch of the same side.
         const isNew =

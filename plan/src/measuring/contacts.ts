@@ -1,5 +1,5 @@
 // Which walls touch which. Each answer is worked out when it is first needed, so an edit pays only for what it reaches.
-import { boxAround, distance, dot, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
+import { boxBetween, distance, dot, mmAlong, mmLeftOf, type WallFrame } from '../geometry';
 import { ACROSS_SINE, framesNear, JOIN_MM, type Layout, memoize } from '../layout';
 import type { Opening, Point } from '../model';
 
@@ -46,7 +46,7 @@ export const SOLID_GAP_MM = 380;
 
 /** The walls that come within a solid gap of this one. Moving it can affect no others. */
 export const neighboursOf = memoizeIn((layout: Layout, frame: WallFrame): readonly WallFrame[] =>
-  framesNear(layout)(boxAround([frame.from, frame.to], frame.wall.thicknessMm + SOLID_GAP_MM)).filter(
+  framesNear(layout)(boxBetween(frame.from, frame.to, frame.wall.thicknessMm + SOLID_GAP_MM)).filter(
     (other) => other !== frame,
   ),
 );

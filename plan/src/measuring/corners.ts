@@ -41,7 +41,8 @@ export const SAME_FACE_SINE = 0.05;
 
 function wallNearest(layout: Layout, sides: Face['walls'], at: Point): WallFace | undefined {
   let best: WallFace | undefined;
-  for (const { wallId, side } of sides) {
+  for (let i = 0; i < sides.length; i++) {
+    const { wallId, side } = sides[i];
     const frame = layout.frames.get(wallId);
     if (!frame || (best && sineBetween(frame, best.frame) > SAME_FACE_SINE)) continue;
     if (!best || distanceToSegment(at, frame) < distanceToSegment(at, best.frame)) best = { frame, side };

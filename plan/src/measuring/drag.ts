@@ -1,5 +1,16 @@
 // A drag is a sketch: it asks nothing of the measurements, and releases those that it contradicts.
-import { boxAround, cross, directionTo, distance, dot, minus, pointOnWall, type WallFrame } from '../geometry';
+import {
+  type Box,
+  boxAround,
+  outlineOfBox,
+  cross,
+  directionTo,
+  distance,
+  dot,
+  minus,
+  pointOnWall,
+  type WallFrame,
+} from '../geometry';
 import { framesNear, type Layout, layoutOf } from '../layout';
 import { type Floor, isRefusal, type Measurement, type Outcome, type Point, type Units, type Wall } from '../model';
 import { wallsRefusal } from './checks';
@@ -10,17 +21,16 @@ import { HOLDS_WITHIN_MM } from './located';
 import { type Joint, piecesOf } from './pieces';
 import { type Tip, tipsOf } from './tips';
 import { gapTo } from './quantities';
-import { rebuild } from './rebuild';
+import { movedWalls, rebuild } from './rebuild';
 import { NO_SUCH_WALL } from './rules';
 import { shiftLines } from './shift';
 import { solutionOf } from './solution';
 import { type Problem, System } from './System';
 import { limitRefusal } from './wording';
 
-/** One frame of a drag. Nothing has been derived from its floor. */
+/** One frame of a drag. No floor is made for it. */
 export interface Dragged {
-  readonly floor: Floor;
-  /** The walls of that floor that have moved, stretched or are new. */
+  /** The walls in view that have moved or stretched. */
   readonly touched: readonly Wall[];
   /** The measurements that letting go here would release. */
   readonly released: readonly Measurement[];
@@ -34,6 +44,7 @@ const problemOf = (layout: Layout): Problem => ({ layout, measurements: layout.f
 function frameOfDrag(
   system: System,
   pose: () => void,
+  shown: Iterable<WallFrame>,
   units: Units,
   placed?: ReadonlyMap<Tip, Point>,
 ): Outcome<Dragged> {
@@ -46,13 +57,13 @@ function frameOfDrag(
     return !placed && quantity.valueMm() < leastMm - 0.5 && (applies?.() ?? true);
   });
   if (broken) return limitRefusal(system.problem.layout, broken, units);
-  const rebuilt = rebuild(system, placed);
-  const refusal = wallsRefusal(rebuilt, units);
+  const touched = movedWalls(system, shown, placed);
+  const refusal = wallsRefusal(touched, units);
   if (refusal) return refusal;
   const released = releasedBy(system, limits);
   const finish = (): Outcome<Floor> => {
     pose();
-    const solution = solutionOf(system, units, rebuilt);
+    const solution = solutionOf(system, units, rebuild(system, placed));
     if (isRefusal(solution)) return solution;
     const ids = new Set(released.map(({ id }) => id));
     const { measurements } = solution.floor;
@@ -61,8 +72,7 @@ function frameOfDrag(
       : solution.floor;
     return withExposedWallsThickened(system.problem.layout, { ...solution, floor }, units).floor;
   };
-  const touched = [...rebuilt.changed].flatMap(([was, walls]) => walls.filter((wall) => wall !== was.wall));
-  return { floor: rebuilt.floor, touched, released, finish };
+  return { touched, released, finish };
 }
 
 function releasedBy(system: System, limits: readonly SpanLimit[]): Measurement[] {
@@ -93,13 +103,15 @@ const slidingOf = memoizeIn((layout: Layout, frame: WallFrame) => {
   return { system, shares: new Map(system.lines.all.map((line) => [line, line.offsetMm / TRIAL_MM])) };
 });
 
-/** Moves a wall sideways with the rest of its side. The walls that it meets stretch to follow. */
-export function moveWall(floor: Floor, wallId: string, leftMm: number, units: Units): Outcome<Dragged> {
+/** Moves a wall sideways with the rest of its side, and stretches the walls that it meets. `seen` is what is on screen. */
+export function moveWall(floor: Floor, wallId: string, leftMm: number, units: Units, seen?: Box): Outcome<Dragged> {
   const layout = layoutOf(floor);
   const frame = layout.frames.get(wallId);
   if (!frame) return NO_SUCH_WALL;
   const { system, shares } = slidingOf(layout, frame);
-  return frameOfDrag(system, () => shares.forEach((share, line) => (line.offsetMm = share * leftMm)), units);
+  const near = seen && framesNear(layout)(boxAround(outlineOfBox(seen), Math.abs(leftMm)));
+  const shown = near?.filter((each) => system.walls.has(each)) ?? system.walls;
+  return frameOfDrag(system, () => shares.forEach((share, line) => (line.offsetMm = share * leftMm)), shown, units);
 }
 
 const spokesAt = (layout: Layout, corner: Point): WallFrame[] =>
@@ -148,5 +160,5 @@ export function moveCorner(floor: Floor, corner: Point, to: Point, units: Units)
       [far, far.at],
     ]),
   );
-  return frameOfDrag(system, pose, units, placed);
+  return frameOfDrag(system, pose, system.walls, units, placed);
 }

@@ -61,6 +61,19 @@ function withRoomFor(wall: Wall, { start, end }: Run['spareMm'], edgeMm: number)
   return { ...wall, x1: from.x, y1: from.y, x2: to.x, y2: to.y };
 }
 
+/** Those of some walls that the lines have changed, as they now are. Their openings are not asked. */
+export function movedWalls(
+  system: System,
+  frames: Iterable<WallFrame>,
+  placed: ReadonlyMap<Tip, Point> = new Map(),
+): Wall[] {
+  const moved: Wall[] = [];
+  draftsOf(system, placed, frames).forEach((parts, { wall }) => {
+    moved.push(...parts.map((draft) => wallOf(system.lines, draft, wall.id, 0)).filter((now) => now !== wall));
+  });
+  return moved;
+}
+
 /**
  * The floor with its walls where the lines now are. Ends that are `placed` go there instead. Nothing is derived.
  * `biasMm`, under half a millimetre, is added to each coordinate before it is rounded.

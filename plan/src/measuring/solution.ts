@@ -154,7 +154,7 @@ function measurementsAtRisk(
 /** Whatever does not hold on the floor itself has given way, whether or not the solve meant it to. */
 export function solutionOf(system: System, units: Units, rebuilt = rebuild(system)): Outcome<Built> {
   const { layout: before, measurements, fresh } = system.problem;
-  const unfit = wallsRefusal(rebuilt, units);
+  const unfit = wallsRefusal([...rebuilt.changed.values()].flat(), units);
   if (unfit) return unfit;
   const moved = withContentsMoved(system, rebuilt.floor);
   const shell = layoutOf(moved);

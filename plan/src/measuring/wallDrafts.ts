@@ -130,11 +130,15 @@ function mendShort(lines: Lines, draft: WallDraft, drafts: Map<WallFrame, WallDr
   draft.to = advance(draft.to, draft.along, lackMm * (1 - startShare));
 }
 
-/** What each of the system's walls becomes: several walls, one or none. Ends that are `placed` go there. */
-export function draftsOf(system: System, placed: ReadonlyMap<Tip, Point>): Map<WallFrame, WallDraft[]> {
+/** What each of these walls becomes: several walls, one or none. Ends that are `placed` go there. */
+export function draftsOf(
+  system: System,
+  placed: ReadonlyMap<Tip, Point>,
+  frames: Iterable<WallFrame> = system.walls,
+): Map<WallFrame, WallDraft[]> {
   const { lines } = system;
   const drafts = new Map<WallFrame, WallDraft[]>();
-  for (const frame of system.walls)
+  for (const frame of frames)
     drafts.set(
       frame,
       rejoined(system.partsOf(frame).map(({ run, openings }) => draftOf(lines, run, openings, placed))),
