@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useEditor } from '@/components/editor/useEditor';
 import { Button, Txt } from '@/components/ui';
 import type { Navigation } from '@/config/routes';
-import { GAP } from '@/config/theme';
-import type { CheckReport } from '@/editor/forms/form';
+import { GAP, TOUCH_TARGET_PT } from '@/config/theme';
+import type { CheckReport, FindingRows } from '@/editor/forms/form';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { FindingList } from './FindingList';
@@ -32,11 +32,21 @@ function SeeInWalk({ viewpoint }: Required<Pick<CheckReport, 'viewpoint'>>): Rea
   return <Button label="See it in Walk" look="tinted" compact onPress={walk} />;
 }
 
+/** The rows that are out of sight are drawn once the list is scrolled. */
+function ScrollingFindings(findings: FindingRows): ReactElement {
+  const { height } = useWindowDimensions();
+  const maxHeight = useIsLandscape() ? height - AROUND_LIST_PT : LIST_PT;
+  const [isScrolled, setScrolled] = useState(false);
+  return (
+    <ScrollView nestedScrollEnabled onScroll={() => setScrolled(true)} scrollEventThrottle={100} style={{ maxHeight }}>
+      <FindingList {...findings} rowsInView={isScrolled ? undefined : 2 * Math.ceil(maxHeight / TOUCH_TARGET_PT)} />
+    </ScrollView>
+  );
+}
+
 /** What a check has found, in the Editor's panel. */
 export function CheckResults({ findings, answer, progress, viewpoint }: CheckReport): ReactElement {
   const palette = usePalette();
-  const isLandscape = useIsLandscape();
-  const { height } = useWindowDimensions();
   return (
     <>
       {progress !== undefined && (
@@ -55,11 +65,7 @@ export function CheckResults({ findings, answer, progress, viewpoint }: CheckRep
           {answer}
         </Txt>
       ) : null}
-      {findings && (
-        <ScrollView nestedScrollEnabled style={{ maxHeight: isLandscape ? height - AROUND_LIST_PT : LIST_PT }}>
-          <FindingList {...findings} />
-        </ScrollView>
-      )}
+      {findings && <ScrollingFindings {...findings} />}
       {viewpoint && <SeeInWalk viewpoint={viewpoint} />}
     </>
   );

@@ -9,7 +9,12 @@ import { usePalette } from '@/hooks/usePalette';
 /** A plan far larger than a home can have thousands. The worst come first. */
 const MOST_ROWS = 50;
 
-export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null {
+interface Props extends FindingRows {
+  /** How many rows can be seen so far. */
+  rowsInView?: number;
+}
+
+export function FindingList({ rows, ifNone, rowsInView = MOST_ROWS }: Props): ReactElement | null {
   const palette = usePalette();
   if (rows.length === 0) {
     return ifNone ? (
@@ -21,9 +26,10 @@ export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null 
       </View>
     ) : null;
   }
+  const count = Math.min(rowsInView, MOST_ROWS);
   return (
     <View testID="findings">
-      {rows.slice(0, MOST_ROWS).map(({ message, detail, chosen, choose }, index) => (
+      {rows.slice(0, count).map(({ message, detail, chosen, choose }, index) => (
         <Tappable
           key={index}
           aria-label={detail ? `${detail}: ${message}` : message}
@@ -41,9 +47,7 @@ export function FindingList({ rows, ifNone }: FindingRows): ReactElement | null 
           </View>
         </Tappable>
       ))}
-      {rows.length > MOST_ROWS && (
-        <Txt kind="caption" color="softInk" centred>{`And ${rows.length - MOST_ROWS} more`}</Txt>
-      )}
+      {rows.length > count && <Txt kind="caption" color="softInk" centred>{`And ${rows.length - count} more`}</Txt>}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { type Labels, letteringOf, pathPoint, type Words } from '@planner/plan/drawing';
+import { memoize } from '@planner/plan/layout';
 import { FONT } from '@/config/theme';
 import { usePalette } from '@/hooks/usePalette';
 import { ShapeLayer } from './ShapeLayer';
@@ -12,9 +13,6 @@ interface Props {
   isMoving?: boolean;
 }
 
-/** A line that an edit has left alone is not rendered again. */
-const Line = memo(Text);
-
 /** Lines that are set alike share a group, so that each carries only its place and its words. */
 function byStyle(words: readonly Words[]): [string, Words[]][] {
   const groups = new Map<string, Words[]>();
@@ -26,6 +24,15 @@ function byStyle(words: readonly Words[]): [string, Words[]][] {
 }
 
 const transformOf = ({ at, angleDeg }: Words): string => `translate(${pathPoint(at)}) rotate(${angleDeg.toFixed(1)})`;
+
+const elementOf = (line: Words, key: string | number = `${transformOf(line)} ${line.text}`): ReactElement => (
+  <Text key={key} transform={transformOf(line)}>
+    {line.text}
+  </Text>
+);
+
+/** A line that an edit has left alone is the same element, which React does not render again. */
+const restingElementOf = memoize((line: Words) => elementOf(line));
 
 /** Lengths and room names. It belongs outside the scaled group, as labels are laid out in pixels. */
 export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto, isMoving }: Props): ReactElement {
@@ -44,11 +51,7 @@ export const LabelLayer = memo(function LabelLayer({ labels, isOverPhoto, isMovi
             fontSize={sizePx}
             fill={palette[ink]}
           >
-            {[...new Map(lines.map((line) => [transformOf(line), line.text]))].map(([transform, text], index) => (
-              <Line key={isMoving ? index : transform} transform={transform}>
-                {text}
-              </Line>
-            ))}
+            {lines.map(isMoving ? elementOf : restingElementOf)}
           </G>
         );
       })}

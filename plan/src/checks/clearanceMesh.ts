@@ -30,10 +30,12 @@ export function clearanceMeshOf(free: readonly Ring[]): ClearanceMesh {
 
   function shortestBetween(a: number, b: number): Dimension {
     let best: Dimension = { from: points[a], to: points[b], lengthMm: distance(points[a], points[b]) };
-    for (const neighbours of [before, after]) {
+    for (let side = 0; side < 2; side++) {
+      const neighbours = side === 0 ? before : after;
       const to = nearestOnSegment(points[a], { from: points[b], to: points[neighbours[b]] });
       const from = nearestOnSegment(points[b], { from: points[a], to: points[neighbours[a]] });
-      const [toMm, fromMm] = [distance(points[a], to), distance(from, points[b])];
+      const toMm = distance(points[a], to);
+      const fromMm = distance(from, points[b]);
       if (toMm < best.lengthMm) best = { from: points[a], to, lengthMm: toMm };
       if (fromMm < best.lengthMm) best = { from, to: points[b], lengthMm: fromMm };
     }

@@ -105,10 +105,18 @@ export function routesFrom(free: readonly Ring[], start: Point): RouteTree {
     chain.reverse();
     const gaps = chain.slice(1).map(({ halfEdge }) => mesh.gapAt(halfEdge));
     const pinch = nearest([...gaps, ...ends], ({ lengthMm }) => Math.round(lengthMm)) ?? diameterAt(free, end);
-    const between = gaps.map(({ from, to, lengthMm }) => ({ ...midpoint(from, to), radiusMm: lengthMm / 2 }));
     const widthMm = Math.round(pinch.lengthMm);
-    const path = straightened([{ ...start, radiusMm: 0 }, ...between, { ...end, radiusMm: 0 }], widthMm / 2);
-    return { widthMm, pinch: { ...pinch, lengthMm: widthMm }, path };
+    const between = (): Circle[] =>
+      gaps.map(({ from, to, lengthMm }) => ({ ...midpoint(from, to), radiusMm: lengthMm / 2 }));
+    let path: Point[] | undefined;
+    return {
+      widthMm,
+      pinch: { ...pinch, lengthMm: widthMm },
+      // Most routes are never drawn.
+      get path() {
+        return (path ??= straightened([{ ...start, radiusMm: 0 }, ...between(), { ...end, radiusMm: 0 }], widthMm / 2));
+      },
+    };
   }
 
   return {

@@ -45,10 +45,11 @@ function fittedAmong(edges: readonly Segment[], rough: Circle): Circle {
 }
 
 /** The largest free circle in a room, if there is any free floor. */
-export function turningCircleIn({ rings }: Obstacles, space: Space): Circle | undefined {
+export function turningCircleIn({ contents }: Obstacles, space: Space): Circle | undefined {
   const box = boxAround(space.outline);
-  const near = rings.filter((ring) => boxesTouch(box, boxAround(ring)));
-  const free = subtract(ringsOf(space).map(reversed), near);
+  const near = contents.filter((ring) => boxesTouch(box, boxAround(ring)));
+  const floor = ringsOf(space).map(reversed);
+  const free = near.length > 0 ? subtract(floor, near) : floor;
   const mesh = clearanceMeshOf(free);
   const circles = Array.from({ length: mesh.triangleCount }, (_, t) => mesh.circleOf(t))
     .filter(({ radiusMm }) => Number.isFinite(radiusMm))

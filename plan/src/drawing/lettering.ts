@@ -48,15 +48,15 @@ function pillPath({ centre, angleDeg, widthPx, heightPx }: LengthLabel | RoomLab
   return `M${corner(-1, 1)}L${corner(1, 1)}${cap} ${corner(1, -1)}L${corner(-1, -1)}${cap} ${corner(-1, 1)}Z`;
 }
 
-/** A label that an edit has left alone is the same object, and keeps its paths. */
+/** A label that an edit has left alone is the same object, and keeps its paths and words. */
 const pathsOf = memoize((label: LengthLabel) => ({ lines: linesPath(label.lines), pill: pillPath(label) }));
 
-function lengthWords({ text, centre, angleDeg, tone, isMeasured }: LengthLabel): Words {
+const lengthWords = memoize(({ text, centre, angleDeg, tone, isMeasured }: LengthLabel): Words => {
   const at = advance(centre, directionAt(angleDeg + 90), LENGTH_FONT_PX * BASELINE_DROP);
   return { text, at, angleDeg, sizePx: LENGTH_FONT_PX, ink: inksOf(tone, isMeasured).text, bold: isMeasured };
-}
+});
 
-function roomWords({ name, namePx = NAME_FONT_PX, text, centre, angleDeg }: RoomLabel): Words[] {
+const roomWords = memoize(({ name, namePx = NAME_FONT_PX, text, centre, angleDeg }: RoomLabel): Words[] => {
   const at = (downPx: number): Point => advance(centre, directionAt(angleDeg + 90), downPx);
   const area: Words = { text, at: at(name ? 13 : 4), angleDeg, sizePx: LENGTH_FONT_PX, ink: 'softInk', bold: false };
   if (!name) return [area];
@@ -69,7 +69,7 @@ function roomWords({ name, namePx = NAME_FONT_PX, text, centre, angleDeg }: Room
     bold: true,
   };
   return text ? [title, area] : [title];
-}
+});
 
 /** Over a photo, which has words of its own, a room's label needs a ground. */
 export function letteringOf({ lengths, rooms, callouts = [] }: Labels, isOverPhoto = false): Lettering {

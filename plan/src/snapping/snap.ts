@@ -16,7 +16,7 @@ import {
   type Segment,
   type WallFrame,
 } from '../geometry';
-import { JOIN_MM } from '../layout';
+import { JOIN_MM, memoize } from '../layout';
 import type { Point, Units } from '../model';
 import { MM_PER_INCH } from '../units';
 import { cornerNear, distanceToBody } from './picking';
@@ -162,15 +162,23 @@ export interface SnappedMove {
   readonly guides: readonly Segment[];
 }
 
+/** Worked out once for a drag: how far every wall's end lies to the left of the dragged wall. */
+const endsBeside = memoize((rules: SnapRules) =>
+  memoize((frame: WallFrame) => {
+    const ends: Point[] = [];
+    guidingFrames(rules).forEach(({ from, to }) => ends.push(from, to));
+    return { ends, leftsMm: ends.map((end) => mmLeftOf(frame, end)) };
+  }),
+);
+
 /** How far a wall that is dragged sideways goes: into line with a corner if one is near, or else by a round amount. */
 export function snapMove(rules: SnapRules, frame: WallFrame, leftMm: number): SnappedMove {
   if (!rules.guided) return { leftMm: Math.round(leftMm), guides: [] };
   const middle = pointOnWall(frame, frame.lengthMm / 2, leftMm);
+  const { ends, leftsMm } = endsBeside(rules)(frame);
+  const [leastMm, mostMm] = [leftMm - rules.radiusMm, leftMm + rules.radiusMm];
   const inLine: Point[] = [];
-  for (const { from, to } of guidingFrames(rules)) {
-    if (Math.abs(mmLeftOf(frame, from) - leftMm) <= rules.radiusMm) inLine.push(from);
-    if (Math.abs(mmLeftOf(frame, to) - leftMm) <= rules.radiusMm) inLine.push(to);
-  }
+  for (let i = 0; i < ends.length; i++) if (leftsMm[i] >= leastMm && leftsMm[i] <= mostMm) inLine.push(ends[i]);
   const corner = nearest(
     inLine.filter((end) => Math.abs(mmLeftOf(frame, end)) > JOIN_MM),
     (end) => Math.abs(mmLeftOf(frame, end) - leftMm) + distance(end, middle) / 1e6,

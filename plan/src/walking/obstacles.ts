@@ -29,6 +29,8 @@ export interface Obstacles extends Barriers {
   readonly wallsAndLeaves: EdgeIndex;
   /** All that it cannot stand in: the walls, items, stairs, stairwells and low ceilings. They may overlap. */
   readonly rings: readonly Ring[];
+  /** Those of them that can stand in a room: all but the walls. */
+  readonly contents: readonly Ring[];
   readonly solids: EdgeIndex;
 }
 
@@ -89,6 +91,7 @@ export function obstaclesOf(storey: Storey, walker: Walker, standingOn: readonly
     walls,
     wallsAndLeaves: bothOf(walls, indexEdges(leaves)),
     rings: [...wallRings, ...otherRings, ...treadRings],
+    contents: [...otherRings, ...treadRings],
     solids: bothOf(closed, indexEdges(treadRings)),
     covers: closed.covers,
     edgesNear,
