@@ -114,6 +114,12 @@ describe('Check', () => {
     ]);
   });
 
+  test('tells two rooms of one name apart', () => {
+    expect(messagesOf(nameRoom(flat({ widthMm: 380 }), { x: 1000, y: 1000 }, 'Bedroom'))).toEqual([
+      'The 14.6 m² Bedroom can’t be reached: only 380 mm at a door.',
+    ]);
+  });
+
   test('leaves a cupboard out, unless it is named as a room, and puts the way with most behind it first', () => {
     const walls = [wallBetween([0, 900], [950, 900]), wallBetween([950, 900], [950, 0])];
     const plain = flat({ widthMm: 560 }, [], [FRONT_DOOR, openingIn(walls[1], 200, { type: 'doorway', widthMm: 450 })]);

@@ -47,6 +47,16 @@ describe('when walls must tilt', () => {
     expect([sidesOf(floor), gaveWay]).toEqual([[about([2000, 2000, 3030, 3030]), about([3000, 3000, 3000, 3000])], []]);
   });
 
+  test.each([4, 9, 14])('%i mm between the two faces of a partition does not lean the walls at its ends', (byMm) => {
+    const notes = [
+      [3000, 1500, 3200],
+      [3100, 1500, 3200 + byMm],
+    ];
+    const { floor, gaveWay } = typedInTurn(twoRooms({ thicknessMm: 250 }), notes);
+    expect([floor.measurements.map(({ mm }) => mm), gaveWay]).toEqual([[3200, 3200 + byMm], []]);
+    expect(Math.max(...floor.walls.map(offSquareMm))).toBeLessThanOrEqual(12);
+  });
+
   test('a diagonal or an angle takes a room as far out of square as it says', () => {
     const { floor } = typedInTurn(kitchen(), [...THREE_SIDES, [2000, 0, 4000]]);
     const skewed = accepted(

@@ -15,7 +15,7 @@ import {
   turnedBy,
   wallBetween,
 } from './floors';
-import { accepted, closed, dropped, typing, typingThickness, typingWall } from './measuring';
+import { accepted, closed, dropped, typedInTurn, typing, typingAt, typingThickness, typingWall } from './measuring';
 
 const resizeWall = (...typed) => accepted(typingWall(...typed)).floor;
 const setThickness = (...typed) => accepted(typingThickness(...typed)).floor;
@@ -177,6 +177,56 @@ describe('changing a thickness changes no room', () => {
     const floor = closed(loop(ROOM_WITH_PIER));
     expect(typingThickness(floor, floor.walls[1].id, 300, 'right').refused).toMatch(/come through/);
   });
+});
+
+test('a partition moves sooner than the outside walls, also where it lands on a joint in them or meets a later one', () => {
+  const shell = closed(
+    loop(
+      [
+        [0, 0],
+        [5400, 0],
+        [5400, 7500],
+        [3580, 7500],
+        [0, 7500],
+        [0, 3692],
+      ],
+      { thicknessMm: 280 },
+    ),
+  );
+  const start = [
+    [
+      [0, 3700],
+      [5400, 3700],
+    ],
+    [
+      [3550, 3700],
+      [3550, 7500],
+    ],
+    [
+      [3550, 3700],
+      [3550, 0],
+    ],
+  ].reduce((floor, ends) => plus(floor, [wallBetween(...ends)]), shell);
+  const { floor } = typedInTurn(start, [
+    [1800, 3750, 3600],
+    [0, 5600, 3900],
+  ]);
+  expect(areasOf(floor)).toContain(3600 * 3900);
+  expect(layoutOf(floor).outsides).toEqual(layoutOf(start).outsides);
+});
+
+test('a boxed-in duct can be lengthened, and stays solid', () => {
+  const duct = chain(
+    [
+      [3580, 0],
+      [3580, 400],
+      [4000, 400],
+    ],
+    { body: 'centre' },
+  );
+  const start = closed([...rectangle(4000, 3000, { body: 'left' }), ...duct]);
+  const { floor } = accepted(typingAt(start, [3530, 200, 700]));
+  expect(areasOf(floor)).toEqual([4000 * 3000 - 470 * 700]);
 });
 
 describe('dragging', () => {

@@ -75,6 +75,13 @@ describe('a stair as typed', () => {
 });
 
 describe('placing a stair', () => {
+  test('a new stair keeps clear of the partitions upstairs', () => {
+    const walls = [...WALLS, wallBetween([0, 1400], [4000, 1400]), wallBetween([0, 6300], [4000, 6300])];
+    const near = { x: 2000, y: 3000 };
+    expect(faultOf(stairInFreeSpot(hall, 'straight', near), { walls })).toBeDefined();
+    expect(faultOf(stairInFreeSpot(hall, 'straight', near, storeyAlone(floorOf(walls))), { walls })).toBeUndefined();
+  });
+
   test.each(STAIR_SHAPES)('a new %s stair stands against a wall and can be climbed', (shape) => {
     const stair = stairInFreeSpot(hall, shape, { x: 2000, y: 3000 });
     const [minX, minY, maxX, maxY] = boxOf(stair);

@@ -29,12 +29,12 @@ import { cutsOf, labelPoint, roomOf, type Space, spaceAt } from '../layout';
 import { type Point, type Side, SIDES, type Stair } from '../model';
 import { footprintOf, staircaseOf, type Storey } from '../storeys';
 import { clashOf } from './clashes';
-import { footholdAt } from './stairFaults';
+import { footholdAt, isUnderWall } from './stairFaults';
 import { blockOf, stairIn, stairReshapedInPlace } from './stairPlacing';
 
 const ROOMS_SEARCHED = 6;
 /** How far the top of a new stair may stand from the corner that it climbs toward. */
-const SETBACKS_MM = [0, 900, 1800];
+const SETBACKS_MM = [0, 900, 1800, 2250, 2700];
 /** A stair keeps this far from a door. */
 const DOOR_APPROACH_MM = 450;
 /** More than any distance within a room, so that a place that is in nothing's way always wins. */
@@ -90,7 +90,7 @@ function hasRoom({ layout, staircases }: Storey, stair: Stair): boolean {
 }
 
 /** A new stair: over the one below if it fits there, or else along a wall of the hall or of a room near a point. */
-export function stairInFreeSpot(storey: Storey, shape: StairShape, near: Point): Stair {
+export function stairInFreeSpot(storey: Storey, shape: StairShape, near: Point, above?: Storey): Stair {
   const { layout } = storey;
   const stair = newStair(shape, climbOf(storey), near);
   const stacked = placesOverWells(storey, stair).find((place) => hasRoom(storey, place));
@@ -105,7 +105,8 @@ export function stairInFreeSpot(storey: Storey, shape: StairShape, near: Point):
   const costMm = (place: Stair): number => {
     const blocksDoor = footprintOf(place).some((piece) => approaches.some((approach) => overlap(piece, approach)));
     const doorMm = Math.min(IN_THE_WAY_MM / 2, ...frontDoors.map((door) => distanceToRing(place, door)));
-    return doorMm + (blocksDoor ? 2 * IN_THE_WAY_MM : 0) + (clashOf(layout, blockOf(place)) ? IN_THE_WAY_MM : 0);
+    const isBlocked = blocksDoor || (above && isUnderWall(staircaseOf(place, 0), above));
+    return doorMm + (isBlocked ? 2 * IN_THE_WAY_MM : 0) + (clashOf(layout, blockOf(place)) ? IN_THE_WAY_MM : 0);
   };
   const awayMm = (room: Space): number =>
     /hall|landing|stair/i.test(roomOf(layout, room)?.name ?? '') ? -1 : distanceToRing(near, room.outline);

@@ -38,6 +38,14 @@ export function footholdAt({ from, to }: Segment): Ring {
   return [...near.map((corner) => advance(corner, leftOf(along), FOOTHOLD_MM)).reverse(), ...near];
 }
 
+/** Whether a wall of the floor above stands over any but a stair's lowest treads, or where one steps off it. */
+export const isUnderWall = ({ exit, treads }: Staircase, above: Storey): boolean =>
+  overlaps([footholdAt(exit)], wallsInTheWayOf(above.layout)) ||
+  overlaps(
+    treads.slice(treads.length >> 2).map(({ outline }) => outline),
+    above.layout.solids,
+  );
+
 /** From a tread up to the nearest ceiling or stair: this floor's, or through the well those of the floor above. */
 function headroomOver(storey: Storey, above: Storey, tread: Tread, isInWell: boolean): number {
   const point = middleOfTread(tread);

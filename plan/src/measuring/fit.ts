@@ -14,6 +14,7 @@ export interface WeightedEquation extends Equation {
 export interface Unknown extends Leeway {
   readonly line: WallLine;
   readonly kind: 'offsetMm' | 'tilt' | 'growthMm';
+  weight: number;
   /** It stays at its present value. */
   isHeld: boolean;
 }
@@ -120,7 +121,7 @@ export class Fit {
   }
 
   /** One for each row, and 0 where that is no measurement. */
-  private missesMm(): number[] {
+  missesMm(): number[] {
     const changes = this.unknowns.map((unknown, i) => valueOf(unknown) - this.bases[i]);
     return this.rows.map(({ equation, constant, columns, factors }) => {
       if (!equation.isMeasured) return 0;

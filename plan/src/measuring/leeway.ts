@@ -14,6 +14,8 @@ import type { System } from './System';
 export interface Leeway extends Range {
   readonly bestAt: number;
   readonly weight: number;
+  /** Of a tilt that is not held to a degree. */
+  readonly turnsFreely?: boolean;
 }
 
 export const MOST_TILT = toRadians(1);
@@ -98,6 +100,7 @@ export function tiltLeeway(
       weight: weight / clamp((missMm / 3) ** 2, 1, 100_000),
       min: -MOST_FREE_TILT,
       max: MOST_FREE_TILT,
+      turnsFreely: true,
     };
   }
   const bestAt = -tiltOf(frames.reduce((best, frame) => (frame.lengthMm > best.lengthMm ? frame : best)));
@@ -113,6 +116,7 @@ export function tiltLeeway(
     weight: weight * (isBase ? 300 : 1),
     min: Math.min(0, bestAt - most),
     max: Math.max(0, bestAt + most),
+    turnsFreely: isFree,
   };
 }
 

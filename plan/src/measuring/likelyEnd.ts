@@ -1,22 +1,24 @@
 // Which end of a length moves when the user has not chosen.
-import { bodyOutline, boxAround, directionTo, distance, distanceToRing, dot, minus, type WallFrame } from '../geometry';
+import { bodyOutline, boxAround, directionTo, distanceToRing, dot, minus, type WallFrame } from '../geometry';
 import { type Face, type FaceEnd, facesOfWall, framesNear, JOIN_MM, type Layout } from '../layout';
 import { type Point, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, endsAt, isAcross, joins, runThrough } from './contacts';
 import { cornerNear } from './corners';
 import { measurementOn } from './stored';
 
-/** A wall that was put into a finished room: whatever its ends meet is older, and runs on past them. */
+/** A wall that was put into a finished room: it ends on older walls, and at most another partition carries it on. */
 function isPartition(layout: Layout, frame: WallFrame): boolean {
-  const met = [frame.from, frame.to].flatMap((end) =>
-    contactsOf(layout, frame)
-      .filter((other) => joins(end, frame, other))
-      .map((other) => ({ other, end })),
-  );
-  const isMidWall = ({ other, end }: (typeof met)[number]): boolean =>
-    Math.min(distance(end, other.from), distance(end, other.to)) > frame.wall.thicknessMm + JOIN_MM;
   const ageOf = ({ wall }: WallFrame): number => layout.floor.walls.findIndex(({ id }) => id === wall.id);
-  return met.length > 0 && met.every(isMidWall) && met.every(({ other }) => ageOf(other) < ageOf(frame));
+  const age = ageOf(frame);
+  const isInside = ({ wall }: WallFrame): boolean => facesOfWall(layout, wall.id).every(({ space }) => space);
+  const ends = [frame.from, frame.to]
+    .map((end) => contactsOf(layout, frame).filter((other) => joins(end, frame, other)))
+    .filter((met) => met.length > 0);
+  const endsOnOlder = (met: readonly WallFrame[]): boolean => {
+    const later = met.filter((other) => ageOf(other) > age);
+    return later.length < met.length && later.every((other) => isInside(other) && !isAcross(frame, other));
+  };
+  return ends.length > 0 && isInside(frame) && ends.every(endsOnOlder);
 }
 
 /** Lowest for a loose end, then for a partition. For any other wall, it is how many other rooms would change. */

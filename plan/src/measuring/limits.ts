@@ -1,8 +1,17 @@
 // What must stay apart for the floor to stay valid.
-import { meetingPoint, midpoint, pointOnWall, type WallFrame } from '../geometry';
+import { bodyOutline, meetingPoint, midpoint, mmAlong, pointOnWall, type WallFrame } from '../geometry';
 import { type Face, isIndoors, JOIN_MM, type Layout, spaceAt } from '../layout';
 import type { Opening } from '../model';
-import { contactsOf, isAcross, isLevelWith, memoizeIn, parallelsOf, SOLID_GAP_MM } from './contacts';
+import {
+  type Alongside,
+  contactsOf,
+  crossWallsOf,
+  isAcross,
+  isLevelWith,
+  memoizeIn,
+  parallelsOf,
+  SOLID_GAP_MM,
+} from './contacts';
 import { cornersOfFace } from './corners';
 import { wholeSpaceOf, isOutline } from './enclosures';
 import type { Lines } from './lines';
@@ -96,9 +105,21 @@ export interface Void {
   readonly limits: readonly SpanLimit[];
 }
 
+/** The length of a gap between two walls, less the walls that close its ends. */
+function clearLengthMm(layout: Layout, frame: WallFrame, { other, alongMm, sharedMm }: Alongside): number {
+  const ends = crossWallsOf(layout, frame).filter((end) => contactsOf(layout, other).includes(end));
+  const facesMm = ends.flatMap((end) => bodyOutline(end).map((corner) => mmAlong(frame, corner) - alongMm));
+  const reachMm = (way: number): number =>
+    Math.min(sharedMm / 2, ...facesMm.map((mm) => way * mm).filter((mm) => mm > sharedMm / 4));
+  return reachMm(1) + reachMm(-1);
+}
+
 const gapsBeside = memoizeIn((layout: Layout, frame: WallFrame) =>
-  parallelsOf(layout, frame).flatMap(({ other, alongMm, sharedMm, gapMm, leftStepMm }) => {
+  parallelsOf(layout, frame).flatMap((beside) => {
+    const { other, alongMm, sharedMm, gapMm, leftStepMm } = beside;
     if (sharedMm < SOLID_GAP_MM || gapMm <= JOIN_MM || gapMm >= SOLID_GAP_MM) return [];
+    // One that is also too short to stand in stays solid however wide it gets.
+    if (clearLengthMm(layout, frame, beside) < SOLID_GAP_MM) return [];
     // The hollow of a chimney breast stays solid at any depth.
     if (other.wall.id < frame.wall.id || frame.wall.isPier || other.wall.isPier) return [];
     const [faceMm, hand] = leftStepMm > 0 ? [frame.leftMm, 1] : [-frame.rightMm, -1];

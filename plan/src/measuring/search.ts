@@ -5,6 +5,7 @@ import { type Measurement, WALL_THICKNESS_MM } from '../model';
 import { contactsOf, isAcross, sineBetween } from './contacts';
 import { cornersOfFace } from './corners';
 import { isOblique, MOST_TILT } from './leeway';
+import { AS_GOOD_AS_EXACT_MM } from './leverage';
 import { wholeSpaceOf, facesOfSpace } from './enclosures';
 import { errorMmOf, HOLDS_WITHIN_MM, locate, type Located, measurementsOfWall } from './located';
 import { type Joint, STEP_MM, tiltOf } from './pieces';
@@ -13,8 +14,6 @@ import { measurementOn } from './stored';
 import { type Freedoms, missMm, type Problem, System } from './System';
 import { tiltLines } from './tilt';
 
-/** A tape is no better than this, so a miss this small is not worth cutting a wall for. */
-const AS_GOOD_AS_EXACT_MM = 7;
 /** Walls are not turned to bring a length less than this much nearer. */
 const LEAST_GAIN_MM = 1;
 

@@ -3,9 +3,11 @@ import { clamp, cross } from '../geometry';
 import type { Space } from '../layout';
 import { assign, Fit, type Unknown, valueOf } from './fit';
 import { freedPieces, growthLeeway, type Leeway, tiltLeeway } from './leeway';
+import { limitLeverage } from './leverage';
 import type { SpanLimit } from './limits';
 import type { WallLine } from './lines';
 import { HOLDS_WITHIN_MM } from './located';
+import { STEP_MM } from './pieces';
 import { type LineFunction, vertexOf } from './quantities';
 import { inStayingOrder } from './shift';
 import { type Equation, type MeasuredEquation, missMm, type System } from './System';
@@ -161,6 +163,7 @@ function tiltTiedLines(
 
   for (let step = 0, evenings = 0; step < MOST_STEPS; step++) {
     const movedMm = fit.step();
+    if (step === 0 && startMm <= STEP_MM) limitLeverage(fit, unknowns);
     const hasOverrun = holdOverruns(unknowns, step > MOST_STEPS / 2);
     if (fit.staleMm > LINEAR_WITHIN_MM.roughly) fit.linearise();
     if (hasOverrun) continue;

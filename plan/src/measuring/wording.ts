@@ -1,13 +1,23 @@
 // How measurements and their troubles are put to the user.
 import { directionTo, leftOf, midpoint, type WallFrame } from '../geometry';
-import { type Face, facesOfWall, type Layout, roomOf, type Space, spaceAt } from '../layout';
+import { type Face, facesOfWall, type Layout, memoize, roomOf, type Space, spaceAt } from '../layout';
 import { capitalised, type Measurement, type Opening, type Refusal, refuse, type Units } from '../model';
 import { formatArea, formatLength, formatSmallLength } from '../units';
 import type { SpanLimit } from './limits';
 import { locate, type Located, typedOf } from './located';
 
-export const roomCalled = (layout: Layout, space: Space, units: Units): string =>
-  roomOf(layout, space)?.name ?? `the ${formatArea(space.areaMm2, units)} room`;
+const sharedNames = memoize((layout: Layout): ReadonlySet<string> => {
+  const names = layout.spaces.flatMap((space) => roomOf(layout, space)?.name ?? []).sort();
+  return new Set(names.filter((name, i) => name === names[i + 1]));
+});
+
+/** By its area if it has no name, or shares its name with another room. */
+export function roomCalled(layout: Layout, space: Space, units: Units): string {
+  const name = roomOf(layout, space)?.name;
+  const area = formatArea(space.areaMm2, units);
+  if (name === undefined) return `the ${area} room`;
+  return sharedNames(layout).has(name) ? `the ${area} ${name}` : name;
+}
 
 /** Such as "the top wall of Kitchen". */
 function faceCalled(layout: Layout, { from, to, space }: Face, units: Units): string {
