@@ -13,6 +13,8 @@ describe('figures', () => {
     '16’2 × 14’10',
     `16'-2" X 14'-10"`,
     '16ft 2in by 14ft 10in',
+    '16-2 x 14-10',
+    `16'02" x 14'10"`,
     '(4.93m x 4.52m)',
     '4,93 x 4,52 m',
     '4930 x 4520',
@@ -30,10 +32,15 @@ describe('figures', () => {
     expect(nearest.map((mm) => mm < 5)).toEqual([true, true]);
   });
 
-  test.each(['Bedroom 2', 'CH 2.45m', 'BH = 700', 'Reduced headroom below 1.5m', '82 sq m / 883 sq ft', '13m?'])(
-    '%s is no room size',
-    (text) => expect(lengthsIn(text)).toEqual([]),
-  );
+  test.each([
+    'Bedroom 2',
+    'CH 2.45m',
+    `9'0" CLG`,
+    'BH = 700',
+    'Reduced headroom below 1.5m',
+    '82 sq m / 883 sq ft',
+    '13m?',
+  ])('%s is no room size', (text) => expect(lengthsIn(text)).toEqual([]));
 
   test.each([
     ['Approx. Gross Internal Area 1,076 sq ft / 100.0 sq m', [100, 100]],

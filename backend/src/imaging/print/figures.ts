@@ -14,6 +14,8 @@ export type Figure = readonly PossibleValue[];
 const ROOM_SIDE_MM = { min: 700, max: 25_000 };
 const LOOKALIKES: Record<string, string> = { o: '0', i: '1', l: '1', '|': '1', s: '5', b: '8' };
 const LENGTH = /(\d+)(?:(\.)(\d+)|(') ?-? ?(\d{1,2}(?![\d.]| ?m))?|"(\d{1,2})\b)? ?(mm|cm|m(?!a)|"|')?/g;
+/** American house plans write 14'3" x 12'6" as 14-3 x 12-6. */
+const DASHED_FEET = /\b(\d\d?) ?- ?(1[01]|\d) ?x ?(\d\d?) ?- ?(1[01]|\d)\b(?! ?m\b)/g;
 const AREA = /(\d[\d.,]*) ?(?:s[qag]\w*?\.? ?(m|f|t|ii)|(m|ft)[2?*°²](?!\d)|(kvm|qm|mq))/g;
 
 /** Lower case, with one sign each for feet, inches, times and the decimal point. */
@@ -25,6 +27,7 @@ const tidied = (text: string): string =>
     .replace(/(?<=\d) ?(ft|feet)\.?/g, "'")
     .replace(/(?<=\d) ?ins?\b(?!to)/g, '"')
     .replace(/[×%*«»]|\bby\b/g, 'x')
+    .replace(DASHED_FEET, "$1'$2 x $3'$4")
     .replace(/(?<=\d)( ?[,:] ?| \.|\. )(?=\d)/g, '.')
     .replace(/(?<=\d['.]?)[oilsb|](?![a-ln-wyz])|(?<![a-wyz])[oilsb](?=['.]?\d)/g, (letter) => LOOKALIKES[letter]);
 
@@ -59,14 +62,14 @@ function valuesOf([, whole, point, decimals, footMark, inches, inchesAfterQuote,
   if (!footMark) return bareValues(whole, unit);
   // An inch mark is often taken for a foot mark, or for a digit.
   if (!inches) return [...feet(whole), ...bareValues(whole, '"')];
-  return +inches < 12 ? feet(whole, inches) : feet(whole, inches[0], 0.6);
+  return +inches < 12 ? feet(whole, String(+inches)) : feet(whole, inches[0], 0.6);
 }
 
 /** The lengths in a line such as 16'2" x 14'10", (4.93m x 4.52m) or x 12'1 (3.68) max. */
 export function lengthsIn(text: string): Figure[] {
   const line = tidied(text.toLowerCase().replace(AREA, ''));
   const isSize = /\d.*x|x.*\d|\d['.]\d|\d ?m\b|\d{3}\D+\d{3}/.test(line.replace(/\bmax|box/g, ''));
-  if (!isSize || /=|\bc\.?h\b|height|headroom|ceiling/.test(line)) return [];
+  if (!isSize || /=|\b(c\.?h|clg|ht)\b|height|headroom|ceiling/.test(line)) return [];
   return [...line.replace(/[a-z]{3,} \d (?=\d|\()/, '').matchAll(LENGTH)]
     .map((match) => valuesOf(match).filter(({ value }) => value >= ROOM_SIDE_MM.min && value <= ROOM_SIDE_MM.max))
     .filter((figure) => figure.length > 0);
