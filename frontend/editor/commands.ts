@@ -5,7 +5,7 @@ import { itemInFreeSpot, likelyRoomFor, stairInFreeSpot } from '@planner/plan/fi
 import { boxAround, boxesTouch } from '@planner/plan/geometry';
 import { labelPoint } from '@planner/plan/layout';
 import type { PlacedItem, Point } from '@planner/plan/model';
-import { storeysOf } from '@planner/plan/storeys';
+import { storeysFrom, storeysOf } from '@planner/plan/storeys';
 import { leaveField } from './entry';
 import { switchFloor } from './floors';
 import { floorIn, NO_ENTRY, storeyIn, type ToolName } from './state';
@@ -43,8 +43,8 @@ export function placeItem(editor: Editor, chosen: PlacedItem): void {
 export function placeStair(editor: Editor, shape: StairShape): void {
   editor.closeSheet();
   const state = editor.getState();
-  const storey = storeyIn(state);
-  const stair = stairInFreeSpot(storey, shape, middleOfView(editor.viewport.getState()));
+  const [storey, above] = storeysFrom(state.design, floorIn(state));
+  const stair = stairInFreeSpot(storey, shape, middleOfView(editor.viewport.getState()), above);
   const after = { tool: 'select', selection: { kind: 'stair', id: stair.id }, entry: NO_ENTRY } as const;
   editor.showRefusal(editor.editFloor(putStair(storey, stair, state.units), after));
 }
