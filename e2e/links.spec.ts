@@ -98,3 +98,16 @@ test('a link that cannot be loaded is not called dead, and a newer format is not
   await button(app, 'Open the app').tap();
   await expect(app.getByRole('heading', { name: 'Designs', exact: true })).toBeVisible();
 });
+
+test('a link is made from the Editor, without Pro, and shows the units in use', async ({
+  page,
+  account,
+  newDevice,
+}) => {
+  await account.openEditor(page, { floors: [ground] });
+  await page.getByRole('radio', { name: 'Imperial' }).tap();
+  for (const name of ['Export', 'Share a link', 'Make a link']) await button(page, name).tap();
+  const guest = await newDevice();
+  await guest.goto(await page.getByTestId('link-address').innerText());
+  await expect(totalArea(guest)).toContainText('129 sq ft');
+});

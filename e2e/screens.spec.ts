@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { planImage } from '../backend/tests/imaging/planImage';
+import { floorOf, rectangle } from '../plan/tests/floors';
 import { button, fillInSignIn, newEmail } from './support/accounts';
 import { Drafter } from './support/drawing';
 import { choosePhoto, roomPhoto } from './support/photos';
@@ -134,3 +135,15 @@ for (const { colorScheme, ...viewport } of SETTINGS) {
     await check('Draft');
   });
 }
+
+test('on a small phone on its side, the plan has the whole height under the header', async ({ page, account }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await account.openEditor(page, { floors: [floorOf(rectangle(4000, 4000))] });
+  const drafter = await Drafter.on(page);
+  const [top, bottom] = [await drafter.spotOf([0, 0]), await drafter.spotOf([4000, 4000])];
+  expect(bottom.y - top.y).toBeGreaterThan(150);
+  for (const name of ['Back', 'Floors', 'Check', 'Export', 'Zoom to fit', '3D']) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  expect(await awkwardControls(page)).toEqual([]);
+});

@@ -37,7 +37,7 @@ import { tick } from '@/services/device/haptics';
 import { notify } from '@/services/device/notices';
 import { useIsPro } from '@/stores/account';
 import { Editor } from '@/editor/store';
-import { currentDesign, currentLibrary, saveDesign, useDesign } from '@/stores/library';
+import { currentDesign, currentLibrary, saveDesign, useDesign, useOriginal } from '@/stores/library';
 import type { Navigation, ScreenProps } from '@/config/routes';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
@@ -77,6 +77,8 @@ function OpenEditor({ design, floorId }: { design: Design; floorId?: string }): 
   // The library is asked again, since an edit may have been made after this render.
   useEffect(() => editor.adoptDesign(currentDesign(design.id) ?? design), [editor, design]);
   useEffect(() => editor.setPro(isPro), [editor, isPro]);
+  const originalFloors = useOriginal(design.variantOf)?.floors;
+  useEffect(() => editor.compareWith(originalFloors), [editor, originalFloors]);
   useEffect(() => {
     if (floorId && floorId !== editor.getState().floorId) switchFloor(editor, floorId);
   }, [editor, floorId]);

@@ -14,7 +14,7 @@ import { type Face, layoutOf, memoize } from '@planner/plan/layout';
 import { measurementOn } from '@planner/plan/measuring';
 import type { Point } from '@planner/plan/model';
 import type { Form } from './forms/form';
-import { floorIn, storeyIn } from './state';
+import { floorIn, storeyIn, wallChangesIn } from './state';
 import type { Editor } from './store';
 import { OVERSCAN_PX } from './viewport';
 
@@ -33,6 +33,7 @@ function layOutLabels(editor: Editor, form: Form | undefined): Labels {
   const labels = labelsOf(floorIn(state), labelView(editor), {
     tones,
     storey: storeyIn(state),
+    removedWalls: wallChangesIn(state)?.removed,
     measures: form?.overlay.measures,
     openMeasurementId: form?.measurementId,
     hidesPlain: form && hidesPlain,
@@ -48,11 +49,11 @@ const recentLabels = memoize((_: Editor): { readonly inputs: readonly unknown[];
 
 /** The labels that are on the canvas while this form is open. A tap or a key that changes none finds the same ones. */
 export function visibleLabels(editor: Editor, form: Form | undefined): Labels {
-  const { design, floorId, units, changed, selection } = editor.getState();
+  const { design, floorId, units, changed, selection, originalFloors } = editor.getState();
   const { drawn, widthPx, heightPx } = editor.viewport.getState();
   const inputs = [
     ...design.floors,
-    ...[design.ceilingHeightMm, design.draft, floorId, units, changed],
+    ...[design.ceilingHeightMm, design.draft, floorId, units, changed, originalFloors],
     ...[drawn.pxPerMm, drawn.xPx, drawn.yPx, widthPx, heightPx],
     ...[form && selection?.kind, form?.face, form?.measurementId, JSON.stringify(form?.overlay.measures)],
     // Labels point to its faces, and an old floor may have been derived again since.

@@ -1,4 +1,5 @@
 import type { CarriedSize, CarryAnswer, Entrance, Finding } from '@planner/plan/checks';
+import { counterpartOf, type WallChanges, wallChanges } from '@planner/plan/drawing';
 import type { ClosingError, FloorPlace, OpeningContext, OpeningHeights, WallRun } from '@planner/plan/edits';
 import type { Segment } from '@planner/plan/geometry';
 import type { Face, FaceEnd, FaceKey } from '@planner/plan/layout';
@@ -170,6 +171,8 @@ export interface EditorState extends UndoStep {
   /** The units on show. They go into the design with the next edit, or when the Editor is left. */
   readonly units: Units;
   readonly isPro: boolean;
+  /** In a design that tries a change: the floors that it is compared with. */
+  readonly originalFloors?: readonly Floor[];
   readonly tool: ToolName;
   readonly wallKind: WallKind;
   readonly isSnapping: boolean;
@@ -198,6 +201,9 @@ export const floorIn = ({ design, floorId }: Pick<UndoStep, 'design' | 'floorId'
   design.floors.find(({ id }) => id === floorId) ?? design.floors[0];
 
 export const storeyIn = (state: Pick<UndoStep, 'design' | 'floorId'>): Storey => storeyOf(state.design, floorIn(state));
+
+export const wallChangesIn = (state: EditorState): WallChanges | undefined =>
+  state.originalFloors && wallChanges(counterpartOf(floorIn(state), state.originalFloors), floorIn(state));
 
 const EXTRA_FLOOR = 'Editing more than one floor needs Pro. You can still view this floor and walk through it.';
 

@@ -157,6 +157,10 @@ export class Editor {
     this.set({ isPro });
   }
 
+  compareWith(originalFloors: readonly Floor[] | undefined): void {
+    if (originalFloors !== this.getState().originalFloors) this.set({ originalFloors });
+  }
+
   toggleSnapping(): void {
     this.set({ isSnapping: !this.getState().isSnapping });
   }

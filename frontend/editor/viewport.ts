@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { type Camera, cameraFitting, cameraPinning, frameOfSize, toPixels, toPlan } from '@planner/plan/drawing';
 import { type Box, centreOfBox, clamp } from '@planner/plan/geometry';
 import type { Point } from '@planner/plan/model';
@@ -38,6 +39,8 @@ export interface ViewportState {
   readonly animates: boolean;
   /** From a zoom to fit until the next touch, the plan is fitted again whenever the controls change size. */
   readonly isUntouched: boolean;
+  /** The view was fitted to a plan, and the user has not panned or zoomed since. */
+  readonly isFitted: boolean;
   readonly widthPx: number;
   readonly heightPx: number;
   /** How much of the canvas lies under controls. */
@@ -55,6 +58,7 @@ export function createViewport(): Viewport {
     chosenPxPerMm: START_PX_PER_MM,
     animates: false,
     isUntouched: true,
+    isFitted: false,
     widthPx: 0,
     heightPx: 0,
     cover,
@@ -86,6 +90,7 @@ export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1)
     camera,
     animates: false,
     isUntouched: false,
+    isFitted: false,
     chosenPxPerMm: pxPerMm,
     beforePanel: undefined,
     drawn: hasOutrunPicture(state, camera) ? camera : state.drawn,
@@ -96,20 +101,24 @@ export function moveView(viewport: Viewport, from: Point, to: Point, factor = 1)
 export const redrawView = (viewport: Viewport): void => viewport.setState(({ camera }) => ({ drawn: camera }));
 
 export function fitView(viewport: Viewport, box: Box | null, animates = true): void {
-  const frame = clearFrame(viewport.getState(), FIT_MARGIN_PX);
-  const camera = box
+  const state = viewport.getState();
+  const frame = clearFrame(state, FIT_MARGIN_PX);
+  const fitted = box
     ? cameraFitting(
         box,
         { ...frame, minX: frame.minX + OVERALL_MARGIN_PX, minY: frame.minY + OVERALL_MARGIN_PX },
         CLOSEST_FIT_PX_PER_MM,
       )
     : { pxPerMm: START_PX_PER_MM, xPx: frame.minX, yPx: frame.minY + FIT_MARGIN_PX };
+  // A view that is right already is not drawn again.
+  const camera = shallow(fitted, state.camera) ? state.camera : fitted;
   viewport.setState({
     camera,
     drawn: camera,
     animates,
     chosenPxPerMm: camera.pxPerMm,
     isUntouched: true,
+    isFitted: box !== null,
     beforePanel: undefined,
   });
 }

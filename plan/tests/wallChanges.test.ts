@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { counterpartOf, wallChanges, wallChangeShapes } from '../src/drawing';
+import {
+  counterpartOf,
+  type Emphasis,
+  frameOfSize,
+  labelsOf,
+  type LabelView,
+  wallChanges,
+  wallChangeShapes,
+} from '../src/drawing';
 import { boxAround, signedAreaMm2 } from '../src/geometry';
 import { emptyFloor, type Floor, newId } from '../src/model';
 import { documentOf, imageOf } from '../src/printing';
@@ -79,4 +87,15 @@ test('Exports show the changes with their key, and have room for a wing that was
     expect(page.words.map(({ text }) => text)).toEqual(expect.arrayContaining(['Removed', 'New']));
   }
   expect(plain.words.map(({ text }) => text)).not.toContain('Removed');
+});
+
+test('The label of a room that was knocked through keeps off the wall that has gone', () => {
+  const [before, after] = [flat(partition(3000)), flat()];
+  const view: LabelView = { camera: { pxPerMm: 0.05, xPx: 0, yPx: 0 }, frame: frameOfSize(390, 600), units: 'metric' };
+  const clearPx = (emphasis: Emphasis) => {
+    const [{ centre, widthPx }] = labelsOf(after, view, emphasis).rooms;
+    return Math.abs(centre.x - 150) - widthPx / 2;
+  };
+  expect(clearPx({})).toBeLessThan(0);
+  expect(clearPx({ removedWalls: wallChanges(before, after).removed })).toBeGreaterThan(2.5);
 });

@@ -184,3 +184,17 @@ test('a room beside one that is out of square carries its sides on, so that a ha
   expect(facesOf(driver.layout).filter(({ space }) => space)).toHaveLength(12);
   expect(driver.firmLabels.filter((text) => /3.62|3.41|7.43/.test(text))).toHaveLength(6);
 });
+
+test.each([
+  ['just inside it', 90],
+  ['on it', -50],
+  ['a fingertip outside it', -280],
+])('with Room, a tap builds on an outside wall from %s', (_, y) => {
+  const driver = driverWithRoom().use('room').tap([1000, y]).type('2');
+  expect(driver.areas).toEqual(['12.0 m²', '8.0 m²']);
+});
+
+test('with Room, a tap beside a wall between two rooms names the room', () => {
+  const driver = driverWithRoom().use('room').tap([1000, -50]).type('2').tap([2000, 60]);
+  expect(driver.state.sheet?.kind).toBe('roomName');
+});

@@ -3,31 +3,30 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
 import { useAiUsage } from '@/components/photo/AiUsage';
-import { Button, RoundButton, Txt } from '@/components/ui';
+import { Button, Txt } from '@/components/ui';
 import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
-import { askForScale, startScaling, togglePhoto } from '@/editor/draft';
+import { askForScale, startScaling } from '@/editor/draft';
 import { draftIn, readOnlyReason } from '@/editor/state';
 import { usePalette } from '@/hooks/usePalette';
 
-/** On a shorter screen, the keypad or a panel and this bar together would leave no room for the plan. */
+/** On a shorter screen, the keypad and this bar together would leave no room for the plan. */
 const ROOMY_HEIGHT_PT = 700;
 
-/** Over a plan that lies on a photo: the banner until the scale is set, the way to set it, and the photo's switch. */
+/** Over a plan that lies on a photo: a banner until the scale is set, with the way to set it. */
 export function DraftBar(): ReactElement | null {
   const editor = useEditor();
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const usage = useAiUsage();
-  const { draft, isTraced, isByPoints, isScaling, isTyping, hasPanel } = useEditorState((state) => ({
+  const { draft, isTraced, isByPoints, isScaling, isTyping } = useEditorState((state) => ({
     draft: readOnlyReason(state) ? undefined : draftIn(state),
     isTraced: state.design.source === 'photo',
     isByPoints: state.selection?.kind === 'scale' && state.selection.points !== undefined,
     isTyping: state.entry.fieldKey !== null,
-    hasPanel: state.selection !== null,
     isScaling: state.selection?.kind === 'scale',
   }));
   useEffect(() => askForScale(editor), [editor]);
-  if (!draft || ((isTyping || (hasPanel && draft.scaleSet)) && height < ROOMY_HEIGHT_PT)) return null;
+  if (!draft || draft.scaleSet || (isTyping && height < ROOMY_HEIGHT_PT)) return null;
 
   const scale = (): void => startScaling(editor);
   const title = isTraced ? 'AI draft' : 'Tracing a photo';
@@ -39,40 +38,27 @@ export function DraftBar(): ReactElement | null {
       ? 'The scale was read from the print.'
       : 'Lengths are only guesses.';
   return (
-    <View style={styles.row}>
-      {!draft.scaleSet && (
-        <View style={[styles.banner, { backgroundColor: palette.blueTint }]}>
-          <View style={styles.words}>
-            <Txt kind="label" color="blueInk" role="heading">
-              {title}
-            </Txt>
-            <Txt kind="caption" color="blueInk">
-              {advice}
-            </Txt>
-            {isTraced && isScaling && (
-              <Txt kind="tiny" color="softInk">
-                {usage}
-              </Txt>
-            )}
-          </View>
-          {!isScaling && <Button label={isScaleRead(draft) ? 'Check it' : 'Set scale'} compact onPress={scale} />}
-        </View>
-      )}
-      <RoundButton
-        label="Photo"
-        icon="image-outline"
-        look="floating"
-        on={!draft.hidden}
-        onPress={() => togglePhoto(editor)}
-      />
+    <View style={[styles.banner, { backgroundColor: palette.blueTint }]}>
+      <View style={styles.words}>
+        <Txt kind="label" color="blueInk" role="heading">
+          {title}
+        </Txt>
+        <Txt kind="caption" color="blueInk">
+          {advice}
+        </Txt>
+        {isTraced && isScaling && (
+          <Txt kind="tiny" color="softInk">
+            {usage}
+          </Txt>
+        )}
+      </View>
+      {!isScaling && <Button label={isScaleRead(draft) ? 'Check it' : 'Set scale'} compact onPress={scale} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'flex-end', gap: GAP.s, pointerEvents: 'box-none' },
   banner: {
-    flex: 1,
     minHeight: TOUCH_TARGET_PT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,8 +2,10 @@ import { type ReactElement, type ReactNode } from 'react';
 import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DraftBar } from '@/components/draft/DraftBar';
+import { PhotoSwitch } from '@/components/draft/PhotoSwitch';
 import { Callout } from '@/components/ui';
 import { COLUMN_WIDTH_PT, floatingCard, GAP, RADIUS } from '@/config/theme';
+import { setCover } from '@/editor/cover';
 import { floorIn, readOnlyReason } from '@/editor/state';
 import type { CoveredEdges } from '@/editor/viewport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -42,9 +44,10 @@ export function EditorControls({ banner }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const form = useOpenForm();
-  const { lock, isBlank, isTyping, hasNotice } = useEditorState((state) => ({
+  const { lock, isBlank, isTyping, isScaling, hasNotice } = useEditorState((state) => ({
     lock: readOnlyReason(state),
     isTyping: state.entry.fieldKey !== null,
+    isScaling: state.selection?.kind === 'scale',
     hasNotice: state.notice !== null,
     isBlank:
       !state.design.draft &&
@@ -59,10 +62,7 @@ export function EditorControls({ banner }: Props): ReactElement {
     (coverOf: (layout: LayoutRectangle) => Partial<CoveredEdges>) =>
     ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
       // A browser reports a screen that is hidden behind another as having no size.
-      if (layout.width === 0) return;
-      const { cover: known, isUntouched, animates } = editor.viewport.getState();
-      editor.viewport.setState({ cover: { ...known, ...coverOf(layout) } });
-      if (isUntouched) editor.zoomToFit(animates);
+      if (layout.width > 0) setCover(editor, coverOf(layout));
     };
 
   const sides = { paddingLeft: insets.left + GAP.s, paddingRight: insets.right + GAP.s };
@@ -79,12 +79,17 @@ export function EditorControls({ banner }: Props): ReactElement {
       <View style={styles.open}>
         <View onLayout={measure(({ height: topPx }) => ({ topPx }))} style={[styles.top, sides]}>
           {noticeOnTop && <SolveNotice />}
-          {!isCramped && <CanvasControls />}
+          {!isCramped && !isLandscape && <CanvasControls />}
           <SaveProblem />
           {lock ? <Callout mood="caution" message={lock} /> : null}
           {!isCramped && banner}
           <DraftBar />
         </View>
+        {(!isCramped || (isScaling && !isTyping)) && (
+          <View style={[styles.corner, sides]}>
+            <PhotoSwitch />
+          </View>
+        )}
         {showsFirstSteps && !form && !lock && <FirstSteps />}
         {isAside && (
           <View
@@ -126,6 +131,8 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   open: { flex: 1, pointerEvents: 'box-none' },
   top: { paddingTop: GAP.s, gap: GAP.s, pointerEvents: 'box-none' },
+  // One button hides too little for the plan to be kept clear of it.
+  corner: { alignItems: 'flex-end', paddingTop: GAP.s, pointerEvents: 'box-none' },
   notes: { marginTop: 'auto', gap: GAP.s, pointerEvents: 'box-none' },
   dock: { alignItems: 'center', pointerEvents: 'box-none' },
   bottomPanel: {

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, RoundButton, Segmented, Tappable, Txt } from '@/components/ui';
 import { type ColorName, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePalette } from '@/hooks/usePalette';
 import { useSaveState } from '@/stores/library';
+import { CanvasControls } from './CanvasControls';
 import { useEditor, useEditorState } from './useEditor';
 
 const UNIT_CHOICES = [
@@ -21,6 +23,8 @@ const SAVE_INKS: Record<ReturnType<typeof useSaveState>['status'], ColorName> = 
 /** Below these widths the 3D button loses its icon, and then the two units fold into one button. */
 const ROOMY_PT = 420;
 const NARROW_PT = 375;
+/** What the canvas's controls and a notch take of the header of a phone on its side. */
+const CONTROLS_PT = 400;
 
 interface Props {
   onBack: () => void;
@@ -93,15 +97,17 @@ function HistoryButton({ action }: { action: 'undo' | 'redo' }): ReactElement {
 
 /** Each part follows the store for itself, so that an edit renders only what it changes. */
 export function EditorHeader({ onBack, onView3d }: Props): ReactElement {
-  const { width } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const widthPt = useWindowDimensions().width - (isLandscape ? CONTROLS_PT : 0);
   return (
     <View style={styles.header}>
       <RoundButton label="Back" icon="chevron-back" onPress={onBack} />
       <PlanTitle />
-      <UnitSwitch isFolded={width < NARROW_PT} />
+      {isLandscape && <CanvasControls isInHeader />}
+      <UnitSwitch isFolded={widthPt < NARROW_PT} />
       <HistoryButton action="undo" />
       <HistoryButton action="redo" />
-      <Button label="3D" icon={width < ROOMY_PT ? undefined : 'cube-outline'} compact onPress={onView3d} />
+      <Button label="3D" icon={widthPt < ROOMY_PT ? undefined : 'cube-outline'} compact onPress={onView3d} />
     </View>
   );
 }

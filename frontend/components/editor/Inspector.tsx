@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { withUnitsAttached } from '@planner/plan/units';
 import { CheckResults } from '@/components/checks/CheckResults';
 import { Button, Callout, RoundButton, Segmented, Txt } from '@/components/ui';
 import { GAP, RADIUS } from '@/config/theme';
@@ -113,7 +114,7 @@ export function Inspector({ form, isShort, notesApart }: Props): ReactElement {
             </View>
             {entry.problem && !notesApart && active && row.includes(active) ? (
               <Txt kind="caption" color="badInk" role="alert" style={styles.title}>
-                {entry.problem}
+                {withUnitsAttached(entry.problem)}
               </Txt>
             ) : null}
           </View>

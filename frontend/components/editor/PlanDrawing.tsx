@@ -7,7 +7,7 @@ import { LabelLayer } from '@/components/plan/LabelLayer';
 import { ShapeLayer } from '@/components/plan/ShapeLayer';
 import { visibleLabels } from '@/editor/labels';
 import { shapesOfOverlay, warningsOf } from '@/editor/overlay';
-import { storeyIn, visiblePhoto } from '@/editor/state';
+import { storeyIn, visiblePhoto, wallChangesIn } from '@/editor/state';
 import { OVERSCAN_PX } from '@/editor/viewport';
 import { useEditor, useEditorState, useOpenForm, usePreview, useViewport } from './useEditor';
 
@@ -16,11 +16,11 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
   const editor = useEditor();
   const form = useOpenForm();
   const { drawn, widthPx, heightPx } = useViewport(({ drawn, widthPx, heightPx }) => ({ drawn, widthPx, heightPx }));
-  const { variantOf, storey, units, pen, showsLooseEnds, isOverPhoto } = useEditorState((state) => ({
+  const { changes, storey, units, pen, showsLooseEnds, isOverPhoto } = useEditorState((state) => ({
     // Not the design itself, which is a new one each time it has been stored or sent.
     floors: state.design.floors,
     draft: state.design.draft,
-    variantOf: state.design.variantOf,
+    changes: wallChangesIn(state),
     storey: storeyIn(state),
     units: state.units,
     pen: state.pen,
@@ -49,7 +49,7 @@ export const PlanDrawing = memo(function PlanDrawing({ underlay }: { underlay?: 
           {!isOverPhoto && <ShapeLayer shapes={grid} pxPerMm={pxPerMm} />}
           {underlay}
           <ShapeLayer shapes={(isOverPhoto ? untintedPictureOf : pictureOf)(storey)} pxPerMm={pxPerMm} />
-          {variantOf && <WallChangesLayer originalId={variantOf} pxPerMm={pxPerMm} />}
+          {changes && <WallChangesLayer changes={changes} pxPerMm={pxPerMm} />}
           <ShapeLayer shapes={marks} pxPerMm={pxPerMm} />
         </G>
         {/* Hidden and not removed, so that the end of a drag has only the changed labels to render. */}

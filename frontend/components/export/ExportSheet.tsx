@@ -1,8 +1,9 @@
 import { isRefusal } from '@planner/plan/model';
 import { formatScale, hasSomethingToPrint, NOTHING_TO_EXPORT, pageSetupOf } from '@planner/plan/printing';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useEditor, useEditorState } from '@/components/editor/useEditor';
+import { LinkSettings } from '@/components/links/LinkSettings';
 import { Callout, MenuRow, ProBadge, Sheet } from '@/components/ui';
 import { floorIn } from '@/editor/state';
 import { useTask } from '@/hooks/useTask';
@@ -26,6 +27,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { running, failure, run } = useTask<Format>();
   const { renderOffscreen, offscreenView } = useOffscreenRenderer();
   const [paper, setPaper] = usePaperChoice();
+  const [isLinking, setLinking] = useState(false);
   const shown = useMemo(() => ({ ...design, units, originalFloors }), [design, units, originalFloors]);
   const setup = useMemo(() => pageSetupOf(shown, paper), [shown, paper]);
   const scaleText = (scale: number): string =>
@@ -38,9 +40,21 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     );
   }
 
+  function shareLink(): void {
+    editor.saveUnits();
+    setLinking(true);
+  }
+
   const markOf = (format: Format): ReactNode =>
     running === format ? <ActivityIndicator aria-label="Exporting" /> : !isPro && <ProBadge />;
 
+  if (isLinking) {
+    return (
+      <Sheet title="Share a link" onClose={onClose}>
+        <LinkSettings designId={design.id} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Export" onClose={onClose}>
       {offscreenView}
@@ -67,6 +81,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
           >
             {markOf('png')}
           </MenuRow>
+          <MenuRow label="Share a link" icon="link-outline" detail="To walk through in a browser" onPress={shareLink} />
         </>
       ) : (
         <Callout message={NOTHING_TO_EXPORT} />

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditorState } from '@/components/editor/useEditor';
 import { useTotalArea } from '@/components/editor/useTotalArea';
-import { Icon, Tappable, Txt } from '@/components/ui';
-import { floatingCard, GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
+import { Icon, Tappable, type TappableProps, Txt } from '@/components/ui';
+import { GAP, RADIUS, TOUCH_TARGET_PT } from '@/config/theme';
 import { floorIn } from '@/editor/state';
-import { usePalette } from '@/hooks/usePalette';
 
 /** It shares its row with three buttons, so large text grows only a little. */
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 /** Opens the list of floors. It gives the area of the one on show, and its name where there are several. */
-export function FloorsButton({ onPress }: { onPress: () => void }): ReactElement {
+export function FloorsButton({ onPress, style }: Pick<TappableProps, 'onPress' | 'style'>): ReactElement {
   const name = useEditorState((state) => (state.design.floors.length > 1 ? floorIn(state).name : 'Floors'));
   const area = useTotalArea();
   return (
@@ -19,7 +18,7 @@ export function FloorsButton({ onPress }: { onPress: () => void }): ReactElement
       aria-label="Floors"
       accessibilityHint={area ? `${name}. ${area}` : name}
       onPress={onPress}
-      style={[styles.button, floatingCard(usePalette())]}
+      style={[styles.button, style]}
     >
       <Icon name="layers-outline" sizePt={20} />
       <View style={styles.words}>

@@ -7,7 +7,7 @@ import type { Overlay } from '../overlay';
 import type { EditorState } from '../state';
 import type { Editor } from '../store';
 
-/** A bare `length` is in metres or feet, and a bare `size` in millimetres or inches. */
+/** A bare `length` is usually in metres or feet, and a bare `size` in millimetres or inches. */
 export type Quantity = 'length' | 'size' | 'angle' | 'count';
 
 export interface Field {
@@ -122,12 +122,16 @@ export function optionsOf<T>(
 const isInMillimetres = (text: string, units: Units): boolean =>
   units === 'metric' && /^\s*[1-9]\d{3,}(\s*\+\s*[1-9]\d{2,})*[\s+]*$/.test(text);
 
+/** Nothing in a home is 2.4 mm wide, so one digit before a point is metres. */
+const isInMetres = (text: string, units: Units): boolean =>
+  units === 'metric' && /[.,]/.test(text) && text.split('+').every((term) => /^\d?([.,]\d*)?$/.test(term.trim()));
+
 const lengthUnit = (
   quantity: 'length' | 'size',
   text: string,
   units: Units,
 ): ReturnType<typeof largeUnit | typeof smallUnit> =>
-  quantity === 'size' || isInMillimetres(text, units) ? smallUnit(units) : largeUnit(units);
+  (quantity === 'size' ? !isInMetres(text, units) : isInMillimetres(text, units)) ? smallUnit(units) : largeUnit(units);
 
 /** What the typed text is read in, if it has no unit of its own. */
 export const bareUnit = (quantity: Quantity, text: string, units: Units): string =>

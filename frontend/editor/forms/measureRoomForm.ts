@@ -10,6 +10,7 @@ import {
   type Space,
   spaceAt,
   spaceOfRoom,
+  spacesNear,
 } from '@planner/plan/layout';
 import { measure, nextRoomToMeasure, roomCalled, wallsToMeasure } from '@planner/plan/measuring';
 import { isRefusal, type Point, type Refusal } from '@planner/plan/model';
@@ -19,6 +20,9 @@ import type { Editor } from '../store';
 import { mmIn, REACH_PX } from '../tools/tool';
 import type { Form } from './form';
 import { keyAfter, lengthField } from './measuredFields';
+
+/** Kept in view round a room. It reaches through a wall, to the rooms next door. */
+const MARGIN_MM = 400;
 
 /** Lights the room's first wall and brings up the keypad. `passedIds` are the rooms that this round has been through. */
 export function measureRoom(editor: Editor, space: Space, passedIds: readonly string[] = []): void {
@@ -79,7 +83,7 @@ export function measureRoomForm(editor: Editor, selection: MeasureRoomSelection)
     face,
     overlay: { shapes: [facesShape([face])], anchors: [face.from, face.to] },
     // An outside wall's length lies beyond the wall's thickness.
-    extent: boxAround(space.outline, 400),
+    extent: boxAround(space.outline, MARGIN_MM),
     isCloseUp: true,
   };
 }
@@ -102,6 +106,6 @@ export function nextRoomForm(editor: Editor, { roomId, passedIds }: NextRoomSele
       if (tapped) measureRoom(editor, tapped, passedIds);
     },
     overlay: { shapes: [highlightShape(ringsOf(space)), facesShape(wallsToMeasure(layout, space).slice(0, 1))] },
-    extent: boxAround(space.outline, 2_000),
+    extent: boxAround(spacesNear(layout)(boxAround(space.outline, MARGIN_MM)).flatMap(({ outline }) => outline)),
   };
 }

@@ -1,4 +1,4 @@
-import { boxAround, boxesTouch, type Dimension, type Segment } from '../geometry';
+import { boxAround, boxesTouch, type Dimension, type Ring, type Segment } from '../geometry';
 import { type Face, layoutOf, measuredFaces, spacesNear } from '../layout';
 import { dimensionsOf, measurementOn } from '../measuring';
 import type { Floor } from '../model';
@@ -23,18 +23,22 @@ export interface Emphasis {
   readonly showsOverall?: boolean;
   /** The floor in its building, to label its headroom. */
   readonly storey?: Storey;
+  /** The outlines of the walls that a change takes out, for the rooms' names to keep off. */
+  readonly removedWalls?: readonly Ring[];
   /** The pixels that other labels hold. These labels are added to it. */
   readonly taken?: TakenBoxes;
 }
 
 const SHORTEST_LABELLED_PX = 20;
 const PIN_CLEARANCE_PX = 4;
+/** The box round a slanting line is wider than this, and would leave a room's name nowhere to go. */
+const WIDEST_LINE_MM = 1000;
 /** More than this on one screen would be neither readable nor quick to draw. */
 const MOST_LABELS = 160;
 
 /** The labels that fit at this scale without touching, typed lengths before others. The rest appear closer in. */
 export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {}): Labels {
-  const { tones, measures = [], hidesPlain, openMeasurementId, showsOverall, storey } = emphasis;
+  const { tones, measures = [], hidesPlain, openMeasurementId, showsOverall, storey, removedWalls = [] } = emphasis;
   const layout = layoutOf(floor);
   const seen = boxSeen(view.camera, view.frame);
   const taken = emphasis.taken ?? new TakenBoxes();
@@ -67,10 +71,16 @@ export function labelsOf(floor: Floor, view: LabelView, emphasis: Emphasis = {})
   const notes = (floor.notes ?? []).filter((note) => boxesTouch(boxAround([note]), seen));
   for (const note of notes) taken.take(boxAround([toPixels(view.camera, note)], PIN_CLEARANCE_PX));
   const wells = storey?.wells ?? [];
-  const rooms = placeEach(spacesNear(layout)(seen), (space) => placedInRoom(layout, space, wells, view, take));
+  const spans = dimensionsOf(layout);
+  const lines = [...removedWalls, ...spans.map(({ from, to }) => [from, to])]
+    .map((points) => boxAround(points))
+    .filter((box) => Math.min(box.maxX - box.minX, box.maxY - box.minY) <= WIDEST_LINE_MM);
+  const rooms = placeEach(spacesNear(layout)(seen), (space) =>
+    placedInRoom(layout, space, { wells, lines }, view, take),
+  );
   const callouts = notes.map((note) => [...placesOfNote(note, view)].find(take) ?? notePin(note, view));
   const overall = showsOverall && !hidesPlain && layout.spaces.length > 0 ? overallLabels(layout, view) : [];
-  const across = dimensionsOf(layout)
+  const across = spans
     .filter((span) => span.measurement.id !== openMeasurementId && span.measurement.mm >= shortestMm && isSeen(span))
     .map(({ from, to, measurement }) => {
       const typed = { from, to, lengthMm: measurement.mm, isMeasured: true, alongWall: measurement.kind === 'length' };

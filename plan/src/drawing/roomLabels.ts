@@ -52,10 +52,18 @@ const contentsNear = memoize(({ items, stairs = [] }: Floor) => {
   );
 });
 
+/** What is drawn on the floor besides its own contents. */
+interface FloorMarks {
+  readonly wells: readonly Well[];
+  /** Removed walls and typed distances, which would strike a name through. */
+  readonly lines: readonly Box[];
+}
+
 /** What a label should not hide: furniture, stairs and their wells, a door's swing, a wall that stands out into the room. */
-const thingsIn = (layout: Layout, space: Space, wells: readonly Well[]): Box[] =>
+const thingsIn = (layout: Layout, space: Space, { wells, lines }: FloorMarks): Box[] =>
   contentsNear(layout.floor)(boxAround(space.outline)).concat(
     wells.flatMap(({ treads }) => treads.map(({ outline }) => boxAround(outline))),
+    lines,
     doorsOfRoom(layout, space),
     ...ringsOf(space).map((ring) => edgesOf(ring).map(({ from, to }) => boxAround([from, to]))),
   );
@@ -68,8 +76,8 @@ const ASIDE_STEPS_PX = [0, 7, 14, 21, 28, 35, 42, 49, 56]
 
 const NO_STEP = ASIDE_STEPS_PX[0];
 
-/** On paper a room can be far larger than on a phone. */
-const PAPER_STEPS_PX = [1, 2, 4].flatMap((factor) => ASIDE_STEPS_PX.map((step) => times(step, factor)));
+/** On paper a room can be far larger than on a phone, and a flight of stairs is long on either. */
+const FAR_STEPS_PX = [1, 2, 4].flatMap((factor) => ASIDE_STEPS_PX.map((step) => times(step, factor)));
 
 type Wording = Pick<RoomLabel, 'name' | 'namePx' | 'text' | 'widthPx' | 'heightPx'>;
 
@@ -131,15 +139,16 @@ function posesOn(floor: Space, camera: Camera): Pick<RoomLabel, 'centre' | 'angl
 function searchRoom(
   layout: Layout,
   space: Space,
-  wells: readonly Well[],
+  marks: FloorMarks,
   view: LabelView,
   take: TakePlace<RoomLabel>,
 ): RoomLabel | undefined {
   const { camera, units } = view;
-  const steps = view.mostLabels === undefined ? ASIDE_STEPS_PX : PAPER_STEPS_PX;
+  const hasStairs = layout.floor.stairs?.some((stair) => ringContains(space.outline, stair));
+  const steps = hasStairs || view.mostLabels !== undefined ? FAR_STEPS_PX : ASIDE_STEPS_PX;
   const name = roomSettingsOf(layout, space)?.name;
   const area = formatArea(space.areaMm2, units);
-  const things = thingsIn(layout, space, wells);
+  const things = thingsIn(layout, space, marks);
   const seen = boxSeen(camera, view.frame);
   let isBest = true;
 
@@ -161,7 +170,7 @@ function searchRoom(
   }
 
   // On a landing too narrow for any wording, the label may reach over the well.
-  return firstOf([...new Set([besideWells(space, wells), space])], (floor) => {
+  return firstOf([...new Set([besideWells(space, marks.wells), space])], (floor) => {
     const poses = posesOn(floor, camera);
     return firstOf(wordingsOf(name, area), (wording) =>
       firstOf(poses, ({ centre, angleDeg }) => placedAround({ ...wording, centre, angleDeg, space }, floor)),
@@ -175,7 +184,7 @@ const placedAgain = rememberingPlaces<RoomLabel>();
 export function placedInRoom(
   layout: Layout,
   space: Space,
-  wells: readonly Well[],
+  marks: FloorMarks,
   view: LabelView,
   take: TakePlace,
 ): RoomLabel | undefined {
@@ -183,6 +192,14 @@ export function placedInRoom(
   if (Math.sqrt(space.areaMm2) * view.camera.pxPerMm < (name ? SMALLEST_NAMED_ROOM_PX : SMALLEST_UNNAMED_ROOM_PX))
     return undefined;
   const { items, stairs } = layout.floor;
-  const inputs = inputsOf(view).concat([name, items.length && items, stairs], wells, doorsOfRoom(layout, space));
-  return placedAgain(space, inputs, take, (each) => searchRoom(layout, space, wells, view, each));
+  const { wells } = marks;
+  const box = boxAround(space.outline);
+  const lines = marks.lines.filter((line) => boxesTouch(line, box));
+  const inputs = inputsOf(view).concat(
+    [name, items.length && items, stairs],
+    wells,
+    doorsOfRoom(layout, space),
+    lines.flatMap(Object.values),
+  );
+  return placedAgain(space, inputs, take, (each) => searchRoom(layout, space, { wells, lines }, view, each));
 }

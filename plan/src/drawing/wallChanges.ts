@@ -37,11 +37,15 @@ export const counterpartOf = (floor: Floor, originalFloors: readonly Floor[]): F
   NOT_BUILT;
 
 /** By what the walls cover, not by their ids, so a wall that is split or drawn again in its place is no change. */
-export function wallChanges(before: Floor, after: Floor): WallChanges {
-  const [was, is] = [before, after].map((floor) => outlinesOf(layoutOf(floor)));
-  const [gone, come] = [onlyIn(was, is), onlyIn(is, was)];
-  return { removed: difference(gone, come), added: difference(come, gone) };
-}
+export const wallChanges = (before: Floor, after: Floor): WallChanges => changesTo(after)(before);
+
+const changesTo = memoize((after: Floor) =>
+  memoize((before: Floor): WallChanges => {
+    const [was, is] = [before, after].map((floor) => outlinesOf(layoutOf(floor)));
+    const [gone, come] = [onlyIn(was, is), onlyIn(is, was)];
+    return { removed: difference(gone, come), added: difference(come, gone) };
+  }),
+);
 
 /** The parts inside the rings of the diagonals on which x + y is a multiple of the spacing. */
 function hatchLines(rings: readonly Ring[], spacing: number): Segment[] {

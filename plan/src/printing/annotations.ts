@@ -120,7 +120,7 @@ function markOtherLengths(layout: Layout, shown: readonly LengthLabel[], view: L
 
 /** `marks` holds each opening's key to the schedule. */
 export function annotationsOf(
-  { storey, overall }: PrintedFloor,
+  { storey, overall, removedWalls }: PrintedFloor,
   marks: ReadonlyMap<Cut, string>,
   view: LabelView,
 ): Annotations {
@@ -132,7 +132,11 @@ export function annotationsOf(
   for (const label of overallLabels) placer.reserve(label.lines[0]);
   const hasAllMarks = markOpenings(layout, marks, view, placer);
 
-  const { lengths, rooms: fitted, callouts = [] } = labelsOf(storey.floor, view, { storey, taken: placer.taken });
+  const {
+    lengths,
+    rooms: fitted,
+    callouts = [],
+  } = labelsOf(storey.floor, view, { storey, removedWalls, taken: placer.taken });
   const numbered = numberSmallRooms(layout, fitted, view);
   const rooms = placeNumbers(numbered.rooms, placer);
   markCeilings(storey, view, placer);

@@ -21,7 +21,7 @@ export function imageOf(design: PrintedDesign, floor: Floor): Outcome<Printout> 
   const { minX, minY, maxX, maxY } = subject.bounds;
   const pxPerMm = Math.min(pxPerMmAt(SCALE), LONGEST_PLAN_PX / Math.max(maxX - minX, maxY - minY));
   const view = centredView(subject, pxPerMm, design.units, { widthPx: Infinity, heightPx: Infinity });
-  const labels = labelsOf(floor, view, { storey });
+  const labels = labelsOf(floor, view, { storey, removedWalls: subject.removedWalls });
   const { rooms, numbers } = numberSmallRooms(storey.layout, labels.rooms, view);
 
   // A note at the plan's edge can reach further out than any length.

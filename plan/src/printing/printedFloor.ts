@@ -1,5 +1,14 @@
 import { counterpartOf, type Shape, wallChanges, wallChangeShapes } from '../drawing';
-import { advance, type Box, boxAround, type Dimension, type DoorLeaf, doorLeaves, outlineOfBox } from '../geometry';
+import {
+  advance,
+  type Box,
+  boxAround,
+  type Dimension,
+  type DoorLeaf,
+  doorLeaves,
+  outlineOfBox,
+  type Ring,
+} from '../geometry';
 import { boundsOf, cutsOf } from '../layout';
 import type { Floor, Point } from '../model';
 import type { Storey } from '../storeys';
@@ -12,6 +21,7 @@ export interface PrintedFloor {
   readonly overall: readonly Dimension[];
   /** Removed and new walls, if it is compared with an original. */
   readonly changeShapes: readonly Shape[];
+  readonly removedWalls?: readonly Ring[];
 }
 
 /** The corners of the square that a leaf sweeps, away from its wall. */
@@ -39,5 +49,6 @@ export function printedFloorOf(storey: Storey, originalFloors?: readonly Floor[]
       ...(floor.notes ?? []),
     ]),
     changeShapes: changes ? wallChangeShapes(changes) : [],
+    removedWalls: changes?.removed,
   };
 }
