@@ -4,6 +4,7 @@ import { createRenderer } from '@/viewer/renderer';
 jest.mock('expo-three/build/Renderer', () =>
   jest.fn(({ gl }) => ({
     debug: {},
+    capabilities: { getMaxAnisotropy: () => 16 },
     info: { programs: [{ isReady: gl.isReady ?? (() => true) }] },
     compile() {},
     render: gl.draw,
