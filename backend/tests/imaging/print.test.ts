@@ -2,6 +2,7 @@ import { layoutOf } from '@planner/plan/layout';
 import sharp from 'sharp';
 import { areasOf, floorOf } from '../../../plan/tests/floors';
 import { areasIn, lengthsIn } from '../../src/imaging/print/figures';
+import { separateLettering } from '../../src/imaging/print/textLines';
 import { readScale } from '../../src/imaging/print/scale';
 import { AGENTS_LOOK, FLAT, photographed, planImage } from './planImage';
 import { startTestImaging } from './start';
@@ -129,4 +130,15 @@ describe('a picture', () => {
     expectTrueSize(plan);
     expect([plan.printedScale, plan.title]).toEqual([{ from: 'area' }, undefined]);
   });
+});
+
+test('faded print falls into the same lines as black print', async () => {
+  async function linesAt(contrast) {
+    const image = sharp(await planImage(AGENTS_LOOK)).linear(contrast, 255 * (1 - contrast));
+    const { data, info } = await image.removeAlpha().greyscale().raw().toBuffer({ resolveWithObject: true });
+    const { lines } = separateLettering({ data, width: info.width, height: info.height });
+    return lines.filter(({ box }) => box.maxX - box.minX > 4 * (box.maxY - box.minY)).length;
+  }
+  // Four names, four sizes and the title.
+  expect([await linesAt(1), await linesAt(0.3)]).toEqual([9, 9]);
 });

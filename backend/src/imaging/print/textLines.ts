@@ -26,6 +26,8 @@ const STROKE_PX = 15;
 const LONGEST_STROKE_PX = 64;
 const SHORTEST_LETTER_PX = 7;
 const MOST_GLYPHS = 2_000;
+/** Ink is at least this much darker than its ground, out of 255, and has this share of the darkest ink nearby. */
+const FAINTEST_INK = { depth: 45, share: 0.35 };
 /** The height of a line as the recogniser gets it. */
 const LINE_PX = 32;
 
@@ -85,7 +87,12 @@ export function separateLettering(tones: GrayImage): { lettering: GrayImage; lin
   const relief = combine(closed(tones, STROKE_PX), tones, (ground, value) =>
     clamp((255 * (ground - value)) / Math.max(ground, 96), 0, 255),
   );
-  const inked = mapImage(relief, (depth) => depth > 80);
+  // Judged against its neighbours, pale print stays whole and bold lines of it stay apart.
+  const inked = combine(
+    relief,
+    dilated(relief, STROKE_PX),
+    (depth, darkest) => depth > Math.max(FAINTEST_INK.depth, FAINTEST_INK.share * darkest),
+  );
   const strokes = longStrokesIn(tones);
   const drawing = dilated(strokes, 3);
   const glyphs = connectedComponents(without(inked, drawing))
