@@ -8,7 +8,6 @@ import { Callout, MenuRow, ProBadge, Sheet } from '@/components/ui';
 import { floorIn } from '@/editor/state';
 import { useTask } from '@/hooks/useTask';
 import { exportPdf, exportPng } from '@/services/export';
-import { useOriginal } from '@/stores/library';
 import { PaperPicker } from './PaperPicker';
 import { useOffscreenRenderer } from './useOffscreenRenderer';
 import { usePaperChoice } from './usePaperChoice';
@@ -17,13 +16,13 @@ type Format = 'pdf' | 'png';
 
 export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
   const editor = useEditor();
-  const { design, floor, units, isPro } = useEditorState((state) => ({
+  const { design, floor, units, isPro, originalFloors } = useEditorState((state) => ({
     design: state.design,
     floor: floorIn(state),
     units: state.units,
     isPro: state.isPro,
+    originalFloors: state.originalFloors,
   }));
-  const originalFloors = useOriginal(design.variantOf)?.floors;
   const { running, failure, run } = useTask<Format>();
   const { renderOffscreen, offscreenView } = useOffscreenRenderer();
   const [paper, setPaper] = usePaperChoice();

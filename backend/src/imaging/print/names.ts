@@ -72,21 +72,23 @@ function nameWordsIn({ text, confidence }: PrintedLine, isOverSize: boolean): st
 /** The name of a room from the labels in it. An open-plan space has more than one. */
 export function roomNameFrom(labels: readonly PrintedLabel[]): string | undefined {
   const names = labels
-    .map(({ lines }) =>
-      lines
-        .flatMap((line) => {
-          const isOverSize = lines.some(({ text }) => lengthsIn(text).length > 0);
-          const words = nameWordsIn(line, isOverSize);
-          return words.length > 0
-            ? words
-            : nameWordsIn({ ...line, text: line.otherText ?? '', confidence: 0 }, isOverSize);
-        })
-        .map(capitalised)
-        .join(' ')
-        // An arrowhead can read as a digit, so only rooms that are commonly numbered keep one.
-        .replace(/(?<=Study|Kitchen|Hall|Lounge|Dining|Area|WC|Utility) \d\b/g, '')
-        .replace(/^[^a-z]+|[ /&]+$/gi, ''),
-    )
+    .map(({ lines }) => {
+      const isOverSize = lines.some(({ text }) => lengthsIn(text).length > 0);
+      return (
+        lines
+          .flatMap((line) => {
+            const words = nameWordsIn(line, isOverSize);
+            return words.length > 0
+              ? words
+              : nameWordsIn({ ...line, text: line.otherText ?? '', confidence: 0 }, isOverSize);
+          })
+          .map(capitalised)
+          .join(' ')
+          // An arrowhead can read as a digit, so only rooms that are commonly numbered keep one.
+          .replace(/(?<=Study|Kitchen|Hall|Lounge|Dining|Area|WC|Utility) \d\b/g, '')
+          .replace(/^[^a-z]+|[ /&]+$/gi, '')
+      );
+    })
     .filter((name) => /[a-z]{4}|WC|Bed|Den|Gym/i.test(name) && !/^(Room|Area)$/.test(name));
   const known = names.filter(hasRoomWord);
   return clipped([...new Set(known.length > 0 ? known : names)].slice(0, 3).join(' / ')) || undefined;
